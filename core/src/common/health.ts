@@ -1,0 +1,14 @@
+export type ServerMode = 'trial' | 'live';
+
+/** What this server can do, so that the app offers nothing that it cannot deliver. */
+export interface Health {
+  status: 'ok';
+  mode: ServerMode;
+  /** `test`: the test cards work for this caller. `gateway`: a real gateway is plugged in. */
+  cards: 'test' | 'gateway' | 'none';
+  mail: Delivery;
+  texts: Delivery;
+}
+
+/** `console`: printed by a trial server. `none`: not set up. */
+export type Delivery = 'sent' | 'console' | 'none';

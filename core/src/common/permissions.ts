@@ -1,0 +1,27 @@
+export const ROLES = ['owner', 'manager', 'mechanic', 'operator'] as const;
+export type Role = (typeof ROLES)[number];
+
+const OFFICE = ['owner', 'manager'] as const;
+
+/** The role table. The server enforces it, and the app draws its drawer and buttons from it. */
+const ROLES_BY_PERMISSION = {
+  'business.view': ROLES,
+  'business.manage': OFFICE,
+  'team.manage': OFFICE,
+  'machines.view': [...OFFICE, 'operator'],
+  'machines.manage': OFFICE,
+  'rentals.manage': OFFICE,
+  'workOrders.manage': OFFICE,
+  'workOrders.viewAssigned': ROLES,
+  'workOrders.workAssigned': [...OFFICE, 'mechanic'],
+  'money.manage': OFFICE,
+  'ratings.reply': OFFICE,
+} as const satisfies Record<string, readonly Role[]>;
+
+export type Permission = keyof typeof ROLES_BY_PERMISSION;
+
+export const rolesThatCan = (permission: Permission): readonly Role[] =>
+  ROLES_BY_PERMISSION[permission];
+
+export const can = (role: Role | null | undefined, permission: Permission): boolean =>
+  role != null && rolesThatCan(permission).includes(role);

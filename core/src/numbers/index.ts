@@ -1,0 +1,5 @@
+export * from './currencies';
+export * from './decimals';
+export * from './money';
+export * from './totals';
+export * from './typed-numbers';

@@ -1,0 +1,46 @@
+import { isTimeZone } from '../common/days';
+import { Field, IsCurrency, IsTaxRate, IsText, PartialOf } from '../models';
+
+export interface Business {
+  id: string;
+  ownerUserId: string;
+  name: string;
+  currency: string;
+  taxRatePct: number;
+  timeZone: string;
+  address: string;
+  taxNumber: string;
+  howToPay: string;
+  ratingAvg: number;
+  ratingCount: number;
+}
+
+export class CreateBusinessRequest {
+  @IsText({ max: 120, whenMissing: 'Enter the name of the business.' })
+  name!: string;
+
+  @IsCurrency()
+  currency!: string;
+
+  @IsTaxRate({ whenMissing: 'Enter a tax rate, or 0.' })
+  taxRatePct!: number;
+
+  @Field({
+    optional: true,
+    schema: { type: 'string', example: 'America/Chicago' },
+    problem: (value) =>
+      typeof value === 'string' && isTimeZone(value) ? undefined : 'Choose a time zone.',
+  })
+  timeZone?: string;
+
+  @IsText({ max: 500, optional: true })
+  address?: string;
+
+  @IsText({ max: 60, optional: true })
+  taxNumber?: string;
+
+  @IsText({ max: 1000, optional: true })
+  howToPay?: string;
+}
+
+export class UpdateBusinessRequest extends PartialOf(CreateBusinessRequest) {}
