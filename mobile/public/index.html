@@ -1,0 +1,42 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover" />
+    <meta name="theme-color" content="#000000" />
+    <title>Rigyard</title>
+    <style>
+      html,
+      body,
+      #root {
+        height: 100%;
+        background: #000;
+        color-scheme: dark;
+      }
+      body {
+        overflow: hidden;
+      }
+      #root {
+        display: flex;
+      }
+      /* A covered list that has no height mounts every row and loses its place. */
+      #root div[style*='display: none'] {
+        display: flex !important;
+        visibility: hidden;
+      }
+      :focus-visible {
+        outline: 2px solid #fff;
+        outline-offset: 2px;
+      }
+      /* A field shows its focus on the box around it. */
+      input:focus-visible,
+      textarea:focus-visible {
+        outline: none;
+      }
+    </style>
+  </head>
+  <body>
+    <noscript>Rigyard needs JavaScript.</noscript>
+    <div id="root"></div>
+  </body>
+</html>
