@@ -1,1 +1,12 @@
-export {};
+export * from './due';
+export * from './edits';
+export * from './figures';
+export * from './history';
+export * from './import';
+export * from './list';
+export * from './machine';
+export * from './maintenance';
+export * from './meter';
+export * from './photos';
+export * from './places';
+export * from './status';

@@ -1,0 +1,87 @@
+model Machine {
+  id           String    @id @default(dbgenerated("gen_random_uuid()")) @db.Uuid
+  seq          BigInt    @default(autoincrement())
+  businessId   String    @map("business_id") @db.Uuid
+  name         String
+  category     String
+  make         String    @default("")
+  model        String    @default("")
+  year         Int?
+  serial       String    @default("")
+  locationText String    @default("") @map("location_text")
+  latitude     Float?
+  longitude    Float?
+  dailyRate    BigInt    @default(0) @map("daily_rate")
+  deposit      BigInt    @default(0)
+  listed       Boolean   @default(false)
+  photos       String[]  @default([])
+  meterTenths  Int       @default(0) @map("meter_tenths")
+  meterReadOn  DateTime? @map("meter_read_on") @db.Date
+  schedule     Json      @default("[]")
+  status       String    @default("available")
+  statusReason Json?     @map("status_reason")
+  searchText   String    @map("search_text")
+  sortName     String    @map("sort_name")
+  serialKey    String    @default("") @map("serial_key")
+  createdAt    DateTime  @map("created_at") @db.Timestamptz
+  updatedAt    DateTime  @map("updated_at") @db.Timestamptz
+
+  @@map("machines")
+}
+
+model MaintenanceRecord {
+  id              String    @id @default(dbgenerated("gen_random_uuid()")) @db.Uuid
+  seq             BigInt    @default(autoincrement())
+  businessId      String    @map("business_id") @db.Uuid
+  machineId       String    @map("machine_id") @db.Uuid
+  date            DateTime  @db.Date
+  type            String
+  description     String
+  cost            BigInt    @default(0)
+  meterTenths     Int?      @map("meter_tenths")
+  nextDueDate     DateTime? @map("next_due_date") @db.Date
+  nextDueTenths   Int?      @map("next_due_tenths")
+  workOrderId     String?   @unique @map("work_order_id") @db.Uuid
+  workOrderNumber String?   @map("work_order_number")
+  updatedAt       DateTime  @map("updated_at") @db.Timestamptz
+
+  @@map("maintenance_records")
+}
+
+model MeterReading {
+  id        String   @id @default(dbgenerated("gen_random_uuid()")) @db.Uuid
+  seq       BigInt   @default(autoincrement())
+  machineId String   @map("machine_id") @db.Uuid
+  readOn    DateTime @map("read_on") @db.Date
+  tenths    Int
+  source    String
+  sourceId  String?  @map("source_id") @db.Uuid
+
+  @@unique([sourceId, source])
+  @@map("meter_readings")
+}
+
+model MaintenancePlan {
+  machineId   String    @map("machine_id") @db.Uuid
+  type        String
+  businessId  String    @map("business_id") @db.Uuid
+  nextDueDate DateTime? @map("next_due_date") @db.Date
+  tenthsLeft  Int?      @map("tenths_left")
+
+  @@id([machineId, type])
+  @@map("maintenance_plans")
+}
+
+model MachineChange {
+  id          String   @id @default(dbgenerated("gen_random_uuid()")) @db.Uuid
+  seq         BigInt   @default(autoincrement())
+  machineId   String   @map("machine_id") @db.Uuid
+  actorUserId String   @map("actor_user_id") @db.Uuid
+  field       String
+  oldValue    Json?    @map("old_value")
+  newValue    Json?    @map("new_value")
+  currency    String
+  createdAt   DateTime @map("created_at") @db.Timestamptz
+
+  @@map("machine_changes")
+}
