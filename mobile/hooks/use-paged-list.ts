@@ -1,0 +1,50 @@
+import type { Page } from '@rigyard/core';
+import { useInfiniteQuery, type InfiniteData, type QueryKey } from '@tanstack/react-query';
+import { useMemo } from 'react';
+import { hidesRecord, type ApiFailure } from '@/lib/failure';
+import { differInFilters, useLoadState, useScreenQuery, type LoadState } from './use-screen-query';
+
+export interface PagedList<Item, First = Page<Item>> extends LoadState {
+  items: Item[];
+  /** The first page, for what it carries beside its rows: totals, a summary. */
+  first: First | undefined;
+  hasMore: boolean;
+  isLoadingMore: boolean;
+  loadMore: () => void;
+}
+
+type Cursor = string | undefined;
+
+/** Filters go in one object at the end of the key. The rows then stay while the filters change. */
+export function usePagedList<Answer extends Page<unknown>>(
+  key: QueryKey,
+  fetchPage: (cursor: Cursor) => Promise<Answer>,
+  { enabled }: { enabled?: boolean } = {},
+): PagedList<Answer['items'][number], Answer> {
+  const screen = useScreenQuery(key, enabled);
+  const query = useInfiniteQuery<Answer, ApiFailure, InfiniteData<Answer>, QueryKey, Cursor>({
+    ...screen,
+    // Storage turns the first page's missing cursor into null.
+    queryFn: ({ pageParam }) => fetchPage(pageParam ?? undefined),
+    initialPageParam: undefined,
+    getNextPageParam: (page) => page.nextCursor,
+    placeholderData: (previous, before) =>
+      differInFilters(screen.queryKey, before?.queryKey) ? previous : undefined,
+  });
+  const pages = hidesRecord(query.error) ? undefined : query.data?.pages;
+  const items = useMemo(() => pages?.flatMap((page) => page.items) ?? [], [pages]);
+  const { hasNextPage, isFetchingNextPage, isPlaceholderData, fetchNextPage } = query;
+  return {
+    ...useLoadState(query, pages !== undefined),
+    items,
+    first: pages?.[0],
+    hasMore: hasNextPage,
+    isLoadingMore: isFetchingNextPage,
+    loadMore() {
+      if (!hasNextPage || isFetchingNextPage || isPlaceholderData) return;
+      // The first call waits out a refetch under way, which a plain call would cancel.
+      const refetched = query.isFetching ? fetchNextPage({ cancelRefetch: false }) : undefined;
+      void Promise.resolve(refetched).then(() => fetchNextPage({ cancelRefetch: false }));
+    },
+  };
+}

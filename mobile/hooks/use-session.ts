@@ -1,0 +1,56 @@
+import {
+  can,
+  dayIn,
+  type Business,
+  type Day,
+  type Health,
+  type Me,
+  type Permission,
+  type Role,
+  type User,
+} from '@rigyard/core';
+import { useMemo } from 'react';
+import { useShallow } from 'zustand/react/shallow';
+import { useConnectionStore } from '@/store/connection';
+import { membershipOf, useSessionStore, type SessionState } from '@/store/session';
+import { useEachMinute } from './use-each-minute';
+
+export { chooseBusiness, signOut, skipSetup, startSession } from '@/store/account';
+
+export const useSession = (): Pick<SessionState, 'status' | 'expired' | 'offerSetup'> =>
+  useSessionStore(
+    useShallow(({ status, expired, offerSetup }) => ({ status, expired, offerSetup })),
+  );
+
+export const useMe = (): Me | null => useSessionStore(({ me }) => me);
+
+export const useUser = (): User | null => useSessionStore(({ me }) => me?.user ?? null);
+
+export interface CurrentBusiness {
+  /** Null for someone who only rents. */
+  business: Business | null;
+  role: Role | null;
+  can: (permission: Permission) => boolean;
+}
+
+export function useBusiness(): CurrentBusiness {
+  const membership = useSessionStore(membershipOf);
+  return useMemo(
+    () => ({
+      business: membership?.business ?? null,
+      role: membership?.role ?? null,
+      can: (permission) => can(membership?.role, permission),
+    }),
+    [membership],
+  );
+}
+
+const DEVICE_ZONE = Intl.DateTimeFormat().resolvedOptions().timeZone;
+
+/** Today where the business is, or where the device is for someone who has none. */
+export function useToday(): Day {
+  const timeZone = useBusiness().business?.timeZone ?? DEVICE_ZONE;
+  return useEachMinute((now) => dayIn(timeZone, now));
+}
+
+export const useHealth = (): Health | undefined => useConnectionStore(({ health }) => health);

@@ -1,0 +1,1 @@
+export const useUnsentCount = (): number => 0;

@@ -1,0 +1,8 @@
+import * as SecureStore from 'expo-secure-store';
+
+const KEY = 'rigyard.token';
+
+export const readToken = (): Promise<string | null> => SecureStore.getItemAsync(KEY);
+
+export const writeToken = (token: string | null): Promise<void> =>
+  token === null ? SecureStore.deleteItemAsync(KEY) : SecureStore.setItemAsync(KEY, token);

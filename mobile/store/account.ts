@@ -1,0 +1,91 @@
+import type { SignedIn } from '@rigyard/core';
+import { replaceEqualDeep } from '@tanstack/react-query';
+import { forgetRequestKeys } from '@/api/request-keys';
+import { getMe, revokeToken } from '@/api/session';
+import { CACHE_PREFIX, removeUnder } from '@/lib/stored';
+import { queryClient, refetchVisible } from './query-client';
+import {
+  NO_ACCOUNT,
+  readSession,
+  replaceSession,
+  updateAccount,
+  userIdOf,
+  useSessionStore,
+} from './session';
+import { StoredCache } from './stored-cache';
+
+let opened: { userId: string; cache: StoredCache } | undefined;
+
+/** Puts one account's cache and queue in memory, in place of any other's. */
+async function openAccount(userId: string | null): Promise<void> {
+  if (opened?.userId === userId) return;
+  await opened?.cache.close();
+  opened = undefined;
+  queryClient.clear();
+  if (userId === null) return;
+  opened = { userId, cache: new StoredCache(queryClient, userId) };
+  await opened.cache.open();
+}
+
+export const saveCache = async (): Promise<void> => opened?.cache.flush();
+
+/** Takes up the stored session. It asks nothing of the server, so it works with no connection. */
+export async function restoreSession(): Promise<void> {
+  const session = await readSession();
+  await openAccount(userIdOf(session));
+  useSessionStore.setState(replaceEqualDeep(useSessionStore.getState(), session));
+}
+
+export async function startSession(
+  { token }: SignedIn,
+  { isNew = false }: { isNew?: boolean } = {},
+): Promise<void> {
+  const me = await getMe(token);
+  await openAccount(me.user.id);
+  const offerSetup = isNew && me.memberships.length === 0;
+  await replaceSession(token, { ...NO_ACCOUNT, me, offerSetup });
+}
+
+// Answers may arrive out of order.
+let latestAsk = 0;
+let latestAnswer = 0;
+let askedAt = 0;
+
+/** Picks up a new business, a changed role or a removal. Offline, the last answer stands. */
+export async function refreshMe(): Promise<void> {
+  const { token } = useSessionStore.getState();
+  if (!token) return;
+  const ask = ++latestAsk;
+  askedAt = Date.now();
+  const fresh = await getMe(token).catch(() => null);
+  const session = useSessionStore.getState();
+  if (!fresh || session.token !== token || ask < latestAnswer) return;
+  latestAnswer = ask;
+  const me = replaceEqualDeep(session.me, fresh);
+  if (me === session.me) return;
+  await updateAccount({ me, offerSetup: session.offerSetup && me.memberships.length === 0 });
+}
+
+const ME_FRESH_MS = 5000;
+
+export function refreshMeNowAndThen(): void {
+  if (Date.now() - askedAt > ME_FRESH_MS) void refreshMe();
+}
+
+export async function refreshEverything(): Promise<void> {
+  await Promise.all([refreshMe(), refetchVisible()]);
+}
+
+export const skipSetup = (): Promise<void> => updateAccount({ offerSetup: false });
+
+export const chooseBusiness = (businessId: string): Promise<void> => updateAccount({ businessId });
+
+/** Removes all of the account from this device, unsent work included, with or without a connection. */
+export async function signOut(): Promise<void> {
+  const { token, me } = useSessionStore.getState();
+  if (!token || !me) return;
+  revokeToken(token).catch(() => {});
+  await replaceSession(null, NO_ACCOUNT);
+  await openAccount(null);
+  await Promise.all([removeUnder(CACHE_PREFIX), forgetRequestKeys(me.user.id)]);
+}

@@ -1,0 +1,65 @@
+import type { Me } from '@rigyard/core';
+import { create } from 'zustand';
+import { readStored, writeDurably } from '@/lib/stored';
+import { readToken, writeToken } from '@/lib/token-storage';
+
+export const SESSION_KEY = 'rigyard/session';
+
+/** What the device remembers beside the token, so that the app can start with no connection. */
+interface Account {
+  me: Me | null;
+  businessId: string | null;
+  /** A new account that has neither set up a business nor skipped doing so. */
+  offerSetup: boolean;
+  /** The server stopped accepting the token. The account's unsent work is still on the device. */
+  expired: boolean;
+}
+
+export interface SessionState extends Account {
+  status: 'loading' | 'signedOut' | 'signedIn';
+  token: string | null;
+}
+
+export const NO_ACCOUNT: Account = {
+  me: null,
+  businessId: null,
+  offerSetup: false,
+  expired: false,
+};
+
+export const useSessionStore = create<SessionState>(() => ({
+  ...NO_ACCOUNT,
+  status: 'loading',
+  token: null,
+}));
+
+export const userIdOf = ({ me }: Pick<Account, 'me'>): string | null => me?.user.id ?? null;
+
+export const membershipOf = ({ me, businessId }: Account): Me['memberships'][number] | undefined =>
+  me?.memberships.find((membership) => membership.businessId === businessId) ?? me?.memberships[0];
+
+export async function readSession(): Promise<SessionState> {
+  const [token, stored] = await Promise.all([readToken(), readStored<Account>(SESSION_KEY)]);
+  return token && stored?.me
+    ? { ...stored, token, status: 'signedIn' }
+    : { ...NO_ACCOUNT, expired: stored?.expired ?? false, token: null, status: 'signedOut' };
+}
+
+export async function updateAccount(changes: Partial<Account>): Promise<void> {
+  useSessionStore.setState(changes);
+  const { me, businessId, offerSetup, expired } = useSessionStore.getState();
+  await writeDurably(SESSION_KEY, { me, businessId, offerSetup, expired });
+}
+
+/** Stores the session before any screen can act on it. */
+export async function replaceSession(token: string | null, account: Account): Promise<void> {
+  await writeToken(token);
+  await writeDurably(SESSION_KEY, account);
+  useSessionStore.setState({ ...account, token, status: token ? 'signedIn' : 'signedOut' });
+}
+
+/** A late 401 for an earlier token must not end the session that replaced it. */
+export async function expireSession(token: string): Promise<void> {
+  if (token !== useSessionStore.getState().token || token !== (await readToken())) return;
+  await replaceSession(null, { ...NO_ACCOUNT, expired: true });
+}

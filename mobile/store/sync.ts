@@ -1,0 +1,72 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import type { Health } from '@rigyard/core';
+import { AppState } from 'react-native';
+import { getHealth } from '@/api/session';
+import { OFFLINE } from '@/lib/failure';
+import { onNetworkChange } from '@/lib/network-changes';
+import { onStoredElsewhere } from '@/lib/other-tabs';
+import { readStored } from '@/lib/stored';
+import { refreshEverything, refreshMe, restoreSession, saveCache } from './account';
+import { useConnectionStore } from './connection';
+import { SESSION_KEY } from './session';
+
+const HEALTH_KEY = 'rigyard/health';
+const PROBE_EVERY_MS = 3000;
+const QUICK_PROBE_MS = 1000;
+
+/** Any request tells the connection store whether the server is in reach; this is the cheapest. */
+async function probe(): Promise<void> {
+  try {
+    const health = await getHealth();
+    useConnectionStore.setState({ health });
+    await AsyncStorage.setItem(HEALTH_KEY, JSON.stringify(health));
+  } catch {
+    // The last known answer stands.
+  }
+}
+
+/** Throws "Connect to continue", unless a quick look finds that the connection is back. */
+export async function requireConnection(): Promise<void> {
+  if (!useConnectionStore.getState().isOffline) return;
+  await Promise.race([probe(), new Promise((resolve) => setTimeout(resolve, QUICK_PROBE_MS))]);
+  if (useConnectionStore.getState().isOffline) throw OFFLINE;
+}
+
+function watchConnection(): () => void {
+  let probing: ReturnType<typeof setInterval> | undefined;
+  const follow = (isOffline: boolean): void => {
+    clearInterval(probing);
+    if (isOffline) probing = setInterval(probe, PROBE_EVERY_MS);
+  };
+  follow(useConnectionStore.getState().isOffline);
+  const unsubscribe = useConnectionStore.subscribe(({ isOffline }, before) => {
+    if (isOffline === before.isOffline) return;
+    follow(isOffline);
+    if (!isOffline) void refreshEverything();
+  });
+  return () => {
+    clearInterval(probing);
+    unsubscribe();
+  };
+}
+
+async function start(): Promise<void> {
+  const [health] = await Promise.all([readStored<Health>(HEALTH_KEY), restoreSession()]);
+  if (health) useConnectionStore.setState({ health });
+  await Promise.all([probe(), refreshMe()]);
+}
+
+/** Restores the session, then keeps the app in step with the server until it is stopped. */
+export function startSync(): () => void {
+  const foreground = AppState.addEventListener('change', (state) => {
+    void (state === 'active' ? refreshEverything() : saveCache());
+  });
+  const stops = [
+    watchConnection(),
+    onNetworkChange(() => void probe()),
+    onStoredElsewhere(SESSION_KEY, () => void restoreSession()),
+    () => foreground.remove(),
+  ];
+  void start();
+  return () => stops.forEach((stop) => stop());
+}
