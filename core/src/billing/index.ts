@@ -1,1 +1,10 @@
-export {};
+export * from './customers';
+export * from './effects';
+export * from './history-check';
+export * from './invoices';
+export * from './labels';
+export * from './payments';
+export * from './refusals';
+export * from './reports';
+export * from './seal';
+export * from './standing';

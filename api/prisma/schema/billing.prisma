@@ -1,0 +1,111 @@
+model Invoice {
+  id               String    @id @default(dbgenerated("gen_random_uuid()")) @db.Uuid
+  seq              BigInt    @default(autoincrement())
+  businessId       String    @map("business_id") @db.Uuid
+  number           String
+  sourceType       String    @map("source_type")
+  sourceId         String?   @map("source_id") @db.Uuid
+  replacesId       String?   @map("replaces_id") @db.Uuid
+  customerUserId   String?   @map("customer_user_id") @db.Uuid
+  customerName     String    @map("customer_name")
+  customerDetails  String    @default("") @map("customer_details")
+  customerKey      String    @map("customer_key")
+  seller           Json?
+  currency         String
+  lines            Json
+  note             String    @default("")
+  subtotal         BigInt
+  taxRatePct       Decimal   @map("tax_rate_pct") @db.Decimal(5, 3)
+  tax              BigInt
+  total            BigInt
+  dueDate          DateTime? @map("due_date") @db.Date
+  issuedAt         DateTime? @map("issued_at") @db.Timestamptz
+  issuedOn         DateTime? @map("issued_on") @db.Date
+  state            String
+  paid             BigInt    @default(0)
+  credited         BigInt    @default(0)
+  creditedSubtotal BigInt    @default(0) @map("credited_subtotal")
+  pending          BigInt    @default(0)
+  depositToSettle  BigInt    @default(0) @map("deposit_to_settle")
+  seal             String?
+  entryCount       Int       @default(0) @map("entry_count")
+  voidedAt         DateTime? @map("voided_at") @db.Timestamptz
+  voidReason       String    @default("") @map("void_reason")
+  createdAt        DateTime  @map("created_at") @db.Timestamptz
+
+  @@unique([businessId, number])
+  @@map("invoices")
+}
+
+model Payment {
+  id             String    @id @db.Uuid
+  seq            BigInt    @default(autoincrement())
+  invoiceId      String    @map("invoice_id") @db.Uuid
+  businessId     String    @map("business_id") @db.Uuid
+  customerUserId String?   @map("customer_user_id") @db.Uuid
+  amount         BigInt
+  method         String
+  reference      String    @default("")
+  testCard       Boolean   @default(false) @map("test_card")
+  actorName      String    @map("actor_name")
+  createdAt      DateTime  @map("created_at") @db.Timestamptz
+  receivedOn     DateTime  @map("received_on") @db.Date
+  cardToken      String?   @map("card_token")
+  processorRef   String?   @map("processor_ref")
+  failureReason  String?   @map("failure_reason")
+  status         String
+  refunded       BigInt    @default(0)
+  reversedAt     DateTime? @map("reversed_at") @db.Timestamptz
+
+  @@map("payments")
+}
+
+model InvoiceEntry {
+  invoiceId      String   @map("invoice_id") @db.Uuid
+  position       Int
+  seq            BigInt   @default(autoincrement())
+  businessId     String   @map("business_id") @db.Uuid
+  customerUserId String?  @map("customer_user_id") @db.Uuid
+  kind           String
+  date           DateTime @db.Date
+  amount         BigInt
+  tax            BigInt
+  deposit        BigInt
+  balance        BigInt
+  paymentId      String?  @map("payment_id") @db.Uuid
+  method         String?
+  testCard       Boolean  @map("test_card")
+  reference      String
+  creditNumber   String?  @map("credit_number")
+  reason         String
+  actorName      String   @map("actor_name")
+  createdAt      DateTime @map("created_at") @db.Timestamptz
+  seal           String
+
+  @@id([invoiceId, position])
+  @@map("invoice_entries")
+}
+
+model CardRefund {
+  id        String @id @default(dbgenerated("gen_random_uuid()")) @db.Uuid
+  invoiceId String @map("invoice_id") @db.Uuid
+  position  Int
+  status    String
+
+  @@unique([invoiceId, position])
+  @@map("card_refunds")
+}
+
+model MoneyDay {
+  businessId String   @map("business_id") @db.Uuid
+  date       DateTime @db.Date
+  slot       BigInt   @default(autoincrement())
+  invoiced   BigInt
+  credited   BigInt
+  tax        BigInt
+  collected  BigInt
+  deposits   BigInt
+
+  @@id([businessId, date, slot])
+  @@map("money_days")
+}

@@ -1,0 +1,155 @@
+import type { Day, Instant } from '../common/days';
+import { PageQuery } from '../common/paging';
+import { IsDay, IsFlag, IsOneOf } from '../models';
+import type { Money } from '../numbers/money';
+import { IsCustomerKey } from './customers';
+import type { Seller } from './invoices';
+import { PAYMENT_METHODS, type PaymentMethod } from './payments';
+import type { EntryKind } from './standing';
+
+/** `pending` and `failed` are card attempts: listed only when asked for, and never counted. */
+export type LedgerKind = 'payment' | 'reversal' | 'refund' | 'pending' | 'failed';
+
+export interface LedgerEntry {
+  /** Unique in the ledger. */
+  id: string;
+  kind: LedgerKind;
+  /** Below zero for a reversal or refund. */
+  amount: Money;
+  currency: string;
+  date: Day;
+  invoiceId: string;
+  invoiceNumber: string;
+  customerName: string;
+  businessName: string;
+  paymentId: string;
+  method: PaymentMethod;
+  testCard: boolean;
+  reference: string;
+  /** Why it was reversed or refunded, or why it failed. */
+  reason: string;
+  actorName: string;
+  createdAt: Instant;
+}
+
+/** `collected` = `received` − `reversed` − `refunded`. */
+export interface LedgerTotals {
+  currency: string;
+  received: Money;
+  reversed: Money;
+  refunded: Money;
+  collected: Money;
+}
+
+/** The ledger, its totals and its export take the same query; the last two use only the filters. */
+export class LedgerQuery extends PageQuery {
+  @IsDay({ optional: true })
+  from?: Day;
+
+  @IsDay({ optional: true })
+  to?: Day;
+
+  @IsOneOf(PAYMENT_METHODS, { optional: true })
+  method?: PaymentMethod;
+
+  @IsCustomerKey({ optional: true })
+  customer?: string;
+
+  /** Also list pending and failed card attempts. */
+  @IsFlag({ optional: true })
+  attempts?: boolean;
+}
+
+/** Both ends count. One left out is open. */
+export class PeriodQuery {
+  @IsDay({ optional: true })
+  from?: Day;
+
+  @IsDay({ optional: true })
+  to?: Day;
+}
+
+/** `opening` + `invoiced` − `credited` − `collected` = `outstanding`. */
+export interface MoneySummary {
+  currency: string;
+  opening: Money;
+  /** With tax, less the period's voids. */
+  invoiced: Money;
+  credited: Money;
+  /** Less the tax on the period's voids and credits. */
+  tax: Money;
+  collected: Money;
+  outstanding: Money;
+  /** As of now, before tax. */
+  depositsToSettle: Money;
+}
+
+export interface MoneyMonth {
+  /** Its first day. */
+  month: Day;
+  invoiced: Money;
+  credited: Money;
+  collected: Money;
+}
+
+/** Twelve months, oldest first, ending with this one. */
+export interface MoneyChart {
+  currency: string;
+  months: MoneyMonth[];
+}
+
+/** An invoice falls in the last bucket whose `fromDaysLate` it has reached, or else in the first. */
+export const AGEING_BUCKETS = [
+  { key: 'current', label: 'Current', fromDaysLate: 0 },
+  { key: 'days_1_30', label: '1–30 days', fromDaysLate: 1 },
+  { key: 'days_31_60', label: '31–60 days', fromDaysLate: 31 },
+  { key: 'days_61_90', label: '61–90 days', fromDaysLate: 61 },
+  { key: 'over_90', label: 'Over 90 days', fromDaysLate: 91 },
+] as const;
+export type AgeingKey = (typeof AGEING_BUCKETS)[number]['key'];
+
+export const ageingKeyOf = (daysLate: number): AgeingKey =>
+  AGEING_BUCKETS.filter(({ fromDaysLate }) => daysLate >= fromDaysLate).at(-1)?.key ?? 'current';
+
+export interface Ageing {
+  currency: string;
+  asOf: Day;
+  total: Money;
+  /** All five, in the order of `AGEING_BUCKETS`. */
+  buckets: { key: AgeingKey; label: string; count: number; balance: Money }[];
+}
+
+export class StatementQuery extends PeriodQuery {
+  @IsCustomerKey()
+  customer!: string;
+}
+
+export const STATEMENT_ROW_LIMIT = 5000;
+
+export interface StatementRow {
+  kind: EntryKind;
+  date: Day;
+  invoiceId: string;
+  invoiceNumber: string;
+  creditNumber: string | null;
+  method: PaymentMethod | null;
+  testCard: boolean;
+  reference: string;
+  /** What it adds to the customer's debt: below zero for a payment, credit or void. */
+  amount: Money;
+  balance: Money;
+  seal: string;
+}
+
+export interface Statement {
+  seller: Seller;
+  customerName: string;
+  customerDetails: string;
+  currency: string;
+  from: Day | null;
+  to: Day;
+  opening: Money;
+  closing: Money;
+  /** Oldest first. */
+  rows: StatementRow[];
+}
