@@ -22,7 +22,7 @@ export type InvoiceState = (typeof INVOICE_STATES)[number];
 
 export type InvoiceSourceType = 'rental' | 'work_order' | 'manual';
 
-export const INVOICE_LINE_KINDS = ['charge', 'labour', 'part', 'deposit'] as const;
+export const INVOICE_LINE_KINDS = ['charge', 'hire', 'labour', 'part', 'deposit'] as const;
 export type InvoiceLineKind = (typeof INVOICE_LINE_KINDS)[number];
 
 export const DEFAULT_DAYS_TO_PAY = 14;

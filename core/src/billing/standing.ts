@@ -42,8 +42,10 @@ export const balanceOf = ({
 export const isOpenInvoice = (state: InvoiceState): boolean =>
   state === 'sent' || state === 'partially_paid';
 
-export const isInvoiceOverdue = (invoice: Pick<Invoice, 'state' | 'dueDate'>, today: Day): boolean =>
-  isOpenInvoice(invoice.state) && invoice.dueDate !== null && invoice.dueDate < today;
+export const isInvoiceOverdue = (
+  invoice: Pick<Invoice, 'state' | 'dueDate'>,
+  today: Day,
+): boolean => isOpenInvoice(invoice.state) && invoice.dueDate !== null && invoice.dueDate < today;
 
 export const depositOn = (lines: readonly InvoiceLine[]): Money =>
   sumOf(lines.filter(({ kind }) => kind === 'deposit').map(lineAmount));
