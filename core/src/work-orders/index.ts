@@ -1,1 +1,2 @@
-export {};
+export * from './states';
+export * from './work-orders';

@@ -1,0 +1,108 @@
+import type { Day, Instant } from '../common/days';
+import { LIMITS } from '../common/limits';
+import { PageQuery } from '../common/paging';
+import { IsHourMeter, MAINTENANCE_TYPES, type MaintenanceType } from '../machines';
+import { IsDay, IsId, IsListOf, IsMoney, IsOneOf, IsQuantity, IsText, PartialOf } from '../models';
+import type { Money } from '../numbers';
+import { MeterRequest } from '../rentals';
+import { WORK_ORDER_STATES, type WorkOrderState } from './states';
+
+export const WORK_LINE_KINDS = ['labour', 'part'] as const;
+export type WorkLineKind = (typeof WORK_LINE_KINDS)[number];
+
+export const WORK_LINE_KIND_LABELS: Record<WorkLineKind, string> = {
+  labour: 'Labour',
+  part: 'Part',
+};
+
+export class WorkLine {
+  @IsOneOf(WORK_LINE_KINDS)
+  kind!: WorkLineKind;
+
+  @IsText({ max: 500, whenMissing: 'Describe the work or the part.' })
+  description!: string;
+
+  @IsQuantity({ whenMissing: 'Enter the hours or the quantity.' })
+  qty!: number;
+
+  @IsMoney({ whenMissing: 'Enter a price, or 0.' })
+  unitPrice!: Money;
+}
+
+export interface WorkOrder {
+  id: string;
+  businessId: string;
+  machineId: string;
+  machine: { name: string; serial: string; hourMeter: number };
+  number: string;
+  title: string;
+  description: string;
+  assigneeUserId: string | null;
+  assigneeName: string | null;
+  dueDate: Day | null;
+  /** Unfinished, and past its due date. */
+  overdue: boolean;
+  state: WorkOrderState;
+  lines: WorkLine[];
+  subtotal: Money;
+  currency: string;
+  /** The invoice that is not void. Mechanics and operators get neither this nor `invoiced`. */
+  invoiceId?: string | null;
+  /** An invoice, even a void one, refers to this order, so it can only be archived. */
+  invoiced?: boolean;
+  archived: boolean;
+  createdAt: Instant;
+}
+
+export class TakeOutOfServiceRequest {
+  @IsText({ max: 200, whenMissing: 'Say what needs doing.' })
+  title!: string;
+
+  @IsText({ max: 4000, optional: true })
+  description?: string;
+
+  @IsId({ optional: true, nullable: true })
+  assigneeUserId?: string | null;
+
+  @IsDay({ optional: true, nullable: true })
+  dueDate?: Day | null;
+}
+
+export class CreateWorkOrderRequest extends TakeOutOfServiceRequest {
+  @IsId({ whenMissing: 'Choose a machine.' })
+  machineId!: string;
+
+  @IsListOf(WorkLine, { max: LIMITS.lines, noun: 'line', optional: true })
+  lines?: WorkLine[];
+}
+
+export class UpdateWorkOrderRequest extends PartialOf(CreateWorkOrderRequest) {}
+
+export class CompleteWorkOrderRequest extends MeterRequest {
+  @IsOneOf(MAINTENANCE_TYPES, { optional: true })
+  type?: MaintenanceType;
+
+  @IsDay({ optional: true, nullable: true })
+  nextDueDate?: Day | null;
+
+  @IsHourMeter({ optional: true, nullable: true })
+  nextDueHours?: number | null;
+}
+
+/** `unfinished`: open or in progress. */
+export const WORK_ORDER_VIEWS = ['unfinished', 'archived'] as const;
+export type WorkOrderView = (typeof WORK_ORDER_VIEWS)[number];
+
+export class WorkOrderQuery extends PageQuery {
+  @IsOneOf(WORK_ORDER_STATES, { optional: true })
+  state?: WorkOrderState;
+
+  @IsOneOf(WORK_ORDER_VIEWS, { optional: true })
+  view?: WorkOrderView;
+
+  @IsId({ optional: true })
+  assigneeUserId?: string;
+
+  @IsId({ optional: true })
+  machineId?: string;
+}
