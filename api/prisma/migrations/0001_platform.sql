@@ -25,6 +25,7 @@ CREATE TABLE idempotency_keys (
   user_id uuid NOT NULL,
   key text NOT NULL,
   fingerprint text NOT NULL,
+  status integer NOT NULL,
   answer text,
   PRIMARY KEY (user_id, key)
 );

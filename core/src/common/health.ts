@@ -4,7 +4,7 @@ export type ServerMode = 'trial' | 'live';
 export interface Health {
   status: 'ok';
   mode: ServerMode;
-  /** `test`: the test cards work for this caller. `gateway`: a real gateway is plugged in. */
+  /** `test`: a trial server, which takes the test cards. `gateway`: a real gateway is plugged in. */
   cards: 'test' | 'gateway' | 'none';
   mail: Delivery;
   texts: Delivery;

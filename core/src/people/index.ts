@@ -1,2 +1,3 @@
 export * from './accounts';
 export * from './businesses';
+export * from './notifications';

@@ -1,0 +1,52 @@
+model User {
+  id           String       @id @default(uuid()) @db.Uuid
+  email        String?      @unique
+  phone        String?      @unique
+  displayName  String       @map("display_name")
+  passwordHash String?      @map("password_hash")
+  createdAt    DateTime     @map("created_at") @db.Timestamptz
+  sessions     Session[]
+  memberships  Membership[]
+
+  @@map("users")
+}
+
+model Session {
+  id        String   @id @default(uuid()) @db.Uuid
+  userId    String   @map("user_id") @db.Uuid
+  createdAt DateTime @map("created_at") @db.Timestamptz
+  user      User     @relation(fields: [userId], references: [id])
+
+  @@map("sessions")
+}
+
+model Business {
+  id          String       @id @default(uuid()) @db.Uuid
+  ownerUserId String       @map("owner_user_id") @db.Uuid
+  name        String
+  currency    String
+  taxRatePct  Decimal      @map("tax_rate_pct") @db.Decimal(5, 3)
+  timeZone    String       @map("time_zone")
+  address     String       @default("")
+  taxNumber   String       @default("") @map("tax_number")
+  howToPay    String       @default("") @map("how_to_pay")
+  createdAt   DateTime     @map("created_at") @db.Timestamptz
+  memberships Membership[]
+
+  @@map("businesses")
+}
+
+model Membership {
+  id          String   @id @default(uuid()) @db.Uuid
+  seq         BigInt   @default(autoincrement())
+  businessId  String   @map("business_id") @db.Uuid
+  userId      String?  @map("user_id") @db.Uuid
+  role        String
+  status      String
+  inviteEmail String?  @map("invite_email")
+  createdAt   DateTime @map("created_at") @db.Timestamptz
+  business    Business @relation(fields: [businessId], references: [id])
+  user        User?    @relation(fields: [userId], references: [id])
+
+  @@map("memberships")
+}

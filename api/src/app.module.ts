@@ -1,0 +1,44 @@
+import { Module, type DynamicModule } from '@nestjs/common';
+import { PlatformModule, type Surroundings } from './common/platform.module';
+import { AuthModule } from './auth/auth.module';
+import { BillingModule } from './billing/billing.module';
+import { BusinessesModule } from './businesses/businesses.module';
+import { DashboardModule } from './dashboard/dashboard.module';
+import { HealthModule } from './health/health.module';
+import { ListingsModule } from './listings/listings.module';
+import { MachinesModule } from './machines/machines.module';
+import { MaintenanceModule } from './maintenance/maintenance.module';
+import { MembershipsModule } from './memberships/memberships.module';
+import { NotificationsModule } from './notifications/notifications.module';
+import { PhotosModule } from './photos/photos.module';
+import { PlacesModule } from './places/places.module';
+import { RatingsModule } from './ratings/ratings.module';
+import { RentalsModule } from './rentals/rentals.module';
+import { ReportsModule } from './reports/reports.module';
+import { WorkOrdersModule } from './work-orders/work-orders.module';
+
+@Module({
+  imports: [
+    AuthModule,
+    BillingModule,
+    BusinessesModule,
+    DashboardModule,
+    HealthModule,
+    ListingsModule,
+    MachinesModule,
+    MaintenanceModule,
+    MembershipsModule,
+    NotificationsModule,
+    PhotosModule,
+    PlacesModule,
+    RatingsModule,
+    RentalsModule,
+    ReportsModule,
+    WorkOrdersModule,
+  ],
+})
+export class AppModule {
+  static around(surroundings: Surroundings): DynamicModule {
+    return { module: AppModule, imports: [PlatformModule.around(surroundings)] };
+  }
+}

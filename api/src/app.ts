@@ -1,0 +1,56 @@
+import 'reflect-metadata';
+import { join } from 'node:path';
+import { ConsoleLogger, Logger } from '@nestjs/common';
+import { NestFactory } from '@nestjs/core';
+import type { NestExpressApplication } from '@nestjs/platform-express';
+import type { RequestHandler } from 'express';
+import helmet from 'helmet';
+import { AppModule } from './app.module';
+import { serveOpenApi } from './common/http/openapi';
+import { webApp } from './common/http/web-app';
+import type { Surroundings } from './common/platform.module';
+
+const WEB_BUILD = join(__dirname, '../../mobile/dist/web');
+
+const securityHeaders = helmet({
+  contentSecurityPolicy: {
+    directives: {
+      // Picked photos are blobs until they are sent.
+      'img-src': ["'self'", 'data:', 'blob:'],
+      'connect-src': ["'self'", 'data:', 'blob:'],
+      'font-src': ["'self'", 'data:'],
+      'style-src': ["'self'", "'unsafe-inline'"],
+      // A trial on the local network is plain HTTP.
+      'upgrade-insecure-requests': null,
+    },
+  },
+});
+
+/** Answers hold people's money figures, which no cache should keep. Photos set their own rule. */
+const noStore: RequestHandler = (_request, response, next) => {
+  response.setHeader('Cache-Control', 'no-store');
+  next();
+};
+
+/** The API and the web app, ready to listen. `front` runs before everything else. */
+export async function createApp(
+  surroundings: Surroundings,
+  front?: RequestHandler,
+): Promise<NestExpressApplication> {
+  const { LOG_LEVEL, TRUSTED_PROXIES } = surroundings.settings;
+  const app = await NestFactory.create<NestExpressApplication>(AppModule.around(surroundings), {
+    // Bodies are read after the guard, since permission is judged first.
+    bodyParser: false,
+    abortOnError: false,
+    logger: false,
+  });
+  app.set('etag', false).set('trust proxy', TRUSTED_PROXIES).disable('x-powered-by');
+  if (front) app.use(front);
+  app.use(securityHeaders, webApp(WEB_BUILD), noStore);
+  app.setGlobalPrefix('api/v1');
+  serveOpenApi(app);
+  await app.init();
+  // Only now, or Nest would list every route at each start.
+  Logger.overrideLogger(new ConsoleLogger({ json: true, logLevels: [LOG_LEVEL] }));
+  return app;
+}

@@ -1,0 +1,73 @@
+import {
+  Catch,
+  HttpException,
+  Logger,
+  type ArgumentsHost,
+  type ExceptionFilter,
+} from '@nestjs/common';
+import type { Response } from 'express';
+import { isOutage, sqlStateOf } from '../../database/sql-errors';
+import type { ApiRequest } from '../access/actor';
+import { ApiError, notFound, wrongState } from '../api-error';
+import { Idempotency } from '../writes/idempotency';
+
+function toApiError(error: unknown): ApiError {
+  if (error instanceof ApiError) return error;
+  if (error instanceof HttpException && error.getStatus() < 500) {
+    return error.getStatus() === 404
+      ? notFound('address')
+      : new ApiError('invalid', 'The request cannot be read.');
+  }
+  if (isOutage(error)) {
+    return new ApiError(
+      'unavailable',
+      'The server cannot reach its storage just now. Try again shortly.',
+    );
+  }
+  // The database backs the rules that a race could break.
+  const state = sqlStateOf(error);
+  if (state === '23505') return new ApiError('already_exists', 'That already exists.');
+  if (state === '23503')
+    return wrongState('Something that this needs has just changed. Try again.');
+  if (state === '22003') return new ApiError('invalid', 'A number is too large.');
+  return new ApiError('internal', 'Something went wrong on the server.');
+}
+
+/** Gives every failure the one error shape. */
+@Catch()
+export class ErrorFilter implements ExceptionFilter {
+  private readonly logger = new Logger('Request');
+
+  constructor(private readonly idempotency: Idempotency) {}
+
+  async catch(error: unknown, host: ArgumentsHost): Promise<void> {
+    const request = host.switchToHttp().getRequest<ApiRequest>();
+    const response = host.switchToHttp().getResponse<Response>();
+    let refusal = toApiError(error);
+    if (refusal.status >= 500) this.log(error, request);
+    if (response.headersSent) return void response.destroy();
+
+    try {
+      const first = await this.idempotency.firstAnswer(request, response, refusal);
+      if (first) return void response.status(first.status).type('json').send(first.answer);
+    } catch (lookupError) {
+      refusal = toApiError(lookupError);
+    }
+    response.status(refusal.status).json(refusal.body);
+  }
+
+  // Messages can quote what was sent, so only the kind of error and its place are logged.
+  private log(error: unknown, request: ApiRequest): void {
+    const { name, stack = '' } = error instanceof Error ? error : new Error();
+    const route = (request.route as { path?: string } | undefined)?.path;
+    const frames = stack.split('\n').filter((line) => line.startsWith('    at '));
+    this.logger.error({
+      method: request.method,
+      route,
+      error: name,
+      sqlState: sqlStateOf(error),
+      frames,
+    });
+    this.logger.debug(String(error));
+  }
+}

@@ -1,0 +1,96 @@
+import { createHash } from 'node:crypto';
+import { Injectable } from '@nestjs/common';
+import type { Response } from 'express';
+import { configure } from 'safe-stable-stringify';
+import { Database } from '../../database/database';
+import { sql } from '../../database/sql';
+import type { ApiRequest } from '../access/actor';
+import { ApiError, invalid } from '../api-error';
+import { readJson } from '../http/body';
+
+export interface StoredAnswer {
+  status: number;
+  answer: string | null;
+}
+
+export interface RequestKey {
+  userId: string;
+  key: string;
+}
+
+const MAX_KEY_LENGTH = 255;
+
+// A repeat can be refused for what its first run changed, but never for lack of permission.
+const REFUSALS_OF_A_REPEAT = [400, 404, 409];
+
+const canonical = configure({ maximumDepth: 8 });
+
+const keyReused = (): ApiError =>
+  new ApiError('key_reused', 'This Idempotency-Key was already used for a different request.');
+
+function fingerprint({ method, path, query, body, file }: ApiRequest): string {
+  // A quick hash of a password would undo the slow one that guards it.
+  const withoutPasswords = (name: string, value: unknown): unknown =>
+    /password/i.test(name) ? '' : value;
+  return createHash('sha256')
+    .update(canonical([method, path, query, body], withoutPasswords) ?? '')
+    .update(file?.buffer ?? '')
+    .digest('base64');
+}
+
+export const isWrite = ({ method }: ApiRequest): boolean => method !== 'GET' && method !== 'HEAD';
+
+export function keyOf(request: ApiRequest): RequestKey | undefined {
+  const key = request.get('Idempotency-Key');
+  if (!key || !request.actor || !isWrite(request)) return undefined;
+  if (key.length > MAX_KEY_LENGTH) {
+    throw invalid({ idempotencyKey: `Use at most ${MAX_KEY_LENGTH} characters.` });
+  }
+  return { userId: request.actor.userId, key };
+}
+
+/**
+ * A write runs first and stores its key last, in the same transaction, which costs a new request
+ * one statement. A repeat is refused, by the rules or by its key, and then gets the first answer.
+ */
+@Injectable()
+export class Idempotency {
+  constructor(private readonly db: Database) {}
+
+  async store(
+    { userId, key }: RequestKey,
+    request: ApiRequest,
+    { status, answer }: StoredAnswer,
+  ): Promise<void> {
+    const stored = await this.db.row(sql`
+      INSERT INTO idempotency_keys (user_id, key, fingerprint, status, answer)
+      VALUES (${userId}, ${key}, ${fingerprint(request)}, ${status}, ${answer})
+      ON CONFLICT DO NOTHING RETURNING status`);
+    if (!stored) throw keyReused();
+  }
+
+  async amend({ userId, key }: RequestKey, { status, answer }: StoredAnswer): Promise<void> {
+    await this.db.rows(sql`
+      UPDATE idempotency_keys SET status = ${status}, answer = ${answer}
+      WHERE user_id = ${userId} AND key = ${key}`);
+  }
+
+  /** The answer that this request had before, if it is a repeat. */
+  async firstAnswer(
+    request: ApiRequest,
+    response: Response,
+    refusal: ApiError,
+  ): Promise<StoredAnswer | undefined> {
+    const given = REFUSALS_OF_A_REPEAT.includes(refusal.status) && keyOf(request);
+    if (!given) return undefined;
+    const first = await this.db.row<StoredAnswer & { fingerprint: string }>(sql`
+      SELECT fingerprint, status, answer FROM idempotency_keys
+      WHERE user_id = ${given.userId} AND key = ${given.key}`);
+    if (!first) return undefined;
+    // The guard refuses before the body is read: a deleted record's upload can only be refused.
+    if (request.is('multipart') && !request.file) return undefined;
+    if (request.body === undefined) await readJson(request, response);
+    if (first.fingerprint !== fingerprint(request)) throw keyReused();
+    return first;
+  }
+}

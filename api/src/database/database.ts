@@ -1,0 +1,110 @@
+import { AsyncLocalStorage } from 'node:async_hooks';
+import { Logger } from '@nestjs/common';
+import { PrismaPg } from '@prisma/adapter-pg';
+import type { PoolClient } from 'pg';
+import type { Connection } from './connection';
+import { PrismaClient, type Prisma } from './generated/client';
+import { ROW_TYPES } from './row-types';
+import type { Sql } from './sql';
+
+type Task = () => Promise<unknown>;
+
+interface Scope {
+  client?: PoolClient;
+  prisma?: Prisma.TransactionClient;
+  afterCommit: Task[];
+}
+
+// With the defaults, transactions that queue for the embedded database's one connection give up.
+const PATIENCE = { maxWait: 120_000, timeout: 3_600_000 };
+
+/** Prisma's models and plain SQL. Both run in the current transaction, if there is one. */
+export class Database {
+  private readonly logger = new Logger(Database.name);
+  private readonly scopes = new AsyncLocalStorage<Scope>();
+  private readonly statementNames = new Map<string, string>();
+  private readonly background = new Set<Promise<unknown>>();
+  private readonly root: PrismaClient;
+
+  constructor(readonly connection: Connection) {
+    this.root = new PrismaClient({
+      adapter: new PrismaPg(connection.pool),
+      transactionOptions: PATIENCE,
+    });
+    connection.pool.onCheckOut = (client) => {
+      const scope = this.scopes.getStore();
+      if (scope) scope.client ??= client;
+    };
+  }
+
+  get prisma(): Prisma.TransactionClient {
+    return this.open?.prisma ?? this.root;
+  }
+
+  /** Each text is prepared once on a connection, so pass lists as one array: `= ANY(${ids})`. */
+  async rows<Row extends object>({ text, values }: Sql): Promise<Row[]> {
+    const name = this.statementNames.get(text) ?? `s${this.statementNames.size}`;
+    this.statementNames.set(text, name);
+    const runner = this.open?.client ?? this.connection.pool;
+    return (await runner.query<Row>({ name, text, values, types: ROW_TYPES })).rows;
+  }
+
+  async row<Row extends object>(query: Sql): Promise<Row | undefined> {
+    return (await this.rows<Row>(query))[0];
+  }
+
+  /** For a query that always gives a row. */
+  async one<Row extends object>(query: Sql): Promise<Row> {
+    const row = await this.row<Row>(query);
+    if (!row) throw new Error('The query gave no row');
+    return row;
+  }
+
+  /** Joins the current transaction, or opens one. */
+  async transaction<Result>(work: () => Promise<Result>): Promise<Result> {
+    if (this.open) return work();
+    const scope: Scope = { afterCommit: [] };
+    const result = await this.scopes.run(scope, () =>
+      this.root.$transaction(async (prisma) => {
+        scope.prisma = prisma;
+        try {
+          return await work();
+        } finally {
+          scope.prisma = undefined;
+        }
+      }),
+    );
+    scope.afterCommit.forEach((task) => this.afterCommit(task));
+    return result;
+  }
+
+  /** Starts `task` once the current transaction has committed. Its failure undoes nothing. */
+  afterCommit(task: Task): void {
+    if (this.open) return void this.open.afterCommit.push(task);
+    const running = task()
+      .catch((error: unknown) => this.logger.warn(`Work after a commit failed: ${String(error)}`))
+      .finally(() => this.background.delete(running));
+    this.background.add(running);
+  }
+
+  /** Resolves once all work started by `afterCommit` has ended. */
+  async settled(): Promise<void> {
+    while (this.background.size > 0) await Promise.all(this.background);
+  }
+
+  /** After a bulk write, so that the planner does not go by the table's old size. */
+  analyzeAfterCommit(...tables: string[]): void {
+    this.afterCommit(() => this.connection.pool.query(`ANALYZE ${tables.join(', ')}`));
+  }
+
+  async close(): Promise<void> {
+    await this.settled();
+    await this.root.$disconnect();
+    await this.connection.close();
+  }
+
+  private get open(): Scope | undefined {
+    const scope = this.scopes.getStore();
+    return scope?.prisma && scope;
+  }
+}

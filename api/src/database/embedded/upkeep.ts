@@ -1,0 +1,28 @@
+import { Logger } from '@nestjs/common';
+import type { Pool } from 'pg';
+
+const EVERY_MS = 30_000;
+
+/** The embedded engine has no background workers, so this does what theirs would. */
+export async function tidy(pool: Pool): Promise<void> {
+  await pool.query('SELECT pg_stat_force_next_flush()');
+  const { rows } = await pool.query<{ name: string }>(`
+    SELECT relid::regclass::text AS name FROM pg_stat_user_tables JOIN pg_class ON oid = relid
+    WHERE n_mod_since_analyze > 200 + reltuples / 10`);
+  for (const { name } of rows) await pool.query(`VACUUM (ANALYZE) ${name}`);
+  await pool.query('CHECKPOINT');
+}
+
+/** Returns the function that stops it. */
+export function scheduleUpkeep(pool: Pool): () => Promise<void> {
+  let running = Promise.resolve();
+  const timer = setInterval(() => {
+    running = running
+      .then(() => tidy(pool))
+      .catch((error: unknown) => new Logger('Upkeep').warn(String(error)));
+  }, EVERY_MS).unref();
+  return () => {
+    clearInterval(timer);
+    return running;
+  };
+}

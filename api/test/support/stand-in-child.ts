@@ -1,0 +1,13 @@
+import { startStandIn } from './stand-in';
+
+void startStandIn().then((standIn) => {
+  process.on('message', async ({ id, method, args }) => {
+    try {
+      process.send({ id, result: await standIn[method](...args) });
+    } catch (error) {
+      process.send({ id, error: String(error) });
+    }
+  });
+  process.on('disconnect', () => standIn.close().finally(() => process.exit()));
+  process.send({ url: standIn.url });
+});
