@@ -52,6 +52,9 @@ export interface LoadState {
   refresh: () => void;
 }
 
+/** For a hook that has something to show although its own request has no answer. */
+export const SHOWN = { failure: null, isLoading: false } as const;
+
 interface Fetching {
   error: unknown;
   isEnabled: boolean;

@@ -1,10 +1,13 @@
-import type { SignedIn } from '@rigyard/core';
+import { can, type SignedIn } from '@rigyard/core';
 import { replaceEqualDeep } from '@tanstack/react-query';
 import { forgetRequestKeys } from '@/api/request-keys';
 import { getMe, revokeToken } from '@/api/session';
 import { CACHE_PREFIX, removeUnder } from '@/lib/stored';
+import { refreshFleet } from './fleet-copy';
 import { queryClient, refetchVisible } from './query-client';
+import { closeQueue, eraseQueue, flushQueue, openQueue } from './queue/store';
 import {
+  membershipOf,
   NO_ACCOUNT,
   readSession,
   replaceSession,
@@ -19,12 +22,22 @@ let opened: { userId: string; cache: StoredCache } | undefined;
 /** Puts one account's cache and queue in memory, in place of any other's. */
 async function openAccount(userId: string | null): Promise<void> {
   if (opened?.userId === userId) return;
+  await closeQueue();
   await opened?.cache.close();
   opened = undefined;
   queryClient.clear();
   if (userId === null) return;
   opened = { userId, cache: new StoredCache(queryClient, userId) };
-  await opened.cache.open();
+  await Promise.all([opened.cache.open(), openQueue(userId)]);
+}
+
+/** Sends what is waiting, then readies the fleet for the next time there is no signal. */
+export async function catchUp(): Promise<void> {
+  await flushQueue();
+  const membership = membershipOf(useSessionStore.getState());
+  if (membership && can(membership.role, 'machines.view')) {
+    await refreshFleet(membership.businessId);
+  }
 }
 
 export const saveCache = async (): Promise<void> => opened?.cache.flush();
@@ -87,5 +100,9 @@ export async function signOut(): Promise<void> {
   revokeToken(token).catch(() => {});
   await replaceSession(null, NO_ACCOUNT);
   await openAccount(null);
-  await Promise.all([removeUnder(CACHE_PREFIX), forgetRequestKeys(me.user.id)]);
+  await Promise.all([
+    removeUnder(CACHE_PREFIX),
+    forgetRequestKeys(me.user.id),
+    eraseQueue(me.user.id),
+  ]);
 }

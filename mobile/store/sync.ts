@@ -2,13 +2,14 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { Health } from '@rigyard/core';
 import { AppState } from 'react-native';
 import { getHealth } from '@/api/session';
+import { keepAppFiles } from '@/lib/app-files';
 import { OFFLINE } from '@/lib/failure';
 import { onNetworkChange } from '@/lib/network-changes';
 import { onStoredElsewhere } from '@/lib/other-tabs';
 import { readStored } from '@/lib/stored';
-import { refreshEverything, refreshMe, restoreSession, saveCache } from './account';
+import { catchUp, refreshEverything, refreshMe, restoreSession, saveCache } from './account';
 import { useConnectionStore } from './connection';
-import { SESSION_KEY } from './session';
+import { membershipOf, SESSION_KEY, useSessionStore } from './session';
 
 const HEALTH_KEY = 'rigyard/health';
 const PROBE_EVERY_MS = 3000;
@@ -32,6 +33,16 @@ export async function requireConnection(): Promise<void> {
   if (useConnectionStore.getState().isOffline) throw OFFLINE;
 }
 
+async function resume(): Promise<void> {
+  await Promise.all([catchUp(), refreshEverything()]);
+}
+
+const watchSession = (): (() => void) =>
+  useSessionStore.subscribe((now, before) => {
+    const hasMoved = membershipOf(now)?.id !== membershipOf(before)?.id;
+    if (now.token && (now.token !== before.token || hasMoved)) void catchUp();
+  });
+
 function watchConnection(): () => void {
   let probing: ReturnType<typeof setInterval> | undefined;
   const follow = (isOffline: boolean): void => {
@@ -42,7 +53,7 @@ function watchConnection(): () => void {
   const unsubscribe = useConnectionStore.subscribe(({ isOffline }, before) => {
     if (isOffline === before.isOffline) return;
     follow(isOffline);
-    if (!isOffline) void refreshEverything();
+    if (!isOffline) void resume();
   });
   return () => {
     clearInterval(probing);
@@ -54,15 +65,17 @@ async function start(): Promise<void> {
   const [health] = await Promise.all([readStored<Health>(HEALTH_KEY), restoreSession()]);
   if (health) useConnectionStore.setState({ health });
   await Promise.all([probe(), refreshMe()]);
+  keepAppFiles();
 }
 
 /** Restores the session, then keeps the app in step with the server until it is stopped. */
 export function startSync(): () => void {
   const foreground = AppState.addEventListener('change', (state) => {
-    void (state === 'active' ? refreshEverything() : saveCache());
+    void (state === 'active' ? resume() : saveCache());
   });
   const stops = [
     watchConnection(),
+    watchSession(),
     onNetworkChange(() => void probe()),
     onStoredElsewhere(SESSION_KEY, () => void restoreSession()),
     () => foreground.remove(),

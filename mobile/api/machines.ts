@@ -1,0 +1,9 @@
+import type { Machine, MachineListQuery, Page } from '@rigyard/core';
+import { api } from './client';
+
+// Changes go through the queue: see queued.ts.
+
+export const listMachines = (businessId: string, query: MachineListQuery): Promise<Page<Machine>> =>
+  api.get(`/businesses/${businessId}/machines`, query);
+
+export const getMachine = (id: string): Promise<Machine> => api.get(`/machines/${id}`);

@@ -1,0 +1,12 @@
+import type { MaintenanceRecord, Page } from '@rigyard/core';
+import { api } from './client';
+
+// Changes go through the queue: see queued.ts.
+
+export const listMaintenance = (
+  machineId: string,
+  cursor?: string,
+): Promise<Page<MaintenanceRecord>> => api.get(`/machines/${machineId}/maintenance`, { cursor });
+
+export const getMaintenanceRecord = (id: string): Promise<MaintenanceRecord> =>
+  api.get(`/maintenance/${id}`);

@@ -1,0 +1,99 @@
+import { filterMachines, type MachineFilter } from '@rigyard/core';
+import { hashKey, skipToken, useQuery } from '@tanstack/react-query';
+import { useMemo } from 'react';
+import { useShallow } from 'zustand/react/shallow';
+import { hidesRecord } from '@/lib/failure';
+import { useConnectionStore } from '@/store/connection';
+import { fetchMachine, fetchMachinePage, findInFleets, fleetKey } from '@/store/fleet-copy';
+import type { FleetCopy } from '@/store/fleet-copy';
+import { machinesWith, type ShownMachine } from '@/store/queue/overlay';
+import { KEYS } from '@/store/queue/settle';
+import { useQueueStore } from '@/store/queue/store';
+import { usePagedList, type PagedList } from './use-paged-list';
+import { useRecord, type Loaded } from './use-record';
+import { SHOWN, useScreenQuery } from './use-screen-query';
+import { useBusiness, useToday } from './use-session';
+import { retryItem, useQueued } from './waiting';
+
+export { createMachine, deleteMachine, setPhotos, updateMachine } from '@/store/queue/edits';
+export type { ShownMachine, Unsent } from '@/store/queue/overlay';
+
+const useFleetCopy = (businessId?: string): FleetCopy | undefined =>
+  useQuery<FleetCopy>({ ...useScreenQuery(fleetKey(businessId)), queryFn: skipToken }).data;
+
+/** The server says which machines match. Until it does, and offline, the device's copy answers. */
+export function useMachines(filter: MachineFilter): PagedList<ShownMachine> {
+  const businessId = useBusiness().business?.id;
+  const today = useToday();
+  const isOffline = useConnectionStore((connection) => connection.isOffline);
+  const filterKey = hashKey([filter]);
+  const list = usePagedList(
+    [...KEYS.machineLists(businessId), filterKey],
+    (cursor) => fetchMachinePage(businessId ?? '', filter, cursor),
+    { enabled: businessId !== undefined },
+  );
+  const copy = useFleetCopy(businessId);
+  const queued = useQueued((item) => item.businessId === businessId);
+  const photoUris = useQueueStore((queue) => queue.photoUris);
+
+  const isDenied = hidesRecord(list.failure);
+  const isFromCopy = copy !== undefined && (isOffline || !list.first);
+  const shown = useMemo(() => {
+    if (isDenied) return [];
+    const latest = new Map(copy?.machines.map((machine) => [machine.id, machine]));
+    const rows = isFromCopy ? copy.machines : list.items.map((row) => latest.get(row.id) ?? row);
+    return machinesWith(rows, queued, photoUris);
+  }, [isDenied, isFromCopy, copy, list.items, queued, photoUris]);
+  const items = useMemo(
+    () => filterMachines(shown, (JSON.parse(filterKey) as [MachineFilter])[0], today),
+    [shown, filterKey, today],
+  );
+
+  const isAnswered = items.length > 0 || (!isDenied && isOffline && Boolean(copy?.readAt));
+  return {
+    ...list,
+    ...(isAnswered && SHOWN),
+    items,
+    first: list.first || isAnswered ? { items, nextCursor: null } : undefined,
+    hasMore: list.hasMore && !isFromCopy,
+  };
+}
+
+export function useMachine(id: string | undefined): Loaded<ShownMachine> {
+  const queued = useQueued(({ machineId }) => machineId === id);
+  const photoUris = useQueueStore((queue) => queue.photoUris);
+  const isLocal = queued.some(({ kind }) => kind === 'createMachine');
+  const record = useRecord(KEYS.machine(id), () => fetchMachine(id ?? ''), {
+    enabled: id !== undefined && !isLocal,
+    seed: () => findInFleets(id ?? ''),
+  });
+  // Lists and sent edits reach the copy too, so it is never older than the record.
+  const copy = useFleetCopy(record.data?.businessId);
+  const latest = copy?.machines.find((machine) => machine.id === id) ?? record.data;
+  const data = useMemo(
+    () => machinesWith(latest ? [latest] : [], queued, photoUris)[0],
+    [latest, queued, photoUris],
+  );
+  return { ...record, ...(data && SHOWN), data };
+}
+
+export interface PhotoUpload {
+  /** From 0 to 1 while it is being sent, and null while it waits. */
+  progress: number | null;
+  problem: string | null;
+  retry: () => void;
+}
+
+/** Null for a photo that is not in the queue. */
+export function usePhotoUpload(uri: string): PhotoUpload | null {
+  const [item, progress] = useQueueStore(
+    useShallow(({ items, photoUris, upload }) => {
+      const own = items.find(
+        (other) => other.kind === 'addPhoto' && photoUris[other.photo] === uri,
+      );
+      return [own, upload && upload.itemId === own?.id ? upload.progress : null] as const;
+    }),
+  );
+  if (!item) return null;
+  return { progress, problem: item.refusal?.message ?? null, retry: () => void retryItem(item) };
+}

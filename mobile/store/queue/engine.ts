@@ -1,0 +1,216 @@
+import type { Machine } from '@rigyard/core';
+import { isRefusal, toFailure, type ApiFailure } from '../../lib/failure';
+import { isDeletion, QUEUE_VERSION, type Draft, type PhotoRef, type QueueItem } from './items';
+import * as rules from './rules';
+
+/** All that the queue needs of the device and the server. */
+export interface QueuePorts {
+  load: () => Promise<QueueItem[]>;
+  /** Items are stored one by one, so that two tabs never write over each other's. */
+  put: (item: QueueItem) => Promise<void>;
+  remove: (item: QueueItem) => Promise<void>;
+  /** Throws an `ApiFailure`. */
+  send: (item: QueueItem) => Promise<unknown>;
+  newId: () => string;
+  inOneTab: (work: () => Promise<void>) => Promise<void>;
+  onChange: (items: QueueItem[]) => void | Promise<void>;
+  /** Runs before the item leaves the queue, so that its change never drops off the screen. */
+  onSent: (item: QueueItem, answer: unknown) => void | Promise<void>;
+  /** A run has ended, in which the server took or refused something. */
+  onProgress: () => void;
+}
+
+const FIRST_WAIT_MS = 1000;
+const LONGEST_WAIT_MS = 60_000;
+/** After this many server faults in a row an item steps aside, so that it cannot jam the rest. */
+const MOST_FAULTS = 5;
+
+/** One account's unsent edits: stored first, then sent in order, each under its own key. */
+export class EditQueue {
+  private items: QueueItem[] = [];
+  private readonly addresses = new Map<PhotoRef, string>();
+  private changing: Promise<unknown> = Promise.resolve();
+  private running = Promise.resolve();
+  private nextRun?: Promise<void>;
+  private timer?: ReturnType<typeof setTimeout>;
+  private failures = 0;
+  private faults = 0;
+  private isClosed = false;
+
+  constructor(private readonly ports: QueuePorts) {}
+
+  /** Reads the stored items, which another tab may have changed. */
+  load(): Promise<void> {
+    return this.change(async () => {
+      this.items = (await this.ports.load()).sort(
+        (a, b) => a.place - b.place || (a.id < b.id ? -1 : 1),
+      );
+    });
+  }
+
+  /** Resolves with the item's id once it is stored. An edit that corrects a refused one joins it. */
+  add(draft: Draft): Promise<string> {
+    return this.change(async () => {
+      const [first, ...others] = rules.correctedBy(draft, this.items);
+      if (first) {
+        await this.rewrite([...others, draft].reduce<QueueItem>(rules.folded, first));
+        await this.drop(others);
+        return first.id;
+      }
+      const now = new Date();
+      const id = this.ports.newId();
+      await this.put({
+        ...rules.withAddresses(draft, this.addresses),
+        version: QUEUE_VERSION,
+        id,
+        key: id,
+        place: Math.max(now.getTime(), (this.items.at(-1)?.place ?? 0) + 1),
+        queuedAt: now.toISOString(),
+      });
+      return id;
+    });
+  }
+
+  retry(id: string): Promise<void> {
+    return this.changeRefused(id, (item) => this.put({ ...item, refusal: undefined }));
+  }
+
+  confirmMeter(id: string): Promise<void> {
+    return this.changeRefused(id, async (item) => {
+      if ('fields' in item) await this.rewrite({ ...item, confirmMeter: true });
+    });
+  }
+
+  /** Settles a clash: the server's value stays in the fields named, and ours goes in the rest. */
+  resolve(id: string, keepTheirs: readonly string[]): Promise<void> {
+    return this.changeRefused(id, (item) => {
+      const chosen = rules.resolved(item, keepTheirs);
+      const isEmpty = 'fields' in chosen && Object.keys(chosen.fields).length === 0;
+      return isEmpty ? this.drop([item]) : this.rewrite(chosen);
+    });
+  }
+
+  discard(id: string): Promise<void> {
+    return this.changeRefused(id, async (item) => {
+      for (const later of rules.rebased(item, rules.blockedItems(this.items))) {
+        await this.put({ ...later, key: this.ports.newId() });
+      }
+      await this.drop(rules.discardedWith(item, this.items));
+    });
+  }
+
+  /** Sends all that can be sent now. If something must wait, it tries again by itself, later. */
+  flush(): Promise<void> {
+    this.nextRun ??= this.running = this.running.then(async () => {
+      this.nextRun = undefined;
+      clearTimeout(this.timer);
+      try {
+        await this.ports.inOneTab(() => this.run());
+        this.failures = 0;
+      } catch {
+        const wait = Math.min(FIRST_WAIT_MS * 2 ** this.failures++, LONGEST_WAIT_MS);
+        if (!this.isClosed) this.timer = setTimeout(() => void this.flush(), wait);
+      }
+    });
+    return this.nextRun;
+  }
+
+  /** Once this resolves, the queue touches storage no more. */
+  async close(): Promise<void> {
+    this.isClosed = true;
+    clearTimeout(this.timer);
+    await this.changing;
+  }
+
+  private async run(): Promise<void> {
+    let hasProgressed = false;
+    try {
+      await this.load();
+      for (let item; !this.isClosed && (item = rules.nextToSend(this.items));) {
+        await this.deliver(item);
+        this.failures = this.faults = 0;
+        hasProgressed = true;
+      }
+    } finally {
+      if (hasProgressed && !this.isClosed) this.ports.onProgress();
+    }
+  }
+
+  private async deliver(item: QueueItem): Promise<void> {
+    let answer: unknown;
+    try {
+      answer = await this.ports.send(item);
+    } catch (error) {
+      const failure = toFailure(error);
+      const isAlreadyGone =
+        failure.code === 'not_found' && (isDeletion(item) || item.kind === 'removePhoto');
+      if (!isAlreadyGone) return this.refuse(item, failure);
+    }
+    await this.change(async () => {
+      if (item.kind === 'addPhoto') await this.nameByAddress(item.photo, answer as Machine);
+      await this.ports.onSent(item, answer);
+      await this.drop(
+        isDeletion(item) ? this.items.filter((other) => rules.isPartOf(other, item)) : [item],
+      );
+    });
+  }
+
+  private async refuse(item: QueueItem, failure: ApiFailure): Promise<void> {
+    const isPoison = failure.code === 'internal' && ++this.faults >= MOST_FAULTS;
+    if (!isRefusal(failure) && !isPoison) throw failure;
+    const { code, message, fields, details } = failure;
+    await this.change(async () => {
+      const isStillQueued = this.items.some(({ key }) => key === item.key);
+      if (isStillQueued) await this.put({ ...item, refusal: { code, message, fields, details } });
+    });
+  }
+
+  private async nameByAddress(photo: PhotoRef, { photos }: Machine): Promise<void> {
+    this.addresses.set(photo, photos.at(-1) ?? photo);
+    for (const item of this.items) {
+      const renamed = rules.withAddresses(item, this.addresses);
+      if (renamed !== item) await this.put(renamed);
+    }
+  }
+
+  /** Changes take turns, so that each sees the items as the last one left them. */
+  private change<Result>(work: () => Promise<Result>): Promise<Result> {
+    const result = this.changing.then(async () => {
+      if (this.isClosed) throw new Error('The queue is closed');
+      try {
+        return await work();
+      } finally {
+        await this.ports.onChange(this.items);
+      }
+    });
+    this.changing = result.catch(() => {});
+    return result;
+  }
+
+  /** Only a refused item may be altered: the server may already have taken any other. */
+  private changeRefused(id: string, work: (item: QueueItem) => Promise<void>): Promise<void> {
+    return this.change(async () => {
+      const item = this.items.find((other) => other.id === id);
+      if (item?.refusal) await work(item);
+    });
+  }
+
+  private rewrite(item: QueueItem): Promise<void> {
+    return this.put({ ...item, key: this.ports.newId(), refusal: undefined });
+  }
+
+  private async put(item: QueueItem): Promise<void> {
+    await this.ports.put(item);
+    this.items = this.items.some(({ id }) => id === item.id)
+      ? this.items.map((other) => (other.id === item.id ? item : other))
+      : [...this.items, item];
+  }
+
+  /** Last first, so that an interruption leaves no item without the one that it depends on. */
+  private async drop(items: readonly QueueItem[]): Promise<void> {
+    for (const item of [...items].reverse()) {
+      await this.ports.remove(item);
+      this.items = this.items.filter(({ id }) => id !== item.id);
+    }
+  }
+}

@@ -1,0 +1,70 @@
+import { MAX_PHOTOS, PHOTOS_PATH } from '@rigyard/core';
+import { ApiFailure } from '@/lib/failure';
+import { newId } from '@/lib/new-id';
+import { dropPhoto, keepPhoto } from '@/lib/queued-photos';
+import { devicePhoto, type PhotoRef, type Subject } from './items';
+import { openedQueue, useQueueStore } from './store';
+import { enqueue, NO_ROOM } from './submit';
+
+const TOO_MANY = new ApiFailure({
+  code: 'wrong_state',
+  message: `A machine can have at most ${MAX_PHOTOS} photos.`,
+});
+
+/** Undefined for a photo that has only just been picked. */
+function knownRef(uri: string): PhotoRef | undefined {
+  if (uri.includes(PHOTOS_PATH)) return uri.slice(uri.indexOf(PHOTOS_PATH));
+  return Object.entries(useQueueStore.getState().photoUris).find(([, own]) => own === uri)?.[0];
+}
+
+async function queuePhotoEdits(
+  subject: Subject,
+  before: PhotoRef[],
+  after: PhotoRef[],
+): Promise<void> {
+  for (const photo of before.filter((ref) => !after.includes(ref))) {
+    const refused = useQueueStore
+      .getState()
+      .items.find((item) => item.kind === 'addPhoto' && item.photo === photo && item.refusal);
+    if (refused) await openedQueue().queue.discard(refused.id);
+    else await enqueue({ ...subject, kind: 'removePhoto', photo });
+  }
+  const added = after.filter((ref) => !before.includes(ref));
+  for (const photo of added) await enqueue({ ...subject, kind: 'addPhoto', photo });
+  const unordered = [...before.filter((ref) => after.includes(ref)), ...added];
+  if (unordered.join() !== after.join()) {
+    await enqueue({ ...subject, kind: 'orderPhotos', photos: after });
+  }
+}
+
+/**
+ * Turns the photos that were seen into those wanted. New ones are copied to lasting storage
+ * before `saveFields` runs, so that a save either keeps everything or leaves the form as it was.
+ */
+export async function savePhotos(
+  subject: Subject,
+  seen: readonly string[],
+  wanted: readonly string[],
+  saveFields?: () => Promise<void>,
+): Promise<void> {
+  if (wanted.length > Math.max(MAX_PHOTOS, seen.length)) throw TOO_MANY;
+  const { userId } = openedQueue();
+  const refOf = (uri: string): PhotoRef => knownRef(uri) ?? uri;
+  const after: PhotoRef[] = [];
+  const kept: PhotoRef[] = [];
+  try {
+    for (const uri of wanted) {
+      const isNew = !seen.includes(uri) && !knownRef(uri);
+      const photo = isNew ? devicePhoto(newId()) : refOf(uri);
+      after.push(photo);
+      if (!isNew) continue;
+      kept.push(photo);
+      await keepPhoto(userId, photo, uri).catch(() => Promise.reject(NO_ROOM));
+    }
+    await saveFields?.();
+  } catch (error) {
+    await Promise.allSettled(kept.map((photo) => dropPhoto(userId, photo)));
+    throw error;
+  }
+  await queuePhotoEdits(subject, seen.map(refOf), after);
+}

@@ -1,0 +1,125 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { replaceEqualDeep } from '@tanstack/react-query';
+import { create } from 'zustand';
+import { send } from '@/api/client';
+import { requestFor } from '@/api/queued';
+import { ApiFailure } from '@/lib/failure';
+import { newId } from '@/lib/new-id';
+import { inOneTab, onStoredElsewhere } from '@/lib/other-tabs';
+import { dropAllPhotos, dropPhoto, keptPhotoUri } from '@/lib/queued-photos';
+import { keysUnder, removeUnder, writeDurably } from '@/lib/stored';
+import { uploadForm } from '@/lib/upload-form';
+import { refetchVisible } from '../query-client';
+import { userIdOf, useSessionStore } from '../session';
+import { EditQueue } from './engine';
+import { QUEUE_VERSION, type PhotoRef, type QueueItem } from './items';
+import { settle } from './settle';
+
+interface QueueState {
+  items: QueueItem[];
+  /** Where each queued photo can be shown from. It outlives the upload, for a form still open. */
+  photoUris: Record<PhotoRef, string>;
+  upload: { itemId: string; progress: number } | null;
+}
+
+const EMPTY: QueueState = { items: [], photoUris: {}, upload: null };
+
+export const useQueueStore = create<QueueState>(() => EMPTY);
+
+const prefixOf = (userId: string): string => `rigyard/queue/${userId}/`;
+
+const SIGNED_OUT = new ApiFailure({ code: 'unauthenticated', message: 'Sign in to continue.' });
+const PHOTO_GONE = new ApiFailure({
+  code: 'invalid',
+  message: 'This photo is no longer on the device. Add it again.',
+});
+
+async function sendItem(userId: string, item: QueueItem): Promise<unknown> {
+  const session = useSessionStore.getState();
+  if (userIdOf(session) !== userId) throw SIGNED_OUT;
+  const request = { ...requestFor(item), token: session.token };
+  if (item.kind !== 'addPhoto') return send(request);
+
+  const uri = useQueueStore.getState().photoUris[item.photo];
+  if (!uri) throw PHOTO_GONE;
+  const onProgress = (progress: number): void =>
+    useQueueStore.setState({ upload: { itemId: item.id, progress } });
+  try {
+    const body = await uploadForm({ uri, name: 'photo.jpg', type: 'image/jpeg' });
+    return await send({ ...request, body, onProgress });
+  } finally {
+    useQueueStore.setState({ upload: null });
+  }
+}
+
+async function show(userId: string, items: QueueItem[]): Promise<void> {
+  let { photoUris } = useQueueStore.getState();
+  for (const item of items) {
+    if (item.kind !== 'addPhoto' || photoUris[item.photo]) continue;
+    const uri = await keptPhotoUri(userId, item.photo);
+    if (uri) photoUris = { ...photoUris, [item.photo]: uri };
+  }
+  useQueueStore.setState((shown) => ({ items: replaceEqualDeep(shown.items, items), photoUris }));
+}
+
+function createQueue(userId: string): EditQueue {
+  const prefix = prefixOf(userId);
+  return new EditQueue({
+    async load() {
+      const rows = await AsyncStorage.multiGet(await keysUnder(prefix));
+      return rows
+        .flatMap(([, text]) => (text ? (JSON.parse(text) as QueueItem) : []))
+        .filter(({ version }) => version === QUEUE_VERSION);
+    },
+    put: (item) => writeDurably(prefix + item.id, item),
+    async remove(item) {
+      await AsyncStorage.removeItem(prefix + item.id);
+      if (item.kind === 'addPhoto') await dropPhoto(userId, item.photo);
+    },
+    send: (item) => sendItem(userId, item),
+    newId,
+    inOneTab: (work) => inOneTab(prefix, work),
+    onChange: (items) => show(userId, items),
+    onSent: (item, answer) => settle(userId, item, answer),
+    onProgress: () => void refetchVisible(),
+  });
+}
+
+interface Opened {
+  userId: string;
+  queue: EditQueue;
+}
+
+let opened: (Opened & { stopWatching: () => void }) | undefined;
+
+export function openedQueue(): Opened {
+  if (!opened) throw SIGNED_OUT;
+  return opened;
+}
+
+export const flushQueue = async (): Promise<void> => opened?.queue.flush();
+
+export async function openQueue(userId: string): Promise<void> {
+  const queue = createQueue(userId);
+  const stopWatching = onStoredElsewhere(prefixOf(userId), async () => {
+    const before = useQueueStore.getState().items.length;
+    await queue.load();
+    // Fewer items: the other tab has sent some. More: it may be closed before it can.
+    await (useQueueStore.getState().items.length < before ? refetchVisible() : queue.flush());
+  });
+  opened = { userId, queue, stopWatching };
+  await queue.load();
+}
+
+export async function closeQueue(): Promise<void> {
+  const closing = opened;
+  opened = undefined;
+  closing?.stopWatching();
+  await closing?.queue.close();
+  useQueueStore.setState(EMPTY);
+}
+
+export async function eraseQueue(userId: string): Promise<void> {
+  await removeUnder(prefixOf(userId));
+  await dropAllPhotos(userId);
+}
