@@ -1,0 +1,28 @@
+import { router, Stack, usePathname, useUnstableGlobalHref } from 'expo-router';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { Shell } from '@/components/navigation/Shell';
+import { useSession } from '@/hooks/use-session';
+import { returnAddress } from '@/store/return-address';
+
+const WITHOUT_MENU = ['/setup', '/join'];
+
+// One element for good, so that a change of address does not render every screen again.
+const screens = <Stack screenOptions={{ headerShown: false }} />;
+
+function ToSignIn({ returns }: { returns: boolean }): null {
+  const [href] = useState(useUnstableGlobalHref());
+  useEffect(() => {
+    returnAddress.href = returns ? href : null;
+    router.replace('/sign-in');
+  }, [href, returns]);
+  return null;
+}
+
+export default function SignedInLayout(): ReactElement {
+  const { status, expired } = useSession();
+  const pathname = usePathname();
+  const arrivedSignedOut = useRef(status !== 'signedIn').current;
+  // After signing out on purpose, the next person starts from the Dashboard.
+  if (status !== 'signedIn') return <ToSignIn returns={arrivedSignedOut || expired} />;
+  return <Shell hasMenu={!WITHOUT_MENU.includes(pathname)}>{screens}</Shell>;
+}

@@ -1,0 +1,16 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { YardEmpty, YardScreen } from '@/components/ui';
+
+export default function NotFoundScreen(): ReactElement {
+  return (
+    <YardScreen narrow title="Rigyard">
+      <YardEmpty
+        icon="help-outline"
+        title="Not found"
+        message="There is nothing at this address."
+        action={{ label: 'Go to Dashboard', onPress: () => router.replace('/') }}
+      />
+    </YardScreen>
+  );
+}

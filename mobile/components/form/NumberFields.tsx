@@ -1,0 +1,101 @@
+import {
+  currencyDecimals,
+  currencySign,
+  moneyToText,
+  readDecimal,
+  readMoney,
+  type DecimalMark,
+  type Reading,
+} from '@rigyard/core';
+import { useState, type ReactElement } from 'react';
+import { YardInput } from '@/components/ui';
+import { deviceDecimalMark } from '@/lib/device';
+import { useSubmitOnEnter, type FieldProps } from './TextFields';
+import { isUnreadable, type Unreadable } from './to-request';
+import { useField } from './YardForm';
+
+interface NumberProps extends FieldProps {
+  unit?: string;
+  /** What an empty field stands for. */
+  blank?: number;
+}
+
+interface Notation {
+  decimals: number;
+  read: (text: string, mark: DecimalMark) => Reading;
+  write: (value: number) => string;
+}
+
+type Held = number | null | Unreadable;
+
+/** The form holds the number and the field its text, which gives way when the number is set from outside. */
+function NumberField({
+  name,
+  unit,
+  blank,
+  decimals,
+  read,
+  write,
+  ...text
+}: NumberProps & Notation): ReactElement {
+  const { value, onChange, ref, error } = useField(name);
+  const [typed, setTyped] = useState<{ text: string; held: Held }>();
+  const mark = deviceDecimalMark();
+
+  function type(entered: string): void {
+    const reading = entered.trim() === '' ? undefined : read(entered, mark);
+    const held = !reading
+      ? (blank ?? null)
+      : reading.ok
+        ? reading.value
+        : { unreadable: reading.problem };
+    setTyped({ text: entered, held });
+    onChange(held);
+  }
+
+  const isAsTyped = typed && (typed.held === value || isUnreadable(value));
+  const written =
+    typeof value === 'number' && value !== blank ? write(value).replace('.', mark) : '';
+  return (
+    <YardInput
+      {...text}
+      ref={ref}
+      error={error}
+      value={isAsTyped ? typed.text : written}
+      onChangeText={type}
+      onSubmitEditing={useSubmitOnEnter()}
+      inputMode={decimals === 0 ? 'numeric' : 'decimal'}
+      trailing={unit}
+    />
+  );
+}
+
+export function YardMoneyField({
+  currency,
+  ...field
+}: NumberProps & { currency: string }): ReactElement {
+  return (
+    <NumberField
+      unit={currencySign(currency)}
+      placeholder={moneyToText(0, currency).replace('.', deviceDecimalMark())}
+      {...field}
+      decimals={currencyDecimals(currency)}
+      read={(text, mark) => readMoney(text, currency, mark)}
+      write={(amount) => moneyToText(amount, currency)}
+    />
+  );
+}
+
+export function YardDecimalField(field: NumberProps & { decimals: number }): ReactElement {
+  return (
+    <NumberField
+      {...field}
+      read={(text, mark) => readDecimal(text, field.decimals, mark)}
+      write={String}
+    />
+  );
+}
+
+export function YardWholeField(field: NumberProps): ReactElement {
+  return <YardDecimalField {...field} decimals={0} />;
+}

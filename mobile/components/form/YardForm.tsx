@@ -1,0 +1,115 @@
+import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
+import {
+  createContext,
+  useContext,
+  useEffect,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
+import {
+  FormProvider,
+  useController,
+  useFormState,
+  type ControllerRenderProps,
+  type FieldValues,
+} from 'react-hook-form';
+import { View } from 'react-native';
+import {
+  SheetInputContext,
+  YardButton,
+  YardConfirmSheet,
+  YardNotice,
+  type ButtonProps,
+} from '@/components/ui';
+import type { RequestForm, Submission } from './use-request-form';
+
+const SubmissionContext = createContext<Submission | null>(null);
+
+export function useSubmission(): Submission {
+  const submission = useContext(SubmissionContext);
+  if (!submission) throw new Error('A field needs a YardForm around it.');
+  return submission;
+}
+
+/** Tells the form that this path's error has a place on screen. */
+export function useShownField(name: string): void {
+  const { shownFields } = useSubmission();
+  useEffect(() => {
+    shownFields.add(name);
+    return () => void shownFields.delete(name);
+  }, [shownFields, name]);
+}
+
+export function useField(name: string): ControllerRenderProps & { error: string | undefined } {
+  const { field, fieldState } = useController({ name });
+  useShownField(name);
+  return { ...field, error: fieldState.error?.message };
+}
+
+function useHoldsInput(): boolean {
+  const { isDirty, isSubmitting } = useFormState();
+  return isDirty && !isSubmitting;
+}
+
+function SheetGuard({ onChange }: { onChange: (holdsInput: boolean) => void }): null {
+  const holdsInput = useHoldsInput();
+  useEffect(() => {
+    onChange(holdsInput);
+    return () => onChange(false);
+  }, [onChange, holdsInput]);
+  return null;
+}
+
+function ScreenGuard(): ReactElement {
+  const navigation = useNavigation();
+  const [leave, setLeave] = useState<NavigationAction>();
+  usePreventRemove(useHoldsInput(), ({ data }) => setLeave(data.action));
+  return (
+    <YardConfirmSheet
+      danger
+      open={!!leave}
+      title="Discard your changes?"
+      message="What you entered here has not been saved."
+      confirmLabel="Discard"
+      cancelLabel="Keep editing"
+      onConfirm={() => leave && navigation.dispatch(leave)}
+      onClose={() => setLeave(undefined)}
+    />
+  );
+}
+
+interface Props<Request extends FieldValues> {
+  form: RequestForm<Request>;
+  /** Asks before leaving the screen with unsaved input. In a sheet it always asks. */
+  guard?: boolean;
+  children: ReactNode;
+}
+
+export function YardForm<Request extends FieldValues>({
+  form,
+  guard,
+  children,
+}: Props<Request>): ReactElement {
+  const tellSheet = useContext(SheetInputContext);
+  return (
+    <FormProvider {...form}>
+      <SubmissionContext value={form}>
+        {children}
+        {tellSheet ? <SheetGuard onChange={tellSheet} /> : guard && <ScreenGuard />}
+      </SubmissionContext>
+    </FormProvider>
+  );
+}
+
+export function YardSubmit(button: Omit<ButtonProps, 'onPress' | 'busy'>): ReactElement {
+  const { submit, refusal } = useSubmission();
+  const { isSubmitting, errors } = useFormState();
+  const message = refusal ?? (Object.keys(errors).length > 0 && 'Check the marked fields.');
+  return (
+    <View className="gap-3">
+      {message && <YardNotice tone="red" message={message} />}
+      <YardButton {...button} busy={isSubmitting} onPress={submit} />
+    </View>
+  );
+}

@@ -1,0 +1,6 @@
+export * from './ChoiceFields';
+export * from './NumberFields';
+export * from './TextFields';
+export * from './use-request-form';
+export * from './YardForm';
+export * from './YardLinesField';

@@ -1,0 +1,37 @@
+import { countOf } from '@rigyard/core';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { useOffline } from '@/hooks/use-offline';
+import { useUnsentCount } from '@/hooks/use-unsent-count';
+import { YardLink } from './YardButton';
+import { washOf } from './YardChip';
+import { YardIcon } from './YardIcon';
+import { YardText } from './YardText';
+
+export function OfflineBanner(): ReactElement | null {
+  const { isOffline, age } = useOffline();
+  const unsent = useUnsentCount();
+  if (!isOffline) return null;
+  return (
+    <View
+      role="status"
+      className="min-h-[36px] flex-row flex-wrap items-center gap-x-2 px-6"
+      style={{ backgroundColor: washOf('amber') }}
+    >
+      <YardIcon name="cloud-offline-outline" size={16} color="amber" />
+      <YardText variant="tag" color="amber">
+        Offline
+      </YardText>
+      <YardText variant="caption" className="grow">
+        {age && `Updated ${age}`}
+      </YardText>
+      {unsent > 0 && (
+        <YardLink
+          label={`${countOf(unsent, 'change')} waiting`}
+          onPress={() => router.navigate('/waiting')}
+        />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,75 @@
+import { FlashList } from '@shopify/flash-list';
+import { useContext, type ReactElement, type ReactNode } from 'react';
+import { ActivityIndicator, useWindowDimensions, View } from 'react-native';
+import { COLORS, LAYOUT } from '@/constants/theme';
+import type { PagedList } from '@/hooks/use-paged-list';
+import { ContentWidthContext, refreshControlFor } from './YardScroll';
+import { YardEmpty, YardFailure, YardLoading, type EmptyProps } from './YardStates';
+
+const HALF_GAP = LAYOUT.gap / 2;
+
+interface Props<Item> {
+  list: Omit<PagedList<Item>, 'first'>;
+  /** Rows are recycled, so one that holds state of its own needs a key. */
+  renderItem: (item: Item, index: number) => ReactNode;
+  empty: EmptyProps;
+  /** Scrolls with the rows, and stays while they load. */
+  header?: ReactNode;
+  keyOf?: (item: Item) => string;
+  /** Gives a wide window as many columns as fit. */
+  minColumnWidth?: number;
+}
+
+const idOf = (item: unknown): string => (item as { id: string }).id;
+
+export function YardList<Item>({
+  list,
+  renderItem,
+  empty,
+  header,
+  keyOf = idOf,
+  minColumnWidth = Infinity,
+}: Props<Item>): ReactElement {
+  const { width } = useWindowDimensions();
+  const widest = useContext(ContentWidthContext);
+  const room = width - (width >= LAYOUT.desktop ? LAYOUT.drawer : 0) - 2 * LAYOUT.margin;
+  const columns = Math.max(1, Math.floor(Math.min(room, widest) / minColumnWidth));
+
+  let whenEmpty = <YardEmpty {...empty} />;
+  if (list.failure) whenEmpty = <YardFailure failure={list.failure} onRetry={list.refresh} />;
+  else if (list.isLoading) whenEmpty = <YardLoading />;
+
+  return (
+    <View className="w-full flex-1 self-center" style={{ maxWidth: widest + 2 * LAYOUT.margin }}>
+      <FlashList
+        data={list.items}
+        numColumns={columns}
+        keyExtractor={keyOf}
+        renderItem={({ item, index }) => (
+          <View className="grow px-1.5 pb-3">{renderItem(item, index)}</View>
+        )}
+        ListHeaderComponent={header ? <View className="gap-3 px-1.5 pb-4">{header}</View> : null}
+        ListEmptyComponent={<View className="px-1.5">{whenEmpty}</View>}
+        ListFooterComponent={
+          list.isLoadingMore ? (
+            <ActivityIndicator aria-label="Loading more" color={COLORS.muted} />
+          ) : null
+        }
+        onEndReached={list.loadMore}
+        onEndReachedThreshold={1}
+        // Otherwise a row added at the top arrives out of sight.
+        maintainVisibleContentPosition={{ disabled: true }}
+        refreshControl={refreshControlFor({
+          onRefresh: list.refresh,
+          refreshing: list.isRefreshing,
+        })}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={{
+          paddingHorizontal: LAYOUT.margin - HALF_GAP,
+          paddingTop: 4,
+          paddingBottom: LAYOUT.margin,
+        }}
+      />
+    </View>
+  );
+}

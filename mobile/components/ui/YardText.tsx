@@ -1,0 +1,48 @@
+import type { ReactElement } from 'react';
+import { Text, type TextProps } from 'react-native';
+import { COLORS, type Color } from '@/constants/theme';
+
+const VARIANTS = {
+  title: ['font-extrabold text-[34px] leading-[38px] tracking-[-1.2px]', 'ink'],
+  figure: ['font-extrabold text-[40px] leading-[46px] tracking-[-1.4px]', 'ink'],
+  headline: ['font-extrabold text-[26px] leading-[31px] tracking-[-0.8px]', 'ink'],
+  heading: ['font-extrabold text-[20px] leading-[26px] tracking-[-0.4px]', 'ink'],
+  strong: ['font-semibold text-[16px] leading-[22px]', 'ink'],
+  body: ['font-regular text-[15px] leading-[22px]', 'ink'],
+  caption: ['font-regular text-[13px] leading-[18px]', 'muted'],
+  tag: ['font-semibold text-[13px] leading-[18px]', 'ink'],
+  eyebrow: ['font-semibold text-[12px] leading-[16px] tracking-[2px] uppercase', 'faint'],
+  label: ['font-semibold text-[11px] leading-[14px] tracking-[1px] uppercase', 'faint'],
+} as const satisfies Record<string, [string, Color]>;
+
+export type TextVariant = keyof typeof VARIANTS;
+
+interface Props extends TextProps {
+  variant?: TextVariant;
+  color?: Color;
+  /** Digits of equal width, so that amounts line up. */
+  tabular?: boolean;
+}
+
+export function YardText({
+  variant = 'body',
+  color,
+  tabular,
+  className = '',
+  style,
+  ...rest
+}: Props): ReactElement {
+  const [classes, usualColor] = VARIANTS[variant];
+  return (
+    <Text
+      maxFontSizeMultiplier={1.6}
+      className={`${classes} ${className}`}
+      style={[
+        { color: COLORS[color ?? usualColor] },
+        tabular && { fontVariant: ['tabular-nums'] },
+        style,
+      ]}
+      {...rest}
+    />
+  );
+}

@@ -1,0 +1,2 @@
+/** Where someone was heading when they had to sign in first. */
+export const returnAddress: { href: string | null } = { href: null };
