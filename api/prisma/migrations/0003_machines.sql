@@ -93,3 +93,9 @@ CREATE TABLE machine_changes (
   created_at timestamptz NOT NULL
 );
 CREATE INDEX ON machine_changes (machine_id, seq);
+
+-- Photo files that may be on disk while no machine uses them.
+CREATE TABLE loose_photos (
+  url text PRIMARY KEY,
+  since timestamptz NOT NULL
+);

@@ -85,3 +85,10 @@ model MachineChange {
 
   @@map("machine_changes")
 }
+
+model LoosePhoto {
+  url   String   @id
+  since DateTime @db.Timestamptz
+
+  @@map("loose_photos")
+}

@@ -1,0 +1,91 @@
+import { Injectable } from '@nestjs/common';
+import {
+  MACHINE_FIELD_LABELS,
+  type CreateMachineRequest,
+  type Machine,
+  type MachineFields,
+  type UpdateMachineRequest,
+} from '@rigyard/core';
+import type { BusinessActor } from '../common/access/actor';
+import { ApiError, invalid, notFound, wrongState } from '../common/api-error';
+import { Clock } from '../common/clock';
+import { Events } from '../common/events';
+import { HistoryService } from './history.service';
+import { MachineStateService } from './machine-state.service';
+import { MachineArchiving, MachineDeleting } from './machine.events';
+import { toMachine } from './machine.mapper';
+import { MachinesRepository } from './machines.repository';
+import { refuseIfEditedMeanwhile } from './merge-edit';
+import { MeterService } from './meter.service';
+import { machineProblems, newMachine } from './new-machine';
+
+@Injectable()
+export class MachinesService {
+  constructor(
+    private readonly machines: MachinesRepository,
+    private readonly state: MachineStateService,
+    private readonly meter: MeterService,
+    private readonly history: HistoryService,
+    private readonly events: Events,
+    private readonly clock: Clock,
+  ) {}
+
+  async get({ business }: BusinessActor, id: string): Promise<Machine> {
+    const row = await this.machines.byId(id);
+    if (!row) throw notFound('machine');
+    return toMachine(row, business.currency);
+  }
+
+  async create({ business, userId }: BusinessActor, request: CreateMachineRequest): Promise<Machine> {
+    const today = this.clock.today(business.timeZone);
+    const problems = machineProblems(request, today);
+    if (problems) throw invalid(problems);
+    const machine = newMachine(request, { business, today, now: this.clock.now() });
+    await this.machines.insert([machine], userId, 'created');
+    return machine;
+  }
+
+  async update(actor: BusinessActor, id: string, request: UpdateMachineRequest): Promise<Machine> {
+    const { base, readOn, confirmMeter, ...changes } = request;
+    const before = await this.state.lock(id);
+    const edited = { ...before, ...changes, updatedAt: this.clock.now().toISOString() };
+    const problems = machineProblems({ ...edited, readOn }, before.today);
+    if (problems) throw invalid(problems);
+    refuseIfEditedMeanwhile<MachineFields>(MACHINE_FIELD_LABELS, before, changes, base);
+
+    await this.machines.saveForm(edited);
+    const { hourMeter } = changes;
+    // A form that sends the meter back untouched has not read it again.
+    if (hourMeter !== undefined && (readOn || hourMeter !== before.hourMeter)) {
+      await this.meter.record(before, { source: 'machine', sourceId: null, hourMeter, readOn, confirmMeter });
+    }
+    const after = await this.get(actor, id);
+    await this.history.record(before, after, actor.userId);
+    return after;
+  }
+
+  async archive(actor: BusinessActor, id: string, cancelApproved = false): Promise<Machine> {
+    const machine = await this.state.lock(id);
+    if (machine.status === 'archived') throw wrongState('This machine is already archived.');
+    await this.events.publish(new MachineArchiving(id, actor.userId, cancelApproved));
+    await this.state.setArchived(machine, true, actor.userId);
+    return this.get(actor, id);
+  }
+
+  async restore(actor: BusinessActor, id: string): Promise<Machine> {
+    const machine = await this.state.lock(id);
+    if (machine.status !== 'archived') throw wrongState('This machine is not archived.');
+    await this.state.setArchived(machine, false, actor.userId);
+    return this.get(actor, id);
+  }
+
+  async delete({ userId }: BusinessActor, id: string): Promise<void> {
+    await this.state.lock(id);
+    const invoice = await this.machines.invoiceReferringTo(id);
+    if (invoice) {
+      throw new ApiError('in_use', `Invoice ${invoice.number} refers to this machine. Archive it instead.`);
+    }
+    await this.events.publish(new MachineDeleting(id, userId));
+    await this.machines.delete(id);
+  }
+}

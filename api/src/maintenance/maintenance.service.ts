@@ -1,0 +1,126 @@
+import { randomUUID } from 'node:crypto';
+import { Injectable } from '@nestjs/common';
+import {
+  MAINTENANCE_DEFAULTS,
+  MAINTENANCE_FIELD_LABELS,
+  type CreateMaintenanceRequest,
+  type Day,
+  type MaintenanceFields,
+  type MaintenanceRecord,
+  type Page,
+  type PageQuery,
+  type UpdateMaintenanceRequest,
+} from '@rigyard/core';
+import { notFound } from '../common/api-error';
+import { Clock } from '../common/clock';
+import { pageOf, windowOf } from '../common/paging';
+import { MachineStateService, type LockedMachine } from '../machines/machine-state.service';
+import { refuseIfEditedMeanwhile } from '../machines/merge-edit';
+import { MeterService, refuseFutureDay } from '../machines/meter.service';
+import { MaintenanceRepository } from './maintenance.repository';
+
+export interface WorkDone extends Partial<Omit<CreateMaintenanceRequest, 'id' | 'date'>> {
+  description: string;
+  /** The day of the meter reading, which then dates the record too. */
+  readOn?: Day;
+}
+
+interface OrderLink {
+  id: string;
+  number: string;
+}
+
+@Injectable()
+export class MaintenanceService {
+  constructor(
+    private readonly records: MaintenanceRepository,
+    private readonly state: MachineStateService,
+    private readonly meter: MeterService,
+    private readonly clock: Clock,
+  ) {}
+
+  async get(id: string): Promise<MaintenanceRecord> {
+    const record = await this.records.byId(id);
+    if (!record) throw notFound('maintenance record');
+    return record;
+  }
+
+  async page(machineId: string, query: PageQuery): Promise<Page<MaintenanceRecord>> {
+    const window = windowOf(query, 'day', 'whole');
+    const rows = await this.records.page(machineId, window.after, window.take);
+    return pageOf(
+      rows,
+      window,
+      ({ date, seq }) => [date, seq],
+      ({ seq: _seq, ...record }) => record,
+    );
+  }
+
+  async create(machineId: string, request: CreateMaintenanceRequest): Promise<MaintenanceRecord> {
+    const machine = await this.state.lock(machineId);
+    refuseFutureDay('date', request.date, machine.today);
+    return this.add(machine, request);
+  }
+
+  recordWorkOrder(machine: LockedMachine, order: OrderLink, work: WorkDone): Promise<MaintenanceRecord> {
+    const { type = 'repair', readOn = machine.today } = work;
+    refuseFutureDay('readOn', readOn, machine.today);
+    return this.add(machine, { ...work, type, date: readOn }, order);
+  }
+
+  async update(id: string, request: UpdateMaintenanceRequest): Promise<MaintenanceRecord> {
+    const { base, confirmMeter, ...changes } = request;
+    const { machine, record: before } = await this.lock(id);
+    refuseFutureDay('date', changes.date, machine.today);
+    refuseIfEditedMeanwhile<MaintenanceFields>(MAINTENANCE_FIELD_LABELS, before, changes, base);
+
+    const after = { ...before, ...changes, updatedAt: this.clock.now().toISOString() };
+    await this.records.save(after);
+    if (after.hourMeter === before.hourMeter && after.date === before.date) {
+      await this.state.refreshUpkeep(machine);
+    } else {
+      await this.meter.dropReadingOf(id);
+      await this.carryToMachine(machine, after, confirmMeter);
+    }
+    return after;
+  }
+
+  async delete(id: string): Promise<void> {
+    const { machine } = await this.lock(id);
+    await this.records.delete(id);
+    await this.meter.dropReadingOf(id);
+    await this.state.refreshUpkeep(machine);
+  }
+
+  /** The machine's lock covers its records, so the record is read again once that is held. */
+  private async lock(id: string): Promise<{ machine: LockedMachine; record: MaintenanceRecord }> {
+    const machine = await this.state.lock((await this.get(id)).machineId);
+    return { machine, record: await this.get(id) };
+  }
+
+  private async add(machine: LockedMachine, request: CreateMaintenanceRequest, order?: OrderLink): Promise<MaintenanceRecord> {
+    const record: MaintenanceRecord = {
+      id: request.id ?? randomUUID(),
+      machineId: machine.id,
+      date: request.date,
+      type: request.type,
+      description: request.description,
+      cost: request.cost ?? MAINTENANCE_DEFAULTS.cost,
+      hourMeter: request.hourMeter ?? null,
+      nextDueDate: request.nextDueDate ?? null,
+      nextDueHours: request.nextDueHours ?? null,
+      workOrderId: order?.id ?? null,
+      workOrderNumber: order?.number ?? null,
+      updatedAt: this.clock.now().toISOString(),
+    };
+    await this.records.insert(machine.businessId, record);
+    await this.carryToMachine(machine, record, request.confirmMeter);
+    return record;
+  }
+
+  private carryToMachine(machine: LockedMachine, { id, date, hourMeter }: MaintenanceRecord, confirmMeter?: boolean): Promise<void> {
+    return hourMeter === null
+      ? this.state.refreshUpkeep(machine)
+      : this.meter.record(machine, { source: 'maintenance', sourceId: id, hourMeter, readOn: date, confirmMeter });
+  }
+}
