@@ -1,4 +1,10 @@
 import { Module } from '@nestjs/common';
+import { MapService } from './map.service';
+import { PlacesController } from './places.controller';
+import { TownsService } from './towns.service';
 
-@Module({})
+@Module({
+  controllers: [PlacesController],
+  providers: [MapService, TownsService],
+})
 export class PlacesModule {}

@@ -10,3 +10,4 @@ export * from './meter';
 export * from './photos';
 export * from './places';
 export * from './status';
+export * from './words';

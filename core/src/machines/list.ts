@@ -4,6 +4,7 @@ import { IsId, IsOneOf, IsText } from '../models';
 import { dueOf } from './due';
 import { MACHINE_CATEGORIES, type Machine, type MachineCategory } from './machine';
 import { MACHINE_STATUSES, type MachineStatus } from './status';
+import { foldText } from './words';
 
 export const MACHINE_SORTS = ['newest', 'name', 'hours', 'rate'] as const;
 export type MachineSort = (typeof MACHINE_SORTS)[number];
@@ -43,13 +44,6 @@ export class MachineListQuery extends PageQuery {
 }
 
 export type MachineFilter = Omit<MachineListQuery, keyof PageQuery>;
-
-/** Text as it is compared: without case or accents. */
-export const foldText = (text: string): string =>
-  text
-    .normalize('NFKD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .toLowerCase();
 
 export const searchWords = (q = ''): string[] => foldText(q).split(/\s+/).filter(Boolean);
 

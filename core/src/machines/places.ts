@@ -1,4 +1,5 @@
 import { Field, IsText } from '../models';
+import { wordsOf } from './words';
 
 const IsDegrees = (limit: number): PropertyDecorator =>
   Field({
@@ -26,18 +27,26 @@ export interface Town {
   name: string;
   /** "Springfield, IL, United States". */
   label: string;
+  /** The nearest city, which tells towns of one name apart. */
+  near: string | null;
   pin: Pin;
 }
 
-/** A small map with the pin at its centre. Paths are SVG, in a box of `width` by `height`. */
+/** A small map with the pin at its centre. The path is SVG, in a box of `width` by `height`. */
 export interface PlaceMap {
   width: number;
   height: number;
+  /** Each country as its own shape, so that its outline draws coasts and borders. */
   land: string;
-  borders: string;
   towns: { name: string; x: number; y: number }[];
   scale: { kilometres: number; length: number };
 }
+
+/** "St. Étienne" and "Saint-Etienne" are one town. */
+export const townKey = (name: string): string =>
+  wordsOf(name)
+    .map((word) => (word === 'st' ? 'saint' : word))
+    .join(' ');
 
 const DECIMAL = String.raw`([+-]?\d{1,3}[.,]\d+)°?`;
 const SEXAGESIMAL = String.raw`(\d{1,3})°\s*(\d{1,2})['′’]\s*(?:(\d{1,2}(?:\.\d+)?)["″”])?`;
