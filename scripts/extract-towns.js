@@ -18,5 +18,8 @@ const lines = cities
     return `\n${[townKey(name), name, state, country, latitude, longitude].join('\t')}`;
   });
 
-writeFileSync(join(__dirname, '../api/data/towns.tsv.gz'), gzipSync(`${lines.join('')}\n`, { level: 9 }));
+writeFileSync(
+  join(__dirname, '../api/data/towns.tsv.gz'),
+  gzipSync(`${lines.join('')}\n`, { level: 9 }),
+);
 console.log(`${lines.length} towns`);

@@ -1,5 +1,12 @@
 import { Injectable } from '@nestjs/common';
-import { addDays, addMonths, can, costPerHour, fromTenths, type MachineFigures } from '@rigyard/core';
+import {
+  addDays,
+  addMonths,
+  can,
+  costPerHour,
+  fromTenths,
+  type MachineFigures,
+} from '@rigyard/core';
 import type { BusinessActor } from '../common/access/actor';
 import { notFound } from '../common/api-error';
 import { Clock } from '../common/clock';
@@ -18,11 +25,19 @@ export class FiguresService {
     if (!running) throw notFound('machine');
     const { costToDate } = running;
     const hoursRun = fromTenths(running.tenthsRun);
-    const costs = { currency: business.currency, costToDate, hoursRun, costPerHour: costPerHour(costToDate, hoursRun) };
+    const costs = {
+      currency: business.currency,
+      costToDate,
+      hoursRun,
+      costPerHour: costPerHour(costToDate, hoursRun),
+    };
     if (!can(role, 'money.manage')) return costs;
 
     const to = this.clock.today(business.timeZone);
     const from = addDays(addMonths(to, -12), 1);
-    return { ...costs, last12Months: { from, to, ...(await this.figures.earnings(machineId, from, to)) } };
+    return {
+      ...costs,
+      last12Months: { from, to, ...(await this.figures.earnings(machineId, from, to)) },
+    };
   }
 }

@@ -15,7 +15,10 @@ import { pageOf, windowOf } from '../common/paging';
 import { DueRepository, type DueKey, type DueRow } from './due.repository';
 import { MachineListRepository } from './machine-list.repository';
 
-function toDue({ machineId, machineName, photo, type, meterTenths, schedule }: DueRow, today: Day): MaintenanceDue {
+function toDue(
+  { machineId, machineName, photo, type, meterTenths, schedule }: DueRow,
+  today: Day,
+): MaintenanceDue {
   const entry = schedule.find((candidate) => candidate.type === type);
   if (!entry) throw new Error('A maintenance plan has no entry in the schedule of its machine');
   return { machineId, machineName, photo, ...dueItemOf(entry, fromTenths(meterTenths), today) };
@@ -32,7 +35,8 @@ export class FleetSummaryService {
 
   async statusCounts(businessId: string): Promise<Record<MachineStatus, number>> {
     const counts = { available: 0, rented: 0, maintenance: 0, archived: 0 };
-    for (const { status, count } of await this.list.statusCounts(businessId)) counts[status] = count;
+    for (const { status, count } of await this.list.statusCounts(businessId))
+      counts[status] = count;
     return counts;
   }
 

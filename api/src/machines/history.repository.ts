@@ -9,7 +9,12 @@ export type Change = Pick<MachineChange, 'field' | 'from' | 'to'>;
 export class HistoryRepository {
   constructor(private readonly db: Database) {}
 
-  async add({ id, currency }: Machine, actorUserId: string, changes: Change[], now: Date): Promise<void> {
+  async add(
+    { id, currency }: Machine,
+    actorUserId: string,
+    changes: Change[],
+    now: Date,
+  ): Promise<void> {
     if (changes.length === 0) return;
     await this.db.rows(sql`
       INSERT INTO machine_changes (machine_id, actor_user_id, field, old_value, new_value, currency, created_at)
@@ -17,7 +22,11 @@ export class HistoryRepository {
       FROM jsonb_to_recordset(${JSON.stringify(changes)}) AS change(field text, "from" jsonb, "to" jsonb)`);
   }
 
-  page(machineId: string, before: number | undefined, take: number): Promise<(MachineChange & { seq: number })[]> {
+  page(
+    machineId: string,
+    before: number | undefined,
+    take: number,
+  ): Promise<(MachineChange & { seq: number })[]> {
     return this.db.rows(sql`
       SELECT c.id, c.seq, c.field, c.old_value AS "from", c.new_value AS "to", c.currency,
         u.display_name AS "actorName", c.created_at AS "createdAt"

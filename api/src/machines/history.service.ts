@@ -12,7 +12,10 @@ import { Clock } from '../common/clock';
 import { pageOf, windowOf } from '../common/paging';
 import { HistoryRepository } from './history.repository';
 
-const TRACKED = [...(Object.keys(MACHINE_FIELD_LABELS) as (keyof MachineFields)[]), 'status'] as const;
+const TRACKED = [
+  ...(Object.keys(MACHINE_FIELD_LABELS) as (keyof MachineFields)[]),
+  'status',
+] as const;
 
 /** Who changed what on a machine, and when. */
 @Injectable()
@@ -38,7 +41,7 @@ export class HistoryService {
     return pageOf(
       rows,
       window,
-      ({ seq }) => [seq],
+      ({ seq }): [number] => [seq],
       ({ seq: _seq, ...change }) => change,
     );
   }

@@ -31,7 +31,8 @@ const ORDERS: Record<MachineSort | 'oldest', Order> = {
   oldest: { by: sql`m.seq`, after: ([, seq]) => sql`m.seq > ${seq}` },
   name: {
     by: sql`m.sort_name, m.seq DESC`,
-    after: ([name, seq]) => sql`m.sort_name >= ${name} AND (m.sort_name > ${name} OR m.seq < ${seq})`,
+    after: ([name, seq]) =>
+      sql`m.sort_name >= ${name} AND (m.sort_name > ${name} OR m.seq < ${seq})`,
   },
   hours: highestFirst('m.meter_tenths'),
   rate: highestFirst('m.daily_rate'),
@@ -52,7 +53,10 @@ function matching(q: string | undefined): Sql | undefined {
     .map(containing);
   if (!longest) return undefined;
   // The trigram index serves a plain LIKE, but not LIKE ALL.
-  return allOf(sql`m.search_text LIKE ${longest}`, rest.length > 0 && sql`m.search_text LIKE ALL(${rest})`);
+  return allOf(
+    sql`m.search_text LIKE ${longest}`,
+    rest.length > 0 && sql`m.search_text LIKE ALL(${rest})`,
+  );
 }
 
 const SUGGESTIONS = 50;
@@ -61,14 +65,25 @@ const SUGGESTIONS = 50;
 export class MachineListRepository {
   constructor(private readonly db: Database) {}
 
-  page({ businessId, q, status, category, due, today, sort, after, take }: ListRequest): Promise<MachineRow[]> {
+  page({
+    businessId,
+    q,
+    status,
+    category,
+    due,
+    today,
+    sort,
+    after,
+    take,
+  }: ListRequest): Promise<MachineRow[]> {
     const order = ORDERS[sort];
     const conditions = allOf(
       sql`m.business_id = ${businessId}`,
       status !== 'all' && (status ? sql`m.status = ${status}` : sql`m.status <> 'archived'`),
       category && sql`m.category = ${category}`,
       matching(q),
-      due && sql`m.id IN (SELECT machine_id FROM maintenance_plans WHERE ${isDue(businessId, today(), due)})`,
+      due &&
+        sql`m.id IN (SELECT machine_id FROM maintenance_plans WHERE ${isDue(businessId, today(), due)})`,
       after && order.after(after),
     );
     // The tally is joined after the limit, so that only the page's rows pay for it.
@@ -79,7 +94,9 @@ export class MachineListRepository {
   }
 
   statusCounts(businessId: string): Promise<{ status: MachineStatus; count: number }[]> {
-    return this.db.rows(sql`SELECT status, count(*) FROM machines WHERE business_id = ${businessId} GROUP BY 1`);
+    return this.db.rows(
+      sql`SELECT status, count(*) FROM machines WHERE business_id = ${businessId} GROUP BY 1`,
+    );
   }
 
   hints(businessId: string, serialKey: string, exceptId: string | null): Promise<MachineHints> {

@@ -39,11 +39,17 @@ export class MachineListService {
     const window: PageWindow<ListKey> =
       sort === 'name' ? windowOf(query, 'text', 'whole') : windowOf(query, 'whole', 'whole');
     const today = (): string => this.clock.today(business.timeZone);
-    const rows = await this.list.page({ ...query, ...window, businessId: business.id, sort, today });
+    const rows = await this.list.page({
+      ...query,
+      ...window,
+      businessId: business.id,
+      sort,
+      today,
+    });
     return pageOf(
       rows,
       window,
-      (row) => [SORT_VALUES[sort](row), row.seq],
+      (row): ListKey => [SORT_VALUES[sort](row), row.seq],
       (row) => toMachine(row, business.currency),
     );
   }

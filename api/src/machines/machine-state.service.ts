@@ -1,5 +1,12 @@
 import { Injectable } from '@nestjs/common';
-import { deriveStatus, plannedEntries, scheduleOf, toTenths, type Day, type Machine } from '@rigyard/core';
+import {
+  deriveStatus,
+  plannedEntries,
+  scheduleOf,
+  toTenths,
+  type Day,
+  type Machine,
+} from '@rigyard/core';
 import { notFound } from '../common/api-error';
 import { Clock } from '../common/clock';
 import { HistoryService } from './history.service';
@@ -46,15 +53,21 @@ export class MachineStateService {
     const { status, readOn, records, ...latest } = await this.upkeep.facts(id);
     const tenths = latest.tenths ?? 0;
     const schedule = scheduleOf(records);
-    const plans = plannedEntries({ schedule, status }).map(({ type, nextDueDate, nextDueHours }) => ({
-      type,
-      nextDueDate,
-      tenthsLeft: nextDueHours === null ? null : toTenths(nextDueHours) - tenths,
-    }));
+    const plans = plannedEntries({ schedule, status }).map(
+      ({ type, nextDueDate, nextDueHours }) => ({
+        type,
+        nextDueDate,
+        tenthsLeft: nextDueHours === null ? null : toTenths(nextDueHours) - tenths,
+      }),
+    );
     await this.upkeep.save(id, { tenths, readOn, schedule, plans }, this.clock.now());
   }
 
-  private async settleStatus(machine: LockedMachine, archived: boolean, actorUserId: string): Promise<void> {
+  private async settleStatus(
+    machine: LockedMachine,
+    archived: boolean,
+    actorUserId: string,
+  ): Promise<void> {
     const derived = deriveStatus({ archived, ...(await this.machines.holders(machine.id)) });
     await this.machines.saveStatus(machine.id, derived, this.clock.now());
     await this.history.record(machine, { ...machine, ...derived }, actorUserId);

@@ -4,11 +4,13 @@ import { sql } from '../database/sql';
 
 export const MACHINE: AccessTarget = {
   noun: 'machine',
-  locate: (id) => sql`SELECT business_id, NULL::uuid AS party_user_id FROM machines WHERE id = ${id}`,
+  locate: (id) =>
+    sql`SELECT business_id, NULL::uuid AS party_user_id FROM machines WHERE id = ${id}`,
 };
 
 /** For routes whose `:id` is a machine. */
-export const OnMachine = (permission: Permission): MethodDecorator => OnRecord(MACHINE, { permission });
+export const OnMachine = (permission: Permission): MethodDecorator =>
+  OnRecord(MACHINE, { permission });
 
 export const READING: AccessTarget = {
   noun: 'reading',

@@ -1,7 +1,16 @@
-import { averageOf, fromTenths, machineSearchText, nameSortKey, serialKey, type Machine } from '@rigyard/core';
+import {
+  averageOf,
+  fromTenths,
+  machineSearchText,
+  nameSortKey,
+  serialKey,
+  type Machine,
+} from '@rigyard/core';
 
-export interface MachineRow
-  extends Omit<Machine, 'hourMeter' | 'pin' | 'currency' | 'ratingAvg' | 'ratingCount'> {
+export interface MachineRow extends Omit<
+  Machine,
+  'hourMeter' | 'pin' | 'currency' | 'ratingAvg' | 'ratingCount'
+> {
   seq: number;
   meterTenths: number;
   latitude: number | null;

@@ -30,7 +30,11 @@ export class MachinesController {
 
   @Patch()
   @OnMachine('machines.manage')
-  update(@Caller() actor: BusinessActor, @Param('id') id: string, @Body() request: UpdateMachineRequest): Promise<Machine> {
+  update(
+    @Caller() actor: BusinessActor,
+    @Param('id') id: string,
+    @Body() request: UpdateMachineRequest,
+  ): Promise<Machine> {
     return this.machines.update(actor, id, request);
   }
 
@@ -42,7 +46,11 @@ export class MachinesController {
 
   @Post('archive')
   @OnMachine('machines.manage')
-  archive(@Caller() actor: BusinessActor, @Param('id') id: string, @Body() request: ArchiveMachineRequest): Promise<Machine> {
+  archive(
+    @Caller() actor: BusinessActor,
+    @Param('id') id: string,
+    @Body() request: ArchiveMachineRequest,
+  ): Promise<Machine> {
     return this.machines.archive(actor, id, request.cancelApproved);
   }
 
@@ -60,7 +68,10 @@ export class MachinesController {
 
   @Get('figures')
   @OnMachine('machines.view')
-  costsAndEarnings(@Caller() actor: BusinessActor, @Param('id') id: string): Promise<MachineFigures> {
+  costsAndEarnings(
+    @Caller() actor: BusinessActor,
+    @Param('id') id: string,
+  ): Promise<MachineFigures> {
     return this.figures.of(actor, id);
   }
 }

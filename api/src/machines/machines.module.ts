@@ -19,7 +19,29 @@ import { UpkeepRepository } from './upkeep.repository';
 
 @Module({
   controllers: [FleetController, MachinesController, MeterController],
-  providers: [DueRepository, FiguresRepository, FiguresService, FleetSummaryService, HistoryRepository, HistoryService, MachineListRepository, MachineListService, MachineStateService, MachinesRepository, MachinesService, MeterRepository, MeterService, UpkeepRepository],
-  exports: [FleetSummaryService, MachineListService, MachinesRepository, MachinesService, MachineStateService, MeterService],
+  providers: [
+    DueRepository,
+    FiguresRepository,
+    FiguresService,
+    FleetSummaryService,
+    HistoryRepository,
+    HistoryService,
+    MachineListRepository,
+    MachineListService,
+    MachineStateService,
+    MachinesRepository,
+    MachinesService,
+    MeterRepository,
+    MeterService,
+    UpkeepRepository,
+  ],
+  exports: [
+    FleetSummaryService,
+    MachineListService,
+    MachinesRepository,
+    MachinesService,
+    MachineStateService,
+    MeterService,
+  ],
 })
 export class MachinesModule {}

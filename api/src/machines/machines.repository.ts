@@ -22,7 +22,9 @@ export class MachinesRepository {
   constructor(private readonly db: Database) {}
 
   byId(id: string): Promise<MachineRow | undefined> {
-    return this.db.row(sql`SELECT ${MACHINE_COLUMNS} FROM machines m ${WITH_TALLY} WHERE m.id = ${id}`);
+    return this.db.row(
+      sql`SELECT ${MACHINE_COLUMNS} FROM machines m ${WITH_TALLY} WHERE m.id = ${id}`,
+    );
   }
 
   lock(id: string): Promise<(MachineRow & { currency: string; timeZone: string }) | undefined> {
@@ -33,7 +35,11 @@ export class MachinesRepository {
   }
 
   /** Each with its first reading and the first line of its history, in one statement. */
-  async insert(machines: Machine[], actorUserId: string, how: 'created' | 'imported'): Promise<void> {
+  async insert(
+    machines: Machine[],
+    actorUserId: string,
+    how: 'created' | 'imported',
+  ): Promise<void> {
     const rows = machines.map((machine) => ({
       ...toFormColumns(machine),
       id: machine.id,
@@ -71,7 +77,9 @@ export class MachinesRepository {
   }
 
   async savePhotos(id: string, photos: string[], now: Date): Promise<void> {
-    await this.db.rows(sql`UPDATE machines SET photos = ${photos}, updated_at = ${now} WHERE id = ${id}`);
+    await this.db.rows(
+      sql`UPDATE machines SET photos = ${photos}, updated_at = ${now} WHERE id = ${id}`,
+    );
   }
 
   async delete(id: string): Promise<void> {

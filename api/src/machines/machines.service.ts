@@ -36,7 +36,10 @@ export class MachinesService {
     return toMachine(row, business.currency);
   }
 
-  async create({ business, userId }: BusinessActor, request: CreateMachineRequest): Promise<Machine> {
+  async create(
+    { business, userId }: BusinessActor,
+    request: CreateMachineRequest,
+  ): Promise<Machine> {
     const today = this.clock.today(business.timeZone);
     const problems = machineProblems(request, today);
     if (problems) throw invalid(problems);
@@ -57,7 +60,13 @@ export class MachinesService {
     const { hourMeter } = changes;
     // A form that sends the meter back untouched has not read it again.
     if (hourMeter !== undefined && (readOn || hourMeter !== before.hourMeter)) {
-      await this.meter.record(before, { source: 'machine', sourceId: null, hourMeter, readOn, confirmMeter });
+      await this.meter.record(before, {
+        source: 'machine',
+        sourceId: null,
+        hourMeter,
+        readOn,
+        confirmMeter,
+      });
     }
     const after = await this.get(actor, id);
     await this.history.record(before, after, actor.userId);
@@ -83,7 +92,10 @@ export class MachinesService {
     await this.state.lock(id);
     const invoice = await this.machines.invoiceReferringTo(id);
     if (invoice) {
-      throw new ApiError('in_use', `Invoice ${invoice.number} refers to this machine. Archive it instead.`);
+      throw new ApiError(
+        'in_use',
+        `Invoice ${invoice.number} refers to this machine. Archive it instead.`,
+      );
     }
     await this.events.publish(new MachineDeleting(id, userId));
     await this.machines.delete(id);

@@ -10,8 +10,14 @@ export function refuseIfEditedMeanwhile<Fields extends object>(
 ): void {
   const conflict = editConflict<Fields>(current, changes, base);
   if (!conflict) return;
-  const names = Object.keys(conflict.theirs).map((field) => labels[field as keyof Fields].toLowerCase());
-  throw new ApiError('edit_conflict', `Someone else has changed the ${names.join(', ')} meanwhile.`, {
-    details: { ...conflict },
-  });
+  const names = Object.keys(conflict.theirs).map((field) =>
+    labels[field as keyof Fields].toLowerCase(),
+  );
+  throw new ApiError(
+    'edit_conflict',
+    `Someone else has changed the ${names.join(', ')} meanwhile.`,
+    {
+      details: { ...conflict },
+    },
+  );
 }

@@ -14,7 +14,11 @@ export class MeterRepository {
     return this.db.row(sql`SELECT ${COLUMNS} FROM meter_readings WHERE id = ${id}`);
   }
 
-  page(machineId: string, after: [Day, number] | undefined, take: number): Promise<(MeterReading & { seq: number })[]> {
+  page(
+    machineId: string,
+    after: [Day, number] | undefined,
+    take: number,
+  ): Promise<(MeterReading & { seq: number })[]> {
     return this.db.rows(sql`
       SELECT ${COLUMNS}, seq FROM meter_readings
       WHERE ${allOf(sql`machine_id = ${machineId}`, after && sql`(read_on, seq) < (${after[0]}, ${after[1]})`)}
@@ -30,7 +34,13 @@ export class MeterRepository {
       (${readings} AND read_on > ${day} ORDER BY read_on, seq DESC LIMIT 1)`);
   }
 
-  async insert({ machineId, readOn, hourMeter, source, sourceId }: Omit<MeterReading, 'id'>): Promise<void> {
+  async insert({
+    machineId,
+    readOn,
+    hourMeter,
+    source,
+    sourceId,
+  }: Omit<MeterReading, 'id'>): Promise<void> {
     await this.db.prisma.meterReading.createMany({
       data: { machineId, readOn: dayToDate(readOn), tenths: toTenths(hourMeter), source, sourceId },
     });

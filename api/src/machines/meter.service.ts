@@ -38,7 +38,10 @@ export class MeterService {
     const { source, sourceId, hourMeter, readOn = machine.today } = reading;
     refuseFutureDay('readOn', readOn, machine.today);
     if (!reading.confirmMeter) {
-      const doubt = meterDoubt({ readOn, hourMeter }, await this.readings.around(machine.id, readOn));
+      const doubt = meterDoubt(
+        { readOn, hourMeter },
+        await this.readings.around(machine.id, readOn),
+      );
       if (doubt) throw new ApiError('meter_doubtful', doubt, { fields: { hourMeter: doubt } });
     }
     await this.readings.insert({ machineId: machine.id, readOn, hourMeter, source, sourceId });
@@ -67,7 +70,7 @@ export class MeterService {
     return pageOf(
       rows,
       window,
-      ({ readOn, seq }) => [readOn, seq],
+      ({ readOn, seq }): [Day, number] => [readOn, seq],
       ({ seq: _seq, ...reading }) => reading,
     );
   }

@@ -25,8 +25,16 @@ export function machineProblems(
   return readOn ? { readOn } : listingProblems(machine);
 }
 
-export function newMachine(request: CreateMachineRequest, { business, today, now }: Arrival): Machine {
-  const { id = randomUUID(), readOn = today, confirmMeter: _firstIsNeverDoubted, ...fields } = request;
+export function newMachine(
+  request: CreateMachineRequest,
+  { business, today, now }: Arrival,
+): Machine {
+  const {
+    id = randomUUID(),
+    readOn = today,
+    confirmMeter: _firstIsNeverDoubted,
+    ...fields
+  } = request;
   return {
     id,
     businessId: business.id,

@@ -35,7 +35,11 @@ export class UpkeepRepository {
       WHERE m.id = ${machineId}`);
   }
 
-  async save(machineId: string, { tenths, readOn, schedule, plans }: Upkeep, now: Date): Promise<void> {
+  async save(
+    machineId: string,
+    { tenths, readOn, schedule, plans }: Upkeep,
+    now: Date,
+  ): Promise<void> {
     await this.db.rows(sql`
       WITH machine AS (
         UPDATE machines SET meter_tenths = ${tenths}, meter_read_on = ${readOn},

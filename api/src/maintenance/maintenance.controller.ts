@@ -23,7 +23,10 @@ export class MaintenanceController {
 
   @Post('machines/:id/maintenance')
   @OnMachine('machines.manage')
-  create(@Param('id') id: string, @Body() request: CreateMaintenanceRequest): Promise<MaintenanceRecord> {
+  create(
+    @Param('id') id: string,
+    @Body() request: CreateMaintenanceRequest,
+  ): Promise<MaintenanceRecord> {
     return this.maintenance.create(id, request);
   }
 
@@ -35,7 +38,10 @@ export class MaintenanceController {
 
   @Patch('maintenance/:id')
   @OnRecord(MAINTENANCE_RECORD, { permission: 'machines.manage' })
-  update(@Param('id') id: string, @Body() request: UpdateMaintenanceRequest): Promise<MaintenanceRecord> {
+  update(
+    @Param('id') id: string,
+    @Body() request: UpdateMaintenanceRequest,
+  ): Promise<MaintenanceRecord> {
     return this.maintenance.update(id, request);
   }
 

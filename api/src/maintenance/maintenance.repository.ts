@@ -9,7 +9,8 @@ const COLUMNS = sql`
   next_due_date AS "nextDueDate", next_due_tenths / 10.0 AS "nextDueHours",
   work_order_id AS "workOrderId", work_order_number AS "workOrderNumber", updated_at AS "updatedAt"`;
 
-const tenthsOrNull = (hours: number | null): number | null => (hours === null ? null : toTenths(hours));
+const tenthsOrNull = (hours: number | null): number | null =>
+  hours === null ? null : toTenths(hours);
 
 const toData = ({
   date,
@@ -33,7 +34,11 @@ export class MaintenanceRepository {
     return this.db.row(sql`SELECT ${COLUMNS} FROM maintenance_records WHERE id = ${id}`);
   }
 
-  page(machineId: string, after: [Day, number] | undefined, take: number): Promise<(MaintenanceRecord & { seq: number })[]> {
+  page(
+    machineId: string,
+    after: [Day, number] | undefined,
+    take: number,
+  ): Promise<(MaintenanceRecord & { seq: number })[]> {
     return this.db.rows(sql`
       SELECT ${COLUMNS}, seq FROM maintenance_records
       WHERE ${allOf(sql`machine_id = ${machineId}`, after && sql`(date, seq) < (${after[0]}, ${after[1]})`)}
@@ -45,7 +50,10 @@ export class MaintenanceRepository {
   }
 
   async save(record: MaintenanceRecord): Promise<void> {
-    await this.db.prisma.maintenanceRecord.updateMany({ where: { id: record.id }, data: toData(record) });
+    await this.db.prisma.maintenanceRecord.updateMany({
+      where: { id: record.id },
+      data: toData(record),
+    });
   }
 
   async delete(id: string): Promise<void> {

@@ -51,7 +51,7 @@ export class MaintenanceService {
     return pageOf(
       rows,
       window,
-      ({ date, seq }) => [date, seq],
+      ({ date, seq }): [Day, number] => [date, seq],
       ({ seq: _seq, ...record }) => record,
     );
   }
@@ -62,7 +62,11 @@ export class MaintenanceService {
     return this.add(machine, request);
   }
 
-  recordWorkOrder(machine: LockedMachine, order: OrderLink, work: WorkDone): Promise<MaintenanceRecord> {
+  recordWorkOrder(
+    machine: LockedMachine,
+    order: OrderLink,
+    work: WorkDone,
+  ): Promise<MaintenanceRecord> {
     const { type = 'repair', readOn = machine.today } = work;
     refuseFutureDay('readOn', readOn, machine.today);
     return this.add(machine, { ...work, type, date: readOn }, order);
@@ -98,7 +102,11 @@ export class MaintenanceService {
     return { machine, record: await this.get(id) };
   }
 
-  private async add(machine: LockedMachine, request: CreateMaintenanceRequest, order?: OrderLink): Promise<MaintenanceRecord> {
+  private async add(
+    machine: LockedMachine,
+    request: CreateMaintenanceRequest,
+    order?: OrderLink,
+  ): Promise<MaintenanceRecord> {
     const record: MaintenanceRecord = {
       id: request.id ?? randomUUID(),
       machineId: machine.id,
@@ -118,9 +126,19 @@ export class MaintenanceService {
     return record;
   }
 
-  private carryToMachine(machine: LockedMachine, { id, date, hourMeter }: MaintenanceRecord, confirmMeter?: boolean): Promise<void> {
+  private carryToMachine(
+    machine: LockedMachine,
+    { id, date, hourMeter }: MaintenanceRecord,
+    confirmMeter?: boolean,
+  ): Promise<void> {
     return hourMeter === null
       ? this.state.refreshUpkeep(machine)
-      : this.meter.record(machine, { source: 'maintenance', sourceId: id, hourMeter, readOn: date, confirmMeter });
+      : this.meter.record(machine, {
+          source: 'maintenance',
+          sourceId: id,
+          hourMeter,
+          readOn: date,
+          confirmMeter,
+        });
   }
 }

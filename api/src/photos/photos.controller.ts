@@ -38,13 +38,21 @@ export class PhotosController {
 
   @Put('machines/:id/photos')
   @OnMachine('machines.manage')
-  order(@Caller() actor: BusinessActor, @Param('id') id: string, @Body() request: OrderPhotosRequest): Promise<Machine> {
+  order(
+    @Caller() actor: BusinessActor,
+    @Param('id') id: string,
+    @Body() request: OrderPhotosRequest,
+  ): Promise<Machine> {
     return this.photos.order(actor, id, request.photos);
   }
 
   @Delete('machines/:id/photos/:name')
   @OnMachine('machines.manage')
-  remove(@Caller() actor: BusinessActor, @Param('id') id: string, @Param('name') name: string): Promise<Machine> {
+  remove(
+    @Caller() actor: BusinessActor,
+    @Param('id') id: string,
+    @Param('name') name: string,
+  ): Promise<Machine> {
     return this.photos.remove(actor, id, name);
   }
 
@@ -53,7 +61,8 @@ export class PhotosController {
   async file(@Param('name') name: string, @Res() response: Response): Promise<void> {
     const options = { root: this.folder.path, headers, acceptRanges: false };
     const failure =
-      !isPhotoName(name) || (await new Promise((resolve) => response.sendFile(name, options, resolve)));
+      !isPhotoName(name) ||
+      (await new Promise<unknown>((resolve) => response.sendFile(name, options, resolve)));
     if (failure) throw notFound('photo');
   }
 }

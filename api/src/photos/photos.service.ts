@@ -37,13 +37,20 @@ export class PhotosService implements OnModuleInit {
   ) {}
 
   onModuleInit(): void {
-    this.events.on(MachineDeleting, async ({ machineId }) => this.giveUp((await this.state.lock(machineId)).photos));
+    this.events.on(MachineDeleting, async ({ machineId }) =>
+      this.giveUp((await this.state.lock(machineId)).photos),
+    );
     this.jobs.every('sweep-photos', HOUR_MS, async () =>
       this.erase(await this.loose.olderThan(new Date(this.clock.now().getTime() - HOUR_MS))),
     );
   }
 
-  async add(actor: BusinessActor, machineId: string, upload: Buffer, commit: Commit): Promise<Machine> {
+  async add(
+    actor: BusinessActor,
+    machineId: string,
+    upload: Buffer,
+    commit: Commit,
+  ): Promise<Machine> {
     const resized = await resizePhoto(upload);
     const url = newPhotoUrl();
     await this.loose.add([url], this.clock.now());
@@ -66,7 +73,11 @@ export class PhotosService implements OnModuleInit {
   async remove(actor: BusinessActor, machineId: string, name: string): Promise<Machine> {
     const { photos } = await this.state.lock(machineId);
     await this.giveUp(photos.filter((url) => photoName(url) === name));
-    return this.save(actor, machineId, photos.filter((url) => photoName(url) !== name));
+    return this.save(
+      actor,
+      machineId,
+      photos.filter((url) => photoName(url) !== name),
+    );
   }
 
   private async save(actor: BusinessActor, machineId: string, photos: string[]): Promise<Machine> {

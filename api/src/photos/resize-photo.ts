@@ -32,9 +32,14 @@ const toJpeg = (image: Buffer, longSide: number): Promise<Buffer> =>
 /** Judges an upload by its content, and gives upright JPEGs without metadata. */
 export async function resizePhoto(upload: Buffer): Promise<ResizedPhoto> {
   if (upload.length === 0) unreadable();
-  const { width, height } = await sharp(upload, { limitInputPixels: false }).metadata().catch(unreadable);
+  const { width, height } = await sharp(upload, { limitInputPixels: false })
+    .metadata()
+    .catch(unreadable);
   if (width * height > LIMITS.photoPixels) {
-    throw new ApiError('too_large', `The limit for a photo is ${LIMITS.photoPixels / 1e6} megapixels.`);
+    throw new ApiError(
+      'too_large',
+      `The limit for a photo is ${LIMITS.photoPixels / 1e6} megapixels.`,
+    );
   }
   return inTurn(async () => {
     const full = await toJpeg(upload, PHOTO_SIZE).catch(unreadable);

@@ -28,7 +28,9 @@ async function loadShapes(): Promise<Shape[]> {
   const world = JSON.parse(file) as Topology<{ countries: GeometryCollection }>;
   return feature(world, world.objects.countries)
     .features.map(({ geometry }) => geometry as Polygon | MultiPolygon)
-    .flatMap((country) => (country.type === 'Polygon' ? [country.coordinates] : country.coordinates))
+    .flatMap((country) =>
+      country.type === 'Polygon' ? [country.coordinates] : country.coordinates,
+    )
     .map((rings) => {
       const latitudes = rings.flat().map(([, latitude = 0]) => latitude);
       return { rings, south: Math.min(...latitudes), north: Math.max(...latitudes) };
@@ -42,9 +44,13 @@ function placeLabels(candidates: Label[]): Label[] {
   const pin = { name: '..', x: WIDTH / 2 - 10, y: HEIGHT / 2 };
   const placed = [pin];
   for (const label of candidates) {
-    const fits = label.x > 12 && rightEdge(label) < WIDTH - 8 && label.y > 14 && label.y < HEIGHT - 34;
+    const fits =
+      label.x > 12 && rightEdge(label) < WIDTH - 8 && label.y > 14 && label.y < HEIGHT - 34;
     const collides = placed.some(
-      (other) => Math.abs(other.y - label.y) < 18 && label.x < rightEdge(other) + 6 && other.x < rightEdge(label) + 6,
+      (other) =>
+        Math.abs(other.y - label.y) < 18 &&
+        label.x < rightEdge(other) + 6 &&
+        other.x < rightEdge(label) + 6,
     );
     if (fits && !collides && placed.length <= MOST_LABELS) placed.push(label);
   }
@@ -68,12 +74,17 @@ export class MapService {
       .clipAngle(REACH_DEGREES);
 
     const coordinates = (await (this.shapes ??= loadShapes()))
-      .filter(({ south, north }) => south - REACH_DEGREES < pin.latitude && pin.latitude < north + REACH_DEGREES)
+      .filter(
+        ({ south, north }) =>
+          south - REACH_DEGREES < pin.latitude && pin.latitude < north + REACH_DEGREES,
+      )
       .map(({ rings }) => rings);
-    const labels = (await this.towns.around(pin, REACH_DEGREES)).map(({ name, longitude, latitude }) => {
-      const [x, y] = projection([longitude, latitude]) ?? [0, 0];
-      return { name, x: Math.round(x), y: Math.round(y) };
-    });
+    const labels = (await this.towns.around(pin, REACH_DEGREES)).map(
+      ({ name, longitude, latitude }) => {
+        const [x, y] = projection([longitude, latitude]) ?? [0, 0];
+        return { name, x: Math.round(x), y: Math.round(y) };
+      },
+    );
     return {
       width: WIDTH,
       height: HEIGHT,

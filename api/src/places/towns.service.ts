@@ -46,7 +46,8 @@ export class TownsService {
       for (const prefix of [`${name}\t`, name]) {
         const places = firstOf(gazetteer.startingWith(prefix), MOST_SCANNED);
         for (const place of places) {
-          if (found.size < SUGGESTIONS && isIn(place, hints)) found.set(JSON.stringify(place), place);
+          if (found.size < SUGGESTIONS && isIn(place, hints))
+            found.set(JSON.stringify(place), place);
         }
       }
     });

@@ -9,4 +9,5 @@ export const foldText = (text: string): string =>
     .replace(/[ßøłđıæ]/g, (letter) => PLAIN_LETTERS[letter] ?? letter);
 
 /** Folded words, without the punctuation between them. */
-export const wordsOf = (text: string): string[] => foldText(text).match(/[\p{L}\p{M}\p{N}]+/gu) ?? [];
+export const wordsOf = (text: string): string[] =>
+  foldText(text).match(/[\p{L}\p{M}\p{N}]+/gu) ?? [];
