@@ -41,7 +41,9 @@ const refusals = (phone) => phone.items().map(({ refusal }) => refusal?.code);
 
 const widthsOf = (photos) =>
   Promise.all(
-    photos.map(async (url) => (await sharp((await request(server.url).get(url)).body).metadata()).width),
+    photos.map(
+      async (url) => (await sharp((await request(server.url).get(url)).body).metadata()).width,
+    ),
   );
 
 test('a lost reply, replayed twice, leaves one record', async () => {
@@ -99,7 +101,10 @@ test('discarding a refused machine discards what was added to it, and nothing el
 test('an edit made on top of a discarded one is still sent', async () => {
   const { id } = await addMachine();
   const phone = await startPhone();
-  const first = await phone.edit(id, change({ make: 'A', listed: true }, { make: '', listed: false }));
+  const first = await phone.edit(
+    id,
+    change({ make: 'A', listed: true }, { make: '', listed: false }),
+  );
   await phone.edit(id, change({ make: 'B' }, { make: 'A' }));
   await phone.queue.flush();
   await phone.queue.discard(first);

@@ -23,7 +23,10 @@ export function RefusalActions({ item, dependents }: Waiting): ReactElement {
   if (code === 'edit_conflict') {
     return (
       <>
-        <ClashChoice item={item} onChosen={(theirs) => resolveClash(item, theirs).catch(setError)} />
+        <ClashChoice
+          item={item}
+          onChosen={(theirs) => resolveClash(item, theirs).catch(setError)}
+        />
         <YardError error={error} />
       </>
     );

@@ -10,5 +10,7 @@ const LABELS: Record<Unsent, string> = {
 
 /** Marks a row whose latest state the server does not have. */
 export function UnsentChip({ unsent }: { unsent: Unsent | null }): ReactElement | null {
-  return unsent && <YardChip tone={unsent === 'refused' ? 'red' : 'amber'} label={LABELS[unsent]} />;
+  return (
+    unsent && <YardChip tone={unsent === 'refused' ? 'red' : 'amber'} label={LABELS[unsent]} />
+  );
 }

@@ -38,7 +38,9 @@ export function WaitingCard({ waiting }: { waiting: Waiting }): ReactElement {
       </YardText>
       {refusal && (
         <>
-          <YardText color="red">{reasons.length > 0 ? reasons.join(' ') : refusal.message}</YardText>
+          <YardText color="red">
+            {reasons.length > 0 ? reasons.join(' ') : refusal.message}
+          </YardText>
           <RefusalActions key={item.key} {...waiting} />
         </>
       )}
