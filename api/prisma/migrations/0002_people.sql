@@ -1,10 +1,12 @@
+-- A deleted account keeps its row, emptied, because invoices and histories refer to it.
 CREATE TABLE users (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
   email text UNIQUE,
   phone text UNIQUE,
   display_name text NOT NULL,
   password_hash text,
-  created_at timestamptz NOT NULL
+  created_at timestamptz NOT NULL,
+  deleted_at timestamptz
 );
 
 -- A token works only while its row is here.
@@ -14,6 +16,24 @@ CREATE TABLE sessions (
   created_at timestamptz NOT NULL
 );
 CREATE INDEX ON sessions (user_id);
+
+-- The latest code sent to an email address or phone number.
+CREATE TABLE codes (
+  address text PRIMARY KEY,
+  code_hash text NOT NULL,
+  tries integer NOT NULL DEFAULT 0,
+  expires_at timestamptz NOT NULL
+);
+
+-- One row holds all the recent attempts under a limit, so that its lock puts racing ones in turn.
+CREATE TABLE attempts (
+  limit_name text NOT NULL,
+  subject text NOT NULL,
+  source text NOT NULL,
+  made_at timestamptz[] NOT NULL,
+  expires_at timestamptz NOT NULL,
+  PRIMARY KEY (limit_name, subject, source)
+);
 
 CREATE TABLE businesses (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
@@ -36,7 +56,11 @@ CREATE TABLE memberships (
   role text NOT NULL CHECK (role IN ('owner', 'manager', 'mechanic', 'operator')),
   status text NOT NULL CHECK (status IN ('invited', 'active', 'removed')),
   invite_email text,
-  created_at timestamptz NOT NULL
+  invite_hash text UNIQUE,
+  invite_expires_at timestamptz,
+  invited_by_user_id uuid REFERENCES users,
+  created_at timestamptz NOT NULL,
+  CHECK (status <> 'active' OR user_id IS NOT NULL)
 );
 CREATE UNIQUE INDEX ON memberships (user_id, business_id) WHERE status = 'active';
 CREATE INDEX ON memberships (business_id, seq);

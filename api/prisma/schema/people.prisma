@@ -5,6 +5,7 @@ model User {
   displayName  String       @map("display_name")
   passwordHash String?      @map("password_hash")
   createdAt    DateTime     @map("created_at") @db.Timestamptz
+  deletedAt DateTime? @map("deleted_at") @db.Timestamptz
   sessions     Session[]
   memberships  Membership[]
 
@@ -44,6 +45,9 @@ model Membership {
   role        String
   status      String
   inviteEmail String?  @map("invite_email")
+  inviteHash String? @unique @map("invite_hash")
+  inviteExpiresAt DateTime? @map("invite_expires_at") @db.Timestamptz
+  invitedByUserId String? @map("invited_by_user_id") @db.Uuid
   createdAt   DateTime @map("created_at") @db.Timestamptz
   business    Business @relation(fields: [businessId], references: [id])
   user        User?    @relation(fields: [userId], references: [id])

@@ -1,6 +1,7 @@
 import { Injectable } from '@nestjs/common';
 import { Database } from '../database/database';
 import type { Prisma, User } from '../database/generated/client';
+import { allOf, sql } from '../database/sql';
 
 @Injectable()
 export class AuthRepository {
@@ -15,15 +16,41 @@ export class AuthRepository {
     return this.db.prisma.user.findUniqueOrThrow({ where: { id } });
   }
 
-  byEmail(email: string): Promise<User | null> {
-    return this.db.prisma.user.findUnique({ where: { email } });
+  byAddress(where: { email: string } | { phone: string }): Promise<User | null> {
+    return this.db.prisma.user.findUnique({ where });
   }
 
-  async startSession(userId: string, createdAt: Date): Promise<string> {
-    return (await this.db.prisma.session.create({ data: { userId, createdAt } })).id;
+  /** Undefined if the account has just been deleted. */
+  async update(id: string, data: Prisma.UserUpdateManyMutationInput): Promise<User | undefined> {
+    const where = { id, deletedAt: null };
+    return (await this.db.prisma.user.updateManyAndReturn({ where, data }))[0];
+  }
+
+  async hasUnpaidBill(userId: string): Promise<boolean> {
+    const bill = await this.db.row(sql`
+      SELECT id FROM invoices
+      WHERE customer_user_id = ${userId} AND state IN ('sent', 'partially_paid') LIMIT 1`);
+    return bill !== undefined;
+  }
+
+  /** Undefined if the account was deleted, or its password changed, since `user` was read. */
+  async startSession({ id, passwordHash }: User, createdAt: Date): Promise<string | undefined> {
+    const session = await this.db.row<{ id: string }>(sql`
+      INSERT INTO sessions (user_id, created_at)
+      SELECT id, ${createdAt}::timestamptz FROM users
+      WHERE id = ${id} AND password_hash IS NOT DISTINCT FROM ${passwordHash} AND deleted_at IS NULL
+      FOR SHARE
+      RETURNING id`);
+    return session?.id;
   }
 
   async endSession(id: string): Promise<void> {
     await this.db.prisma.session.deleteMany({ where: { id } });
+  }
+
+  async endSessionsOf(userId: string, exceptId?: string): Promise<void> {
+    await this.db.rows(sql`
+      DELETE FROM sessions
+      WHERE ${allOf(sql`user_id = ${userId}`, exceptId && sql`id <> ${exceptId}`)}`);
   }
 }

@@ -1,4 +1,4 @@
-import { averageOf, type Business, type Me } from '@rigyard/core';
+import { averageOf, type Business, type Me, type User } from '@rigyard/core';
 import type { BusinessRow, OwnMembershipRow } from './businesses.repository';
 
 export const toBusiness = (row: BusinessRow): Business => ({
@@ -15,12 +15,16 @@ export const toBusiness = (row: BusinessRow): Business => ({
   ratingCount: row.ratingCount,
 });
 
-export const toOwnMembership = (row: OwnMembershipRow): Me['memberships'][number] => ({
+export const toOwnMembership = (row: OwnMembershipRow, user: User): Me['memberships'][number] => ({
   id: row.membershipId,
   businessId: row.id,
-  userId: row.userId,
+  userId: user.id,
+  displayName: user.displayName,
+  email: user.email,
+  phone: user.phone,
   role: row.role,
   status: 'active',
   inviteEmail: row.inviteEmail,
+  inviteExpiresAt: null,
   business: toBusiness(row),
 });

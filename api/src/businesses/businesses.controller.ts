@@ -1,5 +1,5 @@
-import { Body, Controller, Get, Post } from '@nestjs/common';
-import { CreateBusinessRequest, type Business } from '@rigyard/core';
+import { Body, Controller, Get, Patch, Post } from '@nestjs/common';
+import { CreateBusinessRequest, UpdateBusinessRequest, type BusinessDetails } from '@rigyard/core';
 import { InBusiness, SignedIn } from '../common/access/access';
 import { Caller, type Actor, type BusinessActor } from '../common/access/actor';
 import { BusinessesService } from './businesses.service';
@@ -10,13 +10,22 @@ export class BusinessesController {
 
   @Post()
   @SignedIn()
-  create(@Caller() actor: Actor, @Body() request: CreateBusinessRequest): Promise<Business> {
+  create(@Caller() actor: Actor, @Body() request: CreateBusinessRequest): Promise<BusinessDetails> {
     return this.businesses.create(actor, request);
   }
 
   @Get(':businessId')
   @InBusiness('business.view')
-  get(@Caller() actor: BusinessActor): Promise<Business> {
+  get(@Caller() actor: BusinessActor): Promise<BusinessDetails> {
     return this.businesses.get(actor.business.id);
+  }
+
+  @Patch(':businessId')
+  @InBusiness('business.manage')
+  update(
+    @Caller() actor: BusinessActor,
+    @Body() request: UpdateBusinessRequest,
+  ): Promise<BusinessDetails> {
+    return this.businesses.update(actor, request);
   }
 }

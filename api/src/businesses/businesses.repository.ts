@@ -8,7 +8,6 @@ export type BusinessRow = Omit<Business, 'ratingAvg'> & { starSum: number };
 
 export interface OwnMembershipRow extends BusinessRow {
   membershipId: string;
-  userId: string;
   role: Role;
   inviteEmail: string | null;
 }
@@ -42,9 +41,42 @@ export class BusinessesRepository {
     return this.db.one(sql`SELECT ${COLUMNS} FROM ${BUSINESSES} WHERE b.id = ${id}`);
   }
 
+  /** Gives the currency, which cannot change under the lock. */
+  async lock(id: string): Promise<string> {
+    const { currency } = await this.db.one<{ currency: string }>(
+      sql`SELECT currency FROM businesses WHERE id = ${id} FOR NO KEY UPDATE`,
+    );
+    return currency;
+  }
+
+  async update(id: string, data: Prisma.BusinessUpdateManyMutationInput): Promise<void> {
+    await this.db.prisma.business.updateMany({ where: { id }, data });
+  }
+
+  async replaceOwner(id: string, fromUserId: string, toUserId: string): Promise<void> {
+    await this.db.prisma.business.updateMany({
+      where: { id, ownerUserId: fromUserId },
+      data: { ownerUserId: toUserId },
+    });
+  }
+
+  async hasTraded(id: string): Promise<boolean> {
+    const { traded } = await this.db.one<{ traded: boolean }>(sql`
+      SELECT EXISTS (SELECT FROM invoices WHERE business_id = ${id})
+        OR EXISTS (SELECT FROM rentals WHERE owner_business_id = ${id}) AS traded`);
+    return traded;
+  }
+
+  openWork(id: string): Promise<{ machines: boolean; invoices: boolean }> {
+    return this.db.one(sql`
+      SELECT EXISTS (SELECT FROM machines WHERE business_id = ${id} AND status <> 'archived') AS machines,
+        EXISTS (SELECT FROM invoices WHERE business_id = ${id}
+          AND (state IN ('draft', 'sent', 'partially_paid') OR deposit_to_settle > 0)) AS invoices`);
+  }
+
   ofUser(userId: string): Promise<OwnMembershipRow[]> {
     return this.db.rows(sql`
-      SELECT ${COLUMNS}, m.id AS "membershipId", m.user_id AS "userId", m.role, m.invite_email AS "inviteEmail"
+      SELECT ${COLUMNS}, m.id AS "membershipId", m.role, m.invite_email AS "inviteEmail"
       FROM ${BUSINESSES} JOIN memberships m ON m.business_id = b.id
       WHERE m.user_id = ${userId} AND m.status = 'active' ORDER BY m.seq`);
   }

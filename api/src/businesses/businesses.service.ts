@@ -1,32 +1,76 @@
 import { Injectable } from '@nestjs/common';
-import type { Business, CreateBusinessRequest, Me } from '@rigyard/core';
-import type { Actor } from '../common/access/actor';
+import type {
+  BusinessDetails,
+  CreateBusinessRequest,
+  Me,
+  UpdateBusinessRequest,
+  User,
+} from '@rigyard/core';
+import type { Actor, BusinessActor } from '../common/access/actor';
+import { ApiError } from '../common/api-error';
 import { Clock } from '../common/clock';
+import { Events } from '../common/events';
+import { CurrencyChanged } from './business.events';
 import { toBusiness, toOwnMembership } from './business.mapper';
 import { BusinessesRepository } from './businesses.repository';
+
+const CURRENCY_LOCKED = 'The currency cannot change once a rental or an invoice exists.';
 
 @Injectable()
 export class BusinessesService {
   constructor(
     private readonly businesses: BusinessesRepository,
+    private readonly events: Events,
     private readonly clock: Clock,
   ) {}
 
-  async create({ userId }: Actor, request: CreateBusinessRequest): Promise<Business> {
+  async create({ userId }: Actor, request: CreateBusinessRequest): Promise<BusinessDetails> {
     const id = await this.businesses.createWithOwner({
-      timeZone: 'UTC',
       ...request,
+      timeZone: request.timeZone ?? 'UTC',
       ownerUserId: userId,
       createdAt: this.clock.now(),
     });
     return this.get(id);
   }
 
-  async get(id: string): Promise<Business> {
-    return toBusiness(await this.businesses.byId(id));
+  async get(id: string): Promise<BusinessDetails> {
+    const business = toBusiness(await this.businesses.byId(id));
+    return { ...business, currencyLocked: await this.businesses.hasTraded(id) };
   }
 
-  async ofUser(userId: string): Promise<Me['memberships']> {
-    return (await this.businesses.ofUser(userId)).map(toOwnMembership);
+  async update(actor: BusinessActor, request: UpdateBusinessRequest): Promise<BusinessDetails> {
+    const { id } = actor.business;
+    const from = await this.businesses.lock(id);
+    const to = request.currency ?? from;
+    if (to !== from && (await this.businesses.hasTraded(id))) {
+      throw new ApiError('wrong_state', CURRENCY_LOCKED, { fields: { currency: CURRENCY_LOCKED } });
+    }
+    await this.businesses.update(id, { ...request });
+    if (to !== from) await this.events.publish(new CurrencyChanged(id, from, to, actor.userId));
+    return this.get(id);
+  }
+
+  async ofUser(user: User): Promise<Me['memberships']> {
+    return (await this.businesses.ofUser(user.id)).map((row) => toOwnMembership(row, user));
+  }
+
+  /** Puts changes to the team in turn, so that two owners cannot both step down. */
+  async lock(id: string): Promise<void> {
+    await this.businesses.lock(id);
+  }
+
+  /** Names another owner, if the one that it names has stepped down. */
+  async passOn(id: string, fromUserId: string, toUserId: string): Promise<void> {
+    await this.businesses.replaceOwner(id, fromUserId, toUserId);
+  }
+
+  /** A business closes only when nobody outside it is left waiting for it. */
+  async requireWoundUp(id: string): Promise<void> {
+    const { machines, invoices } = await this.businesses.openWork(id);
+    if (machines) throw new ApiError('in_use', 'Archive or delete every machine first.');
+    if (invoices) {
+      throw new ApiError('in_use', 'Settle or void every open invoice and deposit first.');
+    }
   }
 }

@@ -1,10 +1,7 @@
-import { utf8ToBytes } from '@noble/hashes/utils';
-import { isEmail } from 'class-validator';
 import type { Instant } from '../common/days';
-import type { Role } from '../common/permissions';
-import { characterCount } from '../common/text';
-import { Field, IsText, isStorableText, onText, type FieldOptions } from '../models';
 import type { Business } from './businesses';
+import { IsCode, IsDisplayName, IsEmailAddress, IsPassword, IsPhone } from './fields';
+import type { Membership } from './team';
 
 export interface User {
   id: string;
@@ -14,18 +11,14 @@ export interface User {
   createdAt: Instant;
 }
 
-export interface Membership {
-  id: string;
-  businessId: string;
-  userId: string | null;
-  role: Role;
-  status: 'invited' | 'active' | 'removed';
-  inviteEmail: string | null;
-}
-
 export interface SignedIn {
   token: string;
   user: User;
+}
+
+export interface SignedInByPhone extends SignedIn {
+  /** The code made the account. */
+  isNew: boolean;
 }
 
 export interface Me {
@@ -34,38 +27,11 @@ export interface Me {
   memberships: (Membership & { business: Business })[];
 }
 
-export const IsEmailAddress = (options: FieldOptions = {}): PropertyDecorator =>
-  Field({
-    whenMissing: 'Enter an email address.',
-    ...options,
-    schema: { type: 'string', format: 'email' },
-    clean: onText((text) => text.trim().toLowerCase()),
-    problem: (value) =>
-      typeof value === 'string' && isStorableText(value) && isEmail(value)
-        ? undefined
-        : 'Enter an email address, like name@example.com.',
-  });
-
-/** bcrypt ignores everything past 72 bytes, so a longer password is refused. */
-export const IsPassword = ({ min }: { min: number }): PropertyDecorator =>
-  Field({
-    whenMissing: 'Enter a password.',
-    schema: { type: 'string', format: 'password', minLength: min },
-    problem(value) {
-      if (typeof value !== 'string' || value === '' || !isStorableText(value))
-        return 'Enter a password.';
-      if (characterCount(value) < min) return `Use at least ${min} characters.`;
-      return utf8ToBytes(value).length > 72
-        ? 'Use at most 72 bytes (72 plain letters).'
-        : undefined;
-    },
-  });
-
 export class SignInRequest {
   @IsEmailAddress()
   email!: string;
 
-  @IsPassword({ min: 1 })
+  @IsPassword()
   password!: string;
 }
 
@@ -73,9 +39,66 @@ export class SignUpRequest {
   @IsEmailAddress()
   email!: string;
 
-  @IsPassword({ min: 8 })
+  @IsPassword({ isNew: true })
   password!: string;
 
-  @IsText({ max: 100, whenMissing: 'Enter your name.' })
+  @IsDisplayName()
   displayName!: string;
+}
+
+export class PhoneCodeRequest {
+  @IsPhone()
+  phone!: string;
+}
+
+export class PhoneProofRequest extends PhoneCodeRequest {
+  @IsCode()
+  code!: string;
+}
+
+export class PhoneSignInRequest extends PhoneProofRequest {
+  /** Used only if the number has no account yet. */
+  @IsDisplayName({ optional: true })
+  displayName?: string;
+}
+
+export class ResetCodeRequest {
+  @IsEmailAddress()
+  email!: string;
+}
+
+export class ResetPasswordRequest extends ResetCodeRequest {
+  @IsCode()
+  code!: string;
+
+  @IsPassword({ isNew: true })
+  password!: string;
+}
+
+export class UpdateProfileRequest {
+  @IsDisplayName()
+  displayName!: string;
+}
+
+export class ChangePasswordRequest {
+  @IsPassword()
+  currentPassword!: string;
+
+  @IsPassword({ isNew: true })
+  password!: string;
+}
+
+export class ChangeEmailRequest {
+  @IsEmailAddress()
+  email!: string;
+
+  /** The account's password. If it has none, this becomes it. */
+  @IsPassword({ isNew: true })
+  password!: string;
+}
+
+export class DeleteAccountRequest {
+  /** Needed if the account has one. */
+  @IsPassword({ optional: true })
+  password?: string;
 }

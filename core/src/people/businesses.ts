@@ -15,6 +15,11 @@ export interface Business {
   ratingCount: number;
 }
 
+export interface BusinessDetails extends Business {
+  /** A rental or an invoice exists, so the currency can no longer change. */
+  currencyLocked: boolean;
+}
+
 export class CreateBusinessRequest {
   @IsText({ max: 120, whenMissing: 'Enter the name of the business.' })
   name!: string;

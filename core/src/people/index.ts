@@ -1,3 +1,5 @@
 export * from './accounts';
 export * from './businesses';
+export * from './fields';
 export * from './notifications';
+export * from './team';

@@ -1,0 +1,88 @@
+import { Body, Controller, Delete, Get, Ip, Patch, Post, Put } from '@nestjs/common';
+import {
+  ChangeEmailRequest,
+  ChangePasswordRequest,
+  DeleteAccountRequest,
+  PhoneProofRequest,
+  UpdateProfileRequest,
+  type Me,
+  type User,
+} from '@rigyard/core';
+import { SignedIn } from '../common/access/access';
+import { Caller, type Actor } from '../common/access/actor';
+import { Committer, Staged, type Commit } from '../common/writes/staged';
+import { AccountService } from './account.service';
+import { PhoneService } from './phone.service';
+
+@Controller('me')
+export class AccountController {
+  constructor(
+    private readonly account: AccountService,
+    private readonly phones: PhoneService,
+  ) {}
+
+  @Get()
+  @SignedIn()
+  me(@Caller() actor: Actor): Promise<Me> {
+    return this.account.me(actor);
+  }
+
+  @Patch()
+  @SignedIn()
+  updateProfile(@Caller() actor: Actor, @Body() request: UpdateProfileRequest): Promise<User> {
+    return this.account.updateProfile(actor, request);
+  }
+
+  @Put('password')
+  @SignedIn()
+  @Staged()
+  changePassword(
+    @Caller() actor: Actor,
+    @Ip() source: string,
+    @Body() request: ChangePasswordRequest,
+    @Committer() commit: Commit,
+  ): Promise<void> {
+    return this.account.changePassword({ ...actor, source }, request, commit);
+  }
+
+  @Put('email')
+  @SignedIn()
+  @Staged()
+  changeEmail(
+    @Caller() actor: Actor,
+    @Ip() source: string,
+    @Body() request: ChangeEmailRequest,
+    @Committer() commit: Commit,
+  ): Promise<User> {
+    return this.account.changeEmail({ ...actor, source }, request, commit);
+  }
+
+  @Put('phone')
+  @SignedIn()
+  @Staged()
+  attachPhone(
+    @Caller() actor: Actor,
+    @Body() request: PhoneProofRequest,
+    @Committer() commit: Commit,
+  ): Promise<User> {
+    return this.phones.attach(actor, request, commit);
+  }
+
+  @Delete('phone')
+  @SignedIn()
+  detachPhone(@Caller() actor: Actor): Promise<User> {
+    return this.phones.detach(actor);
+  }
+
+  @Post('delete')
+  @SignedIn()
+  @Staged()
+  delete(
+    @Caller() actor: Actor,
+    @Ip() source: string,
+    @Body() request: DeleteAccountRequest,
+    @Committer() commit: Commit,
+  ): Promise<void> {
+    return this.account.delete({ ...actor, source }, request, commit);
+  }
+}

@@ -1,0 +1,89 @@
+import { Injectable } from '@nestjs/common';
+import {
+  CODE_MINUTES,
+  PHONE_PROBLEM,
+  type PhoneCodeRequest,
+  type PhoneProofRequest,
+  type PhoneSignInRequest,
+  type SignedInByPhone,
+  type User,
+} from '@rigyard/core';
+import { parsePhoneNumberFromString } from 'libphonenumber-js';
+import { AttemptsService } from '../attempts/attempts.service';
+import type { Actor } from '../common/access/actor';
+import { invalid, wrongState } from '../common/api-error';
+import { Clock } from '../common/clock';
+import type { Commit } from '../common/writes/staged';
+import { Database } from '../database/database';
+import { Texter } from '../messages/texter';
+import { AuthRepository } from './auth.repository';
+import { addressTaken } from './auth.service';
+import { CodesService } from './codes.service';
+import { accountChanged, SessionsService } from './sessions.service';
+import { toUser } from './user.mapper';
+
+/** One spelling for each number: +44 (0)20… and +44 20… are the same phone. */
+function toE164(typed: string): string {
+  const parsed = parsePhoneNumberFromString(typed);
+  if (!parsed?.isPossible()) throw invalid({ phone: PHONE_PROBLEM });
+  return parsed.number;
+}
+
+@Injectable()
+export class PhoneService {
+  constructor(
+    private readonly accounts: AuthRepository,
+    private readonly codes: CodesService,
+    private readonly sessions: SessionsService,
+    private readonly attempts: AttemptsService,
+    private readonly texter: Texter,
+    private readonly db: Database,
+    private readonly clock: Clock,
+  ) {}
+
+  async sendCode(request: PhoneCodeRequest): Promise<void> {
+    const phone = toE164(request.phone);
+    if (this.texter.delivery === 'none') {
+      throw wrongState('This server cannot send texts. Use an email address and password.');
+    }
+    const code = await this.codes.issue(phone);
+    await this.texter.send(phone, `Rigyard code ${code}. It works for ${CODE_MINUTES} minutes.`);
+  }
+
+  /** The first sign-in with a number makes its account. */
+  async signIn(request: PhoneSignInRequest, source: string): Promise<SignedInByPhone> {
+    const phone = toE164(request.phone);
+    await this.codes.check(phone, request.code);
+    return this.db.transaction(async () => {
+      await this.codes.useUp(phone, request.code);
+      const known = await this.accounts.byAddress({ phone });
+      if (known) return { ...(await this.sessions.start(known)), isNew: false };
+
+      await this.attempts.count({ limit: 'signUps', source });
+      const displayName = request.displayName || `Phone ending ${phone.slice(-4)}`;
+      const made = await this.accounts.create({ phone, displayName, createdAt: this.clock.now() });
+      if (!made) throw addressTaken('phone');
+      return { ...(await this.sessions.start(made)), isNew: true };
+    });
+  }
+
+  async attach({ userId }: Actor, request: PhoneProofRequest, commit: Commit): Promise<User> {
+    const phone = toE164(request.phone);
+    await this.codes.check(phone, request.code);
+    return commit(async () => {
+      await this.codes.useUp(phone, request.code);
+      const holder = await this.accounts.byAddress({ phone });
+      if (holder && holder.id !== userId) throw addressTaken('phone');
+      const user = await this.accounts.update(userId, { phone });
+      if (!user) throw accountChanged();
+      return toUser(user);
+    });
+  }
+
+  async detach({ userId }: Actor): Promise<User> {
+    const user = await this.accounts.update(userId, { phone: null });
+    if (!user) throw accountChanged();
+    if (!user.email) throw wrongState('Add an email address first, so that you can still sign in.');
+    return toUser(user);
+  }
+}

@@ -1,0 +1,127 @@
+import { Injectable } from '@nestjs/common';
+import {
+  ROLES,
+  rolesManagedBy,
+  type ChangeRoleRequest,
+  type Membership,
+  type MembershipQuery,
+  type Page,
+  type Role,
+} from '@rigyard/core';
+import { BusinessesService } from '../businesses/businesses.service';
+import type { BusinessActor } from '../common/access/actor';
+import { notPermitted, wrongState } from '../common/api-error';
+import { Events } from '../common/events';
+import { pageOf, windowOf } from '../common/paging';
+import { MemberRemoved } from './membership.events';
+import { toMembership } from './membership.mapper';
+import { MembershipsRepository, type MemberRow } from './memberships.repository';
+
+/** A business's active members, read under its lock. */
+interface Team {
+  members: MemberRow[];
+  caller: MemberRow;
+}
+
+export function requireManages({ role }: MemberRow, ...roles: Role[]): void {
+  if (roles.every((other) => rolesManagedBy(role).includes(other))) return;
+  throw notPermitted('Only an owner can make, change or remove an owner.');
+}
+
+@Injectable()
+export class MembershipsService {
+  constructor(
+    private readonly memberships: MembershipsRepository,
+    private readonly businesses: BusinessesService,
+    private readonly events: Events,
+  ) {}
+
+  async list({ business }: BusinessActor, query: MembershipQuery): Promise<Page<Membership>> {
+    const window = windowOf(query, 'whole');
+    const rows = await this.memberships.page(business.id, query.status, window);
+    return pageOf(rows, window, ({ seq }): [number] => [seq], toMembership);
+  }
+
+  async get(id: string): Promise<Membership> {
+    return toMembership(await this.memberships.byId(id));
+  }
+
+  /** The caller's role is read again, since it may have changed while the request waited. */
+  async lockTeam(businessId: string, userId: string): Promise<Team> {
+    await this.businesses.lock(businessId);
+    const members = await this.memberships.membersOf(businessId);
+    const caller = members.find((member) => member.userId === userId);
+    if (!caller) throw notPermitted();
+    return { members, caller };
+  }
+
+  async changeRole(
+    actor: BusinessActor,
+    id: string,
+    { role }: ChangeRoleRequest,
+  ): Promise<Membership> {
+    const team = await this.lockTeam(actor.business.id, actor.userId);
+    const target = await this.memberships.byId(id);
+    requireManages(team.caller, target.role, role);
+    if (target.status === 'removed') throw wrongState('This person is no longer on the team.');
+    const member = team.members.find((other) => other.id === id);
+    if (member) await this.giveUpPowers(team, member, role);
+    // A manager may have seen the invitation's code.
+    else if (role === 'owner' && target.role !== 'owner') {
+      throw wrongState('Make them an owner once they have joined, or send a new invitation.');
+    }
+    await this.memberships.update(id, { role });
+    return this.get(id);
+  }
+
+  /** Removes a member, or withdraws an invitation. */
+  async remove(actor: BusinessActor, id: string): Promise<Membership> {
+    const team = await this.lockTeam(actor.business.id, actor.userId);
+    requireManages(team.caller, (await this.memberships.byId(id)).role);
+    const member = team.members.find((other) => other.id === id);
+    if (member) await this.dismiss(team, member);
+    else await this.memberships.update(id, { status: 'removed' });
+    return this.get(id);
+  }
+
+  async leave(businessId: string, userId: string): Promise<void> {
+    const team = await this.lockTeam(businessId, userId);
+    await this.dismiss(team, team.caller);
+  }
+
+  async leaveAll(userId: string): Promise<void> {
+    for (const id of await this.memberships.businessIdsOf(userId)) await this.leave(id, userId);
+    await this.memberships.forgetEmailOf(userId);
+  }
+
+  /** Everyone leaves. The records stay, since customers keep their invoices. */
+  async closeBusiness({ business, userId }: BusinessActor): Promise<void> {
+    const { caller } = await this.lockTeam(business.id, userId);
+    if (caller.role !== 'owner') throw notPermitted('Only an owner can close the business.');
+    await this.businesses.requireWoundUp(business.id);
+    await this.memberships.removeAll(business.id);
+  }
+
+  private async dismiss(team: Team, member: MemberRow): Promise<void> {
+    await this.giveUpPowers(team, member, null);
+    await this.memberships.update(member.id, { status: 'removed' });
+    await this.events.publish(new MemberRemoved(member.businessId, member.userId));
+  }
+
+  private async giveUpPowers(team: Team, member: MemberRow, newRole: Role | null): Promise<void> {
+    const { businessId, businessName, userId } = member;
+    if (member.role === 'owner' && newRole !== 'owner') {
+      const heir = team.members.find(({ id, role }) => role === 'owner' && id !== member.id);
+      if (!heir) {
+        throw wrongState(
+          `You are the only owner of ${businessName}. First make someone else an owner in Team, ` +
+            'or close the business in Settings.',
+        );
+      }
+      await this.businesses.passOn(businessId, userId, heir.userId);
+    }
+    // They have seen the codes of their invitations, and could come back in by one.
+    const lost = ROLES.filter((role) => !rolesManagedBy(newRole).includes(role));
+    await this.memberships.withdrawInvitations(businessId, { invitedByUserId: userId }, lost);
+  }
+}

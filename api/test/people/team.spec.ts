@@ -1,0 +1,7 @@
+import { signUpMember, signUpOwner, useServer } from '../support';
+const server = useServer();
+it('joins', async () => {
+  expect(
+    (await signUpMember(server, await signUpOwner(server), 'mechanic')).membership.displayName,
+  ).toBe('Test mechanic');
+});
