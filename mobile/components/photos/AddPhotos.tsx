@@ -1,0 +1,76 @@
+import { openSettings } from 'expo-linking';
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { YardButton, YardNotice } from '@/components/ui';
+import { toFailure } from '@/lib/failure';
+import { pickPhotos, type PhotoSource } from '@/lib/pick-photos';
+
+const WHY: Record<PhotoSource, { title: string; reason: string }> = {
+  camera: {
+    title: 'Camera access is off',
+    reason: 'Rigyard uses the camera only to photograph this machine for your team and renters.',
+  },
+  library: {
+    title: 'Photo access is off',
+    reason:
+      'Rigyard uses only the photos you choose, to show this machine to your team and renters.',
+  },
+};
+
+interface Props {
+  /** How many more the machine can take. */
+  room: number;
+  onAdd: (uris: string[]) => Promise<void> | void;
+  onBusyChange?: (isBusy: boolean) => void;
+}
+
+export function AddPhotos({ room, onAdd, onBusyChange }: Props): ReactElement | null {
+  const [busy, setBusy] = useState<PhotoSource | null>(null);
+  const [denied, setDenied] = useState<PhotoSource | null>(null);
+  const [problems, setProblems] = useState<string[]>([]);
+
+  async function add(source: PhotoSource): Promise<void> {
+    setBusy(source);
+    onBusyChange?.(true);
+    const picked = await pickPhotos(source, room);
+    setDenied(picked.isDenied ? source : null);
+    setProblems(picked.problems);
+    try {
+      if (picked.uris.length > 0) await onAdd(picked.uris);
+    } catch (error) {
+      setProblems([toFailure(error).message]);
+    }
+    setBusy(null);
+    onBusyChange?.(false);
+  }
+
+  const button = (source: PhotoSource) => ({
+    small: true,
+    variant: 'outline' as const,
+    className: 'grow',
+    busy: busy === source,
+    disabled: busy !== null,
+    onPress: () => void add(source),
+  });
+
+  if (room <= 0 && problems.length === 0) return null;
+  return (
+    <View className="gap-3">
+      {room > 0 && (
+        <View className="flex-row flex-wrap gap-3">
+          <YardButton {...button('camera')} icon="camera-outline" label="Take photo" />
+          <YardButton {...button('library')} icon="images-outline" label="Add photos" />
+        </View>
+      )}
+      {denied && (
+        <YardNotice
+          tone="amber"
+          title={WHY[denied].title}
+          message={`${WHY[denied].reason} Allow it in Settings, or save the machine without photos.`}
+          action={{ label: 'Open Settings', onPress: () => void openSettings() }}
+        />
+      )}
+      {problems.length > 0 && <YardNotice tone="red" message={problems.join('\n')} />}
+    </View>
+  );
+}
