@@ -1,0 +1,15 @@
+import type { ReactElement } from 'react';
+import { DeliveryNotice } from '@/components/account/DeliveryNotice';
+import { PasswordReset } from '@/components/account/PasswordReset';
+import { YardScreen } from '@/components/ui';
+import { useHealth } from '@/hooks/use-session';
+
+export default function ResetPasswordScreen(): ReactElement {
+  const canMail = useHealth()?.mail !== 'none';
+  return (
+    <YardScreen narrow back="/sign-in" eyebrow="Rigyard" title="Reset password">
+      <DeliveryNotice by="mail" />
+      {canMail && <PasswordReset />}
+    </YardScreen>
+  );
+}

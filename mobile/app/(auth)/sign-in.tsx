@@ -1,0 +1,44 @@
+import { SignInRequest } from '@rigyard/core';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { ArrivalNotice } from '@/components/account/ArrivalNotice';
+import {
+  useRequestForm,
+  YardForm,
+  YardPasswordField,
+  YardSubmit,
+  YardTextField,
+} from '@/components/form';
+import { YardButton, YardLink, YardScreen, YardText } from '@/components/ui';
+import { signInWithPassword } from '@/hooks/sign-in';
+
+export default function SignInScreen(): ReactElement {
+  const form = useRequestForm({ model: SignInRequest, onSubmit: signInWithPassword });
+  return (
+    <YardForm form={form}>
+      <YardScreen
+        narrow
+        eyebrow="Rigyard"
+        title="Sign in"
+        subtitle="Keep your machines, rent them out and get paid. Or find one for the job."
+      >
+        <ArrivalNotice />
+        <YardTextField name="email" kind="email" label="Email" />
+        <YardPasswordField name="password" label="Password" />
+        <YardLink label="Forgot password?" href="/reset-password" className="-my-2 self-end" />
+        <YardSubmit label="Sign in" />
+        <YardButton
+          variant="outline"
+          icon="phone-portrait-outline"
+          label="Use a phone number"
+          onPress={() => router.navigate('/phone')}
+        />
+        <View className="flex-row flex-wrap items-center justify-center gap-x-2">
+          <YardText color="muted">New to Rigyard?</YardText>
+          <YardLink label="Sign up" href="/sign-up" />
+        </View>
+      </YardScreen>
+    </YardForm>
+  );
+}

@@ -1,0 +1,31 @@
+import { UpdateProfileRequest } from '@rigyard/core';
+import type { ReactElement } from 'react';
+import { useRequestForm, YardForm, YardSubmit, YardTextField } from '@/components/form';
+
+interface Props {
+  displayName?: string;
+  submitLabel: string;
+  onSubmit: (request: UpdateProfileRequest) => Promise<unknown>;
+}
+
+export function NameField(): ReactElement {
+  return (
+    <YardTextField
+      name="displayName"
+      kind="name"
+      autoComplete="name"
+      label="Your name"
+      hint="Shown to the people you rent from and work with."
+    />
+  );
+}
+
+export function NameForm({ displayName, submitLabel, onSubmit }: Props): ReactElement {
+  const form = useRequestForm({ model: UpdateProfileRequest, values: { displayName }, onSubmit });
+  return (
+    <YardForm form={form}>
+      <NameField />
+      <YardSubmit label={submitLabel} />
+    </YardForm>
+  );
+}

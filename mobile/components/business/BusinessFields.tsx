@@ -1,0 +1,49 @@
+import { CURRENCIES, QUANTITY_DECIMALS } from '@rigyard/core';
+import type { ReactElement } from 'react';
+import { YardDecimalField, YardSelectField, YardTextField } from '@/components/form';
+import { deviceTimeZone } from '@/lib/device';
+
+const COMMON = ['USD', 'EUR', 'GBP', 'CAD', 'AUD', 'INR', 'JPY', 'MXN', 'BRL', 'ZAR'];
+
+const rank = (code: string): number =>
+  COMMON.includes(code) ? COMMON.indexOf(code) : COMMON.length;
+
+const CURRENCY_OPTIONS = [...CURRENCIES]
+  .sort((a, b) => rank(a.code) - rank(b.code))
+  .map(({ code, name }) => ({ value: code, label: `${code} · ${name}` }));
+
+export function NameField(): ReactElement {
+  return <YardTextField name="name" kind="name" label="Business name" />;
+}
+
+export function CurrencyField({ hint }: { hint: string }): ReactElement {
+  return (
+    <YardSelectField name="currency" label="Currency" hint={hint} options={CURRENCY_OPTIONS} />
+  );
+}
+
+export function TaxRateField({ hint }: { hint: string }): ReactElement {
+  return (
+    <YardDecimalField
+      name="taxRatePct"
+      label="Tax rate"
+      unit="%"
+      hint={hint}
+      decimals={QUANTITY_DECIMALS}
+    />
+  );
+}
+
+export function TimeZoneField({ current }: { current: string }): ReactElement {
+  // A phone's JavaScript engine has no list of zones, so there the choice is the phone's own.
+  const known = Intl.supportedValuesOf?.('timeZone') ?? [];
+  const zones = [...new Set([current, deviceTimeZone(), 'UTC', ...known])];
+  return (
+    <YardSelectField
+      name="timeZone"
+      label="Time zone"
+      hint="It decides when a day and a month end."
+      options={zones.map((zone) => ({ value: zone, label: zone.replace(/_/g, ' ') }))}
+    />
+  );
+}

@@ -1,0 +1,20 @@
+import type { BusinessDetails, CreateBusinessRequest, UpdateBusinessRequest } from '@rigyard/core';
+import * as businesses from '@/api/businesses';
+import { useRecord, type Loaded } from './use-record';
+import { chooseBusiness, useBusiness } from './use-session';
+import { useWrite, type Write } from './use-write';
+
+export function useBusinessDetails(): Loaded<BusinessDetails> {
+  const id = useBusiness().business?.id ?? '';
+  return useRecord(['business-details', id], () => businesses.getBusiness(id), { enabled: !!id });
+}
+
+export const useCreateBusiness = (): Write<CreateBusinessRequest> =>
+  useWrite(async (request) => chooseBusiness((await businesses.createBusiness(request)).id));
+
+export const useUpdateBusiness = (id: string): Write<UpdateBusinessRequest, BusinessDetails> =>
+  useWrite((request) => businesses.updateBusiness(id, request));
+
+export const useLeaveBusiness = (): Write<string> => useWrite(businesses.leaveBusiness);
+
+export const useCloseBusiness = (): Write<string> => useWrite(businesses.closeBusiness);

@@ -1,0 +1,23 @@
+import type {
+  AppNotification,
+  MarkReadRequest,
+  NotificationPage,
+  NotificationSettings,
+} from '@rigyard/core';
+import * as notifications from '@/api/notifications';
+import { usePagedList, type PagedList } from './use-paged-list';
+import { useRecord, type Loaded } from './use-record';
+import { useWrite, type Write } from './use-write';
+
+export const useNotifications = (): PagedList<AppNotification, NotificationPage> =>
+  usePagedList(['notifications'], (cursor) => notifications.listNotifications({ cursor }));
+
+export const useMarkRead = (): Write<MarkReadRequest> => useWrite(notifications.markRead);
+
+export const useNotificationSettings = (): Loaded<NotificationSettings> =>
+  useRecord(['notification-settings'], notifications.getNotificationSettings);
+
+export const useUpdateNotificationSettings = (): Write<
+  Partial<NotificationSettings>,
+  NotificationSettings
+> => useWrite(notifications.updateNotificationSettings);
