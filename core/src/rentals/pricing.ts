@@ -1,17 +1,13 @@
+import type { InvoiceLine } from '../billing';
 import { daysBetween, formatDayRange, type Day, type DayRange } from '../common/days';
 import { countOf } from '../common/text';
-import { totalsOf, type Money, type PricedLine, type Totals } from '../numbers';
+import { totalsOf, type Money, type Totals } from '../numbers';
 
 /** What a request copies from the listing, and the invoice later uses. */
 export interface RentalTerms extends DayRange {
   dailyRate: Money;
   deposit: Money;
   taxRatePct: number;
-}
-
-export interface RentalLine extends PricedLine {
-  kind: 'hire' | 'deposit';
-  description: string;
 }
 
 export const rentalDays = ({ startDate, endDate }: DayRange): number =>
@@ -27,9 +23,9 @@ export function daysOutside(agreed: DayRange, checkedOutOn: Day, returnedOn: Day
   return Math.max(0, out - Math.max(0, inside));
 }
 
-export function rentalLines(terms: RentalTerms, machineName: string, extraDays = 0): RentalLine[] {
+export function rentalLines(terms: RentalTerms, machineName: string, extraDays = 0): InvoiceLine[] {
   const { dailyRate, deposit } = terms;
-  const lines: RentalLine[] = [
+  const lines: InvoiceLine[] = [
     {
       kind: 'hire',
       description: `${machineName}, ${formatDayRange(terms)}`,

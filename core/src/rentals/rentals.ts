@@ -1,7 +1,8 @@
+import type { InvoiceState } from '../billing';
 import type { Day, Instant } from '../common/days';
 import { PageQuery } from '../common/paging';
 import type { MachineCategory } from '../machines';
-import { IsFlag, IsId, IsMoney, IsOneOf, IsText, PartialOf } from '../models';
+import { IsFlag, IsId, IsMoney, IsNested, IsOneOf, IsText, PartialOf } from '../models';
 import type { Money, Totals } from '../numbers';
 import { DatesRequest } from './bookings';
 import { MeterRequest } from './meter-request';
@@ -52,7 +53,7 @@ export interface Rental extends RentalTerms, Totals {
   timeline: RentalStep[];
   /** The invoice that is not void. The renter can open it once it is no longer a draft. */
   invoiceId: string | null;
-  invoiceState: 'draft' | 'sent' | 'partially_paid' | 'paid' | null;
+  invoiceState: InvoiceState | null;
   ratingId: string | null;
   ratingWithdrawn: boolean;
   createdAt: Instant;
@@ -75,6 +76,12 @@ export class UpdateRentalRequest extends PartialOf(CreateRentalRequest, ['expect
 export class RentalReasonRequest {
   @IsText({ max: 500, optional: true })
   reason?: string;
+}
+
+export class ApproveRentalRequest extends RentalReasonRequest {
+  /** The dates that the owner was shown. Approval is refused if the renter has changed them. */
+  @IsNested(DatesRequest, { optional: true })
+  expectedDates?: DatesRequest;
 }
 
 export class CheckOutRequest extends MeterRequest {
