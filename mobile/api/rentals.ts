@@ -1,0 +1,61 @@
+import type {
+  ApproveRentalRequest,
+  Block,
+  BookingCalendar,
+  CheckOutRequest,
+  CreateBlockRequest,
+  CreateRentalRequest,
+  Invoice,
+  Page,
+  Rental,
+  RentalQuery,
+  RentalReasonRequest,
+  ReturnRequest,
+  UpdateRentalRequest,
+} from '@rigyard/core';
+import { api } from './client';
+
+/** Each step that a rental can be asked to take, with its body. */
+export interface RentalSteps {
+  approve: ApproveRentalRequest;
+  decline: RentalReasonRequest;
+  cancel: RentalReasonRequest;
+  'check-out': CheckOutRequest;
+  return: ReturnRequest;
+  archive: void;
+  restore: void;
+}
+
+/** With no business, the caller's own rentals. */
+export const fetchRentals = (
+  businessId: string | undefined,
+  query: RentalQuery,
+): Promise<Page<Rental>> =>
+  api.get(businessId ? `/businesses/${businessId}/rentals` : '/rentals', query);
+
+export const fetchRental = (id: string): Promise<Rental> => api.get(`/rentals/${id}`);
+
+export const createRental = (request: CreateRentalRequest): Promise<Rental> =>
+  api.post('/rentals', request);
+
+export const updateRental = (id: string, request: UpdateRentalRequest): Promise<Rental> =>
+  api.patch(`/rentals/${id}`, request);
+
+export const deleteRental = (id: string): Promise<void> => api.delete(`/rentals/${id}`);
+
+export const stepRental = <Step extends keyof RentalSteps>(
+  id: string,
+  step: Step,
+  request: RentalSteps[Step],
+): Promise<Rental> => api.post(`/rentals/${id}/${step}`, request ?? undefined);
+
+export const invoiceRental = (id: string): Promise<Invoice> =>
+  api.post(`/rentals/${id}/generate-invoice`);
+
+export const fetchBookings = (machineId: string): Promise<BookingCalendar> =>
+  api.get(`/machines/${machineId}/bookings`);
+
+export const createBlock = (machineId: string, request: CreateBlockRequest): Promise<Block> =>
+  api.post(`/machines/${machineId}/blocks`, request);
+
+export const deleteBlock = (id: string): Promise<void> => api.delete(`/blocks/${id}`);

@@ -1,0 +1,46 @@
+import type {
+  CompleteWorkOrderRequest,
+  CreateWorkOrderRequest,
+  Invoice,
+  Page,
+  TakeOutOfServiceRequest,
+  UpdateWorkOrderRequest,
+  WorkOrder,
+  WorkOrderQuery,
+} from '@rigyard/core';
+import { api } from './client';
+
+export type WorkOrderStep = 'start' | 'cancel' | 'archive' | 'restore';
+
+export const fetchWorkOrders = (
+  businessId: string,
+  query: WorkOrderQuery,
+): Promise<Page<WorkOrder>> => api.get(`/businesses/${businessId}/work-orders`, query);
+
+export const fetchWorkOrder = (id: string): Promise<WorkOrder> => api.get(`/work-orders/${id}`);
+
+export const createWorkOrder = (
+  businessId: string,
+  request: CreateWorkOrderRequest,
+): Promise<WorkOrder> => api.post(`/businesses/${businessId}/work-orders`, request);
+
+export const takeOutOfService = (
+  machineId: string,
+  request: TakeOutOfServiceRequest,
+): Promise<WorkOrder> => api.post(`/machines/${machineId}/take-out-of-service`, request);
+
+export const updateWorkOrder = (id: string, request: UpdateWorkOrderRequest): Promise<WorkOrder> =>
+  api.patch(`/work-orders/${id}`, request);
+
+export const deleteWorkOrder = (id: string): Promise<void> => api.delete(`/work-orders/${id}`);
+
+export const stepWorkOrder = (id: string, step: WorkOrderStep): Promise<WorkOrder> =>
+  api.post(`/work-orders/${id}/${step}`);
+
+export const completeWorkOrder = (
+  id: string,
+  request: CompleteWorkOrderRequest,
+): Promise<WorkOrder> => api.post(`/work-orders/${id}/complete`, request);
+
+export const invoiceWorkOrder = (id: string): Promise<Invoice> =>
+  api.post(`/work-orders/${id}/generate-invoice`);

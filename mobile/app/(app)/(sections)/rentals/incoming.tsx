@@ -1,0 +1,37 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { RentalList } from '@/components/rentals/RentalList';
+import { YardEmpty, YardNotPermitted, YardScroll } from '@/components/ui';
+import { useBusiness } from '@/hooks/use-session';
+import { openSection } from '@/lib/navigation';
+
+export default function IncomingRentals(): ReactElement {
+  const { business, can } = useBusiness();
+  if (can('rentals.manage')) {
+    return (
+      <RentalList
+        side="owner"
+        empty={{
+          icon: 'calendar-outline',
+          title: 'No requests yet',
+          message: 'List a machine on the marketplace, and requests for it arrive here.',
+          action: { label: 'Go to Machines', onPress: () => openSection('/machines') },
+        }}
+      />
+    );
+  }
+  return (
+    <YardScroll>
+      {business ? (
+        <YardNotPermitted />
+      ) : (
+        <YardEmpty
+          icon="business-outline"
+          title="Have machines to rent out?"
+          message="Set up a business and list them. Requests then arrive here."
+          action={{ label: 'Set up a business', onPress: () => router.push('/setup') }}
+        />
+      )}
+    </YardScroll>
+  );
+}

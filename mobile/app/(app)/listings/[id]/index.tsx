@@ -1,0 +1,36 @@
+import { describeModel, MACHINE_CATEGORY_LABELS } from '@rigyard/core';
+import { router, useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { ListingOverview } from '@/components/listings/ListingOverview';
+import { PendingScreen } from '@/components/rentals/PendingScreen';
+import { YardButton, YardNotice, YardScreen } from '@/components/ui';
+import { useListing } from '@/hooks/listings';
+
+export default function ListingScreen(): ReactElement {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const query = useListing(id);
+  const listing = query.data;
+  if (!listing) return <PendingScreen title="Listing" back="/marketplace" query={query} />;
+  return (
+    <YardScreen
+      title={listing.name}
+      eyebrow={MACHINE_CATEGORY_LABELS[listing.category]}
+      subtitle={describeModel(listing)}
+      back="/marketplace"
+      onRefresh={query.refresh}
+      footer={
+        !listing.isOwn && (
+          <YardButton
+            label="Request rental"
+            onPress={() => router.push(`/listings/${id}/request`)}
+          />
+        )
+      }
+    >
+      {listing.isOwn && (
+        <YardNotice message="This is your business's listing, as renters see it. You cannot rent it yourself." />
+      )}
+      <ListingOverview listing={listing} />
+    </YardScreen>
+  );
+}

@@ -1,0 +1,30 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { PendingScreen } from '@/components/rentals/PendingScreen';
+import { RequestForm } from '@/components/rentals/RequestForm';
+import { useListing } from '@/hooks/listings';
+import { useRequestRental } from '@/hooks/rentals';
+
+export default function RequestRentalScreen(): ReactElement {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const query = useListing(id);
+  const requestRental = useRequestRental();
+  const listing = query.data;
+  if (!listing) return <PendingScreen title="Request rental" back="/marketplace" query={query} />;
+  return (
+    <RequestForm
+      title="Request rental"
+      machineName={listing.name}
+      back={`/listings/${id}`}
+      submitLabel="Send request"
+      rates={listing}
+      today={listing.today}
+      booked={listing.bookedDates}
+      values={{ machineId: id }}
+      onSubmit={async (request, expectedTotal) => {
+        const rental = await requestRental.run({ ...request, expectedTotal });
+        router.replace(`/rentals/${rental.id}`);
+      }}
+    />
+  );
+}

@@ -1,0 +1,33 @@
+import { dayIn } from '@rigyard/core';
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { PendingScreen } from '@/components/rentals/PendingScreen';
+import { RequestForm } from '@/components/rentals/RequestForm';
+import { useListing } from '@/hooks/listings';
+import { useRental, useUpdateRental } from '@/hooks/rentals';
+import { goBack } from '@/lib/navigation';
+
+export default function EditRequestScreen(): ReactElement {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const query = useRental(id);
+  const rental = query.data;
+  // A machine taken off the marketplace has no listing, and its requests can still be changed.
+  const listing = useListing(rental?.machineId ?? null).data;
+  const update = useUpdateRental(id);
+  const back = `/rentals/${id}` as const;
+  if (!rental) return <PendingScreen title="Edit request" back={back} query={query} />;
+  const { machineId, startDate, endDate, note } = rental;
+  return (
+    <RequestForm
+      title="Edit request"
+      machineName={rental.machineName}
+      back={back}
+      submitLabel="Save"
+      rates={rental}
+      today={listing?.today ?? dayIn(rental.timeZone, new Date())}
+      booked={listing?.bookedDates ?? []}
+      values={{ machineId, startDate, endDate, note }}
+      onSubmit={(request) => update.run(request).then(() => goBack(back))}
+    />
+  );
+}

@@ -1,0 +1,26 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { nextStepOf } from '@/components/rentals/NextStep';
+import { PendingScreen } from '@/components/rentals/PendingScreen';
+import { RentalOverview } from '@/components/rentals/RentalOverview';
+import { YardScreen } from '@/components/ui';
+import { useRental } from '@/hooks/rentals';
+
+export default function RentalScreen(): ReactElement {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const query = useRental(id);
+  const rental = query.data;
+  if (!rental) return <PendingScreen title="Rental" back="/rentals" query={query} />;
+  const isIncoming = rental.sides.includes('owner');
+  return (
+    <YardScreen
+      title={rental.machineName}
+      eyebrow={isIncoming ? 'Incoming rental' : 'Your rental'}
+      back={isIncoming ? '/rentals/incoming' : '/rentals/outgoing'}
+      onRefresh={query.refresh}
+      footer={nextStepOf(rental)}
+    >
+      <RentalOverview rental={rental} />
+    </YardScreen>
+  );
+}

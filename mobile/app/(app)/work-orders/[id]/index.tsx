@@ -1,0 +1,36 @@
+import { workOrderAllows } from '@rigyard/core';
+import { router, useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { PendingScreen } from '@/components/rentals/PendingScreen';
+import { YardIconButton, YardScreen } from '@/components/ui';
+import { WorkOrderOverview } from '@/components/work-orders/WorkOrderOverview';
+import { workOrderStepOf } from '@/components/work-orders/WorkOrderStep';
+import { useRoleOn, useWorkOrder } from '@/hooks/work-orders';
+
+export default function WorkOrderScreen(): ReactElement {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const query = useWorkOrder(id);
+  const order = query.data;
+  const role = useRoleOn(order);
+  if (!order) return <PendingScreen title="Work order" back="/work-orders" query={query} />;
+  return (
+    <YardScreen
+      title={order.title}
+      eyebrow={order.number}
+      back="/work-orders"
+      onRefresh={query.refresh}
+      actions={
+        workOrderAllows('edit', order.state, role) && (
+          <YardIconButton
+            icon="create-outline"
+            label="Edit"
+            onPress={() => router.push(`/work-orders/${id}/edit`)}
+          />
+        )
+      }
+      footer={workOrderStepOf(order, role)}
+    >
+      <WorkOrderOverview order={order} role={role} />
+    </YardScreen>
+  );
+}

@@ -1,0 +1,67 @@
+import {
+  countOf,
+  dateConflictMessage,
+  formatDayRange,
+  rangesOverlap,
+  rentalDays,
+  type Day,
+  type DayRange,
+  type FieldProblems,
+} from '@rigyard/core';
+import type { ReactElement } from 'react';
+import { useField } from '@/components/form';
+import { YardCalendar, YardCard, YardNotice, YardText } from '@/components/ui';
+
+/** For a form's `check`. The server looks again, as the calendar may be out of date. */
+export function clashProblems(
+  dates: DayRange,
+  booked: readonly DayRange[],
+): FieldProblems | undefined {
+  const clash = booked.find((taken) => rangesOverlap(taken, dates));
+  return clash && { endDate: dateConflictMessage(clash) };
+}
+
+function describe(dates: DayRange | undefined): string {
+  if (!dates) return 'Tap the first day, then the last.';
+  return `${formatDayRange(dates)} · ${countOf(rentalDays(dates), 'day')}`;
+}
+
+/** Owns a form's `startDate` and `endDate`. */
+export function DateRangeField({
+  booked,
+  min,
+}: {
+  booked: readonly DayRange[];
+  min: Day;
+}): ReactElement {
+  const start = useField('startDate');
+  const end = useField('endDate');
+  const dates: DayRange | undefined =
+    start.value && end.value ? { startDate: start.value, endDate: end.value } : undefined;
+  const problem = (dates && clashProblems(dates, booked)?.endDate) ?? start.error ?? end.error;
+  return (
+    <>
+      <YardCard className="gap-1 p-3">
+        <YardText
+          variant="strong"
+          color={dates ? 'ink' : 'muted'}
+          aria-live="polite"
+          className="border-b border-line pb-3 pt-1 text-center"
+        >
+          {describe(dates)}
+        </YardText>
+        <YardCalendar
+          range
+          value={dates}
+          blocked={booked}
+          min={min}
+          onChange={({ startDate, endDate }) => {
+            start.onChange(startDate);
+            end.onChange(endDate);
+          }}
+        />
+      </YardCard>
+      {!!problem && <YardNotice tone="red" message={problem} />}
+    </>
+  );
+}

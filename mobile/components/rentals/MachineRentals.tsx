@@ -1,0 +1,43 @@
+import type { ReactElement } from 'react';
+import { YardList, YardQuery, YardScroll, YardSection } from '@/components/ui';
+import { useBookings, useRentals } from '@/hooks/rentals';
+import { useBusiness } from '@/hooks/use-session';
+import { BookingsCard } from './BookingsCard';
+import { RentalCard } from './RentalCard';
+
+/** Machine Detail's Rentals tab. An operator gets the calendar, without renters or prices. */
+export function MachineRentals({ machineId }: { machineId: string }): ReactElement {
+  const canManage = useBusiness().can('rentals.manage');
+  const bookings = useBookings(machineId);
+  const rentals = useRentals('owner', { machineId });
+  const calendar = (
+    <YardQuery query={bookings}>
+      {(data) => <BookingsCard machineId={machineId} calendar={data} canManage={canManage} />}
+    </YardQuery>
+  );
+  if (!canManage) return <YardScroll onRefresh={bookings.refresh}>{calendar}</YardScroll>;
+
+  function refresh(): void {
+    bookings.refresh();
+    rentals.refresh();
+  }
+
+  return (
+    <YardList
+      list={{ ...rentals, refresh }}
+      minColumnWidth={380}
+      header={
+        <>
+          {calendar}
+          <YardSection title="Rentals of this machine" />
+        </>
+      }
+      renderItem={(rental) => <RentalCard rental={rental} />}
+      empty={{
+        icon: 'calendar-outline',
+        title: 'No rentals yet',
+        message: 'Requests arrive here while the machine is listed on the marketplace.',
+      }}
+    />
+  );
+}

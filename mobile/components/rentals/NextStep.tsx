@@ -1,0 +1,67 @@
+import { sideThatMay, type Rental } from '@rigyard/core';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { YardButton } from '@/components/ui';
+import { useInvoiceRental, useRentalStep } from '@/hooks/rentals';
+import { CallOffButton } from './CallOffButton';
+import { HandOverForm } from './HandOverForm';
+import { SheetButton } from './SheetButton';
+import { WriteButton } from './WriteButton';
+
+const openInvoice = (id: string): void => router.push(`/invoices/${id}`);
+
+function Decision({ rental }: { rental: Rental }): ReactElement {
+  const approve = useRentalStep(rental.id, 'approve');
+  const { startDate, endDate, lapsed, clashing } = rental;
+  return (
+    <View className="gap-3">
+      {!lapsed && !clashing && (
+        <WriteButton
+          label="Approve"
+          write={approve}
+          input={{ expectedDates: { startDate, endDate } }}
+        />
+      )}
+      <CallOffButton rental={rental} step="decline" />
+    </View>
+  );
+}
+
+function GenerateInvoice({ rental }: { rental: Rental }): ReactElement {
+  return (
+    <WriteButton
+      label="Generate invoice"
+      write={useInvoiceRental(rental.id)}
+      onDone={({ id }) => openInvoice(id)}
+    />
+  );
+}
+
+/** The button that moves the rental on, or null while it waits for the other side. */
+export function nextStepOf(rental: Rental): ReactElement | null {
+  const { invoiceId, invoiceState, sides } = rental;
+  if (sideThatMay('approve', rental)) return <Decision rental={rental} />;
+  if (sideThatMay('edit', rental)) {
+    return (
+      <YardButton label="Edit request" onPress={() => router.push(`/rentals/${rental.id}/edit`)} />
+    );
+  }
+  const step = sideThatMay('checkOut', rental)
+    ? 'check-out'
+    : sideThatMay('return', rental) && 'return';
+  if (step) {
+    return (
+      <SheetButton key={step} label={step === 'return' ? 'Return' : 'Check out'}>
+        {(close) => <HandOverForm rental={rental} step={step} onDone={close} />}
+      </SheetButton>
+    );
+  }
+  if (invoiceId && (invoiceState !== 'draft' || sides.includes('owner'))) {
+    const variant = invoiceState === 'paid' ? 'outline' : 'primary';
+    return (
+      <YardButton label="Open invoice" variant={variant} onPress={() => openInvoice(invoiceId)} />
+    );
+  }
+  return sideThatMay('generateInvoice', rental) ? <GenerateInvoice rental={rental} /> : null;
+}

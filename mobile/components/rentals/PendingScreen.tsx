@@ -1,0 +1,19 @@
+import type { Href } from 'expo-router';
+import type { ReactElement } from 'react';
+import { YardQuery, YardScreen } from '@/components/ui';
+import type { Loaded } from '@/hooks/use-record';
+
+interface Props {
+  title: string;
+  back: Href;
+  query: Loaded<unknown>;
+}
+
+/** Stands in for a screen whose record is still loading, or could not be loaded. */
+export function PendingScreen({ title, back, query }: Props): ReactElement {
+  return (
+    <YardScreen title={title} back={back}>
+      <YardQuery query={query}>{() => null}</YardQuery>
+    </YardScreen>
+  );
+}

@@ -1,0 +1,91 @@
+import { countOf, formatDayRange, type Rental } from '@rigyard/core';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import {
+  YardCard,
+  YardColumns,
+  YardDivider,
+  YardMachinePhoto,
+  YardNotice,
+  YardRow,
+  YardSection,
+  YardText,
+  YardTimeline,
+} from '@/components/ui';
+import { PriceCard } from './PriceCard';
+import { noticeOf, timelineOf } from './rental-words';
+import { RentalChips } from './RentalChips';
+import { RentalOptions } from './RentalOptions';
+
+export function RentalOverview({ rental }: { rental: Rental }): ReactElement {
+  const { machineId, sides } = rental;
+  const isOwner = sides.includes('owner');
+  const notice = noticeOf(rental);
+  return (
+    <YardColumns
+      main={
+        <>
+          <RentalChips rental={rental} />
+          {notice && <YardNotice {...notice} />}
+          <YardCard className="gap-2 p-4">
+            <YardRow
+              plain
+              left={
+                <YardMachinePhoto
+                  uri={rental.thumbnail}
+                  category={rental.machineCategory}
+                  className="h-16 w-16 rounded-2xl"
+                />
+              }
+              title={formatDayRange(rental)}
+              subtitle={countOf(rental.days, 'day')}
+              onPress={
+                machineId
+                  ? () => router.push(`/${isOwner ? 'machines' : 'listings'}/${machineId}`)
+                  : undefined
+              }
+            />
+            <YardDivider />
+            {isOwner ? (
+              <YardRow plain icon="person-outline" title={rental.renterName} subtitle="Renter" />
+            ) : (
+              <YardRow
+                plain
+                icon="business-outline"
+                title={rental.businessName}
+                subtitle="Owner"
+                onPress={() => router.push(`/businesses/${rental.ownerBusinessId}`)}
+              />
+            )}
+            {!!rental.note && (
+              <>
+                <YardDivider />
+                <YardText variant="label" className="pt-1">
+                  Note
+                </YardText>
+                <YardText>{rental.note}</YardText>
+              </>
+            )}
+          </YardCard>
+          <YardSection title="Agreed price">
+            <PriceCard
+              terms={rental}
+              currency={rental.currency}
+              extraDays={rental.extraDaysCharged ? rental.extraDays : 0}
+            />
+          </YardSection>
+        </>
+      }
+      side={
+        <>
+          <YardSection title="Timeline">
+            <YardCard>
+              <YardTimeline steps={timelineOf(rental)} />
+            </YardCard>
+          </YardSection>
+          <RentalOptions rental={rental} />
+        </>
+      }
+    />
+  );
+}

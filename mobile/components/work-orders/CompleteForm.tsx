@@ -1,0 +1,68 @@
+import {
+  CompleteWorkOrderRequest,
+  formatHours,
+  formatMoney,
+  MAINTENANCE_TYPE_LABELS,
+  MAINTENANCE_TYPES,
+  METER_DECIMALS,
+  type WorkOrder,
+} from '@rigyard/core';
+import type { ReactElement } from 'react';
+import {
+  useRequestForm,
+  YardDateField,
+  YardDecimalField,
+  YardForm,
+  YardSelectField,
+  YardSubmit,
+} from '@/components/form';
+import { MeterQuestion } from '@/components/machines/MeterQuestion';
+import { YardText } from '@/components/ui';
+import { useMeterQuestion } from '@/hooks/use-meter-question';
+import { useToday } from '@/hooks/use-session';
+import { useCompleteWorkOrder } from '@/hooks/work-orders';
+
+const TYPES = MAINTENANCE_TYPES.map((value) => ({ value, label: MAINTENANCE_TYPE_LABELS[value] }));
+
+export function CompleteForm({
+  order,
+  onDone,
+}: {
+  order: WorkOrder;
+  onDone: () => void;
+}): ReactElement {
+  const today = useToday();
+  const complete = useCompleteWorkOrder(order.id);
+  const meter = useMeterQuestion();
+  const form = useRequestForm({
+    model: CompleteWorkOrderRequest,
+    values: { type: 'repair' },
+    async onSubmit(request) {
+      await meter.send((confirmMeter) => complete.run({ ...request, confirmMeter }));
+      onDone();
+    },
+  });
+  return (
+    <YardForm form={form}>
+      <YardText color="muted">{`This adds a maintenance record of ${formatMoney(order.subtotal, order.currency)} to ${order.machine.name}.`}</YardText>
+      <YardSelectField name="type" label="Type" options={TYPES} />
+      <YardDecimalField
+        name="hourMeter"
+        label="Hour meter"
+        unit="h"
+        decimals={METER_DECIMALS}
+        hint={`Optional. It now shows ${formatHours(order.machine.hourMeter)}.`}
+      />
+      <YardDateField name="nextDueDate" label="Next due date" min={today} clearable />
+      <YardDecimalField
+        name="nextDueHours"
+        label="Next due at"
+        unit="h"
+        decimals={METER_DECIMALS}
+        hint="With no next date or hours, what is due stays as it is."
+      />
+      <MeterQuestion question={meter.question} />
+      {!meter.question && <YardSubmit label="Complete work order" />}
+    </YardForm>
+  );
+}

@@ -1,0 +1,76 @@
+import { describeModel } from '@rigyard/core';
+import { useState, type ReactElement } from 'react';
+import { useField } from '@/components/form';
+import {
+  YardButton,
+  YardError,
+  YardLoading,
+  YardPickerBox,
+  YardRow,
+  YardSearch,
+  YardSheet,
+  YardText,
+} from '@/components/ui';
+import { useMachine, useMachines } from '@/hooks/machines';
+
+function MachineChoices({ onChoose }: { onChoose: (id: string) => void }): ReactElement {
+  const [q, setQ] = useState('');
+  const list = useMachines({ q, sort: 'name' });
+  const machines = list.items.filter(({ isLocal }) => !isLocal);
+  return (
+    <>
+      <YardSearch label="Search machines" value={q} onChange={setQ} />
+      <YardError error={list.failure} />
+      {list.isLoading && <YardLoading />}
+      {!list.isLoading && !list.failure && machines.length === 0 && (
+        <YardText color="muted">
+          {q ? 'No machine matches.' : 'Add a machine under Machines first.'}
+        </YardText>
+      )}
+      {machines.map((machine) => (
+        <YardRow
+          plain
+          key={machine.id}
+          title={machine.name}
+          subtitle={[describeModel(machine), machine.serial].filter(Boolean).join(' · ')}
+          onPress={() => onChoose(machine.id)}
+        />
+      ))}
+      {list.hasMore && (
+        <YardButton
+          small
+          variant="outline"
+          label="Show more"
+          busy={list.isLoadingMore}
+          onPress={list.loadMore}
+        />
+      )}
+    </>
+  );
+}
+
+/** Owns a form's `machineId`. It searches, as a fleet may be too large for a list of choices. */
+export function MachineField(): ReactElement {
+  const { value, onChange, ref, error } = useField('machineId');
+  const [open, setOpen] = useState(false);
+  const machine = useMachine(value).data;
+  return (
+    <>
+      <YardPickerBox
+        ref={ref}
+        label="Machine"
+        text={machine?.name}
+        error={error}
+        onPress={() => setOpen(true)}
+      />
+      <YardSheet open={open} title="Machine" onClose={() => setOpen(false)}>
+        <MachineChoices
+          onChoose={(id) => {
+            onChange(id);
+            setOpen(false);
+          }}
+        />
+      </YardSheet>
+    </>
+  );
+}

@@ -1,0 +1,46 @@
+import { WORK_LINE_KIND_LABELS, WORK_LINE_KINDS } from '@rigyard/core';
+import type { ReactElement } from 'react';
+import {
+  useField,
+  YardDateField,
+  YardLinesField,
+  YardSelectField,
+  YardTextField,
+} from '@/components/form';
+import { YardSegments } from '@/components/ui';
+import { useAssignees } from './use-assignees';
+
+const KINDS = WORK_LINE_KINDS.map((value) => ({ value, label: WORK_LINE_KIND_LABELS[value] }));
+
+export function JobFields(): ReactElement {
+  return (
+    <>
+      <YardTextField name="title" label="Title" placeholder="What needs doing" />
+      <YardTextField name="description" label="Details" multiline />
+      <YardSelectField
+        name="assigneeUserId"
+        label="Assignee"
+        options={useAssignees()}
+        clearLabel="Nobody"
+      />
+      <YardDateField name="dueDate" label="Due date" clearable />
+    </>
+  );
+}
+
+function KindField({ name }: { name: string }): ReactElement {
+  const { value, onChange } = useField(name);
+  return <YardSegments label="Kind of line" options={KINDS} value={value} onChange={onChange} />;
+}
+
+export function WorkLinesField({ currency }: { currency: string }): ReactElement {
+  return (
+    <YardLinesField
+      name="lines"
+      label="Labour and parts"
+      currency={currency}
+      newLine={{ kind: 'labour' }}
+      extra={(path) => <KindField name={`${path}.kind`} />}
+    />
+  );
+}

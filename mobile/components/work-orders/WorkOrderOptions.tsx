@@ -1,0 +1,63 @@
+import { workOrderAllows, type Role, type WorkOrder, type WorkOrderAction } from '@rigyard/core';
+import { useState, type ReactElement } from 'react';
+import { WriteButton } from '@/components/rentals/WriteButton';
+import { YardButton, YardConfirmSheet } from '@/components/ui';
+import { useDeleteWorkOrder, useWorkOrderStep } from '@/hooks/work-orders';
+import { goBack } from '@/lib/navigation';
+
+/** What can be done to an order besides moving it on. */
+export function WorkOrderOptions({
+  order,
+  role,
+}: {
+  order: WorkOrder;
+  role: Role | undefined;
+}): ReactElement {
+  const { id, number, state, archived } = order;
+  const [asking, setAsking] = useState<'cancel' | 'delete'>();
+  const close = (): void => setAsking(undefined);
+  const cancel = useWorkOrderStep(id, 'cancel');
+  const archive = useWorkOrderStep(id, archived ? 'restore' : 'archive');
+  const remove = useDeleteWorkOrder(id);
+  const allows = (action: WorkOrderAction): boolean => workOrderAllows(action, state, role);
+  return (
+    <>
+      {allows('cancel') && (
+        <YardButton
+          variant="outline"
+          label="Cancel work order"
+          onPress={() => setAsking('cancel')}
+        />
+      )}
+      {allows('archive') && (
+        <WriteButton
+          variant="outline"
+          icon="archive-outline"
+          label={archived ? 'Restore' : 'Archive'}
+          write={archive}
+        />
+      )}
+      {allows('delete') && !order.invoiced && (
+        <YardButton variant="danger" label="Delete" onPress={() => setAsking('delete')} />
+      )}
+      <YardConfirmSheet
+        danger
+        open={asking === 'cancel'}
+        title={`Cancel ${number}?`}
+        message="It cannot be started again, and adds no maintenance record."
+        confirmLabel="Confirm cancellation"
+        onConfirm={() => cancel.run()}
+        onClose={close}
+      />
+      <YardConfirmSheet
+        danger
+        open={asking === 'delete'}
+        title={`Delete ${number}?`}
+        message={`This cannot be undone.${state === 'completed' ? ' Its maintenance record stays with the machine.' : ''}`}
+        confirmLabel="Delete work order"
+        onConfirm={() => remove.run().then(() => goBack('/work-orders'))}
+        onClose={close}
+      />
+    </>
+  );
+}

@@ -1,0 +1,116 @@
+import {
+  can,
+  formatDay,
+  formatHours,
+  formatMoney,
+  lineAmount,
+  WORK_LINE_KIND_LABELS,
+  workOrderAllows,
+  type Role,
+  type WorkOrder,
+} from '@rigyard/core';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import {
+  YardButton,
+  YardCard,
+  YardColumns,
+  YardDivider,
+  YardMoneyRow,
+  YardRow,
+  YardSection,
+  YardText,
+  YardValueRow,
+} from '@/components/ui';
+import { WorkOrderChips } from './WorkOrderCard';
+import { WorkOrderOptions } from './WorkOrderOptions';
+
+function Lines({ order: { lines, subtotal, currency } }: { order: WorkOrder }): ReactElement {
+  return (
+    <YardCard>
+      {lines.length === 0 && <YardText color="muted">No labour or parts yet.</YardText>}
+      {lines.map((line, index) => (
+        <View key={index} className="gap-0.5">
+          <YardText variant="strong">{line.description}</YardText>
+          <YardMoneyRow
+            label={`${WORK_LINE_KIND_LABELS[line.kind]} · ${line.qty} × ${formatMoney(line.unitPrice, currency)}`}
+            amount={lineAmount(line)}
+            currency={currency}
+          />
+        </View>
+      ))}
+      {lines.length > 0 && (
+        <>
+          <YardDivider />
+          <YardMoneyRow strong label="Subtotal" amount={subtotal} currency={currency} />
+        </>
+      )}
+    </YardCard>
+  );
+}
+
+export function WorkOrderOverview({
+  order,
+  role,
+}: {
+  order: WorkOrder;
+  role: Role | undefined;
+}): ReactElement {
+  const { id, machine, machineId, description, dueDate, lines } = order;
+  return (
+    <>
+      <WorkOrderChips order={order} />
+      <YardColumns
+        main={
+          <>
+            <YardCard>
+              <YardRow
+                plain
+                icon="construct-outline"
+                title={machine.name}
+                subtitle={[
+                  machine.serial && `Serial ${machine.serial}`,
+                  formatHours(machine.hourMeter),
+                ]
+                  .filter(Boolean)
+                  .join(' · ')}
+                onPress={
+                  can(role, 'machines.view')
+                    ? () => router.push(`/machines/${machineId}`)
+                    : undefined
+                }
+              />
+              <YardDivider />
+              <YardValueRow label="Assignee" value={order.assigneeName ?? 'Unassigned'} />
+              {!!dueDate && (
+                <YardValueRow
+                  label="Due"
+                  value={formatDay(dueDate)}
+                  color={order.overdue ? 'red' : undefined}
+                />
+              )}
+              {!!description && (
+                <>
+                  <YardDivider />
+                  <YardText>{description}</YardText>
+                </>
+              )}
+            </YardCard>
+            <YardSection title="Labour and parts">
+              <Lines order={order} />
+              {workOrderAllows('editLines', order.state, role) && (
+                <YardButton
+                  variant="outline"
+                  label={lines.length === 0 ? 'Add lines' : 'Edit lines'}
+                  onPress={() => router.push(`/work-orders/${id}/edit?only=lines`)}
+                />
+              )}
+            </YardSection>
+          </>
+        }
+        side={<WorkOrderOptions order={order} role={role} />}
+      />
+    </>
+  );
+}

@@ -1,0 +1,42 @@
+import { NEEDS_A_LINE, workOrderAllows, type Role, type WorkOrder } from '@rigyard/core';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { SheetButton } from '@/components/rentals/SheetButton';
+import { WriteButton } from '@/components/rentals/WriteButton';
+import { YardButton, YardText } from '@/components/ui';
+import { useInvoiceWorkOrder, useWorkOrderStep } from '@/hooks/work-orders';
+import { CompleteForm } from './CompleteForm';
+
+const openInvoice = (id: string): void => router.push(`/invoices/${id}`);
+
+function Start({ id }: { id: string }): ReactElement {
+  return <WriteButton label="Start" write={useWorkOrderStep(id, 'start')} />;
+}
+
+function GenerateInvoice({ id }: { id: string }): ReactElement {
+  return (
+    <WriteButton
+      label="Generate invoice"
+      write={useInvoiceWorkOrder(id)}
+      onDone={(invoice) => openInvoice(invoice.id)}
+    />
+  );
+}
+
+/** The button that moves the order on, or null where this role has none. */
+export function workOrderStepOf(order: WorkOrder, role: Role | undefined): ReactElement | null {
+  const { id, state, lines, invoiceId } = order;
+  if (workOrderAllows('start', state, role)) return <Start id={id} />;
+  if (workOrderAllows('complete', state, role)) {
+    return (
+      <>
+        {lines.length === 0 && <YardText variant="caption">{NEEDS_A_LINE}</YardText>}
+        <SheetButton label="Complete" disabled={lines.length === 0}>
+          {(close) => <CompleteForm order={order} onDone={close} />}
+        </SheetButton>
+      </>
+    );
+  }
+  if (invoiceId) return <YardButton label="Open invoice" onPress={() => openInvoice(invoiceId)} />;
+  return workOrderAllows('generateInvoice', state, role) ? <GenerateInvoice id={id} /> : null;
+}
