@@ -28,39 +28,14 @@ export function PhotoEditor({ photos, category, onChange, ...adding }: Props): R
 
   return (
     <View className="gap-3">
-      {photos.length > 0 && (
-        <View className="-m-1 flex-row flex-wrap">
-          {photos.map((photo, index) => (
-            <View key={photo} className="w-1/3 p-1">
-              <YardPressable
-                label={index === 0 ? 'Photo 1, the cover' : `Photo ${index + 1}`}
-                selected={photo === chosen}
-                onPress={() => setChosen(photo === chosen ? '' : photo)}
-                className={`overflow-hidden rounded-control border-2 ${photo === chosen ? 'border-ink' : 'border-line'}`}
-              >
-                <YardMachinePhoto
-                  uri={thumbnailOf(photo)}
-                  category={category}
-                  className="aspect-square w-full"
-                />
-                {index === 0 && (
-                  <View className="absolute bottom-1.5 left-1.5 rounded-full bg-canvas/80 px-2.5 py-1">
-                    <YardText variant="label" color="ink">
-                      Cover
-                    </YardText>
-                  </View>
-                )}
-              </YardPressable>
-            </View>
-          ))}
-        </View>
-      )}
       {place < 0 ? (
-        <YardText variant="caption">
-          {photos.length === 0
-            ? `Up to ${MAX_PHOTOS}. The first is the cover that renters see.`
-            : `${photos.length} of ${MAX_PHOTOS}. Tap one to move it, make it the cover or remove it.`}
-        </YardText>
+        <View className={`justify-center ${photos.length > 0 ? 'min-h-[44px]' : ''}`}>
+          <YardText variant="caption">
+            {photos.length === 0
+              ? `Up to ${MAX_PHOTOS}. The first is the cover that renters see.`
+              : `${photos.length} of ${MAX_PHOTOS}. Tap one to move or remove it.`}
+          </YardText>
+        </View>
       ) : (
         <View className="flex-row items-center gap-2">
           {photos.length > 1 && (
@@ -92,6 +67,33 @@ export function PhotoEditor({ photos, category, onChange, ...adding }: Props): R
             label="Remove photo"
             onPress={() => onChange(others)}
           />
+        </View>
+      )}
+      {photos.length > 0 && (
+        <View className="-m-1 flex-row flex-wrap">
+          {photos.map((photo, index) => (
+            <View key={photo} className="w-1/3 p-1">
+              <YardPressable
+                label={index === 0 ? 'Photo 1, the cover' : `Photo ${index + 1}`}
+                selected={photo === chosen}
+                onPress={() => setChosen(photo === chosen ? '' : photo)}
+                className={`overflow-hidden rounded-control border-2 ${photo === chosen ? 'border-ink' : 'border-line'}`}
+              >
+                <YardMachinePhoto
+                  uri={thumbnailOf(photo)}
+                  category={category}
+                  className={`aspect-square w-full ${place < 0 || photo === chosen ? 'opacity-100' : 'opacity-50'}`}
+                />
+                {index === 0 && (
+                  <View className="absolute bottom-1.5 left-1.5 rounded-full bg-canvas/80 px-2.5 py-1">
+                    <YardText variant="label" color="ink">
+                      Cover
+                    </YardText>
+                  </View>
+                )}
+              </YardPressable>
+            </View>
+          ))}
         </View>
       )}
       <AddPhotos room={MAX_PHOTOS - photos.length} {...adding} />

@@ -1,0 +1,31 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { BLANK_MACHINE, valuesLike } from '@/components/machines/form-values';
+import { MachineForm } from '@/components/machines/MachineForm';
+import { withPermission } from '@/components/navigation/withPermission';
+import { PendingScreen } from '@/components/rentals/PendingScreen';
+import { createMachine, useMachine } from '@/hooks/machines';
+import { useBusiness } from '@/hooks/use-session';
+
+function NewMachineScreen(): ReactElement | null {
+  const { like } = useLocalSearchParams<{ like?: string }>();
+  const original = useMachine(like);
+  const { business } = useBusiness();
+  if (!business) return null;
+  if (like && !original.data)
+    return <PendingScreen back="/machines" title="New machine" query={original} />;
+  return (
+    <MachineForm
+      title="New machine"
+      eyebrow={original.data ? `Like ${original.data.name}` : business.name}
+      back="/machines"
+      currency={business.currency}
+      values={original.data ? valuesLike(original.data) : BLANK_MACHINE}
+      onSave={async (fields, photos) =>
+        router.replace(`/machines/${await createMachine(fields, photos)}`)
+      }
+    />
+  );
+}
+
+export default withPermission('machines.manage', NewMachineScreen);

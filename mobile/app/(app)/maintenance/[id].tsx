@@ -1,0 +1,17 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { MaintenanceForm } from '@/components/maintenance/MaintenanceForm';
+import { withPermission } from '@/components/navigation/withPermission';
+import { PendingScreen } from '@/components/rentals/PendingScreen';
+import { useMachine } from '@/hooks/machines';
+import { useMaintenanceRecord } from '@/hooks/maintenance';
+
+function EditRecordScreen(): ReactElement {
+  const record = useMaintenanceRecord(useLocalSearchParams<{ id: string }>().id);
+  const machine = useMachine(record.data?.machineId);
+  if (!record.data) return <PendingScreen back="/machines" title="Edit record" query={record} />;
+  if (!machine.data) return <PendingScreen back="/machines" title="Edit record" query={machine} />;
+  return <MaintenanceForm machine={machine.data} record={record.data} />;
+}
+
+export default withPermission('machines.manage', EditRecordScreen);

@@ -1,0 +1,22 @@
+import { MAINTENANCE_TYPES } from '@rigyard/core';
+import { Redirect, useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { MaintenanceForm } from '@/components/maintenance/MaintenanceForm';
+import { withPermission } from '@/components/navigation/withPermission';
+import { PendingScreen } from '@/components/rentals/PendingScreen';
+import { useMachine } from '@/hooks/machines';
+
+function NewRecordScreen(): ReactElement {
+  const { machineId, type } = useLocalSearchParams<{ machineId?: string; type?: string }>();
+  const machine = useMachine(machineId);
+  if (!machineId) return <Redirect href="/machines" />;
+  if (!machine.data) return <PendingScreen back="/machines" title="New record" query={machine} />;
+  return (
+    <MaintenanceForm
+      machine={machine.data}
+      type={MAINTENANCE_TYPES.find((known) => known === type)}
+    />
+  );
+}
+
+export default withPermission('machines.manage', NewRecordScreen);

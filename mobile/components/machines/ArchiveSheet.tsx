@@ -1,0 +1,52 @@
+import type { Machine } from '@rigyard/core';
+import { useState, type ReactElement } from 'react';
+import { toast, YardConfirmSheet, YardNotice, YardSheet } from '@/components/ui';
+import { useArchiveMachine } from '@/hooks/machine-details';
+import { toFailure } from '@/lib/failure';
+
+interface Props {
+  machine: Machine;
+  /** Why it was not deleted, when Archive is offered in its place. */
+  refusal?: string;
+  onClose: () => void;
+}
+
+export function ArchiveSheet({ machine, refusal, onClose }: Props): ReactElement {
+  const archive = useArchiveMachine(machine.id);
+  const [isCancelling, setIsCancelling] = useState(false);
+
+  async function confirm(): Promise<void> {
+    try {
+      await archive.run(isCancelling ? { cancelApproved: true } : {});
+      toast('Machine archived');
+    } catch (error) {
+      // The refusal says how many rentals archiving would cancel, and the next tap agrees to it.
+      if (toFailure(error).details?.approvedRentals) setIsCancelling(true);
+      throw error;
+    }
+  }
+
+  if (machine.status === 'rented') {
+    return (
+      <YardSheet open title="It is out on hire" onClose={onClose}>
+        <YardNotice
+          tone="blue"
+          message="A machine with an active rental cannot be archived or deleted. Mark the rental as returned first."
+        />
+      </YardSheet>
+    );
+  }
+  return (
+    <YardConfirmSheet
+      open
+      title={refusal ? 'Archive it instead?' : 'Archive this machine?'}
+      message={`${machine.name} leaves the marketplace and your list, and open requests for it are declined. Its records stay, and you can restore it.`}
+      confirmLabel={isCancelling ? 'Cancel approved rentals and archive' : 'Archive machine'}
+      danger={isCancelling}
+      onConfirm={confirm}
+      onClose={onClose}
+    >
+      {!!refusal && !isCancelling && <YardNotice tone="amber" message={refusal} />}
+    </YardConfirmSheet>
+  );
+}

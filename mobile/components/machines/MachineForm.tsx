@@ -1,0 +1,108 @@
+import {
+  listingProblems,
+  MACHINE_CATEGORY_LABELS,
+  MACHINE_FIELD_LABELS as LABELS,
+  MachineFields,
+  type Machine,
+} from '@rigyard/core';
+import type { Href } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import {
+  useFieldValue,
+  useRequestForm,
+  YardForm,
+  YardMoneyField,
+  YardSelectField,
+  YardSubmit,
+  YardTextField,
+  YardToggleField,
+  YardWholeField,
+} from '@/components/form';
+import { PhotosField } from '@/components/photos/PhotosField';
+import { YardGrid, YardScreen, YardSection } from '@/components/ui';
+import { useMachineHints } from '@/hooks/machine-details';
+import { useMeterQuestion } from '@/hooks/use-meter-question';
+import { MeterField } from './MeterField';
+import { MeterQuestion } from './MeterQuestion';
+import { optionsOf } from './options';
+import { SerialField } from './SerialField';
+
+/** The photos are no part of the request. The form holds them so that it guards them too. */
+export type MachineValues = MachineFields & { photos?: string[] };
+
+interface Props {
+  title: string;
+  eyebrow: string;
+  back: Href;
+  currency: string;
+  values: Partial<MachineValues>;
+  /** The machine being edited. */
+  machine?: Machine;
+  onSave: (fields: MachineFields & { confirmMeter?: true }, photos: string[]) => Promise<void>;
+}
+
+export function MachineForm({ currency, values, machine, onSave, ...screen }: Props): ReactElement {
+  const hints = useMachineHints();
+  const meter = useMeterQuestion();
+  const [isAddingPhotos, setIsAddingPhotos] = useState(false);
+  const form = useRequestForm<MachineValues>({
+    model: MachineFields,
+    values,
+    check: listingProblems,
+    onSubmit: (fields): Promise<void> =>
+      meter.send((confirmMeter) =>
+        onSave({ ...fields, confirmMeter }, form.getValues('photos') ?? []),
+      ),
+  });
+  const category = useFieldValue(form, 'category') ?? 'other';
+
+  const footer = meter.question ? (
+    <MeterQuestion question={meter.question} />
+  ) : (
+    <YardSubmit label="Save" disabled={isAddingPhotos} />
+  );
+
+  return (
+    <YardForm form={form} guard>
+      <YardScreen {...screen} narrow footer={footer}>
+        <YardTextField name="name" label={LABELS.name} placeholder="What your yard calls it" />
+        <YardSelectField
+          name="category"
+          label={LABELS.category}
+          options={optionsOf(MACHINE_CATEGORY_LABELS)}
+        />
+        <YardSection title="Photos">
+          <PhotosField category={category} onBusyChange={setIsAddingPhotos} />
+        </YardSection>
+        <YardSection title="Details">
+          <YardTextField name="make" label={LABELS.make} kind="name" suggestions={hints?.makes} />
+          <YardGrid>
+            <YardTextField name="model" label={LABELS.model} kind="code" />
+            <YardWholeField name="year" label={LABELS.year} />
+          </YardGrid>
+          <SerialField machineId={machine?.id} />
+          <MeterField machine={machine} />
+        </YardSection>
+        <YardSection title="Where it is">
+          <YardTextField name="locationText" label={LABELS.locationText} />
+        </YardSection>
+        <YardSection title="Renting it out">
+          <YardGrid>
+            <YardMoneyField
+              name="dailyRate"
+              label={LABELS.dailyRate}
+              currency={currency}
+              blank={0}
+            />
+            <YardMoneyField name="deposit" label={LABELS.deposit} currency={currency} blank={0} />
+          </YardGrid>
+          <YardToggleField
+            name="listed"
+            label="Listed on marketplace"
+            hint="Its serial number and costs stay private."
+          />
+        </YardSection>
+      </YardScreen>
+    </YardForm>
+  );
+}

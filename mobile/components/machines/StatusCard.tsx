@@ -1,0 +1,50 @@
+import { describeStatusReason, formatHours, formatMoney, type StatusReason } from '@rigyard/core';
+import { router, type Href } from 'expo-router';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { UnsentChip } from '@/components/offline/UnsentChip';
+import { YardCard, YardDivider, YardRow, YardText } from '@/components/ui';
+import type { ShownMachine } from '@/hooks/machines';
+import { useBusiness, useToday } from '@/hooks/use-session';
+import { FigureRow } from './FigureRow';
+import { MachineStatusChip } from './MachineStatusChip';
+
+const addressOf = ({ kind, id }: StatusReason): Href =>
+  kind === 'rental' ? `/rentals/${id}` : `/work-orders/${id}`;
+
+function marketOf({ status, listed }: ShownMachine): string {
+  if (status === 'archived') return 'Off the marketplace';
+  return listed ? 'Listed on marketplace' : 'Not listed';
+}
+
+export function StatusCard({ machine }: { machine: ShownMachine }): ReactElement {
+  const { status, statusReason: reason, dailyRate, currency, locationText } = machine;
+  const today = useToday();
+  const canOpen = useBusiness().can('machines.manage');
+  const figures = {
+    'Daily rate': dailyRate > 0 ? formatMoney(dailyRate, currency) : 'Not set',
+    'Hour meter': machine.meterReadOn ? formatHours(machine.hourMeter) : 'Not read',
+  };
+  return (
+    <YardCard className="gap-4">
+      <View className="flex-row flex-wrap items-center gap-2">
+        <MachineStatusChip status={status} />
+        <UnsentChip unsent={machine.unsent} />
+        <YardText variant="caption" className="grow text-right">
+          {marketOf(machine)}
+        </YardText>
+      </View>
+      <FigureRow figures={figures} />
+      {(reason || !!locationText) && <YardDivider />}
+      {reason && (
+        <YardRow
+          plain
+          icon={reason.kind === 'rental' ? 'calendar-outline' : 'construct-outline'}
+          title={describeStatusReason(reason, today)}
+          onPress={canOpen ? () => router.push(addressOf(reason)) : undefined}
+        />
+      )}
+      {!!locationText && <YardRow plain icon="location-outline" title={locationText} />}
+    </YardCard>
+  );
+}

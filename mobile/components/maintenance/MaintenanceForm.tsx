@@ -1,0 +1,139 @@
+import {
+  MAINTENANCE_DEFAULTS,
+  MAINTENANCE_FIELD_LABELS as LABELS,
+  MAINTENANCE_TYPE_LABELS,
+  MaintenanceFields,
+  type Machine,
+  type MaintenanceRecord,
+  type MaintenanceType,
+} from '@rigyard/core';
+import { router } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import {
+  useRequestForm,
+  YardDateField,
+  YardForm,
+  YardMoneyField,
+  YardSelectField,
+  YardSubmit,
+  YardTextField,
+} from '@/components/form';
+import { MeterField } from '@/components/machines/MeterField';
+import { MeterQuestion } from '@/components/machines/MeterQuestion';
+import { optionsOf } from '@/components/machines/options';
+import {
+  toast,
+  YardButton,
+  YardConfirmSheet,
+  YardGrid,
+  YardRow,
+  YardScreen,
+} from '@/components/ui';
+import { createMaintenance, deleteMaintenance, updateMaintenance } from '@/hooks/maintenance';
+import { useMeterQuestion } from '@/hooks/use-meter-question';
+import { useToday } from '@/hooks/use-session';
+import { goBack } from '@/lib/navigation';
+import { NextDueFields } from './NextDueFields';
+
+function fieldsOf(record: MaintenanceRecord): MaintenanceFields {
+  const { date, type, description, cost, hourMeter, nextDueDate, nextDueHours } = record;
+  return { date, type, description, cost, hourMeter, nextDueDate, nextDueHours };
+}
+
+interface Props {
+  machine: Machine;
+  /** The record being edited. */
+  record?: MaintenanceRecord;
+  /** Of a new record. */
+  type?: MaintenanceType;
+}
+
+export function MaintenanceForm({ machine, record, type = 'service' }: Props): ReactElement {
+  const today = useToday();
+  const meter = useMeterQuestion();
+  // Edits are told from the record as the form opened on it, whatever arrives later.
+  const [seen] = useState(record);
+  const [isDeleting, setIsDeleting] = useState(false);
+  const back = `/machines/${machine.id}/maintenance` as const;
+
+  const form = useRequestForm({
+    model: MaintenanceFields,
+    values: seen ? fieldsOf(seen) : { ...MAINTENANCE_DEFAULTS, date: today, type, description: '' },
+    async onSubmit(fields) {
+      await meter.send<unknown>((confirmMeter) =>
+        seen
+          ? updateMaintenance(machine, seen, { ...fields, confirmMeter })
+          : createMaintenance(machine, { ...fields, confirmMeter }),
+      );
+      goBack(back);
+      toast('Record saved');
+    },
+  });
+
+  async function remove(doomed: MaintenanceRecord): Promise<void> {
+    form.reset();
+    await deleteMaintenance(machine, doomed);
+    goBack(back);
+    toast('Record deleted');
+  }
+
+  return (
+    <YardForm form={form} guard>
+      <YardScreen
+        narrow
+        title={seen ? 'Edit record' : 'New record'}
+        eyebrow={machine.name}
+        back={back}
+        footer={
+          meter.question ? <MeterQuestion question={meter.question} /> : <YardSubmit label="Save" />
+        }
+      >
+        {!!seen?.workOrderId && (
+          <YardRow
+            icon="construct-outline"
+            title={`From work order ${seen.workOrderNumber}`}
+            onPress={() => router.push(`/work-orders/${seen.workOrderId}`)}
+          />
+        )}
+        <YardGrid minWidth={160}>
+          <YardSelectField
+            name="type"
+            label={LABELS.type}
+            options={optionsOf(MAINTENANCE_TYPE_LABELS)}
+          />
+          <YardDateField name="date" label={LABELS.date} max={today} />
+        </YardGrid>
+        <YardTextField
+          name="description"
+          label={LABELS.description}
+          placeholder="What was done"
+          multiline
+        />
+        <YardMoneyField name="cost" label={LABELS.cost} currency={machine.currency} blank={0} />
+        <MeterField machine={machine} />
+        <NextDueFields form={form} machine={machine} />
+        {seen && (
+          <>
+            <YardButton
+              small
+              variant="danger"
+              icon="trash-outline"
+              label="Delete"
+              className="mt-2"
+              onPress={() => setIsDeleting(true)}
+            />
+            <YardConfirmSheet
+              danger
+              open={isDeleting}
+              title="Delete this record?"
+              message="Its cost and meter reading go with it, and what is due is worked out again."
+              confirmLabel="Delete record"
+              onConfirm={() => remove(seen)}
+              onClose={() => setIsDeleting(false)}
+            />
+          </>
+        )}
+      </YardScreen>
+    </YardForm>
+  );
+}
