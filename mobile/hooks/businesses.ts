@@ -1,13 +1,12 @@
 import type { BusinessDetails, CreateBusinessRequest, UpdateBusinessRequest } from '@rigyard/core';
 import * as businesses from '@/api/businesses';
-import { useRecord, type Loaded } from './use-record';
-import { chooseBusiness, useBusiness } from './use-session';
+import { useRecord } from './use-record';
+import { chooseBusiness } from './use-session';
 import { useWrite, type Write } from './use-write';
 
-export function useBusinessDetails(): Loaded<BusinessDetails> {
-  const id = useBusiness().business?.id ?? '';
-  return useRecord(['business-details', id], () => businesses.getBusiness(id), { enabled: !!id });
-}
+export const useIsCurrencyLocked = (id: string): boolean =>
+  useRecord(['business-details', id], () => businesses.getBusiness(id)).data?.currencyLocked ??
+  false;
 
 export const useCreateBusiness = (): Write<CreateBusinessRequest> =>
   useWrite(async (request) => chooseBusiness((await businesses.createBusiness(request)).id));

@@ -1,0 +1,83 @@
+import { Injectable } from '@nestjs/common';
+import {
+  addDays,
+  dayIn,
+  describeDue,
+  DUE_SOON_DAYS,
+  dueOf,
+  fromTenths,
+  type DueItem,
+} from '@rigyard/core';
+import { Clock } from '../common/clock';
+import { Events } from '../common/events';
+import { Jobs } from '../common/jobs';
+import { Notice, type NoticeContent } from '../common/notice';
+import { Database } from '../database/database';
+import { DueNoticesRepository, type PlanRow } from './due-notices.repository';
+
+interface Due {
+  plan: PlanRow;
+  item: DueItem;
+}
+
+// Hourly, since each business's day starts at its own midnight.
+const EVERY_MS = 60 * 60_000;
+const MOST_NAMED = 5;
+
+function wordsFor(due: Due[]): Pick<NoticeContent, 'title' | 'body' | 'link'> {
+  const lines = due
+    .slice(0, MOST_NAMED)
+    .map(({ plan, item }) => `${plan.machineName}: ${describeDue(item)}`);
+  if (due.length > MOST_NAMED) lines.push(`and ${due.length - MOST_NAMED} more`);
+  const only = due.length === 1 ? due[0] : undefined;
+  return {
+    title: only ? 'Maintenance is due' : `${due.length} maintenance jobs are due`,
+    body: lines.join('\n'),
+    link: only ? `/machines/${only.plan.machineId}/maintenance` : '/machines/due',
+  };
+}
+
+/** Tells each business, in one notification, what has newly come due. Each item is told once. */
+@Injectable()
+export class DueNoticesService {
+  constructor(
+    private readonly plans: DueNoticesRepository,
+    private readonly events: Events,
+    private readonly db: Database,
+    private readonly clock: Clock,
+    jobs: Jobs,
+  ) {
+    jobs.every('maintenance-due', EVERY_MS, () => this.announce());
+  }
+
+  private async announce(): Promise<void> {
+    for (const [businessId, due] of await this.newlyDue()) {
+      due.sort((a, b) => a.item.slack - b.item.slack);
+      await this.db.transaction(async () => {
+        await this.plans.markAnnounced(due.map(({ plan }) => plan));
+        await this.events.publish(
+          new Notice({ kind: 'maintenance', to: { businessId }, ...wordsFor(due) }),
+        );
+      });
+    }
+  }
+
+  private async newlyDue(): Promise<Map<string, Due[]>> {
+    const now = this.clock.now();
+    // Some time zones are a day ahead of UTC.
+    const horizon = addDays(dayIn('UTC', now), DUE_SOON_DAYS + 1);
+    const byBusiness = new Map<string, Due[]>();
+    for (const plan of await this.plans.unannounced(horizon)) {
+      const { schedule, meterTenths, timeZone, businessId } = plan;
+      const item = dueOf(
+        { schedule, hourMeter: fromTenths(meterTenths), status: 'available' },
+        dayIn(timeZone, now),
+      ).find(({ type }) => type === plan.type);
+      if (!item) continue;
+      const due = byBusiness.get(businessId) ?? [];
+      due.push({ plan, item });
+      byBusiness.set(businessId, due);
+    }
+    return byBusiness;
+  }
+}

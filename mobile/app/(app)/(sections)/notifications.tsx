@@ -1,0 +1,50 @@
+import { MAX_UNREAD_COUNT, type AppNotification } from '@rigyard/core';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { NotificationRow } from '@/components/notifications/NotificationRow';
+import { toast, YardButton, YardList, YardScreen } from '@/components/ui';
+import { useMarkRead, useNotifications } from '@/hooks/notifications';
+import { chooseBusiness } from '@/hooks/use-session';
+import { toFailure } from '@/lib/failure';
+
+export default function NotificationsScreen(): ReactElement {
+  const notifications = useNotifications();
+  const markRead = useMarkRead();
+  const unread = notifications.first?.unread ?? 0;
+
+  function open({ id, link, businessId, read }: AppNotification): void {
+    // Offline it still opens, and stays new.
+    if (!read) markRead.run({ id }).catch(() => {});
+    if (businessId) chooseBusiness(businessId);
+    router.push(link);
+  }
+
+  return (
+    <YardScreen
+      narrow
+      scroll={false}
+      eyebrow={unread ? `${unread}${unread < MAX_UNREAD_COUNT ? '' : '+'} new` : 'Nothing new'}
+      title="Notifications"
+      actions={
+        unread > 0 && (
+          <YardButton
+            small
+            variant="outline"
+            label="Mark all read"
+            onPress={() => markRead.run({}).catch((error) => toast(toFailure(error).message))}
+          />
+        )
+      }
+    >
+      <YardList
+        list={notifications}
+        renderItem={(item) => <NotificationRow notification={item} onPress={() => open(item)} />}
+        empty={{
+          icon: 'notifications-outline',
+          title: 'No notifications yet',
+          message: 'Rentals, invoices, payments and work show up here. Choose which in Settings.',
+        }}
+      />
+    </YardScreen>
+  );
+}

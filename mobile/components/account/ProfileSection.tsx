@@ -1,0 +1,73 @@
+import type { User } from '@rigyard/core';
+import { useState, type ReactElement } from 'react';
+import {
+  toast,
+  YardButton,
+  YardCard,
+  YardError,
+  YardRow,
+  YardSection,
+  YardSheet,
+} from '@/components/ui';
+import { useAttachPhone, useDetachPhone, useUpdateProfile } from '@/hooks/account';
+import { EmailForm, PasswordForm } from './AccountForms';
+import { NameForm } from './NameForm';
+import { PhoneProof } from './PhoneProof';
+
+type Part = 'Name' | 'Email' | 'Phone' | 'Password';
+
+function PhoneForm({ user, onSaved }: { user: User; onSaved: () => void }): ReactElement {
+  const attach = useAttachPhone();
+  const detach = useDetachPhone();
+  return (
+    <>
+      <PhoneProof onProof={(proof) => attach.run(proof).then(onSaved)} />
+      <YardError error={detach.failure} />
+      {!!user.phone && !!user.email && (
+        <YardButton
+          variant="danger"
+          label={`Remove ${user.phone}`}
+          busy={detach.isPending}
+          onPress={() => detach.run().then(onSaved, () => {})}
+        />
+      )}
+    </>
+  );
+}
+
+export function ProfileSection({ user }: { user: User }): ReactElement {
+  const [part, setPart] = useState<Part>();
+  const updateProfile = useUpdateProfile();
+  const close = (): void => setPart(undefined);
+  const row = (title: Part, value: string | null): ReactElement => (
+    <YardRow plain title={title} subtitle={value ?? 'Not added'} onPress={() => setPart(title)} />
+  );
+
+  function saved(): void {
+    close();
+    toast('Saved');
+  }
+
+  return (
+    <YardSection title="Profile">
+      <YardCard className="gap-2">
+        {row('Name', user.displayName)}
+        {row('Email', user.email)}
+        {row('Phone', user.phone)}
+        {!!user.email && row('Password', 'Change it')}
+      </YardCard>
+      <YardSheet open={!!part} title={part ?? ''} onClose={close}>
+        {part === 'Name' && (
+          <NameForm
+            displayName={user.displayName}
+            submitLabel="Save"
+            onSubmit={(profile) => updateProfile.run(profile).then(saved)}
+          />
+        )}
+        {part === 'Email' && <EmailForm user={user} onSaved={saved} />}
+        {part === 'Phone' && <PhoneForm user={user} onSaved={saved} />}
+        {part === 'Password' && <PasswordForm onSaved={saved} />}
+      </YardSheet>
+    </YardSection>
+  );
+}

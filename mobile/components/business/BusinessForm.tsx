@@ -1,0 +1,76 @@
+import { CreateBusinessRequest, type Business } from '@rigyard/core';
+import { useState, type ReactElement } from 'react';
+import {
+  useFieldValue,
+  useRequestForm,
+  YardForm,
+  YardSubmit,
+  YardTextField,
+} from '@/components/form';
+import { toast, YardInput, YardNotice, YardScreen, YardSection } from '@/components/ui';
+import { useIsCurrencyLocked, useUpdateBusiness } from '@/hooks/businesses';
+import { goBack } from '@/lib/navigation';
+import { CurrencyField, NameField, TaxRateField, TimeZoneField } from './BusinessFields';
+
+export function BusinessForm({ business }: { business: Business }): ReactElement {
+  const [opened] = useState(business);
+  const isLocked = useIsCurrencyLocked(business.id);
+  const update = useUpdateBusiness(business.id);
+  const form = useRequestForm({
+    model: CreateBusinessRequest,
+    values: opened,
+    async onSubmit(request) {
+      // Only what changed, so that a colleague's edit to another field stands.
+      const changes = Object.entries(request).filter(
+        ([name, value]) => value !== Reflect.get(opened, name),
+      );
+      await update.run(Object.fromEntries(changes));
+      toast(request.currency === opened.currency ? 'Saved' : 'Saved. No price was converted.');
+      goBack('/settings');
+    },
+  });
+  const currency = useFieldValue(form, 'currency');
+
+  return (
+    <YardForm form={form} guard>
+      <YardScreen
+        narrow
+        back="/settings"
+        eyebrow="Settings"
+        title="Business details"
+        footer={<YardSubmit label="Save" />}
+      >
+        <NameField />
+        {isLocked && currency === opened.currency ? (
+          <YardInput
+            readOnly
+            label="Currency"
+            value={business.currency}
+            hint="Fixed, because you have a rental or an invoice in it."
+          />
+        ) : (
+          <CurrencyField hint="It is fixed once you have a rental or an invoice." />
+        )}
+        {currency !== opened.currency && (
+          <YardNotice
+            tone="amber"
+            title="Nothing is converted"
+            message={`Each price keeps its number: 150 ${opened.currency} becomes 150 ${currency}. Check your rates afterwards.`}
+          />
+        )}
+        <TaxRateField hint="For new rentals and invoices. Existing ones keep theirs." />
+        <TimeZoneField current={opened.timeZone} />
+        <YardSection title="On your invoices">
+          <YardTextField name="address" label="Address" multiline />
+          <YardTextField name="taxNumber" kind="code" label="Tax number" />
+          <YardTextField
+            name="howToPay"
+            label="How to pay"
+            multiline
+            hint="Such as your bank details. Invoices already sent do not change."
+          />
+        </YardSection>
+      </YardScreen>
+    </YardForm>
+  );
+}

@@ -1,0 +1,29 @@
+import type { NotificationKind, Permission } from '@rigyard/core';
+import type { IconName } from '@/components/ui';
+
+interface Kind {
+  label: string;
+  hint: string;
+  icon: IconName;
+  /** Without it, in any business, someone never gets this kind. */
+  needs?: Permission;
+}
+
+export const KINDS: Record<NotificationKind, Kind> = {
+  rental: { label: 'Rentals', hint: 'Requests and decisions', icon: 'calendar-outline' },
+  invoice: { label: 'Invoices', hint: 'An invoice sent to you', icon: 'document-text-outline' },
+  payment: { label: 'Payments', hint: 'Money in and money back', icon: 'card-outline' },
+  workOrder: {
+    label: 'Work orders',
+    hint: 'Work assigned to you',
+    icon: 'clipboard-outline',
+    needs: 'workOrders.viewAssigned',
+  },
+  rating: { label: 'Ratings', hint: 'New ratings and replies', icon: 'star-outline' },
+  maintenance: {
+    label: 'Maintenance',
+    hint: 'A machine comes due',
+    icon: 'construct-outline',
+    needs: 'machines.manage',
+  },
+};

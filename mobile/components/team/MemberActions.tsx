@@ -1,0 +1,53 @@
+import { ChangeRoleRequest, type Invitation, type Membership } from '@rigyard/core';
+import type { ReactElement } from 'react';
+import { useRequestForm, YardForm, YardSubmit } from '@/components/form';
+import { toast, YardButton, YardError } from '@/components/ui';
+import { useChangeRole, useInvite } from '@/hooks/team';
+import { RoleField } from './RoleField';
+
+interface Props {
+  member: Membership;
+  onSaved: () => void;
+  onRenewed: (invitation: Invitation) => void;
+  /** Left out for oneself, who leaves from Settings. */
+  onRemove?: () => void;
+}
+
+export function MemberActions({ member, onSaved, onRenewed, onRemove }: Props): ReactElement {
+  const { id, role, status, inviteEmail } = member;
+  const changeRole = useChangeRole(id);
+  const invite = useInvite();
+  const form = useRequestForm({
+    model: ChangeRoleRequest,
+    values: { role },
+    async onSubmit(request) {
+      await changeRole.run(request);
+      toast('Role saved');
+      onSaved();
+    },
+  });
+  return (
+    <YardForm form={form}>
+      <RoleField />
+      <YardSubmit label="Save role" />
+      <YardError error={invite.failure} />
+      {status === 'invited' && !!inviteEmail && (
+        <YardButton
+          variant="outline"
+          label="Invite again with a new code"
+          busy={invite.isPending}
+          onPress={() =>
+            invite.run({ inviteEmail, role: form.getValues('role') }).then(onRenewed, () => {})
+          }
+        />
+      )}
+      {onRemove && (
+        <YardButton
+          variant="danger"
+          label={status === 'invited' ? 'Withdraw invitation' : 'Remove from team'}
+          onPress={onRemove}
+        />
+      )}
+    </YardForm>
+  );
+}

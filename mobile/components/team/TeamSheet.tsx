@@ -1,0 +1,78 @@
+import type { Invitation, Membership } from '@rigyard/core';
+import type { ReactElement } from 'react';
+import { YardConfirmSheet, YardSheet } from '@/components/ui';
+import { useRemoveMember } from '@/hooks/team';
+import { useUser } from '@/hooks/use-session';
+import { InvitationCode } from './InvitationCode';
+import { InviteForm } from './InviteForm';
+import { MemberActions } from './MemberActions';
+import { nameOf } from './MemberRow';
+
+export type TeamTask =
+  | { step: 'invite' }
+  | { step: 'share'; invitation: Invitation }
+  | { step: 'change' | 'remove'; member: Membership };
+
+interface Props {
+  task: TeamTask;
+  onNext: (task: TeamTask | undefined) => void;
+}
+
+export function TeamSheet({ task, onNext }: Props): ReactElement {
+  const user = useUser();
+  const remove = useRemoveMember();
+  const sheet = { open: true, onClose: () => onNext(undefined) };
+  const share = (invitation: Invitation): void => onNext({ step: 'share', invitation });
+
+  switch (task.step) {
+    case 'invite':
+      return (
+        <YardSheet {...sheet} title="Invite someone">
+          <InviteForm onMade={share} />
+        </YardSheet>
+      );
+    case 'share':
+      return (
+        <YardSheet {...sheet} title="Invitation ready">
+          <InvitationCode invitation={task.invitation} />
+        </YardSheet>
+      );
+    case 'change':
+      return (
+        <YardSheet {...sheet} title={nameOf(task.member)}>
+          <MemberActions
+            member={task.member}
+            onSaved={sheet.onClose}
+            onRenewed={share}
+            onRemove={
+              task.member.userId === user?.id
+                ? undefined
+                : () => onNext({ ...task, step: 'remove' })
+            }
+          />
+        </YardSheet>
+      );
+    case 'remove': {
+      const words =
+        task.member.status === 'invited'
+          ? {
+              title: 'Withdraw the invitation?',
+              message: `The code for ${nameOf(task.member)} stops working.`,
+              confirmLabel: 'Withdraw',
+            }
+          : {
+              title: `Remove ${nameOf(task.member)}?`,
+              message: 'They lose access at once, and their open work orders become unassigned.',
+              confirmLabel: 'Remove',
+            };
+      return (
+        <YardConfirmSheet
+          {...sheet}
+          {...words}
+          danger
+          onConfirm={() => remove.run(task.member.id)}
+        />
+      );
+    }
+  }
+}
