@@ -79,7 +79,10 @@ export class AccountService {
       await this.memberships.leaveAll(id);
       await this.events.publish(new AccountDeleting(id));
       if (await this.accounts.hasUnpaidBill(id)) {
-        throw new ApiError('in_use', 'You have an unpaid invoice. Pay it in Invoices first.');
+        throw new ApiError(
+          'in_use',
+          'You have an invoice to pay, or one on its way for a rental. Pay it first.',
+        );
       }
       await this.update(id, { ...EMPTIED, deletedAt: this.clock.now() });
       await this.accounts.endSessionsOf(id);

@@ -26,10 +26,13 @@ export class AuthRepository {
     return (await this.db.prisma.user.updateManyAndReturn({ where, data }))[0];
   }
 
+  /** A returned rental's invoice counts before it is sent, or the renter could vanish in between. */
   async hasUnpaidBill(userId: string): Promise<boolean> {
     const bill = await this.db.row(sql`
       SELECT id FROM invoices
-      WHERE customer_user_id = ${userId} AND state IN ('sent', 'partially_paid') LIMIT 1`);
+      WHERE customer_user_id = ${userId}
+        AND (state IN ('sent', 'partially_paid') OR (state = 'draft' AND source_type = 'rental'))
+      LIMIT 1`);
     return bill !== undefined;
   }
 
