@@ -1,6 +1,6 @@
 import { describeModel, MACHINE_CATEGORY_LABELS } from '@rigyard/core';
 import { router, useLocalSearchParams } from 'expo-router';
-import { useEffect, type ReactElement } from 'react';
+import { useEffect, useEffectEvent, type ReactElement } from 'react';
 import { ShownMachineContext } from '@/components/machines/shown-machine';
 import { PendingScreen } from '@/components/rentals/PendingScreen';
 import { YardButton, YardScreen, YardTabs } from '@/components/ui';
@@ -17,12 +17,14 @@ const TABS = [
 export default function MachineDetailLayout(): ReactElement {
   const query = useMachine(useLocalSearchParams<{ id: string }>().id);
   const machine = query.data;
-  const canEdit = useBusiness().can('machines.manage');
+  const { business, can } = useBusiness();
+  const canEdit = can('machines.manage');
 
   // A QR label may belong to another of this person's businesses, where their role is another.
   const businessId = machine?.businessId;
+  const follow = useEffectEvent((id: string) => id === business?.id || void chooseBusiness(id));
   useEffect(() => {
-    if (businessId) void chooseBusiness(businessId);
+    if (businessId) follow(businessId);
   }, [businessId]);
 
   if (!machine) return <PendingScreen back="/machines" title="Machine" query={query} />;
