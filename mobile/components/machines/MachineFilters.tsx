@@ -87,14 +87,13 @@ export function MachineFilters({ filter, onChange }: Props): ReactElement {
           value={filter.due}
           onChange={(due) => onChange({ due })}
         />
-        <View className="grow flex-row justify-end">
-          <Menu
-            title="Sort"
-            labels={MACHINE_SORT_LABELS}
-            value={filter.sort}
-            onChange={(sort) => onChange({ sort })}
-          />
-        </View>
+
+        <Menu
+          title="Sort"
+          labels={MACHINE_SORT_LABELS}
+          value={filter.sort}
+          onChange={(sort) => onChange({ sort })}
+        />
       </View>
     </View>
   );
