@@ -42,6 +42,7 @@ CREATE TABLE invoices (
 CREATE INDEX ON invoices (business_id, seq);
 CREATE INDEX ON invoices (business_id, state, seq);
 CREATE INDEX ON invoices (business_id, customer_key, seq);
+CREATE INDEX ON invoices (business_id, issued_on);
 CREATE INDEX ON invoices (business_id, due_date) WHERE state IN ('sent', 'partially_paid');
 CREATE INDEX ON invoices (business_id, seq) WHERE deposit_to_settle > 0;
 CREATE INDEX ON invoices (customer_user_id, seq) WHERE customer_user_id IS NOT NULL;

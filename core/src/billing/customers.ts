@@ -19,6 +19,9 @@ export interface LinkableCustomer {
   name: string;
 }
 
+export const customerKeyOf = (userId: string | null, name: string): string =>
+  userId ?? `name:${name.toLowerCase().replace(/\s+/g, ' ')}`;
+
 export const IsCustomerKey = (options: FieldOptions = {}): PropertyDecorator =>
   IsText({ whenMissing: 'Choose a customer.', ...options, max: 500 });
 

@@ -109,11 +109,14 @@ export function checkHistory(
 ): HistoryCheck {
   const known = entries.slice(0, invoice.entryCount);
   const seal = known.at(-1)?.seal ?? null;
-  const problems = [
-    ...chainProblems(invoice, entries),
-    ...figureProblems(invoice, known),
-    ...paymentProblems(invoice, known),
-  ];
+  const problems: string[] = [];
+  try {
+    problems.push(...chainProblems(invoice, entries));
+    problems.push(...figureProblems(invoice, known), ...paymentProblems(invoice, known));
+  } catch {
+    // Lines that were tampered with need not be lines any more.
+    problems.push('The invoice is damaged, and its totals cannot be worked out.');
+  }
   if (known.length < invoice.entryCount || seal !== invoice.seal) {
     problems.push('The history does not end where the invoice says it does.');
   }

@@ -1,5 +1,6 @@
 export * from './customers';
 export * from './effects';
+export * from './extend-history';
 export * from './history-check';
 export * from './invoices';
 export * from './labels';

@@ -88,10 +88,3 @@ export const draftStanding = (total: Money): Standing => ({
   creditedSubtotal: 0,
   depositToSettle: 0,
 });
-
-const numbered = (prefix: string, serial: number): string =>
-  `${prefix}-${String(serial).padStart(5, '0')}`;
-
-export const invoiceNumber = (serial: number): string => numbered('INV', serial);
-
-export const creditNoteNumber = (serial: number): string => numbered('CN', serial);

@@ -1,0 +1,136 @@
+import type { IncomingHttpHeaders } from 'node:http';
+import { Injectable, type OnModuleDestroy } from '@nestjs/common';
+import { cashMovement, whyNotPay, type CardPaymentRequest, type Payment } from '@rigyard/core';
+import type { Actor } from '../../common/access/actor';
+import { wrongState } from '../../common/api-error';
+import { Clock } from '../../common/clock';
+import { Events } from '../../common/events';
+import { Jobs } from '../../common/jobs';
+import type { Commit } from '../../common/writes/staged';
+import { Database } from '../../database/database';
+import { HistoryService } from '../history.service';
+import { InvoicesRepository } from '../invoices.repository';
+import { noticeOfLateCard } from '../notices';
+import { newPayment, PaymentsService } from '../payments.service';
+import { refuseIf } from '../refuse';
+import type { ChargeOutcome } from './card-gateway';
+import { CardGateways } from './card-gateways';
+import { CardsRepository, type PendingCharge } from './cards.repository';
+
+const EXPIRES_AFTER_MS = 30 * 60_000;
+const SWEEP_MS = 4000;
+// A timer may fire a moment before the clock has got there.
+const TIMER_MARGIN_MS = 20;
+
+type FinalOutcome = Exclude<ChargeOutcome, { status: 'pending' }>;
+
+const isFinal = (outcome?: ChargeOutcome): outcome is FinalOutcome =>
+  outcome !== undefined && outcome.status !== 'pending';
+
+const EXPIRED: FinalOutcome = { status: 'failed', reason: 'It expired after 30 minutes.' };
+
+@Injectable()
+export class CardPaymentsService implements OnModuleDestroy {
+  private readonly timers = new Set<NodeJS.Timeout>();
+
+  constructor(
+    private readonly db: Database,
+    private readonly cards: CardsRepository,
+    private readonly gateways: CardGateways,
+    private readonly invoices: InvoicesRepository,
+    private readonly payments: PaymentsService,
+    private readonly history: HistoryService,
+    private readonly events: Events,
+    private readonly clock: Clock,
+    jobs: Jobs,
+  ) {
+    jobs.every('card-payments', SWEEP_MS, () => this.sweep());
+  }
+
+  onModuleDestroy(): void {
+    this.timers.forEach(clearTimeout);
+  }
+
+  /** The payment and its key are committed first, so a crash can never lose a charge. */
+  async pay(
+    actor: Actor,
+    invoiceId: string,
+    { amount, cardToken }: CardPaymentRequest,
+    { headers, commit }: { headers: IncomingHttpHeaders; commit: Commit },
+  ): Promise<Payment> {
+    const offered = this.gateways.offeredTo(headers);
+    if (offered === 'none') throw wrongState('This server does not take card payments.');
+    const testCard = offered === 'test';
+    const chargeOf = ({ id, currency, createdAt }: Payment): PendingCharge => ({
+      key: id,
+      amount,
+      currency,
+      token: cardToken,
+      createdAt,
+      testCard,
+      payerName: actor.displayName,
+    });
+
+    const pending = await commit(async () => {
+      const invoice = await this.invoices.lock(invoiceId);
+      refuseIf(whyNotPay(invoice, amount));
+      const stamp = this.history.stamp(invoice, actor);
+      const payment = newPayment(invoice, stamp, { amount, method: 'card', status: 'pending', testCard });
+      await this.cards.insertPending(invoice, payment, chargeOf(payment));
+      await this.invoices.setPending(invoiceId, invoice.pending + amount);
+      return payment;
+    });
+
+    const charge = chargeOf(pending);
+    const outcome = await this.ask(charge);
+    if (isFinal(outcome)) return this.finish(charge, outcome, { late: false });
+    if (outcome?.askAgainInMs !== undefined) this.followUpIn(outcome.askAgainInMs, charge);
+    return pending;
+  }
+
+  /** Frees what the payment reserved, and counts it if it succeeded. The first outcome stands. */
+  finish(charge: PendingCharge, outcome: FinalOutcome, { late }: { late: boolean }): Promise<Payment> {
+    return this.db.transaction(async () => {
+      const { invoice: locked, payment: before } = await this.payments.lock(charge.key);
+      if (before.status !== 'pending') return before;
+      const invoice = { ...locked, pending: locked.pending - before.amount };
+      const { customerUserId: userId } = invoice;
+      const stamp = this.history.stamp(invoice, { userId, displayName: charge.payerName });
+      const payment: Payment =
+        outcome.status === 'succeeded'
+          ? { ...before, status: 'succeeded', processorRef: outcome.processorRef, receivedOn: stamp.date }
+          : { ...before, status: 'failed', failureReason: outcome.reason };
+      await this.cards.finish(payment);
+      if (payment.status === 'failed') await this.invoices.setPending(invoice.id, invoice.pending);
+      else await this.history.append(invoice, stamp, [{ ...cashMovement('payment', payment.amount), payment }]);
+      if (late && userId) await this.events.publish(noticeOfLateCard(invoice, userId, payment));
+      return payment;
+    });
+  }
+
+  private async ask(charge: PendingCharge): Promise<ChargeOutcome | undefined> {
+    const expired = this.clock.now().getTime() - Date.parse(charge.createdAt) >= EXPIRES_AFTER_MS;
+    const outcome = await this.gateways.ask(charge.testCard, (gateway, signal) =>
+      expired ? gateway.cancel(charge, signal) : gateway.charge(charge, signal),
+    );
+    return expired && outcome?.status === 'failed' ? EXPIRED : outcome;
+  }
+
+  private async followUp(charge: PendingCharge): Promise<void> {
+    const outcome = await this.ask(charge);
+    if (isFinal(outcome)) await this.finish(charge, outcome, { late: true });
+  }
+
+  /** Only for promptness. The sweep finds whatever this misses. */
+  private followUpIn(delayMs: number, charge: PendingCharge): void {
+    const timer = setTimeout(() => {
+      this.timers.delete(timer);
+      this.db.afterCommit(() => this.followUp(charge));
+    }, delayMs + TIMER_MARGIN_MS).unref();
+    this.timers.add(timer);
+  }
+
+  private async sweep(): Promise<void> {
+    for (const charge of await this.cards.pendingCharges()) await this.followUp(charge);
+  }
+}

@@ -1,0 +1,97 @@
+import { Injectable, type StreamableFile } from '@nestjs/common';
+import {
+  INVOICE_STATE_LABELS,
+  MOVEMENT_LABELS,
+  moneyToText,
+  PAYMENT_METHOD_LABELS,
+  TEST_CARD_NOTE,
+  type InvoiceListQuery,
+  type InvoiceSummary,
+  type LedgerEntry,
+  type LedgerQuery,
+  type Money,
+  type Page,
+  type PageQuery,
+} from '@rigyard/core';
+import { InvoiceListService } from '../billing/invoice-list.service';
+import type { BusinessActor } from '../common/access/actor';
+import { csvFile, Figure, type CsvRow } from '../common/csv';
+import { LedgerService } from './ledger.service';
+
+// Small enough that other people's requests get their turn between batches.
+const BATCH_ROWS = 500;
+
+type Columns<Item> = Record<string, (item: Item) => CsvRow[number]>;
+
+const figure = (amount: Money, currency: string): Figure => new Figure(moneyToText(amount, currency));
+
+const LEDGER_COLUMNS: Columns<LedgerEntry> = {
+  Date: (entry) => entry.date,
+  Kind: (entry) => MOVEMENT_LABELS[entry.kind],
+  Amount: (entry) => figure(entry.amount, entry.currency),
+  Currency: (entry) => entry.currency,
+  Method: (entry) => PAYMENT_METHOD_LABELS[entry.method],
+  Invoice: (entry) => entry.invoiceNumber,
+  Customer: (entry) => entry.customerName,
+  Reference: (entry) => entry.reference,
+  Reason: (entry) => entry.reason,
+  'Recorded by': (entry) => entry.actorName,
+  Note: (entry) => (entry.testCard ? TEST_CARD_NOTE : ''),
+};
+
+const INVOICE_COLUMNS: Columns<InvoiceSummary> = {
+  Number: (invoice) => invoice.number,
+  State: (invoice) => INVOICE_STATE_LABELS[invoice.state],
+  Customer: (invoice) => invoice.customerName,
+  'Sent on': (invoice) => invoice.issuedOn,
+  'Due on': (invoice) => invoice.dueDate,
+  Currency: (invoice) => invoice.currency,
+  Subtotal: (invoice) => figure(invoice.subtotal, invoice.currency),
+  'Tax rate (%)': (invoice) => invoice.taxRatePct,
+  Tax: (invoice) => figure(invoice.tax, invoice.currency),
+  Total: (invoice) => figure(invoice.total, invoice.currency),
+  Credited: (invoice) => figure(invoice.credited, invoice.currency),
+  Paid: (invoice) => figure(invoice.paid, invoice.currency),
+  Balance: (invoice) => figure(invoice.balance, invoice.currency),
+  'Deposit to settle': (invoice) => figure(invoice.depositToSettle, invoice.currency),
+};
+
+/** The first page is loaded before anything is sent, so that a bad query gets a proper refusal. */
+async function listAsCsv<Item>(
+  filename: string,
+  columns: Columns<Item>,
+  load: (paging: PageQuery) => Promise<Page<Item>>,
+): Promise<StreamableFile> {
+  const cells = Object.values(columns);
+  let page = await load({ limit: BATCH_ROWS, cursor: undefined });
+  async function* batches(): AsyncGenerator<CsvRow[]> {
+    for (;;) {
+      yield page.items.map((item) => cells.map((cell) => cell(item)));
+      if (!page.nextCursor) return;
+      page = await load({ limit: BATCH_ROWS, cursor: page.nextCursor });
+    }
+  }
+  return csvFile(filename, Object.keys(columns), batches());
+}
+
+/** An export is its list, page after page, so the two cannot disagree. */
+@Injectable()
+export class ExportsService {
+  constructor(
+    private readonly entries: LedgerService,
+    private readonly invoiceList: InvoiceListService,
+  ) {}
+
+  /** Card attempts are left out, so that the Amount column adds up to what was collected. */
+  ledger(businessId: string, query: LedgerQuery): Promise<StreamableFile> {
+    return listAsCsv('ledger.csv', LEDGER_COLUMNS, (paging) =>
+      this.entries.page({ businessId }, { ...query, ...paging, attempts: false }),
+    );
+  }
+
+  invoices(actor: BusinessActor, query: InvoiceListQuery): Promise<StreamableFile> {
+    return listAsCsv('invoices.csv', INVOICE_COLUMNS, (paging) =>
+      this.invoiceList.page(actor, { ...query, ...paging }),
+    );
+  }
+}
