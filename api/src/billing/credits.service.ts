@@ -68,7 +68,10 @@ export class CreditsService {
       })),
     ]);
     await this.payments.addRefunds(refunds);
-    await this.cardRefunds.order(invoice.id, entries.filter(({ method }) => method === 'card'));
+    await this.cardRefunds.order(
+      invoice.id,
+      entries.filter(({ method }) => method === 'card'),
+    );
     return this.invoices.get(invoice.id);
   }
 }

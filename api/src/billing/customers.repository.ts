@@ -24,7 +24,12 @@ const byName = (rows: Sql, key: Sql, q: string | undefined, { after, take }: ByN
 export class CustomersRepository {
   constructor(private readonly db: Database) {}
 
-  invoiced(businessId: string, today: Day, q: string | undefined, window: ByName): Promise<Customer[]> {
+  invoiced(
+    businessId: string,
+    today: Day,
+    q: string | undefined,
+    window: ByName,
+  ): Promise<Customer[]> {
     const customers = sql`
       SELECT i.customer_key AS key, i.customer_user_id AS "userId", count(*) AS "invoiceCount",
         (SELECT customer_name FROM invoices WHERE business_id = ${businessId} AND seq = max(i.seq))

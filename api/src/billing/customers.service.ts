@@ -16,12 +16,22 @@ export class CustomersService {
     const window = windowOf(query, 'text', 'text');
     const today = this.clock.today(business.timeZone);
     const rows = await this.customers.invoiced(business.id, today, query.q, window);
-    return pageOf(rows, window, (row) => [row.name, row.key], (row) => row);
+    return pageOf(
+      rows,
+      window,
+      (row) => [row.name, row.key],
+      (row) => row,
+    );
   }
 
   async linkable(businessId: string, query: CustomerListQuery): Promise<Page<LinkableCustomer>> {
     const window = windowOf(query, 'text', 'text');
     const rows = await this.customers.linkable(businessId, query.q, window);
-    return pageOf(rows, window, (row) => [row.name, row.userId], (row) => row);
+    return pageOf(
+      rows,
+      window,
+      (row) => [row.name, row.userId],
+      (row) => row,
+    );
   }
 }

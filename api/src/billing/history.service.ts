@@ -40,7 +40,12 @@ export class HistoryService {
   async page(invoiceId: string, query: PageQuery): Promise<Page<HistoryEntry>> {
     const window = windowOf(query, 'whole');
     const rows = await this.history.page(invoiceId, window);
-    return pageOf(rows, window, (entry) => [entry.position], (entry) => entry);
+    return pageOf(
+      rows,
+      window,
+      (entry) => [entry.position],
+      (entry) => entry,
+    );
   }
 
   /** Taken with the invoice locked, so that its entries are in the order of their times. */
@@ -67,7 +72,9 @@ export class HistoryService {
 
     const { id, businessId, sourceType, sourceId } = invoice;
     if (sourceId && invoice.state === 'paid' && before.state !== 'paid') {
-      await this.events.publish(new InvoicePaid(id, businessId, sourceType, sourceId, stamp.actorUserId));
+      await this.events.publish(
+        new InvoicePaid(id, businessId, sourceType, sourceId, stamp.actorUserId),
+      );
     }
     const notice = noticeOfEntries(invoice, entries, stamp.actorUserId);
     if (notice) await this.events.publish(notice);

@@ -102,7 +102,10 @@ export class InvoiceDraftsService {
       ? await this.repository.lockSource(old.sourceId)
       : await this.lastReplacement(id);
     if (last && last.state !== 'void') return this.invoices.get(last.id);
-    return this.insert({ ...old, replacesId: last?.id ?? id }, contentOf({ ...old, dueDate: null }));
+    return this.insert(
+      { ...old, replacesId: last?.id ?? id },
+      contentOf({ ...old, dueDate: null }),
+    );
   }
 
   async update(id: string, changes: UpdateInvoiceRequest): Promise<Invoice> {

@@ -23,13 +23,19 @@ export class InvoiceListController {
 
   @Get('businesses/:businessId/invoices')
   @InBusiness('money.manage')
-  list(@Caller() actor: BusinessActor, @Query() query: InvoiceListQuery): Promise<Page<InvoiceSummary>> {
+  list(
+    @Caller() actor: BusinessActor,
+    @Query() query: InvoiceListQuery,
+  ): Promise<Page<InvoiceSummary>> {
     return this.invoices.page(actor, query);
   }
 
   @Get('businesses/:businessId/invoice-totals')
   @InBusiness('money.manage')
-  totals(@Caller() actor: BusinessActor, @Query() query: InvoiceListQuery): Promise<ByCurrency<InvoiceTotals>> {
+  totals(
+    @Caller() actor: BusinessActor,
+    @Query() query: InvoiceListQuery,
+  ): Promise<ByCurrency<InvoiceTotals>> {
     return this.invoices.totals(actor, query);
   }
 
@@ -41,19 +47,28 @@ export class InvoiceListController {
 
   @Get('invoice-totals')
   @SignedIn()
-  myBillTotals(@Caller() actor: Actor, @Query() query: InvoiceListQuery): Promise<ByCurrency<InvoiceTotals>> {
+  myBillTotals(
+    @Caller() actor: Actor,
+    @Query() query: InvoiceListQuery,
+  ): Promise<ByCurrency<InvoiceTotals>> {
     return this.invoices.totals(actor, query);
   }
 
   @Get('businesses/:businessId/customers')
   @InBusiness('money.manage')
-  invoicedCustomers(@Caller() actor: BusinessActor, @Query() query: CustomerListQuery): Promise<Page<Customer>> {
+  invoicedCustomers(
+    @Caller() actor: BusinessActor,
+    @Query() query: CustomerListQuery,
+  ): Promise<Page<Customer>> {
     return this.customers.invoiced(actor.business, query);
   }
 
   @Get('businesses/:businessId/linkable-customers')
   @InBusiness('money.manage')
-  linkableCustomers(@Caller() actor: BusinessActor, @Query() query: CustomerListQuery): Promise<Page<LinkableCustomer>> {
+  linkableCustomers(
+    @Caller() actor: BusinessActor,
+    @Query() query: CustomerListQuery,
+  ): Promise<Page<LinkableCustomer>> {
     return this.customers.linkable(actor.business.id, query);
   }
 }

@@ -61,7 +61,11 @@ export class InvoicesController {
   @Post('invoices/:id/void')
   @HttpCode(200)
   @OnInvoice('office')
-  void(@Caller() actor: BusinessActor, @Param('id') id: string, @Body() request: VoidInvoiceRequest): Promise<Invoice> {
+  void(
+    @Caller() actor: BusinessActor,
+    @Param('id') id: string,
+    @Body() request: VoidInvoiceRequest,
+  ): Promise<Invoice> {
     return this.invoices.void(actor, id, request);
   }
 
@@ -73,14 +77,22 @@ export class InvoicesController {
 
   @Post('invoices/:id/credits')
   @OnInvoice('office')
-  credit(@Caller() actor: BusinessActor, @Param('id') id: string, @Body() request: CreditRequest): Promise<Invoice> {
+  credit(
+    @Caller() actor: BusinessActor,
+    @Param('id') id: string,
+    @Body() request: CreditRequest,
+  ): Promise<Invoice> {
     return this.credits.credit(actor, id, request);
   }
 
   @Post('invoices/:id/settle-deposit')
   @HttpCode(200)
   @OnInvoice('office')
-  settleDeposit(@Caller() actor: BusinessActor, @Param('id') id: string, @Body() request: SettleDepositRequest): Promise<Invoice> {
+  settleDeposit(
+    @Caller() actor: BusinessActor,
+    @Param('id') id: string,
+    @Body() request: SettleDepositRequest,
+  ): Promise<Invoice> {
     return this.credits.settleDeposit(actor, id, request);
   }
 }

@@ -1,11 +1,5 @@
 import { Injectable } from '@nestjs/common';
-import type {
-  Instant,
-  Invoice,
-  InvoiceLink,
-  InvoiceSummary,
-  Totals,
-} from '@rigyard/core';
+import type { Instant, Invoice, InvoiceLink, InvoiceSummary, Totals } from '@rigyard/core';
 import { Database } from '../database/database';
 import { sql, type Sql } from '../database/sql';
 import { CHAIN_COLUMNS, INVOICE_COLUMNS, PAYMENT_COLUMNS, SELLER_TODAY } from './invoice.sql';
@@ -95,7 +89,12 @@ export class InvoicesRepository {
       SELECT id, state FROM invoices WHERE source_id = ${sourceId} ORDER BY seq DESC LIMIT 1`);
   }
 
-  async insert(origin: DraftOrigin, number: string, draft: DraftContent, at: Date): Promise<string> {
+  async insert(
+    origin: DraftOrigin,
+    number: string,
+    draft: DraftContent,
+    at: Date,
+  ): Promise<string> {
     const { id } = await this.db.one<{ id: string }>(sql`
       INSERT INTO invoices (business_id, number, source_type, source_id, replaces_id, currency,
         state, created_at, ${CONTENT_COLUMNS})

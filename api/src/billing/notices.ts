@@ -26,7 +26,10 @@ function wordsFor(invoice: LockedInvoice, first: SealedEntry, refunds: SealedEnt
   const refunded = money(sumOf(refunds.map((refund) => refund.amount)));
   switch (first.kind) {
     case 'sent':
-      return { title: `Invoice ${number}`, body: `${businessName} sent you an invoice for ${amount}.` };
+      return {
+        title: `Invoice ${number}`,
+        body: `${businessName} sent you an invoice for ${amount}.`,
+      };
     case 'payment':
       return {
         title: `Payment on ${number}`,
@@ -44,9 +47,15 @@ function wordsFor(invoice: LockedInvoice, first: SealedEntry, refunds: SealedEnt
         body: `${businessName} credited ${amount}${refunds.length > 0 ? ` and refunded ${refunded}` : ''}. ${balance}`,
       };
     case 'deposit_kept':
-      return { title: `Deposit kept on ${number}`, body: `${businessName} kept the deposit: ${first.reason}` };
+      return {
+        title: `Deposit kept on ${number}`,
+        body: `${businessName} kept the deposit: ${first.reason}`,
+      };
     case 'void':
-      return { title: `Invoice ${number} is void`, body: `${businessName} voided it. Nothing is owed on it.` };
+      return {
+        title: `Invoice ${number} is void`,
+        body: `${businessName} voided it. Nothing is owed on it.`,
+      };
   }
 }
 
@@ -62,10 +71,16 @@ export function noticeOfEntries(
   const { title, body } = wordsFor(invoice, first, refunds);
   return about(invoice, {
     kind: first.kind === 'sent' || first.kind === 'void' ? 'invoice' : 'payment',
-    to: first.kind === 'payment' && first.method === 'card' ? { businessId } : { userId: customerUserId },
+    to:
+      first.kind === 'payment' && first.method === 'card'
+        ? { businessId }
+        : { userId: customerUserId },
     byUserId: actorUserId ?? undefined,
     title,
-    body: marked(body, entries.some(({ testCard }) => testCard)),
+    body: marked(
+      body,
+      entries.some(({ testCard }) => testCard),
+    ),
   });
 }
 

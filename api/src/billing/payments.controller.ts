@@ -29,7 +29,11 @@ export class PaymentsController {
 
   @Post('invoices/:id/payments')
   @OnInvoice('office')
-  record(@Caller() actor: BusinessActor, @Param('id') id: string, @Body() request: RecordPaymentRequest): Promise<Payment> {
+  record(
+    @Caller() actor: BusinessActor,
+    @Param('id') id: string,
+    @Body() request: RecordPaymentRequest,
+  ): Promise<Payment> {
     return this.payments.record(actor, id, request);
   }
 
@@ -55,7 +59,11 @@ export class PaymentsController {
   @Post('payments/:id/reverse')
   @HttpCode(200)
   @OnPayment('office')
-  reverse(@Caller() actor: BusinessActor, @Param('id') id: string, @Body() { reason }: ReversePaymentRequest): Promise<Payment> {
+  reverse(
+    @Caller() actor: BusinessActor,
+    @Param('id') id: string,
+    @Body() { reason }: ReversePaymentRequest,
+  ): Promise<Payment> {
     return this.payments.reverse(actor, id, reason);
   }
 }

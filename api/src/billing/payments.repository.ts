@@ -28,7 +28,10 @@ export class PaymentsRepository {
     return this.db.one(sql`SELECT ${PAYMENT_COLUMNS} FROM ${PAYMENTS} WHERE p.id = ${id}`);
   }
 
-  page(invoiceId: string, { after, take }: PageWindow<[number]>): Promise<(Payment & { seq: number })[]> {
+  page(
+    invoiceId: string,
+    { after, take }: PageWindow<[number]>,
+  ): Promise<(Payment & { seq: number })[]> {
     return this.db.rows(sql`
       SELECT p.seq, ${PAYMENT_COLUMNS} FROM ${PAYMENTS}
       WHERE ${allOf(sql`p.invoice_id = ${invoiceId}`, after && sql`p.seq < ${after[0]}`)}

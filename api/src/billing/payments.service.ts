@@ -20,7 +20,8 @@ import { refuseIf } from './refuse';
 export const newPayment = (
   invoice: Pick<LockedInvoice, 'id' | 'currency'>,
   stamp: Pick<Stamp, 'date' | 'createdAt'>,
-  given: Pick<Payment, 'amount' | 'method' | 'status'> & Partial<Pick<Payment, 'reference' | 'testCard'>>,
+  given: Pick<Payment, 'amount' | 'method' | 'status'> &
+    Partial<Pick<Payment, 'reference' | 'testCard'>>,
 ): Payment => ({
   id: randomUUID(),
   invoiceId: invoice.id,
@@ -53,7 +54,12 @@ export class PaymentsService {
   async page(invoiceId: string, query: PageQuery): Promise<Page<Payment>> {
     const window = windowOf(query, 'whole');
     const rows = await this.payments.page(invoiceId, window);
-    return pageOf(rows, window, ({ seq }) => [seq], ({ seq, ...payment }) => payment);
+    return pageOf(
+      rows,
+      window,
+      ({ seq }) => [seq],
+      ({ seq, ...payment }) => payment,
+    );
   }
 
   async record(actor: Actor, invoiceId: string, request: RecordPaymentRequest): Promise<Payment> {
@@ -63,7 +69,12 @@ export class PaymentsService {
     const stamp = { ...now, date: request.receivedOn ?? now.date };
     refuseIf(whyNotReceivedOn(stamp.date, now.date) ?? whyNotPay(invoice, amount));
     const payment = newPayment(invoice, stamp, { amount, method, reference, status: 'succeeded' });
-    await this.history.append(invoice, stamp, [{ ...cashMovement('payment', amount), payment }], payment);
+    await this.history.append(
+      invoice,
+      stamp,
+      [{ ...cashMovement('payment', amount), payment }],
+      payment,
+    );
     return payment;
   }
 
@@ -90,6 +101,8 @@ export class PaymentsService {
   ): Promise<void> {
     const stamp = this.history.stamp(invoice, author);
     await this.payments.markReversed(payment.id, stamp.createdAt);
-    await this.history.append(invoice, stamp, [{ ...cashMovement('reversal', amount), payment, reason }]);
+    await this.history.append(invoice, stamp, [
+      { ...cashMovement('reversal', amount), payment, reason },
+    ]);
   }
 }

@@ -57,7 +57,10 @@ const WRONG_DAYS = sql`
 
 const CHECKS = [
   numberGaps('INV', sql`SELECT business_id, number FROM invoices`),
-  numberGaps('CN', sql`SELECT business_id, credit_number AS number FROM invoice_entries WHERE kind = 'credit'`),
+  numberGaps(
+    'CN',
+    sql`SELECT business_id, credit_number AS number FROM invoice_entries WHERE kind = 'credit'`,
+  ),
   STRAY_RECORDS,
   UNCOUNTED_ENTRIES,
   WRONG_DAYS,

@@ -32,7 +32,9 @@ export class VerifyService {
     const note = (subject: string, problem: string): void => {
       if (result.problems.length < MOST_PROBLEMS) result.problems.push(`${subject}: ${problem}`);
     };
-    for (const { businessName, problem } of await this.books.findingsAcrossInvoices(MOST_PROBLEMS)) {
+    for (const { businessName, problem } of await this.books.findingsAcrossInvoices(
+      MOST_PROBLEMS,
+    )) {
       note(businessName, problem);
     }
     let after: string | undefined = BEFORE_EVERY_ID;

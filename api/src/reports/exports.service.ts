@@ -23,7 +23,8 @@ const BATCH_ROWS = 500;
 
 type Columns<Item> = Record<string, (item: Item) => CsvRow[number]>;
 
-const figure = (amount: Money, currency: string): Figure => new Figure(moneyToText(amount, currency));
+const figure = (amount: Money, currency: string): Figure =>
+  new Figure(moneyToText(amount, currency));
 
 const LEDGER_COLUMNS: Columns<LedgerEntry> = {
   Date: (entry) => entry.date,

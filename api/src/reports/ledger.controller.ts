@@ -1,5 +1,11 @@
 import { Controller, Get, Query } from '@nestjs/common';
-import { LedgerQuery, type ByCurrency, type LedgerEntry, type LedgerTotals, type Page } from '@rigyard/core';
+import {
+  LedgerQuery,
+  type ByCurrency,
+  type LedgerEntry,
+  type LedgerTotals,
+  type Page,
+} from '@rigyard/core';
 import { InBusiness, SignedIn } from '../common/access/access';
 import { Caller, type Actor, type BusinessActor } from '../common/access/actor';
 import { LedgerService } from './ledger.service';
@@ -16,7 +22,10 @@ export class LedgerController {
 
   @Get('businesses/:businessId/ledger-totals')
   @InBusiness('money.manage')
-  totals(@Caller() actor: BusinessActor, @Query() query: LedgerQuery): Promise<ByCurrency<LedgerTotals>> {
+  totals(
+    @Caller() actor: BusinessActor,
+    @Query() query: LedgerQuery,
+  ): Promise<ByCurrency<LedgerTotals>> {
     return this.ledger.totals({ businessId: actor.business.id }, query);
   }
 
@@ -28,7 +37,10 @@ export class LedgerController {
 
   @Get('ledger-totals')
   @SignedIn()
-  myPaymentTotals(@Caller() actor: Actor, @Query() query: LedgerQuery): Promise<ByCurrency<LedgerTotals>> {
+  myPaymentTotals(
+    @Caller() actor: Actor,
+    @Query() query: LedgerQuery,
+  ): Promise<ByCurrency<LedgerTotals>> {
     return this.ledger.totals({ customerUserId: actor.userId }, query);
   }
 }

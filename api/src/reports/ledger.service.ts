@@ -12,7 +12,12 @@ export class LedgerService {
     checkPeriod(query);
     const window = windowOf(query, 'day', 'whole');
     const rows = await this.ledger.page(books, query, window);
-    return pageOf(rows, window, ({ date, seq }) => [date, seq], ({ seq, ...entry }) => entry);
+    return pageOf(
+      rows,
+      window,
+      ({ date, seq }) => [date, seq],
+      ({ seq, ...entry }) => entry,
+    );
   }
 
   async totals(books: Books, query: LedgerQuery): Promise<ByCurrency<LedgerTotals>> {

@@ -25,6 +25,10 @@ export class MoneyOverviewService {
       this.sums.period(businessId, { from: monthStart(today), to: monthEnd(today) }),
       this.ledger.page({ businessId }, { limit: RECENT_TRANSACTIONS }),
     ]);
-    return { overdueInvoices, collectedThisMonth: month.collected, recentTransactions: recent.items };
+    return {
+      overdueInvoices,
+      collectedThisMonth: month.collected,
+      recentTransactions: recent.items,
+    };
   }
 }

@@ -55,7 +55,10 @@ export class ReportsController {
 
   @Get('invoices.csv')
   @InBusiness('money.manage')
-  invoicesFile(@Caller() actor: BusinessActor, @Query() query: InvoiceListQuery): Promise<StreamableFile> {
+  invoicesFile(
+    @Caller() actor: BusinessActor,
+    @Query() query: InvoiceListQuery,
+  ): Promise<StreamableFile> {
     return this.files.invoices(actor, query);
   }
 }

@@ -35,7 +35,12 @@ export class StatementsRepository {
   }
 
   /** Oldest first, with amounts that have no sign yet. */
-  entries(businessId: string, customerKey: string, period: Period, take: number): Promise<Omit<StatementRow, 'balance'>[]> {
+  entries(
+    businessId: string,
+    customerKey: string,
+    period: Period,
+    take: number,
+  ): Promise<Omit<StatementRow, 'balance'>[]> {
     return this.db.rows(sql`
       SELECT e.kind, e.date, i.id AS "invoiceId", i.number AS "invoiceNumber",
         e.credit_number AS "creditNumber", e.method, e.test_card AS "testCard", e.reference,

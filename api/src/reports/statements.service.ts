@@ -19,12 +19,20 @@ export class StatementsService {
     private readonly clock: Clock,
   ) {}
 
-  async statement({ id, currency, timeZone }: BusinessContext, query: StatementQuery): Promise<Statement> {
+  async statement(
+    { id, currency, timeZone }: BusinessContext,
+    query: StatementQuery,
+  ): Promise<Statement> {
     const { customer, from, to = this.clock.today(timeZone) } = query;
     checkPeriod({ from, to });
     const parties = await this.statements.parties(id, customer);
     if (!parties) throw notFound('customer');
-    const entries = await this.statements.entries(id, customer, { from, to }, STATEMENT_ROW_LIMIT + 1);
+    const entries = await this.statements.entries(
+      id,
+      customer,
+      { from, to },
+      STATEMENT_ROW_LIMIT + 1,
+    );
     if (entries.length > STATEMENT_ROW_LIMIT) {
       throw new ApiError(
         'too_large',

@@ -36,7 +36,14 @@ export class SummaryService {
     const active = await this.sums.months(id, first);
     const months = Array.from({ length: CHART_MONTHS }, (_, index) => {
       const month = addMonths(first, index);
-      return active.find((row) => row.month === month) ?? { month, invoiced: 0, credited: 0, collected: 0 };
+      return (
+        active.find((row) => row.month === month) ?? {
+          month,
+          invoiced: 0,
+          credited: 0,
+          collected: 0,
+        }
+      );
     });
     return { currency, months };
   }

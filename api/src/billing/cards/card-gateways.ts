@@ -24,6 +24,11 @@ export class CardGateways {
     return this.real && this.installation.mode === 'live' ? 'gateway' : 'none';
   }
 
+  /** A browser sends no Origin with a GET to its own server, though it will with the payment. */
+  advertisedTo(headers: IncomingHttpHeaders): Health['cards'] {
+    return this.offeredTo({ origin: `http://${headers.host}`, ...headers });
+  }
+
   /** Undefined when the gateway gave no answer, so that it must be asked again. */
   async ask<Answer>(
     testCard: boolean,

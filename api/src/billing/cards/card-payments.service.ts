@@ -75,7 +75,12 @@ export class CardPaymentsService implements OnModuleDestroy {
       const invoice = await this.invoices.lock(invoiceId);
       refuseIf(whyNotPay(invoice, amount));
       const stamp = this.history.stamp(invoice, actor);
-      const payment = newPayment(invoice, stamp, { amount, method: 'card', status: 'pending', testCard });
+      const payment = newPayment(invoice, stamp, {
+        amount,
+        method: 'card',
+        status: 'pending',
+        testCard,
+      });
       await this.cards.insertPending(invoice, payment, chargeOf(payment));
       await this.invoices.setPending(invoiceId, invoice.pending + amount);
       return payment;
@@ -89,7 +94,11 @@ export class CardPaymentsService implements OnModuleDestroy {
   }
 
   /** Frees what the payment reserved, and counts it if it succeeded. The first outcome stands. */
-  finish(charge: PendingCharge, outcome: FinalOutcome, { late }: { late: boolean }): Promise<Payment> {
+  finish(
+    charge: PendingCharge,
+    outcome: FinalOutcome,
+    { late }: { late: boolean },
+  ): Promise<Payment> {
     return this.db.transaction(async () => {
       const { invoice: locked, payment: before } = await this.payments.lock(charge.key);
       if (before.status !== 'pending') return before;
@@ -98,11 +107,19 @@ export class CardPaymentsService implements OnModuleDestroy {
       const stamp = this.history.stamp(invoice, { userId, displayName: charge.payerName });
       const payment: Payment =
         outcome.status === 'succeeded'
-          ? { ...before, status: 'succeeded', processorRef: outcome.processorRef, receivedOn: stamp.date }
+          ? {
+              ...before,
+              status: 'succeeded',
+              processorRef: outcome.processorRef,
+              receivedOn: stamp.date,
+            }
           : { ...before, status: 'failed', failureReason: outcome.reason };
       await this.cards.finish(payment);
       if (payment.status === 'failed') await this.invoices.setPending(invoice.id, invoice.pending);
-      else await this.history.append(invoice, stamp, [{ ...cashMovement('payment', payment.amount), payment }]);
+      else
+        await this.history.append(invoice, stamp, [
+          { ...cashMovement('payment', payment.amount), payment },
+        ]);
       if (late && userId) await this.events.publish(noticeOfLateCard(invoice, userId, payment));
       return payment;
     });

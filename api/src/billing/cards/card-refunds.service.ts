@@ -26,7 +26,10 @@ export class CardRefundsService {
 
   async order(invoiceId: string, refunds: SealedEntry[]): Promise<void> {
     if (refunds.length === 0) return;
-    await this.cards.insertRefunds(invoiceId, refunds.map(({ position }) => position));
+    await this.cards.insertRefunds(
+      invoiceId,
+      refunds.map(({ position }) => position),
+    );
     this.db.afterCommit(() => this.sendPending(invoiceId));
   }
 

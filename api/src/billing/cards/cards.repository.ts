@@ -20,7 +20,11 @@ export interface PendingRefund extends CardRefund {
 export class CardsRepository {
   constructor(private readonly db: Database) {}
 
-  async insertPending(invoice: LockedInvoice, payment: Payment, charge: PendingCharge): Promise<void> {
+  async insertPending(
+    invoice: LockedInvoice,
+    payment: Payment,
+    charge: PendingCharge,
+  ): Promise<void> {
     await this.db.rows(insertPayment(invoice, payment, charge.payerName, charge.token));
   }
 

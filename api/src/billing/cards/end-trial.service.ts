@@ -42,7 +42,13 @@ export class EndTrialService {
       await this.db.transaction(async () => {
         const { invoice, payment } = await this.payments.lock(id);
         if (payment.status !== 'succeeded') return;
-        await this.payments.takeBack(OPERATOR, invoice, payment, payment.amount - payment.refunded, REASON);
+        await this.payments.takeBack(
+          OPERATOR,
+          invoice,
+          payment,
+          payment.amount - payment.refunded,
+          REASON,
+        );
         reversed += 1;
       });
     }

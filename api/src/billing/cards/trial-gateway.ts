@@ -30,7 +30,9 @@ export class TrialGateway extends CardGateway {
 
   async cancel(charge: CardCharge): Promise<ChargeOutcome> {
     const outcome = await this.charge(charge);
-    return outcome.status === 'pending' ? { status: 'failed', reason: 'It was cancelled.' } : outcome;
+    return outcome.status === 'pending'
+      ? { status: 'failed', reason: 'It was cancelled.' }
+      : outcome;
   }
 
   async refund(): Promise<'succeeded'> {
