@@ -19,7 +19,7 @@ export class CustomersService {
     return pageOf(
       rows,
       window,
-      (row) => [row.name, row.key],
+      (row): [string, string] => [row.name, row.key],
       (row) => row,
     );
   }
@@ -30,7 +30,7 @@ export class CustomersService {
     return pageOf(
       rows,
       window,
-      (row) => [row.name, row.userId],
+      (row): [string, string] => [row.name, row.userId],
       (row) => row,
     );
   }

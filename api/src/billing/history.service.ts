@@ -43,7 +43,7 @@ export class HistoryService {
     return pageOf(
       rows,
       window,
-      (entry) => [entry.position],
+      (entry): [number] => [entry.position],
       (entry) => entry,
     );
   }

@@ -32,7 +32,7 @@ export class InvoiceListService {
     return pageOf(
       await this.invoices.page(search, window),
       window,
-      (row) => [row.seq],
+      (row): [number] => [row.seq],
       (row) => toInvoiceSummary(row, todayIn(row.timeZone)),
     );
   }

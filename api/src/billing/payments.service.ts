@@ -57,7 +57,7 @@ export class PaymentsService {
     return pageOf(
       rows,
       window,
-      ({ seq }) => [seq],
+      ({ seq }): [number] => [seq],
       ({ seq, ...payment }) => payment,
     );
   }

@@ -15,7 +15,7 @@ export class LedgerService {
     return pageOf(
       rows,
       window,
-      ({ date, seq }) => [date, seq],
+      ({ date, seq }): [string, number] => [date, seq],
       ({ seq, ...entry }) => entry,
     );
   }

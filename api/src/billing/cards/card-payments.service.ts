@@ -1,5 +1,5 @@
 import type { IncomingHttpHeaders } from 'node:http';
-import { Injectable, type OnModuleDestroy } from '@nestjs/common';
+import { Injectable, type OnApplicationBootstrap, type OnModuleDestroy } from '@nestjs/common';
 import { cashMovement, whyNotPay, type CardPaymentRequest, type Payment } from '@rigyard/core';
 import type { Actor } from '../../common/access/actor';
 import { wrongState } from '../../common/api-error';
@@ -18,20 +18,18 @@ import { CardGateways } from './card-gateways';
 import { CardsRepository, type PendingCharge } from './cards.repository';
 
 const EXPIRES_AFTER_MS = 30 * 60_000;
-const SWEEP_MS = 4000;
+const SWEEP_MS = 15_000;
 // A timer may fire a moment before the clock has got there.
 const TIMER_MARGIN_MS = 20;
 
 type FinalOutcome = Exclude<ChargeOutcome, { status: 'pending' }>;
 
-const isFinal = (outcome?: ChargeOutcome): outcome is FinalOutcome =>
-  outcome !== undefined && outcome.status !== 'pending';
-
 const EXPIRED: FinalOutcome = { status: 'failed', reason: 'It expired after 30 minutes.' };
 
 @Injectable()
-export class CardPaymentsService implements OnModuleDestroy {
-  private readonly timers = new Set<NodeJS.Timeout>();
+export class CardPaymentsService implements OnApplicationBootstrap, OnModuleDestroy {
+  private readonly timers = new Map<string, NodeJS.Timeout>();
+  private stopped = false;
 
   constructor(
     private readonly db: Database,
@@ -47,7 +45,13 @@ export class CardPaymentsService implements OnModuleDestroy {
     jobs.every('card-payments', SWEEP_MS, () => this.sweep());
   }
 
+  /** The timers of the last run ended with it. */
+  onApplicationBootstrap(): void {
+    this.db.afterCommit(() => this.sweep());
+  }
+
   onModuleDestroy(): void {
+    this.stopped = true;
     this.timers.forEach(clearTimeout);
   }
 
@@ -88,9 +92,7 @@ export class CardPaymentsService implements OnModuleDestroy {
 
     const charge = chargeOf(pending);
     const outcome = await this.ask(charge);
-    if (isFinal(outcome)) return this.finish(charge, outcome, { late: false });
-    if (outcome?.askAgainInMs !== undefined) this.followUpIn(outcome.askAgainInMs, charge);
-    return pending;
+    return outcome ? this.finish(charge, outcome, { late: false }) : pending;
   }
 
   /** Frees what the payment reserved, and counts it if it succeeded. The first outcome stands. */
@@ -125,26 +127,31 @@ export class CardPaymentsService implements OnModuleDestroy {
     });
   }
 
-  private async ask(charge: PendingCharge): Promise<ChargeOutcome | undefined> {
+  /** Undefined while the payment stays pending. */
+  private async ask(charge: PendingCharge): Promise<FinalOutcome | undefined> {
     const expired = this.clock.now().getTime() - Date.parse(charge.createdAt) >= EXPIRES_AFTER_MS;
     const outcome = await this.gateways.ask(charge.testCard, (gateway, signal) =>
       expired ? gateway.cancel(charge, signal) : gateway.charge(charge, signal),
     );
-    return expired && outcome?.status === 'failed' ? EXPIRED : outcome;
+    if (outcome?.status !== 'pending')
+      return expired && outcome?.status === 'failed' ? EXPIRED : outcome;
+    if (outcome.askAgainInMs !== undefined) this.followUpIn(outcome.askAgainInMs, charge);
+    return undefined;
   }
 
   private async followUp(charge: PendingCharge): Promise<void> {
     const outcome = await this.ask(charge);
-    if (isFinal(outcome)) await this.finish(charge, outcome, { late: true });
+    if (outcome) await this.finish(charge, outcome, { late: true });
   }
 
   /** Only for promptness. The sweep finds whatever this misses. */
   private followUpIn(delayMs: number, charge: PendingCharge): void {
+    if (this.stopped || this.timers.has(charge.key)) return;
     const timer = setTimeout(() => {
-      this.timers.delete(timer);
+      this.timers.delete(charge.key);
       this.db.afterCommit(() => this.followUp(charge));
     }, delayMs + TIMER_MARGIN_MS).unref();
-    this.timers.add(timer);
+    this.timers.set(charge.key, timer);
   }
 
   private async sweep(): Promise<void> {

@@ -31,8 +31,8 @@ export class EndTrialService {
     );
   }
 
-  /** One transaction a payment, so it can be stopped and run again. */
-  async endTrial(): Promise<{ reversed: number; cancelled: number }> {
+  /** Gives how many it reversed. Each has its own transaction, so it can be stopped and run again. */
+  async endTrial(): Promise<number> {
     const pending = (await this.cards.pendingCharges()).filter(({ testCard }) => testCard);
     for (const charge of pending) {
       await this.cardPayments.finish(charge, { status: 'failed', reason: REASON }, { late: true });
@@ -52,6 +52,6 @@ export class EndTrialService {
         reversed += 1;
       });
     }
-    return { reversed, cancelled: pending.length };
+    return reversed;
   }
 }
