@@ -1,0 +1,15 @@
+import type { CardDetails, Money, Payment } from '@rigyard/core';
+import type { CardTokenizer } from '@/lib/card-tokens';
+import { chargeCardToken } from './payments';
+
+/** The app's payments interface. The server sets a payment's final status. */
+export interface CardPayments {
+  /** The payment is pending, succeeded or failed. Only a request that was not taken throws. */
+  createCardPayment(invoiceId: string, amount: Money): Promise<Payment>;
+}
+
+/** The card goes to the tokenizer and nowhere else. */
+export const payingWith = (card: CardDetails, tokenize: CardTokenizer): CardPayments => ({
+  createCardPayment: async (invoiceId, amount) =>
+    chargeCardToken(invoiceId, { amount, cardToken: await tokenize(card) }),
+});

@@ -1,0 +1,75 @@
+import {
+  LIMITS,
+  type ByCurrency,
+  type CreateInvoiceRequest,
+  type CreditRequest,
+  type HistoryEntry,
+  type Invoice,
+  type InvoiceListQuery,
+  type InvoiceSummary,
+  type InvoiceTotals,
+  type LinkableCustomer,
+  type Page,
+  type SettleDepositRequest,
+  type UpdateInvoiceRequest,
+  type VoidInvoiceRequest,
+} from '@rigyard/core';
+import { api } from './client';
+
+/** Whose records: a business's or, for null, the person's own as a customer. */
+export const booksOf = (businessId: string | null): string =>
+  businessId === null ? '' : `/businesses/${businessId}`;
+
+// The id may come from a link.
+export const invoicePath = (id: string): string => `/invoices/${encodeURIComponent(id)}`;
+
+export const listInvoices = (
+  businessId: string | null,
+  query: InvoiceListQuery,
+): Promise<Page<InvoiceSummary>> => api.get(`${booksOf(businessId)}/invoices`, query);
+
+export const getInvoiceTotals = (
+  businessId: string | null,
+  query: InvoiceListQuery,
+): Promise<ByCurrency<InvoiceTotals>> => api.get(`${booksOf(businessId)}/invoice-totals`, query);
+
+export const listLinkableCustomers = (
+  businessId: string,
+  query: { q: string; cursor?: string },
+): Promise<Page<LinkableCustomer>> => api.get(`${booksOf(businessId)}/linkable-customers`, query);
+
+export const getInvoice = (id: string): Promise<Invoice> => api.get(invoicePath(id));
+
+export async function getWholeHistory(id: string): Promise<HistoryEntry[]> {
+  const entries: HistoryEntry[] = [];
+  let cursor: string | undefined;
+  do {
+    const page = await api.get<Page<HistoryEntry>>(`${invoicePath(id)}/history`, {
+      limit: LIMITS.pageRows,
+      cursor,
+    });
+    entries.push(...page.items);
+    cursor = page.nextCursor ?? undefined;
+  } while (cursor);
+  return entries;
+}
+
+export const createInvoice = (businessId: string, draft: CreateInvoiceRequest): Promise<Invoice> =>
+  api.post(`${booksOf(businessId)}/invoices`, draft);
+
+export const updateInvoice = (id: string, changes: UpdateInvoiceRequest): Promise<Invoice> =>
+  api.patch(invoicePath(id), changes);
+
+export const sendInvoice = (id: string): Promise<Invoice> => api.post(`${invoicePath(id)}/send`);
+
+export const voidInvoice = (id: string, request: VoidInvoiceRequest): Promise<Invoice> =>
+  api.post(`${invoicePath(id)}/void`, request);
+
+export const reissueInvoice = (id: string): Promise<Invoice> =>
+  api.post(`${invoicePath(id)}/reissue`);
+
+export const creditInvoice = (id: string, request: CreditRequest): Promise<Invoice> =>
+  api.post(`${invoicePath(id)}/credits`, request);
+
+export const settleDeposit = (id: string, request: SettleDepositRequest): Promise<Invoice> =>
+  api.post(`${invoicePath(id)}/settle-deposit`, request);

@@ -1,0 +1,44 @@
+import type {
+  Ageing,
+  ByCurrency,
+  Customer,
+  CustomerListQuery,
+  LedgerEntry,
+  LedgerQuery,
+  LedgerTotals,
+  MoneyChart,
+  MoneySummary,
+  Page,
+  PeriodQuery,
+  Statement,
+  StatementQuery,
+} from '@rigyard/core';
+import { api } from './client';
+import { booksOf } from './invoices';
+
+export const listLedger = (
+  businessId: string | null,
+  query: LedgerQuery,
+): Promise<Page<LedgerEntry>> => api.get(`${booksOf(businessId)}/ledger`, query);
+
+export const getLedgerTotals = (
+  businessId: string | null,
+  query: LedgerQuery,
+): Promise<ByCurrency<LedgerTotals>> => api.get(`${booksOf(businessId)}/ledger-totals`, query);
+
+export const getMoneySummary = (businessId: string, period: PeriodQuery): Promise<MoneySummary> =>
+  api.get(`${booksOf(businessId)}/money-summary`, period);
+
+export const getMoneyChart = (businessId: string): Promise<MoneyChart> =>
+  api.get(`${booksOf(businessId)}/money-chart`);
+
+export const getAgeing = (businessId: string): Promise<Ageing> =>
+  api.get(`${booksOf(businessId)}/ageing`);
+
+export const listCustomers = (
+  businessId: string,
+  query: CustomerListQuery,
+): Promise<Page<Customer>> => api.get(`${booksOf(businessId)}/customers`, query);
+
+export const getStatement = (businessId: string, query: StatementQuery): Promise<Statement> =>
+  api.get(`${booksOf(businessId)}/statement`, query);

@@ -1,0 +1,117 @@
+import {
+  can,
+  dayIn,
+  type ByCurrency,
+  type CreateInvoiceRequest,
+  type CreditRequest,
+  type Day,
+  type Invoice,
+  type InvoiceListQuery,
+  type InvoiceSummary,
+  type InvoiceTotals,
+  type LinkableCustomer,
+  type SettleDepositRequest,
+  type UpdateInvoiceRequest,
+  type VoidInvoiceRequest,
+} from '@rigyard/core';
+import { getCheckedInvoice, type CheckedInvoice } from '@/api/checked-invoice';
+import * as invoices from '@/api/invoices';
+import { useEachMinute } from './use-each-minute';
+import { usePagedList, type PagedList } from './use-paged-list';
+import { useRecord, type Loaded } from './use-record';
+import { useBusiness, useMe, useUser } from './use-session';
+import { useWrite, type Write } from './use-write';
+
+export type { CheckedInvoice };
+
+/** The business's books, or the person's own as a customer. */
+export type MoneySide = 'business' | 'mine';
+
+export interface Books {
+  /** The business whose money this person manages. Null for someone who only rents. */
+  businessId: string | null;
+  /** False for a mechanic or operator, who opens a private bill from its rental. */
+  isPermitted: boolean;
+}
+
+export function useBooks(): Books {
+  const { business, can: may } = useBusiness();
+  return { businessId: business?.id ?? null, isPermitted: !business || may('money.manage') };
+}
+
+/** A null business gives the person's own bills. */
+export const useInvoices = (
+  businessId: string | null,
+  query: InvoiceListQuery,
+): PagedList<InvoiceSummary> =>
+  usePagedList(['invoices', businessId, query], (cursor) =>
+    invoices.listInvoices(businessId, { ...query, cursor }),
+  );
+
+export const useInvoiceTotals = (
+  businessId: string | null,
+  query: InvoiceListQuery,
+): Loaded<ByCurrency<InvoiceTotals>> =>
+  useRecord(
+    ['invoice-totals', businessId, query],
+    () => invoices.getInvoiceTotals(businessId, query),
+    { keepPrevious: true },
+  );
+
+export const useLinkableCustomers = (businessId: string, q: string): PagedList<LinkableCustomer> =>
+  usePagedList(['linkable-customers', businessId, { q }], (cursor) =>
+    invoices.listLinkableCustomers(businessId, { q, cursor }),
+  );
+
+const POLL_MS = 1500;
+
+const isChanging = ({ invoice, entries, check }: CheckedInvoice): boolean =>
+  invoice.pending > 0 ||
+  check.status === 'invoice_behind' ||
+  entries.some(({ cardRefund }) => cardRefund === 'pending');
+
+export function useInvoice(id: string): Loaded<CheckedInvoice> {
+  const userId = useUser()?.id ?? '';
+  return useRecord(['invoice', id], () => getCheckedInvoice(userId, id), {
+    pollMs: (shown) => (shown && isChanging(shown) ? POLL_MS : false),
+  });
+}
+
+export interface InvoiceRoles {
+  manages: boolean;
+  isCustomer: boolean;
+}
+
+/** By the invoice's own business, which need not be the one chosen in the drawer. */
+export function useInvoiceRoles(invoice: InvoiceSummary): InvoiceRoles {
+  const me = useMe();
+  const membership = me?.memberships.find(({ businessId }) => businessId === invoice.businessId);
+  return {
+    manages: can(membership?.role, 'money.manage'),
+    isCustomer: invoice.customerUserId === me?.user.id,
+  };
+}
+
+export const useInvoiceToday = ({ timeZone }: Invoice): Day =>
+  useEachMinute((now) => dayIn(timeZone, now));
+
+export const useCreateInvoice = (businessId: string): Write<CreateInvoiceRequest, Invoice> =>
+  useWrite((draft) => invoices.createInvoice(businessId, draft));
+
+export const useUpdateInvoice = (id: string): Write<UpdateInvoiceRequest, Invoice> =>
+  useWrite((changes) => invoices.updateInvoice(id, changes));
+
+export const useSendInvoice = (id: string): Write<void, Invoice> =>
+  useWrite(() => invoices.sendInvoice(id));
+
+export const useVoidInvoice = (id: string): Write<VoidInvoiceRequest, Invoice> =>
+  useWrite((request) => invoices.voidInvoice(id, request));
+
+export const useReissueInvoice = (id: string): Write<void, Invoice> =>
+  useWrite(() => invoices.reissueInvoice(id));
+
+export const useCreditInvoice = (id: string): Write<CreditRequest, Invoice> =>
+  useWrite((request) => invoices.creditInvoice(id, request));
+
+export const useSettleDeposit = (id: string): Write<SettleDepositRequest, Invoice> =>
+  useWrite((request) => invoices.settleDeposit(id, request));

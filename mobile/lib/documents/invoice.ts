@@ -1,0 +1,103 @@
+import {
+  formatDay,
+  formatMoney,
+  groupThousands,
+  INVOICE_STATE_LABELS,
+  isOpenInvoice,
+  lineAmount,
+  owedBy,
+  TEST_CARD_NOTE,
+  type HistoryEntry,
+  type Invoice,
+} from '@rigyard/core';
+import type { CheckedInvoice } from '@/api/checked-invoice';
+import { html, type Markup } from '../html';
+import { describeMovement, invoiceSums, joined } from '../money-words';
+import { block, moneyDocument, NOTHING, sealBlock, sums, type MoneyDocument } from './parts';
+
+function headlineOf({ state, balance, total, currency, dueDate }: Invoice): string {
+  if (state === 'void') return 'Void: nothing is owed on this invoice';
+  if (state === 'paid') return 'Settled: nothing is owed on this invoice';
+  if (state === 'draft') return `${formatMoney(total, currency)}, not yet sent`;
+  return `${formatMoney(balance, currency)} due${dueDate ? ` by ${formatDay(dueDate)}` : ''}`;
+}
+
+const linesTable = ({ lines, currency }: Invoice): Markup =>
+  html`<table>
+    <thead>
+      <tr>
+        <th>Description</th>
+        <th class="num">Qty</th>
+        <th class="num">Unit price</th>
+        <th class="num">Amount</th>
+      </tr>
+    </thead>
+    <tbody>
+      ${lines.map(
+        (line) =>
+          html`<tr>
+            <td><div class="written">${line.description}</div></td>
+            <td class="num">${groupThousands(line.qty)}</td>
+            <td class="num">${formatMoney(line.unitPrice, currency)}</td>
+            <td class="num">${formatMoney(lineAmount(line), currency)}</td>
+          </tr>`,
+      )}
+    </tbody>
+  </table>`;
+
+const historyTable = (entries: HistoryEntry[], currency: string): Markup =>
+  html`<table class="block">
+    <thead>
+      <tr>
+        <th>Date</th>
+        <th>History</th>
+        <th class="num">Amount</th>
+        <th class="num">Balance</th>
+      </tr>
+    </thead>
+    <tbody>
+      ${entries.map((entry) => {
+        const detail = joined(entry.reference, entry.reason, entry.testCard && TEST_CARD_NOTE);
+        return html`<tr>
+          <td class="day">${formatDay(entry.date)}</td>
+          <td>
+            ${describeMovement(entry)}
+            <div class="muted written">${detail}</div>
+          </td>
+          <td class="num">${formatMoney(owedBy(entry), currency)}</td>
+          <td class="num">${formatMoney(entry.balance, currency)}</td>
+        </tr>`;
+      })}
+    </tbody>
+  </table>`;
+
+export function invoiceDocument({ invoice, entries, check }: CheckedInvoice): MoneyDocument {
+  const { currency, state, depositToSettle } = invoice;
+  const isOpen = isOpenInvoice(state);
+  const deposit = `${formatMoney(depositToSettle, currency)} before tax`;
+  return moneyDocument({
+    kind: 'Invoice',
+    number: invoice.number,
+    mark: isOpen ? undefined : INVOICE_STATE_LABELS[state],
+    seller: invoice.seller,
+    addressedAs: 'Bill to',
+    customer: invoice,
+    facts: [
+      ['Date of issue', invoice.issuedOn && formatDay(invoice.issuedOn)],
+      ['Due date', invoice.dueDate && formatDay(invoice.dueDate)],
+      ['Currency', currency],
+      ['Replaces', invoice.replaces?.number ?? null],
+      ['Replaced by', invoice.replacedBy?.number ?? null],
+    ],
+    headline: headlineOf(invoice),
+    body: html`${[
+      linesTable(invoice),
+      sums(invoiceSums(invoice), currency),
+      block('How to pay', isOpen || state === 'draft' ? invoice.seller.howToPay : ''),
+      block('Deposit to settle', depositToSettle > 0 ? deposit : ''),
+      block('Note', invoice.note),
+      entries.length > 1 ? historyTable(entries, currency) : NOTHING,
+      sealBlock(invoice.seal, check.status === 'broken'),
+    ]}`,
+  });
+}

@@ -1,0 +1,116 @@
+import { formatMoney, shortSeal, type Seller } from '@rigyard/core';
+import { html, type Markup } from '../html';
+import type { SumRow } from '../money-words';
+import { paper } from '../paper';
+
+export interface MoneyDocument {
+  /** Also the name of its file. */
+  title: string;
+  html: string;
+}
+
+const CSS = `
+.letterhead { display: flex; justify-content: space-between; gap: 32px; padding-bottom: 18px; border-bottom: 2px solid #000; }
+.letterhead h1 { margin: 0; font-size: 24pt; line-height: 1.1; letter-spacing: -0.02em; }
+.letterhead .name { font-size: 14pt; font-weight: 700; line-height: 1.25; margin-bottom: 4px; }
+.kind { flex: none; text-align: right; }
+.kind .number { font-size: 12pt; margin-top: 4px; }
+.mark { display: inline-block; margin-top: 8px; padding: 2px 10px; border: 1.5px solid #000; border-radius: 4px; font-size: 9pt; font-weight: 700; letter-spacing: 0.12em; text-transform: uppercase; }
+.parties { display: flex; justify-content: space-between; gap: 32px; margin: 22px 0; }
+.caption { font-size: 7.5pt; font-weight: 700; letter-spacing: 0.1em; text-transform: uppercase; color: #555; margin-bottom: 4px; }
+.written { white-space: pre-line; overflow-wrap: anywhere; }
+.facts { flex: none; max-width: 55%; }
+.pair { display: flex; justify-content: space-between; gap: 28px; padding: 2px 0; font-variant-numeric: tabular-nums; }
+.pair > :first-child { flex: none; }
+.pair > :last-child { text-align: right; overflow-wrap: anywhere; }
+.headline { margin: 0 0 18px; font-size: 16pt; font-weight: 700; letter-spacing: -0.01em; }
+.sums { width: fit-content; min-width: 44%; margin: 10px 0 0 auto; }
+.sums .pair { padding: 4px 0; }
+.sums .result { border-top: 1px solid #000; font-weight: 700; }
+.sums .result:last-child { font-size: 12pt; }
+.block { margin-top: 22px; }
+.day { white-space: nowrap; }
+.seal { margin-top: 26px; padding-top: 10px; border-top: 1px solid #ccc; font-size: 8pt; color: #555; }
+.code { font-family: Menlo, Consolas, monospace; font-size: 7.5pt; }
+.seal b { color: #000; }
+`;
+
+interface Layout {
+  kind: string;
+  number: string;
+  /** A word in a box: Draft, Void, Paid. */
+  mark?: string;
+  seller: Seller;
+  addressedAs: string;
+  customer: { customerName: string; customerDetails: string };
+  /** Those with no value are left out. */
+  facts: [label: string, value: string | null][];
+  headline: string;
+  body: Markup;
+}
+
+export const NOTHING = html``;
+
+export const block = (caption: string, text: string): Markup =>
+  text
+    ? html`<div class="block keep">
+        <div class="caption">${caption}</div>
+        <div class="written">${text}</div>
+      </div>`
+    : NOTHING;
+
+export const sums = (rows: SumRow[], currency: string): Markup =>
+  html`<div class="sums keep">
+    ${rows.map(
+      ({ label, amount, strong }) =>
+        html`<div class="pair ${strong ? 'result' : ''}">
+          <span>${label}</span><span>${formatMoney(amount, currency)}</span>
+        </div>`,
+    )}
+  </div>`;
+
+export function sealBlock(seal: string | null, isBroken: boolean): Markup {
+  const meaning = isBroken
+    ? html`<b>The history did not match its seals when this was printed.</b>`
+    : html`The same seal stands in the invoice’s history in Rigyard, which is tamper-evident.`;
+  if (seal === null && !isBroken) return html`<div class="seal keep">Not sent, so not sealed.</div>`;
+  return html`<div class="seal keep">
+    <b>Seal ${shortSeal(seal ?? '')}</b> · ${meaning}
+    <div class="code">${seal ?? ''}</div>
+  </div>`;
+}
+
+/** The frame of every money document: who, to whom, its facts and its one figure. */
+export function moneyDocument(layout: Layout): MoneyDocument {
+  const { kind, number, mark, seller, addressedAs, customer, facts, headline, body } = layout;
+  const title = `${kind} ${number}`;
+  const page = html`<div class="letterhead">
+      <div>
+        <div class="name written">${seller.name}</div>
+        <div class="muted written">${seller.address}</div>
+        <div class="muted written">${seller.taxNumber && `Tax number ${seller.taxNumber}`}</div>
+      </div>
+      <div class="kind">
+        <h1>${kind}</h1>
+        <div class="number">${number}</div>
+        ${mark ? html`<div class="mark">${mark}</div>` : NOTHING}
+      </div>
+    </div>
+    <div class="parties">
+      <div>
+        <div class="caption">${addressedAs}</div>
+        <b class="written">${customer.customerName}</b>
+        <div class="muted written">${customer.customerDetails}</div>
+      </div>
+      <div class="facts">
+        ${facts.map(([label, value]) =>
+          value
+            ? html`<div class="pair"><span class="muted">${label}</span><span>${value}</span></div>`
+            : NOTHING,
+        )}
+      </div>
+    </div>
+    <div class="headline">${headline}</div>
+    ${body}`;
+  return { title, html: paper({ title, body: page, css: CSS }) };
+}

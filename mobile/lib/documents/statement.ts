@@ -1,0 +1,61 @@
+import { formatDay, formatMoney, shortSeal, TEST_CARD_NOTE, type Statement } from '@rigyard/core';
+import { html } from '../html';
+import { describeMovement, joined, statementSums } from '../money-words';
+import { describePeriod } from '../periods';
+import { block, moneyDocument, sums, type MoneyDocument } from './parts';
+
+export function statementDocument(statement: Statement): MoneyDocument {
+  const { currency, from, to, opening, closing, rows, seller } = statement;
+  return moneyDocument({
+    kind: 'Statement',
+    number: formatDay(to),
+    seller,
+    addressedAs: 'Account of',
+    customer: statement,
+    facts: [
+      ['Period', describePeriod({ from: from ?? undefined, to })],
+      ['Currency', currency],
+    ],
+    headline: `${formatMoney(closing, currency)} owed on ${formatDay(to)}`,
+    body: html`<table>
+        <thead>
+          <tr>
+            <th>Date</th>
+            <th>Invoice and seal</th>
+            <th>Details</th>
+            <th class="num">Amount</th>
+            <th class="num">Balance</th>
+          </tr>
+        </thead>
+        <tbody>
+          <tr>
+            <td class="day">${from ? formatDay(from) : ''}</td>
+            <td></td>
+            <td colspan="2">Opening balance</td>
+            <td class="num">${formatMoney(opening, currency)}</td>
+          </tr>
+          ${rows.map((row) => {
+            const detail = joined(row.reference, row.testCard && TEST_CARD_NOTE);
+            return html`<tr>
+              <td class="day">${formatDay(row.date)}</td>
+              <td class="day">
+                ${row.invoiceNumber}
+                <div class="muted code">${shortSeal(row.seal)}</div>
+              </td>
+              <td>
+                ${describeMovement(row)}
+                <div class="muted written">${detail}</div>
+              </td>
+              <td class="num">${formatMoney(row.amount, currency)}</td>
+              <td class="num">${formatMoney(row.balance, currency)}</td>
+            </tr>`;
+          })}
+        </tbody>
+      </table>
+      ${sums(statementSums(statement), currency)}
+      ${block('How to pay', closing > 0 ? seller.howToPay : '')}
+      <div class="seal keep">
+        Each seal stands in that invoice’s history in Rigyard, which is tamper-evident.
+      </div>`,
+  });
+}

@@ -1,0 +1,70 @@
+import {
+  formatMoney,
+  groupThousands,
+  MOVEMENT_LABELS,
+  PAYMENT_METHOD_LABELS,
+  sumOf,
+  type EntryKind,
+  type Invoice,
+  type LedgerKind,
+  type Money,
+  type PaymentMethod,
+  type PricedLine,
+  type Statement,
+} from '@rigyard/core';
+
+/** Wording that the screens and the printed documents share. */
+
+export const joined = (...parts: (string | null | undefined | false)[]): string =>
+  parts.filter(Boolean).join(' · ');
+
+export const describeLine = ({ qty, unitPrice }: PricedLine, currency: string): string =>
+  `${groupThousands(qty)} × ${formatMoney(unitPrice, currency)}`;
+
+export const taxLabel = (taxRatePct: number): string => `Tax (${taxRatePct}%)`;
+
+interface Described {
+  kind: EntryKind | LedgerKind;
+  method: PaymentMethod | null;
+  creditNumber?: string | null;
+}
+
+/** "Payment · Cash", "Credit note CN-00001". */
+export function describeMovement({ kind, method, creditNumber }: Described): string {
+  if (kind === 'credit') return `${MOVEMENT_LABELS.credit} ${creditNumber}`;
+  const isAttempt = kind === 'pending' || kind === 'failed';
+  return joined(MOVEMENT_LABELS[kind], !isAttempt && method && PAYMENT_METHOD_LABELS[method]);
+}
+
+export interface SumRow {
+  label: string;
+  amount: Money;
+  /** A result of the rows above it. */
+  strong?: boolean;
+}
+
+/** From the subtotal to the balance. Each strong row follows from those above it. */
+export function invoiceSums(invoice: Invoice): SumRow[] {
+  const { subtotal, taxRatePct, tax, total, credited, paid, balance, state } = invoice;
+  return [
+    { label: 'Subtotal', amount: subtotal },
+    { label: taxLabel(taxRatePct), amount: tax },
+    { label: 'Total', amount: total, strong: true },
+    ...(credited > 0 ? [{ label: 'Credited', amount: credited }] : []),
+    ...(state === 'void' ? [{ label: 'Voided', amount: total }] : []),
+    { label: 'Paid', amount: paid },
+    { label: 'Balance', amount: balance, strong: true },
+  ];
+}
+
+export function statementSums({ opening, closing, rows }: Statement): SumRow[] {
+  const added = (...kinds: EntryKind[]): Money =>
+    sumOf(rows.filter(({ kind }) => kinds.includes(kind)).map(({ amount }) => amount));
+  return [
+    { label: 'Opening balance', amount: opening },
+    { label: 'Invoiced', amount: added('sent', 'void') },
+    { label: 'Credited', amount: added('credit') },
+    { label: 'Paid', amount: added('payment', 'reversal', 'refund') },
+    { label: 'Closing balance', amount: closing, strong: true },
+  ];
+}
