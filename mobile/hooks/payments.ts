@@ -1,5 +1,6 @@
 import type {
   CardForm,
+  Health,
   Invoice,
   Payment,
   RecordPaymentRequest,
@@ -7,7 +8,8 @@ import type {
 } from '@rigyard/core';
 import { payingWith } from '@/api/card-payments';
 import { recordPayment, reversePayment } from '@/api/payments';
-import type { CardTokenizer } from '@/lib/card-tokens';
+import { getRental } from '@/api/rentals';
+import { tokenizerFor } from '@/lib/card-tokens';
 import { ApiFailure } from '@/lib/failure';
 import { useWrite, type Write } from './use-write';
 
@@ -31,9 +33,19 @@ function unlessSeenOn(opened: Invoice, payment: Payment): Payment {
 export const useRecordPayment = (opened: Invoice): Write<RecordPaymentRequest, Payment> =>
   useWrite(async (request) => unlessSeenOn(opened, await recordPayment(opened.id, request)));
 
-export const useCardPayment = (opened: Invoice, tokenize: CardTokenizer): Write<CardForm, Payment> =>
-  useWrite(async ({ amount, ...card }) =>
-    unlessSeenOn(opened, await payingWith(card, tokenize).createCardPayment(opened.id, amount)),
+export const useCardPayment = (opened: Invoice, health?: Health): Write<CardForm, Payment> =>
+  useWrite(async ({ amount, ...card }) => {
+    const tokenize = tokenizerFor(health);
+    if (!tokenize) throw new ApiFailure({ code: 'wrong_state', message: 'Cards are not taken.' });
+    const payments = payingWith(card, tokenize);
+    return unlessSeenOn(opened, await payments.createCardPayment(opened.id, amount));
+  });
+
+/** False too when it cannot be told, since the rental itself offers Rate as well. */
+export const awaitsRating = (rentalId: string): Promise<boolean> =>
+  getRental(rentalId).then(
+    ({ state, ratingId, ratingWithdrawn }) => state === 'completed' && !ratingId && !ratingWithdrawn,
+    () => false,
   );
 
 export const useReversePayment = (id: string): Write<ReversePaymentRequest, Payment> =>

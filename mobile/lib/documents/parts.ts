@@ -6,7 +6,7 @@ import { paper } from '../paper';
 export interface MoneyDocument {
   /** Also the name of its file. */
   title: string;
-  html: string;
+  markup: Markup;
 }
 
 const CSS = `
@@ -112,5 +112,5 @@ export function moneyDocument(layout: Layout): MoneyDocument {
     </div>
     <div class="headline">${headline}</div>
     ${body}`;
-  return { title, html: paper({ title, body: page, css: CSS }) };
+  return { title, markup: paper({ title, body: page, css: CSS }) };
 }

@@ -1,0 +1,65 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { InvoiceList, invoiceQueryOf } from '@/components/invoices/InvoiceList';
+import { ExportButton } from '@/components/ledger/ExportButton';
+import {
+  YardIconButton,
+  YardInset,
+  YardNotPermitted,
+  YardScreen,
+  YardSegments,
+} from '@/components/ui';
+import { useBooks } from '@/hooks/invoices';
+import { NO_FILTERS, useMoneyFilters } from '@/hooks/use-money-filters';
+
+const SIDES = [
+  { value: 'business', label: 'To customers' },
+  { value: 'mine', label: 'My bills' },
+];
+
+export default function InvoicesScreen(): ReactElement {
+  const books = useBooks();
+  const { side } = useLocalSearchParams();
+  const query = invoiceQueryOf(useMoneyFilters());
+  const businessId = side === 'mine' ? null : books.businessId;
+
+  if (!books.isPermitted) {
+    return (
+      <YardScreen eyebrow="Money" title="Invoices">
+        <YardNotPermitted />
+      </YardScreen>
+    );
+  }
+  return (
+    <YardScreen
+      eyebrow="Money"
+      title="Invoices"
+      scroll={false}
+      actions={
+        businessId && (
+          <>
+            <ExportButton businessId={businessId} records="invoices" query={query} />
+            <YardIconButton
+              primary
+              icon="add"
+              label="New invoice"
+              onPress={() => router.push('/invoices/new')}
+            />
+          </>
+        )
+      }
+    >
+      {books.businessId && (
+        <YardInset>
+          <YardSegments
+            label="Whose invoices"
+            options={SIDES}
+            value={businessId ? 'business' : 'mine'}
+            onChange={(chosen) => router.setParams({ ...NO_FILTERS, side: chosen })}
+          />
+        </YardInset>
+      )}
+      <InvoiceList key={businessId} businessId={businessId} />
+    </YardScreen>
+  );
+}

@@ -1,0 +1,58 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { CustomerList } from '@/components/ledger/CustomerList';
+import { ExportButton } from '@/components/ledger/ExportButton';
+import { Ledger, ledgerQueryOf } from '@/components/ledger/Ledger';
+import { MonthEnd } from '@/components/ledger/MonthEnd';
+import { YardInset, YardNotPermitted, YardScreen, YardSegments } from '@/components/ui';
+import { useBooks } from '@/hooks/invoices';
+import { NO_FILTERS, useMoneyFilters } from '@/hooks/use-money-filters';
+import { useBusiness } from '@/hooks/use-session';
+
+const VIEWS = [
+  { value: 'ledger', label: 'Ledger' },
+  { value: 'month', label: 'Month end' },
+  { value: 'customers', label: 'Statements' },
+  { value: 'mine', label: 'Mine' },
+] as const;
+
+export default function PaymentsScreen(): ReactElement {
+  const { isPermitted } = useBooks();
+  const { business } = useBusiness();
+  const params = useLocalSearchParams();
+  const filters = useMoneyFilters();
+  const view = VIEWS.find(({ value }) => value === params.view)?.value ?? 'ledger';
+
+  if (!isPermitted || !business) {
+    return (
+      <YardScreen eyebrow="Money" title="Payments" scroll={!isPermitted}>
+        {isPermitted ? <Ledger businessId={null} /> : <YardNotPermitted />}
+      </YardScreen>
+    );
+  }
+  return (
+    <YardScreen
+      eyebrow="Money"
+      title="Payments"
+      scroll={false}
+      actions={
+        view === 'ledger' && (
+          <ExportButton businessId={business.id} records="ledger" query={ledgerQueryOf(filters)} />
+        )
+      }
+    >
+      <YardInset>
+        <YardSegments
+          label="Views"
+          options={VIEWS}
+          value={view}
+          onChange={(next) => router.setParams({ ...NO_FILTERS, ...filters.period, view: next })}
+        />
+      </YardInset>
+      {view === 'ledger' && <Ledger businessId={business.id} />}
+      {view === 'month' && <MonthEnd businessId={business.id} />}
+      {view === 'customers' && <CustomerList business={business} />}
+      {view === 'mine' && <Ledger businessId={null} />}
+    </YardScreen>
+  );
+}

@@ -1,0 +1,44 @@
+import { whyNotEditInvoice, type Invoice } from '@rigyard/core';
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { InvoiceEditor } from '@/components/invoices/InvoiceEditor';
+import { YardEmpty, YardQuery, YardScreen } from '@/components/ui';
+import { useInvoice, useUpdateInvoice } from '@/hooks/invoices';
+import { goBack } from '@/lib/navigation';
+
+function DraftEditor({ draft }: { draft: Invoice }): ReactElement {
+  const { id, businessId, currency, taxRatePct } = draft;
+  const update = useUpdateInvoice(id);
+  return (
+    <InvoiceEditor
+      business={{ id: businessId, currency, taxRatePct }}
+      draft={draft}
+      onSave={async (changes) => {
+        await update.run(changes);
+        goBack(`/invoices/${id}`);
+      }}
+    />
+  );
+}
+
+export default function EditInvoiceScreen(): ReactElement {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const query = useInvoice(id);
+  const invoice = query.data?.invoice;
+  const refusal = invoice && whyNotEditInvoice(invoice);
+
+  if (invoice && !refusal) return <DraftEditor draft={invoice} />;
+  return (
+    <YardScreen narrow back={`/invoices/${id}`} title="Edit draft">
+      <YardQuery query={query}>
+        {() => (
+          <YardEmpty
+            icon="lock-closed-outline"
+            title="No longer a draft"
+            message={refusal?.message ?? ''}
+          />
+        )}
+      </YardQuery>
+    </YardScreen>
+  );
+}

@@ -1,0 +1,63 @@
+import { formatDay, formatMoney } from '@rigyard/core';
+import { useState, type ReactElement } from 'react';
+import { DocumentSheet } from '@/components/ledger/DocumentSheet';
+import { FilterRow, PeriodFilter } from '@/components/ledger/Filters';
+import { StatementRows } from '@/components/ledger/StatementRows';
+import { Sums } from '@/components/ledger/Sums';
+import { withPermission } from '@/components/navigation/withPermission';
+import { YardCard, YardFigure, YardIconButton, YardQuery, YardScreen } from '@/components/ui';
+import { useBooks } from '@/hooks/invoices';
+import { useStatement } from '@/hooks/ledger';
+import { useMoneyFilters } from '@/hooks/use-money-filters';
+import { statementDocument } from '@/lib/documents/statement';
+import { statementSums } from '@/lib/money-words';
+
+function StatementScreen(): ReactElement {
+  const { customer = '', period, change } = useMoneyFilters();
+  const query = useStatement(useBooks().businessId ?? '', { ...period, customer });
+  const [isPrinting, setIsPrinting] = useState(false);
+  return (
+    <YardScreen
+      narrow
+      back="/payments?view=customers"
+      eyebrow="Statement"
+      title={query.data?.customerName ?? 'Customer'}
+      onRefresh={query.refresh}
+      refreshing={query.isRefreshing}
+      actions={
+        <YardIconButton
+          icon="print-outline"
+          label="Print or save as PDF"
+          disabled={!query.data}
+          onPress={() => setIsPrinting(true)}
+        />
+      }
+    >
+      <FilterRow>
+        <PeriodFilter value={period} onChange={change} />
+      </FilterRow>
+      <YardQuery query={query}>
+        {(statement) => (
+          <>
+            <YardCard className="gap-4">
+              <YardFigure
+                label={`Owed on ${formatDay(statement.to)}`}
+                value={formatMoney(statement.closing, statement.currency)}
+              />
+              <Sums rows={statementSums(statement)} currency={statement.currency} />
+            </YardCard>
+            <StatementRows statement={statement} />
+            {isPrinting && (
+              <DocumentSheet
+                document={statementDocument(statement)}
+                onClose={() => setIsPrinting(false)}
+              />
+            )}
+          </>
+        )}
+      </YardQuery>
+    </YardScreen>
+  );
+}
+
+export default withPermission('money.manage', StatementScreen);

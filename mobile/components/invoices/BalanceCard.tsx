@@ -1,0 +1,46 @@
+import {
+  countOf,
+  daysBetween,
+  formatDay,
+  formatMoney,
+  isOpenInvoice,
+  type Day,
+  type Invoice,
+} from '@rigyard/core';
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { YardBar, YardCard, YardFigure } from '@/components/ui';
+import { useInvoiceToday } from '@/hooks/invoices';
+import { joined } from '@/lib/money-words';
+import { InvoiceChips } from './InvoiceChips';
+
+function captionOf({ state, dueDate, overdue }: Invoice, today: Day): string {
+  if (state === 'draft') return 'The customer cannot see it until you send it.';
+  if (!isOpenInvoice(state) || !dueDate) return 'Nothing is owed.';
+  const late = overdue && dueDate < today && `${countOf(daysBetween(dueDate, today), 'day')} late`;
+  return joined(`Due ${formatDay(dueDate)}`, late);
+}
+
+interface Props {
+  invoice: Invoice;
+  children?: ReactNode;
+}
+
+export function BalanceCard({ invoice, children }: Props): ReactElement {
+  const { balance, total, currency, state } = invoice;
+  const today = useInvoiceToday(invoice);
+  return (
+    <YardCard className="gap-4">
+      <View testID="balance">
+        <YardFigure
+          label="Balance"
+          value={formatMoney(balance, currency)}
+          caption={captionOf(invoice, today)}
+        />
+      </View>
+      {state === 'partially_paid' && <YardBar share={1 - balance / total} color="green" />}
+      <InvoiceChips invoice={invoice} />
+      {children}
+    </YardCard>
+  );
+}

@@ -1,0 +1,65 @@
+import type { CreateInvoiceRequest, LinkableCustomer } from '@rigyard/core';
+import { useState, type ReactElement } from 'react';
+import { useField, useFieldValue, type RequestForm } from '@/components/form';
+import { NameChoices } from '@/components/ledger/NameChoices';
+import { YardPickerBox, YardSheet } from '@/components/ui';
+import { useLinkableCustomers } from '@/hooks/invoices';
+
+interface ChoicesProps {
+  businessId: string;
+  onChoose: (renter: LinkableCustomer | null) => void;
+}
+
+function Renters({ businessId, onChoose }: ChoicesProps): ReactElement {
+  const [q, setQ] = useState('');
+  return (
+    <NameChoices
+      list={useLinkableCustomers(businessId, q)}
+      search={q}
+      onSearch={setQ}
+      keyOf={({ userId }) => userId}
+      nobody="No account"
+      whenEmpty="Only someone who has rented from you can be linked."
+      onChoose={onChoose}
+    />
+  );
+}
+
+interface Props {
+  form: RequestForm<CreateInvoiceRequest>;
+  businessId: string;
+}
+
+/** Whose account the invoice goes to. The name of that account is shown, whatever is printed. */
+export function CustomerLinkField({ form, businessId }: Props): ReactElement {
+  const { onChange, error } = useField('customerUserId');
+  const userId = useFieldValue(form, 'customerUserId');
+  const [isOpen, setIsOpen] = useState(false);
+  const [chosen, setChosen] = useState<LinkableCustomer | null>(null);
+  const known = useLinkableCustomers(businessId, '').items;
+  const linked = chosen ?? known.find((renter) => renter.userId === userId);
+
+  function choose(renter: LinkableCustomer | null): void {
+    const name = form.getValues('customerName');
+    if (renter && (!name || name === linked?.name)) form.setValue('customerName', renter.name);
+    onChange(renter?.userId ?? null);
+    setChosen(renter);
+    setIsOpen(false);
+  }
+
+  return (
+    <>
+      <YardPickerBox
+        label="Rigyard account"
+        placeholder="Not linked"
+        text={userId && (linked?.name ?? 'Linked')}
+        hint="A linked customer sees the invoice in the app once it is sent."
+        error={error}
+        onPress={() => setIsOpen(true)}
+      />
+      <YardSheet open={isOpen} title="Rigyard account" onClose={() => setIsOpen(false)}>
+        <Renters businessId={businessId} onChoose={choose} />
+      </YardSheet>
+    </>
+  );
+}

@@ -1,0 +1,44 @@
+import { formatDay, formatMoney, isOpenInvoice, type InvoiceSummary } from '@rigyard/core';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { NameAndAmount } from '@/components/ledger/NameAndAmount';
+import { YardCard, YardText } from '@/components/ui';
+import type { MoneySide } from '@/hooks/invoices';
+import { joined } from '@/lib/money-words';
+import { InvoiceChips } from './InvoiceChips';
+
+interface Props {
+  invoice: InvoiceSummary;
+  side?: MoneySide;
+}
+
+/** Its figure is the balance while something is owed, and otherwise the total. */
+export function InvoiceCard({ invoice, side = 'business' }: Props): ReactElement {
+  const { state, currency, balance, total, dueDate, issuedOn } = invoice;
+  const isOpen = isOpenInvoice(state);
+  const when = isOpen
+    ? dueDate && `Due ${formatDay(dueDate)}`
+    : issuedOn && `Issued ${formatDay(issuedOn)}`;
+  return (
+    <YardCard className="grow" onPress={() => router.push(`/invoices/${invoice.id}`)}>
+      <View className="gap-0.5">
+        <NameAndAmount
+          name={side === 'mine' ? invoice.businessName : invoice.customerName || 'No customer yet'}
+          amount={isOpen ? balance : total}
+          currency={currency}
+          uncounted={state === 'void'}
+        />
+        <View className="flex-row flex-wrap justify-between gap-x-3">
+          <YardText variant="caption">{joined(invoice.number, when)}</YardText>
+          {isOpen && balance !== total && (
+            <YardText variant="caption" tabular className="grow text-right">
+              {`of ${formatMoney(total, currency)}`}
+            </YardText>
+          )}
+        </View>
+      </View>
+      <InvoiceChips invoice={invoice} />
+    </YardCard>
+  );
+}

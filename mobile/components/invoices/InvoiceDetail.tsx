@@ -1,0 +1,114 @@
+import { isOpenInvoice } from '@rigyard/core';
+import type { Href } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { CardAttempts, CardNotice } from '@/components/payments/CardAttempts';
+import { useCardOutcome } from '@/components/payments/use-card-outcome';
+import { toast, YardColumns, YardIconButton, YardNotice, YardScreen } from '@/components/ui';
+import { useInvoiceRoles, type CheckedInvoice } from '@/hooks/invoices';
+import { useIsDesktop } from '@/hooks/use-is-desktop';
+import type { LoadState } from '@/hooks/use-screen-query';
+import { useHealth } from '@/hooks/use-session';
+import { tokenizerFor } from '@/lib/card-tokens';
+import { appLink, shareLink } from '@/lib/share';
+import { BalanceCard } from './BalanceCard';
+import { HistoryVerified, HistoryWarning } from './HistoryVerdict';
+import type { InvoiceTask } from './invoice-task';
+import { InvoiceFacts } from './InvoiceFacts';
+import { InvoiceHistory } from './InvoiceHistory';
+import { InvoiceSheets } from './InvoiceSheets';
+import { LinesCard } from './LinesCard';
+import { useInvoiceActions } from './use-invoice-actions';
+
+interface Props {
+  record: CheckedInvoice;
+  load: LoadState;
+  back: Href;
+}
+
+export function InvoiceDetail({ record, load, back }: Props): ReactElement {
+  const { invoice, entries, check } = record;
+  const [task, setTask] = useState<InvoiceTask>();
+  const { manages, isCustomer } = useInvoiceRoles(invoice);
+  const { main, others } = useInvoiceActions(invoice, setTask);
+  const followCard = useCardOutcome(invoice);
+  const isDesktop = useIsDesktop();
+  const health = useHealth();
+  const paysElsewhere =
+    isCustomer && isOpenInvoice(invoice.state) && !!health && !tokenizerFor(health);
+
+  async function share(): Promise<void> {
+    const outcome = await shareLink(appLink(`/invoices/${invoice.id}`), invoice.number);
+    if (outcome === 'copied') toast('Link copied');
+  }
+
+  const standing = (
+    <>
+      <BalanceCard invoice={invoice}>
+        {check.status === 'verified' && <HistoryVerified seal={check.seal} />}
+      </BalanceCard>
+      <CardNotice invoice={invoice} />
+      {invoice.state === 'void' && !!invoice.voidReason && (
+        <YardNotice title="Why it is void" message={invoice.voidReason} />
+      )}
+      {paysElsewhere && (
+        <YardNotice
+          title="How to pay"
+          message={invoice.seller.howToPay || `Pay ${invoice.seller.name} in cash or by transfer.`}
+        />
+      )}
+      {isDesktop && main}
+      {others}
+    </>
+  );
+  const figures = (
+    <>
+      <LinesCard invoice={invoice} />
+      <InvoiceHistory invoice={invoice} entries={entries} onStart={setTask} />
+      <CardAttempts invoice={invoice} />
+    </>
+  );
+  const facts = <InvoiceFacts invoice={invoice} />;
+
+  return (
+    <YardScreen
+      back={back}
+      eyebrow="Invoice"
+      title={invoice.number}
+      subtitle={(manages ? invoice.customerName : invoice.seller.name) || undefined}
+      onRefresh={load.refresh}
+      refreshing={load.isRefreshing}
+      footer={isDesktop ? null : main}
+      actions={
+        <>
+          {!!invoice.issuedAt && (
+            <YardIconButton icon="link-outline" label="Share link" onPress={share} />
+          )}
+          <YardIconButton
+            icon="print-outline"
+            label="Print or save as PDF"
+            onPress={() => setTask({ name: 'print' })}
+          />
+        </>
+      }
+    >
+      {check.status === 'broken' && <HistoryWarning problems={check.problems} />}
+      {isDesktop ? (
+        <YardColumns main={figures} side={<>{standing}{facts}</>} />
+      ) : (
+        <>
+          {standing}
+          {figures}
+          {facts}
+        </>
+      )}
+      {task && (
+        <InvoiceSheets
+          record={record}
+          task={task}
+          onClose={() => setTask(undefined)}
+          onCardTaken={followCard}
+        />
+      )}
+    </YardScreen>
+  );
+}

@@ -1,0 +1,112 @@
+import {
+  CreateInvoiceRequest,
+  DEFAULT_DAYS_TO_PAY,
+  QUANTITY_DECIMALS,
+  type Business,
+  type Invoice,
+  type InvoiceLineKind,
+} from '@rigyard/core';
+import type { Href } from 'expo-router';
+import type { ReactElement } from 'react';
+import {
+  useFieldValue,
+  useRequestForm,
+  YardDateField,
+  YardDecimalField,
+  YardForm,
+  YardLinesField,
+  YardSelectField,
+  YardSubmit,
+  YardTextField,
+} from '@/components/form';
+import { YardScreen, YardSection, YardValueRow, type Option } from '@/components/ui';
+import { CustomerLinkField } from './CustomerLinkField';
+
+const LINE_KINDS: Option<InvoiceLineKind>[] = [
+  { value: 'charge', label: 'Charge' },
+  { value: 'hire', label: 'Hire' },
+  { value: 'labour', label: 'Labour' },
+  { value: 'part', label: 'Part' },
+  { value: 'deposit', label: 'Deposit', detail: 'Goes back later through Settle deposit' },
+];
+
+interface Props {
+  business: Pick<Business, 'id' | 'currency' | 'taxRatePct'>;
+  /** Absent for a new invoice. */
+  draft?: Invoice;
+  onSave: (request: CreateInvoiceRequest) => Promise<void>;
+}
+
+export function InvoiceEditor({ business, draft, onSave }: Props): ReactElement {
+  const keepsCustomer = draft?.sourceType === 'rental';
+  const { customerName, customerUserId, customerDetails, dueDate, note } = draft ?? {};
+  const form = useRequestForm({
+    model: CreateInvoiceRequest,
+    values: {
+      ...(!keepsCustomer && { customerName, customerUserId }),
+      customerDetails,
+      dueDate,
+      note,
+      taxRatePct: business.taxRatePct,
+      lines: draft?.lines ?? [{ kind: 'charge', description: '', qty: 1, unitPrice: null }],
+    },
+    check: ({ taxRatePct }) =>
+      taxRatePct === undefined ? { taxRatePct: 'Enter a tax rate, or 0.' } : undefined,
+    onSubmit: onSave,
+  });
+  const taxRatePct = useFieldValue(form, 'taxRatePct');
+  const back: Href = draft ? `/invoices/${draft.id}` : '/invoices';
+
+  return (
+    <YardForm form={form} guard>
+      <YardScreen
+        narrow
+        back={back}
+        eyebrow={draft?.number ?? 'Invoices'}
+        title={draft ? 'Edit draft' : 'New invoice'}
+        footer={<YardSubmit label="Save draft" />}
+      >
+        <YardSection title="Customer">
+          {keepsCustomer ? (
+            <YardValueRow label="Renter" value={draft.customerName} />
+          ) : (
+            <>
+              <YardTextField name="customerName" label="Customer name" kind="name" />
+              <CustomerLinkField form={form} businessId={business.id} />
+            </>
+          )}
+          <YardTextField
+            multiline
+            name="customerDetails"
+            label="Address and tax number"
+            placeholder="Optional"
+          />
+        </YardSection>
+        <YardLinesField
+          name="lines"
+          currency={business.currency}
+          taxRatePct={taxRatePct}
+          newLine={{ kind: 'charge' }}
+          extra={(path) => (
+            <YardSelectField name={`${path}.kind`} label="Type" options={LINE_KINDS} />
+          )}
+        />
+        <YardSection title="Terms">
+          <YardDecimalField
+            name="taxRatePct"
+            label="Tax rate"
+            unit="%"
+            decimals={QUANTITY_DECIMALS}
+          />
+          <YardDateField
+            clearable
+            name="dueDate"
+            label="Due date"
+            placeholder={`${DEFAULT_DAYS_TO_PAY} days after sending`}
+          />
+          <YardTextField multiline name="note" label="Note" placeholder="Printed on the invoice" />
+        </YardSection>
+      </YardScreen>
+    </YardForm>
+  );
+}

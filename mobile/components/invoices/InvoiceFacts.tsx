@@ -1,0 +1,79 @@
+import { formatDay, type Invoice } from '@rigyard/core';
+import { router, type Href } from 'expo-router';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { YardCard, YardDivider, YardRow, YardSection, YardText } from '@/components/ui';
+import { useInvoiceRoles } from '@/hooks/invoices';
+
+function Fact({ label, text, more }: { label: string; text: string; more?: string }): ReactElement {
+  return (
+    <View className="gap-1">
+      <YardText variant="label">{label}</YardText>
+      <YardText selectable>{text}</YardText>
+      {!!more && (
+        <YardText selectable variant="caption">
+          {more}
+        </YardText>
+      )}
+    </View>
+  );
+}
+
+function linksOf(invoice: Invoice, manages: boolean): { title: string; href: Href }[] {
+  const { sourceType, sourceId, replaces, replacedBy } = invoice;
+  const links: { title: string; href: Href }[] = [];
+  if (sourceId && sourceType === 'rental') {
+    links.push({ title: 'Open rental', href: `/rentals/${sourceId}` });
+  }
+  if (sourceId && sourceType === 'work_order' && manages) {
+    links.push({ title: 'Open work order', href: `/work-orders/${sourceId}` });
+  }
+  if (replaces) {
+    links.push({ title: `Replaces ${replaces.number}`, href: `/invoices/${replaces.id}` });
+  }
+  if (replacedBy) {
+    links.push({ title: `Replaced by ${replacedBy.number}`, href: `/invoices/${replacedBy.id}` });
+  }
+  return links;
+}
+
+export function InvoiceFacts({ invoice }: { invoice: Invoice }): ReactElement {
+  const { seller, issuedOn, dueDate, note } = invoice;
+  const links = linksOf(invoice, useInvoiceRoles(invoice).manages);
+  const taxNumber = seller.taxNumber && `Tax number ${seller.taxNumber}`;
+  return (
+    <YardSection title="Details">
+      <YardCard className="gap-4">
+        <Fact
+          label="From"
+          text={seller.name}
+          more={[seller.address, taxNumber].filter(Boolean).join('\n')}
+        />
+        <Fact
+          label="To"
+          text={invoice.customerName || 'No customer yet'}
+          more={invoice.customerDetails}
+        />
+        {(issuedOn ?? dueDate) && (<View className="flex-row flex-wrap gap-x-10 gap-y-4">
+          {issuedOn && <Fact label="Issued" text={formatDay(issuedOn)} />}
+          {dueDate && <Fact label="Due" text={formatDay(dueDate)} />}
+        </View>)}
+        {!!seller.howToPay && <Fact label="How to pay" text={seller.howToPay} />}
+        {!!note && <Fact label="Note" text={note} />}
+        <YardText variant="caption" color="faint">
+          {issuedOn
+            ? 'These details stand as they were on the day of issue.'
+            : 'Sending freezes these details, the lines and the tax.'}
+        </YardText>
+        {links.length > 0 && (
+          <View className="-mb-2 gap-1">
+            <YardDivider />
+            {links.map(({ title, href }) => (
+              <YardRow plain key={title} title={title} onPress={() => router.push(href)} />
+            ))}
+          </View>
+        )}
+      </YardCard>
+    </YardSection>
+  );
+}

@@ -1,0 +1,147 @@
+import {
+  CARD_REFUND_LABELS,
+  dayIn,
+  formatDay,
+  formatInstant,
+  formatMoney,
+  owedBy,
+  paymentStatusLabel,
+  shortSeal,
+  TEST_CARD_NOTE,
+  whyNotReverse,
+  type EntryKind,
+  type HistoryEntry,
+  type Invoice,
+} from '@rigyard/core';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import {
+  YardButton,
+  YardCard,
+  YardChip,
+  YardSection,
+  YardText,
+  YardTimeline,
+} from '@/components/ui';
+import type { Tone } from '@/constants/theme';
+import { useInvoiceRoles } from '@/hooks/invoices';
+import { describeMovement, joined } from '@/lib/money-words';
+import type { StartTask } from './invoice-task';
+
+const TONES: Record<EntryKind, Tone> = {
+  sent: 'blue',
+  payment: 'green',
+  reversal: 'red',
+  credit: 'amber',
+  refund: 'amber',
+  deposit_kept: 'grey',
+  void: 'grey',
+};
+
+interface Props {
+  invoice: Invoice;
+  onStart: StartTask;
+}
+
+function EntryBody({ invoice, entry, onStart }: Props & { entry: HistoryEntry }): ReactElement {
+  const { kind, date, createdAt, deposit, cardRefund } = entry;
+  const { manages } = useInvoiceRoles(invoice);
+  const money = (amount: number): string => formatMoney(amount, invoice.currency);
+  const payment =
+    kind === 'payment' ? invoice.payments.find(({ id }) => id === entry.paymentId) : undefined;
+  const returned = entry.amount - entry.tax;
+  const settlesDeposit = deposit > 0 && (kind === 'credit' || kind === 'deposit_kept');
+  const remarks = joined(
+    date !== dayIn(invoice.timeZone, createdAt) && `Dated ${formatDay(date)}`,
+    settlesDeposit && `Deposit: ${money(returned)} back, ${money(deposit - returned)} kept`,
+    kind === 'credit' && `Includes ${money(entry.tax)} tax`,
+    entry.reference && `Reference ${entry.reference}`,
+  );
+  return (
+    <View className="gap-2">
+      <View className="gap-0.5">
+        {!!remarks && <YardText variant="caption">{remarks}</YardText>}
+        {!!entry.reason && <YardText>{entry.reason}</YardText>}
+        {entry.testCard && (
+          <YardText variant="caption" color="amber">
+            {TEST_CARD_NOTE}
+          </YardText>
+        )}
+        {cardRefund && (!entry.testCard || cardRefund === 'failed') && (
+          <YardText variant="caption" color={cardRefund === 'failed' ? 'red' : 'muted'}>
+            {CARD_REFUND_LABELS[cardRefund]}
+          </YardText>
+        )}
+        <View className="flex-row flex-wrap justify-between gap-x-3">
+          <YardText variant="caption" color="faint" selectable>
+            {shortSeal(entry.seal)}
+          </YardText>
+          <YardText variant="caption" tabular className="grow text-right">
+            {`Balance ${money(entry.balance)}`}
+          </YardText>
+        </View>
+      </View>
+      {payment && (
+        <View className="flex-row flex-wrap items-center gap-2">
+          <YardButton
+            small
+            variant="outline"
+            label="Receipt"
+            onPress={() => onStart({ name: 'receipt', entry })}
+          />
+          {manages && !whyNotReverse(payment) && (
+            <YardButton
+              small
+              variant="outline"
+              label="Reverse"
+              onPress={() => onStart({ name: 'reverse', payment })}
+            />
+          )}
+          {(payment.method === 'card' || payment.status === 'refunded') && (
+            <YardChip
+              tone={payment.status === 'succeeded' ? 'green' : 'grey'}
+              label={paymentStatusLabel(payment)}
+            />
+          )}
+        </View>
+      )}
+      {kind === 'credit' && (
+        <YardButton
+          small
+          variant="outline"
+          label="Credit note"
+          className="self-start"
+          onPress={() => onStart({ name: 'creditNote', entry })}
+        />
+      )}
+    </View>
+  );
+}
+
+/** Each amount is what the entry did to the balance. Times are the business's, for both sides. */
+export function InvoiceHistory({
+  invoice,
+  entries,
+  onStart,
+}: Props & { entries: HistoryEntry[] }): ReactElement {
+  const steps = entries.map((entry) => ({
+    title: describeMovement(entry),
+    detail: joined(entry.actorName, formatInstant(entry.createdAt, invoice.timeZone)),
+    tone: TONES[entry.kind],
+    right: formatMoney(owedBy(entry), invoice.currency),
+    body: <EntryBody invoice={invoice} entry={entry} onStart={onStart} />,
+  }));
+  return (
+    <YardSection title="Transaction history">
+      <View testID="history">
+        <YardCard>
+          {entries.length > 0 ? (
+            <YardTimeline steps={steps} />
+          ) : (
+            <YardText color="muted">The history starts when an invoice is sent.</YardText>
+          )}
+        </YardCard>
+      </View>
+    </YardSection>
+  );
+}

@@ -1,0 +1,126 @@
+import {
+  countOf,
+  formatMoney,
+  INVOICE_STATE_LABELS,
+  INVOICE_STATES,
+  type InvoiceListQuery,
+  type InvoiceTotals,
+} from '@rigyard/core';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { CustomerFilter, FilterRow, PeriodFilter } from '@/components/ledger/Filters';
+import { TotalsCard } from '@/components/ledger/TotalsCard';
+import { YardFilterChips, YardList, YardSearch, type EmptyProps } from '@/components/ui';
+import { useInvoices, useInvoiceTotals } from '@/hooks/invoices';
+import { useMoneyFilters, type MoneyFilters } from '@/hooks/use-money-filters';
+import { InvoiceCard } from './InvoiceCard';
+
+const VIEWS: { value: string | undefined; label: string; query: InvoiceListQuery }[] = [
+  { value: undefined, label: 'All', query: {} },
+  { value: 'overdue', label: 'Overdue', query: { overdue: true } },
+  ...INVOICE_STATES.map((state) => ({
+    value: state,
+    label: INVOICE_STATE_LABELS[state],
+    query: { state },
+  })),
+  { value: 'deposit', label: 'Deposit to settle', query: { depositToSettle: true } },
+];
+
+export const invoiceQueryOf = ({ state, q, customer, period }: MoneyFilters): InvoiceListQuery => ({
+  ...VIEWS.find(({ value }) => value === state)?.query,
+  ...period,
+  q,
+  customer,
+});
+
+function Totals({ totals }: { totals: InvoiceTotals }): ReactElement {
+  const { currency, count, balance, overdue, invoiced, credited, paid, drafted } = totals;
+  return (
+    <TotalsCard
+      label={`Outstanding · ${countOf(count, 'invoice')}`}
+      amount={balance}
+      currency={currency}
+      warning={overdue > 0 ? `${formatMoney(overdue, currency)} overdue` : undefined}
+      parts={[
+        { label: 'Invoiced', amount: invoiced },
+        ...(credited > 0 ? [{ label: 'Credited', amount: credited }] : []),
+        { label: 'Collected', amount: paid },
+        ...(drafted > 0 ? [{ label: 'In drafts', amount: drafted }] : []),
+      ]}
+    />
+  );
+}
+
+const NO_INVOICES: EmptyProps = {
+  icon: 'document-text-outline',
+  title: 'No invoices yet',
+  message: 'A returned rental or a completed work order makes one, or you can write your own.',
+  action: {
+    label: 'Write an invoice',
+    variant: 'outline',
+    onPress: () => router.push('/invoices/new'),
+  },
+};
+
+const NO_BILLS: EmptyProps = {
+  icon: 'document-text-outline',
+  title: 'No bills yet',
+  message: 'When a business sends you an invoice for a rental, it arrives here.',
+};
+
+/** A null business lists the person's own bills. */
+export function InvoiceList({ businessId }: { businessId: string | null }): ReactElement {
+  const filters = useMoneyFilters();
+  const query = invoiceQueryOf(filters);
+  const list = useInvoices(businessId, query);
+  const totals = useInvoiceTotals(businessId, query);
+  const isFiltered = Object.values(query).some(Boolean);
+  const isUnused = !isFiltered && !list.isLoading && list.items.length === 0;
+  const views = VIEWS.filter(({ value }) => businessId || value !== 'draft');
+
+  const header = (
+    <>
+      <YardSearch
+        label="Search by number or name"
+        value={filters.q ?? ''}
+        onChange={(q) => filters.change({ q })}
+      />
+      <YardFilterChips
+        label="State"
+        options={views}
+        value={filters.state}
+        onChange={(state) => filters.change({ state })}
+      />
+      <FilterRow>
+        <PeriodFilter value={filters.period} onChange={filters.change} />
+        {businessId && <CustomerFilter businessId={businessId} filters={filters} />}
+      </FilterRow>
+      {totals.data?.byCurrency.map((row) => (
+        <Totals key={row.currency} totals={row} />
+      ))}
+    </>
+  );
+  const noMatch: EmptyProps = {
+    icon: 'search',
+    title: 'No invoice matches',
+    message: 'Try other words, dates or filters.',
+    action: { label: 'Clear filters', variant: 'outline', onPress: filters.clear },
+  };
+  return (
+    <YardList
+      list={{
+        ...list,
+        refresh() {
+          list.refresh();
+          totals.refresh();
+        },
+      }}
+      header={isUnused ? undefined : header}
+      minColumnWidth={380}
+      empty={isFiltered ? noMatch : businessId ? NO_INVOICES : NO_BILLS}
+      renderItem={(invoice) => (
+        <InvoiceCard invoice={invoice} side={businessId ? 'business' : 'mine'} />
+      )}
+    />
+  );
+}

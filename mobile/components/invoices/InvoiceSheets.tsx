@@ -1,0 +1,46 @@
+import type { Payment } from '@rigyard/core';
+import type { ReactElement } from 'react';
+import { DocumentSheet } from '@/components/ledger/DocumentSheet';
+import { CardPaymentSheet } from '@/components/payments/CardPaymentSheet';
+import { CreditSheet, DepositSheet } from '@/components/payments/CreditSheets';
+import { RecordPaymentSheet } from '@/components/payments/RecordPaymentSheet';
+import { ReverseSheet } from '@/components/payments/ReverseSheet';
+import type { CheckedInvoice } from '@/hooks/invoices';
+import { creditNoteDocument } from '@/lib/documents/credit-note';
+import { invoiceDocument } from '@/lib/documents/invoice';
+import { receiptDocument } from '@/lib/documents/receipt';
+import type { InvoiceTask } from './invoice-task';
+import { ReissueSheet, VoidSheet } from './VoidSheets';
+
+interface Props {
+  record: CheckedInvoice;
+  task: InvoiceTask;
+  onClose: () => void;
+  onCardTaken: (payment: Payment) => void;
+}
+
+export function InvoiceSheets({ record, task, onClose, onCardTaken }: Props): ReactElement {
+  const sheet = { invoice: record.invoice, onClose };
+  switch (task.name) {
+    case 'record':
+      return <RecordPaymentSheet {...sheet} />;
+    case 'card':
+      return <CardPaymentSheet {...sheet} onTaken={onCardTaken} />;
+    case 'reverse':
+      return <ReverseSheet {...sheet} payment={task.payment} />;
+    case 'credit':
+      return <CreditSheet {...sheet} />;
+    case 'deposit':
+      return <DepositSheet {...sheet} />;
+    case 'void':
+      return <VoidSheet {...sheet} />;
+    case 'reissue':
+      return <ReissueSheet {...sheet} />;
+    case 'print':
+      return <DocumentSheet document={invoiceDocument(record)} onClose={onClose} />;
+    case 'receipt':
+      return <DocumentSheet document={receiptDocument(record, task.entry)} onClose={onClose} />;
+    case 'creditNote':
+      return <DocumentSheet document={creditNoteDocument(record, task.entry)} onClose={onClose} />;
+  }
+}

@@ -1,0 +1,47 @@
+import { formatMoney, lineAmount, type Invoice } from '@rigyard/core';
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { NameAndAmount } from '@/components/ledger/NameAndAmount';
+import { Sums } from '@/components/ledger/Sums';
+import { YardCard, YardDivider, YardLink, YardSection, YardText } from '@/components/ui';
+import { describeLine, invoiceSums } from '@/lib/money-words';
+
+const FIRST_LINES = 10;
+
+/** How the balance arises: each line, the tax, then what has been credited and paid. */
+export function LinesCard({ invoice }: { invoice: Invoice }): ReactElement {
+  const { lines, currency, depositToSettle } = invoice;
+  const [showsAll, setShowsAll] = useState(false);
+  const shown = showsAll ? lines : lines.slice(0, FIRST_LINES);
+  return (
+    <YardSection title="Lines">
+      <YardCard>
+        {shown.map((line, index) => (
+          <View key={index} className="gap-0.5">
+            <NameAndAmount
+              whole
+              name={line.description}
+              amount={lineAmount(line)}
+              currency={currency}
+            />
+            <YardText variant="caption" tabular>
+              {describeLine(line, currency)}
+            </YardText>
+          </View>
+        ))}
+        {lines.length === 0 && <YardText color="muted">No lines yet.</YardText>}
+        {shown.length < lines.length && (
+          <YardLink label={`Show all ${lines.length} lines`} onPress={() => setShowsAll(true)} />
+        )}
+        <YardDivider />
+        <Sums rows={invoiceSums(invoice)} currency={currency} />
+        {depositToSettle > 0 && (
+          <YardText variant="caption">
+            {`The deposit of ${formatMoney(depositToSettle, currency)} is billed like any line. ` +
+              'What goes back is credited, with its tax, when the deposit is settled.'}
+          </YardText>
+        )}
+      </YardCard>
+    </YardSection>
+  );
+}

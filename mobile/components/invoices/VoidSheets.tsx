@@ -1,0 +1,55 @@
+import { formatMoney, voidEffect, VoidInvoiceRequest, whyNotVoid } from '@rigyard/core';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useRequestForm, YardSubmit, YardTextField } from '@/components/form';
+import { EffectPreview } from '@/components/payments/EffectPreview';
+import { MoneySheet, useAsOpened, type MoneySheetProps } from '@/components/payments/MoneySheet';
+import { toast, YardConfirmSheet, YardText } from '@/components/ui';
+import { useReissueInvoice, useVoidInvoice } from '@/hooks/invoices';
+
+export function VoidSheet({ invoice, onClose }: MoneySheetProps): ReactElement {
+  const opened = useAsOpened(invoice);
+  const write = useVoidInvoice(invoice.id);
+  const form = useRequestForm({
+    model: VoidInvoiceRequest,
+    async onSubmit(request) {
+      await write.run(request);
+      toast(`${invoice.number} voided`);
+      onClose();
+    },
+  });
+  return (
+    <MoneySheet
+      title={`Void ${invoice.number}`}
+      form={form}
+      refusal={whyNotVoid(opened)}
+      onClose={onClose}
+    >
+      <YardText color="muted">
+        {opened.state === 'draft'
+          ? 'The draft is discarded, and its number stays on record.'
+          : 'Both of you will still see it, marked void. You can then reissue it with corrections.'}
+      </YardText>
+      <YardTextField name="reason" label="Reason" placeholder="Optional" />
+      <EffectPreview invoice={opened} effect={voidEffect(opened)} />
+      <YardSubmit label="Void invoice" variant="danger" />
+    </MoneySheet>
+  );
+}
+
+export function ReissueSheet({ invoice, onClose }: MoneySheetProps): ReactElement {
+  const reissue = useReissueInvoice(invoice.id);
+  return (
+    <YardConfirmSheet
+      open
+      title={`Reissue ${invoice.number}`}
+      message={
+        `This makes a draft for ${formatMoney(invoice.total, invoice.currency)} with a new number ` +
+        `and the same lines, which you can correct before sending. ${invoice.number} stays void.`
+      }
+      confirmLabel="Make the draft"
+      onConfirm={async () => router.push(`/invoices/${(await reissue.run()).id}`)}
+      onClose={onClose}
+    />
+  );
+}

@@ -1,0 +1,77 @@
+import {
+  whyNotCredit,
+  whyNotEditInvoice,
+  whyNotPay,
+  whyNotReissue,
+  type Invoice,
+} from '@rigyard/core';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { YardButton, YardError, YardGrid, type ButtonProps } from '@/components/ui';
+import { useInvoiceRoles, useSendInvoice } from '@/hooks/invoices';
+import { useHealth } from '@/hooks/use-session';
+import { tokenizerFor } from '@/lib/card-tokens';
+import type { InvoiceTask, StartTask } from './invoice-task';
+
+/** What this person can do with the invoice now, the next step first. */
+export interface InvoiceActions {
+  main: ReactElement | null;
+  others: ReactElement | null;
+}
+
+function SendButton({ invoice }: { invoice: Invoice }): ReactElement {
+  const send = useSendInvoice(invoice.id);
+  return (
+    <View className="gap-3">
+      <YardError error={send.failure} />
+      <YardButton label="Send" busy={send.isPending} onPress={() => send.run().catch(() => {})} />
+    </View>
+  );
+}
+
+export function useInvoiceActions(invoice: Invoice, onStart: StartTask): InvoiceActions {
+  const { manages, isCustomer } = useInvoiceRoles(invoice);
+  const takesCards = !!tokenizerFor(useHealth());
+  const opens = (label: string, task: InvoiceTask): ButtonProps => ({
+    label,
+    onPress: () => onStart(task),
+  });
+  const isDraft = manages && !whyNotEditInvoice(invoice);
+  const isPayable = !whyNotPay(invoice);
+
+  const steps = [
+    isCustomer && takesCards && isPayable && opens('Pay by card', { name: 'card' }),
+    manages && isPayable && opens('Record cash payment', { name: 'record' }),
+    manages && invoice.depositToSettle > 0 && opens('Settle deposit', { name: 'deposit' }),
+    manages &&
+      !whyNotReissue(invoice) &&
+      !invoice.replacedBy &&
+      opens('Reissue', { name: 'reissue' }),
+  ].filter((step) => step !== false);
+  const [next, ...later] = steps;
+  const others = [
+    ...later,
+    isDraft && { label: 'Edit', onPress: () => router.push(`/invoices/${invoice.id}/edit`) },
+    // Offered while a card payment holds it up too, since its sheet says so.
+    manages && !whyNotCredit({ ...invoice, pending: 0 }) && opens('Give credit', { name: 'credit' }),
+    manages && invoice.state !== 'void' && opens('Void', { name: 'void' }),
+  ].filter((action) => action !== false);
+
+  return {
+    // An edit gives the button a fresh start, without its last refusal.
+    main: isDraft ? (
+      <SendButton key={`${invoice.customerName}/${invoice.lines.length}`} invoice={invoice} />
+    ) : next ? (
+      <YardButton {...next} />
+    ) : null,
+    others:
+      others.length === 0 ? null : (
+        <YardGrid minWidth={130}>
+          {others.map((action) => (
+            <YardButton key={action.label} small variant="outline" {...action} />
+          ))}
+        </YardGrid>
+      ),
+  };
+}

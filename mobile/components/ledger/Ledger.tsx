@@ -1,0 +1,73 @@
+import type { LedgerQuery } from '@rigyard/core';
+import type { ReactElement } from 'react';
+import { YardList, type EmptyProps } from '@/components/ui';
+import { useLedger, useLedgerTotals } from '@/hooks/ledger';
+import { useMoneyFilters, type MoneyFilters } from '@/hooks/use-money-filters';
+import { openSection } from '@/lib/navigation';
+import { CustomerFilter, FilterRow, MethodFilter, PeriodFilter } from './Filters';
+import { LedgerRow } from './LedgerRow';
+import { TotalsCard } from './TotalsCard';
+
+export const ledgerQueryOf = ({ period, method, customer }: MoneyFilters): LedgerQuery => ({
+  ...period,
+  method,
+  customer,
+});
+
+const NO_PAYMENTS: EmptyProps = {
+  icon: 'wallet-outline',
+  title: 'No payments yet',
+  message: 'Every payment, reversal and refund on an invoice is listed here.',
+  action: { label: 'Go to invoices', variant: 'outline', onPress: () => openSection('/invoices') },
+};
+
+/** A null business lists what the person has paid. */
+export function Ledger({ businessId }: { businessId: string | null }): ReactElement {
+  const filters = useMoneyFilters();
+  const query = ledgerQueryOf(filters);
+  const list = useLedger(businessId, query);
+  const totals = useLedgerTotals(businessId, query);
+
+  const header = (
+    <>
+      <FilterRow>
+        <PeriodFilter value={filters.period} onChange={filters.change} />
+        <MethodFilter filters={filters} />
+        {businessId && <CustomerFilter businessId={businessId} filters={filters} />}
+      </FilterRow>
+      {totals.data?.byCurrency.map(({ currency, collected, received, reversed, refunded }) => (
+        <TotalsCard
+          key={currency}
+          label={businessId ? 'Collected' : 'You paid'}
+          amount={collected}
+          currency={currency}
+          parts={[
+            { label: 'Payments', amount: received },
+            { label: 'Reversals', amount: -reversed },
+            { label: 'Refunds', amount: -refunded },
+          ]}
+        />
+      ))}
+    </>
+  );
+  const noMatch: EmptyProps = {
+    icon: 'search',
+    title: 'No payment matches',
+    message: 'Try other dates or filters.',
+    action: { label: 'Clear filters', variant: 'outline', onPress: filters.clear },
+  };
+  return (
+    <YardList
+      list={{
+        ...list,
+        refresh() {
+          list.refresh();
+          totals.refresh();
+        },
+      }}
+      header={header}
+      empty={Object.values(query).some(Boolean) ? noMatch : NO_PAYMENTS}
+      renderItem={(entry) => <LedgerRow entry={entry} side={businessId ? 'business' : 'mine'} />}
+    />
+  );
+}

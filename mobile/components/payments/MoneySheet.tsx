@@ -1,0 +1,47 @@
+import type { FieldProblems, Invoice, MoneyRefusal } from '@rigyard/core';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import type { FieldValues } from 'react-hook-form';
+import { YardForm, type RequestForm } from '@/components/form';
+import { YardButton, YardNotice, YardSheet } from '@/components/ui';
+
+export interface MoneySheetProps {
+  invoice: Invoice;
+  onClose: () => void;
+}
+
+/** The invoice as it was when the sheet opened. It may move on while the sheet is open. */
+export const useAsOpened = (invoice: Invoice): Invoice => useState(invoice)[0];
+
+/** Puts a refusal beside its field. One about the invoice itself is left for the server to give. */
+export const besideField = (refusal: MoneyRefusal | undefined): FieldProblems | undefined =>
+  refusal?.field ? { [refusal.field]: refusal.message } : undefined;
+
+interface Props<Request extends FieldValues> {
+  title: string;
+  form: RequestForm<Request>;
+  /** Shown in place of the form. */
+  refusal?: MoneyRefusal;
+  onClose: () => void;
+  children: ReactNode;
+}
+
+export function MoneySheet<Request extends FieldValues>({
+  title,
+  form,
+  refusal,
+  onClose,
+  children,
+}: Props<Request>): ReactElement {
+  return (
+    <YardSheet open title={title} onClose={onClose}>
+      {refusal ? (
+        <>
+          <YardNotice tone="red" message={refusal.message} />
+          <YardButton variant="outline" label="Back to the invoice" onPress={onClose} />
+        </>
+      ) : (
+        <YardForm form={form}>{children}</YardForm>
+      )}
+    </YardSheet>
+  );
+}

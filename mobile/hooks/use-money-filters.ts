@@ -1,0 +1,33 @@
+import { PAYMENT_METHODS, type PaymentMethod, type PeriodQuery } from '@rigyard/core';
+import { router, useLocalSearchParams } from 'expo-router';
+import { periodIn } from '@/lib/periods';
+
+const NAMES = ['q', 'state', 'method', 'customer', 'customerName', 'from', 'to'] as const;
+
+type Params = Partial<Record<(typeof NAMES)[number], string>>;
+
+export const NO_FILTERS: Params = Object.fromEntries(NAMES.map((name) => [name, undefined]));
+
+export interface MoneyFilters extends Pick<Params, 'q' | 'state' | 'customer' | 'customerName'> {
+  method: PaymentMethod | undefined;
+  period: PeriodQuery;
+  change: (changes: Params) => void;
+  clear: () => void;
+}
+
+/** The filters live in the address, so that a tile or a link can set them. */
+export function useMoneyFilters(): MoneyFilters {
+  const params = useLocalSearchParams();
+  const textOf = (name: keyof Params): string | undefined =>
+    [params[name]].flat()[0] || undefined;
+  return {
+    q: textOf('q'),
+    state: textOf('state'),
+    customer: textOf('customer'),
+    customerName: textOf('customerName'),
+    method: PAYMENT_METHODS.find((method) => method === params.method),
+    period: periodIn({ from: params.from, to: params.to }),
+    change: (changes) => router.setParams(changes),
+    clear: () => router.setParams(NO_FILTERS),
+  };
+}
