@@ -28,7 +28,8 @@ export async function getCheckedInvoice(userId: string, id: string): Promise<Che
     throw new ApiFailure({ code: failure.code, message: failure.message, details: { remembered } });
   });
   const check = checkHistory(invoice, entries, remembered);
-  if (check.status === 'verified' && check.seal !== remembered) await writeDurably(slot, check.seal);
+  if (check.status === 'verified' && check.seal !== remembered)
+    await writeDurably(slot, check.seal);
   const isBehind = check.status === 'invoice_behind';
   return { invoice, entries: isBehind ? entries.slice(0, invoice.entryCount) : entries, check };
 }

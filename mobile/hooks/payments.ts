@@ -8,7 +8,7 @@ import type {
 } from '@rigyard/core';
 import { payingWith } from '@/api/card-payments';
 import { recordPayment, reversePayment } from '@/api/payments';
-import { getRental } from '@/api/rentals';
+import { fetchRental } from '@/api/rentals';
 import { tokenizerFor } from '@/lib/card-tokens';
 import { ApiFailure } from '@/lib/failure';
 import { useWrite, type Write } from './use-write';
@@ -43,8 +43,9 @@ export const useCardPayment = (opened: Invoice, health?: Health): Write<CardForm
 
 /** False too when it cannot be told, since the rental itself offers Rate as well. */
 export const awaitsRating = (rentalId: string): Promise<boolean> =>
-  getRental(rentalId).then(
-    ({ state, ratingId, ratingWithdrawn }) => state === 'completed' && !ratingId && !ratingWithdrawn,
+  fetchRental(rentalId).then(
+    ({ state, ratingId, ratingWithdrawn }) =>
+      state === 'completed' && !ratingId && !ratingWithdrawn,
     () => false,
   );
 

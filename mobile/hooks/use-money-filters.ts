@@ -18,8 +18,7 @@ export interface MoneyFilters extends Pick<Params, 'q' | 'state' | 'customer' | 
 /** The filters live in the address, so that a tile or a link can set them. */
 export function useMoneyFilters(): MoneyFilters {
   const params = useLocalSearchParams();
-  const textOf = (name: keyof Params): string | undefined =>
-    [params[name]].flat()[0] || undefined;
+  const textOf = (name: keyof Params): string | undefined => [params[name]].flat()[0] || undefined;
   return {
     q: textOf('q'),
     state: textOf('state'),

@@ -23,5 +23,6 @@ const tokenizeTestCard: CardTokenizer = async (card) => {
 const TOKENIZERS: Partial<Record<Health['cards'], CardTokenizer>> = { test: tokenizeTestCard };
 
 /** Undefined where the server takes no card that this app can turn into a token. */
-export const tokenizerFor = (health: Pick<Health, 'cards'> | undefined): CardTokenizer | undefined =>
-  health && TOKENIZERS[health.cards];
+export const tokenizerFor = (
+  health: Pick<Health, 'cards'> | undefined,
+): CardTokenizer | undefined => health && TOKENIZERS[health.cards];

@@ -93,7 +93,15 @@ export function InvoiceDetail({ record, load, back }: Props): ReactElement {
     >
       {check.status === 'broken' && <HistoryWarning problems={check.problems} />}
       {isDesktop ? (
-        <YardColumns main={figures} side={<>{standing}{facts}</>} />
+        <YardColumns
+          main={figures}
+          side={
+            <>
+              {standing}
+              {facts}
+            </>
+          }
+        />
       ) : (
         <>
           {standing}

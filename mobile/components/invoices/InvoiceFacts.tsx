@@ -54,10 +54,12 @@ export function InvoiceFacts({ invoice }: { invoice: Invoice }): ReactElement {
           text={invoice.customerName || 'No customer yet'}
           more={invoice.customerDetails}
         />
-        {(issuedOn ?? dueDate) && (<View className="flex-row flex-wrap gap-x-10 gap-y-4">
-          {issuedOn && <Fact label="Issued" text={formatDay(issuedOn)} />}
-          {dueDate && <Fact label="Due" text={formatDay(dueDate)} />}
-        </View>)}
+        {(issuedOn ?? dueDate) && (
+          <View className="flex-row flex-wrap gap-x-10 gap-y-4">
+            {issuedOn && <Fact label="Issued" text={formatDay(issuedOn)} />}
+            {dueDate && <Fact label="Due" text={formatDay(dueDate)} />}
+          </View>
+        )}
         {!!seller.howToPay && <Fact label="How to pay" text={seller.howToPay} />}
         {!!note && <Fact label="Note" text={note} />}
         <YardText variant="caption" color="faint">

@@ -54,7 +54,9 @@ export function useInvoiceActions(invoice: Invoice, onStart: StartTask): Invoice
     ...later,
     isDraft && { label: 'Edit', onPress: () => router.push(`/invoices/${invoice.id}/edit`) },
     // Offered while a card payment holds it up too, since its sheet says so.
-    manages && !whyNotCredit({ ...invoice, pending: 0 }) && opens('Give credit', { name: 'credit' }),
+    manages &&
+      !whyNotCredit({ ...invoice, pending: 0 }) &&
+      opens('Give credit', { name: 'credit' }),
     manages && invoice.state !== 'void' && opens('Void', { name: 'void' }),
   ].filter((action) => action !== false);
 

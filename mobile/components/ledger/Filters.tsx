@@ -75,7 +75,10 @@ interface PeriodProps {
 }
 
 export function PeriodFilter({ value, onChange, bounded }: PeriodProps): ReactElement {
-  const presets: Preset[] = [...presetsOn(useToday()), ...(bounded ? [] : [{ label: 'All dates' }])];
+  const presets: Preset[] = [
+    ...presetsOn(useToday()),
+    ...(bounded ? [] : [{ label: 'All dates' }]),
+  ];
   const { from, to } = value;
   return (
     <Filter title="Dates" text={(from ?? to) && describePeriod(value)}>

@@ -33,7 +33,12 @@ export function MonthsChart({ chart: { months, currency } }: { chart: MoneyChart
           </View>
         ))}
       </View>
-      <View accessible role="img" aria-label={`Collected: ${inWords.join(', ')}`} className="flex-row">
+      <View
+        accessible
+        role="img"
+        aria-label={`Collected: ${inWords.join(', ')}`}
+        className="flex-row"
+      >
         {months.map((month, index) => (
           <View
             key={month.month}

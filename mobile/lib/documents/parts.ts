@@ -73,7 +73,8 @@ export function sealBlock(seal: string | null, isBroken: boolean): Markup {
   const meaning = isBroken
     ? html`<b>The history did not match its seals when this was printed.</b>`
     : html`The same seal stands in the invoice’s history in Rigyard, which is tamper-evident.`;
-  if (seal === null && !isBroken) return html`<div class="seal keep">Not sent, so not sealed.</div>`;
+  if (seal === null && !isBroken)
+    return html`<div class="seal keep">Not sent, so not sealed.</div>`;
   return html`<div class="seal keep">
     <b>Seal ${shortSeal(seal ?? '')}</b> · ${meaning}
     <div class="code">${seal ?? ''}</div>
