@@ -1,4 +1,30 @@
 import { Module } from '@nestjs/common';
+import { BillingModule } from '../billing/billing.module';
+import { MachinesModule } from '../machines/machines.module';
+import { BookingsController } from './bookings.controller';
+import { BookingsRepository } from './bookings.repository';
+import { BookingsService } from './bookings.service';
+import { RentalProgressService } from './rental-progress.service';
+import { RentalRequestsService } from './rental-requests.service';
+import { RentalStepsService } from './rental-steps.service';
+import { RentalsController } from './rentals.controller';
+import { RentalsListener } from './rentals.listener';
+import { RentalsRepository } from './rentals.repository';
+import { RentalsService } from './rentals.service';
 
-@Module({})
+@Module({
+  imports: [MachinesModule, BillingModule],
+  controllers: [RentalsController, BookingsController],
+  providers: [
+    RentalsService,
+    RentalRequestsService,
+    RentalStepsService,
+    RentalProgressService,
+    RentalsListener,
+    RentalsRepository,
+    BookingsService,
+    BookingsRepository,
+  ],
+  exports: [BookingsService, RentalsService],
+})
 export class RentalsModule {}

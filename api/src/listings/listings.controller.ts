@@ -1,0 +1,22 @@
+import { Controller, Get, Param, Query } from '@nestjs/common';
+import { ListingQuery, type Listing, type ListingDetail, type Page } from '@rigyard/core';
+import { SignedIn } from '../common/access/access';
+import { Caller, type Actor } from '../common/access/actor';
+import { ListingsService } from './listings.service';
+
+@Controller('listings')
+export class ListingsController {
+  constructor(private readonly listings: ListingsService) {}
+
+  @Get()
+  @SignedIn()
+  list(@Query() query: ListingQuery): Promise<Page<Listing>> {
+    return this.listings.list(query);
+  }
+
+  @Get(':machineId')
+  @SignedIn()
+  get(@Caller() actor: Actor, @Param('machineId') machineId: string): Promise<ListingDetail> {
+    return this.listings.get(actor, machineId);
+  }
+}

@@ -1,0 +1,67 @@
+import { Injectable } from '@nestjs/common';
+import {
+  blockDateProblems,
+  can,
+  dateConflictMessage,
+  type Block,
+  type BookingCalendar,
+  type CreateBlockRequest,
+  type Day,
+  type DayRange,
+  type Page,
+  type PageQuery,
+} from '@rigyard/core';
+import type { BusinessActor } from '../common/access/actor';
+import { ApiError, invalid } from '../common/api-error';
+import { Clock } from '../common/clock';
+import { pageOf, windowOf } from '../common/paging';
+import { MachineStateService } from '../machines/machine-state.service';
+import { toBlock, toBookedDates, toBooking } from './booking.mapper';
+import { BookingsRepository } from './bookings.repository';
+
+@Injectable()
+export class BookingsService {
+  constructor(
+    private readonly bookings: BookingsRepository,
+    private readonly machines: MachineStateService,
+    private readonly clock: Clock,
+  ) {}
+
+  async calendar({ business, role }: BusinessActor, machineId: string): Promise<BookingCalendar> {
+    const today = this.clock.today(business.timeZone);
+    const rows = await this.bookings.fromToday(machineId, today);
+    return { today, bookings: rows.map((row) => toBooking(row, can(role, 'rentals.manage'))) };
+  }
+
+  async bookedDates(machineId: string, today: Day): Promise<DayRange[]> {
+    return (await this.bookings.fromToday(machineId, today)).map(toBookedDates);
+  }
+
+  async blocks(machineId: string, query: PageQuery): Promise<Page<Block>> {
+    const window = windowOf(query, 'whole');
+    return pageOf(
+      await this.bookings.blocks(machineId, window),
+      window,
+      ({ seq }): [number] => [seq],
+      toBlock,
+    );
+  }
+
+  async block(machineId: string, request: CreateBlockRequest): Promise<Block> {
+    const machine = await this.machines.lock(machineId);
+    const problems = blockDateProblems(request, machine.today);
+    if (problems) throw invalid(problems);
+    await this.requireFree(machine, request);
+    return toBlock(await this.bookings.add({ ...request, machineId, createdAt: this.clock.now() }));
+  }
+
+  unblock(id: string): Promise<void> {
+    return this.bookings.remove({ id });
+  }
+
+  /** The machine must be locked, so that the dates stay free until the transaction ends. */
+  async requireFree(machine: { id: string; today: Day }, dates: DayRange): Promise<void> {
+    const [clash] = await this.bookings.overlapping(machine.id, machine.today, dates);
+    if (clash) throw new ApiError('date_conflict', dateConflictMessage(clash));
+  }
+}

@@ -1,0 +1,107 @@
+import { Injectable } from '@nestjs/common';
+import {
+  formatMoney,
+  LIMITS,
+  OVER_AMOUNT_LIMIT,
+  rentalDateProblems,
+  rentalDays,
+  rentalTotals,
+  type CreateRentalRequest,
+  type Day,
+  type DayRange,
+  type Rental,
+  type RentalTerms,
+  type UpdateRentalRequest,
+} from '@rigyard/core';
+import type { Actor, BusinessActor } from '../common/access/actor';
+import { ApiError, invalid, notFound, notPermitted, wrongState } from '../common/api-error';
+import { Clock } from '../common/clock';
+import { dayToDate } from '../database/sql';
+import { MachineStateService } from '../machines/machine-state.service';
+import { BookingsService } from './bookings.service';
+import { RentalProgressService } from './rental-progress.service';
+import { toRental } from './rental.mapper';
+import { RentalsRepository } from './rentals.repository';
+import { RentalsService } from './rentals.service';
+
+function requireWithinLimits(terms: RentalTerms, today: Day): void {
+  const problems = rentalDateProblems(terms, today);
+  if (problems) throw invalid(problems);
+  if (rentalTotals(terms).total > LIMITS.amount) throw invalid({ endDate: OVER_AMOUNT_LIMIT });
+}
+
+const dateColumns = (dates: DayRange): { startDate: Date; endDate: Date; days: number } => ({
+  startDate: dayToDate(dates.startDate),
+  endDate: dayToDate(dates.endDate),
+  days: rentalDays(dates),
+});
+
+/** The renter's side: asking for a machine, and changing the request until it is decided. */
+@Injectable()
+export class RentalRequestsService {
+  constructor(
+    private readonly repository: RentalsRepository,
+    private readonly rentals: RentalsService,
+    private readonly progress: RentalProgressService,
+    private readonly bookings: BookingsService,
+    private readonly machines: MachineStateService,
+    private readonly clock: Clock,
+  ) {}
+
+  async create({ userId }: Actor, request: CreateRentalRequest): Promise<Rental> {
+    const { machineId, startDate, endDate, note, expectedTotal } = request;
+    const tax = await this.repository.lockTaxRateFor(machineId);
+    if (!tax) throw notFound('machine');
+    const machine = await this.machines.lock(machineId);
+    if (await this.repository.isMember(userId, machine.businessId)) {
+      throw notPermitted('You cannot rent a machine from your own business.');
+    }
+
+    const { dailyRate, deposit, currency, today } = machine;
+    const terms = { startDate, endDate, dailyRate, deposit, taxRatePct: tax.taxRatePct };
+    requireWithinLimits(terms, today);
+    if (!machine.listed || machine.status === 'archived') {
+      throw wrongState('This machine is not on the marketplace.');
+    }
+    await this.bookings.requireFree(machine, terms);
+    const { total } = rentalTotals(terms);
+    if (expectedTotal !== undefined && expectedTotal !== total) {
+      const message = `The price has changed: these dates now cost ${formatMoney(total, currency)}.`;
+      throw new ApiError('edit_conflict', message);
+    }
+
+    const now = this.clock.now();
+    const id = await this.repository.create({
+      ...terms,
+      ...dateColumns(terms),
+      machineId,
+      machineName: machine.name,
+      ownerBusinessId: machine.businessId,
+      renterUserId: userId,
+      currency,
+      note,
+      state: 'requested',
+      timeline: [{ state: 'requested', by: 'renter', at: now.toISOString() }],
+      createdAt: now,
+    });
+    const rental = await this.rentals.row(id);
+    await this.progress.tellOtherSide(rental, { side: 'renter', userId }, 'requested', note);
+    return toRental(rental, ['renter'], today);
+  }
+
+  async update(actor: BusinessActor, id: string, request: UpdateRentalRequest): Promise<Rental> {
+    const { rental, machine, mover } = await this.progress.begin(actor, id, 'edit');
+    const { machineId = machine.id, note, ...dates } = request;
+    if (machineId !== machine.id) {
+      throw invalid({ machineId: 'A request cannot move to another machine. Make a new one.' });
+    }
+    const changed = { ...rental, ...dates };
+    if (changed.startDate !== rental.startDate || changed.endDate !== rental.endDate) {
+      requireWithinLimits(changed, machine.today);
+      await this.bookings.requireFree(machine, changed);
+      await this.progress.tellOtherSide(changed, mover, 'changed');
+    }
+    await this.repository.update(id, { ...dateColumns(changed), note });
+    return this.rentals.get(actor, id);
+  }
+}

@@ -1,0 +1,112 @@
+import { Injectable } from '@nestjs/common';
+import {
+  can,
+  LIMITS,
+  OVER_AMOUNT_LIMIT,
+  totalsOf,
+  workOrderPermission,
+  type CreateWorkOrderRequest,
+  type UpdateWorkOrderRequest,
+  type WorkOrder,
+} from '@rigyard/core';
+import type { BusinessActor } from '../common/access/actor';
+import { invalid, notPermitted, wrongState } from '../common/api-error';
+import { Clock } from '../common/clock';
+import { Counters } from '../common/counters';
+import { Events } from '../common/events';
+import { Notice } from '../common/notice';
+import { dayToDate } from '../database/sql';
+import { MachineStateService } from '../machines/machine-state.service';
+import { WorkOrdersRepository } from './work-orders.repository';
+import { WorkOrdersService } from './work-orders.service';
+
+const toColumns = ({ dueDate, lines, ...rest }: UpdateWorkOrderRequest) => ({
+  ...rest,
+  dueDate: dueDate && dayToDate(dueDate),
+  lines: lines?.map((line) => ({ ...line })),
+});
+
+@Injectable()
+export class WorkOrderEditsService {
+  constructor(
+    private readonly repository: WorkOrdersRepository,
+    private readonly orders: WorkOrdersService,
+    private readonly machines: MachineStateService,
+    private readonly counters: Counters,
+    private readonly events: Events,
+    private readonly clock: Clock,
+  ) {}
+
+  async create(actor: BusinessActor, request: CreateWorkOrderRequest): Promise<WorkOrder> {
+    const businessId = actor.business.id;
+    await this.check(businessId, request);
+    await this.requireInFleet(request.machineId);
+    const { number } = await this.counters.next(businessId, 'WO');
+    const id = await this.repository.create({
+      ...toColumns(request),
+      machineId: request.machineId,
+      title: request.title,
+      businessId,
+      number,
+      state: 'open',
+      createdAt: this.clock.now(),
+    });
+    return this.tellAssignee(actor, await this.orders.get(actor, id));
+  }
+
+  async update(
+    actor: BusinessActor,
+    id: string,
+    request: UpdateWorkOrderRequest,
+  ): Promise<WorkOrder> {
+    const action = Object.keys(request).every((field) => field === 'lines') ? 'editLines' : 'edit';
+    if (!can(actor.role, workOrderPermission(action))) {
+      throw notPermitted('You can change only the lines and the state of a work order.');
+    }
+    await this.check(actor.business.id, request);
+    const { order } = await this.orders.begin(id, action);
+    if (request.machineId && request.machineId !== order.machineId) {
+      throw invalid({ machineId: 'A work order cannot move to another machine. Make a new one.' });
+    }
+    await this.repository.update(id, toColumns(request));
+    const updated = await this.orders.get(actor, id);
+    return updated.assigneeUserId === order.assigneeUserId
+      ? updated
+      : this.tellAssignee(actor, updated);
+  }
+
+  private async check(
+    businessId: string,
+    { machineId, assigneeUserId, lines }: UpdateWorkOrderRequest,
+  ): Promise<void> {
+    if (machineId && !(await this.repository.hasMachine(businessId, machineId))) {
+      throw invalid({ machineId: "Choose one of this business's machines." });
+    }
+    if (lines && totalsOf(lines, 0).subtotal > LIMITS.amount)
+      throw invalid({ lines: OVER_AMOUNT_LIMIT });
+    await this.repository.lockBilling(businessId);
+    if (assigneeUserId && !(await this.repository.holdMember(businessId, assigneeUserId))) {
+      throw invalid({ assigneeUserId: 'Choose a member of the team.' });
+    }
+  }
+
+  private async requireInFleet(machineId: string): Promise<void> {
+    const { status } = await this.machines.lock(machineId);
+    if (status === 'archived') throw wrongState('This machine is archived. Restore it first.');
+  }
+
+  private async tellAssignee({ userId }: BusinessActor, order: WorkOrder): Promise<WorkOrder> {
+    if (!order.assigneeUserId) return order;
+    await this.events.publish(
+      new Notice({
+        kind: 'workOrder',
+        to: { userId: order.assigneeUserId },
+        byUserId: userId,
+        title: `${order.number} is assigned to you`,
+        body: `${order.machine.name}: ${order.title}`,
+        link: `/work-orders/${order.id}`,
+      }),
+    );
+    return order;
+  }
+}
