@@ -23,7 +23,12 @@ export const toWorkOrder = (row: WorkOrderRow, role: Role | null, today: Day): W
   overdue:
     UNFINISHED_WORK_STATES.includes(row.state) && row.dueDate !== null && row.dueDate < today,
   state: row.state,
-  lines: row.lines,
+  lines: row.lines.map(({ kind, description, qty, unitPrice }) => ({
+    kind,
+    description,
+    qty,
+    unitPrice,
+  })),
   subtotal: totalsOf(row.lines, 0).subtotal,
   currency: row.currency,
   ...(can(role, 'money.manage') && { invoiceId: row.invoiceId, invoiced: row.invoiced }),
