@@ -386,7 +386,7 @@ describe('tidying up', () => {
 
   it('keeps an account with a running rental, and cancels the requests of one that goes', async () => {
     const leaver = await signUp(server);
-    const leave = () => leaver.delete('/me', { password: PASSWORD });
+    const leave = () => leaver.post('/me/delete', { password: PASSWORD });
     const approved = await rental('approved', march(10, 12), leaver);
     const request = await requestRental(leaver, machine, march(20, 21));
     expect(await refusal(leave())).toEqual([409, 'in_use']);

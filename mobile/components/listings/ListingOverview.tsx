@@ -22,8 +22,10 @@ export function ListingOverview({ listing }: { listing: ListingDetail }): ReactE
     <>
       <YardColumns
         main={
+          <PhotoGallery photos={listing.photos} category={listing.category} name={listing.name} />
+        }
+        side={
           <>
-            <PhotoGallery photos={listing.photos} category={listing.category} name={listing.name} />
             <YardCard>
               <YardFigure label="Daily rate" value={formatMoney(listing.dailyRate, currency)} />
               <YardDivider />
@@ -43,20 +45,21 @@ export function ListingOverview({ listing }: { listing: ListingDetail }): ReactE
             />
           </>
         }
-        side={
-          <>
-            <YardSection title="Booked dates">
-              <YardCard className="p-3">
-                <YardCalendar blocked={bookedDates} min={listing.today} />
-                {bookedDates.length === 0 && (
-                  <YardText variant="caption" className="text-center">
-                    Nothing is booked yet. Every day is free.
-                  </YardText>
-                )}
-              </YardCard>
-            </YardSection>
-          </>
+      />
+      <YardColumns
+        main={
+          <YardSection title="Booked dates">
+            <YardCard className="p-3">
+              <YardCalendar blocked={bookedDates} min={listing.today} />
+              {bookedDates.length === 0 && (
+                <YardText variant="caption" className="text-center">
+                  Nothing is booked yet. Every day is free.
+                </YardText>
+              )}
+            </YardCard>
+          </YardSection>
         }
+        side={null}
       />
     </>
   );

@@ -2,13 +2,13 @@ import {
   CURRENCIES,
   formatMoney,
   ListingQuery,
-  MACHINE_CATEGORIES,
   MACHINE_CATEGORY_LABELS,
   type ListingSort,
 } from '@rigyard/core';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useRequestForm, YardForm, YardMoneyField, YardSubmit } from '@/components/form';
+import { optionsOf } from '@/components/machines/options';
 import {
   YardButton,
   YardChoiceSheet,
@@ -17,17 +17,11 @@ import {
   YardSheet,
 } from '@/components/ui';
 
-const CATEGORIES = [
-  { value: undefined, label: 'All' },
-  ...MACHINE_CATEGORIES.map((value) => ({ value, label: MACHINE_CATEGORY_LABELS[value] })),
-];
+const CATEGORIES = [{ value: undefined, label: 'All' }, ...optionsOf(MACHINE_CATEGORY_LABELS)];
 
 const SORT_LABELS: Record<ListingSort, string> = { newest: 'Newest', rating: 'Best rated' };
 
-const SORTS = (['newest', 'rating'] as const).map((value) => ({
-  value,
-  label: SORT_LABELS[value],
-}));
+const SORTS = optionsOf(SORT_LABELS);
 
 const CURRENCY_OPTIONS = CURRENCIES.map(({ code, name }) => ({
   value: code,

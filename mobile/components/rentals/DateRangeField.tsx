@@ -21,9 +21,9 @@ export function clashProblems(
   return clash && { endDate: dateConflictMessage(clash) };
 }
 
-function describe(dates: DayRange | undefined): string {
+function describe(dates: DayRange | undefined, clashes: boolean): string {
   if (!dates) return 'Tap the first day, then the last.';
-  return `${formatDayRange(dates)} · ${countOf(rentalDays(dates), 'day')}`;
+  return `${formatDayRange(dates)} · ${clashes ? 'not free' : countOf(rentalDays(dates), 'day')}`;
 }
 
 /** Owns a form's `startDate` and `endDate`. */
@@ -38,17 +38,18 @@ export function DateRangeField({
   const end = useField('endDate');
   const dates: DayRange | undefined =
     start.value && end.value ? { startDate: start.value, endDate: end.value } : undefined;
-  const problem = (dates && clashProblems(dates, booked)?.endDate) ?? start.error ?? end.error;
+  const clash = dates && clashProblems(dates, booked)?.endDate;
+  const problem = clash ?? start.error ?? end.error;
   return (
     <>
       <YardCard className="gap-1 p-3">
         <YardText
           variant="strong"
-          color={dates ? 'ink' : 'muted'}
+          color={problem ? 'red' : dates ? 'ink' : 'muted'}
           aria-live="polite"
           className="border-b border-line pb-3 pt-1 text-center"
         >
-          {describe(dates)}
+          {describe(dates, !!clash)}
         </YardText>
         <YardCalendar
           range

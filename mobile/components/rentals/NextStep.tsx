@@ -1,8 +1,7 @@
 import { sideThatMay, type Rental } from '@rigyard/core';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
-import { YardButton } from '@/components/ui';
+import { YardButton, YardError, YardGrid } from '@/components/ui';
 import { useInvoiceRental, useRentalStep } from '@/hooks/rentals';
 import { CallOffButton } from './CallOffButton';
 import { HandOverForm } from './HandOverForm';
@@ -15,16 +14,21 @@ function Decision({ rental }: { rental: Rental }): ReactElement {
   const approve = useRentalStep(rental.id, 'approve');
   const { startDate, endDate, lapsed, clashing } = rental;
   return (
-    <View className="gap-3">
-      {!lapsed && !clashing && (
-        <WriteButton
-          label="Approve"
-          write={approve}
-          input={{ expectedDates: { startDate, endDate } }}
-        />
-      )}
-      <CallOffButton rental={rental} step="decline" />
-    </View>
+    <>
+      <YardError error={approve.failure} />
+      <YardGrid minWidth={120}>
+        <CallOffButton rental={rental} step="decline" />
+        {!lapsed && !clashing && (
+          <YardButton
+            label="Approve"
+            busy={approve.isPending}
+            onPress={() =>
+              void approve.run({ expectedDates: { startDate, endDate } }).catch(() => undefined)
+            }
+          />
+        )}
+      </YardGrid>
+    </>
   );
 }
 

@@ -3,7 +3,6 @@ import {
   formatHours,
   formatMoney,
   MAINTENANCE_TYPE_LABELS,
-  MAINTENANCE_TYPES,
   METER_DECIMALS,
   type WorkOrder,
 } from '@rigyard/core';
@@ -17,12 +16,13 @@ import {
   YardSubmit,
 } from '@/components/form';
 import { MeterQuestion } from '@/components/machines/MeterQuestion';
+import { optionsOf } from '@/components/machines/options';
 import { YardText } from '@/components/ui';
 import { useMeterQuestion } from '@/hooks/use-meter-question';
 import { useToday } from '@/hooks/use-session';
 import { useCompleteWorkOrder } from '@/hooks/work-orders';
 
-const TYPES = MAINTENANCE_TYPES.map((value) => ({ value, label: MAINTENANCE_TYPE_LABELS[value] }));
+const TYPES = optionsOf(MAINTENANCE_TYPE_LABELS);
 
 export function CompleteForm({
   order,
@@ -51,7 +51,11 @@ export function CompleteForm({
         label="Hour meter"
         unit="h"
         decimals={METER_DECIMALS}
-        hint={`Optional. It now shows ${formatHours(order.machine.hourMeter)}.`}
+        hint={
+          order.machine.hourMeter > 0
+            ? `Optional. Last read at ${formatHours(order.machine.hourMeter)}.`
+            : 'Optional.'
+        }
       />
       <YardDateField name="nextDueDate" label="Next due date" min={today} clearable />
       <YardDecimalField

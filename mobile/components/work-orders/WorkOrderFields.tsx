@@ -1,4 +1,4 @@
-import { WORK_LINE_KIND_LABELS, WORK_LINE_KINDS } from '@rigyard/core';
+import { WORK_LINE_KIND_LABELS } from '@rigyard/core';
 import type { ReactElement } from 'react';
 import {
   useField,
@@ -7,16 +7,17 @@ import {
   YardSelectField,
   YardTextField,
 } from '@/components/form';
+import { optionsOf } from '@/components/machines/options';
 import { YardSegments } from '@/components/ui';
 import { useAssignees } from './use-assignees';
 
-const KINDS = WORK_LINE_KINDS.map((value) => ({ value, label: WORK_LINE_KIND_LABELS[value] }));
+const KINDS = optionsOf(WORK_LINE_KIND_LABELS);
 
 export function JobFields(): ReactElement {
   return (
     <>
       <YardTextField name="title" label="Title" placeholder="What needs doing" />
-      <YardTextField name="description" label="Details" multiline />
+      <YardTextField name="description" label="Job description" multiline />
       <YardSelectField
         name="assigneeUserId"
         label="Assignee"

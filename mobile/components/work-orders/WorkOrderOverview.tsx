@@ -71,7 +71,7 @@ export function WorkOrderOverview({
                 title={machine.name}
                 subtitle={[
                   machine.serial && `Serial ${machine.serial}`,
-                  formatHours(machine.hourMeter),
+                  machine.hourMeter > 0 && formatHours(machine.hourMeter),
                 ]
                   .filter(Boolean)
                   .join(' · ')}
