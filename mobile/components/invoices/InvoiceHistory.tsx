@@ -15,14 +15,8 @@ import {
 } from '@rigyard/core';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import {
-  YardButton,
-  YardCard,
-  YardChip,
-  YardSection,
-  YardText,
-  YardTimeline,
-} from '@/components/ui';
+import { NameAndAmount } from '@/components/ledger/NameAndAmount';
+import { YardButton, YardCard, YardChip, YardDot, YardSection, YardText } from '@/components/ui';
 import type { Tone } from '@/constants/theme';
 import { useInvoiceRoles } from '@/hooks/invoices';
 import { describeMovement, joined } from '@/lib/money-words';
@@ -43,7 +37,7 @@ interface Props {
   onStart: StartTask;
 }
 
-function EntryBody({ invoice, entry, onStart }: Props & { entry: HistoryEntry }): ReactElement {
+function Entry({ invoice, entry, onStart }: Props & { entry: HistoryEntry }): ReactElement {
   const { kind, date, createdAt, deposit, cardRefund } = entry;
   const { manages } = useInvoiceRoles(invoice);
   const money = (amount: number): string => formatMoney(amount, invoice.currency);
@@ -60,6 +54,14 @@ function EntryBody({ invoice, entry, onStart }: Props & { entry: HistoryEntry })
   return (
     <View className="gap-2">
       <View className="gap-0.5">
+        <NameAndAmount
+          name={describeMovement(entry)}
+          amount={owedBy(entry)}
+          currency={invoice.currency}
+        />
+        <YardText variant="caption">
+          {joined(entry.actorName, formatInstant(createdAt, invoice.timeZone))}
+        </YardText>
         {!!remarks && <YardText variant="caption">{remarks}</YardText>}
         {!!entry.reason && <YardText>{entry.reason}</YardText>}
         {entry.testCard && (
@@ -124,19 +126,24 @@ export function InvoiceHistory({
   entries,
   onStart,
 }: Props & { entries: HistoryEntry[] }): ReactElement {
-  const steps = entries.map((entry) => ({
-    title: describeMovement(entry),
-    detail: joined(entry.actorName, formatInstant(entry.createdAt, invoice.timeZone)),
-    tone: TONES[entry.kind],
-    right: formatMoney(owedBy(entry), invoice.currency),
-    body: <EntryBody invoice={invoice} entry={entry} onStart={onStart} />,
-  }));
   return (
     <YardSection title="Transaction history">
       <View testID="history">
         <YardCard>
           {entries.length > 0 ? (
-            <YardTimeline steps={steps} />
+            <View role="list">
+              {entries.map((entry, index) => (
+                <View key={index} role="listitem" className="flex-row gap-3">
+                  <View className="items-center gap-1.5 pt-[7px]">
+                    <YardDot tone={TONES[entry.kind]} />
+                    {index < entries.length - 1 && <View className="w-px flex-1 bg-outline/50" />}
+                  </View>
+                  <View className={`flex-1 ${index < entries.length - 1 ? 'pb-5' : 'pb-0'}`}>
+                    <Entry invoice={invoice} entry={entry} onStart={onStart} />
+                  </View>
+                </View>
+              ))}
+            </View>
           ) : (
             <YardText color="muted">The history starts when an invoice is sent.</YardText>
           )}
