@@ -3,9 +3,10 @@ import {
   isInvoiceOverdue,
   type Day,
   type Invoice,
+  type InvoiceLink,
   type InvoiceSummary,
 } from '@rigyard/core';
-import type { InvoiceDetailRow, InvoiceRow } from './invoices.repository';
+import type { InvoiceDetailRow, InvoiceRow, LinkRow } from './invoices.repository';
 
 export const toInvoiceSummary = (row: InvoiceRow, today: Day): InvoiceSummary => ({
   id: row.id,
@@ -33,7 +34,13 @@ export const toInvoiceSummary = (row: InvoiceRow, today: Day): InvoiceSummary =>
   issuedOn: row.issuedOn,
 });
 
-export const toInvoice = (row: InvoiceDetailRow, today: Day): Invoice =>
+const toLink = (link: LinkRow | null, customerUserId?: string): InvoiceLink | null =>
+  link && (!customerUserId || link.sentTo === customerUserId)
+    ? { id: link.id, number: link.number }
+    : null;
+
+/** Both sides get the same answer, except that a customer is linked only to what they may open. */
+export const toInvoice = (row: InvoiceDetailRow, today: Day, customerUserId?: string): Invoice =>
   Object.assign(toInvoiceSummary(row, today), {
     lines: row.lines,
     note: row.note,
@@ -43,8 +50,8 @@ export const toInvoice = (row: InvoiceDetailRow, today: Day): Invoice =>
     timeZone: row.timeZone,
     creditedSubtotal: row.creditedSubtotal,
     payments: row.payments,
-    replaces: row.replaces,
-    replacedBy: row.replacedBy && { id: row.replacedBy.id, number: row.replacedBy.number },
+    replaces: toLink(row.replaces, customerUserId),
+    replacedBy: toLink(row.replacedBy, customerUserId),
     voidedAt: row.voidedAt,
     voidReason: row.voidReason,
     seal: row.seal,

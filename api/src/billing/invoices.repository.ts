@@ -11,8 +11,14 @@ export type InvoiceRow = Omit<InvoiceSummary, Derived> & { seq: number; timeZone
 /** Read under its lock, which every change to an invoice, its payments or its history holds. */
 export type LockedInvoice = InvoiceRow & Pick<Invoice, 'creditedSubtotal' | 'seal' | 'entryCount'>;
 
+export interface LinkRow extends InvoiceLink {
+  /** The account that may open it as its customer. */
+  sentTo: string | null;
+}
+
 export interface InvoiceDetailRow extends LockedInvoice, Omit<Invoice, Derived> {
-  replacedBy: (InvoiceLink & { sent: boolean }) | null;
+  replaces: LinkRow | null;
+  replacedBy: LinkRow | null;
 }
 
 export type DraftContent = Totals &
@@ -40,16 +46,17 @@ const contentValues = (draft: DraftContent): Sql => sql`${draft.customerUserId},
   ${JSON.stringify(draft.lines)}, ${draft.note}, ${draft.subtotal}, ${draft.taxRatePct},
   ${draft.tax}, ${draft.total}, ${draft.dueDate}`;
 
+const LINK = sql`json_build_object('id', id, 'number', number,
+  'sentTo', CASE WHEN issued_at IS NOT NULL THEN customer_user_id END)`;
+
 // One statement, so that the figures and the payments are of the same moment.
 const DETAILS = sql`
   SELECT ${INVOICE_COLUMNS}, ${CHAIN_COLUMNS}, i.lines, i.note,
     i.customer_details AS "customerDetails", i.customer_key AS "customerKey",
     coalesce(i.seller, ${SELLER_TODAY}) AS seller, i.voided_at AS "voidedAt",
     i.void_reason AS "voidReason", i.created_at AS "createdAt",
-    (SELECT json_build_object('id', id, 'number', number)
-     FROM invoices WHERE id = i.replaces_id) AS replaces,
-    (SELECT json_build_object('id', id, 'number', number, 'sent', issued_at IS NOT NULL)
-     FROM invoices WHERE replaces_id = i.id AND i.state = 'void') AS "replacedBy",
+    (SELECT ${LINK} FROM invoices WHERE id = i.replaces_id) AS replaces,
+    (SELECT ${LINK} FROM invoices WHERE replaces_id = i.id AND i.state = 'void') AS "replacedBy",
     array_to_json(ARRAY(
       SELECT (SELECT row_to_json(payment) FROM (SELECT ${PAYMENT_COLUMNS}) payment)
       FROM payments p WHERE p.invoice_id = i.id ORDER BY p.seq DESC)) AS payments

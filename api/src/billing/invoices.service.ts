@@ -26,11 +26,10 @@ export class InvoicesService {
     private readonly clock: Clock,
   ) {}
 
-  /** Both sides get the same answer, except that a customer is not pointed to an unsent draft. */
   async get(id: string, reader?: BusinessActor): Promise<Invoice> {
     const row = await this.invoices.detail(id);
-    if (reader && !can(reader.role, 'money.manage') && !row.replacedBy?.sent) row.replacedBy = null;
-    return toInvoice(row, this.clock.today(row.timeZone));
+    const asCustomer = reader && !can(reader.role, 'money.manage') ? reader.userId : undefined;
+    return toInvoice(row, this.clock.today(row.timeZone), asCustomer);
   }
 
   async send(actor: Actor, id: string): Promise<Invoice> {

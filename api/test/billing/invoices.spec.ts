@@ -99,6 +99,8 @@ describe('who sees what', () => {
     expect(await refusal(customer.get(`/invoices/${draft.id}/history`))).toEqual(FORBIDDEN);
     expect(await allItems(customer, '/invoices')).toEqual([]);
     expect((await summaryOf(owner)).invoiced).toBe(0);
+    const sent = await ok(act(owner, await ok(act(owner, draft, 'reissue')), 'send'));
+    expect([sent.replaces.id, (await reload(customer, sent)).replaces]).toEqual([draft.id, null]);
   });
 
   it('lets a customer read but not correct, and keeps everyone else out', async () => {
