@@ -40,7 +40,7 @@ export class MembershipsController {
   }
 
   @Post('businesses/:businessId/close')
-  @InBusiness('business.manage')
+  @InBusiness('business.close')
   close(@Caller() actor: BusinessActor): Promise<void> {
     return this.memberships.closeBusiness(actor);
   }

@@ -1,5 +1,6 @@
 import { Injectable } from '@nestjs/common';
 import {
+  can,
   ROLES,
   rolesManagedBy,
   type ChangeRoleRequest,
@@ -97,7 +98,7 @@ export class MembershipsService {
   /** Everyone leaves. The records stay, since customers keep their invoices. */
   async closeBusiness({ business, userId }: BusinessActor): Promise<void> {
     const { caller } = await this.lockTeam(business.id, userId);
-    if (caller.role !== 'owner') throw notPermitted('Only an owner can close the business.');
+    if (!can(caller.role, 'business.close')) throw notPermitted();
     await this.businesses.requireWoundUp(business.id);
     await this.memberships.removeAll(business.id);
   }

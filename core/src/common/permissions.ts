@@ -7,6 +7,7 @@ const OFFICE = ['owner', 'manager'] as const;
 const ROLES_BY_PERMISSION = {
   'business.view': ROLES,
   'business.manage': OFFICE,
+  'business.close': ['owner'],
   'team.manage': OFFICE,
   'machines.view': [...OFFICE, 'operator'],
   'machines.manage': OFFICE,

@@ -10,8 +10,18 @@ import {
   YardSubmit,
   YardTextField,
 } from '@/components/form';
-import { YardButton, YardLink, YardScreen, YardText } from '@/components/ui';
+import { YardButton, YardLink, YardMachinePhoto, YardScreen, YardText } from '@/components/ui';
 import { signInWithPassword } from '@/hooks/sign-in';
+
+function Fleet(): ReactElement {
+  return (
+    <View className="flex-row gap-3 py-2">
+      {(['excavator', 'crane', 'loader'] as const).map((category) => (
+        <YardMachinePhoto key={category} category={category} className="h-28 flex-1 rounded-card" />
+      ))}
+    </View>
+  );
+}
 
 export default function SignInScreen(): ReactElement {
   const form = useRequestForm({ model: SignInRequest, onSubmit: signInWithPassword });
@@ -23,6 +33,7 @@ export default function SignInScreen(): ReactElement {
         title="Sign in"
         subtitle="Keep your machines, rent them out and get paid. Or find one for the job."
       >
+        <Fleet />
         <ArrivalNotice />
         <YardTextField name="email" kind="email" label="Email" />
         <YardPasswordField name="password" label="Password" />

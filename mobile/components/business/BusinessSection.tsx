@@ -41,7 +41,7 @@ export function BusinessSection(): ReactElement {
             onPress={() => setAsked({ to: 'leave', business })}
           />
         )}
-        {business && role === 'owner' && (
+        {business && can('business.close') && (
           <YardRow
             plain
             title="Close this business"

@@ -1,0 +1,164 @@
+const OFFICE = ['owner', 'manager'];
+const TEAM = [...OFFICE, 'mechanic', 'operator', 'unassigned'];
+const SIGNED_IN = [...TEAM, 'customer', 'rival', 'removed'];
+
+/** `unassigned` is a mechanic with no work, `rival` owns another business, `removed` was a manager. */
+export const CALLERS = [...SIGNED_IN, 'nobody'];
+
+const BY_CALLERS: [string[], string][] = [
+  [
+    CALLERS,
+    `GET /health
+     GET /photos/:photo
+     POST /auth/sign-up
+     POST /auth/sign-in
+     POST /auth/phone/request
+     POST /auth/phone/verify
+     POST /auth/password/request
+     POST /auth/password/reset`,
+  ],
+  [
+    SIGNED_IN,
+    `POST /auth/sign-out
+     GET,PATCH /me
+     PUT /me/password
+     PUT /me/email
+     PUT,DELETE /me/phone
+     POST /me/delete
+     POST /businesses
+     POST /memberships/accept
+     GET /notifications
+     POST /notifications/read
+     GET,PATCH /notification-settings
+     GET /places?q=Leeds
+     GET /places/map?latitude=53.8&longitude=-1.5
+     GET /listings
+     GET /listings/:machine
+     GET,POST /rentals
+     GET /invoices
+     GET /invoice-totals
+     GET /ledger
+     GET /ledger-totals
+     GET /ratings/:rating
+     GET /machines/:machine/ratings
+     GET /businesses/:business/ratings`,
+  ],
+  [
+    TEAM,
+    `GET /businesses/:business
+     POST /businesses/:business/leave
+     GET /businesses/:business/work-orders`,
+  ],
+  [
+    [...OFFICE, 'operator'],
+    `GET /businesses/:business/machines
+     GET /businesses/:business/machines.csv
+     GET /businesses/:business/machine-labels
+     GET /businesses/:business/maintenance-due
+     GET /machines/:machine
+     GET /machines/:machine/history
+     GET /machines/:machine/figures
+     GET /machines/:machine/readings
+     GET /machines/:machine/maintenance
+     GET /machines/:machine/bookings
+     GET /machines/:machine/blocks
+     GET /maintenance/:maintenance
+     GET /work-orders/:operatorsOrder`,
+  ],
+  [
+    [...OFFICE, 'mechanic'],
+    `GET /memberships/:mechanicsMembership
+     GET,PATCH /work-orders/:mechanicsOrder
+     POST /work-orders/:mechanicsOrder/start
+     POST /work-orders/:mechanicsOrder/complete
+     POST /work-orders/:mechanicsOrder/cancel`,
+  ],
+  [
+    OFFICE,
+    `PATCH /businesses/:business
+     GET /businesses/:business/dashboard
+     GET,POST /businesses/:business/memberships
+     PATCH,DELETE /memberships/:mechanicsMembership
+     POST /businesses/:business/machines
+     POST /businesses/:business/machines/import
+     GET /businesses/:business/machines-template.csv
+     GET /businesses/:business/machine-hints
+     PATCH,DELETE /machines/:machine
+     POST /machines/:machine/archive
+     POST /machines/:machine/restore
+     POST,PUT /machines/:machine/photos
+     DELETE /machines/:machine/photos/:photo
+     POST /machines/:machine/maintenance
+     PATCH,DELETE /maintenance/:maintenance
+     DELETE /readings/:reading
+     POST /machines/:machine/blocks
+     DELETE /blocks/:block
+     GET /businesses/:business/rentals
+     POST /rentals/:rental/approve
+     POST /rentals/:rental/decline
+     POST /rentals/:rental/check-out
+     POST /rentals/:rental/return
+     POST /rentals/:rental/generate-invoice
+     POST /businesses/:business/work-orders
+     POST /machines/:machine/take-out-of-service
+     DELETE /work-orders/:mechanicsOrder
+     POST /work-orders/:mechanicsOrder/generate-invoice
+     POST /work-orders/:mechanicsOrder/archive
+     POST /work-orders/:mechanicsOrder/restore
+     PATCH /work-orders/:operatorsOrder
+     POST /work-orders/:operatorsOrder/start
+     POST /work-orders/:operatorsOrder/complete
+     POST /work-orders/:operatorsOrder/cancel
+     GET,POST /businesses/:business/invoices
+     GET /businesses/:business/invoices.csv
+     GET /businesses/:business/invoice-totals
+     GET /businesses/:business/customers
+     GET /businesses/:business/linkable-customers
+     GET /invoices/:draft
+     GET /invoices/:draft/history
+     GET /invoices/:draft/payments
+     PATCH /invoices/:invoice
+     POST /invoices/:invoice/send
+     POST /invoices/:invoice/void
+     POST /invoices/:invoice/reissue
+     POST /invoices/:invoice/payments
+     POST /invoices/:invoice/credits
+     POST /invoices/:invoice/settle-deposit
+     POST /payments/:payment/reverse
+     GET /businesses/:business/ledger
+     GET /businesses/:business/ledger.csv
+     GET /businesses/:business/ledger-totals
+     GET /businesses/:business/money-summary
+     GET /businesses/:business/money-chart
+     GET /businesses/:business/ageing
+     GET /businesses/:business/statement?customer=:customerKey
+     PUT /ratings/:rating/reply`,
+  ],
+  [['owner'], `POST /businesses/:business/close`],
+  [
+    [...OFFICE, 'customer'],
+    `GET /rentals/:rental
+     POST /rentals/:rental/cancel
+     POST /rentals/:rental/archive
+     POST /rentals/:rental/restore
+     GET /invoices/:invoice
+     GET /invoices/:invoice/history
+     GET /invoices/:invoice/payments
+     GET /payments/:payment`,
+  ],
+  [
+    ['customer'],
+    `PATCH,DELETE /rentals/:rental
+     POST /invoices/:invoice/card-payments
+     POST /rentals/:rental/rating
+     PATCH,DELETE /ratings/:rating`,
+  ],
+];
+
+/** Who may use each route. It is written from the roles' rules, apart from the routes' own decorators. */
+export const ROUTES = BY_CALLERS.flatMap(([allowed, lines]) =>
+  lines.split('\n').flatMap((line) => {
+    const [methods, path] = line.trim().split(' ');
+    return methods.split(',').map((method) => ({ method, path, allowed }));
+  }),
+);
