@@ -86,6 +86,7 @@ export class AccountService {
       }
       await this.update(id, { ...EMPTIED, deletedAt: this.clock.now() });
       await this.accounts.endSessionsOf(id);
+      await this.accounts.forgetRequestsOf(id);
     });
   }
 

@@ -47,6 +47,11 @@ export class AuthRepository {
     return session?.id;
   }
 
+  /** The answers kept for its repeated requests quote the account's name and addresses. */
+  async forgetRequestsOf(userId: string): Promise<void> {
+    await this.db.rows(sql`DELETE FROM idempotency_keys WHERE user_id = ${userId}`);
+  }
+
   async endSession(id: string): Promise<void> {
     await this.db.prisma.session.deleteMany({ where: { id } });
   }

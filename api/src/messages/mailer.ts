@@ -1,3 +1,4 @@
+import { setTimeout } from 'node:timers/promises';
 import { Injectable, type OnModuleDestroy } from '@nestjs/common';
 import type { Delivery } from '@rigyard/core';
 import { createTransport, type Transporter } from 'nodemailer';
@@ -14,6 +15,7 @@ export interface Mail {
 }
 
 const TIMEOUT_MS = 10_000;
+const STOP_WAIT_MS = 3000;
 
 @Injectable()
 export class Mailer implements OnModuleDestroy {
@@ -45,8 +47,9 @@ export class Mailer implements OnModuleDestroy {
     this.db.afterCommit(() => this.send(mail));
   }
 
+  /** A queue behind a silent mail server must not keep the server from stopping. */
   async onModuleDestroy(): Promise<void> {
-    await this.db.settled();
+    await Promise.race([this.db.settled(), setTimeout(STOP_WAIT_MS, null, { ref: false })]);
     this.transport?.close();
   }
 

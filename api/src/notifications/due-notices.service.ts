@@ -28,11 +28,11 @@ function wordsFor(due: Due[]): Pick<NoticeContent, 'title' | 'body' | 'link'> {
   const lines = due
     .slice(0, MOST_NAMED)
     .map(({ plan, item }) => `${plan.machineName}: ${describeDue(item)}`);
-  if (due.length > MOST_NAMED) lines.push(`and ${due.length - MOST_NAMED} more`);
+  if (due.length > MOST_NAMED) lines.push(`And ${due.length - MOST_NAMED} more`);
   const only = due.length === 1 ? due[0] : undefined;
   return {
     title: only ? 'Maintenance is due' : `${due.length} maintenance jobs are due`,
-    body: lines.join('\n'),
+    body: lines.join('.\n') + '.',
     link: only ? `/machines/${only.plan.machineId}/maintenance` : '/machines/due',
   };
 }

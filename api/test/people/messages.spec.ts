@@ -142,12 +142,12 @@ describe('a live server with mail and texts', () => {
     };
     await addMaintenance(owner, machine, { date: '2027-03-01', nextDueDate: '2027-03-25' });
     expect(await bodiesAt('2027-03-11T05:59:00Z')).toEqual([]);
-    const first = 'Mini digger: Service due in 14 days';
+    const first = 'Mini digger: Service due in 14 days.';
     expect(await bodiesAt('2027-03-11T06:00:00Z')).toEqual([first]);
     expect(await bodiesAt('2027-03-30T12:00:00Z')).toEqual([first]);
 
     await addMaintenance(owner, machine, { date: '2027-03-29', hourMeter: 100, nextDueHours: 120 });
-    const both = ['Mini digger: Service due in 20 h', first];
+    const both = ['Mini digger: Service due in 20 h.', first];
     expect(await bodiesAt('2027-03-30T13:00:00Z')).toEqual(both);
     await ok(owner.patch(`/machines/${machine.id}`, { hourMeter: 105 }));
     expect(await bodiesAt('2027-03-30T14:00:00Z')).toEqual(both);
