@@ -36,7 +36,7 @@ export function CodeInput({ onFilled }: { onFilled?: () => void }): ReactElement
         onSubmitEditing={submitOnEnter}
         rootStyle={{ gap: 8, maxWidth: 400 }}
         // Safari zooms in on a field with smaller text.
-        textInputStyle={{ fontSize: 16 }}
+        textInputStyle={{ fontSize: 16, color: 'transparent' }}
         renderCell={({ index, symbol, isFocused }) => (
           <View
             key={index}
