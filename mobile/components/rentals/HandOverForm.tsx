@@ -2,9 +2,7 @@ import {
   countOf,
   dayIn,
   formatDay,
-  formatHours,
   formatMoney,
-  METER_DECIMALS,
   rentalTotals,
   ReturnRequest,
   type Rental,
@@ -13,7 +11,6 @@ import type { ReactElement } from 'react';
 import {
   useFieldValue,
   useRequestForm,
-  YardDecimalField,
   YardForm,
   YardSubmit,
   YardToggleField,
@@ -23,6 +20,7 @@ import { YardMoneyRow, YardNotice } from '@/components/ui';
 import { useMachine } from '@/hooks/machines';
 import { useRentalStep } from '@/hooks/rentals';
 import { useMeterQuestion } from '@/hooks/use-meter-question';
+import { MeterField } from './MeterField';
 
 interface Props {
   rental: Rental;
@@ -55,17 +53,7 @@ export function HandOverForm({ rental, step, onDone }: Props): ReactElement {
           message={`The rental starts on ${formatDay(rental.startDate)}. Checking out now books the days until then too.`}
         />
       )}
-      <YardDecimalField
-        name="hourMeter"
-        label="Hour meter"
-        unit="h"
-        decimals={METER_DECIMALS}
-        hint={
-          machine?.meterReadOn
-            ? `Optional. Last read at ${formatHours(machine.hourMeter)}.`
-            : 'Optional.'
-        }
-      />
+      <MeterField lastRead={machine?.hourMeter} />
       <MeterQuestion question={meter.question} />
       {isReturn && extraDays > 0 && (
         <YardToggleField

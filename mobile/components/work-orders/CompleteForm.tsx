@@ -1,6 +1,5 @@
 import {
   CompleteWorkOrderRequest,
-  formatHours,
   formatMoney,
   MAINTENANCE_TYPE_LABELS,
   METER_DECIMALS,
@@ -17,6 +16,7 @@ import {
 } from '@/components/form';
 import { MeterQuestion } from '@/components/machines/MeterQuestion';
 import { optionsOf } from '@/components/machines/options';
+import { MeterField } from '@/components/rentals/MeterField';
 import { YardText } from '@/components/ui';
 import { useMeterQuestion } from '@/hooks/use-meter-question';
 import { useToday } from '@/hooks/use-session';
@@ -46,17 +46,7 @@ export function CompleteForm({
     <YardForm form={form}>
       <YardText color="muted">{`This adds a maintenance record of ${formatMoney(order.subtotal, order.currency)} to ${order.machine.name}.`}</YardText>
       <YardSelectField name="type" label="Type" options={TYPES} />
-      <YardDecimalField
-        name="hourMeter"
-        label="Hour meter"
-        unit="h"
-        decimals={METER_DECIMALS}
-        hint={
-          order.machine.hourMeter > 0
-            ? `Optional. Last read at ${formatHours(order.machine.hourMeter)}.`
-            : 'Optional.'
-        }
-      />
+      <MeterField lastRead={order.machine.hourMeter} />
       <YardDateField name="nextDueDate" label="Next due date" min={today} clearable />
       <YardDecimalField
         name="nextDueHours"
