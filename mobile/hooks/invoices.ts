@@ -1,6 +1,7 @@
 import {
   can,
   dayIn,
+  diffEdit,
   type ByCurrency,
   type CreateInvoiceRequest,
   type CreditRequest,
@@ -11,11 +12,12 @@ import {
   type InvoiceTotals,
   type LinkableCustomer,
   type SettleDepositRequest,
-  type UpdateInvoiceRequest,
   type VoidInvoiceRequest,
 } from '@rigyard/core';
+import { replaceEqualDeep } from '@tanstack/react-query';
 import { getCheckedInvoice, type CheckedInvoice } from '@/api/checked-invoice';
 import * as invoices from '@/api/invoices';
+import { alreadyDone } from '@/lib/already-done';
 import { useEachMinute } from './use-each-minute';
 import { usePagedList, type PagedList } from './use-paged-list';
 import { useRecord, type Loaded } from './use-record';
@@ -98,8 +100,15 @@ export const useInvoiceToday = ({ timeZone }: Invoice): Day =>
 export const useCreateInvoice = (businessId: string): Write<CreateInvoiceRequest, Invoice> =>
   useWrite((draft) => invoices.createInvoice(businessId, draft));
 
-export const useUpdateInvoice = (id: string): Write<UpdateInvoiceRequest, Invoice> =>
-  useWrite((changes) => invoices.updateInvoice(id, changes));
+/** Sends only what differs from the draft as it was opened, so a colleague's other edits stand. */
+export const useUpdateInvoice = (opened: Invoice): Write<CreateInvoiceRequest, Invoice> =>
+  useWrite((edited) => {
+    const lines = replaceEqualDeep(
+      opened.lines,
+      edited.lines.map((line) => ({ ...line })),
+    );
+    return invoices.updateInvoice(opened.id, diffEdit(opened, { ...edited, lines }).changes);
+  });
 
 export const useSendInvoice = (id: string): Write<void, Invoice> =>
   useWrite(() => invoices.sendInvoice(id));
@@ -110,8 +119,12 @@ export const useVoidInvoice = (id: string): Write<VoidInvoiceRequest, Invoice> =
 export const useReissueInvoice = (id: string): Write<void, Invoice> =>
   useWrite(() => invoices.reissueInvoice(id));
 
-export const useCreditInvoice = (id: string): Write<CreditRequest, Invoice> =>
-  useWrite((request) => invoices.creditInvoice(id, request));
+/** `opened` is the invoice as it was when the form opened. */
+export const useCreditInvoice = (opened: Invoice): Write<CreditRequest> =>
+  useWrite(async (request) => {
+    const { entryCount } = await invoices.creditInvoice(opened.id, request);
+    if (entryCount <= opened.entryCount) throw alreadyDone('credit');
+  });
 
 export const useSettleDeposit = (id: string): Write<SettleDepositRequest, Invoice> =>
   useWrite((request) => invoices.settleDeposit(id, request));

@@ -9,24 +9,15 @@ import type {
 import { payingWith } from '@/api/card-payments';
 import { recordPayment, reversePayment } from '@/api/payments';
 import { fetchRental } from '@/api/rentals';
+import { alreadyDone } from '@/lib/already-done';
 import { tokenizerFor } from '@/lib/card-tokens';
 import { ApiFailure } from '@/lib/failure';
 import { useWrite, type Write } from './use-write';
 
-/**
- * A request whose reply was lost keeps its key, so the same request from a later form is answered
- * with the old payment. It may be a retry or a second payment, and only the person knows which.
- */
 function unlessSeenOn(opened: Invoice, payment: Payment): Payment {
-  if (payment.status === 'failed' || !opened.payments.some(({ id }) => id === payment.id)) {
-    return payment;
-  }
-  throw new ApiFailure({
-    code: 'already_exists',
-    message:
-      'This payment went through earlier and is on the invoice, so nothing was added. ' +
-      'If you mean a second one, confirm again.',
-  });
+  const wasSeen = opened.payments.some(({ id }) => id === payment.id);
+  if (wasSeen && payment.status !== 'failed') throw alreadyDone('payment');
+  return payment;
 }
 
 /** `opened` is the invoice as it was when the form opened. */

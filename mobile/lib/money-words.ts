@@ -13,7 +13,7 @@ import {
   type Statement,
 } from '@rigyard/core';
 
-/** Wording that the screens and the printed documents share. */
+// Wording that the screens and the printed documents share.
 
 export const joined = (...parts: (string | null | undefined | false)[]): string =>
   parts.filter(Boolean).join(' · ');

@@ -47,7 +47,7 @@ export function InvoiceDetail({ record, load, back }: Props): ReactElement {
         {check.status === 'verified' && <HistoryVerified seal={check.seal} />}
       </BalanceCard>
       <CardNotice invoice={invoice} />
-      {invoice.state === 'void' && !!invoice.voidReason && (
+      {entries.length === 0 && !!invoice.voidReason && (
         <YardNotice title="Why it is void" message={invoice.voidReason} />
       )}
       {paysElsewhere && (

@@ -1,9 +1,7 @@
 import { formatDay, type Invoice } from '@rigyard/core';
-import { router, type Href } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { YardCard, YardDivider, YardRow, YardSection, YardText } from '@/components/ui';
-import { useInvoiceRoles } from '@/hooks/invoices';
+import { YardCard, YardSection, YardText } from '@/components/ui';
 
 function Fact({ label, text, more }: { label: string; text: string; more?: string }): ReactElement {
   return (
@@ -19,27 +17,8 @@ function Fact({ label, text, more }: { label: string; text: string; more?: strin
   );
 }
 
-function linksOf(invoice: Invoice, manages: boolean): { title: string; href: Href }[] {
-  const { sourceType, sourceId, replaces, replacedBy } = invoice;
-  const links: { title: string; href: Href }[] = [];
-  if (sourceId && sourceType === 'rental') {
-    links.push({ title: 'Open rental', href: `/rentals/${sourceId}` });
-  }
-  if (sourceId && sourceType === 'work_order' && manages) {
-    links.push({ title: 'Open work order', href: `/work-orders/${sourceId}` });
-  }
-  if (replaces) {
-    links.push({ title: `Replaces ${replaces.number}`, href: `/invoices/${replaces.id}` });
-  }
-  if (replacedBy) {
-    links.push({ title: `Replaced by ${replacedBy.number}`, href: `/invoices/${replacedBy.id}` });
-  }
-  return links;
-}
-
 export function InvoiceFacts({ invoice }: { invoice: Invoice }): ReactElement {
   const { seller, issuedOn, dueDate, note } = invoice;
-  const links = linksOf(invoice, useInvoiceRoles(invoice).manages);
   const taxNumber = seller.taxNumber && `Tax number ${seller.taxNumber}`;
   return (
     <YardSection title="Details">
@@ -67,14 +46,6 @@ export function InvoiceFacts({ invoice }: { invoice: Invoice }): ReactElement {
             ? 'These details stand as they were on the day of issue.'
             : 'Sending freezes these details, the lines and the tax.'}
         </YardText>
-        {links.length > 0 && (
-          <View className="-mb-2 gap-1">
-            <YardDivider />
-            {links.map(({ title, href }) => (
-              <YardRow plain key={title} title={title} onPress={() => router.push(href)} />
-            ))}
-          </View>
-        )}
       </YardCard>
     </YardSection>
   );

@@ -8,15 +8,15 @@ import {
 } from '@rigyard/core';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { CustomerFilter, FilterRow, PeriodFilter } from '@/components/ledger/Filters';
+import { ChoiceFilter, CustomerFilter, FilterRow, PeriodFilter } from '@/components/ledger/Filters';
 import { TotalsCard } from '@/components/ledger/TotalsCard';
-import { YardFilterChips, YardList, YardSearch, type EmptyProps } from '@/components/ui';
+import { YardList, YardSearch, type EmptyProps } from '@/components/ui';
 import { useInvoices, useInvoiceTotals } from '@/hooks/invoices';
 import { useMoneyFilters, type MoneyFilters } from '@/hooks/use-money-filters';
 import { InvoiceCard } from './InvoiceCard';
 
 const VIEWS: { value: string | undefined; label: string; query: InvoiceListQuery }[] = [
-  { value: undefined, label: 'All', query: {} },
+  { value: undefined, label: 'All states', query: {} },
   { value: 'overdue', label: 'Overdue', query: { overdue: true } },
   ...INVOICE_STATES.map((state) => ({
     value: state,
@@ -37,7 +37,7 @@ function Totals({ totals }: { totals: InvoiceTotals }): ReactElement {
   const { currency, count, balance, overdue, invoiced, credited, paid, drafted } = totals;
   return (
     <TotalsCard
-      label={`Outstanding · ${countOf(count, 'invoice')}`}
+      label={`Outstanding on ${countOf(count, 'invoice')}`}
       amount={balance}
       currency={currency}
       warning={overdue > 0 ? `${formatMoney(overdue, currency)} overdue` : undefined}
@@ -85,13 +85,13 @@ export function InvoiceList({ businessId }: { businessId: string | null }): Reac
         value={filters.q ?? ''}
         onChange={(q) => filters.change({ q })}
       />
-      <YardFilterChips
-        label="State"
-        options={views}
-        value={filters.state}
-        onChange={(state) => filters.change({ state })}
-      />
       <FilterRow>
+        <ChoiceFilter
+          title="State"
+          options={views}
+          value={filters.state}
+          onChange={(state) => filters.change({ state })}
+        />
         <PeriodFilter value={filters.period} onChange={filters.change} />
         {businessId && <CustomerFilter businessId={businessId} filters={filters} />}
       </FilterRow>

@@ -5,6 +5,7 @@ import { NameAndAmount } from '@/components/ledger/NameAndAmount';
 import { Sums } from '@/components/ledger/Sums';
 import { YardCard, YardDivider, YardLink, YardSection, YardText } from '@/components/ui';
 import { describeLine, invoiceSums } from '@/lib/money-words';
+import { InvoiceLinks } from './InvoiceLinks';
 
 const FIRST_LINES = 10;
 
@@ -16,6 +17,7 @@ export function LinesCard({ invoice }: { invoice: Invoice }): ReactElement {
   return (
     <YardSection title="Lines">
       <YardCard>
+        <InvoiceLinks invoice={invoice} />
         {shown.map((line, index) => (
           <View key={index} className="gap-0.5">
             <NameAndAmount

@@ -8,7 +8,7 @@ import {
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { YardButton, YardError, YardGrid, type ButtonProps } from '@/components/ui';
+import { YardButton, YardError, type ButtonProps } from '@/components/ui';
 import { useInvoiceRoles, useSendInvoice } from '@/hooks/invoices';
 import { useHealth } from '@/hooks/use-session';
 import { tokenizerFor } from '@/lib/card-tokens';
@@ -69,11 +69,11 @@ export function useInvoiceActions(invoice: Invoice, onStart: StartTask): Invoice
     ) : null,
     others:
       others.length === 0 ? null : (
-        <YardGrid minWidth={130}>
+        <View className="flex-row flex-wrap gap-2">
           {others.map((action) => (
-            <YardButton key={action.label} small variant="outline" {...action} />
+            <YardButton key={action.label} small variant="outline" className="grow" {...action} />
           ))}
-        </YardGrid>
+        </View>
       ),
   };
 }

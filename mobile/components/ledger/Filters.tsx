@@ -1,9 +1,4 @@
-import {
-  PAYMENT_METHOD_LABELS,
-  PAYMENT_METHODS,
-  type Customer,
-  type PeriodQuery,
-} from '@rigyard/core';
+import { type Customer, type PeriodQuery } from '@rigyard/core';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import {
@@ -15,6 +10,7 @@ import {
   YardRow,
   YardSheet,
   YardText,
+  type Option,
 } from '@/components/ui';
 import { LAYOUT } from '@/constants/theme';
 import { useCustomers } from '@/hooks/ledger';
@@ -116,23 +112,34 @@ export function PeriodFilter({ value, onChange, bounded }: PeriodProps): ReactEl
   );
 }
 
-export function MethodFilter({ filters }: { filters: MoneyFilters }): ReactElement {
+interface ChoiceProps {
+  title: string;
+  /** The one with no value turns the filter off. */
+  options: readonly Option<string | undefined>[];
+  value: string | undefined;
+  onChange: (value: string | undefined) => void;
+}
+
+export function ChoiceFilter({ title, options, value, onChange }: ChoiceProps): ReactElement {
+  const chosen = options.find((option) => option.value === value);
   return (
-    <Filter title="Method" text={filters.method && PAYMENT_METHOD_LABELS[filters.method]}>
-      {(close) =>
-        [undefined, ...PAYMENT_METHODS].map((method) => (
-          <YardRow
-            plain
-            key={method ?? 'all'}
-            title={method ? PAYMENT_METHOD_LABELS[method] : 'All methods'}
-            right={method === filters.method && <YardIcon name="checkmark" />}
-            onPress={() => {
-              close();
-              filters.change({ method });
-            }}
-          />
-        ))
-      }
+    <Filter title={title} text={chosen?.value && chosen.label}>
+      {(close) => (
+        <View className="gap-1">
+          {options.map((option) => (
+            <YardRow
+              plain
+              key={option.label}
+              title={option.label}
+              right={option === chosen && <YardIcon name="checkmark" />}
+              onPress={() => {
+                close();
+                onChange(option.value);
+              }}
+            />
+          ))}
+        </View>
+      )}
     </Filter>
   );
 }

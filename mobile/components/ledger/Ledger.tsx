@@ -1,10 +1,10 @@
-import type { LedgerQuery } from '@rigyard/core';
+import { PAYMENT_METHOD_LABELS, PAYMENT_METHODS, type LedgerQuery } from '@rigyard/core';
 import type { ReactElement } from 'react';
 import { YardList, type EmptyProps } from '@/components/ui';
 import { useLedger, useLedgerTotals } from '@/hooks/ledger';
 import { useMoneyFilters, type MoneyFilters } from '@/hooks/use-money-filters';
 import { openSection } from '@/lib/navigation';
-import { CustomerFilter, FilterRow, MethodFilter, PeriodFilter } from './Filters';
+import { ChoiceFilter, CustomerFilter, FilterRow, PeriodFilter } from './Filters';
 import { LedgerRow } from './LedgerRow';
 import { TotalsCard } from './TotalsCard';
 
@@ -13,6 +13,11 @@ export const ledgerQueryOf = ({ period, method, customer }: MoneyFilters): Ledge
   method,
   customer,
 });
+
+const METHODS = [
+  { value: undefined, label: 'All methods' },
+  ...PAYMENT_METHODS.map((value) => ({ value, label: PAYMENT_METHOD_LABELS[value] })),
+];
 
 const NO_PAYMENTS: EmptyProps = {
   icon: 'wallet-outline',
@@ -32,7 +37,12 @@ export function Ledger({ businessId }: { businessId: string | null }): ReactElem
     <>
       <FilterRow>
         <PeriodFilter value={filters.period} onChange={filters.change} />
-        <MethodFilter filters={filters} />
+        <ChoiceFilter
+          title="Method"
+          options={METHODS}
+          value={filters.method}
+          onChange={(method) => filters.change({ method })}
+        />
         {businessId && <CustomerFilter businessId={businessId} filters={filters} />}
       </FilterRow>
       {totals.data?.byCurrency.map(({ currency, collected, received, reversed, refunded }) => (

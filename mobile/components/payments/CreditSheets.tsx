@@ -36,11 +36,13 @@ function CreditPreview({ invoice, effect }: PreviewProps): ReactElement {
   const row = (label: string, amount: number, key = label): ReactElement => (
     <YardMoneyRow key={key} label={label} amount={amount} currency={invoice.currency} />
   );
-  const kept = credit.deposit - (credit.amount - credit.tax);
+  const beforeTax = credit.amount - credit.tax;
+  const kept = credit.deposit - beforeTax;
   return (
     <EffectPreview invoice={invoice} effect={effect}>
-      {credit.deposit > 0 && kept > 0 && row('Deposit kept', kept)}
+      {kept > 0 && row('Deposit kept', kept)}
       {credit.kind === 'credit' && [
+        row(credit.deposit > 0 ? 'Deposit given back' : 'Credit', beforeTax),
         row(taxLabel(invoice.taxRatePct), credit.tax),
         row('Credit note, with tax', credit.amount),
       ]}
@@ -63,7 +65,7 @@ function CreditPreview({ invoice, effect }: PreviewProps): ReactElement {
 export function CreditSheet({ invoice, onClose }: MoneySheetProps): ReactElement {
   const { currency } = invoice;
   const opened = useAsOpened(invoice);
-  const credit = useCreditInvoice(invoice.id);
+  const credit = useCreditInvoice(opened);
   const form = useRequestForm({
     model: CreditRequest,
     check: ({ amount }) => besideField(whyNotCredit(opened, amount)),

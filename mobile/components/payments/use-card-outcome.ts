@@ -14,8 +14,8 @@ export function useCardOutcome(invoice: Invoice): (payment: Payment) => void {
     if (!latest) return;
     const paid = `${formatMoney(latest.amount, latest.currency)} paid`;
     toast(latest.testCard ? `${paid}. ${TEST_CARD_NOTE}` : paid);
-    const { sourceType, sourceId, state } = invoice;
-    if (sourceType !== 'rental' || !sourceId || state !== 'paid') return;
+    const { sourceType, sourceId } = invoice;
+    if (sourceType !== 'rental' || !sourceId) return;
     if ((await awaitsRating(sourceId)) && isStillHere()) router.push(`/rentals/${sourceId}/rate`);
   });
 

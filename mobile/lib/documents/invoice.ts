@@ -13,7 +13,7 @@ import {
 import type { CheckedInvoice } from '@/api/checked-invoice';
 import { html, type Markup } from '../html';
 import { describeMovement, invoiceSums, joined } from '../money-words';
-import { block, moneyDocument, NOTHING, sealBlock, sums, type MoneyDocument } from './parts';
+import { block, moneyDocument, sealBlock, sums, type MoneyDocument } from './parts';
 
 function headlineOf({ state, balance, total, currency, dueDate }: Invoice): string {
   if (state === 'void') return 'Void: nothing is owed on this invoice';
@@ -96,7 +96,7 @@ export function invoiceDocument({ invoice, entries, check }: CheckedInvoice): Mo
       block('How to pay', isOpen || state === 'draft' ? invoice.seller.howToPay : ''),
       block('Deposit to settle', depositToSettle > 0 ? deposit : ''),
       block('Note', invoice.note),
-      entries.length > 1 ? historyTable(entries, currency) : NOTHING,
+      entries.length > 1 && historyTable(entries, currency),
       sealBlock(invoice.seal, check.status === 'broken'),
     ]}`,
   });

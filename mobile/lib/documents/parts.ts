@@ -10,6 +10,8 @@ export interface MoneyDocument {
 }
 
 const CSS = `
+body { font-size: 9.5pt; line-height: 1.4; }
+th, td { padding-top: 4pt; padding-bottom: 4pt; }
 .letterhead { display: flex; justify-content: space-between; gap: 32px; padding-bottom: 18px; border-bottom: 2px solid #000; }
 .letterhead h1 { margin: 0; font-size: 24pt; line-height: 1.1; letter-spacing: -0.02em; }
 .letterhead .name { font-size: 14pt; font-weight: 700; line-height: 1.25; margin-bottom: 4px; }
@@ -24,16 +26,22 @@ const CSS = `
 .pair > :first-child { flex: none; }
 .pair > :last-child { text-align: right; overflow-wrap: anywhere; }
 .headline { margin: 0 0 18px; font-size: 16pt; font-weight: 700; letter-spacing: -0.01em; }
-.sums { width: fit-content; min-width: 44%; margin: 10px 0 0 auto; }
-.sums .pair { padding: 4px 0; }
+.sums { break-before: avoid; width: fit-content; min-width: 44%; margin: 10px 0 0 auto; }
+.sums .pair { padding: 3px 0; }
 .sums .result { border-top: 1px solid #000; font-weight: 700; }
 .sums .result:last-child { font-size: 12pt; }
 .block { margin-top: 22px; }
 .day { white-space: nowrap; }
-.seal { margin-top: 26px; padding-top: 10px; border-top: 1px solid #ccc; font-size: 8pt; color: #555; }
+.seal { break-before: avoid; margin-top: 22px; padding-top: 10px; border-top: 1px solid #ccc; font-size: 8pt; color: #555; }
 .code { font-family: Menlo, Consolas, monospace; font-size: 7.5pt; }
 .seal b { color: #000; }
 `;
+
+// A loose sheet still says what it belongs to. Printers without margin boxes leave this out.
+const footer = (title: string): string => `@page {
+  @bottom-left { content: "${title.replace(/[^\w -]/g, '')}"; font: 8pt sans-serif; color: #555; }
+  @bottom-right { content: "Page " counter(page) " of " counter(pages); font: 8pt sans-serif; color: #555; }
+}`;
 
 interface Layout {
   kind: string;
@@ -49,15 +57,13 @@ interface Layout {
   body: Markup;
 }
 
-export const NOTHING = html``;
-
-export const block = (caption: string, text: string): Markup =>
+export const block = (caption: string, text: string): Markup | null =>
   text
     ? html`<div class="block keep">
         <div class="caption">${caption}</div>
         <div class="written">${text}</div>
       </div>`
-    : NOTHING;
+    : null;
 
 export const sums = (rows: SumRow[], currency: string): Markup =>
   html`<div class="sums keep">
@@ -94,7 +100,7 @@ export function moneyDocument(layout: Layout): MoneyDocument {
       <div class="kind">
         <h1>${kind}</h1>
         <div class="number">${number}</div>
-        ${mark ? html`<div class="mark">${mark}</div>` : NOTHING}
+        ${mark ? html`<div class="mark">${mark}</div>` : null}
       </div>
     </div>
     <div class="parties">
@@ -107,11 +113,11 @@ export function moneyDocument(layout: Layout): MoneyDocument {
         ${facts.map(([label, value]) =>
           value
             ? html`<div class="pair"><span class="muted">${label}</span><span>${value}</span></div>`
-            : NOTHING,
+            : null,
         )}
       </div>
     </div>
     <div class="headline">${headline}</div>
     ${body}`;
-  return { title, markup: paper({ title, body: page, css: CSS }) };
+  return { title, markup: paper({ title, body: page, css: CSS + footer(title) }) };
 }

@@ -2,19 +2,20 @@ import { whyNotEditInvoice, type Invoice } from '@rigyard/core';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { InvoiceEditor } from '@/components/invoices/InvoiceEditor';
+import { useAsOpened } from '@/components/payments/MoneySheet';
 import { YardEmpty, YardQuery, YardScreen } from '@/components/ui';
 import { useInvoice, useUpdateInvoice } from '@/hooks/invoices';
 import { goBack } from '@/lib/navigation';
 
 function DraftEditor({ draft }: { draft: Invoice }): ReactElement {
   const { id, businessId, currency, taxRatePct } = draft;
-  const update = useUpdateInvoice(id);
+  const update = useUpdateInvoice(useAsOpened(draft));
   return (
     <InvoiceEditor
       business={{ id: businessId, currency, taxRatePct }}
       draft={draft}
-      onSave={async (changes) => {
-        await update.run(changes);
+      onSave={async (edited) => {
+        await update.run(edited);
         goBack(`/invoices/${id}`);
       }}
     />
