@@ -44,7 +44,7 @@ function Totals({ totals }: { totals: InvoiceTotals }): ReactElement {
       parts={[
         { label: 'Invoiced', amount: invoiced },
         ...(credited > 0 ? [{ label: 'Credited', amount: credited }] : []),
-        { label: 'Collected', amount: paid },
+        { label: 'Paid', amount: paid },
         ...(drafted > 0 ? [{ label: 'In drafts', amount: drafted }] : []),
       ]}
     />

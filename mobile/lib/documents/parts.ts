@@ -26,13 +26,13 @@ th, td { padding-top: 4pt; padding-bottom: 4pt; }
 .pair > :first-child { flex: none; }
 .pair > :last-child { text-align: right; overflow-wrap: anywhere; }
 .headline { margin: 0 0 18px; font-size: 16pt; font-weight: 700; letter-spacing: -0.01em; }
-.sums { break-before: avoid; width: fit-content; min-width: 44%; margin: 10px 0 0 auto; }
+.sums { width: fit-content; min-width: 44%; margin: 10px 0 0 auto; }
 .sums .pair { padding: 3px 0; }
 .sums .result { border-top: 1px solid #000; font-weight: 700; }
 .sums .result:last-child { font-size: 12pt; }
 .block { margin-top: 22px; }
 .day { white-space: nowrap; }
-.seal { break-before: avoid; margin-top: 22px; padding-top: 10px; border-top: 1px solid #ccc; font-size: 8pt; color: #555; }
+.seal { margin-top: 22px; padding-top: 10px; border-top: 1px solid #ccc; font-size: 8pt; color: #555; }
 .code { font-family: Menlo, Consolas, monospace; font-size: 7.5pt; }
 .seal b { color: #000; }
 `;
