@@ -9,6 +9,7 @@ import {
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { ChoiceFilter, CustomerFilter, FilterRow, PeriodFilter } from '@/components/ledger/Filters';
+import { noMatch, withTotals } from '@/components/ledger/filtered-list';
 import { TotalsCard } from '@/components/ledger/TotalsCard';
 import { YardList, YardSearch, type EmptyProps } from '@/components/ui';
 import { useInvoices, useInvoiceTotals } from '@/hooks/invoices';
@@ -100,24 +101,12 @@ export function InvoiceList({ businessId }: { businessId: string | null }): Reac
       ))}
     </>
   );
-  const noMatch: EmptyProps = {
-    icon: 'search',
-    title: 'No invoice matches',
-    message: 'Try other words, dates or filters.',
-    action: { label: 'Clear filters', variant: 'outline', onPress: filters.clear },
-  };
   return (
     <YardList
-      list={{
-        ...list,
-        refresh() {
-          list.refresh();
-          totals.refresh();
-        },
-      }}
+      list={withTotals(list, totals)}
       header={isUnused ? undefined : header}
       minColumnWidth={380}
-      empty={isFiltered ? noMatch : businessId ? NO_INVOICES : NO_BILLS}
+      empty={isFiltered ? noMatch('invoice', filters) : businessId ? NO_INVOICES : NO_BILLS}
       renderItem={(invoice) => (
         <InvoiceCard invoice={invoice} side={businessId ? 'business' : 'mine'} />
       )}

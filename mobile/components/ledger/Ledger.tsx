@@ -5,6 +5,7 @@ import { useLedger, useLedgerTotals } from '@/hooks/ledger';
 import { useMoneyFilters, type MoneyFilters } from '@/hooks/use-money-filters';
 import { openSection } from '@/lib/navigation';
 import { ChoiceFilter, CustomerFilter, FilterRow, PeriodFilter } from './Filters';
+import { noMatch, withTotals } from './filtered-list';
 import { LedgerRow } from './LedgerRow';
 import { TotalsCard } from './TotalsCard';
 
@@ -60,23 +61,11 @@ export function Ledger({ businessId }: { businessId: string | null }): ReactElem
       ))}
     </>
   );
-  const noMatch: EmptyProps = {
-    icon: 'search',
-    title: 'No payment matches',
-    message: 'Try other dates or filters.',
-    action: { label: 'Clear filters', variant: 'outline', onPress: filters.clear },
-  };
   return (
     <YardList
-      list={{
-        ...list,
-        refresh() {
-          list.refresh();
-          totals.refresh();
-        },
-      }}
+      list={withTotals(list, totals)}
       header={header}
-      empty={Object.values(query).some(Boolean) ? noMatch : NO_PAYMENTS}
+      empty={Object.values(query).some(Boolean) ? noMatch('payment', filters) : NO_PAYMENTS}
       renderItem={(entry) => <LedgerRow entry={entry} side={businessId ? 'business' : 'mine'} />}
     />
   );
