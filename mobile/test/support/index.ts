@@ -1,0 +1,80 @@
+import type { Business, Me, Role, User } from '@rigyard/core';
+import { act, cleanup, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
+import { Dimensions } from 'react-native';
+import { signOut, startSession } from '@/store/account';
+import { returnAddress } from '@/store/return-address';
+import { useSessionStore } from '@/store/session';
+import { cannedApi, type Answers } from './canned-api';
+
+export { act, fireEvent, screen, waitFor, within } from 'expo-router/testing-library';
+export * from './canned-api';
+
+export const NOW = '2027-03-10T12:00:00.000Z';
+
+export const USER: User = {
+  id: '00000000-0000-4000-8000-000000000001',
+  email: 'user@example.com',
+  displayName: 'Test User',
+  phone: null,
+  createdAt: NOW,
+};
+
+export const BUSINESS: Business = {
+  id: '00000000-0000-4000-8000-000000000002',
+  ownerUserId: USER.id,
+  name: 'Test Yard',
+  currency: 'USD',
+  taxRatePct: 10,
+  timeZone: 'UTC',
+  address: '',
+  taxNumber: '',
+  howToPay: '',
+  ratingAvg: 0,
+  ratingCount: 0,
+};
+
+export const YARD = `/businesses/${BUSINESS.id}`;
+
+type Who = Role | 'renter' | 'nobody';
+
+export function meAs(who: Who) {
+  const membership = { id: 'membership', businessId: BUSINESS.id, userId: USER.id, role: who, status: 'active', inviteEmail: null, business: BUSINESS };
+  return { user: USER, memberships: who === 'renter' || who === 'nobody' ? [] : [membership] } as Me;
+}
+
+/** Renders the real routes on a phone, with fake timers set to `NOW`. Other routes answer 404. */
+export async function openApp(path: string, { as = 'owner', api = {} }: { as?: Who; api?: Answers } = {}) {
+  jest.useFakeTimers({ now: new Date(NOW) });
+  const window = { width: 390, height: 844, scale: 3, fontScale: 1 };
+  Dimensions.set({ window, screen: window });
+  cannedApi.sent = [];
+  cannedApi.answers = {
+    'GET /health': { status: 'ok', mode: 'trial', cards: 'test', mail: 'console', texts: 'console' },
+    'GET /me': meAs(as),
+    ...api,
+  };
+  returnAddress.href = null;
+  useSessionStore.setState({ status: 'signedOut' });
+  if (as !== 'nobody') await startSession({ token: 'token', user: USER });
+  renderRouter('./app', { initialUrl: path });
+  await settle();
+}
+
+/** Lets answers arrive and timers run. */
+export const settle = (ms = 50) => act(() => jest.advanceTimersByTimeAsync(ms));
+
+export async function press(name: string | RegExp, role = 'button') {
+  fireEvent.press(await screen.findByRole(role, { name }));
+  await settle();
+}
+
+export async function type(label: string | RegExp, text: string) {
+  fireEvent.changeText(await screen.findByLabelText(label), text);
+  await settle();
+}
+
+afterEach(async () => {
+  cleanup();
+  await signOut();
+  jest.clearAllTimers();
+});
