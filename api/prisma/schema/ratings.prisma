@@ -1,0 +1,30 @@
+model Rating {
+  id            String    @id @default(dbgenerated("gen_random_uuid()")) @db.Uuid
+  seq           BigInt    @default(autoincrement())
+  rentalId      String    @unique @map("rental_id") @db.Uuid
+  raterUserId   String    @map("rater_user_id") @db.Uuid
+  machineId     String    @map("machine_id") @db.Uuid
+  businessId    String    @map("business_id") @db.Uuid
+  stars         Int
+  comment       String
+  month         DateTime  @db.Date
+  reply         String?
+  createdAt     DateTime  @map("created_at") @db.Timestamptz
+  editedAt      DateTime? @map("edited_at") @db.Timestamptz
+  repliedAt     DateTime? @map("replied_at") @db.Timestamptz
+  replyEditedAt DateTime? @map("reply_edited_at") @db.Timestamptz
+  withdrawnAt   DateTime? @map("withdrawn_at") @db.Timestamptz
+
+  @@map("ratings")
+}
+
+model RatingMonth {
+  businessId String   @map("business_id") @db.Uuid
+  month      DateTime @db.Date
+  count      Int
+  starSum    Int      @map("star_sum")
+  unanswered Int
+
+  @@id([businessId, month])
+  @@map("rating_months")
+}
