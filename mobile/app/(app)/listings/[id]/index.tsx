@@ -15,7 +15,7 @@ export default function ListingScreen(): ReactElement {
     <YardScreen
       title={listing.name}
       eyebrow={MACHINE_CATEGORY_LABELS[listing.category]}
-      subtitle={describeModel(listing)}
+      subtitle={[describeModel(listing), listing.locationText].filter(Boolean).join(' · ')}
       back="/marketplace"
       onRefresh={query.refresh}
       footer={
