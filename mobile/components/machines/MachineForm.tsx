@@ -84,7 +84,11 @@ export function MachineForm({ currency, values, machine, onSave, ...screen }: Pr
           <MeterField machine={machine} />
         </YardSection>
         <YardSection title="Where it is">
-          <YardTextField name="locationText" label={LABELS.locationText} />
+          <YardTextField
+            name="locationText"
+            label={LABELS.locationText}
+            suggestions={hints?.locations.map(({ locationText }) => locationText)}
+          />
         </YardSection>
         <YardSection title="Renting it out">
           <YardGrid>

@@ -3,7 +3,7 @@ import { router, type Href } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { UnsentChip } from '@/components/offline/UnsentChip';
-import { YardCard, YardDivider, YardRow, YardText } from '@/components/ui';
+import { YardCard, YardDivider, YardIcon, YardRow, YardText } from '@/components/ui';
 import type { ShownMachine } from '@/hooks/machines';
 import { useBusiness, useToday } from '@/hooks/use-session';
 import { FigureRow } from './FigureRow';
@@ -26,7 +26,7 @@ export function StatusCard({ machine }: { machine: ShownMachine }): ReactElement
     'Hour meter': machine.meterReadOn ? formatHours(machine.hourMeter) : 'Not read',
   };
   return (
-    <YardCard className="gap-4">
+    <YardCard>
       <View className="flex-row flex-wrap items-center gap-2">
         <MachineStatusChip status={status} />
         <UnsentChip unsent={machine.unsent} />
@@ -39,12 +39,19 @@ export function StatusCard({ machine }: { machine: ShownMachine }): ReactElement
       {reason && (
         <YardRow
           plain
-          icon={reason.kind === 'rental' ? 'calendar-outline' : 'construct-outline'}
+          left={
+            <YardIcon
+              size={18}
+              name={reason.kind === 'rental' ? 'calendar-outline' : 'construct-outline'}
+            />
+          }
           title={describeStatusReason(reason, today)}
           onPress={canOpen ? () => router.push(addressOf(reason)) : undefined}
         />
       )}
-      {!!locationText && <YardRow plain icon="location-outline" title={locationText} />}
+      {!!locationText && (
+        <YardRow plain left={<YardIcon size={18} name="location-outline" />} title={locationText} />
+      )}
     </YardCard>
   );
 }
