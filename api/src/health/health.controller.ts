@@ -1,30 +1,30 @@
 import type { IncomingHttpHeaders } from 'node:http';
 import { Controller, Get, Headers } from '@nestjs/common';
-import type { Delivery, Health } from '@rigyard/core';
+import type { Health } from '@rigyard/core';
 import { CardGateways } from '../billing/cards/card-gateways';
 import { Public } from '../common/access/access';
 import { Installation } from '../common/installation';
-import { Settings } from '../common/settings';
+import { Mailer } from '../messages/mailer';
+import { Texter } from '../messages/texter';
 
 @Controller('health')
 export class HealthController {
   constructor(
     private readonly installation: Installation,
-    private readonly settings: Settings,
+    private readonly mailer: Mailer,
+    private readonly texter: Texter,
     private readonly cards: CardGateways,
   ) {}
 
   @Get()
   @Public()
   health(@Headers() headers: IncomingHttpHeaders): Health {
-    const { mode } = this.installation;
-    const unsent: Delivery = mode === 'trial' ? 'console' : 'none';
     return {
       status: 'ok',
-      mode,
+      mode: this.installation.mode,
       cards: this.cards.advertisedTo(headers),
-      mail: this.settings.SMTP_URL ? 'sent' : unsent,
-      texts: this.settings.SMS_WEBHOOK_URL ? 'sent' : unsent,
+      mail: this.mailer.delivery,
+      texts: this.texter.delivery,
     };
   }
 }

@@ -1,6 +1,6 @@
 import { createApp } from '../../src/app';
 import { CardGateways } from '../../src/billing/cards/card-gateways';
-import { EndTrialService } from '../../src/billing/cards/end-trial.service';
+import { EndTrialService } from '../../src/billing/end-trial.service';
 import { TrialGateway } from '../../src/billing/cards/trial-gateway';
 import { Clock } from '../../src/common/clock';
 import { Installation } from '../../src/common/installation';
@@ -180,13 +180,12 @@ describe('trial and live', () => {
     await ok(payByCard(customer, invoice, 71500));
     await ok(owner.post(`/invoices/${invoice.id}/settle-deposit`, { amount: 20000 }));
 
-    await withNextStart({ PUBLIC_URL: 'https://yard.example' }, async (live) => {
-      const trial = live.get(EndTrialService);
-      await expect(trial.refuseLiveStart()).rejects.toThrow('rigyard end-trial');
-      await trial.endTrial();
-      await expect(trial.refuseLiveStart()).resolves.toBeUndefined();
-      expect(await trial.endTrial()).toBe(0);
-
+    const LIVE = { PUBLIC_URL: 'https://yard.example' };
+    await expect(withNextStart(LIVE, () => undefined)).rejects.toThrow('rigyard end-trial');
+    const trial = server.app.get(EndTrialService);
+    expect(await trial.endTrial()).toBeGreaterThan(0);
+    expect(await trial.endTrial()).toBe(0);
+    await withNextStart(LIVE, (live) => {
       const local = { origin: server.url };
       expect(live.get(CardGateways).offeredTo(local)).toBe('none');
       expect(new CardGateways(live.get(Installation), gateway(), gateway()).offeredTo(local)).toBe(

@@ -1,4 +1,5 @@
 import { checkHistory } from '@rigyard/core';
+import { addListing, rentalIn } from '../rentals/fixtures';
 import { ok, refusal, signUp, signUpMember, signUpOwner, useServer } from '../support';
 import { csvRows, problemsFound, summaryOf, yardWithCustomer } from './books';
 import {
@@ -288,6 +289,39 @@ describe('voiding', () => {
     expect((await reload(customer, old)).replacedBy).toBeNull();
     await ok(act(owner, fresh, 'send'));
     expect((await reload(customer, old)).replacedBy).toEqual({ id: fresh.id, number: 'INV-00002' });
+  });
+});
+
+describe("a rental's invoice", () => {
+  async function returned() {
+    const [owner, renter] = [await signUpOwner(server), await signUp(server)];
+    const rental = await rentalIn('returned', owner, renter, await addListing(owner));
+    return { owner, renter, rental, invoice: await reload(owner, { id: rental.invoiceId }) };
+  }
+
+  it('is paid in cash and by card, which completes the rental', async () => {
+    const { owner, renter, rental, invoice } = await returned();
+    const state = async () => (await ok(renter.get(`/rentals/${rental.id}`))).state;
+    expect(invoice).toMatchObject({ subtotal: 65000, tax: 6500, total: 71500 });
+    await ok(act(owner, invoice, 'send'));
+    await ok(payCash(owner, invoice, 30000));
+    expect(await state()).toBe('returned');
+    await ok(payByCard(renter, invoice, 41500));
+    expect(await reload(renter, invoice)).toMatchObject({ state: 'paid', depositToSettle: 20000 });
+    expect(await state()).toBe('completed');
+  });
+
+  it('keeps its customer, and has one successor after a void', async () => {
+    const { owner, rental, invoice } = await returned();
+    for (const changes of [{ customerUserId: null }, { customerName: 'Someone else' }]) {
+      expect(await refusal(owner.patch(`/invoices/${invoice.id}`, changes))).toEqual(WRONG_STATE);
+    }
+    await ok(act(owner, invoice, 'void'));
+    const generate = () => ok(owner.post(`/rentals/${rental.id}/generate-invoice`));
+    const made = await Promise.all([generate(), ok(act(owner, invoice, 'reissue')), generate()]);
+    expect(made).toMatchObject(
+      Array(3).fill({ number: 'INV-00002', replaces: { id: invoice.id } }),
+    );
   });
 });
 

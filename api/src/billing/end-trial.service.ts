@@ -1,18 +1,18 @@
-import { Injectable } from '@nestjs/common';
+import { Injectable, type OnModuleInit } from '@nestjs/common';
 import { countOf } from '@rigyard/core';
-import { Installation } from '../../common/installation';
-import { OperatorError } from '../../common/operator-error';
-import { Database } from '../../database/database';
-import { PaymentsService } from '../payments.service';
-import { CardPaymentsService } from './card-payments.service';
-import { CardsRepository } from './cards.repository';
+import { Installation } from '../common/installation';
+import { OperatorError } from '../common/operator-error';
+import { Database } from '../database/database';
+import { PaymentsService } from './payments.service';
+import { CardPaymentsService } from './cards/card-payments.service';
+import { CardsRepository } from './cards/cards.repository';
 
 const OPERATOR = { userId: null, displayName: 'Rigyard' };
 const REASON = 'The trial ended.';
 
 /** Keeps test cards from ever settling a real invoice. */
 @Injectable()
-export class EndTrialService {
+export class EndTrialService implements OnModuleInit {
   constructor(
     private readonly db: Database,
     private readonly cards: CardsRepository,
@@ -21,7 +21,7 @@ export class EndTrialService {
     private readonly installation: Installation,
   ) {}
 
-  async refuseLiveStart(): Promise<void> {
+  async onModuleInit(): Promise<void> {
     if (this.installation.mode !== 'live') return;
     const { length } = await this.cards.standingTestPayments();
     if (length === 0) return;
