@@ -33,6 +33,8 @@ async function openAccount(userId: string | null): Promise<void> {
 
 /** Sends what is waiting, then readies the fleet for the next time there is no signal. */
 export async function catchUp(): Promise<void> {
+  // Queued amounts must be sent in the currency that the business has now.
+  await refreshMe();
   await flushQueue();
   const membership = membershipOf(useSessionStore.getState());
   if (membership && can(membership.role, 'machines.view')) {

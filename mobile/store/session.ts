@@ -1,4 +1,4 @@
-import type { Me } from '@rigyard/core';
+import type { Business, Me } from '@rigyard/core';
 import { create } from 'zustand';
 import { readStored, writeDurably } from '@/lib/stored';
 import { readToken, writeToken } from '@/lib/token-storage';
@@ -37,6 +37,9 @@ export const userIdOf = ({ me }: Pick<Account, 'me'>): string | null => me?.user
 
 export const membershipOf = ({ me, businessId }: Account): Me['memberships'][number] | undefined =>
   me?.memberships.find((membership) => membership.businessId === businessId) ?? me?.memberships[0];
+
+export const businessOf = (businessId: string): Business | undefined =>
+  useSessionStore.getState().me?.memberships.find((own) => own.businessId === businessId)?.business;
 
 export async function readSession(): Promise<SessionState> {
   const [token, stored] = await Promise.all([readToken(), readStored<Account>(SESSION_KEY)]);

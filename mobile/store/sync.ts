@@ -7,8 +7,9 @@ import { OFFLINE } from '@/lib/failure';
 import { onNetworkChange } from '@/lib/network-changes';
 import { onStoredElsewhere } from '@/lib/other-tabs';
 import { readStored } from '@/lib/stored';
-import { catchUp, refreshEverything, refreshMe, restoreSession, saveCache } from './account';
+import { catchUp, restoreSession, saveCache } from './account';
 import { useConnectionStore } from './connection';
+import { refetchVisible } from './query-client';
 import { membershipOf, SESSION_KEY, useSessionStore } from './session';
 
 const HEALTH_KEY = 'rigyard/health';
@@ -34,7 +35,7 @@ export async function requireConnection(): Promise<void> {
 }
 
 async function resume(): Promise<void> {
-  await Promise.all([catchUp(), refreshEverything()]);
+  await Promise.all([catchUp(), refetchVisible()]);
 }
 
 const watchSession = (): (() => void) =>
@@ -64,7 +65,7 @@ function watchConnection(): () => void {
 async function start(): Promise<void> {
   const [health] = await Promise.all([readStored<Health>(HEALTH_KEY), restoreSession()]);
   if (health) useConnectionStore.setState({ health });
-  await Promise.all([probe(), refreshMe()]);
+  await probe();
   keepAppFiles();
 }
 

@@ -18,7 +18,7 @@ import {
 import { ApiFailure } from '@/lib/failure';
 import { newId } from '@/lib/new-id';
 import { accountKey } from '../query-client';
-import { membershipOf, useSessionStore } from '../session';
+import { businessOf, membershipOf, useSessionStore } from '../session';
 import type { Edit, Subject } from './items';
 import { recordsWith, setsTheMeter } from './overlay';
 import { savePhotos } from './photo-edits';
@@ -33,10 +33,9 @@ type Confirmable<Fields> = Fields & { confirmMeter?: boolean };
 const NOT_PERMITTED = new ApiFailure({ code: 'not_permitted', message: 'Not permitted' });
 
 function todayAt(businessId: string): Day {
-  const { me } = useSessionStore.getState();
-  const membership = me?.memberships.find((own) => own.businessId === businessId);
-  if (!membership) throw NOT_PERMITTED;
-  return dayIn(membership.business.timeZone, new Date());
+  const business = businessOf(businessId);
+  if (!business) throw NOT_PERMITTED;
+  return dayIn(business.timeZone, new Date());
 }
 
 const subjectOf = ({ id, businessId, name, currency }: Machine): Subject => ({

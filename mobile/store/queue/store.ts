@@ -10,7 +10,8 @@ import { dropAllPhotos, dropPhoto, keptPhotoUri } from '@/lib/queued-photos';
 import { keysUnder, removeUnder, writeDurably } from '@/lib/stored';
 import { uploadForm } from '@/lib/upload-form';
 import { refetchVisible } from '../query-client';
-import { userIdOf, useSessionStore } from '../session';
+import { businessOf, userIdOf, useSessionStore } from '../session';
+import { inCurrency } from './currency';
 import { EditQueue } from './engine';
 import { QUEUE_VERSION, type PhotoRef, type QueueItem } from './items';
 import { settle } from './settle';
@@ -69,7 +70,8 @@ function createQueue(userId: string): EditQueue {
       const rows = await AsyncStorage.multiGet(await keysUnder(prefix));
       return rows
         .flatMap(([, text]) => (text ? (JSON.parse(text) as QueueItem) : []))
-        .filter(({ version }) => version === QUEUE_VERSION);
+        .filter(({ version }) => version === QUEUE_VERSION)
+        .map((item) => inCurrency(item, businessOf(item.businessId)?.currency));
     },
     put: (item) => writeDurably(prefix + item.id, item),
     async remove(item) {

@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { MACHINE_DEFAULTS } from '@rigyard/core';
-import { act, cleanup, renderHook } from '@testing-library/react-native';
+import { act, cleanupAsync, renderHook } from '@testing-library/react-native';
 import { DataProvider } from '@/components/offline/DataProvider';
 import { createMachine, updateMachine, useMachine, useMachines } from '@/hooks/machines';
 import { createMaintenance, updateMaintenance, useMaintenanceList } from '@/hooks/maintenance';
@@ -56,7 +56,7 @@ async function show<Result>(useHook: () => Result) {
 
 /** Empties memory, and leaves storage as a closed app would. */
 async function closeApp() {
-  cleanup();
+  await cleanupAsync();
   await writeToken(null);
   await restoreSession();
   await writeToken('token');
@@ -151,6 +151,18 @@ test('a doubtful reading is questioned before it is queued, and its correction i
     machine: { hourMeter: 1210 },
     list: { items: [{ hourMeter: 1210, unsent: 'pending' }] },
   });
+});
+
+test('an amount keeps its face value if the currency changed while it waited', async () => {
+  await show(useUnsentCount);
+  await save(() => createMaintenance(FLEET[7], { ...SERVICE, cost: 15000 }));
+  await closeApp();
+
+  const me = meAs('owner');
+  me.memberships[0].business = { ...BUSINESS, currency: 'JPY' };
+  connect({ 'GET /me': me, 'POST /machines/7/maintenance': ({ body }) => body });
+  await show(useUnsentCount);
+  expect(sentTo('POST /machines/7/maintenance').at(-1).body.cost).toBe(150);
 });
 
 test('a busy server is tried again at growing intervals', async () => {

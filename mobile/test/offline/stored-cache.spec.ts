@@ -5,11 +5,11 @@ import { CACHE_BYTES, StoredCache } from '@/store/stored-cache';
 
 const DAY_MS = 24 * 3600 * 1000;
 
-async function start(userId, use: (client: QueryClient) => unknown = () => {}) {
+async function start(userId, work: (client: QueryClient) => unknown = () => {}) {
   const client = new QueryClient({ defaultOptions: { queries: { gcTime: Infinity } } });
   const cache = new StoredCache(client, userId);
   await cache.open();
-  await use(client);
+  await work(client);
   await cache.close();
   return client;
 }
