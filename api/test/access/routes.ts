@@ -132,6 +132,8 @@ const BY_CALLERS: [string[], string][] = [
      GET /businesses/:business/money-chart
      GET /businesses/:business/ageing
      GET /businesses/:business/statement?customer=:customerKey
+     GET /businesses/:business/rating-trend
+     GET /businesses/:business/rated-machines
      PUT /ratings/:rating/reply`,
   ],
   [['owner'], `POST /businesses/:business/close`],

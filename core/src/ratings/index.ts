@@ -1,1 +1,3 @@
 export * from './average';
+export * from './rater-name';
+export * from './ratings';

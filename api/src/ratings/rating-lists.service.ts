@@ -1,0 +1,70 @@
+import { Injectable } from '@nestjs/common';
+import {
+  averageOf,
+  sumOf,
+  type Page,
+  type PageQuery,
+  type RatedMachine,
+  type RatingPage,
+  type RatingQuery,
+  type RatingTrend,
+} from '@rigyard/core';
+import { notFound } from '../common/api-error';
+import { pageOf, windowOf } from '../common/paging';
+import { toRating } from './rating.mapper';
+import { RatingsRepository, type Subject } from './ratings.repository';
+import { TalliesRepository } from './tallies.repository';
+
+const TREND_MONTHS = 12;
+
+@Injectable()
+export class RatingListsService {
+  constructor(
+    private readonly ratings: RatingsRepository,
+    private readonly tallies: TalliesRepository,
+  ) {}
+
+  async page(subject: Subject, query: RatingQuery): Promise<RatingPage> {
+    const window = windowOf(query, 'whole', 'whole');
+    const [rows, tally] = await Promise.all([
+      this.ratings.page(subject, query, window),
+      this.tallies.of(subject),
+    ]);
+    if (!tally) throw notFound('machine');
+    const { name, count, starSum, byStars } = tally;
+    return {
+      ...pageOf(rows, window, ({ stars, seq }): [number, number] => [stars, seq], toRating),
+      name,
+      summary: { average: averageOf(starSum, count), count, byStars },
+    };
+  }
+
+  async trend(businessId: string): Promise<RatingTrend> {
+    const months = await this.tallies.months(businessId);
+    const total = (key: 'count' | 'starSum' | 'unanswered'): number =>
+      sumOf(months.map((month) => month[key]));
+    return {
+      average: averageOf(total('starSum'), total('count')),
+      count: total('count'),
+      unanswered: total('unanswered'),
+      months: months
+        .slice(-TREND_MONTHS)
+        .map(({ month, count, starSum }) => ({ month, count, average: averageOf(starSum, count) })),
+    };
+  }
+
+  async machines(businessId: string, query: PageQuery): Promise<Page<RatedMachine>> {
+    const window = windowOf(query, 'number', 'id');
+    return pageOf(
+      await this.tallies.machines(businessId, window),
+      window,
+      ({ score, id }): [number, string] => [score, id],
+      ({ id, name, count, starSum }) => ({
+        id,
+        name,
+        ratingAvg: averageOf(starSum, count),
+        ratingCount: count,
+      }),
+    );
+  }
+}

@@ -1,0 +1,95 @@
+import { Body, Controller, Delete, Get, Param, Patch, Post, Put, Query } from '@nestjs/common';
+import {
+  EditRatingRequest,
+  PageQuery,
+  RateRequest,
+  RatingQuery,
+  ReplyRequest,
+  type Page,
+  type RatedMachine,
+  type Rating,
+  type RatingPage,
+  type RatingTrend,
+} from '@rigyard/core';
+import { InBusiness, OnRecord } from '../common/access/access';
+import { Caller, type BusinessActor } from '../common/access/actor';
+import { MACHINE } from '../machines/machine.access';
+import { RatingListsService } from './rating-lists.service';
+import { RATING, RENTAL_TO_RATE } from './ratings.access';
+import { RatingsService } from './ratings.service';
+
+@Controller()
+export class RatingsController {
+  constructor(
+    private readonly ratings: RatingsService,
+    private readonly lists: RatingListsService,
+  ) {}
+
+  @Post('rentals/:id/rating')
+  @OnRecord(RENTAL_TO_RATE, { party: true })
+  rate(
+    @Caller() actor: BusinessActor,
+    @Param('id') id: string,
+    @Body() request: RateRequest,
+  ): Promise<Rating> {
+    return this.ratings.rate(actor, id, request);
+  }
+
+  @Get('ratings/:id')
+  @OnRecord(RATING, { anyone: true })
+  get(@Param('id') id: string): Promise<Rating> {
+    return this.ratings.get(id);
+  }
+
+  @Patch('ratings/:id')
+  @OnRecord(RATING, { party: true })
+  edit(@Param('id') id: string, @Body() request: EditRatingRequest): Promise<Rating> {
+    return this.ratings.edit(id, request);
+  }
+
+  @Delete('ratings/:id')
+  @OnRecord(RATING, { party: true })
+  withdraw(@Param('id') id: string): Promise<void> {
+    return this.ratings.withdraw(id);
+  }
+
+  @Put('ratings/:id/reply')
+  @OnRecord(RATING, { permission: 'ratings.reply' })
+  reply(
+    @Caller() actor: BusinessActor,
+    @Param('id') id: string,
+    @Body() request: ReplyRequest,
+  ): Promise<Rating> {
+    return this.ratings.reply(actor, id, request.text);
+  }
+
+  @Get('machines/:id/ratings')
+  @OnRecord(MACHINE, { anyone: true })
+  ofMachine(@Param('id') machineId: string, @Query() query: RatingQuery): Promise<RatingPage> {
+    return this.lists.page({ machineId }, query);
+  }
+
+  @Get('businesses/:businessId/ratings')
+  @InBusiness('anyone')
+  ofBusiness(
+    @Param('businessId') businessId: string,
+    @Query() query: RatingQuery,
+  ): Promise<RatingPage> {
+    return this.lists.page({ businessId }, query);
+  }
+
+  @Get('businesses/:businessId/rating-trend')
+  @InBusiness('ratings.reply')
+  trend(@Param('businessId') businessId: string): Promise<RatingTrend> {
+    return this.lists.trend(businessId);
+  }
+
+  @Get('businesses/:businessId/rated-machines')
+  @InBusiness('ratings.reply')
+  machines(
+    @Param('businessId') businessId: string,
+    @Query() query: PageQuery,
+  ): Promise<Page<RatedMachine>> {
+    return this.lists.machines(businessId, query);
+  }
+}
