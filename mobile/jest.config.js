@@ -1,3 +1,5 @@
+const { NOW } = require('./test/support/clock.json');
+
 const SOURCE_PACKAGES = [
   '(jest-)?react-native',
   '@react-native',
@@ -21,6 +23,8 @@ const project = (platform) => ({
       paths: [require.resolve('jest-circus', { paths: [require.resolve('jest')] })],
     }),
   },
+  // Set here, because the router's test tools start the fake timers afresh.
+  fakeTimers: { now: Date.parse(NOW) },
   setupFilesAfterEnv: ['<rootDir>/test/support/setup.ts'],
 });
 

@@ -39,7 +39,9 @@ const DIGGER = {
   currency: 'USD',
   status: 'available',
   statusReason: null,
-  schedule: [{ type: 'service', date: '2025-09-02', nextDueDate: null, nextDueHours: 1192 }],
+  schedule: [
+    { type: 'service', date: '2025-09-02', nextDueDate: '2027-03-02', nextDueHours: null },
+  ],
   ratingAvg: 0,
   ratingCount: 0,
   updatedAt: NOW,
@@ -181,7 +183,7 @@ test('a machine that cannot be deleted is offered Archive', async () => {
 
 test('an operator sees what a machine needs, and no earnings or actions', async () => {
   await openApp(PATH, { as: 'operator', api: FLEET });
-  expect(await screen.findByText('Service overdue by 8 h')).toBeOnTheScreen();
+  expect(await screen.findByText('Service overdue by 8 days')).toBeOnTheScreen();
   for (const words of [
     'Edit',
     'Archive',

@@ -5,11 +5,12 @@ import { signOut, startSession } from '@/store/account';
 import { returnAddress } from '@/store/return-address';
 import { useSessionStore } from '@/store/session';
 import { cannedApi, type Answers } from './canned-api';
+import clock from './clock.json';
 
 export { act, fireEvent, screen, waitFor, within } from 'expo-router/testing-library';
 export * from './canned-api';
 
-export const NOW = '2027-03-10T12:00:00.000Z';
+export const { NOW } = clock;
 
 export const USER: User = {
   id: '00000000-0000-4000-8000-000000000001',
@@ -44,7 +45,7 @@ export function meAs(who: Who) {
 
 /** Renders the real routes on a phone, with fake timers set to `NOW`. Other routes answer 404. */
 export async function openApp(path: string, { as = 'owner', api = {} }: { as?: Who; api?: Answers } = {}) {
-  jest.useFakeTimers({ now: new Date(NOW) });
+  jest.useFakeTimers();
   const window = { width: 390, height: 844, scale: 3, fontScale: 1 };
   Dimensions.set({ window, screen: window });
   cannedApi.sent = [];
