@@ -1,0 +1,53 @@
+import { Controller, Get, Post, Query, Req, UploadedFile, type StreamableFile } from '@nestjs/common';
+import { ImportQuery, LabelQuery, LIMITS, type ImportResult, type MachineLabel, type Page } from '@rigyard/core';
+import type { Request } from 'express';
+import { InBusiness } from '../common/access/access';
+import { Caller, type BusinessActor } from '../common/access/actor';
+import { Upload } from '../common/http/body';
+import { Committer, Staged, type Commit } from '../common/writes/staged';
+import { ExportService } from './export.service';
+import { ImportService } from './import.service';
+import { LabelsService } from './labels.service';
+
+/** The longest that a host name and its port can be. */
+const LONGEST_HOST = 260;
+
+@Controller('businesses/:businessId')
+export class FleetFilesController {
+  constructor(
+    private readonly imports: ImportService,
+    private readonly exports: ExportService,
+    private readonly labels: LabelsService,
+  ) {}
+
+  @Post('machines/import')
+  @InBusiness('machines.manage')
+  @Upload({ noun: 'an import', maxBytes: LIMITS.importBytes })
+  @Staged()
+  import(
+    @Caller() actor: BusinessActor,
+    @UploadedFile() file: Express.Multer.File,
+    @Query() query: ImportQuery,
+    @Committer() commit: Commit,
+  ): Promise<ImportResult> {
+    return this.imports.import(actor, file.buffer, query, commit);
+  }
+
+  @Get('machines.csv')
+  @InBusiness('machines.view')
+  export(@Caller() actor: BusinessActor): StreamableFile {
+    return this.exports.fleet(actor.business);
+  }
+
+  @Get('machines-template.csv')
+  @InBusiness('machines.manage')
+  template(): StreamableFile {
+    return this.exports.template();
+  }
+
+  @Get('machine-labels')
+  @InBusiness('machines.view')
+  labelPage(@Caller() actor: BusinessActor, @Query() query: LabelQuery, @Req() request: Request): Promise<Page<MachineLabel>> {
+    return this.labels.page(actor, query, `${request.protocol}://${String(request.host).slice(0, LONGEST_HOST)}`);
+  }
+}

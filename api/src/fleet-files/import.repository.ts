@@ -1,0 +1,22 @@
+import { Injectable } from '@nestjs/common';
+import { Database } from '../database/database';
+import { sql } from '../database/sql';
+import type { Identity } from './match-fleet';
+
+@Injectable()
+export class ImportRepository {
+  constructor(private readonly db: Database) {}
+
+  /** Two imports of one file take turns, so that the second sees the first one's machines. */
+  lockBusiness(businessId: string): Promise<{ currency: string }> {
+    return this.db.one(sql`SELECT currency FROM businesses WHERE id = ${businessId} FOR NO KEY UPDATE`);
+  }
+
+  identities(businessId: string): Promise<Identity[]> {
+    return this.db.rows(sql`SELECT name, make, model, serial FROM machines WHERE business_id = ${businessId}`);
+  }
+
+  analyzeAfterCommit(): void {
+    this.db.analyzeAfterCommit('machines', 'meter_readings', 'machine_changes');
+  }
+}

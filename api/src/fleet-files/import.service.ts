@@ -1,0 +1,61 @@
+import { setImmediate } from 'node:timers/promises';
+import { Injectable } from '@nestjs/common';
+import type { ImportQuery, ImportResult, Machine } from '@rigyard/core';
+import type { BusinessActor } from '../common/access/actor';
+import { wrongState } from '../common/api-error';
+import { Clock } from '../common/clock';
+import type { Commit } from '../common/writes/staged';
+import { MachinesRepository } from '../machines/machines.repository';
+import { ImportRepository } from './import.repository';
+import { matchFleet, type Matched } from './match-fleet';
+import { readFleet, type FleetSheet } from './read-fleet';
+
+const ROWS_A_STATEMENT = 500;
+const BULK_ROWS = 100;
+
+function toResult(sheet: FleetSheet, { fresh, skipped, ...matched }: Matched, saved: boolean, show?: number): ImportResult {
+  const { problems, columns } = sheet;
+  const warnings = [...sheet.warnings, ...matched.warnings].sort((a, b) => a.row - b.row);
+  return {
+    saved,
+    machines: fresh.slice(0, show),
+    problems: problems.slice(0, show),
+    skipped: skipped.slice(0, show),
+    warnings: warnings.slice(0, show),
+    columns,
+    counts: { machines: fresh.length, problems: problems.length, skipped: skipped.length, warnings: warnings.length },
+  };
+}
+
+@Injectable()
+export class ImportService {
+  constructor(
+    private readonly imports: ImportRepository,
+    private readonly machines: MachinesRepository,
+    private readonly clock: Clock,
+  ) {}
+
+  async import(actor: BusinessActor, file: Buffer, { preview, show }: ImportQuery, commit: Commit): Promise<ImportResult> {
+    const { business } = actor;
+    const sheet = await readFleet(file, { business, today: this.clock.today(business.timeZone), now: this.clock.now() });
+    const match = async (): Promise<Matched> => matchFleet(sheet.machines, await this.imports.identities(business.id));
+    if (preview || sheet.problems.length > 0) return toResult(sheet, await match(), false, show);
+
+    return commit(async () => {
+      const { currency } = await this.imports.lockBusiness(business.id);
+      if (currency !== business.currency) throw wrongState('The currency has just changed. Import the file again.');
+      const matched = await match();
+      await this.save(matched.fresh, actor.userId);
+      return toResult(sheet, matched, true, show);
+    });
+  }
+
+  private async save(machines: Machine[], actorUserId: string): Promise<void> {
+    for (let from = 0; from < machines.length; from += ROWS_A_STATEMENT) {
+      await this.machines.insert(machines.slice(from, from + ROWS_A_STATEMENT), actorUserId, 'imported');
+      // The embedded database runs on this thread.
+      await setImmediate();
+    }
+    if (machines.length >= BULK_ROWS) this.imports.analyzeAfterCommit();
+  }
+}

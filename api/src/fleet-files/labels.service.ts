@@ -1,0 +1,37 @@
+import { setImmediate } from 'node:timers/promises';
+import { Injectable } from '@nestjs/common';
+import type { LabelQuery, MachineLabel, Page } from '@rigyard/core';
+import { toString as drawCode } from 'qrcode';
+import type { BusinessActor } from '../common/access/actor';
+import { notFound } from '../common/api-error';
+import { Settings } from '../common/settings';
+import { MachineListService } from '../machines/machine-list.service';
+import { MachinesService } from '../machines/machines.service';
+
+@Injectable()
+export class LabelsService {
+  constructor(
+    private readonly list: MachineListService,
+    private readonly machines: MachinesService,
+    private readonly settings: Settings,
+  ) {}
+
+  /** `calledAt` is the origin that the caller reached, used while there is no public one. */
+  async page(actor: BusinessActor, { machineId, ...paging }: LabelQuery, calledAt: string): Promise<Page<MachineLabel>> {
+    const origin = (this.settings.PUBLIC_URL ?? calledAt).replace(/\/$/, '');
+    const { items, nextCursor } = machineId
+      ? { items: [await this.machines.get(actor, machineId)], nextCursor: null }
+      : await this.list.page(actor.business, { ...paging, sort: 'name' });
+
+    const labels: MachineLabel[] = [];
+    for (const { id, businessId, name, make, model, year, serial } of items) {
+      if (businessId !== actor.business.id) throw notFound('machine');
+      const url = `${origin}/machines/${id}`;
+      // Level Q still scans with a quarter of the label under mud.
+      const qr = await drawCode(url, { type: 'svg', errorCorrectionLevel: 'Q', margin: 0 });
+      labels.push({ id, name, make, model, year, serial, url, qr });
+      await setImmediate();
+    }
+    return { items: labels, nextCursor };
+  }
+}

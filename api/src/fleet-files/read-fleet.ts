@@ -1,0 +1,91 @@
+import { setImmediate } from 'node:timers/promises';
+import { LIMITS, type DecimalMark, type ImportColumn } from '@rigyard/core';
+import pLimit from 'p-limit';
+import type { Arrival } from '../machines/new-machine';
+import { decimalMarkShownBy, quoted, signsOf, textOf } from './cells';
+import { findHeadings, type Headings } from './headings';
+import { readCsv } from './read-csv';
+import { readXlsx } from './read-xlsx';
+import { RowReader, type Line, type ReadRows } from './row-reader';
+import { isBlankRow, tooManyRows, unreadable, type Cell, type Table } from './table';
+
+export interface FleetSheet extends ReadRows {
+  columns: ImportColumn[];
+}
+
+const ZIP_SIGNATURE = 'PK\u0003\u0004';
+const NUMBER_FIELDS = ['hourMeter', 'dailyRate', 'deposit'] as const;
+const ROWS_BETWEEN_PAUSES = 200;
+const MOST_COLUMNS_SHOWN = 100;
+
+// Each reading may take a good deal of memory.
+const inTurn = pLimit(2);
+
+const readTables = async (file: Buffer): Promise<Table[]> =>
+  file.toString('latin1', 0, 4) === ZIP_SIGNATURE ? readXlsx(file) : [await readCsv(file)];
+
+/** A file that uses both marks settles nothing. */
+function decimalMarkOf(table: Table, { columns }: Headings, lines: Line[]): DecimalMark | undefined {
+  const places = NUMBER_FIELDS.flatMap((field) => columns.get(field) ?? []);
+  const marks = new Set(
+    lines.flatMap(({ cells }) =>
+      places.flatMap((place) => (typeof cells[place] === 'string' && decimalMarkShownBy(textOf(cells[place]))) || []),
+    ),
+  );
+  return marks.size > 1 ? undefined : ([...marks][0] ?? table.decimalMark);
+}
+
+function describeColumns(headingCells: Cell[], { columns }: Headings, lines: Line[]): ImportColumn[] {
+  const fields = new Map([...columns].map(([field, place]) => [place, field]));
+  const sample = lines.slice(0, ROWS_BETWEEN_PAUSES);
+  return headingCells
+    .slice(0, MOST_COLUMNS_SHOWN)
+    .map((cell, place) => ({
+      heading: textOf(cell),
+      field: fields.get(place) ?? null,
+      example: sample.map(({ cells }) => textOf(cells[place])).find(Boolean) ?? '',
+    }))
+    .filter(({ heading, example }) => heading || example);
+}
+
+async function readSheet(file: Buffer, arrival: Arrival): Promise<FleetSheet> {
+  if (file.length === 0) throw unreadable('This file is empty.');
+  const [best, ...others] = (await readTables(file))
+    .flatMap((table) => {
+      const headings = findHeadings(table.rows);
+      return headings ? [{ table, headings }] : [];
+    })
+    .sort((a, b) => b.headings.columns.size - a.headings.columns.size);
+  if (!best) {
+    throw unreadable('No column names the machines. Give one the heading "Name", or start from the template.');
+  }
+
+  const { table, headings } = best;
+  const headingCells = table.rows[headings.index] ?? [];
+  const lines = table.rows.flatMap((cells, index) =>
+    index > headings.index && !isBlankRow(cells) ? [{ row: index + 1, cells }] : [],
+  );
+  if (lines.length > LIMITS.importRows) throw tooManyRows();
+
+  const { currency } = arrival.business;
+  const context = { currency, signs: signsOf(currency), decimalMark: decimalMarkOf(table, headings, lines) };
+  const reader = new RowReader(headingCells, headings.columns, context, arrival);
+  const { sheet } = reader;
+  for (const { table: other } of others) {
+    const message = `Only the sheet ${quoted(table.name)} is read. Import ${quoted(other.name)} as a file of its own.`;
+    sheet.warnings.push({ row: headings.index + 1, message });
+  }
+  for (const [index, line] of lines.entries()) {
+    if (index % ROWS_BETWEEN_PAUSES === 0) await setImmediate();
+    // In CSV an unquoted comma makes one cell two, and moves all that follow it.
+    if (!table.name && !isBlankRow(line.cells.slice(headingCells.length))) {
+      const message = 'This row has more cells than there are headings. Put quotes around text that holds a comma.';
+      sheet.problems.push({ row: line.row, message });
+    } else reader.read(line);
+  }
+  return { ...sheet, columns: describeColumns(headingCells, headings, lines) };
+}
+
+/** The machines of a CSV or xlsx file, and what is wrong with its other rows. */
+export const readFleet = (file: Buffer, arrival: Arrival): Promise<FleetSheet> =>
+  inTurn(() => readSheet(file, arrival));
