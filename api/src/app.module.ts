@@ -4,6 +4,7 @@ import { AuthModule } from './auth/auth.module';
 import { BillingModule } from './billing/billing.module';
 import { BusinessesModule } from './businesses/businesses.module';
 import { DashboardModule } from './dashboard/dashboard.module';
+import { FleetFilesModule } from './fleet-files/fleet-files.module';
 import { HealthModule } from './health/health.module';
 import { ListingsModule } from './listings/listings.module';
 import { MachinesModule } from './machines/machines.module';
@@ -23,6 +24,7 @@ import { WorkOrdersModule } from './work-orders/work-orders.module';
     BillingModule,
     BusinessesModule,
     DashboardModule,
+    FleetFilesModule,
     HealthModule,
     ListingsModule,
     MachinesModule,

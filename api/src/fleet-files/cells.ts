@@ -36,7 +36,12 @@ const LONGEST_CELL = 1000;
 export const textOf = (cell: Cell | undefined = ''): string =>
   typeof cell === 'number'
     ? String(Number(cell.toPrecision(15)))
-    : undoFormulaGuard(cell.slice(0, LONGEST_CELL).trim().replace(/^="([^"]*)"$/, '$1'));
+    : undoFormulaGuard(
+        cell
+          .slice(0, LONGEST_CELL)
+          .trim()
+          .replace(/^="([^"]*)"$/, '$1'),
+      );
 
 export const quoted = (text: string): string =>
   `"${text.length > 40 ? `${[...text].slice(0, 40).join('')}…` : text}"`;
@@ -49,7 +54,8 @@ export const signsOf = (currency: string): string[] =>
 /** A number such as "1250,5" or "1.250,000" shows which mark its writer uses for decimals. */
 export function decimalMarkShownBy(text: string): DecimalMark | undefined {
   const number = /\d[\d.,]*/.exec(text)?.[0] ?? '';
-  const shown = /([.,])\d\d?$/.exec(number) ?? /(?:\.\d{3}(?=,)|,\d{3}(?=\.))([.,])\d+$/.exec(number);
+  const shown =
+    /([.,])\d\d?$/.exec(number) ?? /(?:\.\d{3}(?=,)|,\d{3}(?=\.))([.,])\d+$/.exec(number);
   return shown?.[1] as DecimalMark | undefined;
 }
 
@@ -60,12 +66,16 @@ const asText: CellReader = (value) => ({ value });
 
 const asSerial: CellReader = (value) => ({
   value,
-  warning: /^\d[.,]\d+E\+\d+$/i.test(value) ? 'The spreadsheet seems to have shortened this.' : undefined,
+  warning: /^\d[.,]\d+E\+\d+$/i.test(value)
+    ? 'The spreadsheet seems to have shortened this.'
+    : undefined,
 });
 
 const CATEGORY_BY_WORD = new Map(
   Object.entries(CATEGORY_WORDS).flatMap(([category, words]) =>
-    words.flatMap((word) => [word, `${word}s`].map((form) => [form, category as MachineCategory] as const)),
+    words.flatMap((word) =>
+      [word, `${word}s`].map((form) => [form, category as MachineCategory] as const),
+    ),
   ),
 );
 
@@ -81,7 +91,9 @@ const asYear: CellReader = (text, { decimalMark }) =>
   fromReading(readDecimal(isDay(text) ? text.slice(0, 4) : text, 0, decimalMark));
 
 const asHours: CellReader = (text, { decimalMark }) =>
-  fromReading(readDecimal(text.replace(/(h|hrs?|hours?|std)\.?$/i, ''), METER_DECIMALS, decimalMark));
+  fromReading(
+    readDecimal(text.replace(/(h|hrs?|hours?|std)\.?$/i, ''), METER_DECIMALS, decimalMark),
+  );
 
 const asMoney: CellReader = (text, { currency, signs, decimalMark }) => {
   const sign = /\p{Sc}/u.exec(text.normalize('NFKC'))?.[0];
@@ -109,7 +121,8 @@ const asDegrees: CellReader = (text) => {
 function daysMeantBy(text: string): Day[] {
   const [, a = '', mark, b = '', c = ''] = /^(\d{1,4})([./-])(\d\d?)\2(\d{1,4})/.exec(text) ?? [];
   const year = c.padStart(4, '20');
-  const orders = a.length === 4 ? [[a, b, c]] : [[year, b, a], ...(mark === '.' ? [] : [[year, a, b]])];
+  const orders =
+    a.length === 4 ? [[a, b, c]] : [[year, b, a], ...(mark === '.' ? [] : [[year, a, b]])];
   const days = orders.map((parts) => parts.map((part) => part.padStart(2, '0')).join('-'));
   return [...new Set(days)].filter(isDay);
 }
@@ -118,7 +131,10 @@ const asDay: CellReader = (text) => {
   const [value, other] = daysMeantBy(text);
   return value && !other
     ? { value }
-    : { warning: 'This does not name one day, so the meter counts as read today. Write it as YYYY-MM-DD.' };
+    : {
+        warning:
+          'This does not name one day, so the meter counts as read today. Write it as YYYY-MM-DD.',
+      };
 };
 
 const unlessNothing =

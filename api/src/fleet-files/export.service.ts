@@ -46,7 +46,12 @@ export class ExportService {
   private async *batches(business: BusinessContext): AsyncGenerator<CsvRow[]> {
     let cursor: string | undefined;
     do {
-      const page = await this.list.page(business, { status: 'all', sort: 'oldest', limit: ROWS_A_BATCH, cursor });
+      const page = await this.list.page(business, {
+        status: 'all',
+        sort: 'oldest',
+        limit: ROWS_A_BATCH,
+        cursor,
+      });
       yield page.items.map((machine) => FIELDS.map((field) => CELLS[field](machine)));
       cursor = page.nextCursor ?? undefined;
     } while (cursor);

@@ -1,5 +1,20 @@
-import { Controller, Get, Post, Query, Req, UploadedFile, type StreamableFile } from '@nestjs/common';
-import { ImportQuery, LabelQuery, LIMITS, type ImportResult, type MachineLabel, type Page } from '@rigyard/core';
+import {
+  Controller,
+  Get,
+  Post,
+  Query,
+  Req,
+  UploadedFile,
+  type StreamableFile,
+} from '@nestjs/common';
+import {
+  ImportQuery,
+  LabelQuery,
+  LIMITS,
+  type ImportResult,
+  type MachineLabel,
+  type Page,
+} from '@rigyard/core';
 import type { Request } from 'express';
 import { InBusiness } from '../common/access/access';
 import { Caller, type BusinessActor } from '../common/access/actor';
@@ -47,7 +62,15 @@ export class FleetFilesController {
 
   @Get('machine-labels')
   @InBusiness('machines.view')
-  labelPage(@Caller() actor: BusinessActor, @Query() query: LabelQuery, @Req() request: Request): Promise<Page<MachineLabel>> {
-    return this.labels.page(actor, query, `${request.protocol}://${String(request.host).slice(0, LONGEST_HOST)}`);
+  labelPage(
+    @Caller() actor: BusinessActor,
+    @Query() query: LabelQuery,
+    @Req() request: Request,
+  ): Promise<Page<MachineLabel>> {
+    return this.labels.page(
+      actor,
+      query,
+      `${request.protocol}://${String(request.host).slice(0, LONGEST_HOST)}`,
+    );
   }
 }

@@ -11,7 +11,19 @@ export interface Headings {
 
 const MOST_COLUMNS = 500;
 const LONGEST_HEADING = 80;
-const UNIT_NOTES = new Set(['h', 'hr', 'hrs', 'hours', 'in', 'yes', 'no', 'y', 'n', 'optional', 'required']);
+const UNIT_NOTES = new Set([
+  'h',
+  'hr',
+  'hrs',
+  'hours',
+  'in',
+  'yes',
+  'no',
+  'y',
+  'n',
+  'optional',
+  'required',
+]);
 
 const MEANINGS = new Map(
   Object.entries(HEADINGS).flatMap(([field, keys]) =>

@@ -9,11 +9,15 @@ export class ImportRepository {
 
   /** Two imports of one file take turns, so that the second sees the first one's machines. */
   lockBusiness(businessId: string): Promise<{ currency: string }> {
-    return this.db.one(sql`SELECT currency FROM businesses WHERE id = ${businessId} FOR NO KEY UPDATE`);
+    return this.db.one(
+      sql`SELECT currency FROM businesses WHERE id = ${businessId} FOR NO KEY UPDATE`,
+    );
   }
 
   identities(businessId: string): Promise<Identity[]> {
-    return this.db.rows(sql`SELECT name, make, model, serial FROM machines WHERE business_id = ${businessId}`);
+    return this.db.rows(
+      sql`SELECT name, make, model, serial FROM machines WHERE business_id = ${businessId}`,
+    );
   }
 
   analyzeAfterCommit(): void {

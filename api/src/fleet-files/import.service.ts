@@ -13,7 +13,12 @@ import { readFleet, type FleetSheet } from './read-fleet';
 const ROWS_A_STATEMENT = 500;
 const BULK_ROWS = 100;
 
-function toResult(sheet: FleetSheet, { fresh, skipped, ...matched }: Matched, saved: boolean, show?: number): ImportResult {
+function toResult(
+  sheet: FleetSheet,
+  { fresh, skipped, ...matched }: Matched,
+  saved: boolean,
+  show?: number,
+): ImportResult {
   const { problems, columns } = sheet;
   const warnings = [...sheet.warnings, ...matched.warnings].sort((a, b) => a.row - b.row);
   return {
@@ -23,7 +28,12 @@ function toResult(sheet: FleetSheet, { fresh, skipped, ...matched }: Matched, sa
     skipped: skipped.slice(0, show),
     warnings: warnings.slice(0, show),
     columns,
-    counts: { machines: fresh.length, problems: problems.length, skipped: skipped.length, warnings: warnings.length },
+    counts: {
+      machines: fresh.length,
+      problems: problems.length,
+      skipped: skipped.length,
+      warnings: warnings.length,
+    },
   };
 }
 
@@ -35,15 +45,26 @@ export class ImportService {
     private readonly clock: Clock,
   ) {}
 
-  async import(actor: BusinessActor, file: Buffer, { preview, show }: ImportQuery, commit: Commit): Promise<ImportResult> {
+  async import(
+    actor: BusinessActor,
+    file: Buffer,
+    { preview, show }: ImportQuery,
+    commit: Commit,
+  ): Promise<ImportResult> {
     const { business } = actor;
-    const sheet = await readFleet(file, { business, today: this.clock.today(business.timeZone), now: this.clock.now() });
-    const match = async (): Promise<Matched> => matchFleet(sheet.machines, await this.imports.identities(business.id));
+    const sheet = await readFleet(file, {
+      business,
+      today: this.clock.today(business.timeZone),
+      now: this.clock.now(),
+    });
+    const match = async (): Promise<Matched> =>
+      matchFleet(sheet.machines, await this.imports.identities(business.id));
     if (preview || sheet.problems.length > 0) return toResult(sheet, await match(), false, show);
 
     return commit(async () => {
       const { currency } = await this.imports.lockBusiness(business.id);
-      if (currency !== business.currency) throw wrongState('The currency has just changed. Import the file again.');
+      if (currency !== business.currency)
+        throw wrongState('The currency has just changed. Import the file again.');
       const matched = await match();
       await this.save(matched.fresh, actor.userId);
       return toResult(sheet, matched, true, show);
@@ -52,7 +73,11 @@ export class ImportService {
 
   private async save(machines: Machine[], actorUserId: string): Promise<void> {
     for (let from = 0; from < machines.length; from += ROWS_A_STATEMENT) {
-      await this.machines.insert(machines.slice(from, from + ROWS_A_STATEMENT), actorUserId, 'imported');
+      await this.machines.insert(
+        machines.slice(from, from + ROWS_A_STATEMENT),
+        actorUserId,
+        'imported',
+      );
       // The embedded database runs on this thread.
       await setImmediate();
     }

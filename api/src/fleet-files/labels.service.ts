@@ -17,7 +17,11 @@ export class LabelsService {
   ) {}
 
   /** `calledAt` is the origin that the caller reached, used while there is no public one. */
-  async page(actor: BusinessActor, { machineId, ...paging }: LabelQuery, calledAt: string): Promise<Page<MachineLabel>> {
+  async page(
+    actor: BusinessActor,
+    { machineId, ...paging }: LabelQuery,
+    calledAt: string,
+  ): Promise<Page<MachineLabel>> {
     const origin = (this.settings.PUBLIC_URL ?? calledAt).replace(/\/$/, '');
     const { items, nextCursor } = machineId
       ? { items: [await this.machines.get(actor, machineId)], nextCursor: null }

@@ -14,7 +14,8 @@ export interface Matched {
 const BETWEEN_PAUSES = 2000;
 
 /** "N/A" and "none" identify nothing. */
-const realSerial = ({ serial }: Identity): string => (/[1-9]/.test(serial) ? serialKey(serial) : '');
+const realSerial = ({ serial }: Identity): string =>
+  /[1-9]/.test(serial) ? serialKey(serial) : '';
 
 // Surest first. The later ones still know a machine that was renamed, or given its serial, in the app.
 const MATCHES: { ofRow: (row: Identity) => string; ofKept?: (kept: Identity) => string }[] = [
@@ -27,7 +28,10 @@ const MATCHES: { ofRow: (row: Identity) => string; ofKept?: (kept: Identity) => 
   },
 ];
 
-async function eachPausing<Item>(items: Iterable<Item>, visit: (item: Item) => unknown): Promise<void> {
+async function eachPausing<Item>(
+  items: Iterable<Item>,
+  visit: (item: Item) => unknown,
+): Promise<void> {
   let count = 0;
   for (const item of items) {
     visit(item);
@@ -66,10 +70,15 @@ export async function matchFleet(rows: SheetMachine[], fleet: Identity[]): Promi
   await eachPausing(rows, (entry) => {
     const { row, machine } = entry;
     const kept = pairs.get(entry);
-    if (kept) return matched.skipped.push({ row, message: `Already in the fleet as ${quoted(kept.name)}.` });
+    if (kept)
+      return matched.skipped.push({
+        row,
+        message: `Already in the fleet as ${quoted(kept.name)}.`,
+      });
     const serial = realSerial(machine);
     const twin = serial && nameBySerial.get(serial);
-    if (twin) matched.warnings.push({ row, message: `${quoted(twin)} has the same serial number.` });
+    if (twin)
+      matched.warnings.push({ row, message: `${quoted(twin)} has the same serial number.` });
     nameBySerial.set(serial, machine.name);
     return matched.fresh.push(machine);
   });

@@ -20,7 +20,8 @@ async function toText(file: Buffer): Promise<string> {
   // Its language models are large, and only an import needs them.
   const { chardet } = await import('jschardet');
   const { encoding } = chardet.detect(file, { includeEncodings: ENCODINGS, maxBytes: file.length });
-  if (!encoding) throw unreadable('This is not a spreadsheet that can be read. Save it as .xlsx or CSV.');
+  if (!encoding)
+    throw unreadable('This is not a spreadsheet that can be read. Save it as .xlsx or CSV.');
   return decode(file, encoding.replace('-SIG', ''));
 }
 
@@ -28,7 +29,8 @@ async function toText(file: Buffer): Promise<string> {
 function dialectOf(text: string): { delimiter: string; newline: '\n' | '\r' } {
   const start = text.slice(0, CHUNK);
   // Cells are trimmed, which takes care of the \r in \r\n.
-  const newline = (start.match(/\r(?!\n)/g)?.length ?? 0) > (start.match(/\n/g)?.length ?? 0) ? '\r' : '\n';
+  const newline =
+    (start.match(/\r(?!\n)/g)?.length ?? 0) > (start.match(/\n/g)?.length ?? 0) ? '\r' : '\n';
   const known = DELIMITERS.map((delimiter) => {
     const { data } = parse<string[]>(start, { delimiter, newline, preview: HEADINGS_WITHIN_ROWS });
     return findHeadings(data)?.columns.size ?? 0;
@@ -56,7 +58,8 @@ export async function readCsv(file: Buffer): Promise<Table> {
       rows.push(isBlank ? [] : row);
       if (!isBlank) filledRows += 1;
     }
-    const tooMany = filledRows > LIMITS.importRows + HEADINGS_WITHIN_ROWS || rows.length > MOST_LINES;
+    const tooMany =
+      filledRows > LIMITS.importRows + HEADINGS_WITHIN_ROWS || rows.length > MOST_LINES;
     return tooMany ? tooManyRows() : undefined;
   }
 

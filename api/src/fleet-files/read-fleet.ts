@@ -25,17 +25,28 @@ const readTables = async (file: Buffer): Promise<Table[]> =>
   file.toString('latin1', 0, 4) === ZIP_SIGNATURE ? readXlsx(file) : [await readCsv(file)];
 
 /** A file that uses both marks settles nothing. */
-function decimalMarkOf(table: Table, { columns }: Headings, lines: Line[]): DecimalMark | undefined {
+function decimalMarkOf(
+  table: Table,
+  { columns }: Headings,
+  lines: Line[],
+): DecimalMark | undefined {
   const places = NUMBER_FIELDS.flatMap((field) => columns.get(field) ?? []);
   const marks = new Set(
     lines.flatMap(({ cells }) =>
-      places.flatMap((place) => (typeof cells[place] === 'string' && decimalMarkShownBy(textOf(cells[place]))) || []),
+      places.flatMap(
+        (place) =>
+          (typeof cells[place] === 'string' && decimalMarkShownBy(textOf(cells[place]))) || [],
+      ),
     ),
   );
   return marks.size > 1 ? undefined : ([...marks][0] ?? table.decimalMark);
 }
 
-function describeColumns(headingCells: Cell[], { columns }: Headings, lines: Line[]): ImportColumn[] {
+function describeColumns(
+  headingCells: Cell[],
+  { columns }: Headings,
+  lines: Line[],
+): ImportColumn[] {
   const fields = new Map([...columns].map(([field, place]) => [place, field]));
   const sample = lines.slice(0, ROWS_BETWEEN_PAUSES);
   return headingCells
@@ -57,7 +68,9 @@ async function readSheet(file: Buffer, arrival: Arrival): Promise<FleetSheet> {
     })
     .sort((a, b) => b.headings.columns.size - a.headings.columns.size);
   if (!best) {
-    throw unreadable('No column names the machines. Give one the heading "Name", or start from the template.');
+    throw unreadable(
+      'No column names the machines. Give one the heading "Name", or start from the template.',
+    );
   }
 
   const { table, headings } = best;
@@ -68,7 +81,11 @@ async function readSheet(file: Buffer, arrival: Arrival): Promise<FleetSheet> {
   if (lines.length > LIMITS.importRows) throw tooManyRows();
 
   const { currency } = arrival.business;
-  const context = { currency, signs: signsOf(currency), decimalMark: decimalMarkOf(table, headings, lines) };
+  const context = {
+    currency,
+    signs: signsOf(currency),
+    decimalMark: decimalMarkOf(table, headings, lines),
+  };
   const reader = new RowReader(headingCells, headings.columns, context, arrival);
   const { sheet } = reader;
   for (const { table: other } of others) {
@@ -79,7 +96,8 @@ async function readSheet(file: Buffer, arrival: Arrival): Promise<FleetSheet> {
     if (index % ROWS_BETWEEN_PAUSES === 0) await setImmediate();
     // In CSV an unquoted comma makes one cell two, and moves all that follow it.
     if (!table.name && !isBlankRow(line.cells.slice(headingCells.length))) {
-      const message = 'This row has more cells than there are headings. Put quotes around text that holds a comma.';
+      const message =
+        'This row has more cells than there are headings. Put quotes around text that holds a comma.';
       sheet.problems.push({ row: line.row, message });
     } else reader.read(line);
   }

@@ -8,7 +8,12 @@ import { unreadable, type Table } from './table';
 const MB = 1024 * 1024;
 const MOST_MEMORY = 256 * MB;
 const UNREADABLE_CODE = 65;
-const ARGUMENTS = ['--max-old-space-size=160', join(__dirname, 'xlsx-child.js'), `${MOST_MEMORY}`, `${UNREADABLE_CODE}`];
+const ARGUMENTS = [
+  '--max-old-space-size=160',
+  join(__dirname, 'xlsx-child.js'),
+  `${MOST_MEMORY}`,
+  `${UNREADABLE_CODE}`,
+];
 
 function refuse(error: ExecFileException): never {
   if (error.syscall) throw error;
@@ -23,7 +28,10 @@ function refuse(error: ExecFileException): never {
 }
 
 export async function readXlsx(file: Buffer): Promise<Table[]> {
-  const reading = promisify(execFile)(process.execPath, ARGUMENTS, { maxBuffer: 32 * MB, timeout: 30_000 });
+  const reading = promisify(execFile)(process.execPath, ARGUMENTS, {
+    maxBuffer: 32 * MB,
+    timeout: 30_000,
+  });
   // A reader that has ended breaks the pipe, and its exit code says why.
   reading.child.stdin?.on('error', () => undefined).end(file);
   return JSON.parse((await reading.catch(refuse)).stdout) as Table[];

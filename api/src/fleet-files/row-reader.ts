@@ -1,4 +1,11 @@
-import { checkModel, CreateMachineRequest, IMPORT_FIELD_LABELS, type ImportField, type Machine, type RowNote } from '@rigyard/core';
+import {
+  checkModel,
+  CreateMachineRequest,
+  IMPORT_FIELD_LABELS,
+  type ImportField,
+  type Machine,
+  type RowNote,
+} from '@rigyard/core';
 import { machineProblems, newMachine, type Arrival } from '../machines/new-machine';
 import { CELL_READERS, quoted, textOf, type CellContext } from './cells';
 import type { Headings } from './headings';
@@ -37,13 +44,23 @@ export class RowReader {
     const cellOf = (field: ImportField): Cell | undefined => cells[this.columns.get(field) ?? -1];
     const about = (field: ImportField, message: string): RowNote => {
       const text = textOf(cellOf(field));
-      return { row, message: `${IMPORT_FIELD_LABELS[field]}${text && ` ${quoted(text)}`}: ${message}` };
+      return {
+        row,
+        message: `${IMPORT_FIELD_LABELS[field]}${text && ` ${quoted(text)}`}: ${message}`,
+      };
     };
 
-    if ([...this.columns.values()].every((place) => textOf(cells[place]) === textOf(this.headingCells[place]))) return;
-    const first = textOf(cells.find((cell) => textOf(cell)));
-    const isTotal = TOTALS.includes(spellingKey(first)) && !(textOf(cellOf('name')) && textOf(cellOf('category')));
-    if (isTotal) return void warnings.push({ row, message: 'This is a row of totals, so it is left out.' });
+    if (
+      [...this.columns.values()].every(
+        (place) => textOf(cells[place]) === textOf(this.headingCells[place]),
+      )
+    )
+      return;
+    const name = textOf(cellOf('name'));
+    const label = name || textOf(cells.find((cell) => textOf(cell)));
+    const isTotal = TOTALS.includes(spellingKey(label)) && !(name && textOf(cellOf('category')));
+    if (isTotal)
+      return void warnings.push({ row, message: 'This is a row of totals, so it is left out.' });
 
     const problemsBefore = problems.length;
     const values: Record<string, unknown> = { category: 'other' };
@@ -51,7 +68,8 @@ export class RowReader {
       const cell = cellOf(field);
       const text = textOf(cell);
       if (!text) continue;
-      const context = typeof cell === 'number' ? { ...this.context, decimalMark: '.' as const } : this.context;
+      const context =
+        typeof cell === 'number' ? { ...this.context, decimalMark: '.' as const } : this.context;
       const { value, problem, warning } = CELL_READERS[field](text, context);
       if (value !== undefined) values[field] = value;
       if (problem) problems.push(about(field, problem));
@@ -62,7 +80,9 @@ export class RowReader {
     const pin = (latitude ?? longitude) === undefined ? null : { latitude, longitude };
     const checked = checkModel(CreateMachineRequest, { ...fields, pin });
     const cellsAreSound = problems.length === problemsBefore;
-    const faults = checked.ok ? cellsAreSound && machineProblems(checked.value, this.arrival.today) : checked.fields;
+    const faults = checked.ok
+      ? cellsAreSound && machineProblems(checked.value, this.arrival.today)
+      : checked.fields;
     for (const [path, fault] of Object.entries(faults || {})) {
       problems.push(about(path.replace('pin.', '') as ImportField, fault));
     }
@@ -72,4 +92,3 @@ export class RowReader {
     }
   }
 }
-

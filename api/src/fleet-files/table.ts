@@ -21,4 +21,7 @@ export const unreadable = (message: string): ApiError =>
   new ApiError('invalid', message, { fields: { file: message } });
 
 export const tooManyRows = (): ApiError =>
-  new ApiError('too_large', `The limit for an import is ${groupThousands(LIMITS.importRows)} rows.`);
+  new ApiError(
+    'too_large',
+    `The limit for an import is ${groupThousands(LIMITS.importRows)} rows.`,
+  );

@@ -18,7 +18,9 @@ export const HEADINGS: Record<ImportField, string[]> = {
     typ, tipo, soort, категория, тип`),
   make: spellings(`make, brand, manufacturer, brand name, maker, mfr, mfg, oem, hersteller, marke, marque,
     fabricant, marca, fabricante, merk, marka, producent, марка, производитель`),
-  model: spellings(`model, model name, model number, model no, modell, modèle, modelo, modello, модель`),
+  model: spellings(
+    `model, model name, model number, model no, modell, modèle, modelo, modello, модель`,
+  ),
   year: spellings(`year, model year, year of manufacture, manufacture year, year built, build year,
     year made, yom, yr, built, baujahr, jahr, année, año, anno, bouwjaar, jaar, år, rok, год`),
   serial: spellings(`serial number, serial, serial no, serial nr, serial num, s/n, vin, serial/vin,
@@ -29,7 +31,8 @@ export const HEADINGS: Record<ImportField, string[]> = {
     meter reading, meter, smu, betriebsstunden, stunden, heures, compteur, horas, horómetro, ore,
     draaiuren, uren, motogodziny, моточасы`),
   readOn: spellings('meter read on, read on, meter date, reading date'),
-  locationText: spellings(`location, location text, current location, site, yard, depot, branch, address,
+  locationText:
+    spellings(`location, location text, current location, site, yard, depot, branch, address,
     place, standort, ort, lieu, emplacement, ubicación, localização, ubicazione, locatie, lokalizacja,
     местоположение`),
   latitude: spellings('latitude, lat'),
@@ -39,28 +42,40 @@ export const HEADINGS: Record<ImportField, string[]> = {
     per day, daily, tagessatz, tagespreis, tagesmiete, preis pro tag, tarif journalier, prix par jour,
     tarifa diaria, precio por día, tariffa giornaliera, diária, dagprijs, dagtarief, stawka dzienna,
     rental rate, hire rate, rate`),
-  deposit: spellings(`deposit, security deposit, damage deposit, deposit amount, bond, kaution, caution,
+  deposit:
+    spellings(`deposit, security deposit, damage deposit, deposit amount, bond, kaution, caution,
     fianza, depósito, cauzione, caução, borg, kaucja, залог`),
-  listed: spellings('listed, listed on marketplace, on marketplace, marketplace, published, for rent, for hire'),
+  listed: spellings(
+    'listed, listed on marketplace, on marketplace, marketplace, published, for rent, for hire',
+  ),
   archived: spellings('archived'),
 };
 
 /** A cell names a category when it holds one of these words, as in "Mini excavators". */
 export const CATEGORY_WORDS: Record<MachineCategory, string[]> = {
-  excavator: spellings(`excavator, digger, bagger, minibagger, pelle, pelleteuse, excavadora, escavatore,
+  excavator:
+    spellings(`excavator, digger, bagger, minibagger, pelle, pelleteuse, excavadora, escavatore,
     escavadeira, graafmachine, koparka, экскаватор`),
   loader: spellings('loader, lader, radlader, chargeuse, cargadora, ładowarka, погрузчик'),
   crane: spellings('crane, kran, grue, grúa, gru, kraan, dźwig, кран'),
   truck: spellings('truck, lorry, lkw, camión, vrachtwagen, грузовик'),
-  generator: spellings('generator, genset, stromerzeuger, générateur, électrogène, generador, generatore, генератор'),
+  generator: spellings(
+    'generator, genset, stromerzeuger, générateur, électrogène, generador, generatore, генератор',
+  ),
   compressor: spellings('compressor, kompressor, compresseur, compresor, compressore, компрессор'),
   other: spellings('other'),
 };
 
-export const YES = spellings('yes, y, true, 1, x, on, ja, wahr, oui, vrai, sí, sim, verdadero, vero, waar, tak, да');
-export const NO = spellings('no, n, false, 0, off, nein, falsch, non, faux, não, falso, nee, nej, onwaar, nie, нет');
+export const YES = spellings(
+  'yes, y, true, 1, x, on, ja, wahr, oui, vrai, sí, sim, verdadero, vero, waar, tak, да',
+);
+export const NO = spellings(
+  'no, n, false, 0, off, nein, falsch, non, faux, não, falso, nee, nej, onwaar, nie, нет',
+);
 
 /** What people write in a cell that has nothing to say. A lone dash gives the empty key. */
 export const NOTHING = spellings('-, n/a, null, none, nil, nan, tbc, tbd, unknown');
 
-export const TOTALS = spellings('total, totals, subtotal, grand total, sum, summe, gesamt, totale, totaal, razem, итого');
+export const TOTALS = spellings(
+  'total, totals, subtotal, grand total, sum, summe, gesamt, totale, totaal, razem, итого',
+);

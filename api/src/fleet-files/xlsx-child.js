@@ -17,7 +17,10 @@ buffer(process.stdin)
   .then((file) => readXlsxFile(file))
   .then((sheets) => {
     const filled = (row) => row.slice(0, row.findLastIndex((cell) => cell !== null) + 1);
-    const tables = sheets.map(({ sheet, data }) => ({ name: sheet, rows: data.map((row) => filled(row).map(toCell)) }));
+    const tables = sheets.map(({ sheet, data }) => ({
+      name: sheet,
+      rows: data.map((row) => filled(row).map(toCell)),
+    }));
     process.stdout.write(JSON.stringify(tables));
   })
   .catch(() => process.exit(unreadableCode));

@@ -15,6 +15,8 @@ import { MachinesService } from './machines.service';
 import { MeterController } from './meter.controller';
 import { MeterRepository } from './meter.repository';
 import { MeterService } from './meter.service';
+import { PricesRepository } from './prices.repository';
+import { PricesService } from './prices.service';
 import { UpkeepRepository } from './upkeep.repository';
 
 @Module({
@@ -33,6 +35,8 @@ import { UpkeepRepository } from './upkeep.repository';
     MachinesService,
     MeterRepository,
     MeterService,
+    PricesRepository,
+    PricesService,
     UpkeepRepository,
   ],
   exports: [

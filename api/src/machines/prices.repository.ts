@@ -3,7 +3,8 @@ import type { Money } from '@rigyard/core';
 import { Database } from '../database/database';
 import { raw, sql, type Sql } from '../database/sql';
 
-const shifted = (column: string, digits: number): Sql => sql`round(${raw(column)} * 10::numeric ^ ${digits}::integer)`;
+const shifted = (column: string, digits: number): Sql =>
+  sql`round(${raw(column)} * 10::numeric ^ ${digits}::integer)`;
 
 @Injectable()
 export class PricesRepository {

@@ -18,7 +18,10 @@ export class PricesService implements OnModuleInit {
   onModuleInit(): void {
     this.events.on(CurrencyChanged, async ({ businessId, from, to }) => {
       const digits = currencyDecimals(to) - currencyDecimals(from);
-      if (digits !== 0 && (await this.prices.shift(businessId, digits, this.clock.now())) > LIMITS.amount) {
+      if (
+        digits !== 0 &&
+        (await this.prices.shift(businessId, digits, this.clock.now())) > LIMITS.amount
+      ) {
         throw invalid({ currency: `A price would be too large in ${to}. ${OVER_AMOUNT_LIMIT}` });
       }
     });

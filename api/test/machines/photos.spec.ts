@@ -1,0 +1,118 @@
+import { randomBytes } from 'node:crypto';
+import { existsSync, readdirSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { photoName, thumbnailOf } from '@rigyard/core';
+import sharp from 'sharp';
+import request from 'supertest';
+import { ok, refusal, signUpOwner, useServer } from '../support';
+import { addMachine } from './fixtures';
+
+const server = useServer();
+
+let owner, machine;
+beforeEach(async () => {
+  owner = await signUpOwner(server);
+  machine = await addMachine(owner);
+});
+const plain = (width = 8, height = 8) =>
+  sharp({ create: { width, height, channels: 3, background: 'orange' } });
+const upload = (file) =>
+  owner.post(`/machines/${machine.id}/photos`).attach('file', file, 'photo.jpg');
+const addPhoto = async () => (await ok(upload(await plain().png().toBuffer()))).photos.at(-1);
+const download = (url) => request(server.url).get(url);
+const folder = () => join(server.dataDir, 'photos');
+
+it('stores a 9 MB phone photo upright, resized and without its metadata', async () => {
+  const photo = await sharp(randomBytes(4000 * 3000 * 3), {
+    raw: { width: 4000, height: 3000, channels: 3 },
+  })
+    .withMetadata({ orientation: 6 })
+    .withExifMerge({ IFD3: { GPSLatitude: '51/1 30/1 0/1' } })
+    .jpeg({ quality: 90, optimiseCoding: false })
+    .toBuffer();
+  expect(photo.length).toBeGreaterThan(9e6);
+  const [url] = (await ok(upload(photo))).photos;
+
+  const [full, small] = [await download(url), await download(thumbnailOf(url))];
+  expect(full.headers).toMatchObject({
+    'content-type': 'image/jpeg',
+    'cache-control': expect.stringContaining('immutable'),
+  });
+  const { width, height, exif, orientation } = await sharp(full.body).metadata();
+  expect([width, height, exif, orientation]).toEqual([1200, 1600, undefined, undefined]);
+  expect(await sharp(small.body).metadata()).toMatchObject({ width: 480, height: 640 });
+});
+
+it('refuses what is no readable photo, whatever its name', async () => {
+  const jpeg = await sharp(randomBytes(30_000), { raw: { width: 100, height: 100, channels: 3 } })
+    .jpeg()
+    .toBuffer();
+  const files = [
+    Buffer.concat([Buffer.from('\0\0\0\x18ftypheic\0\0\0\0mif1heic'), Buffer.alloc(400)]),
+    Buffer.from('<svg xmlns="http://www.w3.org/2000/svg" width="9" height="9"/>'),
+    jpeg.subarray(0, jpeg.length / 2),
+    Buffer.alloc(0),
+  ];
+  for (const file of files) {
+    const { status, body } = await upload(file);
+    expect([status, body.message]).toEqual([400, expect.stringContaining('HEIC')]);
+  }
+  expect(await ok(owner.get(`/machines/${machine.id}`))).toEqual(machine);
+});
+
+it('names the limits of size and pixels', async () => {
+  const vast = await plain().jpeg().toBuffer();
+  // The frame header's height and width.
+  const frame = vast.indexOf(Buffer.from([0xff, 0xc0]));
+  vast.writeUInt16BE(10_001, frame + 5);
+  vast.writeUInt16BE(10_000, frame + 7);
+  expect((await upload(vast)).body).toMatchObject({
+    code: 'too_large',
+    message: expect.stringContaining('100 megapixels'),
+  });
+  expect((await upload(Buffer.alloc(25 * 1024 * 1024 + 1))).body.message).toContain('25 MB');
+});
+
+it('takes six photos of seven sent at once, and sweeps up only after the seventh', async () => {
+  const png = await plain().png().toBuffer();
+  const answers = await Promise.all(Array.from({ length: 7 }, () => refusal(upload(png))));
+  expect(answers.filter(([status]) => status > 201)).toEqual([[409, 'wrong_state']]);
+
+  writeFileSync(join(folder(), `${'0'.repeat(32)}.jpg`), 'of another database');
+  const before = readdirSync(folder()).length;
+  await server.runJobs();
+  expect(readdirSync(folder())).toHaveLength(before);
+  server.setClock('2027-03-10T14:00:00Z');
+  await server.runJobs();
+  expect(readdirSync(folder())).toHaveLength(before - 2);
+  const { photos } = await ok(owner.get(`/machines/${machine.id}`));
+  expect(photos.filter((url) => existsSync(join(folder(), photoName(url))))).toHaveLength(6);
+});
+
+it('adds one photo when an upload is replayed', async () => {
+  const png = await plain().png().toBuffer();
+  const send = () => ok(upload(png).set('Idempotency-Key', 'photo'));
+  const [first, second] = await Promise.all([send(), send()]);
+  expect([second, await ok(owner.get(`/machines/${machine.id}`))]).toEqual([first, first]);
+});
+
+it('reorders and removes, and erases the files that nothing uses', async () => {
+  const [a, b, c] = [await addPhoto(), await addPhoto(), await addPhoto()];
+  const path = `/machines/${machine.id}/photos`;
+  expect((await ok(owner.put(path, { photos: [c, '/elsewhere.jpg', a] }))).photos).toEqual([
+    c,
+    a,
+    b,
+  ]);
+  expect((await ok(owner.delete(`${path}/${photoName(a)}`))).photos).toEqual([c, b]);
+  await ok(owner.delete(`/machines/${(await addMachine(owner)).id}/photos/${photoName(b)}`));
+  await server.runJobs();
+  const statuses = () =>
+    Promise.all([a, b, thumbnailOf(c)].map(async (url) => (await download(url)).status));
+  expect(await statuses()).toEqual([404, 200, 200]);
+
+  await ok(owner.delete(`/machines/${machine.id}`));
+  await server.runJobs();
+  expect(await statuses()).toEqual([404, 404, 404]);
+  expect((await download(a)).headers['cache-control']).toBe('no-store');
+});

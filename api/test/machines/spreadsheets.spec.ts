@@ -1,0 +1,268 @@
+import fc from 'fast-check';
+import { encode } from 'iconv-lite';
+import { ok, refusal, signUpOwner, useServer } from '../support';
+import { addMachine, allPages } from './fixtures';
+import { workbook } from './workbook';
+
+const server = useServer();
+
+let owner;
+beforeEach(async () => {
+  owner = await signUpOwner(server);
+});
+const upload = (file, query = {}, account = owner) =>
+  account
+    .post(`${account.yard}/machines/import`)
+    .query(query)
+    .attach('file', Buffer.from(file), 'fleet');
+const preview = (file) => ok(upload(file, { preview: true }));
+const withoutIds = (machines) => machines.map(({ id, businessId, ...rest }) => rest);
+const fleetOf = async (account = owner) =>
+  withoutIds(await allPages(account, `${account.yard}/machines`, { status: 'all', limit: 100 }));
+
+const PLAIN = `Name,Category,Make,Year,Serial,Hour meter,Location,Daily rate,Deposit,Listed
+Pelle à chenilles,excavator,Mécalac,2018,000912,3120.5,"Dépôt, quai 4",1180.50,2500.00,yes
+Boom lift,other,JLG,,,,,75.00,0,no
+`;
+const EUROPEAN = `Parc 2027;;;;;;;;;;\r
+;;;;;;;;;;\r
+Prix d'achat;MACHINE;Type;Marque;Année;N° de série;Heures;Lieu;Rate per day (USD);Caution;Listed\r
+84.000;Pelle à chenilles ;Pelles;Mécalac;2018;="000912";3.120,5 h;Dépôt, quai 4;1.180,50;2.500;VRAI\r
+;;;;;;;;;;\r
+9.000;Boom lift;Nacelle;JLG;-;;n/a;;75;0;non\r
+93.000;Total;;;;;;;;;\r
+`;
+
+describe('reading a file', () => {
+  it('reads a plain file', async () => {
+    expect(await preview(PLAIN)).toMatchObject({
+      saved: false,
+      problems: [],
+      machines: [
+        {
+          name: 'Pelle à chenilles',
+          serial: '000912',
+          hourMeter: 3120.5,
+          dailyRate: 118050,
+          listed: true,
+        },
+        { name: 'Boom lift', year: null, meterReadOn: null, dailyRate: 7500, listed: false },
+      ],
+    });
+    expect(await fleetOf()).toEqual([]);
+  });
+
+  const total = (text) => text.replace('93.000;Total', 'Total;');
+  it.each([
+    ['semicolons and decimal commas', `\uFEFF${total(EUROPEAN)}`],
+    ['a total that is not in the first column', EUROPEAN],
+    ['Windows-1252', encode(EUROPEAN, 'windows-1252')],
+    ['UTF-16 with tabs', encode(EUROPEAN.replaceAll(';', '\t'), 'utf-16')],
+    ['big-endian UTF-16', encode(`\uFEFF${PLAIN}`, 'utf-16be')],
+    ["Excel's separator line", `sep=;\r\n${EUROPEAN}`],
+    ['old Mac line ends', PLAIN.replaceAll('\n', '\r')],
+    [
+      'a workbook with a cover sheet',
+      workbook({
+        Cover: [['Our fleet']],
+        Fleet: [
+          [
+            'Title',
+            'Category',
+            'Brand',
+            'Year',
+            'S/N',
+            'Hours',
+            'Site',
+            'Day rate',
+            'Deposit',
+            'Listed',
+          ],
+          [
+            'Pelle à chenilles',
+            'Excavator',
+            'Mécalac',
+            2018,
+            '000912',
+            3120.5,
+            'Dépôt, quai 4',
+            1180.5000000000002,
+            2500,
+            true,
+          ],
+          ['Boom lift', '', 'JLG', '', '', '', '', '$75', 0, false],
+        ],
+      }),
+    ],
+  ])('gives the same fleet from %s', async (_, file) => {
+    const { machines, problems } = await preview(file);
+    expect(problems).toEqual([]);
+    expect(withoutIds(machines)).toEqual(withoutIds((await preview(PLAIN)).machines));
+  });
+
+  it.each([
+    ['windows-1251', 'Экскаватор гусеничный'],
+    ['windows-1250', 'Koparka gąsienicowa, Łódź'],
+    ['shiftjis', '油圧ショベルの北ヤード'],
+  ])('reads %s', async (encoding, name) => {
+    expect((await preview(encode(`Name;Make\n${name};\n`, encoding))).machines).toMatchObject([
+      { name },
+    ]);
+  });
+
+  it('shows how each column was read, and takes no other price for the daily rate', async () => {
+    const { columns, machines } = await preview(
+      'Unit #,Price,Purchase price,Rate (weekly),Description\n7,1,2,3,Roller',
+    );
+    expect(columns.map(({ field }) => field)).toEqual([null, null, null, null, 'name']);
+    expect(machines).toMatchObject([{ name: 'Roller', category: 'other', dailyRate: 0 }]);
+  });
+
+  it('names each problem by row, and saves nothing', async () => {
+    const rows = [
+      'Good;;10;',
+      '',
+      ';;10;',
+      'A;;1.250;',
+      'B;;;yes',
+      'C;;€ 10;',
+      'D;-5;10;maybe',
+      'E;;#REF!;',
+      'F;;10;no;extra',
+    ];
+    const { problems, saved } = await ok(upload(['Name;Hours;Rate;Listed', ...rows].join('\n')));
+    expect(problems.map(({ row, message }) => `${row} ${message.slice(0, 45)}`)).toEqual([
+      '4 Name: Enter a name for the machine.',
+      '5 Daily rate "1.250": "1.250" could mean two th',
+      '6 Daily rate: A listed machine needs a daily ra',
+      '7 Daily rate "€ 10": This business keeps its pr',
+      '8 Hour meter "-5": Enter zero or more.',
+      '8 Listed "maybe": Write yes or no.',
+      '9 Daily rate "#REF!": Enter a number.',
+      '10 This row has more cells than there are headin',
+    ]);
+    expect([saved, await fleetOf()]).toEqual([false, []]);
+  });
+
+  it('reads every row of a file of many chunks', async () => {
+    const rows = Array.from(
+      { length: 2500 },
+      (_, at) => `"Row\r\n${at}","${'é'.repeat(at % 200)}"\r\n`,
+    );
+    const { machines } = await preview(`Name,Location\r\n${rows.join('')}`);
+    expect(machines.map(({ name }) => name)).toEqual(rows.map((_, at) => `Row\r\n${at}`));
+  });
+
+  it.each([
+    ['an empty file', ''],
+    ['no name column', 'Colour,Weight\nred,3'],
+    ['an open quote', 'Name,Make\n"Roller,Bomag\nPump,Honda\n'],
+    ['a picture', Buffer.from('89504e470d0a1a0a0000000d49484452000000010000', 'hex')],
+    ['half a workbook', workbook({ Fleet: [['Name'], ['Roller']] }).subarray(0, 300)],
+  ])('refuses %s', async (_, file) => {
+    expect(await refusal(upload(file))).toEqual([400, 'invalid']);
+  });
+
+  it.each([
+    ['20,000 rows', `Name\n${'A\n'.repeat(20_001)}`],
+    ['10 MB', 'x'.repeat(10 * 1024 * 1024 + 1)],
+    ['256 MB', workbook({ Fleet: '<row r="1000000"><c r="XFD1000000"><v>1</v></c></row>' })],
+  ])('names the limit of %s', async (limit, file) => {
+    const { status, body } = await upload(file);
+    expect([status, body.message]).toEqual([413, expect.stringContaining(limit)]);
+  });
+
+  it('answers a damaged file with a result or a refusal', async () => {
+    const damage = fc.array(
+      fc.tuple(fc.nat(PLAIN.length), fc.constantFrom(0, 10, 13, 34, 44, 45, 59, 200, 255)),
+    );
+    await fc.assert(
+      fc.asyncProperty(damage, async (changes) => {
+        const file = Buffer.from(PLAIN);
+        for (const [at, byte] of changes) file[at] = byte;
+        expect([200, 201, 400]).toContain((await upload(file)).status);
+      }),
+      { seed: 3, numRuns: 25 },
+    );
+  });
+});
+
+describe('importing again', () => {
+  it('adds only what is new, also at the same moment and after a rename', async () => {
+    const file = `${PLAIN}Boom lift,other,JLG,,,,,75.00,0,no\n`;
+    const results = await Promise.all([ok(upload(file)), ok(upload(file))]);
+    expect(results.map(({ counts }) => counts.machines).sort()).toEqual([0, 3]);
+    const [digger] = results.flatMap(({ machines }) => machines);
+    await ok(owner.patch(`/machines/${digger.id}`, { name: 'No. 4' }));
+
+    const { machines, skipped, warnings } = await ok(
+      upload(`${file}Pump,other,Honda,,000912,,,,,\n`),
+    );
+    expect(machines).toMatchObject([{ name: 'Pump' }]);
+    expect(skipped[0]).toEqual({ row: 2, message: 'Already in the fleet as "No. 4".' });
+    expect(warnings).toEqual([{ row: 5, message: '"No. 4" has the same serial number.' }]);
+    expect(await fleetOf()).toHaveLength(4);
+  });
+});
+
+describe('export', () => {
+  it.each(['USD', 'JPY', 'KWD'])('imports back unchanged in %s', async (currency) => {
+    const [from, to] = [
+      await signUpOwner(server, { currency }),
+      await signUpOwner(server, { currency }),
+    ];
+    const pin = { latitude: -33.868, longitude: 151.209 };
+    await addMachine(from, {
+      name: '=1+1',
+      make: "'=x",
+      model: '-',
+      serial: '007',
+      dailyRate: 1250,
+      listed: true,
+      pin,
+    });
+    await addMachine(from, {
+      name: 'Total',
+      locationText: 'A, "B";\nC',
+      hourMeter: 0,
+      readOn: '2026-02-03',
+      year: 1999,
+    });
+    const old = await addMachine(from, { name: '@Łyżka 🚜', serial: '007', deposit: 10 ** 12 });
+    await ok(from.post(`/machines/${old.id}/archive`));
+
+    const { text } = await from.get(`${from.yard}/machines.csv`);
+    expect(text).toContain(`"'=1+1"`);
+    await ok(upload(text, {}, to));
+    expect(await fleetOf(to)).toEqual(await fleetOf(from));
+    expect((await ok(upload(text, {}, from))).counts).toMatchObject({ machines: 0, skipped: 3 });
+  });
+
+  it('holds every machine of a large fleet', async () => {
+    await ok(upload(`Name\n${Array.from({ length: 1001 }, (_, at) => `Pump ${at}`).join('\n')}`));
+    const lines = (await owner.get(`${owner.yard}/machines.csv`)).text.trim().split('\r\n');
+    expect(lines.slice(1).map((line) => line.split(',')[0])).toEqual(
+      Array.from({ length: 1001 }, (_, at) => `Pump ${at}`),
+    );
+  });
+
+  it('offers a template whose every column the import knows', async () => {
+    const { columns } = await preview(
+      (await owner.get(`${owner.yard}/machines-template.csv`)).text,
+    );
+    expect(columns.filter(({ field }) => field)).toHaveLength(11);
+  });
+
+  it("labels the business's own machines only", async () => {
+    const machine = await addMachine(owner);
+    const theirs = await addMachine(await signUpOwner(server));
+    const labels = `${owner.yard}/machine-labels`;
+    expect((await ok(owner.get(labels))).items).toMatchObject([
+      { url: `${server.url}/machines/${machine.id}`, qr: expect.stringMatching(/^<svg/) },
+    ]);
+    expect(await refusal(owner.get(labels).query({ machineId: theirs.id }))).toEqual([
+      404,
+      'not_found',
+    ]);
+  });
+});
