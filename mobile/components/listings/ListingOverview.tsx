@@ -2,6 +2,7 @@ import { formatMoney, type ListingDetail } from '@rigyard/core';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { PhotoGallery } from '@/components/photos/PhotoGallery';
+import { RatingsSection } from '@/components/ratings/RatingsSection';
 import {
   YardCalendar,
   YardCard,
@@ -59,7 +60,7 @@ export function ListingOverview({ listing }: { listing: ListingDetail }): ReactE
             </YardCard>
           </YardSection>
         }
-        side={null}
+        side={<RatingsSection machineId={listing.id} />}
       />
     </>
   );

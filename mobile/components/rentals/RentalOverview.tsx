@@ -1,6 +1,7 @@
 import { countOf, formatDayRange, type Rental } from '@rigyard/core';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
+import { RentalRatingCard } from '@/components/ratings/RentalRatingCard';
 import {
   YardCard,
   YardColumns,
@@ -27,6 +28,7 @@ export function RentalOverview({ rental }: { rental: Rental }): ReactElement {
         <>
           <RentalChips rental={rental} />
           {notice && <YardNotice {...notice} />}
+          <RentalRatingCard rental={rental} />
           <YardCard className="gap-2 p-4">
             <YardRow
               plain

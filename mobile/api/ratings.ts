@@ -1,0 +1,42 @@
+import type {
+  EditRatingRequest,
+  Page,
+  PageQuery,
+  RatedMachine,
+  RateRequest,
+  Rating,
+  RatingPage,
+  RatingQuery,
+  RatingTrend,
+  ReplyRequest,
+} from '@rigyard/core';
+import { api } from './client';
+
+export type RatingSubject = { machineId: string } | { businessId: string };
+
+export function fetchRatings(subject: RatingSubject, query: RatingQuery): Promise<RatingPage> {
+  const path =
+    'machineId' in subject ? `/machines/${subject.machineId}` : `/businesses/${subject.businessId}`;
+  return api.get(`${path}/ratings`, query);
+}
+
+export const fetchRating = (id: string): Promise<Rating> => api.get(`/ratings/${id}`);
+
+export const fetchRatingTrend = (businessId: string): Promise<RatingTrend> =>
+  api.get(`/businesses/${businessId}/rating-trend`);
+
+export const fetchRatedMachines = (
+  businessId: string,
+  query: PageQuery,
+): Promise<Page<RatedMachine>> => api.get(`/businesses/${businessId}/rated-machines`, query);
+
+export const rateRental = (rentalId: string, request: RateRequest): Promise<Rating> =>
+  api.post(`/rentals/${rentalId}/rating`, request);
+
+export const editRating = (id: string, request: EditRatingRequest): Promise<Rating> =>
+  api.patch(`/ratings/${id}`, request);
+
+export const withdrawRating = (id: string): Promise<void> => api.delete(`/ratings/${id}`);
+
+export const replyToRating = (id: string, request: ReplyRequest): Promise<Rating> =>
+  api.put(`/ratings/${id}/reply`, request);

@@ -1,0 +1,98 @@
+import {
+  can,
+  countOf,
+  formatDay,
+  RATING_TEXT_LIMIT,
+  ReplyRequest,
+  type Rating,
+} from '@rigyard/core';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { useRequestForm, YardForm, YardSubmit, YardTextField } from '@/components/form';
+import { SheetButton } from '@/components/rentals/SheetButton';
+import { YardCard, YardIcon, YardText } from '@/components/ui';
+import { useReply, useRoleIn } from '@/hooks/ratings';
+import { StarRow } from './Stars';
+
+function ReplyForm({ rating, onSent }: { rating: Rating; onSent: () => void }): ReactElement {
+  const reply = useReply(rating.id);
+  const form = useRequestForm({
+    model: ReplyRequest,
+    values: { text: rating.reply ?? '' },
+    onSubmit: (request) => reply.run(request).then(onSent),
+  });
+  return (
+    <YardForm form={form}>
+      {!!rating.comment && (
+        <YardText color="muted" numberOfLines={4}>
+          {rating.comment}
+        </YardText>
+      )}
+      <YardTextField
+        multiline
+        name="text"
+        label="Your reply"
+        hint="Everyone who reads this rating sees your reply."
+        limit={RATING_TEXT_LIMIT}
+      />
+      <YardSubmit label="Send reply" />
+    </YardForm>
+  );
+}
+
+interface Props {
+  rating: Rating;
+  /** For a list that mixes machines. */
+  namesMachine?: boolean;
+}
+
+export function RatingCard({ rating, namesMachine }: Props): ReactElement {
+  const mayReply = can(useRoleIn(rating.businessId), 'ratings.reply');
+  return (
+    <YardCard>
+      <View className="gap-1">
+        <View className="flex-row items-center justify-between gap-3">
+          <YardText variant="strong" numberOfLines={1} className="shrink">
+            {rating.raterName}
+          </YardText>
+          <StarRow stars={rating.stars} />
+        </View>
+        <YardText variant="caption">
+          {[
+            namesMachine && rating.machineName,
+            formatDay(rating.month, 'MMMM YYYY'),
+            rating.edited && 'Edited',
+          ]
+            .filter(Boolean)
+            .join(' · ')}
+        </YardText>
+      </View>
+      {!!rating.comment && <YardText>{rating.comment}</YardText>}
+      <View className="flex-row items-center gap-1.5">
+        <YardIcon name="shield-checkmark-outline" size={15} color="muted" />
+        <YardText variant="caption">{`Verified rental, ${countOf(rating.rentalDays, 'day')}`}</YardText>
+      </View>
+      {rating.reply !== null && (
+        <View className="gap-1 rounded-control bg-raised p-4">
+          <YardText
+            variant="tag"
+            color="muted"
+          >{`Reply from ${rating.businessName}${rating.replyEdited ? ' · Edited' : ''}`}</YardText>
+          <YardText>{rating.reply}</YardText>
+        </View>
+      )}
+      {mayReply && (
+        // A list recycles its rows, and an open sheet must not pass to another rating.
+        <SheetButton
+          key={rating.id}
+          small
+          variant="outline"
+          className="self-start"
+          label={rating.reply === null ? 'Reply' : 'Edit reply'}
+        >
+          {(close) => <ReplyForm rating={rating} onSent={close} />}
+        </SheetButton>
+      )}
+    </YardCard>
+  );
+}

@@ -1,0 +1,20 @@
+import { countOf, formatAverage } from '@rigyard/core';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { YardTile } from '@/components/ui';
+import { useRatingTrend } from '@/hooks/ratings';
+
+export function RatingsTile(): ReactElement {
+  const { data } = useRatingTrend();
+  const counts = data?.count
+    ? `${countOf(data.count, 'rating')}, ${data.unanswered} unanswered`
+    : 'No ratings yet';
+  return (
+    <YardTile
+      label="Ratings"
+      value={data?.count ? formatAverage(data.average) : '–'}
+      caption={data && counts}
+      onPress={() => router.push('/ratings')}
+    />
+  );
+}

@@ -1,0 +1,44 @@
+import { countOf, formatAverage, formatDay } from '@rigyard/core';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { YardBarChart, YardCard, YardList, YardRow, YardSection, YardStars } from '@/components/ui';
+import { useRatedMachines, useRatingTrend } from '@/hooks/ratings';
+
+/** The average by month, then each machine's, best first. */
+export function RatingsTrend({ businessId }: { businessId: string }): ReactElement {
+  const months = useRatingTrend().data?.months ?? [];
+  const bars = months.map(({ month, average, count }) => ({
+    label: `${formatDay(month, 'MMMM YYYY')} · ${countOf(count, 'rating')}`,
+    value: average,
+    text: formatAverage(average),
+  }));
+  return (
+    <YardList
+      list={useRatedMachines(businessId)}
+      header={
+        bars.length > 0 && (
+          <>
+            <YardSection title="Average by month">
+              <YardCard>
+                <YardBarChart bars={bars} max={5} />
+              </YardCard>
+            </YardSection>
+            <YardSection title="By machine" />
+          </>
+        )
+      }
+      renderItem={({ id, name, ratingAvg, ratingCount }) => (
+        <YardRow
+          title={name}
+          right={<YardStars average={ratingAvg} count={ratingCount} />}
+          onPress={() => router.push(`/machines/${id}/ratings`)}
+        />
+      )}
+      empty={{
+        icon: 'stats-chart-outline',
+        title: 'No trend yet',
+        message: 'It starts with your first rating.',
+      }}
+    />
+  );
+}

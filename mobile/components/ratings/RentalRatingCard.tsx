@@ -1,0 +1,35 @@
+import type { Rental } from '@rigyard/core';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { YardButton, YardCard, YardNotice, YardSection, YardText } from '@/components/ui';
+import { useRatingOf, useRoleIn } from '@/hooks/ratings';
+import { RatingCard } from './RatingCard';
+import { whyNotRate } from './why-not-rate';
+
+/** Rental Detail's rating: the one given, the offer to give one, or what that waits for. */
+export function RentalRatingCard({ rental }: { rental: Rental }): ReactElement | null {
+  const { data: rating } = useRatingOf(rental);
+  const role = useRoleIn(rental.ownerBusinessId);
+  const open = (): void => router.push(`/rentals/${rental.id}/rate`);
+
+  if (rental.ratingId && !rental.ratingWithdrawn) {
+    return (
+      <YardSection
+        title={role ? 'Rating' : 'Your rating'}
+        action={!role && { label: 'Change', onPress: open }}
+      >
+        {rating && <RatingCard rating={rating} />}
+      </YardSection>
+    );
+  }
+  if (role || (rental.state !== 'returned' && rental.state !== 'completed')) return null;
+  const reason = whyNotRate(rental, role);
+  if (reason) return <YardNotice message={reason} />;
+  return (
+    <YardCard>
+      <YardText variant="heading">How did it go?</YardText>
+      <YardText color="muted">Your rating helps the next renter choose.</YardText>
+      <YardButton icon="star" label="Rate" onPress={open} />
+    </YardCard>
+  );
+}

@@ -1,0 +1,68 @@
+import type {
+  RatedMachine,
+  RateRequest,
+  Rating,
+  RatingPage,
+  RatingQuery,
+  RatingTrend,
+  Rental,
+  ReplyRequest,
+  Role,
+} from '@rigyard/core';
+import {
+  editRating,
+  fetchRatedMachines,
+  fetchRating,
+  fetchRatings,
+  fetchRatingTrend,
+  rateRental,
+  replyToRating,
+  withdrawRating,
+  type RatingSubject,
+} from '@/api/ratings';
+import { usePagedList, type PagedList } from './use-paged-list';
+import { useRecord, type Loaded } from './use-record';
+import { useBusiness, useMe } from './use-session';
+import { useWrite, type Write } from './use-write';
+
+export type { RatingSubject };
+
+export const useRatings = (
+  subject: RatingSubject,
+  query: RatingQuery,
+): PagedList<Rating, RatingPage> =>
+  usePagedList(['ratings', subject, query], (cursor) =>
+    fetchRatings(subject, { ...query, cursor }),
+  );
+
+/** Loads nothing while the rental has no rating to show. */
+export const useRatingOf = ({ ratingId, ratingWithdrawn }: Rental): Loaded<Rating> =>
+  useRecord(['rating', ratingId], () => fetchRating(ratingId ?? ''), {
+    enabled: !!ratingId && !ratingWithdrawn,
+  });
+
+/** Of the current business. */
+export function useRatingTrend(): Loaded<RatingTrend> {
+  const businessId = useBusiness().business?.id ?? '';
+  return useRecord(['rating-trend', businessId], () => fetchRatingTrend(businessId));
+}
+
+export const useRatedMachines = (businessId: string): PagedList<RatedMachine> =>
+  usePagedList(['rated-machines', businessId], (cursor) =>
+    fetchRatedMachines(businessId, { cursor }),
+  );
+
+/** By the rated business, which need not be the one chosen in the drawer. */
+export const useRoleIn = (businessId: string): Role | undefined =>
+  useMe()?.memberships.find((membership) => membership.businessId === businessId)?.role;
+
+/** Gives the rental its rating, or changes the one that is passed. */
+export const useSaveRating = (rentalId: string, given?: Rating): Write<RateRequest, Rating> =>
+  useWrite((request: RateRequest) =>
+    given ? editRating(given.id, request) : rateRental(rentalId, request),
+  );
+
+export const useWithdrawRating = (id: string): Write => useWrite(() => withdrawRating(id));
+
+export const useReply = (id: string): Write<ReplyRequest, Rating> =>
+  useWrite((request: ReplyRequest) => replyToRating(id, request));
