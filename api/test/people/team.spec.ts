@@ -227,3 +227,40 @@ describe('deleting an account', () => {
     expect((await ok(owner.get(invoice))).customerName).toBe('Eve Renter');
   });
 });
+
+describe('the dashboard', () => {
+  it('starts at zero, and counts an evening payment in the business’s own month', async () => {
+    const owner = await signUpOwner(server, { timeZone: 'America/Chicago' });
+    const dashboard = () => ok(owner.get(`${owner.yard}/dashboard`));
+    expect(await dashboard()).toMatchObject({
+      machines: { available: 0, rented: 0, maintenance: 0, archived: 0 },
+      openWorkOrders: 0,
+      overdueInvoices: 0,
+      collectedThisMonth: 0,
+      recentTransactions: [],
+    });
+
+    const machineId = (await addMachine(owner)).id;
+    const order = () => ok(owner.post(`${owner.yard}/work-orders`, { machineId, title: 'Hose' }));
+    await order();
+    await ok(owner.post(`/work-orders/${(await order()).id}/start`));
+    await ok(owner.post(`/work-orders/${(await order()).id}/cancel`));
+    const { id } = await sentInvoice(owner);
+    server.setClock('2027-04-01T04:30:00Z');
+    for (const amount of [100, 200, 300, 400, 500, 600]) {
+      await ok(owner.post(`/invoices/${id}/payments`, { amount, method: 'cash' }));
+    }
+    expect(await dashboard()).toMatchObject({
+      machines: { available: 0, maintenance: 1 },
+      openWorkOrders: 2,
+      overdueInvoices: 1,
+      collectedThisMonth: 2100,
+      recentTransactions: [600, 500, 400, 300, 200].map((amount) => ({
+        amount,
+        date: '2027-03-31',
+      })),
+    });
+    server.setClock('2027-04-01T05:00:00Z');
+    expect((await dashboard()).collectedThisMonth).toBe(0);
+  });
+});

@@ -1,0 +1,28 @@
+import type { ReactElement } from 'react';
+import { YardEmpty } from '@/components/ui';
+import { WorkOrderCard } from '@/components/work-orders/WorkOrderCard';
+import { useWorkOrders } from '@/hooks/work-orders';
+import { RentalsToRate } from './RenterLists';
+import { ShortList } from './ShortList';
+
+/** For a mechanic or an operator. */
+export function CrewDashboard(): ReactElement {
+  return (
+    <>
+      <ShortList
+        title="Your work"
+        list={useWorkOrders({ view: 'unfinished', limit: 20 })}
+        all="/work-orders?state=unfinished"
+        renderItem={(order) => <WorkOrderCard order={order} />}
+        empty={
+          <YardEmpty
+            icon="clipboard-outline"
+            title="No work waiting"
+            message="Work orders show here once they are assigned to you."
+          />
+        }
+      />
+      <RentalsToRate />
+    </>
+  );
+}

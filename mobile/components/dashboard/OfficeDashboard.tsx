@@ -1,0 +1,102 @@
+import { formatDay, formatMoney, monthEnd, monthStart, type Dashboard } from '@rigyard/core';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { LedgerRow } from '@/components/ledger/LedgerRow';
+import { RatingsTile } from '@/components/ratings/RatingsTile';
+import { RentalCard } from '@/components/rentals/RentalCard';
+import {
+  YardButton,
+  YardCard,
+  YardColumns,
+  YardFigure,
+  YardQuery,
+  YardSection,
+  YardText,
+} from '@/components/ui';
+import { useDashboard } from '@/hooks/dashboard';
+import { useRentals } from '@/hooks/rentals';
+import { openSection } from '@/lib/navigation';
+import { RentalsToRate } from './RenterLists';
+import { SHORT_LIST, ShortList } from './ShortList';
+import { MachineTiles, WorkTiles } from './Tiles';
+
+function Revenue({ today, currency, collectedThisMonth }: Dashboard): ReactElement {
+  const month = `from=${monthStart(today)}&to=${monthEnd(today)}`;
+  return (
+    <YardCard onPress={() => openSection(`/payments?${month}`)}>
+      <YardFigure
+        label="Collected this month"
+        value={formatMoney(collectedThisMonth, currency)}
+        caption={`${formatDay(today, 'MMMM YYYY')}, after refunds and reversals`}
+      />
+    </YardCard>
+  );
+}
+
+function FirstMachine(): ReactElement {
+  return (
+    <YardCard>
+      <YardText variant="heading">No machines yet</YardText>
+      <YardText color="muted">Add one to track its maintenance and rent it out.</YardText>
+      <YardButton label="Add your first machine" onPress={() => router.push('/machines/new')} />
+    </YardCard>
+  );
+}
+
+function Transactions({ recentTransactions }: Dashboard): ReactElement {
+  const hasAny = recentTransactions.length > 0;
+  return (
+    <YardSection
+      title="Newest transactions"
+      action={hasAny && { label: 'See all', onPress: () => openSection('/payments') }}
+    >
+      {recentTransactions.map((entry) => (
+        <LedgerRow key={entry.id} entry={entry} />
+      ))}
+      {!hasAny && (
+        <YardCard>
+          <YardText color="muted">Payments show here once you have sent an invoice.</YardText>
+        </YardCard>
+      )}
+    </YardSection>
+  );
+}
+
+/** For an owner or a manager. */
+export function OfficeDashboard({ businessId }: { businessId: string }): ReactElement {
+  const dashboard = useDashboard(businessId);
+  const unbilled = useRentals('owner', { ...SHORT_LIST, view: 'unsent' });
+  return (
+    <YardQuery query={dashboard}>
+      {(figures) => (
+        <YardColumns
+          main={
+            <>
+              <Revenue {...figures} />
+              {Object.values(figures.machines).every((count) => count === 0) && <FirstMachine />}
+              <YardSection title="Machines">
+                <MachineTiles {...figures} />
+              </YardSection>
+              <YardSection title="To do">
+                <WorkTiles {...figures} />
+                <RatingsTile />
+              </YardSection>
+            </>
+          }
+          side={
+            <>
+              <ShortList
+                title="Returned, invoice not sent"
+                list={unbilled}
+                all="/rentals/incoming?view=unsent"
+                renderItem={(rental) => <RentalCard rental={rental} />}
+              />
+              <RentalsToRate />
+              <Transactions {...figures} />
+            </>
+          }
+        />
+      )}
+    </YardQuery>
+  );
+}

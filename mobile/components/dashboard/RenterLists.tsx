@@ -1,0 +1,58 @@
+import { formatDayRange, type InvoiceState } from '@rigyard/core';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { InvoiceCard } from '@/components/invoices/InvoiceCard';
+import { RentalCard } from '@/components/rentals/RentalCard';
+import { YardEmpty, YardRow } from '@/components/ui';
+import { useInvoices } from '@/hooks/invoices';
+import { useRentals } from '@/hooks/rentals';
+import { openSection } from '@/lib/navigation';
+import { SHORT_LIST, ShortList } from './ShortList';
+
+export function OwnRentals(): ReactElement {
+  return (
+    <ShortList
+      title="Your rentals"
+      list={useRentals('renter', SHORT_LIST)}
+      all="/rentals/outgoing"
+      renderItem={(rental) => <RentalCard rental={rental} />}
+      empty={
+        <YardEmpty
+          icon="storefront-outline"
+          title="Nothing rented yet"
+          message="Find a machine, pick your dates and see the full price before you ask."
+          action={{ label: 'Browse the marketplace', onPress: () => openSection('/marketplace') }}
+        />
+      }
+    />
+  );
+}
+
+export function Bills({ title, state }: { title: string; state: InvoiceState }): ReactElement {
+  return (
+    <ShortList
+      title={title}
+      list={useInvoices(null, { ...SHORT_LIST, state })}
+      all={`/invoices?side=mine&state=${state}`}
+      renderItem={(invoice) => <InvoiceCard invoice={invoice} side="mine" />}
+    />
+  );
+}
+
+export function RentalsToRate(): ReactElement {
+  return (
+    <ShortList
+      title="To rate"
+      list={useRentals('renter', { ...SHORT_LIST, view: 'unrated' })}
+      all="/rentals/outgoing?view=unrated"
+      renderItem={(rental) => (
+        <YardRow
+          icon="star-outline"
+          title={`Rate ${rental.machineName}`}
+          subtitle={`${rental.businessName} · ${formatDayRange(rental)}`}
+          onPress={() => router.push(`/rentals/${rental.id}/rate`)}
+        />
+      )}
+    />
+  );
+}
