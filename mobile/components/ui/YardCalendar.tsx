@@ -92,7 +92,7 @@ export function YardCalendar({
       >
         <YardText
           tabular
-          color={isEnd ? 'canvas' : isBlocked ? 'blue' : isOutside ? 'outline' : 'ink'}
+          color={isEnd ? 'canvas' : isBlocked && !isChosen ? 'blue' : isOutside ? 'outline' : 'ink'}
           className={isBlocked ? 'line-through' : ''}
         >
           {Number(day.slice(8))}
