@@ -1,0 +1,199 @@
+import fc from 'fast-check';
+import { addListing, rentalIn } from '../rentals/fixtures';
+import { ok, refusal, signUp, signUpOwner, useServer } from '../support';
+
+const server = useServer();
+
+async function yard(details = {}) {
+  const owner = await signUpOwner(server, details);
+  const renter = await signUp(server);
+  const machine = await addListing(owner);
+  const complete = (rented = machine) => rentalIn('completed', owner, renter, rented);
+  const rate = (rental, body) => renter.post(`/rentals/${rental.id}/rating`, body);
+  return { owner, renter, machine, complete, rate };
+}
+
+/** Copies of a completed rental, as each real one takes six requests. */
+const copiesOf = (rental, count: number) =>
+  server.sql(
+    `INSERT INTO rentals (machine_id, machine_name, owner_business_id, renter_user_id, start_date,
+       end_date, days, daily_rate, deposit, tax_rate_pct, currency, state, created_at)
+     SELECT machine_id, machine_name, owner_business_id, renter_user_id, start_date,
+       end_date, days, daily_rate, deposit, tax_rate_pct, currency, state, created_at
+     FROM rentals, generate_series(1, $2::integer) WHERE id = $1 RETURNING id`,
+    [rental.id, count],
+  );
+
+test('a completed rental is rated once, however many try at the same moment', async () => {
+  const { owner, renter, machine, complete, rate } = await yard();
+  const rental = await complete();
+  const tries = await Promise.all([1, 2, 3].map(() => refusal(rate(rental, { stars: 4 }))));
+  expect(tries.sort()).toEqual([
+    [201, undefined],
+    [409, 'already_rated'],
+    [409, 'already_rated'],
+  ]);
+
+  const { items, summary } = await ok(renter.get(`/machines/${machine.id}/ratings`));
+  expect(summary).toEqual({ average: 4, count: 1, byStars: [0, 0, 0, 1, 0] });
+  expect(items).toMatchObject([
+    { raterName: 'Test R.', rentalDays: 3, edited: false, reply: null },
+  ]);
+  expect(JSON.stringify(items)).not.toContain(renter.email);
+  for (const path of [`/machines/${machine.id}`, `/listings/${machine.id}`, owner.yard]) {
+    expect(await ok(owner.get(path))).toMatchObject({ ratingAvg: 4, ratingCount: 1 });
+  }
+});
+
+test('an unpaid rental and bad input are refused, and a comment is counted in code points', async () => {
+  const { owner, renter, machine, complete, rate } = await yard();
+  const unpaid = await rentalIn('returned', owner, renter, await addListing(owner));
+  expect(await refusal(rate(unpaid, { stars: 5 }))).toEqual([409, 'wrong_state']);
+  const rental = await complete();
+  for (const body of [
+    {},
+    { stars: 0 },
+    { stars: 6 },
+    { stars: 4.5 },
+    { stars: '4' },
+    { stars: 4, comment: '🚜'.repeat(501) },
+  ]) {
+    expect(await refusal(rate(rental, body))).toEqual([400, 'invalid']);
+  }
+  const { summary } = await ok(renter.get(`/machines/${machine.id}/ratings`));
+  expect(summary).toEqual({ average: 0, count: 0, byStars: [0, 0, 0, 0, 0] });
+  expect((await ok(rate(rental, { stars: 4, comment: '🚜'.repeat(500) }))).stars).toBe(4);
+});
+
+test('an edit and a changed reply are marked, and a withdrawn rating cannot be given again', async () => {
+  const { owner, renter, complete, rate } = await yard({ timeZone: 'Pacific/Auckland' });
+  const rental = await complete();
+  server.setClock('2027-03-31T20:00:00Z');
+  const { id, month } = await ok(rate(rental, { stars: 2, comment: 'Leaked.' }));
+  const path = `/ratings/${id}`;
+  expect(month).toBe('2027-04-01');
+  expect(await ok(renter.patch(path, { stars: 2 }))).toMatchObject({ edited: false });
+  expect(await ok(owner.put(`${path}/reply`, { text: 'Sorry.' }))).toMatchObject({
+    reply: 'Sorry.',
+    replyEdited: false,
+  });
+  await ok(owner.put(`${path}/reply`, { text: 'Fixed.' }));
+  expect(await ok(renter.patch(path, { stars: 3 }))).toMatchObject({
+    stars: 3,
+    comment: 'Leaked.',
+    edited: true,
+    reply: 'Fixed.',
+    replyEdited: true,
+  });
+
+  await ok(renter.delete(path));
+  expect(await refusal(renter.get(path))).toEqual([404, 'not_found']);
+  expect(await refusal(rate(rental, { stars: 5 }))).toEqual([409, 'already_rated']);
+  expect(await ok(owner.get(owner.yard))).toMatchObject({ ratingAvg: 0, ratingCount: 0 });
+});
+
+test('a renter who joins the business can no longer give, change or withdraw a rating', async () => {
+  const { owner, renter, complete, rate } = await yard();
+  const rated = await complete();
+  const [unrated] = await copiesOf(rated, 1);
+  const path = `/ratings/${(await ok(rate(rated, { stars: 1 }))).id}`;
+  const invite = { inviteEmail: renter.email, role: 'manager' };
+  const { inviteCode } = await ok(owner.post(`${owner.yard}/memberships`, invite));
+  await ok(renter.post('/memberships/accept', { code: inviteCode }));
+  for (const send of [
+    () => rate(unrated, { stars: 5 }),
+    () => renter.patch(path, { stars: 5 }),
+    () => renter.delete(path),
+  ]) {
+    expect(await refusal(send())).toEqual([403, 'not_permitted']);
+  }
+});
+
+test('each order and filter pages through without a gap or a repeat', async () => {
+  const { renter, machine, complete, rate } = await yard();
+  const rentals = await copiesOf(await complete(), 5);
+  for (const [index, stars] of [3, 5, 1, 3, 5].entries()) {
+    await ok(rate(rentals[index], { stars, comment: `${index}` }));
+  }
+  async function order(query: string, cursor = '') {
+    const page = await ok(renter.get(`/machines/${machine.id}/ratings?limit=2&${query}${cursor}`));
+    const comments = page.items.map(({ comment }) => comment).join('');
+    return page.nextCursor
+      ? comments + (await order(query, `&cursor=${page.nextCursor}`))
+      : comments;
+  }
+  expect(await order('sort=newest')).toBe('43210');
+  expect(await order('sort=highest')).toBe('41302');
+  expect(await order('sort=lowest')).toBe('23041');
+  expect(await order('stars=3')).toBe('30');
+});
+
+test('stored averages and bars equal a recount after any simultaneous changes', async () => {
+  const { owner, renter, machine, complete, rate } = await yard();
+  const machines = [machine, await addListing(owner)];
+  const originals = [await complete(machines[0]), await complete(machines[1])];
+  const step = fc.record({
+    kind: fc.constantFrom(
+      'rate',
+      'rate',
+      'edit',
+      'edit',
+      'withdraw',
+      'reply',
+      'archive',
+      'restore',
+    ),
+    slot: fc.nat(3),
+    stars: fc.integer({ min: 1, max: 5 }),
+  });
+  const bursts = fc.array(fc.array(step, { minLength: 4, maxLength: 8 }), {
+    minLength: 3,
+    maxLength: 4,
+  });
+
+  async function expectRecount(path: string, id: string) {
+    const rows = await server.sql(
+      'SELECT stars, reply FROM ratings WHERE withdrawn_at IS NULL AND $1 IN (machine_id, business_id)',
+      [id],
+    );
+    const count = rows.length;
+    const average = count && rows.reduce((sum, { stars }) => sum + stars, 0) / count;
+    const byStars = [1, 2, 3, 4, 5].map(
+      (star) => rows.filter(({ stars }) => stars === star).length,
+    );
+    expect((await ok(renter.get(`${path}/ratings`))).summary).toEqual({ average, count, byStars });
+    return { average, count, unanswered: rows.filter(({ reply }) => reply === null).length };
+  }
+
+  const property = fc.asyncProperty(bursts, async (steps) => {
+    const rentals = [...(await copiesOf(originals[0], 2)), ...(await copiesOf(originals[1], 2))];
+    const ids: string[] = [];
+    async function take({ kind, slot, stars }) {
+      const path = `/ratings/${ids[slot]}`;
+      if (kind === 'archive' || kind === 'restore')
+        return owner.post(`/machines/${machines[slot % 2].id}/${kind}`);
+      if (kind === 'rate' || !ids[slot]) {
+        const answer = await rate(rentals[slot], { stars });
+        ids[slot] ??= answer.body.id;
+        return answer;
+      }
+      if (kind === 'edit') return renter.patch(path, { stars });
+      return kind === 'reply'
+        ? owner.put(`${path}/reply`, { text: `${stars}` })
+        : renter.delete(path);
+    }
+    for (const burst of steps) {
+      for (const { status } of await Promise.all(burst.map(take))) expect(status).toBeLessThan(500);
+    }
+    const rated = (await ok(owner.get(`${owner.yard}/rated-machines`))).items;
+    for (const { id } of machines) {
+      const { count } = await expectRecount(`/machines/${id}`, id);
+      expect(rated.find((row) => row.id === id)?.ratingCount ?? 0).toBe(count);
+    }
+    const recount = await expectRecount(owner.yard, owner.business.id);
+    expect(await ok(owner.get(`${owner.yard}/rating-trend`))).toMatchObject(recount);
+    const waiting = await ok(owner.get(`${owner.yard}/ratings?unanswered=true`));
+    expect(waiting.items).toHaveLength(recount.unanswered);
+  });
+  await fc.assert(property, { seed: 5, numRuns: 12, endOnFailure: true });
+});
