@@ -32,6 +32,8 @@ test('the main screens break none of the WCAG AA rules that a tool can check', a
   const [owner, renter] = await Promise.all([signUpOwner(server), signUp(server)]);
   const machine = await addListing(owner);
   await addMaintenance(owner, machine, { date: '2025-01-10', nextDueDate: '2025-07-10' });
+  const rated = await rentalIn('completed', owner, renter, machine);
+  await ok(renter.post(`/rentals/${rated.id}/rating`, { stars: 4, comment: 'Fine.' }));
   const rental = await rentalIn('approved', owner, renter, machine);
   const order = await addWorkOrder(owner, machine);
   const invoice = await sentInvoice(owner);
@@ -51,6 +53,8 @@ test('the main screens break none of the WCAG AA rules that a tool can check', a
     '/invoices/new',
     `/invoices/${invoice.id}`,
     '/payments',
+    '/ratings',
+    owner.yard,
     '/team',
     '/settings',
   ];

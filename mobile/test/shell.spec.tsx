@@ -1,20 +1,104 @@
 import { router } from 'expo-router';
-import { act, meAs, openApp, pageOf, press, refuse, screen, sentTo, settle, type, USER, YARD, cannedApi } from './support';
+import {
+  act,
+  BUSINESS,
+  meAs,
+  NOW,
+  openApp,
+  pageOf,
+  press,
+  refuse,
+  screen,
+  sentTo,
+  settle,
+  type,
+  USER,
+  YARD,
+} from './support';
 
-async function menu() {
-  await press('Open menu');
-  return screen.getAllByRole('link').map((link) => link.findAllByType('Text').at(-1).props.children);
-}
+describe('the shell', () => {
+  test.each([
+    ['owner', 'Machines, Marketplace, Rentals, Work Orders, Invoices, Payments, Team'],
+    ['mechanic', 'Marketplace, Rentals, Work Orders'],
+    ['operator', 'Machines, Marketplace, Rentals, Work Orders'],
+    ['renter', 'Marketplace, Rentals, Invoices, Payments'],
+  ] as const)('the drawer shows what the %s may open', async (as, sections) => {
+    await openApp('/notifications', { as });
+    expect(screen.queryByRole('link', { name: 'Settings' })).toBeNull();
+    await press('Open menu');
+    const titles = screen
+      .getAllByRole('link')
+      .map((link) => link.findAllByType('Text').at(-1).props.children);
+    expect(titles.join(', ')).toBe(`Dashboard, ${sections}, Notifications, Settings`);
+  });
 
-const ALWAYS = ['Notifications', 'Settings'];
+  test('a screen that the role lacks asks the server for nothing', async () => {
+    await openApp('/ratings', { as: 'mechanic' });
+    expect(screen.getByText('Not permitted')).toBeOnTheScreen();
+    expect(sentTo(`GET ${YARD}/ratings`)).toEqual([]);
+  });
 
-test.each([
-  ['owner', ['Dashboard', 'Machines', 'Marketplace', 'Rentals', 'Work Orders', 'Invoices', 'Payments', 'Team']],
-  ['mechanic', ['Dashboard', 'Marketplace', 'Rentals', 'Work Orders']],
-  ['operator', ['Dashboard', 'Machines', 'Marketplace', 'Rentals', 'Work Orders']],
-  ['renter', ['Dashboard', 'Marketplace', 'Rentals', 'Invoices', 'Payments']],
-] as const)('the drawer shows what a %s may open', async (as, sections) => {
-  await openApp('/', { as });
-  expect(screen.queryByRole('link', { name: 'Settings' })).toBeNull();
-  expect(await menu()).toEqual([...sections, ...ALWAYS]);
+  test('a deep link opens after signing in, and Back then leads to its section', async () => {
+    const api = { 'POST /auth/sign-in': { token: 'token', user: USER }, 'GET /me': meAs('renter') };
+    await openApp(YARD, { as: 'nobody', api });
+    await type('Email', 'user@example.com');
+    await type('Password', 'a long password');
+    await press('Sign in');
+    expect(screen).toHavePathname(YARD);
+    await press('Back');
+    expect(screen).toHavePathname('/marketplace');
+  });
+});
+
+describe('rating', () => {
+  const rental = {
+    id: 'rental',
+    state: 'completed',
+    machineName: 'Digger',
+    machineCategory: 'excavator',
+    ownerBusinessId: BUSINESS.id,
+    businessName: BUSINESS.name,
+    startDate: '2027-03-01',
+    endDate: '2027-03-03',
+    ratingId: null,
+    createdAt: NOW,
+  };
+
+  async function openRate(changes = {}, api = {}) {
+    await openApp('/notifications', {
+      as: 'renter',
+      api: {
+        'GET /notifications': pageOf(),
+        'GET /rentals/rental': { ...rental, ...changes },
+        ...api,
+      },
+    });
+    act(() => router.push('/rentals/rental/rate'));
+    await settle();
+  }
+
+  test('a failed send keeps the text, and leaving asks first', async () => {
+    await openRate({}, { 'POST /rentals/rental/rating': refuse('unavailable', 'Try later.') });
+    await type('Comment', 'Fine 🚜');
+    expect(screen.getByText('6 / 500')).toBeOnTheScreen();
+    await press('4 stars, Good', 'radio');
+    await press('Send rating');
+    expect(sentTo('POST /rentals/rental/rating')).toMatchObject([
+      { body: { stars: 4, comment: 'Fine 🚜' } },
+    ]);
+    expect(screen.getByText('Try later.')).toBeOnTheScreen();
+
+    await press('Back');
+    await press('Keep editing');
+    expect(screen.getByLabelText('Comment')).toHaveDisplayValue('Fine 🚜');
+    await press('Back');
+    await press('Discard');
+    expect(screen).toHavePathname('/notifications');
+  });
+
+  test('the renter sees what a rating waits for', async () => {
+    await openRate({ state: 'returned', invoiceState: 'draft' });
+    expect(screen.getByText(/once Test Yard has sent the invoice/)).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Send rating' })).toBeNull();
+  });
 });

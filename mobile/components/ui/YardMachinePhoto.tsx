@@ -13,7 +13,7 @@ const TRACK = 'M12 44h24a5 5 0 0 1 0 10H12a5 5 0 0 1 0-10z';
 
 /** Outlines on a 64 by 64 grid. */
 const DRAWINGS: Record<MachineCategory, string> = {
-  excavator: `${TRACK}M9 40V30h9V20h11l6 12v8zM22 24h5l3 7h-8zM34 29l11-18 12 20c3 8-3 12-10 10z`,
+  excavator: `${TRACK}M9 40V30h9V20h11l6 12v8zM22 24h5l3 7h-8zM33 27L44 10l14 20M36 33l8-13 11 12M55 32l3-2c5 8 0 15-11 12z`,
   loader: `${wheel(15, 46, 7)}${wheel(37, 46, 7)}M5 40V30h11V17h14l5 13h5v6M22 44h8M21 22h6l3 8h-9zM40 32l10 9M52 33c-4 7-3 14 0 18h9z`,
   crane:
     'M18 55V9h7v46M11 55h21M6 17h52L25 9M18 9L6 17v7h7v-7M18 25l7 8-7 7 7 8M50 17v15M44 38l6-6 6 6v8H44z',

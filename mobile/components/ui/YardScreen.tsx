@@ -110,7 +110,11 @@ export function YardScreen({
           )}
           {footer ? (
             <View className="border-t border-line py-3">
-              <YardInset>{footer}</YardInset>
+              <YardInset>
+                <View className="w-full gap-4 self-end" style={{ maxWidth: LAYOUT.form }}>
+                  {footer}
+                </View>
+              </YardInset>
             </View>
           ) : null}
         </View>

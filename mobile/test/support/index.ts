@@ -39,18 +39,38 @@ export const YARD = `/businesses/${BUSINESS.id}`;
 type Who = Role | 'renter' | 'nobody';
 
 export function meAs(who: Who) {
-  const membership = { id: 'membership', businessId: BUSINESS.id, userId: USER.id, role: who, status: 'active', inviteEmail: null, business: BUSINESS };
-  return { user: USER, memberships: who === 'renter' || who === 'nobody' ? [] : [membership] } as Me;
+  const membership = {
+    id: 'membership',
+    businessId: BUSINESS.id,
+    userId: USER.id,
+    role: who,
+    status: 'active',
+    inviteEmail: null,
+    business: BUSINESS,
+  };
+  return {
+    user: USER,
+    memberships: who === 'renter' || who === 'nobody' ? [] : [membership],
+  } as Me;
 }
 
 /** Renders the real routes on a phone, with fake timers set to `NOW`. Other routes answer 404. */
-export async function openApp(path: string, { as = 'owner', api = {} }: { as?: Who; api?: Answers } = {}) {
+export async function openApp(
+  path: string,
+  { as = 'owner', api = {} }: { as?: Who; api?: Answers } = {},
+) {
   jest.useFakeTimers();
   const window = { width: 390, height: 844, scale: 3, fontScale: 1 };
   Dimensions.set({ window, screen: window });
   cannedApi.sent = [];
   cannedApi.answers = {
-    'GET /health': { status: 'ok', mode: 'trial', cards: 'test', mail: 'console', texts: 'console' },
+    'GET /health': {
+      status: 'ok',
+      mode: 'trial',
+      cards: 'test',
+      mail: 'console',
+      texts: 'console',
+    },
     'GET /me': meAs(as),
     ...api,
   };
