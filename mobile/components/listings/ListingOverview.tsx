@@ -2,6 +2,7 @@ import { formatMoney, type ListingDetail } from '@rigyard/core';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { PhotoGallery } from '@/components/photos/PhotoGallery';
+import { MapCard } from '@/components/places/MapCard';
 import { RatingsSection } from '@/components/ratings/RatingsSection';
 import {
   YardCalendar,
@@ -60,7 +61,12 @@ export function ListingOverview({ listing }: { listing: ListingDetail }): ReactE
             </YardCard>
           </YardSection>
         }
-        side={<RatingsSection machineId={listing.id} />}
+        side={
+          <>
+            <MapCard pin={listing.pin} locationText={listing.locationText} />
+            <RatingsSection machineId={listing.id} />
+          </>
+        }
       />
     </>
   );

@@ -19,6 +19,7 @@ import {
   YardWholeField,
 } from '@/components/form';
 import { PhotosField } from '@/components/photos/PhotosField';
+import { LocationField } from '@/components/places/LocationField';
 import { YardGrid, YardScreen, YardSection } from '@/components/ui';
 import { useMachineHints } from '@/hooks/machine-details';
 import { useMeterQuestion } from '@/hooks/use-meter-question';
@@ -84,11 +85,7 @@ export function MachineForm({ currency, values, machine, onSave, ...screen }: Pr
           <MeterField machine={machine} />
         </YardSection>
         <YardSection title="Where it is">
-          <YardTextField
-            name="locationText"
-            label={LABELS.locationText}
-            suggestions={hints?.locations.map(({ locationText }) => locationText)}
-          />
+          <LocationField suggestions={hints?.locations} />
         </YardSection>
         <YardSection title="Renting it out">
           <YardGrid>

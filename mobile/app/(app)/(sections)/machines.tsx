@@ -8,6 +8,7 @@ import {
 import { router, useLocalSearchParams } from 'expo-router';
 import { type ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
+import { FleetFiles } from '@/components/fleet-files/FleetFiles';
 import { MachineCard } from '@/components/machines/MachineCard';
 import { MachineFilters } from '@/components/machines/MachineFilters';
 import { withPermission } from '@/components/navigation/withPermission';
@@ -91,6 +92,7 @@ function MachinesScreen(): ReactElement {
       />
       {canManage && (
         <>
+          <FleetFiles />
           <YardIconButton
             icon="add"
             label="Add machine"

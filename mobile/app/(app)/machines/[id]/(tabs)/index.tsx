@@ -1,5 +1,6 @@
 import { dueOf } from '@rigyard/core';
 import type { ReactElement } from 'react';
+import { PrintLabelButton } from '@/components/fleet-files/FileButtons';
 import { EarningsCard } from '@/components/machines/EarningsCard';
 import { MachineActions } from '@/components/machines/MachineActions';
 import { MachineDetails } from '@/components/machines/MachineDetails';
@@ -11,6 +12,7 @@ import { useShownMachine } from '@/components/machines/shown-machine';
 import { StatusCard } from '@/components/machines/StatusCard';
 import { DueCard } from '@/components/maintenance/DueCard';
 import { UnsentNotice } from '@/components/offline/UnsentNotice';
+import { MapCard } from '@/components/places/MapCard';
 import { YardColumns, YardScroll } from '@/components/ui';
 import { useMachine } from '@/hooks/machines';
 import { useIsDesktop } from '@/hooks/use-is-desktop';
@@ -43,6 +45,8 @@ export default function InfoTab(): ReactElement {
             {!isDesktop && standing}
             <MeterCard machine={machine} />
             <MachineDetails machine={machine} />
+            <MapCard pin={machine.pin} locationText={machine.locationText} />
+            {!machine.isLocal && <PrintLabelButton machineId={machine.id} />}
             {!isDesktop && actions}
             {!machine.isLocal && <MachineHistory machine={machine} />}
           </>

@@ -1,6 +1,7 @@
 import { upcomingOf } from '@rigyard/core';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
+import { ServiceHistoryButton } from '@/components/fleet-files/FileButtons';
 import { useShownMachine } from '@/components/machines/shown-machine';
 import { CostCard } from '@/components/maintenance/CostCard';
 import { DueCard } from '@/components/maintenance/DueCard';
@@ -32,6 +33,7 @@ export default function MaintenanceTab(): ReactElement {
   const figures = (
     <>
       <CostCard machine={machine} />
+      {records.items.length > 0 && <ServiceHistoryButton machineId={machine.id} />}
     </>
   );
   return (

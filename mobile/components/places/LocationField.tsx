@@ -1,0 +1,115 @@
+import {
+  foldText,
+  formatPin,
+  MACHINE_FIELD_LABELS,
+  readPin,
+  townKey,
+  type MachineHints,
+  type Pin,
+  type Town,
+} from '@rigyard/core';
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { useField } from '@/components/form';
+import { YardCard, YardIconButton, YardInput, YardRow } from '@/components/ui';
+import { useTowns } from '@/hooks/places';
+
+const MOST_USED_SHOWN = 3;
+
+type Location = MachineHints['locations'][number];
+
+/** The form's `locationText` and `pin`. A pin is set only by a choice or by coordinates, never guessed. */
+export function LocationField({ suggestions = [] }: { suggestions?: Location[] }): ReactElement {
+  const field = useField('locationText');
+  const pinField = useField('pin');
+  const [isChoosing, setIsChoosing] = useState(false);
+  const text: string = field.value ?? '';
+  const pin: Pin | null = pinField.value ?? null;
+  const towns = useTowns(isChoosing && !readPin(text) ? text : '');
+
+  function set(location: Location): void {
+    field.onChange(location.locationText);
+    pinField.onChange(location.pin);
+  }
+
+  function choose(location: Location): void {
+    set(location);
+    setIsChoosing(false);
+  }
+
+  function type(locationText: string): void {
+    // Adding "Gate 2" to a pinned place keeps its pin. Other words may name another place.
+    const isSamePlace = text !== '' && !readPin(text) && locationText.includes(text);
+    set({ locationText, pin: readPin(locationText) ?? (isSamePlace ? pin : null) });
+    setIsChoosing(true);
+  }
+
+  const used = suggestions
+    .filter(
+      ({ locationText }) =>
+        isChoosing &&
+        locationText !== text &&
+        foldText(locationText).includes(foldText(text.trim())),
+    )
+    .slice(0, MOST_USED_SHOWN);
+
+  return (
+    <View className="gap-2">
+      <YardInput
+        ref={field.ref}
+        label={MACHINE_FIELD_LABELS.locationText}
+        hint={pin ? undefined : 'For a map, pick a suggested town or paste coordinates.'}
+        error={field.error ?? pinField.error}
+        value={text}
+        autoCorrect={false}
+        onChangeText={type}
+        onFocus={() => setIsChoosing(true)}
+      />
+      {used.length + towns.length > 0 && (
+        <YardCard className="gap-1 p-3">
+          {used.map((location) => (
+            <YardRow
+              plain
+              key={JSON.stringify(location)}
+              icon="time-outline"
+              title={location.locationText}
+              onPress={() => choose(location)}
+            />
+          ))}
+          {towns.map((town) => (
+            <YardRow
+              plain
+              key={JSON.stringify(town)}
+              icon="location-outline"
+              title={town.label}
+              subtitle={town.near && `Near ${town.near}`}
+              onPress={() => choose({ locationText: withTown(text, town), pin: town.pin })}
+            />
+          ))}
+        </YardCard>
+      )}
+      {pin && (
+        <YardRow
+          plain
+          icon="pin-outline"
+          title="Pinned on the map"
+          subtitle={formatPin(pin)}
+          right={
+            <YardIconButton
+              icon="close"
+              label="Remove pin"
+              onPress={() => pinField.onChange(null)}
+            />
+          }
+        />
+      )}
+    </View>
+  );
+}
+
+/** "North yard, lee" becomes "North yard, Leeds, United Kingdom". */
+function withTown(typed: string, { name, label }: Town): string {
+  const parts = typed.split(',');
+  const at = parts.findIndex((part) => townKey(name).startsWith(townKey(part)));
+  return [...parts.slice(0, Math.max(at, 0)).map((part) => part.trim()), label].join(', ');
+}

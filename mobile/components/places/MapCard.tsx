@@ -1,0 +1,40 @@
+import { formatPin, type Pin } from '@rigyard/core';
+import type { ReactElement } from 'react';
+import { Platform, View } from 'react-native';
+import { toast, YardButton, YardCard, YardRow } from '@/components/ui';
+import { openInMaps } from '@/lib/open-maps';
+import { PinMap } from './PinMap';
+
+interface Props {
+  pin: Pin | null;
+  locationText: string;
+}
+
+export function MapCard({ pin, locationText }: Props): ReactElement | null {
+  const hasMapsApp = Platform.OS !== 'web';
+  if (!pin && !(locationText && hasMapsApp)) return null;
+  const open = (): void =>
+    void openInMaps(pin, locationText).catch(() => toast('This phone has no maps app'));
+  return (
+    <YardCard flush>
+      {pin && <PinMap pin={pin} />}
+      <View className="gap-3 px-5 py-4">
+        <YardRow
+          plain
+          icon="location-outline"
+          title={locationText || 'Location'}
+          subtitle={pin && formatPin(pin)}
+        />
+        {hasMapsApp && (
+          <YardButton
+            small
+            variant="outline"
+            icon="map-outline"
+            label="Open in Maps"
+            onPress={open}
+          />
+        )}
+      </View>
+    </YardCard>
+  );
+}
