@@ -1,13 +1,25 @@
 import { MACHINE_STATUS_LABELS, MACHINE_STATUSES, type Dashboard } from '@rigyard/core';
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { Children, type ReactElement, type ReactNode } from 'react';
+import { View } from 'react-native';
 import { MACHINE_STATUS_TONES } from '@/components/machines/MachineStatusChip';
-import { YardGrid, YardTile } from '@/components/ui';
+import { YardTile } from '@/components/ui';
 import { openSection } from '@/lib/navigation';
+
+/** Columns by width would leave the fourth tile alone on many screens. */
+function TwoByTwo({ children }: { children: ReactNode }): ReactElement {
+  return (
+    <View className="flex-row flex-wrap gap-3">
+      {Children.map(children, (tile) => (
+        <View style={{ flexGrow: 1, flexBasis: '40%' }}>{tile}</View>
+      ))}
+    </View>
+  );
+}
 
 export function MachineTiles({ machines }: Dashboard): ReactElement {
   return (
-    <YardGrid minWidth={130}>
+    <TwoByTwo>
       {MACHINE_STATUSES.map((status) => (
         <YardTile
           key={status}
@@ -17,7 +29,7 @@ export function MachineTiles({ machines }: Dashboard): ReactElement {
           onPress={() => openSection(`/machines?status=${status}`)}
         />
       ))}
-    </YardGrid>
+    </TwoByTwo>
   );
 }
 
@@ -29,7 +41,7 @@ export function WorkTiles({
 }: Dashboard): ReactElement {
   const dueTone = overdue > 0 ? 'red' : 'amber';
   return (
-    <YardGrid minWidth={130}>
+    <TwoByTwo>
       <YardTile
         label="Rental requests"
         value={rentalRequests}
@@ -54,6 +66,6 @@ export function WorkTiles({
         tone={overdue + dueSoon > 0 ? dueTone : undefined}
         onPress={() => router.push('/machines/due')}
       />
-    </YardGrid>
+    </TwoByTwo>
   );
 }
