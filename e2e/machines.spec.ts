@@ -93,14 +93,19 @@ test('the Machine Form explains bad input and loses nothing', async ({ server, o
     .toMatchObject(saved);
 });
 
-test('a machine gets its photos, and its overdue service is cleared', async ({
+test('an imported machine gets its photos, and its overdue service is cleared', async ({
   server,
   openApp,
 }) => {
   const owner = await signUpOwner(server);
-  await addMachine(owner, { name: 'Site loader', category: 'loader', make: 'Volvo' });
-  await addMachine(owner, { name: 'Tower light', category: 'generator' });
   const page = await openApp(owner, '/machines');
+  await button(page, 'Import a spreadsheet').click();
+  const buffer = Buffer.from(
+    'Machine,Type,Brand\nSite loader,Loader,Volvo\nTower light,Generator,Atlas\n',
+  );
+  await chooseFiles(page, 'Choose a file', { name: 'fleet.csv', mimeType: 'text/csv', buffer });
+  await button(page, 'Import 2 machines').click();
+  await button(page, 'See the fleet').click();
   await field(page, 'Search machines').fill('volvo');
   await expect(button(page, /Tower light/)).toBeHidden();
   await button(page, /Site loader/).click();
