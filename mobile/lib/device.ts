@@ -1,9 +1,7 @@
-import { dayIn, isCurrency, type Day, type DecimalMark } from '@rigyard/core';
+import { isCurrency, type DecimalMark } from '@rigyard/core';
 import { getCalendars, getLocales } from 'expo-localization';
 
 export const deviceTimeZone = (): string => getCalendars()[0].timeZone ?? 'UTC';
-
-export const deviceToday = (): Day => dayIn(deviceTimeZone(), new Date());
 
 const [LOCALE] = getLocales();
 

@@ -26,7 +26,7 @@ export function YardSection({ title, action, children }: SectionProps): ReactEle
 
 /** Equal columns that wrap. */
 export function YardGrid({
-  minWidth = 140,
+  minWidth = 120,
   children,
 }: {
   minWidth?: number;

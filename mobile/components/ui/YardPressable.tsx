@@ -18,15 +18,16 @@ export function YardPressable({
   className = '',
   ...rest
 }: Props): ReactElement {
-  // The web build presses on Space for buttons only.
-  const pressOnSpace = (event: KeyboardEvent): void => {
-    if (event.key !== ' ' || role === 'button' || role === 'link' || rest.disabled) return;
+  // The web build leaves Enter on a link to the browser, and presses on Space for buttons only.
+  const pressByKey = (event: KeyboardEvent): void => {
+    if (role === 'button' || rest.disabled) return;
+    if (event.key !== (role === 'link' ? 'Enter' : ' ')) return;
     event.preventDefault();
     onPress?.();
   };
   const platformProps =
     Platform.OS === 'web'
-      ? { 'aria-pressed': selected, onKeyDown: pressOnSpace }
+      ? { 'aria-pressed': selected, onKeyDown: pressByKey }
       : { 'aria-selected': selected };
   return (
     <Pressable
