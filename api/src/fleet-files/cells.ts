@@ -43,6 +43,15 @@ export const textOf = (cell: Cell | undefined = ''): string =>
           .replace(/^="([^"]*)"$/, '$1'),
       );
 
+export const NUMBER_FIELDS: ImportField[] = ['hourMeter', 'dailyRate', 'deposit'];
+
+/** A narrow column is saved as "1.2505E+03". */
+export function numberIfScientific(field: ImportField, cell: Cell = ''): Cell {
+  const text = textOf(cell);
+  const isScientific = NUMBER_FIELDS.includes(field) && /^\d([.,]\d+)?E[+-]\d\d?$/i.test(text);
+  return isScientific ? Number(text.replace(',', '.')) : cell;
+}
+
 export const quoted = (text: string): string =>
   `"${text.length > 40 ? `${[...text].slice(0, 40).join('')}…` : text}"`;
 

@@ -2,7 +2,7 @@ import { setImmediate } from 'node:timers/promises';
 import { LIMITS, type DecimalMark, type ImportColumn } from '@rigyard/core';
 import pLimit from 'p-limit';
 import type { Arrival } from '../machines/new-machine';
-import { decimalMarkShownBy, quoted, signsOf, textOf } from './cells';
+import { decimalMarkShownBy, NUMBER_FIELDS, quoted, signsOf, textOf } from './cells';
 import { findHeadings, type Headings } from './headings';
 import { readCsv } from './read-csv';
 import { readXlsx } from './read-xlsx';
@@ -14,7 +14,6 @@ export interface FleetSheet extends ReadRows {
 }
 
 const ZIP_SIGNATURE = 'PK\u0003\u0004';
-const NUMBER_FIELDS = ['hourMeter', 'dailyRate', 'deposit'] as const;
 const ROWS_BETWEEN_PAUSES = 200;
 const MOST_COLUMNS_SHOWN = 100;
 

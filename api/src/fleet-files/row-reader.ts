@@ -7,7 +7,7 @@ import {
   type RowNote,
 } from '@rigyard/core';
 import { machineProblems, newMachine, type Arrival } from '../machines/new-machine';
-import { CELL_READERS, quoted, textOf, type CellContext } from './cells';
+import { CELL_READERS, numberIfScientific, quoted, textOf, type CellContext } from './cells';
 import type { Headings } from './headings';
 import type { Cell } from './table';
 import { spellingKey, TOTALS } from './vocabulary';
@@ -62,10 +62,15 @@ export class RowReader {
     if (isTotal)
       return void warnings.push({ row, message: 'This is a row of totals, so it is left out.' });
 
+    // A note in an ignored column, or a ruled line.
+    if ([...this.columns.values()].every((place) => !/[\p{L}\p{N}]/u.test(textOf(cells[place])))) {
+      return void warnings.push({ row, message: 'This row holds no machine, so it is left out.' });
+    }
+
     const problemsBefore = problems.length;
     const values: Record<string, unknown> = { category: 'other' };
     for (const field of this.columns.keys()) {
-      const cell = cellOf(field);
+      const cell = numberIfScientific(field, cellOf(field));
       const text = textOf(cell);
       if (!text) continue;
       const context =

@@ -60,6 +60,8 @@ describe('reading a file', () => {
     ['UTF-16 with tabs', encode(EUROPEAN.replaceAll(';', '\t'), 'utf-16')],
     ['big-endian UTF-16', encode(`\uFEFF${PLAIN}`, 'utf-16be')],
     ["Excel's separator line", `sep=;\r\n${EUROPEAN}`],
+    ['scientific notation and a ruled line', `${PLAIN.replace('3120.5', '3.1205E+03')}-----\n`],
+    ['a note in an ignored column', `${EUROPEAN}see invoices;;;;;;;;;;`],
     ['old Mac line ends', PLAIN.replaceAll('\n', '\r')],
     [
       'a workbook with a cover sheet',
