@@ -266,7 +266,7 @@ describe('under random drops, lost replies and restarts', () => {
       await phone.queue.flush();
       if (isKilled) await phone.restart();
     }
-    while (phone.items().some(({ refusal }) => !refusal) && numbers.length > 0) {
+    for (let tries = 0; tries < 200 && phone.items().length > 0; tries++) {
       await phone.queue.flush();
     }
     server.setSwitches();
