@@ -14,7 +14,7 @@ import {
 import { Database } from '../database/database';
 import { allOf, sql, type Sql } from '../database/sql';
 
-export interface DueRow extends Pick<Machine, 'schedule'> {
+export interface DueRow extends Pick<Machine, 'category' | 'schedule'> {
   machineId: string;
   machineName: string;
   photo: string | null;
@@ -41,7 +41,7 @@ export class DueRepository {
   page(businessId: string, today: Day, after: DueKey | undefined, take: number): Promise<DueRow[]> {
     return this.db.rows(sql`
       SELECT p.machine_id AS "machineId", p.type, p.slack, m.name AS "machineName", m.photos[1] AS photo,
-        m.meter_tenths AS "meterTenths", m.schedule
+        m.meter_tenths AS "meterTenths", m.category, m.schedule
       FROM (
         SELECT * FROM (
           SELECT machine_id, type, least(

@@ -16,12 +16,18 @@ import { DueRepository, type DueKey, type DueRow } from './due.repository';
 import { MachineListRepository } from './machine-list.repository';
 
 function toDue(
-  { machineId, machineName, photo, type, meterTenths, schedule }: DueRow,
+  { machineId, machineName, category, photo, type, meterTenths, schedule }: DueRow,
   today: Day,
 ): MaintenanceDue {
   const entry = schedule.find((candidate) => candidate.type === type);
   if (!entry) throw new Error('A maintenance plan has no entry in the schedule of its machine');
-  return { machineId, machineName, photo, ...dueItemOf(entry, fromTenths(meterTenths), today) };
+  return {
+    machineId,
+    machineName,
+    category,
+    photo,
+    ...dueItemOf(entry, fromTenths(meterTenths), today),
+  };
 }
 
 /** The fleet as a whole. */

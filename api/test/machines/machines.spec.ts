@@ -236,7 +236,9 @@ describe('what is due', () => {
     await ok(record(machine, { date: '2026-01-01' }));
     expect(await due()).toMatchObject([{ type: 'service' }, { type: 'inspection' }]);
     await ok(record(machine, { date: '2027-03-09' }));
-    expect(await due()).toMatchObject([{ type: 'inspection', overdue: true, daysLeft: -5 }]);
+    expect(await due()).toMatchObject([
+      { type: 'inspection', category: 'excavator', overdue: true, daysLeft: -5 },
+    ]);
   });
 
   it('lists the most urgent first, by date or hours, up to 14 days or 25 hours ahead', async () => {

@@ -41,13 +41,6 @@ export interface DueItem {
   slack: number;
 }
 
-/** A row of the due list. */
-export interface MaintenanceDue extends DueItem {
-  machineId: string;
-  machineName: string;
-  photo: string | null;
-}
-
 export interface DueCounts {
   overdue: number;
   dueSoon: number;

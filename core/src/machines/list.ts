@@ -1,7 +1,7 @@
 import type { Day } from '../common/days';
 import { PageQuery } from '../common/paging';
 import { IsId, IsOneOf, IsText } from '../models';
-import { dueOf } from './due';
+import { dueOf, type DueItem } from './due';
 import { MACHINE_CATEGORIES, type Machine, type MachineCategory } from './machine';
 import { MACHINE_STATUSES, type MachineStatus } from './status';
 import { foldText } from './words';
@@ -93,6 +93,14 @@ export function filterMachines<Row extends Machine>(
     .map((machine) => ({ machine, key: keyOf(machine) }))
     .sort((a, b) => Number(a.key > b.key) - Number(a.key < b.key))
     .map(({ machine }) => machine);
+}
+
+/** A row of the due list. */
+export interface MaintenanceDue extends DueItem {
+  machineId: string;
+  machineName: string;
+  category: MachineCategory;
+  photo: string | null;
 }
 
 export class MachineHintsQuery {

@@ -7,7 +7,7 @@ import { YardCard, YardList, YardMachinePhoto, YardRow, YardScreen } from '@/com
 import { useDueList } from '@/hooks/machine-details';
 
 function DueMachine({ item }: { item: MaintenanceDue }): ReactElement {
-  const { machineId, machineName, photo } = item;
+  const { machineId, machineName, category, photo } = item;
   return (
     <YardCard className="grow">
       <YardRow
@@ -16,7 +16,7 @@ function DueMachine({ item }: { item: MaintenanceDue }): ReactElement {
         left={
           <YardMachinePhoto
             uri={photo && thumbnailOf(photo)}
-            category="other"
+            category={category}
             className="h-14 w-14 rounded-2xl"
           />
         }
