@@ -19,7 +19,11 @@ const FORMULA = /^'*[=+\-@\t\r]/;
 export const undoFormulaGuard = (cell: string): string =>
   cell.startsWith("'") && FORMULA.test(cell) ? cell.slice(1) : cell;
 
-const toLines = (rows: CsvRow[]): string => `${unparse(rows, { escapeFormulae: FORMULA })}\r\n`;
+// Papa Parse's own guard would also turn a negative Figure into text.
+const guarded = (cell: CsvRow[number]): CsvRow[number] =>
+  typeof cell === 'string' && FORMULA.test(cell) ? `'${cell}` : cell;
+
+const toLines = (rows: CsvRow[]): string => `${unparse(rows.map((row) => row.map(guarded)))}\r\n`;
 
 /** Streams a download one batch at a time, so that its size costs no memory. */
 export function csvFile(

@@ -27,6 +27,7 @@ function toApiError(error: unknown): ApiError {
   // The database backs the rules that a race could break.
   const state = sqlStateOf(error);
   if (state === '23505') return new ApiError('already_exists', 'That already exists.');
+  if (state === '23P01') return new ApiError('date_conflict', 'Those dates have just been booked.');
   if (state === '23503')
     return wrongState('Something that this needs has just changed. Try again.');
   if (state === '22003') return new ApiError('invalid', 'A number is too large.');
