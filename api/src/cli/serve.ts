@@ -8,6 +8,10 @@ import { Jobs } from '../common/jobs';
 import { OperatorError } from '../common/operator-error';
 import type { Settings } from '../common/settings';
 import { connect, openDatabase } from '../database/open';
+import { acceptTasks } from './control-socket';
+import { runTask } from './tasks';
+
+const GRACE_MS = 8_000;
 
 async function listen(app: INestApplication, { PORT, HOST }: Settings): Promise<void> {
   const server = app.getHttpServer() as Server;
@@ -25,21 +29,36 @@ function addressOf(app: INestApplication): string {
   return `http://${family === 'IPv6' ? `[${address}]` : address}:${port}`;
 }
 
+async function serveUntil(
+  stopped: Promise<unknown>,
+  app: INestApplication,
+  settings: Settings,
+): Promise<void> {
+  await listen(app, settings);
+  const installation = app.get(Installation);
+  await installation.recordStart();
+  app.get(Jobs).start();
+  const stopTasks = settings.DATABASE_URL
+    ? undefined
+    : acceptTasks(settings.DATA_DIR, (task) => runTask(app, task));
+  console.log(`Rigyard is running at ${addressOf(app)} in ${installation.mode} mode.`);
+  await stopped;
+  await stopTasks?.();
+
+  // Connections that are kept alive would otherwise hold the server open after their last answer.
+  const server = app.getHttpServer() as Server;
+  setInterval(() => server.closeIdleConnections(), 50).unref();
+  setTimeout(() => server.closeAllConnections(), GRACE_MS).unref();
+}
+
 /** Serves until SIGTERM or SIGINT, then finishes the requests under way. */
 export async function serve(settings: Settings): Promise<void> {
-  const stopped = Promise.race([once(process, 'SIGTERM'), once(process, 'SIGINT')]);
+  const stopped = new Promise((stop) => process.on('SIGTERM', stop).on('SIGINT', stop));
   const db = await openDatabase(await connect(settings));
-  let app: INestApplication | undefined;
   try {
-    app = await createApp({ settings, db });
-    await listen(app, settings);
-    const installation = app.get(Installation);
-    await installation.recordStart();
-    app.get(Jobs).start();
-    console.log(`Rigyard is running at ${addressOf(app)} in ${installation.mode} mode.`);
-    await stopped;
+    const app = await createApp({ settings, db });
+    await serveUntil(stopped, app, settings).finally(() => app.close());
   } finally {
-    await app?.close();
     await db.close();
   }
 }

@@ -1,19 +1,14 @@
 import { existsSync } from 'node:fs';
-import { open, readdir, rename, rm } from 'node:fs/promises';
+import { rename, rm } from 'node:fs/promises';
 import { join } from 'node:path';
+import { syncFiles } from '../../common/sync-files';
 import type { Connection } from '../connection';
 import { connectToEngine, startEngine } from './engine';
 import { lockFolder } from './folder-lock';
 import { SyncedFolder } from './synced-folder';
 import { scheduleUpkeep } from './upkeep';
 
-async function syncFiles(folder: string): Promise<void> {
-  for (const entry of await readdir(folder, { recursive: true, withFileTypes: true })) {
-    if (!entry.isFile()) continue;
-    const file = await open(join(entry.parentPath, entry.name), 'r+');
-    await file.sync().finally(() => file.close());
-  }
-}
+export const databaseFolder = (dataDir: string): string => join(dataDir, 'database');
 
 /** A half-made folder never opens, so it gets its name only once it is whole and on disk. */
 async function createDatabase(folder: string): Promise<void> {
@@ -26,7 +21,7 @@ async function createDatabase(folder: string): Promise<void> {
 
 export async function openEmbedded(dataDir: string): Promise<Connection> {
   const unlock = lockFolder(dataDir);
-  const folder = join(dataDir, 'database');
+  const folder = databaseFolder(dataDir);
   if (!existsSync(folder)) await createDatabase(folder);
   const connection = connectToEngine(await startEngine({ fs: new SyncedFolder(folder) }));
   const stopUpkeep = scheduleUpkeep(connection.pool);

@@ -1,0 +1,97 @@
+import { escapeIdentifier as quoted, type ClientBase } from 'pg';
+import { MIGRATIONS_TABLE } from '../database/migrate';
+
+export const BATCH_ROWS = 1000;
+
+/** Whole tables, on one connection. It needs no more rights than owning them. */
+export class TablesRepository {
+  constructor(private readonly client: ClientBase) {}
+
+  async transaction<Result>(work: () => Promise<Result>): Promise<Result> {
+    await this.client.query('BEGIN ISOLATION LEVEL REPEATABLE READ');
+    try {
+      const result = await work();
+      await this.client.query('COMMIT');
+      return result;
+    } catch (error) {
+      await this.client.query('ROLLBACK');
+      throw error;
+    }
+  }
+
+  async names(): Promise<string[]> {
+    const { rows } = await this.client.query<{ name: string }>(
+      'SELECT tablename AS name FROM pg_tables WHERE schemaname = current_schema() AND tablename <> $1',
+      [MIGRATIONS_TABLE],
+    );
+    return rows.map(({ name }) => name);
+  }
+
+  async hasAccounts(): Promise<boolean> {
+    return (await this.client.query('SELECT FROM users LIMIT 1')).rowCount === 1;
+  }
+
+  async *read(table: string): AsyncGenerator<string[]> {
+    await this.client.query(
+      `DECLARE dump CURSOR FOR SELECT whole::text FROM ${quoted(table)} whole`,
+    );
+    for (;;) {
+      const { rows } = await this.client.query<{ whole: string }>(`FETCH ${BATCH_ROWS} FROM dump`);
+      if (rows.length === 0) break;
+      yield rows.map(({ whole }) => whole);
+    }
+    await this.client.query('CLOSE dump');
+  }
+
+  async insert(table: string, rows: string[]): Promise<void> {
+    await this.client.query(
+      `INSERT INTO ${quoted(table)} SELECT * FROM unnest($1::text[]::${quoted(table)}[])`,
+      [rows],
+    );
+  }
+
+  async sequences(): Promise<Record<string, string>> {
+    const { rows } = await this.client.query<[string, string]>({
+      rowMode: 'array',
+      text: `SELECT sequencename, last_value::text FROM pg_sequences
+        WHERE schemaname = current_schema() AND last_value IS NOT NULL AND sequencename <> $1`,
+      values: [`${MIGRATIONS_TABLE}_id_seq`],
+    });
+    return Object.fromEntries(rows);
+  }
+
+  async setSequences(values: Record<string, string>): Promise<void> {
+    for (const [name, value] of Object.entries(values)) {
+      await this.client.query('SELECT setval($1, $2)', [quoted(name), value]);
+    }
+  }
+
+  /** Empties the tables for `load`, which then runs with no triggers. Foreign keys are checked after it. */
+  async refill(load: () => Promise<void>): Promise<void> {
+    const tables = (await this.names()).map(quoted);
+    const { rows: keys } = await this.client.query<{
+      owner: string;
+      name: string;
+      definition: string;
+    }>(`
+      SELECT conrelid::regclass::text AS owner, quote_ident(conname) AS name,
+        pg_get_constraintdef(oid) AS definition
+      FROM pg_constraint WHERE contype = 'f' AND connamespace = current_schema()::regnamespace`);
+    await this.runAll([
+      ...keys.map(({ owner, name }) => `ALTER TABLE ${owner} DROP CONSTRAINT ${name}`),
+      ...tables.map((table) => `ALTER TABLE ${table} DISABLE TRIGGER USER; DELETE FROM ${table}`),
+    ]);
+    await load();
+    await this.runAll([
+      ...tables.map((table) => `ALTER TABLE ${table} ENABLE TRIGGER USER; ANALYZE ${table}`),
+      ...keys.map(
+        ({ owner, name, definition }) =>
+          `ALTER TABLE ${owner} ADD CONSTRAINT ${name} ${definition}`,
+      ),
+    ]);
+  }
+
+  private async runAll(statements: string[]): Promise<void> {
+    await this.client.query(statements.join(';'));
+  }
+}
