@@ -20,7 +20,9 @@ const mayNotImport = (files, group, message, ignores = []) => ({
 });
 
 export default ts.config(
-  { ignores: ['**/dist', '**/.wireit', '**/.expo', '**/generated', 'data', 'test-results'] },
+  {
+    ignores: ['**/dist', '**/.wireit', '**/.expo', '**/generated', 'data', '.peer', 'test-results'],
+  },
   js.configs.recommended,
   ts.configs.recommended,
   {
