@@ -16,7 +16,7 @@ export function OfflineBanner(): ReactElement | null {
   return (
     <View
       role="status"
-      className="min-h-[36px] flex-row flex-wrap items-center gap-x-2 px-6"
+      className="min-h-[36px] flex-row flex-wrap items-center gap-x-2 px-6 py-2"
       style={{ backgroundColor: washOf('amber') }}
     >
       <YardIcon name="cloud-offline-outline" size={16} color="amber" />
