@@ -37,7 +37,8 @@ beforeAll(async () => {
   const jpeg = Buffer.from(await (await photo(64, 48)).arrayBuffer());
   machine = await ok(owner.post(`/machines/${id}/photos`).attach('file', jpeg, 'photo.jpg'));
   const day = new Date(Date.now() + 86_400_000).toISOString().slice(0, 10);
-  await ok(renter.post('/rentals', { machineId: id, startDate: day, endDate: day }));
+  const rental = await ok(renter.post('/rentals', { machineId: id, startDate: day, endDate: day }));
+  await ok(owner.post(`/rentals/${rental.id}/approve`));
   const lines = [{ description: 'Hire', qty: 1, unitPrice: 65000 }];
   invoice = await ok(
     owner.post(`${owner.yard}/invoices`, {
