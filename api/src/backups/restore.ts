@@ -15,7 +15,8 @@ import { BATCH_ROWS, TablesRepository } from './tables.repository';
 async function unpack(file: string, folder: string): Promise<Manifest> {
   let manifest: Manifest;
   try {
-    await extract({ file, cwd: folder, strict: true, preserveOwner: false });
+    // Unpacking in the background would go on writing after it has failed.
+    extract({ file, cwd: folder, strict: true, preserveOwner: false, sync: true });
     manifest = JSON.parse(await readFile(join(folder, MANIFEST), 'utf8')) as Manifest;
   } catch (error) {
     throw new OperatorError(

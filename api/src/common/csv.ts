@@ -20,10 +20,12 @@ export const undoFormulaGuard = (cell: string): string =>
   cell.startsWith("'") && FORMULA.test(cell) ? cell.slice(1) : cell;
 
 // Papa Parse's own guard would also turn a negative Figure into text.
-const guarded = (cell: CsvRow[number]): CsvRow[number] =>
-  typeof cell === 'string' && FORMULA.test(cell) ? `'${cell}` : cell;
+const isFormula = (cell: unknown): boolean => typeof cell === 'string' && FORMULA.test(cell);
 
-const toLines = (rows: CsvRow[]): string => `${unparse(rows.map((row) => row.map(guarded)))}\r\n`;
+const guarded = (row: CsvRow): CsvRow => row.map((cell) => (isFormula(cell) ? `'${cell}` : cell));
+
+const toLines = (rows: CsvRow[]): string =>
+  `${unparse(rows.map(guarded), { quotes: isFormula })}\r\n`;
 
 /** Streams a download one batch at a time, so that its size costs no memory. */
 export function csvFile(
