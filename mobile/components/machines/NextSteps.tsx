@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { WriteButton } from '@/components/rentals/WriteButton';
+import { WriteButton } from '@/components/actions/WriteButton';
 import { YardButton } from '@/components/ui';
 import { TakeOutOfService } from '@/components/work-orders/TakeOutOfService';
 import { useRestoreMachine } from '@/hooks/machine-details';

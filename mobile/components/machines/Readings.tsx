@@ -1,7 +1,7 @@
 import { formatDay, formatHours, READING_SOURCE_LABELS, type MeterReading } from '@rigyard/core';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { WriteButton } from '@/components/rentals/WriteButton';
+import { WriteButton } from '@/components/actions/WriteButton';
 import { YardButton, YardIconButton, YardRow, YardText } from '@/components/ui';
 import { useDeleteReading } from '@/hooks/machine-details';
 import type { PagedList } from '@/hooks/use-paged-list';

@@ -1,6 +1,6 @@
 import type { Rating, Rental } from '@rigyard/core';
 import { useState, type ReactElement } from 'react';
-import { SheetButton } from '@/components/rentals/SheetButton';
+import { SheetButton } from '@/components/actions/SheetButton';
 import { YardButton, YardConfirmSheet, YardNotice, YardQuery } from '@/components/ui';
 import { useRatingOf, useWithdrawRating } from '@/hooks/ratings';
 import { goBack } from '@/lib/navigation';

@@ -9,7 +9,7 @@ import {
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useRequestForm, YardForm, YardSubmit, YardTextField } from '@/components/form';
-import { SheetButton } from '@/components/rentals/SheetButton';
+import { SheetButton } from '@/components/actions/SheetButton';
 import { YardCard, YardIcon, YardText } from '@/components/ui';
 import { useReply, useRoleIn } from '@/hooks/ratings';
 import { StarRow } from './Stars';

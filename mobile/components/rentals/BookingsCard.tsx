@@ -18,7 +18,7 @@ import {
 } from '@/components/ui';
 import { useBlockDates, useUnblockDates } from '@/hooks/rentals';
 import { clashProblems, DateRangeField } from './DateRangeField';
-import { SheetButton } from './SheetButton';
+import { SheetButton } from '@/components/actions/SheetButton';
 
 interface Props {
   machineId: string;

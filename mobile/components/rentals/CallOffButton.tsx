@@ -2,7 +2,7 @@ import { RentalReasonRequest, type Rental } from '@rigyard/core';
 import type { ReactElement } from 'react';
 import { useRequestForm, YardForm, YardSubmit, YardTextField } from '@/components/form';
 import { useRentalStep } from '@/hooks/rentals';
-import { SheetButton } from './SheetButton';
+import { SheetButton } from '@/components/actions/SheetButton';
 
 interface Props {
   rental: Rental;

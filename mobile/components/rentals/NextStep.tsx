@@ -5,8 +5,8 @@ import { YardButton, YardError, YardGrid } from '@/components/ui';
 import { useInvoiceRental, useRentalStep } from '@/hooks/rentals';
 import { CallOffButton } from './CallOffButton';
 import { HandOverForm } from './HandOverForm';
-import { SheetButton } from './SheetButton';
-import { WriteButton } from './WriteButton';
+import { SheetButton } from '@/components/actions/SheetButton';
+import { WriteButton } from '@/components/actions/WriteButton';
 
 const openInvoice = (id: string): void => router.push(`/invoices/${id}`);
 

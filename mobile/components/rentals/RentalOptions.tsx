@@ -4,7 +4,7 @@ import { YardButton, YardConfirmSheet } from '@/components/ui';
 import { useDeleteRental, useRentalStep } from '@/hooks/rentals';
 import { goBack } from '@/lib/navigation';
 import { CallOffButton } from './CallOffButton';
-import { WriteButton } from './WriteButton';
+import { WriteButton } from '@/components/actions/WriteButton';
 
 /** What can be done to a rental besides moving it on. */
 export function RentalOptions({ rental }: { rental: Rental }): ReactElement {

@@ -1,7 +1,7 @@
 import { TakeOutOfServiceRequest, type Machine } from '@rigyard/core';
 import type { ReactElement } from 'react';
 import { useRequestForm, YardForm, YardSubmit } from '@/components/form';
-import { SheetButton } from '@/components/rentals/SheetButton';
+import { SheetButton } from '@/components/actions/SheetButton';
 import { toast, YardText } from '@/components/ui';
 import { useTakeOutOfService } from '@/hooks/work-orders';
 import { JobFields } from './WorkOrderFields';

@@ -1,6 +1,6 @@
 import { workOrderAllows, type Role, type WorkOrder, type WorkOrderAction } from '@rigyard/core';
 import { useState, type ReactElement } from 'react';
-import { WriteButton } from '@/components/rentals/WriteButton';
+import { WriteButton } from '@/components/actions/WriteButton';
 import { YardButton, YardConfirmSheet } from '@/components/ui';
 import { useDeleteWorkOrder, useWorkOrderStep } from '@/hooks/work-orders';
 import { goBack } from '@/lib/navigation';

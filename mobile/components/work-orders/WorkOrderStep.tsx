@@ -1,8 +1,8 @@
 import { NEEDS_A_LINE, workOrderAllows, type Role, type WorkOrder } from '@rigyard/core';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { SheetButton } from '@/components/rentals/SheetButton';
-import { WriteButton } from '@/components/rentals/WriteButton';
+import { SheetButton } from '@/components/actions/SheetButton';
+import { WriteButton } from '@/components/actions/WriteButton';
 import { YardButton, YardText } from '@/components/ui';
 import { useInvoiceWorkOrder, useWorkOrderStep } from '@/hooks/work-orders';
 import { CompleteForm } from './CompleteForm';

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { BLANK_MACHINE, valuesLike } from '@/components/machines/form-values';
 import { MachineForm } from '@/components/machines/MachineForm';
 import { withPermission } from '@/components/navigation/withPermission';
-import { PendingScreen } from '@/components/rentals/PendingScreen';
+import { PendingScreen } from '@/components/navigation/PendingScreen';
 import { createMachine, useMachine } from '@/hooks/machines';
 import { useBusiness } from '@/hooks/use-session';
 

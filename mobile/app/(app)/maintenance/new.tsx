@@ -3,7 +3,7 @@ import { Redirect, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { MaintenanceForm } from '@/components/maintenance/MaintenanceForm';
 import { withPermission } from '@/components/navigation/withPermission';
-import { PendingScreen } from '@/components/rentals/PendingScreen';
+import { PendingScreen } from '@/components/navigation/PendingScreen';
 import { useMachine } from '@/hooks/machines';
 
 function NewRecordScreen(): ReactElement {

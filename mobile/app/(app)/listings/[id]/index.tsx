@@ -2,7 +2,7 @@ import { describeModel, MACHINE_CATEGORY_LABELS } from '@rigyard/core';
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { ListingOverview } from '@/components/listings/ListingOverview';
-import { PendingScreen } from '@/components/rentals/PendingScreen';
+import { PendingScreen } from '@/components/navigation/PendingScreen';
 import { YardButton, YardNotice, YardScreen } from '@/components/ui';
 import { useListing } from '@/hooks/listings';
 

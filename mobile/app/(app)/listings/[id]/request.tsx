@@ -1,6 +1,6 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
-import { PendingScreen } from '@/components/rentals/PendingScreen';
+import { PendingScreen } from '@/components/navigation/PendingScreen';
 import { RequestForm } from '@/components/rentals/RequestForm';
 import { useListing } from '@/hooks/listings';
 import { useRequestRental } from '@/hooks/rentals';

@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { valuesOf } from '@/components/machines/form-values';
 import { MachineForm } from '@/components/machines/MachineForm';
 import { withPermission } from '@/components/navigation/withPermission';
-import { PendingScreen } from '@/components/rentals/PendingScreen';
+import { PendingScreen } from '@/components/navigation/PendingScreen';
 import { updateMachine, useMachine } from '@/hooks/machines';
 import { goBack } from '@/lib/navigation';
 

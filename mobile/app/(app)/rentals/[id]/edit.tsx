@@ -1,7 +1,7 @@
 import { dayIn } from '@rigyard/core';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
-import { PendingScreen } from '@/components/rentals/PendingScreen';
+import { PendingScreen } from '@/components/navigation/PendingScreen';
 import { RequestForm } from '@/components/rentals/RequestForm';
 import { useListing } from '@/hooks/listings';
 import { useRental, useUpdateRental } from '@/hooks/rentals';

@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { nextStepOf } from '@/components/rentals/NextStep';
-import { PendingScreen } from '@/components/rentals/PendingScreen';
+import { PendingScreen } from '@/components/navigation/PendingScreen';
 import { RentalOverview } from '@/components/rentals/RentalOverview';
 import { YardScreen } from '@/components/ui';
 import { useRental } from '@/hooks/rentals';

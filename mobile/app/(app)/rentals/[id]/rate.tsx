@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { GivenRating } from '@/components/ratings/GivenRating';
 import { RateForm } from '@/components/ratings/RateForm';
 import { whyNotRate } from '@/components/ratings/why-not-rate';
-import { PendingScreen } from '@/components/rentals/PendingScreen';
+import { PendingScreen } from '@/components/navigation/PendingScreen';
 import { YardMachinePhoto, YardNotice, YardRow, YardScreen } from '@/components/ui';
 import { useRoleIn } from '@/hooks/ratings';
 import { useRental } from '@/hooks/rentals';

@@ -3,7 +3,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useRequestForm, YardForm, YardSubmit } from '@/components/form';
 import { withPermission } from '@/components/navigation/withPermission';
-import { PendingScreen } from '@/components/rentals/PendingScreen';
+import { PendingScreen } from '@/components/navigation/PendingScreen';
 import { YardScreen } from '@/components/ui';
 import { JobFields, WorkLinesField } from '@/components/work-orders/WorkOrderFields';
 import { useRoleOn, useUpdateWorkOrder, useWorkOrder } from '@/hooks/work-orders';

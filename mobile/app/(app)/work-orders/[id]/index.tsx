@@ -1,7 +1,7 @@
 import { workOrderAllows } from '@rigyard/core';
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
-import { PendingScreen } from '@/components/rentals/PendingScreen';
+import { PendingScreen } from '@/components/navigation/PendingScreen';
 import { YardIconButton, YardScreen } from '@/components/ui';
 import { WorkOrderOverview } from '@/components/work-orders/WorkOrderOverview';
 import { workOrderStepOf } from '@/components/work-orders/WorkOrderStep';

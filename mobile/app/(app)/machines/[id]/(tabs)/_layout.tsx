@@ -2,7 +2,7 @@ import { describeModel, MACHINE_CATEGORY_LABELS } from '@rigyard/core';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useEffect, useEffectEvent, type ReactElement } from 'react';
 import { ShownMachineContext } from '@/components/machines/shown-machine';
-import { PendingScreen } from '@/components/rentals/PendingScreen';
+import { PendingScreen } from '@/components/navigation/PendingScreen';
 import { YardButton, YardScreen, YardTabs } from '@/components/ui';
 import { useMachine } from '@/hooks/machines';
 import { chooseBusiness, useBusiness } from '@/hooks/use-session';
