@@ -8,6 +8,7 @@ const project = (name) => ({
 
 module.exports = {
   testTimeout: 60_000,
+  maxWorkers: '100%',
   // An embedded database never gives its WebAssembly memory back.
   workerIdleMemoryLimit: '2GB',
   projects: [project('core'), project('api')],
