@@ -175,6 +175,10 @@ export class InvoiceListQuery extends PageQuery {
   @IsText({ max: 200, optional: true })
   q?: string;
 
+  /** Sent or partially paid. */
+  @IsFlag({ optional: true })
+  unpaid?: boolean;
+
   @IsFlag({ optional: true })
   overdue?: boolean;
 
