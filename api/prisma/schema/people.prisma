@@ -16,6 +16,7 @@ model Session {
   id        String   @id @default(uuid()) @db.Uuid
   userId    String   @map("user_id") @db.Uuid
   createdAt DateTime @map("created_at") @db.Timestamptz
+  seenAt    DateTime @default(now()) @map("seen_at") @db.Timestamptz
   user      User     @relation(fields: [userId], references: [id])
 
   @@map("sessions")

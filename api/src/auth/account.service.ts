@@ -16,10 +16,10 @@ import type { Commit } from '../common/writes/staged';
 import type { Prisma, User as UserRow } from '../database/generated/client';
 import { MembershipsService } from '../memberships/memberships.service';
 import { AccountDeleting } from './account.events';
+import { accountChanged, addressTaken } from './auth.errors';
 import { AuthRepository } from './auth.repository';
-import { addressTaken } from './auth.service';
 import { hashPassword, PasswordsService } from './passwords.service';
-import { accountChanged } from './sessions.service';
+import { SessionsService } from './sessions.service';
 import { toUser } from './user.mapper';
 
 /** A signed-in caller and their network address, by which wrong passwords are counted. */
@@ -33,13 +33,15 @@ export class AccountService {
   constructor(
     private readonly accounts: AuthRepository,
     private readonly passwords: PasswordsService,
+    private readonly sessions: SessionsService,
     private readonly businesses: BusinessesService,
     private readonly memberships: MembershipsService,
     private readonly events: Events,
     private readonly clock: Clock,
   ) {}
 
-  async me({ userId }: Actor): Promise<Me> {
+  async me({ userId, sessionId }: Actor): Promise<Me> {
+    await this.sessions.keepAlive(sessionId);
     const user = toUser(await this.accounts.byId(userId));
     return { user, memberships: await this.businesses.ofUser(user) };
   }
@@ -85,7 +87,7 @@ export class AccountService {
         );
       }
       await this.update(id, { ...EMPTIED, deletedAt: this.clock.now() });
-      await this.accounts.endSessionsOf(id);
+      await this.sessions.endAll(id);
       await this.accounts.forgetRequestsOf(id);
     });
   }
@@ -103,7 +105,7 @@ export class AccountService {
     throw invalid({ [field]: 'That is not your password.' });
   }
 
-  private async update(id: string, changes: Prisma.UserUpdateManyMutationInput): Promise<User> {
+  async update(id: string, changes: Prisma.UserUpdateManyMutationInput): Promise<User> {
     const user = await this.accounts.update(id, changes);
     if (!user) throw accountChanged();
     return toUser(user);

@@ -40,8 +40,8 @@ export class AuthController {
 
   @Post('phone/request')
   @Public()
-  requestPhoneCode(@Body() request: PhoneCodeRequest): Promise<void> {
-    return this.phones.sendCode(request);
+  requestPhoneCode(@Body() request: PhoneCodeRequest, @Ip() source: string): Promise<void> {
+    return this.phones.sendCode(request, source);
   }
 
   @Post('phone/verify')

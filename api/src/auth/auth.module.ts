@@ -15,6 +15,7 @@ import { CodesService } from './codes.service';
 import { PasswordResetService } from './password-reset.service';
 import { PasswordsService } from './passwords.service';
 import { PhoneService } from './phone.service';
+import { SessionsRepository } from './sessions.repository';
 import { SessionsService } from './sessions.service';
 
 @Module({
@@ -38,6 +39,7 @@ import { SessionsService } from './sessions.service';
     PasswordResetService,
     PasswordsService,
     PhoneService,
+    SessionsRepository,
     SessionsService,
   ],
 })

@@ -1,7 +1,7 @@
 import { Injectable } from '@nestjs/common';
 import { Database } from '../database/database';
 import type { Prisma, User } from '../database/generated/client';
-import { allOf, sql } from '../database/sql';
+import { sql } from '../database/sql';
 
 @Injectable()
 export class AuthRepository {
@@ -36,29 +36,8 @@ export class AuthRepository {
     return bill !== undefined;
   }
 
-  /** Undefined if the account was deleted, or its password changed, since `user` was read. */
-  async startSession({ id, passwordHash }: User, createdAt: Date): Promise<string | undefined> {
-    const session = await this.db.row<{ id: string }>(sql`
-      INSERT INTO sessions (user_id, created_at)
-      SELECT id, ${createdAt}::timestamptz FROM users
-      WHERE id = ${id} AND password_hash IS NOT DISTINCT FROM ${passwordHash} AND deleted_at IS NULL
-      FOR SHARE
-      RETURNING id`);
-    return session?.id;
-  }
-
   /** The answers kept for its repeated requests quote the account's name and addresses. */
   async forgetRequestsOf(userId: string): Promise<void> {
     await this.db.rows(sql`DELETE FROM idempotency_keys WHERE user_id = ${userId}`);
-  }
-
-  async endSession(id: string): Promise<void> {
-    await this.db.prisma.session.deleteMany({ where: { id } });
-  }
-
-  async endSessionsOf(userId: string, exceptId?: string): Promise<void> {
-    await this.db.rows(sql`
-      DELETE FROM sessions
-      WHERE ${allOf(sql`user_id = ${userId}`, exceptId && sql`id <> ${exceptId}`)}`);
   }
 }

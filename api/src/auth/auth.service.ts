@@ -3,15 +3,10 @@ import type { SignedIn, SignInRequest, SignUpRequest } from '@rigyard/core';
 import { AttemptsService } from '../attempts/attempts.service';
 import { ApiError } from '../common/api-error';
 import { Clock } from '../common/clock';
+import { addressTaken } from './auth.errors';
 import { AuthRepository } from './auth.repository';
 import { hashPassword, PasswordsService } from './passwords.service';
 import { SessionsService } from './sessions.service';
-
-export function addressTaken(field: 'email' | 'phone'): ApiError {
-  const noun = field === 'email' ? 'email address' : 'phone number';
-  const message = `There is already an account with this ${noun}.`;
-  return new ApiError('already_exists', message, { fields: { [field]: message } });
-}
 
 /** Signing up and in by email and password. `source` is the caller's network address. */
 @Injectable()

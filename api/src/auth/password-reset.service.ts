@@ -1,6 +1,7 @@
 import { randomBytes } from 'node:crypto';
 import { Injectable } from '@nestjs/common';
 import {
+  CANNOT_SEND,
   checkModel,
   CODE_MINUTES,
   ResetCodeRequest,
@@ -26,9 +27,7 @@ export class PasswordResetService {
 
   /** An unknown address gets a code too, unsent, so that every later answer is the same as well. */
   async sendCode({ email }: ResetCodeRequest): Promise<void> {
-    if (this.mailer.delivery === 'none') {
-      throw wrongState('This server cannot send mail. Ask whoever runs it to reset your password.');
-    }
+    if (this.mailer.delivery === 'none') throw wrongState(CANNOT_SEND.mail);
     const code = await this.codes.issue(email);
     if (!(await this.accounts.byAddress({ email }))) return;
     this.mailer.sendAfterCommit({

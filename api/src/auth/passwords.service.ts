@@ -3,6 +3,7 @@ import { compare, genSaltSync, hash } from 'bcrypt';
 import { AttemptsService } from '../attempts/attempts.service';
 import type { User as UserRow } from '../database/generated/client';
 import { AuthRepository } from './auth.repository';
+import { SessionsService } from './sessions.service';
 
 const BCRYPT_COST = 10;
 
@@ -22,6 +23,7 @@ export interface PasswordTry {
 export class PasswordsService {
   constructor(
     private readonly accounts: AuthRepository,
+    private readonly sessions: SessionsService,
     private readonly attempts: AttemptsService,
   ) {}
 
@@ -42,7 +44,7 @@ export class PasswordsService {
   /** Ends the account's other sign-ins, and lets its holder try again at once. */
   async replace(user: UserRow, passwordHash: string, keptSessionId?: string): Promise<void> {
     await this.accounts.update(user.id, { passwordHash });
-    await this.accounts.endSessionsOf(user.id, keptSessionId);
+    await this.sessions.endAll(user.id, keptSessionId);
     if (user.email) await this.attempts.forget('wrongPasswords', user.email);
   }
 }

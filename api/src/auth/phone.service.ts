@@ -1,5 +1,6 @@
 import { Injectable } from '@nestjs/common';
 import {
+  CANNOT_SEND,
   CODE_MINUTES,
   PHONE_PROBLEM,
   type PhoneCodeRequest,
@@ -16,11 +17,11 @@ import { Clock } from '../common/clock';
 import type { Commit } from '../common/writes/staged';
 import { Database } from '../database/database';
 import { Texter } from '../messages/texter';
+import { AccountService } from './account.service';
+import { addressTaken } from './auth.errors';
 import { AuthRepository } from './auth.repository';
-import { addressTaken } from './auth.service';
 import { CodesService } from './codes.service';
-import { accountChanged, SessionsService } from './sessions.service';
-import { toUser } from './user.mapper';
+import { SessionsService } from './sessions.service';
 
 /** One spelling for each number: +44 (0)20… and +44 20… are the same phone. */
 function toE164(typed: string): string {
@@ -33,6 +34,7 @@ function toE164(typed: string): string {
 export class PhoneService {
   constructor(
     private readonly accounts: AuthRepository,
+    private readonly account: AccountService,
     private readonly codes: CodesService,
     private readonly sessions: SessionsService,
     private readonly attempts: AttemptsService,
@@ -41,11 +43,11 @@ export class PhoneService {
     private readonly clock: Clock,
   ) {}
 
-  async sendCode(request: PhoneCodeRequest): Promise<void> {
+  async sendCode(request: PhoneCodeRequest, source: string): Promise<void> {
     const phone = toE164(request.phone);
-    if (this.texter.delivery === 'none') {
-      throw wrongState('This server cannot send texts. Use an email address and password.');
-    }
+    if (this.texter.delivery === 'none') throw wrongState(CANNOT_SEND.texts);
+    // Each text costs the operator money, and anyone can ask for one to any number.
+    if (this.texter.delivery === 'sent') await this.attempts.count({ limit: 'texts', source });
     const code = await this.codes.issue(phone);
     await this.texter.send(phone, `Rigyard code ${code}. It works for ${CODE_MINUTES} minutes.`);
   }
@@ -74,16 +76,13 @@ export class PhoneService {
       await this.codes.useUp(phone, request.code);
       const holder = await this.accounts.byAddress({ phone });
       if (holder && holder.id !== userId) throw addressTaken('phone');
-      const user = await this.accounts.update(userId, { phone });
-      if (!user) throw accountChanged();
-      return toUser(user);
+      return this.account.update(userId, { phone });
     });
   }
 
   async detach({ userId }: Actor): Promise<User> {
-    const user = await this.accounts.update(userId, { phone: null });
-    if (!user) throw accountChanged();
+    const user = await this.account.update(userId, { phone: null });
     if (!user.email) throw wrongState('Add an email address first, so that you can still sign in.');
-    return toUser(user);
+    return user;
   }
 }

@@ -1,32 +1,48 @@
+import { randomUUID } from 'node:crypto';
 import { Injectable } from '@nestjs/common';
 import { JwtService } from '@nestjs/jwt';
-import type { SignedIn } from '@rigyard/core';
+import { DAY_MS, type SignedIn } from '@rigyard/core';
 import type { TokenClaims } from '../common/access/token.strategy';
-import { ApiError } from '../common/api-error';
 import { Clock } from '../common/clock';
+import { Jobs } from '../common/jobs';
+import { idOfSecret } from '../common/secrets';
 import type { User as UserRow } from '../database/generated/client';
-import { AuthRepository } from './auth.repository';
+import { accountChanged } from './auth.errors';
+import { SessionsRepository } from './sessions.repository';
 import { toUser } from './user.mapper';
 
-export const accountChanged = (): ApiError =>
-  new ApiError('unauthenticated', 'The account has just changed. Sign in again.');
+// Nobody ends the sign-in of a lost phone, or of one that signed out with no signal.
+const IDLE_MS = 180 * DAY_MS;
 
 @Injectable()
 export class SessionsService {
   constructor(
-    private readonly accounts: AuthRepository,
+    private readonly sessions: SessionsRepository,
     private readonly tokens: JwtService,
     private readonly clock: Clock,
-  ) {}
+    jobs: Jobs,
+  ) {
+    jobs.every('sweep-sessions', DAY_MS, () =>
+      sessions.removeUnseenSince(new Date(clock.now().getTime() - IDLE_MS)),
+    );
+  }
 
   async start(user: UserRow): Promise<SignedIn> {
-    const sid = await this.accounts.startSession(user, this.clock.now());
-    if (!sid) throw accountChanged();
-    const claims: TokenClaims = { sub: user.id, sid };
+    const claims: TokenClaims = { sub: user.id, sid: randomUUID() };
+    const isStarted = await this.sessions.add(idOfSecret(claims.sid), user, this.clock.now());
+    if (!isStarted) throw accountChanged();
     return { token: this.tokens.sign(claims), user: toUser(user) };
   }
 
+  keepAlive(sessionId: string): Promise<void> {
+    return this.sessions.markSeen(sessionId, this.clock.now());
+  }
+
   end(sessionId: string): Promise<void> {
-    return this.accounts.endSession(sessionId);
+    return this.sessions.remove(sessionId);
+  }
+
+  endAll(userId: string, keptSessionId?: string): Promise<void> {
+    return this.sessions.removeAllOf(userId, keptSessionId);
   }
 }

@@ -1,5 +1,6 @@
 import { Injectable } from '@nestjs/common';
 import {
+  DAY_MS,
   INVITATION_DAYS,
   joinPath,
   ROLE_LABELS,
@@ -20,7 +21,7 @@ import { hashInviteCode, newInviteCode } from './invite-code';
 import { MembershipsRepository } from './memberships.repository';
 import { MembershipsService, requireManages } from './memberships.service';
 
-const INVITATION_MS = INVITATION_DAYS * 24 * 60 * 60_000;
+const INVITATION_MS = INVITATION_DAYS * DAY_MS;
 
 const refuse = (code: ErrorCode, field: string, message: string): ApiError =>
   new ApiError(code, message, { fields: { [field]: message } });

@@ -69,6 +69,10 @@ export class NotificationsRepository {
     await this.db.rows(sql`DELETE FROM notifications WHERE user_id = ${userId}`);
   }
 
+  async removeOlderThan(instant: Date): Promise<void> {
+    await this.db.rows(sql`DELETE FROM notifications WHERE created_at < ${instant}`);
+  }
+
   async mutedKinds(userId: string): Promise<NotificationKind[]> {
     const mutes = await this.db.rows<{ kind: NotificationKind }>(
       sql`SELECT kind FROM notification_mutes WHERE user_id = ${userId}`,

@@ -1,5 +1,6 @@
 import { Injectable } from '@nestjs/common';
 import {
+  DAY_MS,
   NOTIFICATION_KINDS,
   type MarkReadRequest,
   type NotificationPage,
@@ -10,11 +11,14 @@ import { AccountDeleting } from '../auth/account.events';
 import type { Actor } from '../common/access/actor';
 import { Clock } from '../common/clock';
 import { Events } from '../common/events';
+import { Jobs } from '../common/jobs';
 import { Notice, type NoticeContent } from '../common/notice';
 import { pageOf, windowOf } from '../common/paging';
 import { Mailer } from '../messages/mailer';
 import { toNotification } from './notification.mapper';
 import { NotificationsRepository } from './notifications.repository';
+
+const KEPT_MS = 180 * DAY_MS;
 
 @Injectable()
 export class NotificationsService {
@@ -23,9 +27,13 @@ export class NotificationsService {
     private readonly mailer: Mailer,
     private readonly clock: Clock,
     events: Events,
+    jobs: Jobs,
   ) {
     events.on(Notice, ({ content }) => this.tell(content));
     events.on(AccountDeleting, ({ userId }) => notifications.removeAllOf(userId));
+    jobs.every('sweep-notifications', DAY_MS, () =>
+      notifications.removeOlderThan(new Date(clock.now().getTime() - KEPT_MS)),
+    );
   }
 
   async list({ userId }: Actor, query: PageQuery): Promise<NotificationPage> {

@@ -2,7 +2,16 @@ import { Events } from '../../src/common/events';
 import { Notice } from '../../src/common/notice';
 import { Database } from '../../src/database/database';
 import { addMachine, addMaintenance, allPages } from '../machines/fixtures';
-import { clientOf, ok, refusal, signUp, signUpMember, signUpOwner, useServer } from '../support';
+import {
+  clientOf,
+  NOW,
+  ok,
+  refusal,
+  signUp,
+  signUpMember,
+  signUpOwner,
+  useServer,
+} from '../support';
 import { codeIn, newPhone } from './fixtures';
 import { useOutsideServers } from './outside-servers';
 
@@ -33,6 +42,17 @@ describe('a live server with mail and texts', () => {
     await post('/auth/phone/verify', { phone, code: codeIn(body.text) }).expect(200);
     outside.refusing = true;
     expect(await refusal(post('/auth/phone/request', { phone }))).toEqual([503, 'unavailable']);
+  });
+
+  it('takes 60 requests for a text an hour from one address', async () => {
+    await server.sql(
+      `INSERT INTO attempts VALUES ('texts', '', '127.0.0.60', array_fill($1::timestamptz, '{59}'), $1)`,
+      [NOW],
+    );
+    const ask = () =>
+      post('/auth/phone/request', { phone: newPhone() }).set('X-Forwarded-For', '127.0.0.60');
+    await ask().expect(204);
+    expect((await ask().expect(429)).body.message).toMatch('60 texts an hour');
   });
 
   it('mails a reset code', async () => {
@@ -121,6 +141,19 @@ describe('a live server with mail and texts', () => {
     expect((await inbox(account)).items.map(({ read }) => read)).toEqual([false, true, false]);
     await account.post('/notifications/read').expect(204);
     expect((await inbox(account)).unread).toBe(0);
+  });
+
+  it('keeps a notification for 180 days', async () => {
+    const account = await signUp(server);
+    await notify({ to: { userId: account.id } });
+    const titlesAt = async (instant) => {
+      server.setClock(instant);
+      await account.get('/me').expect(200);
+      await server.runJobs();
+      return titles(account);
+    };
+    expect(await titlesAt('2027-09-06T12:00:00Z')).toEqual(['Paid']);
+    expect(await titlesAt('2027-09-06T12:00:01Z')).toEqual([]);
   });
 
   it('shows a business’s notifications only while one is its owner or manager', async () => {

@@ -1,6 +1,10 @@
 import { randomUUID } from 'node:crypto';
+import { readFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { JwtService } from '@nestjs/jwt';
 import { PasswordResetService } from '../../src/auth/password-reset.service';
-import { clientOf, NOW, ok, PASSWORD, refusal, signUp, useServer } from '../support';
+import { MIGRATIONS_DIR } from '../../src/database/migrate';
+import { clientOf, NOW, ok, PASSWORD, refusal, signUp, signUpOwner, useServer } from '../support';
 import { newPhone, printedCode } from './fixtures';
 
 const server = useServer();
@@ -55,6 +59,24 @@ describe('email and password', () => {
     await clientOf(server, token).get('/me').expect(200);
   });
 
+  it('takes no token made from what the database holds', async () => {
+    const { id: sub } = await signUp(server);
+    const [{ id: sid }] = await server.sql('SELECT id FROM sessions WHERE user_id = $1', [sub]);
+    await clientOf(server, server.app.get(JwtService).sign({ sub, sid })).get('/me').expect(401);
+  });
+
+  it('ends a sign-in that has not opened the app for 180 days', async () => {
+    const [idle, active] = [await signUp(server), await signUp(server)];
+    after(180 * 24 * 60);
+    await server.runJobs();
+    await idle.get('/notifications').expect(200);
+    await active.get('/me').expect(200);
+    after(181 * 24 * 60);
+    await server.runJobs();
+    await idle.get('/me').expect(401);
+    await active.get('/me').expect(200);
+  });
+
   it('allows 10 misses in 15 minutes for one account from one address, also in a burst', async () => {
     const { email } = await signUp(server);
     expect(await statuses(13, () => signIn(email, 'a guess'))).toEqual([
@@ -82,6 +104,25 @@ describe('email and password', () => {
     after(1);
     await signUpFromThere().expect(201);
   });
+});
+
+it('keeps the sign-ins and request keys of version 1 through the upgrade', async () => {
+  const owner = await signUpOwner(server);
+  const [sid, key] = [randomUUID(), 'Key 1'];
+  const send = (by) =>
+    by
+      .post(`${owner.yard}/memberships`, { inviteEmail: 'crew@example.com', role: 'operator' })
+      .set('Idempotency-Key', key);
+  const first = await ok(send(owner));
+  await server.sql(`
+    ALTER TABLE sessions DROP seen_at;
+    ALTER TABLE idempotency_keys DROP encrypted_answer, ALTER key TYPE text;
+    UPDATE sessions SET id = '${sid}' WHERE user_id = '${owner.id}';
+    UPDATE idempotency_keys SET key = '${key}', answer = '${JSON.stringify(first)}'
+    WHERE user_id = '${owner.id}';
+    ${readFileSync(join(MIGRATIONS_DIR, '0013_secrets_at_rest.sql'), 'utf8')}`);
+  const token = server.app.get(JwtService).sign({ sub: owner.id, sid });
+  expect(await ok(send(clientOf(server, token)))).toEqual(first);
 });
 
 describe('phone and code', () => {

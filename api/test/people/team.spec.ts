@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { addMachine, allPages } from '../machines/fixtures';
 import {
   clientOf,
@@ -52,6 +53,20 @@ describe('an invitation', () => {
       displayName: 'Dee',
     });
     await holder.get(owner.yard).expect(200);
+  });
+
+  it('gives its code again to the same key, and to nobody who reads the database', async () => {
+    const [owner, key] = [await signUpOwner(server), randomUUID()];
+    const send = () => ok(invite(owner).set('Idempotency-Key', key));
+    const made = await send();
+    expect(await send()).toEqual(made);
+    const [{ stored }] = await server.sql(
+      `SELECT concat(k, encode(encrypted_answer, 'escape')) AS stored FROM idempotency_keys k
+      WHERE user_id = $1`,
+      [owner.id],
+    );
+    for (const secret of [key, made.inviteCode]) expect(stored).not.toContain(secret);
+    await accept(await signUp(server), made.inviteCode).expect(200);
   });
 
   it('works once, also for two at the same moment, and is not used up by a member', async () => {

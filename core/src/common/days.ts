@@ -14,6 +14,8 @@ export interface DayRange {
   endDate: Day;
 }
 
+export const DAY_MS = 24 * 60 * 60_000;
+
 const DAY = 'YYYY-MM-DD';
 
 export const isDay = (value: unknown): value is Day =>
@@ -46,6 +48,13 @@ export function formatDayRange({ startDate, endDate }: DayRange): string {
   return `${formatDay(startDate, sameYear ? 'D MMM' : undefined)} – ${formatDay(endDate)}`;
 }
 
+// A phone takes its zones from its system, and an older one throws on a name newer than itself.
+const FORMER_NAMES = new Map([
+  ['america/nuuk', 'America/Godthab'],
+  ['europe/kyiv', 'Europe/Kiev'],
+  ['pacific/kanton', 'Pacific/Enderbury'],
+]);
+
 // Making a formatter costs far more than using one.
 const clocks = new Map<string, Intl.DateTimeFormat>();
 
@@ -54,7 +63,7 @@ function clockOf(timeZone: string): Intl.DateTimeFormat {
   const clock =
     clocks.get(key) ??
     new Intl.DateTimeFormat('en-US', {
-      timeZone,
+      timeZone: FORMER_NAMES.get(key) ?? timeZone,
       year: 'numeric',
       month: '2-digit',
       day: '2-digit',

@@ -27,6 +27,12 @@ export interface Me {
   memberships: (Membership & { business: Business })[];
 }
 
+/** What to do instead, on a server that has nothing to send a code through. */
+export const CANNOT_SEND = {
+  mail: 'This server cannot send mail. Ask whoever runs it to reset your password.',
+  texts: 'This server cannot send texts. Use an email address and password.',
+} as const;
+
 export class SignInRequest {
   @IsEmailAddress()
   email!: string;

@@ -1,6 +1,7 @@
 import { Injectable } from '@nestjs/common';
 import { Database } from '../../database/database';
 import { sql, type Sql } from '../../database/sql';
+import { idOfSecret } from '../secrets';
 import type { Actor, BusinessActor, BusinessContext } from './actor';
 
 type RecordAccess = Omit<BusinessActor, 'business'> & { business: BusinessContext | null };
@@ -11,13 +12,14 @@ const ACTOR = sql`s.id AS "sessionId", s.user_id AS "userId", u.display_name AS 
 export class AccessRepository {
   constructor(private readonly db: Database) {}
 
-  actor(sessionId: string): Promise<Actor | undefined> {
+  actor(secret: string): Promise<Actor | undefined> {
     return this.db.row(sql`
-      SELECT ${ACTOR} FROM sessions s JOIN users u ON u.id = s.user_id WHERE s.id = ${sessionId}`);
+      SELECT ${ACTOR} FROM sessions s JOIN users u ON u.id = s.user_id
+      WHERE s.id = ${idOfSecret(secret)}`);
   }
 
   /** Session, record, business and role in one query, since every request pays for it. */
-  actorOn(sessionId: string, record: Sql): Promise<RecordAccess | undefined> {
+  actorOn(secret: string, record: Sql): Promise<RecordAccess | undefined> {
     return this.db.row(sql`
       SELECT ${ACTOR}, m.role, coalesce(r.party_user_id = s.user_id, false) AS "isParty",
         CASE WHEN b.id IS NOT NULL THEN json_build_object('id', b.id, 'name', b.name,
@@ -27,6 +29,6 @@ export class AccessRepository {
       LEFT JOIN (${record}) r ON true
       LEFT JOIN businesses b ON b.id = r.business_id
       LEFT JOIN memberships m ON m.business_id = b.id AND m.user_id = s.user_id AND m.status = 'active'
-      WHERE s.id = ${sessionId}`);
+      WHERE s.id = ${idOfSecret(secret)}`);
   }
 }

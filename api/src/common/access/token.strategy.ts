@@ -6,7 +6,7 @@ import { Installation } from '../installation';
 export interface TokenClaims {
   /** The user's id. */
   sub: string;
-  /** The session's id. */
+  /** The session's secret. Its row is filed under a hash, so a backup cannot make a token. */
   sid: string;
 }
 

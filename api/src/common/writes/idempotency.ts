@@ -7,6 +7,7 @@ import { sql } from '../../database/sql';
 import type { ApiRequest } from '../access/actor';
 import { ApiError, invalid } from '../api-error';
 import { readJson } from '../http/body';
+import { decrypt, encrypt, idOfSecret } from '../secrets';
 
 export interface StoredAnswer {
   status: number;
@@ -16,6 +17,11 @@ export interface StoredAnswer {
 export interface RequestKey {
   userId: string;
   key: string;
+}
+
+interface KeyRow extends StoredAnswer {
+  fingerprint: string;
+  encrypted: Buffer | null;
 }
 
 const MAX_KEY_LENGTH = 255;
@@ -52,6 +58,7 @@ export function keyOf(request: ApiRequest): RequestKey | undefined {
 /**
  * A write runs first and stores its key last, in the same transaction, which costs a new request
  * one statement. A repeat is refused, by the rules or by its key, and then gets the first answer.
+ * An answer may hold a secret, so it is encrypted under the key, of which only a hash is kept.
  */
 @Injectable()
 export class Idempotency {
@@ -63,16 +70,17 @@ export class Idempotency {
     { status, answer }: StoredAnswer,
   ): Promise<void> {
     const stored = await this.db.row(sql`
-      INSERT INTO idempotency_keys (user_id, key, fingerprint, status, answer)
-      VALUES (${userId}, ${key}, ${fingerprint(request)}, ${status}, ${answer})
+      INSERT INTO idempotency_keys (user_id, key, fingerprint, status, encrypted_answer)
+      VALUES (${userId}, ${idOfSecret(key)}, ${fingerprint(request)}, ${status},
+        ${answer && encrypt(answer, key)})
       ON CONFLICT DO NOTHING RETURNING status`);
     if (!stored) throw keyReused();
   }
 
   async amend({ userId, key }: RequestKey, { status, answer }: StoredAnswer): Promise<void> {
     await this.db.rows(sql`
-      UPDATE idempotency_keys SET status = ${status}, answer = ${answer}
-      WHERE user_id = ${userId} AND key = ${key}`);
+      UPDATE idempotency_keys SET status = ${status}, encrypted_answer = ${answer && encrypt(answer, key)}
+      WHERE user_id = ${userId} AND key = ${idOfSecret(key)}`);
   }
 
   /** The answer that this request had before, if it is a repeat. */
@@ -83,14 +91,15 @@ export class Idempotency {
   ): Promise<StoredAnswer | undefined> {
     const given = REFUSALS_OF_A_REPEAT.includes(refusal.status) && keyOf(request);
     if (!given) return undefined;
-    const first = await this.db.row<StoredAnswer & { fingerprint: string }>(sql`
-      SELECT fingerprint, status, answer FROM idempotency_keys
-      WHERE user_id = ${given.userId} AND key = ${given.key}`);
+    const first = await this.db.row<KeyRow>(sql`
+      SELECT fingerprint, status, answer, encrypted_answer AS encrypted FROM idempotency_keys
+      WHERE user_id = ${given.userId} AND key = ${idOfSecret(given.key)}`);
     if (!first) return undefined;
     // The guard refuses before the body is read: a deleted record's upload can only be refused.
     if (request.is('multipart') && !request.file) return undefined;
     if (request.body === undefined) await readJson(request, response);
     if (first.fingerprint !== fingerprint(request)) throw keyReused();
-    return first;
+    const { status, answer, encrypted } = first;
+    return { status, answer: encrypted ? decrypt(encrypted, given.key) : answer };
   }
 }
