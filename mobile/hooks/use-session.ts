@@ -11,6 +11,7 @@ import {
 } from '@rigyard/core';
 import { useMemo } from 'react';
 import { useShallow } from 'zustand/react/shallow';
+import { deviceTimeZone } from '@/lib/device';
 import { useConnectionStore } from '@/store/connection';
 import { membershipOf, useSessionStore, type SessionState } from '@/store/session';
 import { useEachMinute } from './use-each-minute';
@@ -45,11 +46,13 @@ export function useBusiness(): CurrentBusiness {
   );
 }
 
-const DEVICE_ZONE = Intl.DateTimeFormat().resolvedOptions().timeZone;
+/** One's role in a record's business, which may not be the one that is open. */
+export const useRoleIn = (businessId: string | undefined): Role | undefined =>
+  useSessionStore(({ me }) => me?.memberships.find((own) => own.businessId === businessId)?.role);
 
 /** Today where the business is, or where the device is for someone who has none. */
 export function useToday(): Day {
-  const timeZone = useBusiness().business?.timeZone ?? DEVICE_ZONE;
+  const timeZone = useBusiness().business?.timeZone ?? deviceTimeZone();
   return useEachMinute((now) => dayIn(timeZone, now));
 }
 
