@@ -6,6 +6,7 @@ import type { NestExpressApplication } from '@nestjs/platform-express';
 import type { RequestHandler } from 'express';
 import helmet from 'helmet';
 import { AppModule } from './app.module';
+import { ExpressServer } from './common/http/express-server';
 import { serveOpenApi } from './common/http/openapi';
 import { webApp } from './common/http/web-app';
 import type { Surroundings } from './common/platform.module';
@@ -38,12 +39,16 @@ export async function createApp(
   front?: RequestHandler,
 ): Promise<NestExpressApplication> {
   const { LOG_LEVEL, TRUSTED_PROXIES } = surroundings.settings;
-  const app = await NestFactory.create<NestExpressApplication>(AppModule.around(surroundings), {
-    // Bodies are read after the guard, since permission is judged first.
-    bodyParser: false,
-    abortOnError: false,
-    logger: false,
-  });
+  const app = await NestFactory.create<NestExpressApplication>(
+    AppModule.around(surroundings),
+    new ExpressServer(),
+    {
+      // Bodies are read after the guard, since permission is judged first.
+      bodyParser: false,
+      abortOnError: false,
+      logger: false,
+    },
+  );
   app.set('etag', false).set('trust proxy', TRUSTED_PROXIES).disable('x-powered-by');
   if (front) app.use(front);
   app.use(securityHeaders, webApp(WEB_BUILD), noStore);
