@@ -23,7 +23,7 @@ export class Database {
   private readonly logger = new Logger(Database.name);
   private readonly scopes = new AsyncLocalStorage<Scope>();
   private readonly statementNames = new Map<string, string>();
-  private readonly background = new Set<Promise<unknown>>();
+  private readonly underWay = new Set<Promise<unknown>>();
   private readonly root: PrismaClient;
 
   constructor(readonly connection: Connection) {
@@ -64,7 +64,7 @@ export class Database {
   async transaction<Result>(work: () => Promise<Result>): Promise<Result> {
     if (this.open) return work();
     const scope: Scope = { afterCommit: [] };
-    const result = await this.scopes.run(scope, () =>
+    const running = this.scopes.run(scope, () =>
       this.root.$transaction(async (prisma) => {
         scope.prisma = prisma;
         try {
@@ -74,6 +74,7 @@ export class Database {
         }
       }),
     );
+    const result = await this.track(running);
     scope.afterCommit.forEach((task) => this.afterCommit(task));
     return result;
   }
@@ -81,15 +82,14 @@ export class Database {
   /** Starts `task` once the current transaction has committed. Its failure undoes nothing. */
   afterCommit(task: Task): void {
     if (this.open) return void this.open.afterCommit.push(task);
-    const running = task()
-      .catch((error: unknown) => this.logger.warn(`Work after a commit failed: ${String(error)}`))
-      .finally(() => this.background.delete(running));
-    this.background.add(running);
+    this.track(task()).catch((error: unknown) =>
+      this.logger.warn(`Work after a commit failed: ${String(error)}`),
+    );
   }
 
-  /** Resolves once all work started by `afterCommit` has ended. */
+  /** Resolves once every transaction, and the work that follows its commit, has ended. */
   async settled(): Promise<void> {
-    while (this.background.size > 0) await Promise.all(this.background);
+    while (this.underWay.size > 0) await Promise.allSettled(this.underWay);
   }
 
   /** After a bulk write, so that the planner does not go by the table's old size. */
@@ -101,6 +101,13 @@ export class Database {
     await this.settled();
     await this.root.$disconnect();
     await this.connection.close();
+  }
+
+  private track<Result>(work: Promise<Result>): Promise<Result> {
+    const forget = (): boolean => this.underWay.delete(work);
+    this.underWay.add(work);
+    work.then(forget, forget);
+    return work;
   }
 
   private get open(): Scope | undefined {

@@ -18,7 +18,7 @@ const OUTAGE_STATES = /^(08|53|57|58)/;
 const OUTAGE_CODES =
   /^(P10(01|02|08|17)|P2024|P2028|E(CONNREFUSED|CONNRESET|PIPE|TIMEDOUT|NOSPC|DQUOT|NOTFOUND))$/;
 const OUTAGE_MESSAGES =
-  /Connection terminated|not queryable|timeout exceeded when trying to connect|DatabaseNotReachable|ConnectionClosed/;
+  /Connection terminated|not queryable|after calling end|timeout exceeded when trying to connect|DatabaseNotReachable|ConnectionClosed/;
 
 /** The database or the disk is out of service: the request was fine, and may be sent again. */
 export function isOutage(error: unknown): boolean {

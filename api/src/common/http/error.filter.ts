@@ -45,6 +45,8 @@ export class ErrorFilter implements ExceptionFilter {
     const request = host.switchToHttp().getRequest<ApiRequest>();
     const response = host.switchToHttp().getResponse<Response>();
     let refusal = toApiError(error);
+    // On the way down, the database closes once no caller is left waiting.
+    if (refusal.status === 503 && request.socket.destroyed) return;
     if (refusal.status >= 500) this.log(error, request);
     if (response.headersSent) return void response.destroy();
 
