@@ -109,3 +109,19 @@ model MoneyDay {
   @@id([businessId, date, slot])
   @@map("money_days")
 }
+
+model InvoiceSum {
+  slot       BigInt    @id @default(autoincrement())
+  businessId String    @map("business_id") @db.Uuid
+  state      String
+  dueDate    DateTime? @map("due_date") @db.Date
+  issuedOn   DateTime? @map("issued_on") @db.Date
+  count      BigInt
+  total      BigInt
+  credited   BigInt
+  paid       BigInt
+  firstSeq   BigInt    @map("first_seq")
+  lastSeq    BigInt    @map("last_seq")
+
+  @@map("invoice_sums")
+}

@@ -1,6 +1,6 @@
 import { sql } from '../database/sql';
 
-// These read `invoices i`, joined to `businesses b`, and `payments p`.
+// These read `invoices i` (or `invoice_sums i`), joined to `businesses b`, and `payments p`.
 
 export const IS_OPEN = sql`i.state IN ('sent', 'partially_paid')`;
 

@@ -55,6 +55,16 @@ const WRONG_DAYS = sql`
   GROUP BY business_id, date
   HAVING (sum(invoiced), sum(credited), sum(tax), sum(collected), sum(deposits)) <> (0, 0, 0, 0, 0)`;
 
+const WRONG_SUMS = sql`
+  SELECT DISTINCT business_id, 'The invoice totals do not match the invoices.' AS problem
+  FROM (
+    SELECT business_id, state, due_date, issued_on, -count AS count, -total AS total,
+      -credited AS credited, -paid AS paid FROM invoice_sums
+    UNION ALL SELECT business_id, state, due_date, issued_on, 1, total, credited, paid FROM invoices
+  ) shares
+  GROUP BY business_id, state, due_date, issued_on
+  HAVING (sum(count), sum(total), sum(credited), sum(paid)) <> (0, 0, 0, 0)`;
+
 const CHECKS = [
   numberGaps('INV', sql`SELECT business_id, number FROM invoices`),
   numberGaps(
@@ -64,6 +74,7 @@ const CHECKS = [
   STRAY_RECORDS,
   UNCOUNTED_ENTRIES,
   WRONG_DAYS,
+  WRONG_SUMS,
 ];
 
 @Injectable()

@@ -26,6 +26,9 @@ type Columns<Item> = Record<string, (item: Item) => CsvRow[number]>;
 const figure = (amount: Money, currency: string): Figure =>
   new Figure(moneyToText(amount, currency));
 
+// Drafts and voids count for nothing, so that the columns add up to the list's totals.
+const isBilled = ({ state }: InvoiceSummary): boolean => state !== 'draft' && state !== 'void';
+
 const LEDGER_COLUMNS: Columns<LedgerEntry> = {
   Date: (entry) => entry.date,
   Kind: (entry) => MOVEMENT_LABELS[entry.kind],
@@ -53,8 +56,9 @@ const INVOICE_COLUMNS: Columns<InvoiceSummary> = {
   Total: (invoice) => figure(invoice.total, invoice.currency),
   Credited: (invoice) => figure(invoice.credited, invoice.currency),
   Paid: (invoice) => figure(invoice.paid, invoice.currency),
-  Balance: (invoice) => figure(invoice.balance, invoice.currency),
+  Balance: (invoice) => figure(isBilled(invoice) ? invoice.balance : 0, invoice.currency),
   'Deposit to settle': (invoice) => figure(invoice.depositToSettle, invoice.currency),
+  Invoiced: (invoice) => figure(isBilled(invoice) ? invoice.total : 0, invoice.currency),
 };
 
 /** The first page is loaded before anything is sent, so that a bad query gets a proper refusal. */

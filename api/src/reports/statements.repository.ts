@@ -7,7 +7,9 @@ import { sql, type Sql } from '../database/sql';
 
 type Parties = Pick<Statement, 'seller' | 'customerName' | 'customerDetails'>;
 
-const ENTRIES = sql`invoices i JOIN invoice_entries e ON e.invoice_id = i.id`;
+// The OFFSET makes the planner look entries up by invoice, and not read everybody's to join them.
+const ENTRIES = sql`invoices i,
+  LATERAL (SELECT * FROM invoice_entries WHERE invoice_id = i.id OFFSET 0) e`;
 
 const ofCustomer = (businessId: string, customerKey: string): Sql =>
   sql`i.business_id = ${businessId} AND i.customer_key = ${customerKey}`;

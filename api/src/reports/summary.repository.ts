@@ -35,13 +35,13 @@ export class SummaryRepository {
 
   owedByDueDate(businessId: string): Promise<{ dueDate: Day; count: number; balance: Money }[]> {
     return this.db.rows(sql`
-      SELECT i.due_date AS "dueDate", count(*) AS count, sum(${OWED}) AS balance
-      FROM invoices i WHERE i.business_id = ${businessId} AND ${IS_OPEN} GROUP BY 1`);
+      SELECT i.due_date AS "dueDate", sum(i.count) AS count, sum(${OWED}) AS balance
+      FROM invoice_sums i WHERE i.business_id = ${businessId} AND ${IS_OPEN} GROUP BY 1`);
   }
 
   async overdueCount(businessId: string, today: Day): Promise<number> {
     const { count } = await this.db.one<{ count: number }>(sql`
-      SELECT count(*) AS count FROM invoices i
+      SELECT coalesce(sum(i.count), 0) AS count FROM invoice_sums i
       WHERE i.business_id = ${businessId} AND ${IS_OPEN} AND i.due_date < ${today}`);
     return count;
   }

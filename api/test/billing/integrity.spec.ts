@@ -91,6 +91,9 @@ describe('random money actions, repeated and raced', () => {
       depositsToSettle: sum(sent, 'depositToSettle'),
     });
     expect((await ok(owner.get(`${owner.yard}/ageing`))).total).toBe(summary.outstanding);
+    // A search adds up the invoices themselves, and no filter reads their ready sums.
+    const totals = (query) => ok(owner.get(`${owner.yard}/invoice-totals`).query(query));
+    expect(await totals({})).toEqual(await totals({ q: 'INV' }));
   }
 
   it('leave the ledger, the invoices, the dashboard and the export agreeing', async () => {
@@ -184,6 +187,10 @@ describe('tampering', () => {
     [
       'UPDATE money_days SET collected = 5 WHERE business_id = (SELECT business_id FROM invoices WHERE id = $id)',
       'The totals of 2027-03-10',
+    ],
+    [
+      'UPDATE invoice_sums SET paid = 5 WHERE business_id = (SELECT business_id FROM invoices WHERE id = $id)',
+      'The invoice totals do not match',
     ],
   ])('by %s is named by verify', async (statement, finding) => {
     const { owner, invoice } = await partlyPaid();

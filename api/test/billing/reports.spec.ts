@@ -121,6 +121,9 @@ describe('a month end in Chicago', () => {
     [{ q: '%' }, [3]],
     [{ q: 'inv-00005' }, [5]],
     [{ overdue: true }, [3]],
+    [{ unpaid: true, limit: 1 }, [5, 3]],
+    [{ ...MARCH, limit: 2 }, [6, 5, 4, 3, 2, 1]],
+    [{ to: '2027-02-28' }, []],
     [{ depositToSettle: true }, [6]],
     [{ customer: 'name:acme', ...MARCH }, [6, 5, 4, 2]],
   ])('filters invoices by %j', async (query, numbers) => {
@@ -139,6 +142,14 @@ describe('a month end in Chicago', () => {
         balance: 16000,
         overdue: 5000,
       },
+    ]);
+  });
+
+  it('exports invoices whose columns add up to those totals', async () => {
+    const rows = await csvRows(owner, `${owner.yard}/invoices.csv`);
+    const added = (column) => sumOf(rows.map((row) => Number(row[column].replace('.', ''))));
+    expect(['Invoiced', 'Credited', 'Paid', 'Balance'].map(added)).toEqual([
+      333300, 44000, 273300, 16000,
     ]);
   });
 
