@@ -1,4 +1,5 @@
 import {
+  isCurrency,
   isDay,
   METER_DECIMALS,
   readDecimal,
@@ -17,7 +18,7 @@ import { CATEGORY_WORDS, NO, NOTHING, spellingKey, YES } from './vocabulary';
 export interface CellContext {
   currency: string;
   /** The ways in which the currency's sign is written. */
-  signs: string[];
+  signs: string;
   decimalMark: DecimalMark | undefined;
 }
 
@@ -32,7 +33,10 @@ type CellReader = (text: string, context: CellContext) => CellResult;
 
 const LONGEST_CELL = 1000;
 
-/** Without Excel's `="007"` wrapping, the export's formula guard, or the tail of a binary fraction. */
+/**
+ * Without Excel's `="007"` wrapping, the export's formula guard, no-break spaces or the tail of a
+ * binary fraction.
+ */
 export const textOf = (cell: Cell | undefined = ''): string =>
   typeof cell === 'number'
     ? String(Number(cell.toPrecision(15)))
@@ -40,25 +44,48 @@ export const textOf = (cell: Cell | undefined = ''): string =>
         cell
           .slice(0, LONGEST_CELL)
           .trim()
+          .replace(/[\u00a0\u202f]/g, ' ')
           .replace(/^="([^"]*)"$/, '$1'),
       );
 
-export const NUMBER_FIELDS: ImportField[] = ['hourMeter', 'dailyRate', 'deposit'];
+export const MONEY_FIELDS: ImportField[] = ['dailyRate', 'deposit'];
+export const NUMBER_FIELDS: ImportField[] = ['hourMeter', ...MONEY_FIELDS];
 
 /** A narrow column is saved as "1.2505E+03". */
-export function numberIfScientific(field: ImportField, cell: Cell = ''): Cell {
-  const text = textOf(cell);
-  const isScientific = NUMBER_FIELDS.includes(field) && /^\d([.,]\d+)?E[+-]\d\d?$/i.test(text);
-  return isScientific ? Number(text.replace(',', '.')) : cell;
-}
+export const numberIfScientific = (field: ImportField, text: string): number | undefined =>
+  NUMBER_FIELDS.includes(field) && /^\d([.,]\d+)?E[+-]\d\d?$/i.test(text)
+    ? Number(text.replace(',', '.'))
+    : undefined;
 
 export const quoted = (text: string): string =>
   `"${text.length > 40 ? `${[...text].slice(0, 40).join('')}…` : text}"`;
 
-export const signsOf = (currency: string): string[] =>
-  (['narrowSymbol', 'symbol'] as const).map((currencyDisplay) =>
-    new Intl.NumberFormat('en', { style: 'currency', currency, currencyDisplay }).format(0),
-  );
+const LETTER_SIGN = /(?<!\p{L})(kr|zł|kč|fr|rs)(?!\p{L})\.?/iu;
+const SIGNS_THAT_INTL_LACKS: Record<string, string> = { CHF: 'Fr', INR: 'Rs' };
+
+export const signsOf = (currency: string): string =>
+  (['narrowSymbol', 'symbol'] as const)
+    .map((currencyDisplay) =>
+      new Intl.NumberFormat('en', { style: 'currency', currency, currencyDisplay }).format(0),
+    )
+    .concat(SIGNS_THAT_INTL_LACKS[currency] ?? '')
+    .join(' ')
+    .toLowerCase();
+
+/** For an amount, or its column's heading, that names another currency. */
+export function currencyProblem(
+  text: string,
+  { currency, signs }: CellContext,
+): string | undefined {
+  const sign = /\p{Sc}/u.exec(text.normalize('NFKC'))?.[0] ?? LETTER_SIGN.exec(text)?.[1];
+  const codes = text.toUpperCase().match(/\p{L}+/gu) ?? [];
+  const isForeign =
+    (sign && !signs.includes(sign.toLowerCase())) ||
+    codes.some((code) => code !== currency && isCurrency(code));
+  return isForeign
+    ? `This business keeps its prices in ${currency}, and nothing is converted.`
+    : undefined;
+}
 
 /** A number such as "1250,5" or "1.250,000" shows which mark its writer uses for decimals. */
 export function decimalMarkShownBy(text: string): DecimalMark | undefined {
@@ -104,13 +131,11 @@ const asHours: CellReader = (text, { decimalMark }) =>
     readDecimal(text.replace(/(h|hrs?|hours?|std)\.?$/i, ''), METER_DECIMALS, decimalMark),
   );
 
-const asMoney: CellReader = (text, { currency, signs, decimalMark }) => {
-  const sign = /\p{Sc}/u.exec(text.normalize('NFKC'))?.[0];
-  if (sign && !signs.some((own) => own.includes(sign))) {
-    return { problem: `This business keeps its prices in ${currency}, and nothing is converted.` };
-  }
-  const amount = text.replace(/[.,][-–]+$/, '').replace(/kr\.?|zł|kč|^(fr|rs)\.?/i, '');
-  return fromReading(readMoney(amount, currency, decimalMark));
+const asMoney: CellReader = (text, context) => {
+  const problem = currencyProblem(text, context);
+  if (problem) return { problem };
+  const amount = text.replace(/[.,][-–]+$/, '').replace(LETTER_SIGN, '');
+  return fromReading(readMoney(amount, context.currency, context.decimalMark));
 };
 
 const asRate: CellReader = (text, context) => asMoney(text.replace(/(\/|per) ?day$/i, ''), context);
@@ -149,7 +174,7 @@ const asDay: CellReader = (text) => {
 const unlessNothing =
   (read: CellReader): CellReader =>
   (text, context) =>
-    NOTHING.includes(spellingKey(text)) && !/^[✓✔#]/.test(text) ? {} : read(text, context);
+    !/^[\d✓✔#]/.test(text) && NOTHING.includes(spellingKey(text)) ? {} : read(text, context);
 
 export const CELL_READERS: Record<ImportField, CellReader> = {
   name: asText,

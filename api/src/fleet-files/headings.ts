@@ -11,19 +11,8 @@ export interface Headings {
 
 const MOST_COLUMNS = 500;
 const LONGEST_HEADING = 80;
-const UNIT_NOTES = new Set([
-  'h',
-  'hr',
-  'hrs',
-  'hours',
-  'in',
-  'yes',
-  'no',
-  'y',
-  'n',
-  'optional',
-  'required',
-]);
+const NOTES = ['in', 'yes', 'no', 'y', 'n', 'optional', 'required'];
+const HOURS = ['h', 'hr', 'hrs', 'hours'];
 
 const MEANINGS = new Map(
   Object.entries(HEADINGS).flatMap(([field, keys]) =>
@@ -31,14 +20,16 @@ const MEANINGS = new Map(
   ),
 );
 
-/** "Daily rate (EUR)" is a daily rate, but "Rate (weekly)" is not. */
+/** "Daily rate (EUR)" is a daily rate, but "Rate (weekly)" and "Rate/hr" are not. */
 function meaningOf(cell: Cell): { field: ImportField; rank: number } | undefined {
   const heading = String(cell);
-  if (heading.length > LONGEST_HEADING) return undefined;
-  const words = wordsOf(heading).filter(
-    (word, index) => index === 0 || !(UNIT_NOTES.has(word) || isCurrency(word.toUpperCase())),
-  );
-  const meaning = MEANINGS.get(spellingKey(heading)) ?? MEANINGS.get(words.join(''));
+  if (heading.length > LONGEST_HEADING || heading.includes('%')) return undefined;
+  const [first = '', ...rest] = wordsOf(heading);
+  const words = rest.filter((word) => !NOTES.includes(word) && !isCurrency(word.toUpperCase()));
+  const inHours = MEANINGS.get(first + words.filter((word) => !HOURS.includes(word)).join(''));
+  const meaning =
+    MEANINGS.get(spellingKey(heading)) ??
+    (inHours?.field === 'hourMeter' ? inHours : MEANINGS.get(first + words.join('')));
   // "Machine no." and "Unit #" are numbers of the owner's own, so any other name goes first.
   const isNumbering = meaning?.field === 'name' && /#|\bno\b/i.test(heading);
   return isNumbering ? { field: 'name', rank: Infinity } : meaning;

@@ -21,6 +21,8 @@ export class ImportRepository {
   }
 
   analyzeAfterCommit(): void {
-    this.db.analyzeAfterCommit('machines', 'meter_readings', 'machine_changes');
+    // One at a time, so that other requests get in between.
+    for (const table of ['machines', 'meter_readings', 'machine_changes'])
+      this.db.analyzeAfterCommit(table);
   }
 }

@@ -1,6 +1,7 @@
+import { join } from 'node:path';
 import { LIMITS } from '@rigyard/core';
-import { decode } from 'iconv-lite';
 import { parse, type ParseResult, type Parser } from 'papaparse';
+import { Piscina } from 'piscina';
 import { findHeadings } from './headings';
 import { HEADINGS_WITHIN_ROWS, isBlankRow, tooManyRows, unreadable, type Table } from './table';
 
@@ -9,40 +10,33 @@ const CHUNK = 128 * 1024;
 /** As many as a spreadsheet has, blank ones included. */
 const MOST_LINES = 1_048_576;
 
-// What spreadsheets save as, around the world.
-const ENCODINGS = [
-  ...['utf-8', 'utf-8-sig', 'utf-16', 'utf-16-le', 'utf-16-be'],
-  ...['cp1250', 'cp1251', 'cp1252', 'cp1253', 'cp1254', 'cp1255', 'cp1256', 'cp1257'],
-  ...['cp874', 'cp932', 'cp949', 'gb18030', 'big5hkscs', 'mac-roman'],
-];
+// The thread ends when idle, and takes the detector's large models with it.
+const decoder = new Piscina<Buffer, string | null>({
+  filename: join(__dirname, 'decode-worker.js'),
+  minThreads: 0,
+  maxThreads: 1,
+  idleTimeout: 60_000,
+});
 
-async function toText(file: Buffer): Promise<string> {
-  // Its language models are large, and only an import needs them.
-  const { chardet } = await import('jschardet');
-  const { encoding } = chardet.detect(file, { includeEncodings: ENCODINGS, maxBytes: file.length });
-  if (!encoding)
-    throw unreadable('This is not a spreadsheet that can be read. Save it as .xlsx or CSV.');
-  return decode(file, encoding.replace('-SIG', ''));
-}
-
-/** The delimiter is the one that gives the best headings, since titles and decimal commas mislead a count. */
-function dialectOf(text: string): { delimiter: string; newline: '\n' | '\r' } {
+/** The one that gives the best headings, since titles and decimal commas mislead a count. */
+function delimiterOf(text: string): string {
   const start = text.slice(0, CHUNK);
-  // Cells are trimmed, which takes care of the \r in \r\n.
-  const newline =
-    (start.match(/\r(?!\n)/g)?.length ?? 0) > (start.match(/\n/g)?.length ?? 0) ? '\r' : '\n';
   const known = DELIMITERS.map((delimiter) => {
-    const { data } = parse<string[]>(start, { delimiter, newline, preview: HEADINGS_WITHIN_ROWS });
-    return findHeadings(data)?.columns.size ?? 0;
+    const options = { delimiter, newline: '\n', preview: HEADINGS_WITHIN_ROWS } as const;
+    return findHeadings(parse<string[]>(start, options).data)?.columns.size ?? 0;
   });
-  return { delimiter: DELIMITERS[known.indexOf(Math.max(...known))] ?? ',', newline };
+  return DELIMITERS[known.indexOf(Math.max(...known))] ?? ',';
 }
 
 /** Parses a chunk at a time, letting other requests in between. */
 export async function readCsv(file: Buffer): Promise<Table> {
-  // Excel does not show its own "sep=;" line, so that line has no row number.
-  const text = (await toText(file)).replace(/^sep=.\r?\n/, '');
-  const dialect = dialectOf(text);
+  const decoded = await decoder.run(file);
+  if (decoded === null)
+    throw unreadable('This is not a spreadsheet that can be read. Save it as .xlsx or CSV.');
+  // Excel does not show its own "sep=;" line, so that line has no row number. Cells are trimmed,
+  // which takes care of the \r in \r\n.
+  const text = decoded.replace(/\r(?!\n)/g, '\n').replace(/^sep=.\r?\n/, '');
+  const delimiter = delimiterOf(text);
   const rows: string[][] = [];
   let filledRows = 0;
 
@@ -66,7 +60,8 @@ export async function readCsv(file: Buffer): Promise<Table> {
   await new Promise<void>((resolve, reject) => {
     let chunksLeft = Math.ceil(text.length / CHUNK);
     const options = {
-      ...dialect,
+      delimiter,
+      newline: '\n' as const,
       chunkSize: CHUNK,
       chunk(result: ParseResult<string[]>, parser: Parser): void {
         chunksLeft -= 1;
@@ -79,5 +74,5 @@ export async function readCsv(file: Buffer): Promise<Table> {
     };
     parse<string[]>(text, options);
   });
-  return { name: '', rows, decimalMark: dialect.delimiter === ',' ? '.' : undefined };
+  return { name: '', rows, decimalMark: delimiter === ',' ? '.' : undefined };
 }

@@ -14,7 +14,8 @@ export interface FleetSheet extends ReadRows {
 }
 
 const ZIP_SIGNATURE = 'PK\u0003\u0004';
-const ROWS_BETWEEN_PAUSES = 200;
+const ROWS_BETWEEN_PAUSES = 100;
+const ROWS_FOR_EXAMPLES = 200;
 const MOST_COLUMNS_SHOWN = 100;
 
 // Each reading may take a good deal of memory.
@@ -47,7 +48,7 @@ function describeColumns(
   lines: Line[],
 ): ImportColumn[] {
   const fields = new Map([...columns].map(([field, place]) => [place, field]));
-  const sample = lines.slice(0, ROWS_BETWEEN_PAUSES);
+  const sample = lines.slice(0, ROWS_FOR_EXAMPLES);
   return headingCells
     .slice(0, MOST_COLUMNS_SHOWN)
     .map((cell, place) => ({
@@ -85,11 +86,12 @@ async function readSheet(file: Buffer, arrival: Arrival): Promise<FleetSheet> {
     signs: signsOf(currency),
     decimalMark: decimalMarkOf(table, headings, lines),
   };
-  const reader = new RowReader(headingCells, headings.columns, context, arrival);
+  const headingLine = { row: headings.index + 1, cells: headingCells };
+  const reader = new RowReader(headingLine, headings.columns, context, arrival);
   const { sheet } = reader;
   for (const { table: other } of others) {
     const message = `Only the sheet ${quoted(table.name)} is read. Import ${quoted(other.name)} as a file of its own.`;
-    sheet.warnings.push({ row: headings.index + 1, message });
+    sheet.warnings.push({ row: headingLine.row, message });
   }
   for (const [index, line] of lines.entries()) {
     if (index % ROWS_BETWEEN_PAUSES === 0) await setImmediate();

@@ -7,7 +7,15 @@ import {
   type RowNote,
 } from '@rigyard/core';
 import { machineProblems, newMachine, type Arrival } from '../machines/new-machine';
-import { CELL_READERS, numberIfScientific, quoted, textOf, type CellContext } from './cells';
+import {
+  CELL_READERS,
+  currencyProblem,
+  MONEY_FIELDS,
+  numberIfScientific,
+  quoted,
+  textOf,
+  type CellContext,
+} from './cells';
 import type { Headings } from './headings';
 import type { Cell } from './table';
 import { spellingKey, TOTALS } from './vocabulary';
@@ -28,72 +36,90 @@ export interface ReadRows {
   warnings: RowNote[];
 }
 
+type Texts = Map<ImportField, string>;
+
+const about = (row: number, texts: Texts, field: ImportField, message: string): RowNote => {
+  const text = texts.get(field);
+  const value = text ? ` ${quoted(text)}` : '';
+  return { row, message: `${IMPORT_FIELD_LABELS[field]}${value}: ${message}` };
+};
+
+/** Why a row is left out, if it is no machine. */
+function whyNoMachine(cells: Cell[], texts: Texts): string | undefined {
+  const name = texts.get('name');
+  const isTotal =
+    !(name && texts.get('category')) &&
+    TOTALS.includes(spellingKey(name || textOf(cells.find((cell) => textOf(cell)))));
+  if (isTotal) return 'This is a row of totals, so it is left out.';
+  // A note in an ignored column, or a ruled line.
+  const hasWords = [...texts.values()].some((text) => /[\p{L}\p{N}]/u.test(text));
+  return hasWords ? undefined : 'This row holds no machine, so it is left out.';
+}
+
 /** Turns rows into machines, by the same rules as the Machine Form. */
 export class RowReader {
   readonly sheet: ReadRows = { machines: [], problems: [], warnings: [] };
+  private readonly headings: Texts;
 
   constructor(
-    private readonly headingCells: Cell[],
+    headingLine: Line,
     private readonly columns: Headings['columns'],
     private readonly context: CellContext,
     private readonly arrival: Arrival,
-  ) {}
-
-  read({ row, cells }: Line): void {
-    const { problems, warnings, machines } = this.sheet;
-    const cellOf = (field: ImportField): Cell | undefined => cells[this.columns.get(field) ?? -1];
-    const about = (field: ImportField, message: string): RowNote => {
-      const text = textOf(cellOf(field));
-      return {
-        row,
-        message: `${IMPORT_FIELD_LABELS[field]}${text && ` ${quoted(text)}`}: ${message}`,
-      };
-    };
-
-    if (
-      [...this.columns.values()].every(
-        (place) => textOf(cells[place]) === textOf(this.headingCells[place]),
-      )
-    )
-      return;
-    const name = textOf(cellOf('name'));
-    const label = name || textOf(cells.find((cell) => textOf(cell)));
-    const isTotal = TOTALS.includes(spellingKey(label)) && !(name && textOf(cellOf('category')));
-    if (isTotal)
-      return void warnings.push({ row, message: 'This is a row of totals, so it is left out.' });
-
-    // A note in an ignored column, or a ruled line.
-    if ([...this.columns.values()].every((place) => !/[\p{L}\p{N}]/u.test(textOf(cells[place])))) {
-      return void warnings.push({ row, message: 'This row holds no machine, so it is left out.' });
+  ) {
+    this.headings = this.textsOf(headingLine.cells);
+    for (const field of MONEY_FIELDS) {
+      const problem = currencyProblem(this.headings.get(field) ?? '', context);
+      if (problem) this.sheet.problems.push(about(headingLine.row, this.headings, field, problem));
     }
+  }
+
+  read(line: Line): void {
+    const { problems, warnings, machines } = this.sheet;
+    const { row, cells } = line;
+    const texts = this.textsOf(cells);
+    const repeatsHeadings = [...texts].every(([field, text]) => text === this.headings.get(field));
+    if (repeatsHeadings) return;
+    const message = whyNoMachine(cells, texts);
+    if (message) return void warnings.push({ row, message });
 
     const problemsBefore = problems.length;
-    const values: Record<string, unknown> = { category: 'other' };
-    for (const field of this.columns.keys()) {
-      const cell = numberIfScientific(field, cellOf(field));
-      const text = textOf(cell);
-      if (!text) continue;
-      const context =
-        typeof cell === 'number' ? { ...this.context, decimalMark: '.' as const } : this.context;
-      const { value, problem, warning } = CELL_READERS[field](text, context);
-      if (value !== undefined) values[field] = value;
-      if (problem) problems.push(about(field, problem));
-      if (warning) warnings.push(about(field, warning));
-    }
-
-    const { latitude, longitude, archived, ...fields } = values;
-    const pin = (latitude ?? longitude) === undefined ? null : { latitude, longitude };
-    const checked = checkModel(CreateMachineRequest, { ...fields, pin });
+    const { latitude, longitude, archived, ...fields } = this.valuesOf(line, texts);
+    fields.pin = (latitude ?? longitude) === undefined ? null : { latitude, longitude };
+    const checked = checkModel(CreateMachineRequest, fields);
     const cellsAreSound = problems.length === problemsBefore;
     const faults = checked.ok
       ? cellsAreSound && machineProblems(checked.value, this.arrival.today)
       : checked.fields;
     for (const [path, fault] of Object.entries(faults || {})) {
-      problems.push(about(path.replace('pin.', '') as ImportField, fault));
+      problems.push(about(row, texts, path.replace('pin.', '') as ImportField, fault));
     }
     if (checked.ok && problems.length === problemsBefore) {
       const machine = newMachine(checked.value, this.arrival);
       machines.push({ row, machine: archived ? { ...machine, status: 'archived' } : machine });
     }
+  }
+
+  private textsOf(cells: Cell[]): Texts {
+    const texts: Texts = new Map();
+    for (const [field, place] of this.columns) texts.set(field, textOf(cells[place]));
+    return texts;
+  }
+
+  private valuesOf({ row, cells }: Line, texts: Texts): Record<string, unknown> {
+    const values: Record<string, unknown> = { category: 'other' };
+    for (const [field, place] of this.columns) {
+      const text = texts.get(field);
+      if (!text) continue;
+      const cell = numberIfScientific(field, text) ?? cells[place];
+      const { value, problem, warning } =
+        typeof cell === 'number'
+          ? CELL_READERS[field](textOf(cell), { ...this.context, decimalMark: '.' })
+          : CELL_READERS[field](text, this.context);
+      if (value !== undefined) values[field] = value;
+      if (problem) this.sheet.problems.push(about(row, texts, field, problem));
+      if (warning) this.sheet.warnings.push(about(row, texts, field, warning));
+    }
+    return values;
   }
 }

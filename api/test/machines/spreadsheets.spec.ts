@@ -62,6 +62,7 @@ describe('reading a file', () => {
     ["Excel's separator line", `sep=;\r\n${EUROPEAN}`],
     ['scientific notation and a ruled line', `${PLAIN.replace('3120.5', '3.1205E+03')}-----\n`],
     ['a note in an ignored column', `${EUROPEAN}see invoices;;;;;;;;;;`],
+    ['no-break spaces', PLAIN.replaceAll(' ', '\u00a0')],
     ['old Mac line ends', PLAIN.replaceAll('\n', '\r')],
     [
       'a workbook with a cover sheet',
@@ -114,10 +115,27 @@ describe('reading a file', () => {
 
   it('shows how each column was read, and takes no other price for the daily rate', async () => {
     const { columns, machines } = await preview(
-      'Unit #,Price,Purchase price,Rate (weekly),Description\n7,1,2,3,Roller',
+      'Unit #,Price,Purchase price,Rate (weekly),Rate/hr,Deposit %,Meter (hrs),Description\n7,1,2,3,4,5,6,Roller',
     );
-    expect(columns.map(({ field }) => field)).toEqual([null, null, null, null, 'name']);
+    expect(columns.map(({ field }) => field)).toEqual([
+      ...Array(6).fill(null),
+      'hourMeter',
+      'name',
+    ]);
     expect(machines).toMatchObject([{ name: 'Roller', category: 'other', dailyRate: 0 }]);
+  });
+
+  it("takes no other currency's prices for the business's own", async () => {
+    const { problems } = await preview('Name;Rate (EUR);Deposit\nA;1;150 kr\nB;1;9 GBP\nC;1;9 USD');
+    expect(problems.map(({ row, message }) => `${row} ${message.split(',')[0]}`)).toEqual([
+      '1 Daily rate "Rate (EUR)": This business keeps its prices in USD',
+      '2 Deposit "150 kr": This business keeps its prices in USD',
+      '3 Deposit "9 GBP": This business keeps its prices in USD',
+    ]);
+    owner = await signUpOwner(server, { currency: 'SEK' });
+    expect((await preview('Name;Rate (SEK)\nA;1 250,50 kr')).machines).toMatchObject([
+      { dailyRate: 125050 },
+    ]);
   });
 
   it('names each problem by row, and saves nothing', async () => {
