@@ -2,9 +2,6 @@ import { photoName } from '@rigyard/core';
 import { isOnDevice, type QueueItem } from '../store/queue/items';
 import type { Request } from './transport';
 
-// A photo takes longer than other requests on one bar of signal, and would never get through.
-const PHOTO_TIMEOUT_MS = 60_000;
-
 function routeOf(item: QueueItem): Request {
   const machine = `/machines/${item.machineId}`;
   switch (item.kind) {
@@ -33,7 +30,7 @@ function routeOf(item: QueueItem): Request {
     case 'deleteRecord':
       return { method: 'DELETE', path: `/maintenance/${item.recordId}` };
     case 'addPhoto':
-      return { method: 'POST', path: `${machine}/photos`, timeout: PHOTO_TIMEOUT_MS };
+      return { method: 'POST', path: `${machine}/photos` };
     case 'removePhoto':
       return { method: 'DELETE', path: `${machine}/photos/${photoName(item.photo)}` };
     case 'orderPhotos': {

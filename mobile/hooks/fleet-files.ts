@@ -6,6 +6,7 @@ import { getMachine } from '@/api/machines';
 import { listMaintenance } from '@/api/maintenance';
 import { machineLabelsDocument } from '@/lib/documents/machine-labels';
 import { serviceHistoryDocument } from '@/lib/documents/service-history';
+import { ApiFailure } from '@/lib/failure';
 import { pickSpreadsheet } from '@/lib/pick-spreadsheet';
 import { printDocument, savePdf } from '@/lib/print';
 import { saveServerFile } from '@/lib/save-file';
@@ -40,10 +41,16 @@ async function everyRow<Row>(fetchPage: (cursor?: string) => Promise<Page<Row>>)
 export const useFleetCsv = (name: 'machines.csv' | 'machines-template.csv'): FileTask =>
   useFileTask(({ id }) => saveServerFile(`/businesses/${id}/${name}`, name));
 
+const NOTHING_TO_LABEL = new ApiFailure({
+  code: 'wrong_state',
+  message: 'There are no machines to label yet.',
+});
+
 /** Of one machine, or else of all that are not archived. */
 export const useLabels = (machineId?: string): FileTask =>
   useFileTask(async ({ id, name }) => {
     const labels = await everyRow((cursor) => listLabels(id, machineId, cursor));
+    if (labels.length === 0) throw NOTHING_TO_LABEL;
     await printDocument(machineLabelsDocument(labels, name));
   });
 

@@ -5,7 +5,6 @@ import type {
   MachineFigures,
   MachineHints,
   MachineHintsQuery,
-  MaintenanceDue,
   MeterReading,
 } from '@rigyard/core';
 import {
@@ -14,7 +13,6 @@ import {
   getFigures,
   getHints,
   listChanges,
-  listDue,
   listReadings,
   restoreMachine,
 } from '@/api/machine-details';
@@ -29,11 +27,6 @@ import { useWrite, type Write } from './use-write';
 export function useMachineHints(query: MachineHintsQuery = {}): MachineHints | undefined {
   const businessId = useBusiness().business?.id ?? '';
   return useRecord(['machine-hints', businessId, query], () => getHints(businessId, query)).data;
-}
-
-export function useDueList(): PagedList<MaintenanceDue> {
-  const businessId = useBusiness().business?.id ?? '';
-  return usePagedList(['maintenance-due', businessId], (cursor) => listDue(businessId, cursor));
 }
 
 export const useMachineHistory = ({ id, isLocal }: ShownMachine): PagedList<MachineChange> =>

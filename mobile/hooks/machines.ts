@@ -1,7 +1,14 @@
-import { filterMachines, type MachineFilter } from '@rigyard/core';
+import {
+  byUrgency,
+  dueRowsOf,
+  filterMachines,
+  type MachineFilter,
+  type MaintenanceDue,
+} from '@rigyard/core';
 import { hashKey, skipToken, useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { useShallow } from 'zustand/react/shallow';
+import { listDue } from '@/api/machine-details';
 import { hidesRecord } from '@/lib/failure';
 import { useConnectionStore } from '@/store/connection';
 import { fetchMachine, fetchMachinePage, findInFleets, fleetKey } from '@/store/fleet-copy';
@@ -57,6 +64,39 @@ export function useMachines(filter: MachineFilter): PagedList<ShownMachine> {
     first: list.first || isAnswered ? { items, nextCursor: null } : undefined,
     hasMore: list.hasMore && !isFromCopy,
   };
+}
+
+/** The device's copy of the fleet, with what is queued laid over it. */
+export function useKnownFleet(): { machines: ShownMachine[]; isWhole: boolean } {
+  const businessId = useBusiness().business?.id;
+  const copy = useFleetCopy(businessId);
+  const queued = useQueued((item) => item.businessId === businessId);
+  const photoUris = useQueueStore((queue) => queue.photoUris);
+  const machines = useMemo(
+    () => machinesWith(copy?.machines ?? [], queued, photoUris),
+    [copy, queued, photoUris],
+  );
+  return { machines, isWhole: Boolean(copy?.readAt) };
+}
+
+/** The server's list, but for machines with unsent changes. Offline, the device's copy answers. */
+export function useDueList(): PagedList<MaintenanceDue> {
+  const businessId = useBusiness().business?.id ?? '';
+  const today = useToday();
+  const isOffline = useConnectionStore((connection) => connection.isOffline);
+  const list = usePagedList(KEYS.due(businessId), (cursor) => listDue(businessId, cursor));
+  const { machines, isWhole } = useKnownFleet();
+
+  const isFromCopy = isWhole && !hidesRecord(list.failure) && (isOffline || !list.first);
+  const items = useMemo(() => {
+    const known = machines.filter(({ unsent }) => isFromCopy || unsent);
+    const ids = new Set(known.map(({ id }) => id));
+    const others = isFromCopy ? [] : list.items.filter(({ machineId }) => !ids.has(machineId));
+    return [...others, ...dueRowsOf(known, today)].sort(byUrgency);
+  }, [isFromCopy, machines, list.items, today]);
+
+  if (!isFromCopy) return { ...list, items };
+  return { ...list, ...SHOWN, items, first: { items, nextCursor: null }, hasMore: false };
 }
 
 export function useMachine(id: string | undefined): Loaded<ShownMachine> {

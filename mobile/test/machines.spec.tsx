@@ -1,7 +1,10 @@
 import { MACHINE_DEFAULTS } from '@rigyard/core';
+import { getDocumentAsync } from 'expo-document-picker';
 import { ImageManipulator } from 'expo-image-manipulator';
 import * as picker from 'expo-image-picker';
 import { openSettings } from 'expo-linking';
+import { printAsync } from 'expo-print';
+import { handOverCsv } from '@/lib/hand-over';
 import { pickPhotos } from '@/lib/pick-photos';
 import {
   BUSINESS,
@@ -17,6 +20,9 @@ import {
   YARD,
 } from './support';
 
+jest.mock('@/lib/hand-over');
+jest.mock('expo-document-picker');
+jest.mock('expo-print', () => ({ printAsync: jest.fn() }));
 jest.mock('expo-image-picker');
 jest.mock('expo-image-manipulator', () => ({
   SaveFormat: { JPEG: 'jpeg' },
@@ -33,6 +39,7 @@ const DIGGER = {
   businessId: BUSINESS.id,
   name: 'Mini digger',
   category: 'excavator',
+  serial: 'KX-0417',
   hourMeter: 1200,
   meterReadOn: '2026-03-09',
   photos: [],
@@ -152,6 +159,61 @@ test('a doubtful reading is sent only once it is confirmed as it stands', async 
   await press('Confirm reading');
   await settle(600);
   expect(sentTo(`PATCH ${PATH}`)).toMatchObject([{ body: { hourMeter: 122, confirmMeter: true } }]);
+});
+
+test('a repeated serial number is noticed with no word from the server', async () => {
+  await openApp('/machines', { api: FLEET });
+  await press('Add machine');
+  await type('Serial number', 'kx 0417');
+  await settle(300);
+  expect(screen.getByText(/already on Mini digger/)).toBeOnTheScreen();
+});
+
+describe('fleet files', () => {
+  test('a picked file is previewed, and saved only when it has no problems', async () => {
+    const file = { uri: 'file:///cache/fleet.csv', name: 'fleet.csv' };
+    jest.mocked(getDocumentAsync).mockResolvedValue({ assets: [file] } as never);
+    const append = jest.spyOn(FormData.prototype, 'append');
+    let problems = [{ row: 3, message: 'Name: Enter a name for the machine.' }];
+    const route = `POST ${YARD}/machines/import`;
+    const answer = ({ params }) => ({
+      ...{ saved: !params.preview, machines: [DIGGER], problems, skipped: [], warnings: [] },
+      columns: [{ heading: 'Price', field: null, example: '84,000' }],
+      counts: { machines: 1, problems: problems.length, skipped: 0, warnings: 0 },
+    });
+    await openApp('/machines/import', { api: { [route]: answer } });
+    await press('Choose a file');
+    expect(append).toHaveBeenCalledWith('file', { ...file, type: 'application/octet-stream' });
+    expect(screen.getByText('Row 3')).toBeOnTheScreen();
+    expect(screen.getByText('Ignored')).toBeOnTheScreen();
+    expect(screen.queryByText('Import 1 machine')).toBeNull();
+
+    problems = [];
+    await press('Choose a file');
+    await press('Import 1 machine');
+    expect(screen.getByText('From fleet.csv')).toBeOnTheScreen();
+    expect(sentTo(route).map(({ params }) => params.preview)).toEqual([true, true, false]);
+  });
+
+  test('the export is handed over, and labels print with names as text', async () => {
+    let labels = [];
+    const api = {
+      ...FLEET,
+      [`GET ${YARD}/machines.csv`]: () => 'Name\r\nMini digger\r\n',
+      [`GET ${YARD}/machine-labels`]: () => pageOf(...labels),
+    };
+    await openApp('/machines', { api });
+    await press('Import and export');
+    await press('Export CSV');
+    expect(handOverCsv).toHaveBeenCalledWith('\uFEFFName\r\nMini digger\r\n', 'machines.csv');
+
+    await press('Print QR labels');
+    expect(screen.getByText('There are no machines to label yet.')).toBeOnTheScreen();
+    labels = [{ ...DIGGER, name: '<b>Digger</b>', qr: '<svg></svg>' }];
+    await press('Print QR labels');
+    const [[{ html }]] = jest.mocked(printAsync).mock.calls;
+    expect(html).toMatch(/<svg><\/svg>[^]*&lt;b&gt;Digger/);
+  });
 });
 
 test('archiving cancels approved rentals only after saying so', async () => {

@@ -1,4 +1,4 @@
-import { daysBetween, type Day } from '../common/days';
+import { daysBetween, formatDay, type Day } from '../common/days';
 import { countOf } from '../common/text';
 import { MAINTENANCE_TYPE_LABELS, type MaintenanceType } from './maintenance';
 import { formatHours, fromTenths, toTenths } from './meter';
@@ -118,4 +118,14 @@ export function describeDue({ type, by, daysLeft, hoursLeft, overdue }: DueItem)
   if (left === 0) return `${what} due ${by === 'date' ? 'today' : 'now'}`;
   const span = by === 'date' ? countOf(left, 'day') : formatHours(left);
   return overdue ? `${what} overdue by ${span}` : `${what} due in ${span}`;
+}
+
+/** "1 Jun 2027 or 1,500 h". Empty when neither is set. */
+export function describeNextDue({
+  nextDueDate,
+  nextDueHours,
+}: Pick<DueItem, 'nextDueDate' | 'nextDueHours'>): string {
+  const date = nextDueDate === null ? [] : [formatDay(nextDueDate)];
+  const hours = nextDueHours === null ? [] : [formatHours(nextDueHours)];
+  return [...date, ...hours].join(' or ');
 }

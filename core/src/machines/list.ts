@@ -103,6 +103,22 @@ export interface MaintenanceDue extends DueItem {
   photo: string | null;
 }
 
+/** The due list's rows, from a cached fleet. */
+export const dueRowsOf = (fleet: readonly Machine[], today: Day): MaintenanceDue[] =>
+  fleet.flatMap((machine) =>
+    dueOf(machine, today).map((item) => ({
+      ...item,
+      machineId: machine.id,
+      machineName: machine.name,
+      category: machine.category,
+      photo: machine.photos[0] ?? null,
+    })),
+  );
+
+/** The due list's order. */
+export const byUrgency = (a: MaintenanceDue, b: MaintenanceDue): number =>
+  a.slack - b.slack || (a.machineId + a.type < b.machineId + b.type ? -1 : 1);
+
 export class MachineHintsQuery {
   @IsText({ max: 120, optional: true })
   serial?: string;

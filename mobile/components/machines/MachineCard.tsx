@@ -10,9 +10,9 @@ import {
   type Day,
 } from '@rigyard/core';
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { dueColor } from '@/components/maintenance/due-text';
+import { dueColor } from '@/components/maintenance/due-color';
 import { UnsentChip } from '@/components/offline/UnsentChip';
 import {
   YardCard,
@@ -50,7 +50,7 @@ interface Props {
   isInGrid: boolean;
 }
 
-export function MachineCard({ machine, today, isInGrid }: Props): ReactElement {
+function Card({ machine, today, isInGrid }: Props): ReactElement {
   const { id, name, category, status, statusReason, dailyRate, currency, unsent } = machine;
   const [cover] = machine.photos;
   const [due, ...alsoDue] = dueOf(machine, today);
@@ -121,3 +121,5 @@ export function MachineCard({ machine, today, isInGrid }: Props): ReactElement {
     </YardCard>
   );
 }
+
+export const MachineCard = memo(Card);

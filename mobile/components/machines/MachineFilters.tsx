@@ -87,7 +87,6 @@ export function MachineFilters({ filter, onChange }: Props): ReactElement {
           value={filter.due}
           onChange={(due) => onChange({ due })}
         />
-
         <Menu
           title="Sort"
           labels={MACHINE_SORT_LABELS}

@@ -4,13 +4,19 @@ import { useWatch } from 'react-hook-form';
 import { YardTextField } from '@/components/form';
 import { YardNotice } from '@/components/ui';
 import { useMachineHints } from '@/hooks/machine-details';
+import { useKnownFleet } from '@/hooks/machines';
 
 const TYPING_PAUSE_MS = 250;
+const MOST_NAMED = 5;
 
 function Twins({ serial, machineId }: { serial: string; machineId?: string }): ReactElement | null {
-  const twins = useMachineHints({ serial, exceptId: machineId })?.sameSerial ?? [];
-  if (twins.length === 0) return null;
-  const names = twins.map(({ name }) => name).join(', ');
+  const onServer = useMachineHints({ serial, exceptId: machineId })?.sameSerial ?? [];
+  const onDevice = useKnownFleet().machines.filter(
+    (other) => other.id !== machineId && serialKey(other.serial) === serial,
+  );
+  const twins = new Set([...onServer, ...onDevice].map(({ name }) => name));
+  if (twins.size === 0) return null;
+  const names = [...twins].slice(0, MOST_NAMED).join(', ');
   return (
     <YardNotice
       tone="amber"

@@ -1,10 +1,10 @@
-import { describeDue, type DueItem } from '@rigyard/core';
+import { describeDue, describeNextDue, type DueItem } from '@rigyard/core';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { YardCard, YardLink, YardText } from '@/components/ui';
 import { useBusiness } from '@/hooks/use-session';
-import { describeNextDue, dueColor } from './due-text';
+import { dueColor } from './due-color';
 
 interface RowProps {
   machineId: string;

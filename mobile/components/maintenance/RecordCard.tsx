@@ -1,11 +1,16 @@
-import { formatDay, formatHours, formatMoney, MAINTENANCE_TYPE_LABELS } from '@rigyard/core';
+import {
+  describeNextDue,
+  formatDay,
+  formatHours,
+  formatMoney,
+  MAINTENANCE_TYPE_LABELS,
+} from '@rigyard/core';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { UnsentChip } from '@/components/offline/UnsentChip';
 import { YardCard, YardText } from '@/components/ui';
 import type { ShownRecord } from '@/hooks/maintenance';
-import { describeNextDue } from './due-text';
 
 interface Props {
   record: ShownRecord;

@@ -1,6 +1,7 @@
 import {
   describeDue,
   describeModel,
+  describeNextDue,
   formatDay,
   formatHours,
   formatMoney,
@@ -25,16 +26,8 @@ interface History {
 
 const css = '.whole { white-space: nowrap; } .work { width: 100%; white-space: pre-line; }';
 
-function dueLine(item: DueItem): Markup {
-  const { nextDueDate, nextDueHours } = item;
-  const when = [
-    nextDueDate && formatDay(nextDueDate),
-    nextDueHours !== null && formatHours(nextDueHours),
-  ];
-  return html`<p>
-    ${describeDue(item)} <span class="muted">(${when.filter(Boolean).join(' or ')})</span>
-  </p>`;
-}
+const dueLine = (item: DueItem): Markup =>
+  html`<p>${describeDue(item)} <span class="muted">(${describeNextDue(item)})</span></p>`;
 
 const recordRow = (record: MaintenanceRecord, currency: string): Markup =>
   html`<tr>

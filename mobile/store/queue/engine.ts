@@ -14,7 +14,7 @@ export interface QueuePorts {
   newId: () => string;
   inOneTab: (work: () => Promise<void>) => Promise<void>;
   onChange: (items: QueueItem[]) => void | Promise<void>;
-  /** Runs before the item leaves the queue, so that its change never drops off the screen. */
+  /** Runs before `onChange` hears that the item has left, so that it never drops off the screen. */
   onSent: (item: QueueItem, answer: unknown) => void | Promise<void>;
   /** A run has ended, in which the server took or refused something. */
   onProgress: () => void;
@@ -24,6 +24,8 @@ const FIRST_WAIT_MS = 1000;
 const LONGEST_WAIT_MS = 60_000;
 /** After this many server faults in a row an item steps aside, so that it cannot jam the rest. */
 const MOST_FAULTS = 5;
+/** Redrawing and storing a large fleet takes longer than sending an edit, so a backlog shares it. */
+const REPORT_EVERY_MS = 500;
 
 /** One account's unsent edits: stored first, then sent in order, each under its own key. */
 export class EditQueue {
@@ -33,6 +35,8 @@ export class EditQueue {
   private running = Promise.resolve();
   private nextRun?: Promise<void>;
   private timer?: ReturnType<typeof setTimeout>;
+  private readonly unreported: [item: QueueItem, answer: unknown][] = [];
+  private reportTimer?: ReturnType<typeof setTimeout>;
   private failures = 0;
   private faults = 0;
   private isClosed = false;
@@ -120,6 +124,7 @@ export class EditQueue {
     this.isClosed = true;
     clearTimeout(this.timer);
     await this.changing;
+    if (this.unreported.length > 0) await this.report();
   }
 
   private async run(): Promise<void> {
@@ -146,13 +151,16 @@ export class EditQueue {
         failure.code === 'not_found' && (isDeletion(item) || item.kind === 'removePhoto');
       if (!isAlreadyGone) return this.refuse(item, failure);
     }
-    await this.change(async () => {
-      if (item.kind === 'addPhoto') await this.nameByAddress(item.photo, answer as Machine);
-      await this.ports.onSent(item, answer);
-      await this.drop(
-        isDeletion(item) ? this.items.filter((other) => rules.isPartOf(other, item)) : [item],
-      );
-    });
+    await this.change(
+      async () => {
+        if (item.kind === 'addPhoto') await this.nameByAddress(item.photo, answer as Machine);
+        this.unreported.push([item, answer]);
+        await this.drop(
+          isDeletion(item) ? this.items.filter((other) => rules.isPartOf(other, item)) : [item],
+        );
+      },
+      () => 'fields' in item && rules.nextToSend(this.items) !== undefined,
+    );
   }
 
   private async refuse(item: QueueItem, failure: ApiFailure): Promise<void> {
@@ -174,17 +182,33 @@ export class EditQueue {
   }
 
   /** Changes take turns, so that each sees the items as the last one left them. */
-  private change<Result>(work: () => Promise<Result>): Promise<Result> {
+  private change<Result>(
+    work: () => Promise<Result>,
+    canReportLater?: () => boolean,
+  ): Promise<Result> {
     const result = this.changing.then(async () => {
       if (this.isClosed) throw new Error('The queue is closed');
       try {
         return await work();
       } finally {
-        await this.ports.onChange(this.items);
+        if (canReportLater?.()) this.reportLater();
+        else await this.report();
       }
     });
     this.changing = result.catch(() => {});
     return result;
+  }
+
+  private async report(): Promise<void> {
+    clearTimeout(this.reportTimer);
+    this.reportTimer = undefined;
+    for (const sent of this.unreported.splice(0)) await this.ports.onSent(...sent);
+    await this.ports.onChange(this.items);
+  }
+
+  private reportLater(): void {
+    const reportInTurn = (): unknown => this.isClosed || this.change(async () => {});
+    this.reportTimer ??= setTimeout(reportInTurn, REPORT_EVERY_MS);
   }
 
   /** Only a refused item may be altered: the server may already have taken any other. */

@@ -31,7 +31,7 @@ const newMachine = (item: ItemOf<'createMachine'>): Machine => ({
   id: item.machineId,
   businessId: item.businessId,
   currency: item.currency,
-  meterReadOn: item.fields.hourMeter ? (item.readOn ?? null) : null,
+  meterReadOn: item.fields.hourMeter === undefined ? null : (item.readOn ?? null),
   photos: [],
   status: 'available',
   statusReason: null,
@@ -139,6 +139,15 @@ function overlay<Row extends { id: string }, Shown>(
   return [...added.flatMap((id) => shown(id)), ...rows.flatMap((row) => shown(row.id, row))];
 }
 
+// A machine with nothing queued keeps its identity, so that its card is not drawn again.
+const untouched = new WeakMap<Machine, ShownMachine>();
+
+function asItIs(machine: Machine): ShownMachine {
+  const shown = untouched.get(machine) ?? { ...machine, unsent: null, isLocal: false };
+  untouched.set(machine, shown);
+  return shown;
+}
+
 export const machinesWith = (
   machines: readonly Machine[],
   items: readonly QueueItem[],
@@ -148,12 +157,15 @@ export const machinesWith = (
     machines,
     groupBy(items, ({ machineId }) => machineId),
     machineAfter,
-    (machine, own) => ({
-      ...machine,
-      photos: own.length > 0 ? machine.photos.map((ref) => photoUris[ref] ?? ref) : machine.photos,
-      unsent: unsentOf(own, 'deleteMachine'),
-      isLocal: own.some(({ kind }) => kind === 'createMachine'),
-    }),
+    (machine, own) =>
+      own.length === 0
+        ? asItIs(machine)
+        : {
+            ...machine,
+            photos: machine.photos.map((ref) => photoUris[ref] ?? ref),
+            unsent: unsentOf(own, 'deleteMachine'),
+            isLocal: own.some(({ kind }) => kind === 'createMachine'),
+          },
   );
 
 /** Latest date first, as the server lists them. */

@@ -7,6 +7,7 @@ import { machineAfter } from './overlay';
 
 export const KEYS = {
   machineLists: (businessId?: string): QueryKey => ['machines', businessId],
+  due: (businessId?: string): QueryKey => ['maintenance-due', businessId],
   machine: (id?: string): QueryKey => ['machine', id],
   records: (machineId: string): QueryKey => ['maintenance', machineId],
   record: (id?: string): QueryKey => ['maintenance-record', id],
@@ -43,6 +44,11 @@ export async function settle(userId: string, item: QueueItem, answer: unknown): 
   const records = own(KEYS.records(machineId));
   noteSent();
   await Promise.all([lists, records].map((queryKey) => queryClient.cancelQueries({ queryKey })));
+  // The fleet copy, which is put right below, answers for the due list until the server does.
+  queryClient
+    .getQueryCache()
+    .find({ queryKey: own(KEYS.due(businessId)) })
+    ?.reset();
 
   if ('recordId' in item) {
     const record = (answer || undefined) as MaintenanceRecord | undefined;

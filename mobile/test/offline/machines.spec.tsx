@@ -2,15 +2,33 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { MACHINE_DEFAULTS } from '@rigyard/core';
 import { act, cleanupAsync, renderHook } from '@testing-library/react-native';
 import { DataProvider } from '@/components/offline/DataProvider';
-import { createMachine, updateMachine, useMachine, useMachines } from '@/hooks/machines';
+import {
+  createMachine,
+  updateMachine,
+  useDueList,
+  useMachine,
+  useMachines,
+} from '@/hooks/machines';
 import { createMaintenance, updateMaintenance, useMaintenanceList } from '@/hooks/maintenance';
 import { useOffline } from '@/hooks/use-offline';
 import { useUnsentCount } from '@/hooks/use-unsent-count';
 import { useWrite } from '@/hooks/use-write';
 import { writeToken } from '@/lib/token-storage';
 import { restoreSession, signOut, startSession } from '@/store/account';
+import { useQueueStore } from '@/store/queue/store';
 import { useSessionStore } from '@/store/session';
-import { BUSINESS, cannedApi, meAs, NOW, refuse, sentTo, settle, USER, YARD } from '../support';
+import {
+  BUSINESS,
+  cannedApi,
+  meAs,
+  NOW,
+  pageOf,
+  refuse,
+  sentTo,
+  settle,
+  USER,
+  YARD,
+} from '../support';
 import { files } from './files';
 
 jest.mock('expo-file-system', () => require('./files'));
@@ -25,6 +43,9 @@ const machine = (id, fields = {}) => ({
   ...fields,
 });
 const FLEET = Array.from({ length: 250 }, (_, index) => machine(`${index}`));
+FLEET[200].schedule = [
+  { type: 'service', date: '2026-09-01', nextDueDate: '2027-03-01', nextDueHours: null },
+];
 
 function connect(answers = {}) {
   cannedApi.answers = {
@@ -151,6 +172,47 @@ test('a doubtful reading is questioned before it is queued, and its correction i
     machine: { hourMeter: 1210 },
     list: { items: [{ hourMeter: 1210, unsent: 'pending' }] },
   });
+});
+
+test('the due list follows queued records, and does not fall back as they are sent', async () => {
+  const due = await show(useDueList);
+  const rows = () => due.current.items.map(({ machineId, slack }) => [machineId, slack < 0]);
+  expect(rows()).toEqual([['200', true]]);
+  const stale = pageOf(...due.current.items);
+  const busy = refuse('too_many_requests');
+  connect({
+    [`GET ${YARD}/maintenance-due`]: stale,
+    'POST /machines/200/maintenance': busy,
+  });
+  await settle(3000);
+
+  await save(() => createMaintenance(FLEET[200], SERVICE));
+  await save(() => createMaintenance(FLEET[7], { ...SERVICE, nextDueHours: 1210 }));
+  expect(rows()).toEqual([['7', false]]);
+
+  connect({
+    [`GET ${YARD}/maintenance-due`]: () => new Promise(() => {}),
+    'POST /machines/200/maintenance': ({ body }) => body,
+    'POST /machines/7/maintenance': ({ body }) => body,
+  });
+  await settle(8000);
+  expect(sentTo('POST /machines/7/maintenance')).toHaveLength(1);
+  expect(rows()).toEqual([['7', false]]);
+});
+
+test('a backlog is shown in steps, and a hanging request does not hold back what went before', async () => {
+  const counts = new Set();
+  const shown = await show(() => useMachines({}).items.filter(({ unsent }) => unsent).length);
+  const backlog = FLEET.slice(0, 10);
+  for (const each of backlog) await save(() => updateMachine(each, { make: 'Volvo' }));
+  const stop = useQueueStore.subscribe(({ items }) => counts.add(items.length));
+  connect({
+    ...Object.fromEntries(backlog.map((each) => [`PATCH /machines/${each.id}`, each])),
+    'PATCH /machines/9': () => new Promise(() => {}),
+  });
+  await settle(4000);
+  stop();
+  expect([shown.current, ...counts]).toEqual([1, 10, 1]);
 });
 
 test('an amount keeps its face value if the currency changed while it waited', async () => {

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { DueRow } from '@/components/maintenance/DueCard';
 import { withPermission } from '@/components/navigation/withPermission';
 import { YardCard, YardList, YardMachinePhoto, YardRow, YardScreen } from '@/components/ui';
-import { useDueList } from '@/hooks/machine-details';
+import { useDueList } from '@/hooks/machines';
 
 function DueMachine({ item }: { item: MaintenanceDue }): ReactElement {
   const { machineId, machineName, category, photo } = item;
