@@ -1,11 +1,12 @@
 import { can, type SignedIn } from '@rigyard/core';
-import { replaceEqualDeep } from '@tanstack/react-query';
+import { matchQuery, replaceEqualDeep } from '@tanstack/react-query';
 import { forgetRequestKeys } from '@/api/request-keys';
 import { getMe, revokeToken } from '@/api/session';
 import { CACHE_PREFIX, removeUnder } from '@/lib/stored';
-import { refreshFleet } from './fleet-copy';
-import { queryClient, refetchVisible } from './query-client';
+import { fleetKey, refreshFleet } from './fleet-copy';
+import { accountKey, queryClient, refetchVisible } from './query-client';
 import { closeQueue, eraseQueue, flushQueue, openQueue } from './queue/store';
+import { isHeadingToJoin, returnAddress } from './return-address';
 import {
   membershipOf,
   NO_ACCOUNT,
@@ -14,10 +15,29 @@ import {
   updateAccount,
   userIdOf,
   useSessionStore,
+  type SessionState,
 } from './session';
 import { StoredCache } from './stored-cache';
 
 let opened: { userId: string; cache: StoredCache } | undefined;
+
+/** What was fetched under an ended sign-in or a former role must not show from the cache. */
+function forgetLostAccess({ me }: SessionState, { me: before }: SessionState): void {
+  if (!before || me === before) return;
+  if (!me) return queryClient.clear();
+  const isUnchanged = before.memberships.every((held) =>
+    me.memberships.some(({ id, role }) => id === held.id && role === held.role),
+  );
+  if (isUnchanged || me.user.id !== before.user.id) return;
+  const keptFleets = me.memberships
+    .filter(({ role }) => can(role, 'machines.view'))
+    .map(({ businessId }) => ({ queryKey: accountKey(me.user.id, fleetKey(businessId)) }));
+  void queryClient.resetQueries({
+    predicate: (query) => !keptFleets.some((fleet) => matchQuery(fleet, query)),
+  });
+}
+
+useSessionStore.subscribe(forgetLostAccess);
 
 /** Puts one account's cache and queue in memory, in place of any other's. */
 async function openAccount(userId: string | null): Promise<void> {
@@ -56,6 +76,8 @@ export async function startSession(
   { isNew = false }: { isNew?: boolean } = {},
 ): Promise<void> {
   const me = await getMe(token);
+  // The address where the last person was signed out may hold their search or their customer.
+  if (opened && opened.userId !== me.user.id && !isHeadingToJoin()) returnAddress.href = null;
   await openAccount(me.user.id);
   const offerSetup = isNew && me.memberships.length === 0;
   await replaceSession(token, { ...NO_ACCOUNT, me, offerSetup });
