@@ -12,6 +12,10 @@ import { useWrite, type Write } from './use-write';
 export const useNotifications = (): PagedList<AppNotification, NotificationPage> =>
   usePagedList(['notifications'], (cursor) => notifications.listNotifications({ cursor }));
 
+export const useUnreadCount = (): number =>
+  useRecord(['unread'], async () => (await notifications.listNotifications({ limit: 1 })).unread)
+    .data ?? 0;
+
 export const useMarkRead = (): Write<MarkReadRequest> => useWrite(notifications.markRead);
 
 export const useNotificationSettings = (): Loaded<NotificationSettings> =>

@@ -1,5 +1,21 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Share } from 'react-native';
-import { meAs, openApp, press, screen, sentTo, type, USER, YARD } from './support';
+import { refreshMe } from '@/store/account';
+import { expireSession } from '@/store/session';
+import {
+  act,
+  cannedApi,
+  meAs,
+  openApp,
+  pageOf,
+  press,
+  screen,
+  sentTo,
+  settle,
+  type,
+  USER,
+  YARD,
+} from './support';
 
 const bodyOf = (route) => sentTo(route)[0].body;
 
@@ -16,6 +32,14 @@ it('signs in by phone as soon as the code is complete', async () => {
   await type('Code', '123 456');
   expect(bodyOf('POST /auth/phone/verify')).toEqual({ phone: '+12025550123', code: '123456' });
   expect(screen).toHavePathname('/');
+});
+
+it('carries the typed address to the password reset', async () => {
+  await openApp('/sign-in', { as: 'nobody', api: { 'POST /auth/password/request': {} } });
+  await type('Email', 'yard+office@example.com');
+  await press('Forgot password?', 'link');
+  await press('Send code');
+  expect(bodyOf('POST /auth/password/request')).toEqual({ email: 'yard+office@example.com' });
 });
 
 it('offers no code that the server cannot send', async () => {
@@ -50,6 +74,49 @@ it('lets a manager share an invitation, for any role but owner', async () => {
 it('saves only the business details that changed', async () => {
   await openApp('/business-details', { api: { [`PATCH ${YARD}`]: {} } });
   await type('Tax rate', '8.875');
+  await press(/^Time zone/);
+  await type('Search', 'kolkata');
+  await press('Asia/Kolkata');
   await press('Save');
-  expect(bodyOf(`PATCH ${YARD}`)).toEqual({ taxRatePct: 8.875 });
+  expect(bodyOf(`PATCH ${YARD}`)).toEqual({ taxRatePct: 8.875, timeZone: 'Asia/Kolkata' });
+});
+
+describe('what an office has seen', () => {
+  const paid = {
+    id: 'n',
+    kind: 'payment',
+    title: 'Paid',
+    body: '$715.00',
+    createdAt: USER.createdAt,
+  };
+  const stored = async () => {
+    await settle(500);
+    return JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()));
+  };
+
+  beforeEach(async () => {
+    const api = { 'GET /notifications': { ...pageOf(paid), unread: 1 } };
+    await openApp('/notifications', { as: 'manager', api });
+    expect(await stored()).toContain('$715.00');
+    cannedApi.answers['GET /notifications'] = () => Promise.reject(new Error('No signal'));
+  });
+
+  it('leaves the device with the role', async () => {
+    cannedApi.answers['GET /me'] = meAs('mechanic');
+    await act(refreshMe);
+    expect(await stored()).not.toContain('$715.00');
+    expect(screen.queryByText('$715.00')).toBeNull();
+  });
+
+  it('leaves the device with the sign-in, and the next person starts at the Dashboard', async () => {
+    await act(() => expireSession('token'));
+    expect(await stored()).not.toContain('$715.00');
+    const user = { ...USER, id: 'next' };
+    cannedApi.answers['POST /auth/sign-in'] = { token: 'next', user };
+    cannedApi.answers['GET /me'] = { user, memberships: [] };
+    await type('Email', 'next@example.com');
+    await type('Password', 'a password');
+    await press('Sign in');
+    expect(screen).toHavePathname('/');
+  });
 });

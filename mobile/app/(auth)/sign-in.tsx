@@ -1,9 +1,10 @@
 import { SignInRequest } from '@rigyard/core';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { ArrivalNotice } from '@/components/account/ArrivalNotice';
 import {
+  useFieldValue,
   useRequestForm,
   YardForm,
   YardPasswordField,
@@ -13,7 +14,11 @@ import {
 import { YardButton, YardLink, YardMachinePhoto, YardScreen, YardText } from '@/components/ui';
 import { signInWithPassword } from '@/hooks/sign-in';
 
-function Fleet(): ReactElement {
+// On a shorter screen the pictures would push Sign up out of sight.
+const ROOMY_HEIGHT = 780;
+
+function Fleet(): ReactElement | null {
+  if (useWindowDimensions().height < ROOMY_HEIGHT) return null;
   return (
     <View className="flex-row gap-3 py-2">
       {(['excavator', 'crane', 'loader'] as const).map((category) => (
@@ -25,6 +30,7 @@ function Fleet(): ReactElement {
 
 export default function SignInScreen(): ReactElement {
   const form = useRequestForm({ model: SignInRequest, onSubmit: signInWithPassword });
+  const email = useFieldValue(form, 'email');
   return (
     <YardForm form={form}>
       <YardScreen
@@ -37,7 +43,11 @@ export default function SignInScreen(): ReactElement {
         <ArrivalNotice />
         <YardTextField name="email" kind="email" label="Email" />
         <YardPasswordField name="password" label="Password" />
-        <YardLink label="Forgot password?" href="/reset-password" className="-my-2 self-end" />
+        <YardLink
+          label="Forgot password?"
+          href={{ pathname: '/reset-password', params: { email } }}
+          className="-my-2 self-end"
+        />
         <YardSubmit label="Sign in" />
         <YardButton
           variant="outline"

@@ -15,7 +15,7 @@ export function NameField(): ReactElement {
       kind="name"
       autoComplete="name"
       label="Your name"
-      hint="Shown to the people you rent from and work with."
+      hint="Shown to those you rent from or work with."
     />
   );
 }

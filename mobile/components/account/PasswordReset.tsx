@@ -8,8 +8,8 @@ import { NewPasswordField } from './NewPasswordField';
 import { ResendCode } from './ResendCode';
 
 /** Asks for an email address, then for the code sent to it and a new password. */
-export function PasswordReset(): ReactElement {
-  const [{ email, isSent }, setStep] = useState({ email: '', isSent: false });
+export function PasswordReset({ typedEmail }: { typedEmail: string }): ReactElement {
+  const [{ email, isSent }, setStep] = useState({ email: typedEmail, isSent: false });
   return isSent ? (
     <PasswordStep email={email} onBack={() => setStep({ email, isSent: false })} />
   ) : (
@@ -46,7 +46,7 @@ function PasswordStep({ email, onBack }: ResetCodeRequest & { onBack: () => void
   return (
     <YardForm form={form}>
       <YardText color="muted">
-        {`If ${email} has an account, there is a code for it. A new password signs out your other devices.`}
+        {`If ${email} has an account, enter the code that it got. A new password signs out your other devices.`}
       </YardText>
       <CodeInput onFilled={() => form.setFocus('password')} />
       <NewPasswordField />

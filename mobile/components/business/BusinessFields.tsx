@@ -1,4 +1,5 @@
 import { CURRENCIES, QUANTITY_DECIMALS } from '@rigyard/core';
+import TIME_ZONES from '@vvo/tzdb/time-zones-names.json';
 import type { ReactElement } from 'react';
 import { YardDecimalField, YardSelectField, YardTextField } from '@/components/form';
 import { deviceTimeZone } from '@/lib/device';
@@ -35,9 +36,7 @@ export function TaxRateField({ hint }: { hint: string }): ReactElement {
 }
 
 export function TimeZoneField({ current }: { current: string }): ReactElement {
-  // A phone's JavaScript engine has no list of zones, so there the choice is the phone's own.
-  const known = Intl.supportedValuesOf?.('timeZone') ?? [];
-  const zones = [...new Set([current, deviceTimeZone(), 'UTC', ...known])];
+  const zones = [...new Set([current, deviceTimeZone(), 'UTC', ...TIME_ZONES])];
   return (
     <YardSelectField
       name="timeZone"

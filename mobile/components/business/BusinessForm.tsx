@@ -46,7 +46,7 @@ export function BusinessForm({ business }: { business: Business }): ReactElement
             readOnly
             label="Currency"
             value={business.currency}
-            hint="Fixed, because you have a rental or an invoice in it."
+            hint="Fixed, since you have a rental or invoice."
           />
         ) : (
           <CurrencyField hint="It is fixed once you have a rental or an invoice." />

@@ -23,7 +23,7 @@ export function BusinessSection(): ReactElement {
           <YardRow
             plain
             title="Business details"
-            subtitle={`${business.currency} · ${business.taxRatePct}% tax · what invoices show`}
+            subtitle={`${business.currency} · ${business.taxRatePct}% tax · address, how to pay`}
             onPress={() => router.push('/business-details')}
           />
         )}

@@ -1,6 +1,7 @@
 import { formatDay, formatMoney, monthEnd, monthStart, type Dashboard } from '@rigyard/core';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import { LedgerRow } from '@/components/ledger/LedgerRow';
 import { RatingsTile } from '@/components/ratings/RatingsTile';
 import { RentalCard } from '@/components/rentals/RentalCard';
@@ -16,7 +17,7 @@ import {
 import { useDashboard } from '@/hooks/dashboard';
 import { useRentals } from '@/hooks/rentals';
 import { openSection } from '@/lib/navigation';
-import { RentalsToRate } from './RenterLists';
+import { Bills, RentalsToRate } from './RenterLists';
 import { SHORT_LIST, ShortList } from './ShortList';
 import { MachineTiles, WorkTiles } from './Tiles';
 
@@ -55,7 +56,7 @@ function Transactions({ recentTransactions }: Dashboard): ReactElement {
       ))}
       {!hasAny && (
         <YardCard>
-          <YardText color="muted">Payments show here once you have sent an invoice.</YardText>
+          <YardText color="muted">Payments of your invoices show here.</YardText>
         </YardCard>
       )}
     </YardSection>
@@ -74,12 +75,11 @@ export function OfficeDashboard({ businessId }: { businessId: string }): ReactEl
             <>
               <Revenue {...figures} />
               {Object.values(figures.machines).every((count) => count === 0) && <FirstMachine />}
-              <YardSection title="Machines">
-                <MachineTiles {...figures} />
-              </YardSection>
               <YardSection title="To do">
                 <WorkTiles {...figures} />
-                <RatingsTile />
+              </YardSection>
+              <YardSection title="Machines">
+                <MachineTiles {...figures} />
               </YardSection>
             </>
           }
@@ -91,8 +91,12 @@ export function OfficeDashboard({ businessId }: { businessId: string }): ReactEl
                 all="/rentals/incoming?view=unsent"
                 renderItem={(rental) => <RentalCard rental={rental} />}
               />
+              <Bills />
               <RentalsToRate />
               <Transactions {...figures} />
+              <View>
+                <RatingsTile />
+              </View>
             </>
           }
         />

@@ -1,4 +1,4 @@
-import { formatDayRange, type InvoiceState } from '@rigyard/core';
+import { formatDayRange } from '@rigyard/core';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { InvoiceCard } from '@/components/invoices/InvoiceCard';
@@ -28,12 +28,12 @@ export function OwnRentals(): ReactElement {
   );
 }
 
-export function Bills({ title, state }: { title: string; state: InvoiceState }): ReactElement {
+export function Bills(): ReactElement {
   return (
     <ShortList
-      title={title}
-      list={useInvoices(null, { ...SHORT_LIST, state })}
-      all={`/invoices?side=mine&state=${state}`}
+      title="Bills to pay"
+      list={useInvoices(null, { ...SHORT_LIST, unpaid: true })}
+      all="/invoices?side=mine&state=unpaid"
       renderItem={(invoice) => <InvoiceCard invoice={invoice} side="mine" />}
     />
   );

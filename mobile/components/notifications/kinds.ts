@@ -1,4 +1,4 @@
-import type { NotificationKind, Permission } from '@rigyard/core';
+import { MAX_UNREAD_COUNT, type NotificationKind, type Permission } from '@rigyard/core';
 import type { IconName } from '@/components/ui';
 
 interface Kind {
@@ -27,3 +27,6 @@ export const KINDS: Record<NotificationKind, Kind> = {
     needs: 'machines.manage',
   },
 };
+
+export const unreadWords = (unread: number): string =>
+  unread ? `${unread}${unread < MAX_UNREAD_COUNT ? '' : '+'} new` : 'Nothing new';

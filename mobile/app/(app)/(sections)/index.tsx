@@ -3,15 +3,17 @@ import type { ReactElement } from 'react';
 import { CrewDashboard } from '@/components/dashboard/CrewDashboard';
 import { OfficeDashboard } from '@/components/dashboard/OfficeDashboard';
 import { Bills, OwnRentals, RentalsToRate } from '@/components/dashboard/RenterLists';
-import { YardScreen } from '@/components/ui';
+import { NotificationBell } from '@/components/notifications/NotificationBell';
+import { YardChip, YardScreen } from '@/components/ui';
 import { useRefreshAll } from '@/hooks/dashboard';
-import { useBusiness, useSession, useUser } from '@/hooks/use-session';
+import { useBusiness, useHealth, useSession, useUser } from '@/hooks/use-session';
 
 export default function DashboardScreen(): ReactElement {
   const { business, can } = useBusiness();
   const user = useUser();
   const refresh = useRefreshAll();
   const isOffice = can('money.manage');
+  const isTrial = useHealth()?.mode === 'trial';
   if (useSession().offerSetup) return <Redirect href="/setup" />;
   return (
     <YardScreen
@@ -19,12 +21,17 @@ export default function DashboardScreen(): ReactElement {
       narrow={!isOffice}
       title="Dashboard"
       eyebrow={business?.name ?? user?.displayName}
+      actions={
+        <>
+          {isTrial && <YardChip tone="amber" label="Trial" />}
+          <NotificationBell />
+        </>
+      }
     >
       {business && (isOffice ? <OfficeDashboard businessId={business.id} /> : <CrewDashboard />)}
       {!business && (
         <>
-          <Bills title="Bills to pay" state="sent" />
-          <Bills title="Partly paid" state="partially_paid" />
+          <Bills />
           <RentalsToRate />
           <OwnRentals />
         </>

@@ -1,6 +1,7 @@
-import { MAX_UNREAD_COUNT, type AppNotification } from '@rigyard/core';
+import type { AppNotification } from '@rigyard/core';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
+import { unreadWords } from '@/components/notifications/kinds';
 import { NotificationRow } from '@/components/notifications/NotificationRow';
 import { toast, YardButton, YardList, YardScreen } from '@/components/ui';
 import { useMarkRead, useNotifications } from '@/hooks/notifications';
@@ -23,7 +24,7 @@ export default function NotificationsScreen(): ReactElement {
     <YardScreen
       narrow
       scroll={false}
-      eyebrow={unread ? `${unread}${unread < MAX_UNREAD_COUNT ? '' : '+'} new` : 'Nothing new'}
+      eyebrow={unreadWords(unread)}
       title="Notifications"
       actions={
         unread > 0 && (
