@@ -20,6 +20,8 @@ model Rental {
   timeline         Json      @default("[]")
   archivedByOwner  Boolean   @default(false) @map("archived_by_owner")
   archivedByRenter Boolean   @default(false) @map("archived_by_renter")
+  invoiceSent      Boolean   @default(false) @map("invoice_sent")
+  rated            Boolean   @default(false)
   createdAt        DateTime  @map("created_at") @db.Timestamptz
 
   @@map("rentals")

@@ -18,29 +18,34 @@ const BLOCK = sql`
   id, seq, machine_id AS "machineId", start_date AS "startDate", end_date AS "endDate", reason,
   created_at AS "createdAt"`;
 
-/** A machine's bookings. One that is still out past its end holds the calendar through today. */
-const bookingsOf = (machineId: string, today: Day): Sql => sql`(
-  SELECT k.id, k.start_date AS "startDate", k.reason, k.rental_id AS "rentalId",
-    u.display_name AS "renterName",
-    CASE WHEN r.state = 'active' THEN greatest(k.end_date, ${today}::date) ELSE k.end_date END AS "endDate"
-  FROM bookings k
-  LEFT JOIN rentals r ON r.id = k.rental_id
-  LEFT JOIN users u ON u.id = r.renter_user_id
-  WHERE k.machine_id = ${machineId}) booked`;
+/** A machine's bookings that reach `from`. One still out past its end holds the calendar through today. */
+function bookingsOf(machineId: string, today: Day, from: Day): Sql {
+  const out = sql`FROM rentals WHERE machine_id = ${machineId} AND state = 'active'`;
+  return sql`
+    SELECT * FROM (
+      SELECT k.id, k.start_date AS "startDate", k.reason, k.rental_id AS "rentalId",
+        (SELECT display_name FROM users
+          WHERE id = (SELECT renter_user_id FROM rentals WHERE id = k.rental_id)) AS "renterName",
+        CASE WHEN k.rental_id = (SELECT id ${out}) THEN greatest(k.end_date, ${today}::date)
+          ELSE k.end_date END AS "endDate"
+      FROM bookings k
+      WHERE k.machine_id = ${machineId} AND k.end_date >= least(${from}::date, (SELECT end_date ${out}))
+      ORDER BY k.end_date
+    ) booked WHERE "endDate" >= ${from}`;
+}
 
 @Injectable()
 export class BookingsRepository {
   constructor(private readonly db: Database) {}
 
   fromToday(machineId: string, today: Day): Promise<BookingRow[]> {
-    return this.db.rows(sql`
-      SELECT * FROM ${bookingsOf(machineId, today)} WHERE "endDate" >= ${today} ORDER BY "startDate"`);
+    return this.db.rows(sql`${bookingsOf(machineId, today, today)} ORDER BY "startDate"`);
   }
 
-  overlapping(machineId: string, today: Day, dates: DayRange): Promise<BookingRow[]> {
-    return this.db.rows(sql`
-      SELECT * FROM ${bookingsOf(machineId, today)}
-      WHERE "startDate" <= ${dates.endDate} AND "endDate" >= ${dates.startDate} ORDER BY "startDate"`);
+  firstOverlap(machineId: string, today: Day, dates: DayRange): Promise<BookingRow | undefined> {
+    return this.db.row(sql`
+      ${bookingsOf(machineId, today, dates.startDate)} AND "startDate" <= ${dates.endDate}
+      ORDER BY "startDate" LIMIT 1`);
   }
 
   blocks(machineId: string, { after, take }: PageWindow<[number]>): Promise<BlockRow[]> {

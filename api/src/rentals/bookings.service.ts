@@ -61,7 +61,7 @@ export class BookingsService {
 
   /** The machine must be locked, so that the dates stay free until the transaction ends. */
   async requireFree(machine: { id: string; today: Day }, dates: DayRange): Promise<void> {
-    const [clash] = await this.bookings.overlapping(machine.id, machine.today, dates);
+    const clash = await this.bookings.firstOverlap(machine.id, machine.today, dates);
     if (!clash) return;
     const message = dateConflictMessage(clash);
     throw new ApiError('date_conflict', message, { fields: { endDate: message } });

@@ -33,6 +33,7 @@ export const toRental = (row: RentalRow, sides: RentalSide[], today: Day): Renta
   machineId: row.machineId,
   machineName: row.machineName,
   machineCategory: row.machineCategory,
+  machineListed: row.machineListed,
   thumbnail: row.photo && thumbnailOf(row.photo),
   ownerBusinessId: row.ownerBusinessId,
   businessName: row.businessName,

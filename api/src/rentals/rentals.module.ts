@@ -25,6 +25,6 @@ import { RentalsService } from './rentals.service';
     BookingsService,
     BookingsRepository,
   ],
-  exports: [BookingsService, RentalsService],
+  exports: [BookingsService],
 })
 export class RentalsModule {}

@@ -23,6 +23,7 @@ export type RentalChanges = Prisma.RentalUpdateManyMutationInput;
 const COLUMNS = sql`
   r.id, r.seq, r.machine_id AS "machineId", coalesce(m.name, r.machine_name) AS "machineName",
   coalesce(m.category, 'other') AS "machineCategory", m.photos[1] AS photo,
+  (m.listed AND m.status <> 'archived') IS TRUE AS "machineListed",
   r.owner_business_id AS "ownerBusinessId", b.name AS "businessName", b.time_zone AS "timeZone",
   r.renter_user_id AS "renterUserId", u.display_name AS "renterName",
   r.start_date AS "startDate", r.end_date AS "endDate", r.days, r.daily_rate AS "dailyRate",
@@ -32,20 +33,21 @@ const COLUMNS = sql`
   r.archived_by_owner AS "archivedByOwner", r.archived_by_renter AS "archivedByRenter",
   i.id AS "invoiceId", i.state AS "invoiceState",
   g.id AS "ratingId", g.withdrawn_at IS NOT NULL AS "ratingWithdrawn",
-  r.state = 'requested' AND EXISTS (
-    SELECT FROM bookings k
-    WHERE k.machine_id = r.machine_id AND k.end_date >= r.start_date AND k.start_date <= r.end_date
-  ) AS "datesTaken",
+  r.state = 'requested' AND (
+    SELECT start_date <= r.end_date FROM bookings
+    WHERE machine_id = r.machine_id AND end_date >= r.start_date ORDER BY end_date LIMIT 1
+  ) IS TRUE AS "datesTaken",
   CASE WHEN r.state = 'requested' THEN (
     SELECT checked_out_on FROM rentals WHERE machine_id = r.machine_id AND state = 'active'
   ) END AS "machineOutSince"`;
 
+// A LIMIT makes the planner look each row up, where it would otherwise read the whole table for one page.
 const JOINS = sql`
-  JOIN businesses b ON b.id = r.owner_business_id
-  JOIN users u ON u.id = r.renter_user_id
-  LEFT JOIN machines m ON m.id = r.machine_id
-  LEFT JOIN invoices i ON i.source_id = r.id AND i.state <> 'void'
-  LEFT JOIN ratings g ON g.rental_id = r.id`;
+  JOIN LATERAL (SELECT * FROM businesses WHERE id = r.owner_business_id LIMIT 1) b ON true
+  JOIN LATERAL (SELECT * FROM users WHERE id = r.renter_user_id LIMIT 1) u ON true
+  LEFT JOIN LATERAL (SELECT * FROM machines WHERE id = r.machine_id LIMIT 1) m ON true
+  LEFT JOIN LATERAL (SELECT * FROM invoices WHERE source_id = r.id AND state <> 'void' LIMIT 1) i ON true
+  LEFT JOIN LATERAL (SELECT * FROM ratings WHERE rental_id = r.id LIMIT 1) g ON true`;
 
 const RUNNING = sql`r.state IN ('requested', 'approved', 'active')`;
 
@@ -56,9 +58,8 @@ const SIDES: Record<RentalSide, { party: Sql; archived: Sql }> = {
 
 const VIEWS: Record<Exclude<RentalView, 'archived'>, Sql> = {
   running: RUNNING,
-  unsent: sql`r.state = 'returned' AND NOT EXISTS (
-    SELECT FROM invoices WHERE source_id = r.id AND state NOT IN ('draft', 'void'))`,
-  unrated: sql`r.state = 'completed' AND NOT EXISTS (SELECT FROM ratings WHERE rental_id = r.id)`,
+  unsent: sql`r.state = 'returned' AND NOT r.invoice_sent`,
+  unrated: sql`r.state = 'completed' AND NOT r.rated`,
 };
 
 @Injectable()

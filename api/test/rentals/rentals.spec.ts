@@ -72,7 +72,9 @@ describe('a request', () => {
       404,
       'not_found',
     ]);
+    const earlier = await ok(ask(march(20, 21)));
     await ok(owner.patch(`/machines/${machine.id}`, { listed: false }));
+    expect([earlier.machineListed, (await read(earlier)).machineListed]).toEqual([true, false]);
     expect(await refusal(ask(march(10, 12)))).toEqual(WRONG_STATE);
     machine = await addListing(owner, { dailyRate: 10 ** 12 });
     expect(await refusal(ask(march(10, 12)))).toEqual([400, 'invalid']);
@@ -273,7 +275,9 @@ describe('check-out and return', () => {
       const returned = await ok(act(active, 'return', { chargeExtraDays }));
       expect([returned.total, (await invoiceOf(returned)).total]).toEqual([total, total]);
       expect((await ok(act(active, 'generate-invoice'))).id).toBe(returned.invoiceId);
+      await ok(owner.post(`/invoices/${returned.invoiceId}/send`));
       await ok(owner.post(`/invoices/${returned.invoiceId}/void`));
+      expect(await listed(owner, `${owner.yard}/rentals`, { view: 'unsent' })).toEqual([active.id]);
       expect((await read(active)).invoiceId).toBeNull();
       const second = await ok(act(active, 'generate-invoice'));
       expect([second.total, (await read(active)).invoiceId]).toEqual([total, second.id]);

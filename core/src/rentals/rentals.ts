@@ -25,6 +25,8 @@ export interface Rental extends RentalTerms, Totals {
   machineId: string | null;
   machineName: string;
   machineCategory: MachineCategory;
+  /** The machine is on the marketplace now, and so has a listing to open. */
+  machineListed: boolean;
   thumbnail: string | null;
   ownerBusinessId: string;
   businessName: string;
