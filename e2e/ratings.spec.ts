@@ -17,8 +17,9 @@ test('check 9: a rental is rated once, answered and edited, and a third account 
   await expect(text(renters, 'Choose 1 to 5 stars.')).toBeVisible();
   await renters.getByRole('radio', { name: '4 stars, Good' }).press('Space');
   await button(renters, 'Send rating').click();
-  await expect(text(renters, 'You have already rated this rental.')).toBeVisible();
+  await expect(text(renters, 'Thank you.')).toBeVisible();
   await renters.reload();
+  await expect(text(renters, 'You have already rated this rental.')).toBeVisible();
   await expect(text(renters, 'Started every morning.')).toBeVisible();
   await expect(button(renters, 'Send rating')).toHaveCount(0);
 

@@ -7,7 +7,6 @@ import type {
   RatingTrend,
   Rental,
   ReplyRequest,
-  Role,
 } from '@rigyard/core';
 import {
   editRating,
@@ -22,7 +21,7 @@ import {
 } from '@/api/ratings';
 import { usePagedList, type PagedList } from './use-paged-list';
 import { useRecord, type Loaded } from './use-record';
-import { useBusiness, useMe } from './use-session';
+import { useBusiness } from './use-session';
 import { useWrite, type Write } from './use-write';
 
 export type { RatingSubject };
@@ -51,10 +50,6 @@ export const useRatedMachines = (businessId: string): PagedList<RatedMachine> =>
   usePagedList(['rated-machines', businessId], (cursor) =>
     fetchRatedMachines(businessId, { cursor }),
   );
-
-/** By the rated business, which need not be the one chosen in the drawer. */
-export const useRoleIn = (businessId: string): Role | undefined =>
-  useMe()?.memberships.find((membership) => membership.businessId === businessId)?.role;
 
 /** Gives the rental its rating, or changes the one that is passed. */
 export const useSaveRating = (rentalId: string, given?: Rating): Write<RateRequest, Rating> =>

@@ -55,16 +55,7 @@ export class RatingsService {
 
     const rating = await this.get(id);
     await this.tallies.add(rating, 1);
-    await this.events.publish(
-      new Notice({
-        kind: 'rating',
-        to: { businessId: rating.businessId },
-        byUserId: actor.userId,
-        title: 'New rating',
-        body: `${rating.raterName} gave ${rating.machineName} ${countOf(stars, 'star')}.`,
-        link: '/ratings',
-      }),
-    );
+    await this.tellBusiness(rating, 'New rating');
     return rating;
   }
 
@@ -73,7 +64,10 @@ export class RatingsService {
     const { stars = before.stars, comment = before.comment } = request;
     if (stars === before.stars && comment === before.comment) return before;
     await this.ratings.update(id, { stars, comment, editedAt: this.clock.now() });
-    return this.recount(before);
+    const rating = await this.recount(before);
+    // A reply written for five stars should not stand under one without the business knowing.
+    if (stars !== before.stars) await this.tellBusiness(rating, 'Rating changed');
+    return rating;
   }
 
   async withdraw(id: string): Promise<void> {
@@ -101,6 +95,19 @@ export class RatingsService {
       }),
     );
     return this.recount(before);
+  }
+
+  private tellBusiness(rating: Rating, title: string): Promise<void> {
+    return this.events.publish(
+      new Notice({
+        kind: 'rating',
+        to: { businessId: rating.businessId },
+        byUserId: rating.raterUserId,
+        title,
+        body: `${rating.raterName} gave ${rating.machineName} ${countOf(rating.stars, 'star')}.`,
+        link: '/ratings',
+      }),
+    );
   }
 
   private async recount(before: Rating): Promise<Rating> {

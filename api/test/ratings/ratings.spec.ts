@@ -85,8 +85,13 @@ test('an edit and a changed reply are marked, and a withdrawn rating cannot be g
     reply: 'Fixed.',
     replyEdited: true,
   });
+  expect((await ok(owner.get('/notifications'))).items.slice(0, 2)).toMatchObject([
+    { title: 'Rating changed', body: expect.stringContaining('3 stars') },
+    { title: 'New rating', body: expect.stringContaining('2 stars') },
+  ]);
 
   await ok(renter.delete(path));
+  expect((await ok(renter.get('/rentals?view=unrated'))).items).toEqual([]);
   expect(await refusal(renter.get(path))).toEqual([404, 'not_found']);
   expect(await refusal(rate(rental, { stars: 5 }))).toEqual([409, 'already_rated']);
   expect(await ok(owner.get(owner.yard))).toMatchObject({ ratingAvg: 0, ratingCount: 0 });

@@ -1,10 +1,10 @@
 import type { Rating, Rental } from '@rigyard/core';
 import { useState, type ReactElement } from 'react';
 import { SheetButton } from '@/components/actions/SheetButton';
+import { YardSubmit } from '@/components/form';
 import { YardButton, YardConfirmSheet, YardNotice, YardQuery } from '@/components/ui';
 import { useRatingOf, useWithdrawRating } from '@/hooks/ratings';
-import { goBack } from '@/lib/navigation';
-import { RateForm } from './RateForm';
+import { RateFields, RateForm } from './RateForm';
 import { RatingCard } from './RatingCard';
 
 function WithdrawButton({ rating }: { rating: Rating }): ReactElement {
@@ -26,20 +26,29 @@ function WithdrawButton({ rating }: { rating: Rating }): ReactElement {
   );
 }
 
-export function GivenRating({ rental }: { rental: Rental }): ReactElement {
+interface Props {
+  rental: Rental;
+  isJustSent: boolean;
+}
+
+export function GivenRating({ rental, isJustSent }: Props): ReactElement {
   return (
     <YardQuery query={useRatingOf(rental)}>
       {(rating) => (
         <>
-          <YardNotice
-            tone="green"
-            title="Thank you"
-            message="You have already rated this rental. You can edit or withdraw your rating."
-          />
+          {isJustSent ? (
+            <YardNotice tone="green" message="Thank you. Other renters can now read your rating." />
+          ) : (
+            <YardNotice message="You have already rated this rental." />
+          )}
           <RatingCard rating={rating} />
-          <YardButton label="Done" onPress={() => goBack(`/rentals/${rental.id}`)} />
           <SheetButton variant="outline" label="Edit rating">
-            {(close) => <RateForm rentalId={rental.id} given={rating} onSaved={close} />}
+            {(close) => (
+              <RateForm rentalId={rental.id} given={rating} onSaved={close}>
+                <RateFields />
+                <YardSubmit label="Save rating" />
+              </RateForm>
+            )}
           </SheetButton>
           <WithdrawButton rating={rating} />
         </>

@@ -1,6 +1,6 @@
 import { RateRequest, RATING_TEXT_LIMIT, type Rating } from '@rigyard/core';
-import type { ReactElement } from 'react';
-import { useRequestForm, YardForm, YardSubmit, YardTextField } from '@/components/form';
+import type { ReactElement, ReactNode } from 'react';
+import { useRequestForm, YardForm, YardTextField } from '@/components/form';
 import { useSaveRating } from '@/hooks/ratings';
 import { StarsField } from './Stars';
 
@@ -8,10 +8,12 @@ interface Props {
   rentalId: string;
   /** The rating to change. */
   given?: Rating;
-  onSaved?: () => void;
+  onSaved: () => void;
+  /** Holds `RateFields` and a submit button, laid out for a screen or a sheet. */
+  children: ReactNode;
 }
 
-export function RateForm({ rentalId, given, onSaved }: Props): ReactElement {
+export function RateForm({ rentalId, given, onSaved, children }: Props): ReactElement {
   const save = useSaveRating(rentalId, given);
   const form = useRequestForm({
     model: RateRequest,
@@ -20,16 +22,23 @@ export function RateForm({ rentalId, given, onSaved }: Props): ReactElement {
   });
   return (
     <YardForm form={form} guard>
+      {children}
+    </YardForm>
+  );
+}
+
+export function RateFields(): ReactElement {
+  return (
+    <>
       <StarsField name="stars" />
       <YardTextField
         multiline
         name="comment"
         label="Comment"
         placeholder="How were the machine and the yard?"
-        hint="Optional. It is public, under your first name and initial."
+        hint="Optional. Shown with your first name and initial."
         limit={RATING_TEXT_LIMIT}
       />
-      <YardSubmit label={given ? 'Save rating' : 'Send rating'} />
-    </YardForm>
+    </>
   );
 }

@@ -6,13 +6,26 @@ import {
   ReplyRequest,
   type Rating,
 } from '@rigyard/core';
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useRequestForm, YardForm, YardSubmit, YardTextField } from '@/components/form';
 import { SheetButton } from '@/components/actions/SheetButton';
-import { YardCard, YardIcon, YardText } from '@/components/ui';
-import { useReply, useRoleIn } from '@/hooks/ratings';
+import { YardButton, YardCard, YardIcon, YardText } from '@/components/ui';
+import { useReply } from '@/hooks/ratings';
+import { useRoleIn } from '@/hooks/use-session';
 import { StarRow } from './Stars';
+
+function Rater({ rating }: { rating: Rating }): ReactElement {
+  return (
+    <View className="flex-row items-center justify-between gap-3">
+      <YardText variant="strong" numberOfLines={1} className="shrink">
+        {rating.raterName}
+      </YardText>
+      <StarRow stars={rating.stars} />
+    </View>
+  );
+}
 
 function ReplyForm({ rating, onSent }: { rating: Rating; onSent: () => void }): ReactElement {
   const reply = useReply(rating.id);
@@ -23,6 +36,7 @@ function ReplyForm({ rating, onSent }: { rating: Rating; onSent: () => void }): 
   });
   return (
     <YardForm form={form}>
+      <Rater rating={rating} />
       {!!rating.comment && (
         <YardText color="muted" numberOfLines={4}>
           {rating.comment}
@@ -44,19 +58,16 @@ interface Props {
   rating: Rating;
   /** For a list that mixes machines. */
   namesMachine?: boolean;
+  /** Lets the business open the rental that was rated. */
+  linksRental?: boolean;
 }
 
-export function RatingCard({ rating, namesMachine }: Props): ReactElement {
+export function RatingCard({ rating, namesMachine, linksRental }: Props): ReactElement {
   const mayReply = can(useRoleIn(rating.businessId), 'ratings.reply');
   return (
     <YardCard>
       <View className="gap-1">
-        <View className="flex-row items-center justify-between gap-3">
-          <YardText variant="strong" numberOfLines={1} className="shrink">
-            {rating.raterName}
-          </YardText>
-          <StarRow stars={rating.stars} />
-        </View>
+        <Rater rating={rating} />
         <YardText variant="caption">
           {[
             namesMachine && rating.machineName,
@@ -82,16 +93,25 @@ export function RatingCard({ rating, namesMachine }: Props): ReactElement {
         </View>
       )}
       {mayReply && (
-        // A list recycles its rows, and an open sheet must not pass to another rating.
-        <SheetButton
-          key={rating.id}
-          small
-          variant="outline"
-          className="self-start"
-          label={rating.reply === null ? 'Reply' : 'Edit reply'}
-        >
-          {(close) => <ReplyForm rating={rating} onSent={close} />}
-        </SheetButton>
+        <View className="flex-row flex-wrap gap-2">
+          {/* A list recycles its rows, and an open sheet must not pass to another rating. */}
+          <SheetButton
+            key={rating.id}
+            small
+            variant="outline"
+            label={rating.reply === null ? 'Reply' : 'Edit reply'}
+          >
+            {(close) => <ReplyForm rating={rating} onSent={close} />}
+          </SheetButton>
+          {linksRental && (
+            <YardButton
+              small
+              variant="outline"
+              label="Open rental"
+              onPress={() => router.push(`/rentals/${rating.rentalId}`)}
+            />
+          )}
+        </View>
       )}
     </YardCard>
   );

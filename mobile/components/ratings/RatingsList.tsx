@@ -5,21 +5,20 @@ import { useRatings, type RatingSubject } from '@/hooks/ratings';
 import { RatingCard } from './RatingCard';
 import { RatingsHeader } from './RatingsHeader';
 
+export const NO_RATINGS: EmptyProps = {
+  icon: 'star-outline',
+  title: 'No ratings yet',
+  message: 'A renter can rate once a rental has been returned and paid.',
+};
+
 function emptyView({ stars, unanswered }: RatingQuery): EmptyProps {
-  const icon = 'star-outline';
-  if (unanswered)
-    return {
-      icon,
-      title: 'Nothing to answer',
-      message: 'Ratings wait here until you reply to them.',
-    };
-  if (stars)
-    return { icon, title: 'None with these stars', message: 'Choose another bar, or show all.' };
-  return {
-    icon,
-    title: 'No ratings yet',
-    message: 'A renter can rate once a rental has been returned and paid.',
-  };
+  const { icon } = NO_RATINGS;
+  if (unanswered) {
+    return { icon, title: 'Nothing to answer', message: 'Ratings wait here until you reply.' };
+  }
+  return stars
+    ? { icon, title: 'None with these stars', message: 'Choose another bar, or show all.' }
+    : NO_RATINGS;
 }
 
 export function RatingsList({
@@ -40,7 +39,9 @@ export function RatingsList({
           <RatingsHeader summary={list.first?.summary} query={chosen} onChange={setChosen} />
         )
       }
-      renderItem={(rating) => <RatingCard rating={rating} namesMachine={'businessId' in subject} />}
+      renderItem={(rating) => (
+        <RatingCard linksRental rating={rating} namesMachine={'businessId' in subject} />
+      )}
       empty={emptyView(query)}
     />
   );

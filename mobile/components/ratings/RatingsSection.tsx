@@ -4,6 +4,7 @@ import { YardButton, YardCard, YardQuery, YardSection, YardText } from '@/compon
 import { useRatings } from '@/hooks/ratings';
 import { RatingCard } from './RatingCard';
 import { RatingsHeader } from './RatingsHeader';
+import { NO_RATINGS } from './RatingsList';
 
 /** A machine's ratings inside a screen that already scrolls, a few at a time. */
 export function RatingsSection({ machineId }: { machineId: string }): ReactElement {
@@ -21,9 +22,7 @@ export function RatingsSection({ machineId }: { machineId: string }): ReactEleme
             {list.items.length === 0 && (
               <YardCard>
                 <YardText color="muted">
-                  {query.stars
-                    ? 'None with these stars.'
-                    : 'Ratings come from rentals that were completed and paid. There are none so far.'}
+                  {query.stars ? 'None with these stars.' : `None so far. ${NO_RATINGS.message}`}
                 </YardText>
               </YardCard>
             )}

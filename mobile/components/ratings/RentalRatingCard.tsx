@@ -2,7 +2,8 @@ import type { Rental } from '@rigyard/core';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { YardButton, YardCard, YardNotice, YardSection, YardText } from '@/components/ui';
-import { useRatingOf, useRoleIn } from '@/hooks/ratings';
+import { useRatingOf } from '@/hooks/ratings';
+import { useRoleIn } from '@/hooks/use-session';
 import { RatingCard } from './RatingCard';
 import { whyNotRate } from './why-not-rate';
 

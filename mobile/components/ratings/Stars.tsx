@@ -25,7 +25,7 @@ export function StarRow({ stars }: { stars: number }): ReactElement {
 export function StarsField({ name }: { name: string }): ReactElement {
   const { value, onChange, error } = useField(name);
   return (
-    <View className="items-center gap-3 py-4">
+    <View className="items-center gap-2 py-1">
       <View role="radiogroup" aria-label="Stars" className="w-full max-w-[400px] flex-row">
         {STARS.map((star) => (
           <YardPressable

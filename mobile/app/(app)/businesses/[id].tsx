@@ -36,7 +36,7 @@ export default function BusinessScreen(): ReactElement {
       back="/marketplace"
       eyebrow="Business"
       title={first?.name ?? 'Business'}
-      actions={first && <YardStars {...first.summary} />}
+      actions={view === 'listings' && first && <YardStars {...first.summary} />}
     >
       <YardInset>
         <YardSegments label="View" options={VIEWS} value={view} onChange={setView} />

@@ -1,31 +1,35 @@
 import { formatDayRange } from '@rigyard/core';
 import { useLocalSearchParams } from 'expo-router';
-import type { ReactElement } from 'react';
-import { GivenRating } from '@/components/ratings/GivenRating';
-import { RateForm } from '@/components/ratings/RateForm';
-import { whyNotRate } from '@/components/ratings/why-not-rate';
+import { useState, type ReactElement } from 'react';
+import { YardSubmit } from '@/components/form';
 import { PendingScreen } from '@/components/navigation/PendingScreen';
-import { YardMachinePhoto, YardNotice, YardRow, YardScreen } from '@/components/ui';
-import { useRoleIn } from '@/hooks/ratings';
+import { GivenRating } from '@/components/ratings/GivenRating';
+import { RateFields, RateForm } from '@/components/ratings/RateForm';
+import { whyNotRate } from '@/components/ratings/why-not-rate';
+import { YardButton, YardMachinePhoto, YardNotice, YardRow, YardScreen } from '@/components/ui';
 import { useRental } from '@/hooks/rentals';
+import { useRoleIn } from '@/hooks/use-session';
+import { goBack } from '@/lib/navigation';
 
 export default function RateScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
   const query = useRental(id);
   const rental = query.data;
-  const role = useRoleIn(rental?.ownerBusinessId ?? '');
+  const role = useRoleIn(rental?.ownerBusinessId);
+  const [isJustSent, setIsJustSent] = useState(false);
   const back = `/rentals/${id}`;
   if (!rental) return <PendingScreen title="Rate" back={back} query={query} />;
 
-  const reason = whyNotRate(rental, role);
-  return (
+  const screen = (content: ReactElement, footer: ReactElement): ReactElement => (
     <YardScreen
       narrow
       back={back}
       eyebrow={rental.businessName}
-      title={rental.ratingId ? 'Your rating' : 'Rate'}
+      title={rental.ratingId && !role ? 'Your rating' : 'Rate'}
+      footer={footer}
     >
       <YardRow
+        plain
         left={
           <YardMachinePhoto
             uri={rental.thumbnail}
@@ -36,13 +40,17 @@ export default function RateScreen(): ReactElement {
         title={rental.machineName}
         subtitle={formatDayRange(rental)}
       />
-      {reason ? (
-        <YardNotice message={reason} />
-      ) : rental.ratingId ? (
-        <GivenRating rental={rental} />
-      ) : (
-        <RateForm rentalId={id} />
-      )}
+      {content}
     </YardScreen>
+  );
+
+  const done = <YardButton label="Done" onPress={() => goBack(back)} />;
+  const reason = whyNotRate(rental, role);
+  if (reason) return screen(<YardNotice message={reason} />, done);
+  if (rental.ratingId) return screen(<GivenRating rental={rental} isJustSent={isJustSent} />, done);
+  return (
+    <RateForm rentalId={id} onSaved={() => setIsJustSent(true)}>
+      {screen(<RateFields />, <YardSubmit label="Send rating" />)}
+    </RateForm>
   );
 }

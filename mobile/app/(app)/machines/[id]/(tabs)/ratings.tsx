@@ -1,7 +1,14 @@
 import type { ReactElement } from 'react';
 import { useShownMachine } from '@/components/machines/shown-machine';
-import { RatingsList } from '@/components/ratings/RatingsList';
+import { NO_RATINGS, RatingsList } from '@/components/ratings/RatingsList';
+import { YardEmpty, YardScroll } from '@/components/ui';
 
 export default function MachineRatingsTab(): ReactElement {
-  return <RatingsList subject={{ machineId: useShownMachine().id }} />;
+  const { id, isLocal } = useShownMachine();
+  if (!isLocal) return <RatingsList subject={{ machineId: id }} />;
+  return (
+    <YardScroll>
+      <YardEmpty {...NO_RATINGS} />
+    </YardScroll>
+  );
 }
