@@ -2,7 +2,6 @@ import type {
   CompleteWorkOrderRequest,
   CreateWorkOrderRequest,
   Invoice,
-  Role,
   TakeOutOfServiceRequest,
   UpdateWorkOrderRequest,
   WorkOrder,
@@ -22,7 +21,7 @@ import {
 } from '@/api/work-orders';
 import { usePagedList, type PagedList } from './use-paged-list';
 import { useListRow, useRecord, type Loaded } from './use-record';
-import { useBusiness, useMe } from './use-session';
+import { useBusiness } from './use-session';
 import { useWrite, type Write } from './use-write';
 
 /** Those of the current business. A mechanic or operator gets only their own. */
@@ -31,9 +30,7 @@ export function useWorkOrders(query: WorkOrderQuery = {}): PagedList<WorkOrder> 
   return usePagedList(
     ['work-orders', businessId, query],
     (cursor) => fetchWorkOrders(businessId, { ...query, cursor }),
-    {
-      enabled: !!businessId,
-    },
+    { enabled: !!businessId },
   );
 }
 
@@ -43,10 +40,6 @@ export function useWorkOrder(id: string): Loaded<WorkOrder> {
     seed: () => listRow(['work-orders'], id),
   });
 }
-
-/** A link may open an order of another business than the current one. */
-export const useRoleOn = (order: WorkOrder | undefined): Role | undefined =>
-  useMe()?.memberships.find(({ businessId }) => businessId === order?.businessId)?.role;
 
 export const useCreateWorkOrder = (businessId: string): Write<CreateWorkOrderRequest, WorkOrder> =>
   useWrite((request: CreateWorkOrderRequest) => createWorkOrder(businessId, request));

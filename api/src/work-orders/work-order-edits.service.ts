@@ -3,6 +3,7 @@ import {
   can,
   LIMITS,
   OVER_AMOUNT_LIMIT,
+  sameWorkLines,
   totalsOf,
   workOrderPermission,
   type CreateWorkOrderRequest,
@@ -10,7 +11,7 @@ import {
   type WorkOrder,
 } from '@rigyard/core';
 import type { BusinessActor } from '../common/access/actor';
-import { invalid, notPermitted, wrongState } from '../common/api-error';
+import { ApiError, invalid, notPermitted, wrongState } from '../common/api-error';
 import { Clock } from '../common/clock';
 import { Counters } from '../common/counters';
 import { Events } from '../common/events';
@@ -57,7 +58,7 @@ export class WorkOrderEditsService {
   async update(
     actor: BusinessActor,
     id: string,
-    request: UpdateWorkOrderRequest,
+    { expectedLines, ...request }: UpdateWorkOrderRequest,
   ): Promise<WorkOrder> {
     const action = Object.keys(request).every((field) => field === 'lines') ? 'editLines' : 'edit';
     if (!can(actor.role, workOrderPermission(action))) {
@@ -67,6 +68,9 @@ export class WorkOrderEditsService {
     const { order } = await this.orders.begin(id, action);
     if (request.machineId && request.machineId !== order.machineId) {
       throw invalid({ machineId: 'A work order cannot move to another machine. Make a new one.' });
+    }
+    if (expectedLines && !sameWorkLines(expectedLines, order.lines)) {
+      throw new ApiError('edit_conflict', 'Someone else has changed the lines meanwhile.');
     }
     await this.repository.update(id, toColumns(request));
     const updated = await this.orders.get(actor, id);

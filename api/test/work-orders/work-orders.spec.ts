@@ -182,6 +182,14 @@ describe('the team', () => {
     expect(JSON.stringify(seen)).not.toMatch(/invoice/i);
   });
 
+  it("does not save the office's lines over a mechanic's newer ones", async () => {
+    const order = await add({ assigneeUserId: mechanic.id });
+    const change = (who, lines) => who.patch(path(order), { lines, expectedLines: order.lines });
+    await ok(change(mechanic, [LABOUR, LABOUR]));
+    expect(await refusal(change(owner, []))).toEqual([409, 'edit_conflict']);
+    expect((await ok(owner.get(path(order)))).lines).toEqual([LABOUR, LABOUR]);
+  });
+
   it('lets an operator only read', async () => {
     const order = await add({ assigneeUserId: operator.id });
     expect((await ok(operator.get(path(order)))).id).toBe(order.id);

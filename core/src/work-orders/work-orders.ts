@@ -29,6 +29,14 @@ export class WorkLine {
   unitPrice!: Money;
 }
 
+export const sameWorkLines = (lines: readonly WorkLine[], others: readonly WorkLine[]): boolean =>
+  lines.length === others.length &&
+  lines.every((line, index) =>
+    (['kind', 'description', 'qty', 'unitPrice'] as const).every(
+      (field) => line[field] === others[index]?.[field],
+    ),
+  );
+
 export interface WorkOrder {
   id: string;
   businessId: string;
@@ -76,7 +84,11 @@ export class CreateWorkOrderRequest extends TakeOutOfServiceRequest {
   lines?: WorkLine[];
 }
 
-export class UpdateWorkOrderRequest extends PartialOf(CreateWorkOrderRequest) {}
+export class UpdateWorkOrderRequest extends PartialOf(CreateWorkOrderRequest) {
+  /** The lines that the editor was shown. The change is refused if they have changed since. */
+  @IsListOf(WorkLine, { max: LIMITS.lines, noun: 'line', optional: true })
+  expectedLines?: WorkLine[];
+}
 
 export class CompleteWorkOrderRequest extends MeterRequest {
   @IsOneOf(MAINTENANCE_TYPES, { optional: true })

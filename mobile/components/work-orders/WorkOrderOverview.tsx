@@ -2,53 +2,25 @@ import {
   can,
   formatDay,
   formatHours,
-  formatMoney,
-  lineAmount,
-  WORK_LINE_KIND_LABELS,
   workOrderAllows,
   type Role,
   type WorkOrder,
 } from '@rigyard/core';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import {
   YardButton,
   YardCard,
   YardColumns,
   YardDivider,
-  YardMoneyRow,
   YardRow,
   YardSection,
   YardText,
   YardValueRow,
 } from '@/components/ui';
+import { WorkLinesCard } from './WorkLinesCard';
 import { WorkOrderChips } from './WorkOrderCard';
 import { WorkOrderOptions } from './WorkOrderOptions';
-
-function Lines({ order: { lines, subtotal, currency } }: { order: WorkOrder }): ReactElement {
-  return (
-    <YardCard>
-      {lines.length === 0 && <YardText color="muted">No labour or parts yet.</YardText>}
-      {lines.map((line, index) => (
-        <View key={index} className="gap-0.5">
-          <YardText variant="strong">{line.description}</YardText>
-          <YardMoneyRow
-            label={`${WORK_LINE_KIND_LABELS[line.kind]} · ${line.qty} × ${formatMoney(line.unitPrice, currency)}`}
-            amount={lineAmount(line)}
-            currency={currency}
-          />
-        </View>
-      ))}
-      {lines.length > 0 && (
-        <>
-          <YardDivider />
-          <YardMoneyRow strong label="Subtotal" amount={subtotal} currency={currency} />
-        </>
-      )}
-    </YardCard>
-  );
-}
 
 export function WorkOrderOverview({
   order,
@@ -98,7 +70,7 @@ export function WorkOrderOverview({
               )}
             </YardCard>
             <YardSection title="Labour and parts">
-              <Lines order={order} />
+              <WorkLinesCard order={order} />
               {workOrderAllows('editLines', order.state, role) && (
                 <YardButton
                   variant="outline"

@@ -7,10 +7,9 @@ import {
   YardIconButton,
   YardList,
   YardScreen,
-  YardSelect,
   type EmptyProps,
 } from '@/components/ui';
-import { useAssignees } from '@/components/work-orders/use-assignees';
+import { AssigneeFilter } from '@/components/work-orders/AssigneeFilter';
 import { WorkOrderCard } from '@/components/work-orders/WorkOrderCard';
 import { useBusiness } from '@/hooks/use-session';
 import { useWorkOrders } from '@/hooks/work-orders';
@@ -37,25 +36,13 @@ const NO_MATCH: EmptyProps = {
 const NONE_YET: EmptyProps = {
   title: 'No work orders yet',
   message: 'A work order tracks a job on a machine, with its labour and parts.',
-  action: { label: 'Create Work Order', onPress: create },
+  action: { label: 'Create Work Order', variant: 'outline', onPress: create },
 };
 
 const NONE_ASSIGNED: EmptyProps = {
   title: 'Nothing is assigned to you',
   message: 'Work orders show here once a manager gives them to you.',
 };
-
-function AssigneeFilter({ value }: { value: string | undefined }): ReactElement {
-  const options = [{ value: undefined, label: 'Anyone' }, ...useAssignees()];
-  return (
-    <YardSelect
-      label="Assignee"
-      options={options}
-      value={value}
-      onChange={(assignee) => router.setParams({ assignee })}
-    />
-  );
-}
 
 function WorkOrdersScreen(): ReactElement {
   const { business, can } = useBusiness();
@@ -88,7 +75,12 @@ function WorkOrdersScreen(): ReactElement {
               value={state}
               onChange={(chosen) => router.setParams({ state: chosen })}
             />
-            {canManage && <AssigneeFilter value={assignee} />}
+            {canManage && (
+              <AssigneeFilter
+                value={assignee}
+                onChange={(chosen) => router.setParams({ assignee: chosen })}
+              />
+            )}
           </>
         }
         renderItem={(order) => <WorkOrderCard order={order} />}

@@ -5,13 +5,14 @@ import { PendingScreen } from '@/components/navigation/PendingScreen';
 import { YardIconButton, YardScreen } from '@/components/ui';
 import { WorkOrderOverview } from '@/components/work-orders/WorkOrderOverview';
 import { workOrderStepOf } from '@/components/work-orders/WorkOrderStep';
-import { useRoleOn, useWorkOrder } from '@/hooks/work-orders';
+import { useRoleIn } from '@/hooks/use-session';
+import { useWorkOrder } from '@/hooks/work-orders';
 
 export default function WorkOrderScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
   const query = useWorkOrder(id);
   const order = query.data;
-  const role = useRoleOn(order);
+  const role = useRoleIn(order?.businessId);
   if (!order) return <PendingScreen title="Work order" back="/work-orders" query={query} />;
   return (
     <YardScreen
