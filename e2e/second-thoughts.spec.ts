@@ -18,6 +18,13 @@ test('a renter filters the marketplace, cancels and deletes a request, and withd
 
   const page = await openApp(renter, '/marketplace');
   await expect(text(page, 'Dear compressor')).toBeVisible();
+  const top = async (name) => (await text(page, name).boundingBox())?.y ?? NaN;
+  const ratedIsFirst = async () => (await top('Cheap compressor')) < (await top('Dear compressor'));
+  await button(page, 'Compressor').click();
+  await expect.poll(ratedIsFirst).toBe(false);
+  await button(page, 'Newest').click();
+  await button(page, 'Best rated').click();
+  await expect.poll(ratedIsFirst).toBe(true);
   await button(page, 'Max daily rate').click();
   await field(page, 'Maximum daily rate').fill('2');
   await button(page, 'Show machines').click();

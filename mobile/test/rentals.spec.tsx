@@ -1,6 +1,7 @@
 import type { ListingDetail, Rental, WorkOrder } from '@rigyard/core';
 import {
   BUSINESS,
+  cannedApi,
   NOW,
   openApp,
   pageOf,
@@ -43,6 +44,7 @@ const rental: Rental = {
   machineId: ID,
   machineName: 'Mini digger',
   machineCategory: 'excavator',
+  machineListed: true,
   thumbnail: null,
   ownerBusinessId: BUSINESS.id,
   businessName: BUSINESS.name,
@@ -156,4 +158,32 @@ test("renaming a work order does not send its lines back over a mechanic's", asy
   await type('Title', 'Split hose');
   await press('Save');
   expect(sentTo(`PATCH ${route}`).map(({ body }) => body)).toEqual([{ title: 'Split hose' }]);
+});
+
+test("lines that someone else changed are shown, and replaced only on one's word", async () => {
+  const route = `/work-orders/${ID}`;
+  const theirs = [{ ...order.lines[0], description: 'Fit two hoses' }];
+  await openApp(`${route}/edit`, { api: { [`GET ${route}`]: order } });
+  await type('Qty', '3');
+  cannedApi.answers[`GET ${route}`] = { ...order, lines: theirs };
+  cannedApi.answers[`PATCH ${route}`] = refuse('edit_conflict', 'The lines have changed.');
+  await press('Save');
+  expect(screen.getByText('Fit two hoses')).toBeTruthy();
+  cannedApi.answers[`PATCH ${route}`] = order;
+  await press('Replace with mine');
+  const lines = [{ ...order.lines[0], qty: 3 }];
+  expect(sentTo(`PATCH ${route}`).map(({ body }) => body)).toEqual([
+    { lines, expectedLines: order.lines },
+    { lines, expectedLines: theirs },
+  ]);
+  expect(screen).toHavePathname(route);
+});
+
+test('a rental that was never collected says so, and an unlisted machine has no link', async () => {
+  const dates = { startDate: '2027-03-01', endDate: '2027-03-03' };
+  const missed = { ...rental, ...dates, state: 'approved', machineListed: false };
+  await openApp(`/rentals/${ID}`, { as: 'renter', api: { [`GET /rentals/${ID}`]: missed } });
+  expect(screen.getByText(/^These dates have passed with no check-out/)).toBeTruthy();
+  expect(screen.getByText('1 Mar – 3 Mar 2027')).toBeTruthy();
+  expect(screen.queryByRole('button', { name: /1 Mar – 3 Mar/ })).toBeNull();
 });

@@ -10,28 +10,36 @@ import {
   YardColumns,
   YardDivider,
   YardFigure,
-  YardMoneyRow,
   YardRow,
   YardSection,
   YardStars,
   YardText,
   YardValueRow,
 } from '@/components/ui';
+import { useIsDesktop } from '@/hooks/use-is-desktop';
 
 export function ListingOverview({ listing }: { listing: ListingDetail }): ReactElement {
   const { business, currency, bookedDates } = listing;
+  const isDesktop = useIsDesktop();
+  const ratings = <RatingsSection machineId={listing.id} />;
   return (
     <>
       <YardColumns
         main={
-          <PhotoGallery photos={listing.photos} category={listing.category} name={listing.name} />
+          <>
+            <PhotoGallery photos={listing.photos} category={listing.category} name={listing.name} />
+            {isDesktop && ratings}
+          </>
         }
         side={
           <>
             <YardCard>
               <YardFigure label="Daily rate" value={formatMoney(listing.dailyRate, currency)} />
               <YardDivider />
-              <YardMoneyRow label="Deposit" amount={listing.deposit} currency={currency} />
+              <YardValueRow
+                label="Deposit"
+                value={listing.deposit > 0 ? formatMoney(listing.deposit, currency) : 'None'}
+              />
               <YardValueRow label="Tax" value={`${listing.taxRatePct}%`} />
               <YardValueRow
                 label="Machine rating"
@@ -45,29 +53,21 @@ export function ListingOverview({ listing }: { listing: ListingDetail }): ReactE
               right={<YardStars average={business.ratingAvg} count={business.ratingCount} />}
               onPress={() => router.push(`/businesses/${business.id}`)}
             />
-          </>
-        }
-      />
-      <YardColumns
-        main={
-          <YardSection title="Booked dates">
-            <YardCard className="p-3">
-              <YardCalendar blocked={bookedDates} min={listing.today} />
-              {bookedDates.length === 0 && (
-                <YardText variant="caption" className="text-center">
-                  Nothing is booked yet. Every day is free.
-                </YardText>
-              )}
-            </YardCard>
-          </YardSection>
-        }
-        side={
-          <>
+            <YardSection title="Booked dates">
+              <YardCard className="p-3">
+                <YardCalendar blocked={bookedDates} min={listing.today} />
+                {bookedDates.length === 0 && (
+                  <YardText variant="caption" className="text-center">
+                    Nothing is booked yet. Every day is free.
+                  </YardText>
+                )}
+              </YardCard>
+            </YardSection>
             <MapCard pin={listing.pin} locationText={listing.locationText} />
-            <RatingsSection machineId={listing.id} />
           </>
         }
       />
+      {!isDesktop && ratings}
     </>
   );
 }

@@ -32,7 +32,7 @@ export function MachineRentals({ machineId }: { machineId: string }): ReactEleme
           <YardSection title="Rentals of this machine" />
         </>
       }
-      renderItem={(rental) => <RentalCard rental={rental} />}
+      renderItem={(rental) => <RentalCard ofMachine rental={rental} />}
       empty={{
         icon: 'calendar-outline',
         title: 'No rentals yet',

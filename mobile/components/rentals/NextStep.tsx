@@ -62,7 +62,7 @@ export function nextStepOf(rental: Rental): ReactElement | null {
     );
   }
   if (invoiceId && (invoiceState !== 'draft' || sides.includes('owner'))) {
-    const variant = invoiceState === 'paid' ? 'outline' : 'primary';
+    const variant = rental.state === 'returned' ? 'primary' : 'outline';
     return (
       <YardButton label="Open invoice" variant={variant} onPress={() => openInvoice(invoiceId)} />
     );

@@ -5,22 +5,33 @@ import { View } from 'react-native';
 import { YardCard, YardMachinePhoto, YardText } from '@/components/ui';
 import { RentalChips } from './RentalChips';
 
-export function RentalCard({ rental }: { rental: Rental }): ReactElement {
+interface Props {
+  rental: Rental;
+  /** In a list of one machine's rentals, where the renter is what tells them apart. */
+  ofMachine?: boolean;
+}
+
+export function RentalCard({ rental, ofMachine }: Props): ReactElement {
+  const otherSide = rental.sides.includes('owner') ? rental.renterName : rental.businessName;
   return (
     <YardCard className="grow p-4" onPress={() => router.push(`/rentals/${rental.id}`)}>
       <View className="grow flex-row gap-4">
-        <YardMachinePhoto
-          uri={rental.thumbnail}
-          category={rental.machineCategory}
-          className="h-16 w-16 rounded-2xl"
-        />
+        {!ofMachine && (
+          <YardMachinePhoto
+            uri={rental.thumbnail}
+            category={rental.machineCategory}
+            className="h-16 w-16 rounded-2xl"
+          />
+        )}
         <View className="flex-1 gap-0.5">
           <YardText variant="strong" numberOfLines={2}>
-            {rental.machineName}
+            {ofMachine ? otherSide : rental.machineName}
           </YardText>
-          <YardText variant="caption" numberOfLines={1}>
-            {rental.sides.includes('owner') ? rental.renterName : rental.businessName}
-          </YardText>
+          {!ofMachine && (
+            <YardText variant="caption" numberOfLines={1}>
+              {otherSide}
+            </YardText>
+          )}
           <YardText variant="caption">{formatDayRange(rental)}</YardText>
         </View>
       </View>

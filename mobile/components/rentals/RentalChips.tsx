@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { YardChip } from '@/components/ui';
 import type { Tone } from '@/constants/theme';
 
-export const RENTAL_TONES: Record<RentalState, Tone> = {
+const TONES: Record<RentalState, Tone> = {
   requested: 'amber',
   approved: 'green',
   declined: 'grey',
@@ -17,7 +17,7 @@ export const RENTAL_TONES: Record<RentalState, Tone> = {
 export function RentalChips({ rental }: { rental: Rental }): ReactElement {
   return (
     <View className="shrink flex-row flex-wrap gap-2">
-      <YardChip tone={RENTAL_TONES[rental.state]} label={RENTAL_STATE_LABELS[rental.state]} />
+      <YardChip tone={TONES[rental.state]} label={RENTAL_STATE_LABELS[rental.state]} />
       {rental.overdue && <YardChip tone="red" label="Overdue" />}
       {rental.lapsed && <YardChip tone="red" label="Lapsed" />}
       {rental.clashing && <YardChip tone="red" label="Clashing" />}

@@ -21,6 +21,7 @@ import { RentalOptions } from './RentalOptions';
 export function RentalOverview({ rental }: { rental: Rental }): ReactElement {
   const { machineId, sides } = rental;
   const isOwner = sides.includes('owner');
+  const isAgreed = rental.timeline.some(({ state }) => state === 'approved');
   const notice = noticeOf(rental);
   return (
     <YardColumns
@@ -42,7 +43,7 @@ export function RentalOverview({ rental }: { rental: Rental }): ReactElement {
               title={formatDayRange(rental)}
               subtitle={countOf(rental.days, 'day')}
               onPress={
-                machineId
+                machineId && (isOwner || rental.machineListed)
                   ? () => router.push(`/${isOwner ? 'machines' : 'listings'}/${machineId}`)
                   : undefined
               }
@@ -69,7 +70,7 @@ export function RentalOverview({ rental }: { rental: Rental }): ReactElement {
               </>
             )}
           </YardCard>
-          <YardSection title="Agreed price">
+          <YardSection title={isAgreed ? 'Agreed price' : 'Price'}>
             <PriceCard
               terms={rental}
               currency={rental.currency}

@@ -1,5 +1,6 @@
 import {
   countOf,
+  dayIn,
   formatDay,
   formatHours,
   formatInstant,
@@ -44,7 +45,14 @@ export function noticeOf(rental: Rental): { tone: Tone; message: string } | unde
     const extra = countOf(rental.extraDays, 'extra day');
     return {
       tone: 'red',
-      message: `It was due back on ${formatDay(rental.endDate)}. ${extra} may be charged so far.`,
+      message: `It was due back on ${formatDay(rental.endDate)}. So far ${extra} can be charged.`,
+    };
+  }
+  if (rental.state === 'approved' && rental.endDate < dayIn(rental.timeZone, new Date())) {
+    return {
+      tone: 'amber',
+      message:
+        'These dates have passed with no check-out. If the machine never left, cancel the rental.',
     };
   }
   if (isOwner) {
