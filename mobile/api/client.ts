@@ -44,7 +44,7 @@ export const api = {
     send({ method: 'GET', path, params }),
 
   text: (path: string, params?: object): Promise<string> =>
-    send({ method: 'GET', path, params, responseType: 'text' }),
+    send({ method: 'GET', path, params, isDownload: true }),
 
   post: <Answer = void>(path: string, body?: object): Promise<Answer> =>
     write({ method: 'POST', path, body }),

@@ -1,8 +1,8 @@
 import { ERROR_STATUS, type ErrorBody, type ErrorCode } from '@rigyard/core';
-import axios, { type AxiosResponse } from 'axios';
+import axios, { type AxiosRequestConfig, type AxiosResponse } from 'axios';
 import { ApiFailure, OFFLINE, UNEXPLAINED } from '../lib/failure';
 
-export const TIMEOUT_MS = 15_000;
+const TIMEOUT_MS = 15_000;
 
 export interface Request {
   method: 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
@@ -12,7 +12,8 @@ export interface Request {
   token?: string | null;
   /** The Idempotency-Key. */
   key?: string;
-  responseType?: 'json' | 'text';
+  /** The answer is a file. */
+  isDownload?: boolean;
   timeout?: number;
   /** The part of the body that has been sent, from 0 to 1. */
   onProgress?: (sent: number) => void;
@@ -41,29 +42,53 @@ function failureOf({ status, data }: AxiosResponse<unknown>): ApiFailure {
 const withoutBlanks = (params: object): object =>
   Object.fromEntries(Object.entries(params).filter(([, value]) => value !== '' && value != null));
 
+/** A file takes as long as the signal needs, so it times out only once it has stopped moving. */
+async function untilStalled<Answer>(
+  { timeout = TIMEOUT_MS, onProgress }: Request,
+  send: (config: AxiosRequestConfig) => Promise<Answer>,
+): Promise<Answer> {
+  const stop = new AbortController();
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  const waitAfresh = (): void => {
+    clearTimeout(timer);
+    timer = setTimeout(() => stop.abort(), timeout);
+  };
+  waitAfresh();
+  try {
+    return await send({
+      signal: stop.signal,
+      onDownloadProgress: waitAfresh,
+      onUploadProgress({ progress = 0 }) {
+        waitAfresh();
+        onProgress?.(progress);
+      },
+    });
+  } finally {
+    clearTimeout(timer);
+  }
+}
+
 /** Sends requests to the API at this address. Every failure is an `ApiFailure`. */
 export function createTransport(baseURL: string): Transport {
   const http = axios.create({ baseURL, validateStatus: null });
 
   return async <Answer>(request: Request): Promise<Answer> => {
-    const { token, key, body, onProgress } = request;
-    const response = await http
-      .request<Answer>({
-        method: request.method,
-        url: request.path,
-        params: withoutBlanks(request.params ?? {}),
+    const { method, path, params = {}, body, token, key, timeout = TIMEOUT_MS } = request;
+    const send = (timing: AxiosRequestConfig): Promise<AxiosResponse<Answer>> =>
+      http.request({
+        method,
+        url: path,
+        params: withoutBlanks(params),
         data: body,
-        timeout: request.timeout ?? TIMEOUT_MS,
-        responseType: request.responseType,
         headers: {
           ...(token && { Authorization: `Bearer ${token}` }),
           ...(key && { 'Idempotency-Key': key }),
-          // On phones axios would label a form as URL-encoded.
-          ...(body instanceof FormData && { 'Content-Type': 'multipart/form-data' }),
         },
-        onUploadProgress: onProgress && (({ progress }) => onProgress(progress ?? 0)),
-      })
-      .catch(() => Promise.reject(OFFLINE));
+        ...timing,
+      });
+    const movesFile = request.isDownload || body instanceof FormData;
+    const sent = movesFile ? untilStalled(request, send) : send({ timeout });
+    const response = await sent.catch(() => Promise.reject(OFFLINE));
     if (response.status >= 300) throw failureOf(response);
     // A Wi-Fi sign-in page answers everything with 200, and must not pass for a saved change.
     if (String(response.headers['content-type']).includes('text/html')) throw OFFLINE;

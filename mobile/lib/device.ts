@@ -5,6 +5,8 @@ export const deviceTimeZone = (): string => getCalendars()[0].timeZone ?? 'UTC';
 
 const [LOCALE] = getLocales();
 
+export const deviceRegion = (): string | null => LOCALE.regionCode;
+
 export const deviceDecimalMark = (): DecimalMark => (LOCALE.decimalSeparator === ',' ? ',' : '.');
 
 /** Browsers do not tell theirs. */

@@ -1,10 +1,9 @@
-import { shareAsync } from 'expo-sharing';
-import { cacheFile } from './cache-file';
+import { cacheFile, shareFile } from './share-file';
 
-/** Opens the share sheet, from which the file can be saved or sent. */
 export async function handOverCsv(text: string, fileName: string): Promise<void> {
   const file = cacheFile(fileName);
   file.create();
-  file.write(text);
-  await shareAsync(file.uri, { mimeType: 'text/csv', UTI: 'public.comma-separated-values-text' });
+  // As bytes, since iOS drops the byte order mark from a string.
+  file.write(new TextEncoder().encode(text));
+  await shareFile(file, 'text/csv');
 }

@@ -1,15 +1,23 @@
 import { File } from 'expo-file-system';
-import { printAsync, printToFileAsync } from 'expo-print';
-import { shareAsync } from 'expo-sharing';
-import { cacheFile } from './cache-file';
+import { printAsync, printToFileAsync, type FilePrintOptions } from 'expo-print';
+import { deviceRegion } from './device';
 import type { Markup } from './html';
+import { cacheFile, shareFile } from './share-file';
 
-// iOS takes its margins from here, in points, and Android from the stylesheet.
-const margins = { top: 45, right: 45, bottom: 45, left: 45 };
+const LETTER_REGIONS = ['US', 'CA', 'MX', 'PH', 'PR', 'CL', 'CO', 'VE', 'CR', 'GT', 'PA', 'SV'];
+
+/** In points. Left alone, every PDF would be on Letter paper. */
+const page = (): FilePrintOptions => ({
+  ...(LETTER_REGIONS.includes(deviceRegion() ?? '')
+    ? { width: 612, height: 792 }
+    : { width: 595, height: 842 }),
+  // Android takes its margins from the stylesheet.
+  margins: { top: 45, right: 45, bottom: 45, left: 45 },
+});
 
 export async function printDocument({ source }: Markup): Promise<void> {
   try {
-    await printAsync({ html: source, margins });
+    await printAsync({ html: source, ...page() });
   } catch (error) {
     // iOS reports a closed print dialog as a failure.
     if ((error as { code?: string }).code !== 'ERR_PRINT_INCOMPLETE') throw error;
@@ -17,8 +25,8 @@ export async function printDocument({ source }: Markup): Promise<void> {
 }
 
 export async function savePdf({ source }: Markup, fileName: string): Promise<void> {
-  const { uri } = await printToFileAsync({ html: source, margins });
+  const { uri } = await printToFileAsync({ html: source, ...page() });
   const named = cacheFile(fileName.replace(/(\.pdf)?$/, '.pdf'));
   new File(uri).move(named);
-  await shareAsync(named.uri, { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' });
+  await shareFile(named, 'application/pdf');
 }
