@@ -1,16 +1,19 @@
-// Draws the icon and the splash mark: `node mobile/assets/draw.js`.
+// Draws the icon, and the mark for the splash and Android's icons: `node mobile/assets/draw.js`.
 const path = require('node:path');
 const sharp = require('sharp');
 
 // An excavator, kept inside the circle that Android crops icons to.
 const EXCAVATOR = `
-  <g fill="none" stroke="#fff" stroke-width="36" stroke-linejoin="round" stroke-linecap="round">
+  <mask id="window">
+    <rect width="1024" height="1024" fill="#fff"/>
+    <path d="M412 418h58l34 68h-92z"/>
+  </mask>
+  <g mask="url(#window)" fill="none" stroke="#fff" stroke-width="36" stroke-linejoin="round" stroke-linecap="round">
     <rect x="300" y="612" width="290" height="84" rx="42"/>
     <path d="M318 556V480h70v-84h96l52 104v56z" fill="#fff"/>
     <path d="M530 490l92-164 106 168"/>
     <path d="M728 494c14 62-22 98-84 88z" fill="#fff"/>
-  </g>
-  <path d="M412 418h58l34 68h-92z"/>`;
+  </g>`;
 
 const draw = (name, viewBox) =>
   sharp(
