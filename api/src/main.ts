@@ -3,30 +3,43 @@ import 'reflect-metadata';
 import { resolve } from 'node:path';
 import { fieldsOf } from '@rigyard/core';
 import { program } from 'commander';
+import { DatabaseError } from 'pg';
 import { perform, restoreFrom } from './cli/commands';
-import { serve } from './cli/serve';
+import type { Task } from './cli/tasks';
 import { OperatorError } from './common/operator-error';
 import { readSettings, Settings } from './common/settings';
 
 const settings = (): Settings => readSettings(process.env);
+const run = (name: Task['name'], argument = ''): Promise<void> =>
+  perform(settings(), { name, argument });
+
+async function serve(): Promise<void> {
+  const checked = settings();
+  // The server takes a second or more to load, which the other commands need not wait for.
+  await (await import('./cli/serve.js')).serve(checked);
+}
+
+/** What is the operator's to put right gets one line. Anything else is a fault, and keeps its stack. */
+function explain(error: unknown): unknown {
+  if (error instanceof DatabaseError) return `The database refused: ${error.message}`;
+  const isPlain = error instanceof OperatorError || (error instanceof Error && 'syscall' in error);
+  return isPlain ? error.message : error;
+}
 
 program
   .name('rigyard')
   .description('The Rigyard server.')
   .addHelpText(
     'after',
-    `\nSettings, from the environment:\n  ${[...fieldsOf(Settings).keys()].join('\n  ')}`,
+    `\nSettings, from the environment (see ${resolve(__dirname, '../../docs/operations.md')}):\n  ${[...fieldsOf(Settings).keys()].join('\n  ')}`,
   );
 
-program
-  .command('serve', { isDefault: true })
-  .description('serve the API and the web app (the default)')
-  .action(() => serve(settings()));
+program.command('serve').description('serve the API and the web app (the default)').action(serve);
 
 program
   .command('verify')
   .description("check every invoice's history, figures and number")
-  .action(() => perform(settings(), { name: 'verify' }));
+  .action(() => run('verify'));
 
 program
   .command('backup')
@@ -36,7 +49,7 @@ program
     'the file to write',
     `rigyard-${new Date().toISOString().replace(/[-:]|\..*/g, '')}.backup`,
   )
-  .action((file: string) => perform(settings(), { name: 'backup', argument: resolve(file) }));
+  .action((file: string) => run('backup', resolve(file)));
 
 program
   .command('restore')
@@ -48,16 +61,18 @@ program
   .command('reset-password')
   .description('give an account a new password, print it, and end its sign-ins')
   .argument('<email>')
-  .action((email: string) => perform(settings(), { name: 'reset-password', argument: email }));
+  .action((email: string) => run('reset-password', email));
 
 program
   .command('end-trial')
   .description('reverse all test card payments, so that the database can start live')
-  .action(() => perform(settings(), { name: 'end-trial' }));
+  .action(() => run('end-trial'));
 
-program.parseAsync().catch((error: unknown) => {
-  // A refusal by the system, such as a folder that cannot be written, is also the operator's to fix.
-  const isPlain = error instanceof OperatorError || (error instanceof Error && 'syscall' in error);
-  console.error(isPlain ? error.message : error);
-  process.exit(1);
-});
+// As commander's default command, `serve` would take a mistyped command for an argument of its own.
+const words = process.argv.slice(2);
+program
+  .parseAsync(words.length > 0 ? words : ['serve'], { from: 'user' })
+  .catch((error: unknown) => {
+    console.error(explain(error));
+    process.exit(1);
+  });

@@ -1,5 +1,5 @@
 import { createReadStream } from 'node:fs';
-import { cp, readFile } from 'node:fs/promises';
+import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { createInterface } from 'node:readline';
 import type { ClientBase } from 'pg';
@@ -9,7 +9,15 @@ import { syncFiles } from '../common/sync-files';
 import type { Connection } from '../database/connection';
 import { appliedMigrations, migrate, refuseUnknownMigrations } from '../database/migrate';
 import { withClient } from '../database/open';
-import { FORMAT, inScratchFolder, MANIFEST, PHOTOS, tableFile, type Manifest } from './archive';
+import {
+  copyPhotos,
+  FORMAT,
+  inScratchFolder,
+  MANIFEST,
+  PHOTOS,
+  tableFile,
+  type Manifest,
+} from './archive';
 import { BATCH_ROWS, TablesRepository } from './tables.repository';
 
 async function unpack(file: string, folder: string): Promise<Manifest> {
@@ -32,12 +40,17 @@ async function unpack(file: string, folder: string): Promise<Manifest> {
 /** Rows load into the tables of their own release, and later migrations then run as on an upgrade. */
 async function prepareTables(
   client: ClientBase,
-  tables: TablesRepository,
-  { migrations }: Manifest,
+  { migrations, rowCounts }: Manifest,
 ): Promise<void> {
-  if ((await tables.names()).length === 0) return migrate(client, migrations.length);
-  const sameTables = (await appliedMigrations(client)).length === migrations.length;
-  if (!sameTables || (await tables.hasAccounts())) {
+  const tables = new TablesRepository(client);
+  const names = await tables.names();
+  if (names.length === 0) return migrate(client, migrations.length);
+  // As a restore that was cut short leaves it, or a server that nobody has signed up to.
+  const isUnused =
+    (await appliedMigrations(client)).length === migrations.length &&
+    names.every((name) => name in rowCounts) &&
+    !(await tables.hasAccounts());
+  if (!isUnused) {
     throw new OperatorError(
       'The database is not empty. Restore into a new DATA_DIR or a new database.',
     );
@@ -56,26 +69,43 @@ async function loadTable(tables: TablesRepository, table: string, folder: string
   return count;
 }
 
-/** Loads a backup into an empty database: all of its rows, or none. */
-export function restore(connection: Connection, dataDir: string, file: string): Promise<void> {
+async function load(
+  client: ClientBase,
+  manifest: Manifest,
+  folder: string,
+  dataDir: string,
+): Promise<void> {
+  const tables = new TablesRepository(client);
+  await prepareTables(client, manifest);
+  await tables.transaction(async () => {
+    await tables.refill(async () => {
+      for (const [table, count] of Object.entries(manifest.rowCounts)) {
+        if ((await loadTable(tables, table, folder)) !== count) {
+          throw new OperatorError(`The backup is damaged: rows of ${table} are missing.`);
+        }
+      }
+    });
+    await tables.setSequences(manifest.sequences);
+    await copyPhotos(folder, dataDir);
+    await syncFiles(join(dataDir, PHOTOS));
+  });
+  await migrate(client);
+}
+
+/**
+ * Loads a backup into an empty database: all of its rows, or none. `connect` may make that
+ * database, so it is called only once the backup has been read.
+ */
+export function restore(
+  connect: () => Promise<Connection>,
+  dataDir: string,
+  file: string,
+): Promise<void> {
   return inScratchFolder(dataDir, async (folder) => {
     const manifest = await unpack(file, folder);
-    await withClient(connection, async (client) => {
-      const tables = new TablesRepository(client);
-      await prepareTables(client, tables, manifest);
-      await cp(join(folder, PHOTOS), join(dataDir, PHOTOS), { recursive: true });
-      await syncFiles(join(dataDir, PHOTOS));
-      await tables.transaction(() =>
-        tables.refill(async () => {
-          for (const [table, count] of Object.entries(manifest.rowCounts)) {
-            if ((await loadTable(tables, table, folder)) !== count) {
-              throw new OperatorError(`${file} is damaged: rows of ${table} are missing.`);
-            }
-          }
-          await tables.setSequences(manifest.sequences);
-        }),
-      );
-      await migrate(client);
-    });
+    const connection = await connect();
+    await withClient(connection, (client) => load(client, manifest, folder, dataDir)).finally(() =>
+      connection.close(),
+    );
   });
 }

@@ -31,6 +31,13 @@ export class TablesRepository {
     return (await this.client.query('SELECT FROM users LIMIT 1')).rowCount === 1;
   }
 
+  async photoUrls(): Promise<string[]> {
+    const { rows } = await this.client.query<{ url: string }>(
+      'SELECT unnest(photos) AS url FROM machines',
+    );
+    return rows.map(({ url }) => url);
+  }
+
   async *read(table: string): AsyncGenerator<string[]> {
     await this.client.query(
       `DECLARE dump CURSOR FOR SELECT whole::text FROM ${quoted(table)} whole`,
@@ -66,28 +73,26 @@ export class TablesRepository {
     }
   }
 
-  /** Empties the tables for `load`, which then runs with no triggers. Foreign keys are checked after it. */
+  /** Empties the tables for `load`, which runs with no triggers, foreign keys or plain indexes. */
   async refill(load: () => Promise<void>): Promise<void> {
     const tables = (await this.names()).map(quoted);
-    const { rows: keys } = await this.client.query<{
-      owner: string;
-      name: string;
-      definition: string;
-    }>(`
-      SELECT conrelid::regclass::text AS owner, quote_ident(conname) AS name,
-        pg_get_constraintdef(oid) AS definition
-      FROM pg_constraint WHERE contype = 'f' AND connamespace = current_schema()::regnamespace`);
+    const { rows: parts } = await this.client.query<{ remove: string; remake: string }>(`
+      SELECT format('ALTER TABLE %s DROP CONSTRAINT %I', conrelid::regclass, conname) AS remove,
+        format('ALTER TABLE %s ADD CONSTRAINT %I %s', conrelid::regclass, conname,
+          pg_get_constraintdef(oid)) AS remake
+      FROM pg_constraint WHERE contype = 'f' AND connamespace = current_schema()::regnamespace
+      UNION ALL
+      SELECT format('DROP INDEX %s', indexrelid::regclass), pg_get_indexdef(indexrelid)
+      FROM pg_index JOIN pg_class ON oid = indrelid
+      WHERE relnamespace = current_schema()::regnamespace AND NOT (indisunique OR indisexclusion)`);
     await this.runAll([
-      ...keys.map(({ owner, name }) => `ALTER TABLE ${owner} DROP CONSTRAINT ${name}`),
+      ...parts.map(({ remove }) => remove),
       ...tables.map((table) => `ALTER TABLE ${table} DISABLE TRIGGER USER; DELETE FROM ${table}`),
     ]);
     await load();
     await this.runAll([
+      ...parts.map(({ remake }) => remake),
       ...tables.map((table) => `ALTER TABLE ${table} ENABLE TRIGGER USER; ANALYZE ${table}`),
-      ...keys.map(
-        ({ owner, name, definition }) =>
-          `ALTER TABLE ${owner} ADD CONSTRAINT ${name} ${definition}`,
-      ),
     ]);
   }
 

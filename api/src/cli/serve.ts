@@ -9,6 +9,7 @@ import { OperatorError } from '../common/operator-error';
 import type { Settings } from '../common/settings';
 import { connect, openDatabase } from '../database/open';
 import { acceptTasks } from './control-socket';
+import { prepareDataDir } from './data-dir';
 import { runTask } from './tasks';
 
 const GRACE_MS = 8_000;
@@ -54,6 +55,7 @@ async function serveUntil(
 /** Serves until SIGTERM or SIGINT, then finishes the requests under way. */
 export async function serve(settings: Settings): Promise<void> {
   const stopped = new Promise((stop) => process.on('SIGTERM', stop).on('SIGINT', stop));
+  await prepareDataDir(settings);
   const db = await openDatabase(await connect(settings));
   try {
     const app = await createApp({ settings, db });

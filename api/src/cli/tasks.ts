@@ -1,11 +1,15 @@
 import type { INestApplicationContext } from '@nestjs/common';
+import { NestFactory } from '@nestjs/core';
 import { countOf } from '@rigyard/core';
+import { AppModule } from '../app.module';
 import { PasswordResetService } from '../auth/password-reset.service';
 import { backUp } from '../backups/backup';
 import { EndTrialService } from '../billing/end-trial.service';
 import { VerifyService } from '../billing/verify.service';
 import { Settings } from '../common/settings';
+import type { Connection } from '../database/connection';
 import { Database } from '../database/database';
+import { openDatabase } from '../database/open';
 
 export interface Outcome {
   ok: boolean;
@@ -36,18 +40,35 @@ const TASKS = {
   },
 
   async backup(app: INestApplicationContext, file: string): Promise<Outcome> {
-    await backUp(app.get(Database).connection, app.get(Settings).DATA_DIR, file);
-    return done(`Wrote ${file}`);
+    return done(await backUp(app.get(Database).connection, app.get(Settings).DATA_DIR, file));
   },
 };
 
 /** A command's work, which runs in whichever process has the database. */
 export interface Task {
   name: keyof typeof TASKS;
-  argument?: string;
+  argument: string;
 }
 
-export const runTask = (
-  app: INestApplicationContext,
-  { name, argument = '' }: Task,
-): Promise<Outcome> => TASKS[name](app, argument);
+export const runTask = (app: INestApplicationContext, { name, argument }: Task): Promise<Outcome> =>
+  TASKS[name](app, argument);
+
+/** For when no server has the database. Closes the connection. */
+export async function runAlone(
+  connection: Connection,
+  settings: Settings,
+  task: Task,
+): Promise<Outcome> {
+  const db = await openDatabase(connection);
+  // Nothing is served, so this never counts as a live start, which test payments would refuse.
+  const surroundings = { db, settings: { ...settings, TRIAL: true } };
+  try {
+    const app = await NestFactory.createApplicationContext(AppModule.around(surroundings), {
+      abortOnError: false,
+      logger: false,
+    });
+    return await runTask(app, task).finally(() => app.close());
+  } finally {
+    await db.close();
+  }
+}

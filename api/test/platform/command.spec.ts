@@ -1,8 +1,9 @@
-import { mkdtempSync, readFileSync, rmSync, statSync, writeFileSync } from 'node:fs';
+import { mkdtempSync, readdirSync, readFileSync, rmSync, statSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { photo } from '../../../bench/support/files';
 import { rigyard, startServer } from '../../../bench/support/server';
+import { freePort } from '../../../scripts/postgres';
 import { clientOf, ok, signUp, signUpOwner } from '../support/accounts';
 import { createServerDatabase, SERVER_URL } from '../support/databases';
 
@@ -61,17 +62,25 @@ afterAll(async () => {
   rmSync(root, { recursive: true });
 });
 
-it('answers a bad setting, a folder in use and a missing database in one line each', async () => {
+it('answers each mistake of an operator in one line', async () => {
+  const nowhere = `postgres://user:secret@127.0.0.1:${await freePort()}/yard`;
+  const aFile = join(source.DATA_DIR, 'lock');
   expect(
     await Promise.all([
       failure({ PORT: 'eighty' }),
+      failure({}, 'export'),
       failure(source),
       failure({ DATA_DIR: join(root, 'typo') }, 'verify'),
+      failure({ DATABASE_URL: nowhere }, 'verify'),
+      failure({ DATA_DIR: aFile }, 'restore', backup),
     ]),
   ).toEqual([
     [1, 'Bad setting PORT. Enter a whole number.'],
+    [1, "error: unknown command 'export'"],
     [1, expect.stringMatching(/^Another Rigyard process is already using .*$/)],
     [1, expect.stringMatching(/^There is no Rigyard database in .*$/)],
+    [1, expect.stringMatching(/^Cannot reach the database at DATABASE_URL: [^@\n]*$/)],
+    [1, `Cannot write to the folder ${aFile} (EEXIST). Check DATA_DIR.`],
   ]);
 });
 
@@ -97,6 +106,7 @@ it('backs up a running server, and restores all of it into an empty database onl
     1,
     expect.stringContaining('cannot be read as a Rigyard backup'),
   ]);
+  expect(readdirSync(target.DATA_DIR)).toEqual([]);
   await rigyard(target, 'restore', backup);
   expect(await failure(target, 'restore', backup)).toEqual([
     1,
