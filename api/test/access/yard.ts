@@ -5,6 +5,7 @@ import { clientOf, ok, signUp, signUpMember, signUpOwner } from '../support';
 
 /** Figures that only invoices and payments hold: no rate, deposit or line of work equals one. */
 export const MONEY_FIGURES = {
+  hireEarned: 45039,
   rentalSubtotal: 65046,
   rentalTax: 6505,
   rentalTotal: 71551,

@@ -7,7 +7,9 @@ import { SMTPServer } from 'smtp-server';
 export function useOutsideServers() {
   const outside = { mails: [], texts: [], refusing: false, settings: {} };
   const smtp = new SMTPServer({
-    authOptional: true,
+    allowInsecureAuth: true,
+    onAuth: ({ username, password }, _session, done) =>
+      done(null, { user: username === 'yard' && password === 'p@ss' ? username : undefined }),
     disabledCommands: ['STARTTLS'],
     disableReverseLookup: true,
     closeTimeout: 1,
@@ -31,7 +33,7 @@ export function useOutsideServers() {
       return listening.address().port;
     };
     outside.settings = {
-      SMTP_URL: `smtp://127.0.0.1:${await portOf(smtp.listen(0, '127.0.0.1'))}`,
+      SMTP_URL: `smtp://yard:p%40ss@127.0.0.1:${await portOf(smtp.listen(0, '127.0.0.1'))}`,
       SMS_WEBHOOK_URL: `http://127.0.0.1:${await portOf(webhook.listen(0, '127.0.0.1'))}/texts?key=k`,
     };
   });
