@@ -1,7 +1,7 @@
 import { ChangeRoleRequest, type Invitation, type Membership } from '@rigyard/core';
 import type { ReactElement } from 'react';
 import { useRequestForm, YardForm, YardSubmit } from '@/components/form';
-import { toast, YardButton, YardError } from '@/components/ui';
+import { toast, YardButton, YardError, YardText } from '@/components/ui';
 import { useChangeRole, useInvite } from '@/hooks/team';
 import { RoleField } from './RoleField';
 
@@ -14,7 +14,7 @@ interface Props {
 }
 
 export function MemberActions({ member, onSaved, onRenewed, onRemove }: Props): ReactElement {
-  const { id, role, status, inviteEmail } = member;
+  const { id, role, status, inviteEmail, email, phone } = member;
   const changeRole = useChangeRole(id);
   const invite = useInvite();
   const form = useRequestForm({
@@ -28,6 +28,11 @@ export function MemberActions({ member, onSaved, onRenewed, onRemove }: Props): 
   });
   return (
     <YardForm form={form}>
+      {status === 'active' && (
+        <YardText selectable color="muted">
+          {[email, phone].filter(Boolean).join('\n')}
+        </YardText>
+      )}
       <RoleField />
       <YardSubmit label="Save role" />
       <YardError error={invite.failure} />
