@@ -1,4 +1,5 @@
 import type {
+  AttachPhoneRequest,
   ChangeEmailRequest,
   ChangePasswordRequest,
   DeleteAccountRequest,
@@ -43,7 +44,7 @@ export const changePassword = (request: ChangePasswordRequest): Promise<void> =>
 export const changeEmail = (request: ChangeEmailRequest): Promise<User> =>
   api.put('/me/email', request);
 
-export const attachPhone = (request: PhoneProofRequest): Promise<User> =>
+export const attachPhone = (request: AttachPhoneRequest): Promise<User> =>
   api.put('/me/phone', request);
 
 export const detachPhone = (): Promise<User> => api.delete('/me/phone');

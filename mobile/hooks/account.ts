@@ -1,8 +1,8 @@
 import type {
+  AttachPhoneRequest,
   ChangeEmailRequest,
   ChangePasswordRequest,
   DeleteAccountRequest,
-  PhoneProofRequest,
   UpdateProfileRequest,
   User,
 } from '@rigyard/core';
@@ -18,7 +18,7 @@ export const useChangePassword = (): Write<ChangePasswordRequest> =>
 
 export const useChangeEmail = (): Write<ChangeEmailRequest, User> => useWrite(account.changeEmail);
 
-export const useAttachPhone = (): Write<PhoneProofRequest, User> => useWrite(account.attachPhone);
+export const useAttachPhone = (): Write<AttachPhoneRequest, User> => useWrite(account.attachPhone);
 
 export const useDetachPhone = (): Write<void, User> => useWrite(account.detachPhone);
 

@@ -1,4 +1,4 @@
-export interface AttemptLimit {
+interface AttemptLimit {
   max: number;
   minutes: number;
   /** Finishes "The limit is 10 …". */

@@ -1,9 +1,9 @@
 import { Body, Controller, Delete, Get, Ip, Patch, Post, Put } from '@nestjs/common';
 import {
+  AttachPhoneRequest,
   ChangeEmailRequest,
   ChangePasswordRequest,
   DeleteAccountRequest,
-  PhoneProofRequest,
   UpdateProfileRequest,
   type Me,
   type User,
@@ -62,10 +62,11 @@ export class AccountController {
   @Staged()
   attachPhone(
     @Caller() actor: Actor,
-    @Body() request: PhoneProofRequest,
+    @Ip() source: string,
+    @Body() request: AttachPhoneRequest,
     @Committer() commit: Commit,
   ): Promise<User> {
-    return this.phones.attach(actor, request, commit);
+    return this.phones.attach({ ...actor, source }, request, commit);
   }
 
   @Delete('phone')

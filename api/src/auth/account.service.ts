@@ -23,7 +23,7 @@ import { SessionsService } from './sessions.service';
 import { toUser } from './user.mapper';
 
 /** A signed-in caller and their network address, by which wrong passwords are counted. */
-type ActorAt = Actor & { source: string };
+export type ActorAt = Actor & { source: string };
 
 const EMPTIED = { email: null, phone: null, passwordHash: null, displayName: 'Deleted account' };
 
@@ -93,7 +93,7 @@ export class AccountService {
   }
 
   /** Asks for the account's password, if it has one. */
-  private async confirm(
+  async confirm(
     { userId, source }: ActorAt,
     password: string | undefined,
     field = 'password',

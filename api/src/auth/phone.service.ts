@@ -3,8 +3,8 @@ import {
   CANNOT_SEND,
   CODE_MINUTES,
   PHONE_PROBLEM,
+  type AttachPhoneRequest,
   type PhoneCodeRequest,
-  type PhoneProofRequest,
   type PhoneSignInRequest,
   type SignedInByPhone,
   type User,
@@ -17,7 +17,7 @@ import { Clock } from '../common/clock';
 import type { Commit } from '../common/writes/staged';
 import { Database } from '../database/database';
 import { Texter } from '../messages/texter';
-import { AccountService } from './account.service';
+import { AccountService, type ActorAt } from './account.service';
 import { addressTaken } from './auth.errors';
 import { AuthRepository } from './auth.repository';
 import { CodesService } from './codes.service';
@@ -69,8 +69,13 @@ export class PhoneService {
     });
   }
 
-  async attach({ userId }: Actor, request: PhoneProofRequest, commit: Commit): Promise<User> {
+  /** A number outlives a change of password, so finding a device signed in must not be enough. */
+  async attach(actor: ActorAt, request: AttachPhoneRequest, commit: Commit): Promise<User> {
+    const { userId, sessionId } = actor;
     const phone = toE164(request.phone);
+    if (request.password || !(await this.sessions.isFresh(sessionId))) {
+      await this.account.confirm(actor, request.password);
+    }
     await this.codes.check(phone, request.code);
     return commit(async () => {
       await this.codes.useUp(phone, request.code);

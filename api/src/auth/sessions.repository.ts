@@ -19,6 +19,10 @@ export class SessionsRepository {
     return added !== undefined;
   }
 
+  async hasStartedSince(id: string, instant: Date): Promise<boolean> {
+    return (await this.db.prisma.session.count({ where: { id, createdAt: { gt: instant } } })) > 0;
+  }
+
   /** Writes at most once a day. */
   async markSeen(id: string, now: Date): Promise<void> {
     await this.db.rows(sql`

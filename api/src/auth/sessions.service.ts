@@ -13,6 +13,7 @@ import { toUser } from './user.mapper';
 
 // Nobody ends the sign-in of a lost phone, or of one that signed out with no signal.
 const IDLE_MS = 180 * DAY_MS;
+const FRESH_MS = 5 * 60_000;
 
 @Injectable()
 export class SessionsService {
@@ -32,6 +33,12 @@ export class SessionsService {
     const isStarted = await this.sessions.add(idOfSecret(claims.sid), user, this.clock.now());
     if (!isStarted) throw accountChanged();
     return { token: this.tokens.sign(claims), user: toUser(user) };
+  }
+
+  /** Its holder has only just proved who they are. */
+  isFresh(sessionId: string): Promise<boolean> {
+    const since = new Date(this.clock.now().getTime() - FRESH_MS);
+    return this.sessions.hasStartedSince(sessionId, since);
   }
 
   keepAlive(sessionId: string): Promise<void> {

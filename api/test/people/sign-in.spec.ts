@@ -199,6 +199,17 @@ describe('phone and code', () => {
     expect((await ok(account.delete('/me/phone'))).phone).toBeNull();
   });
 
+  it('adds a number on a device left signed in only with the password', async () => {
+    const [account, phone] = [await signUp(server), newPhone()];
+    after(5);
+    const proof = { phone, code: await textedCode(phone) };
+    for (const password of [undefined, 'a guess']) {
+      const { body } = await account.put('/me/phone', { ...proof, password }).expect(400);
+      expect(Object.keys(body.fields)).toEqual(['password']);
+    }
+    await account.put('/me/phone', { ...proof, password: PASSWORD }).expect(200);
+  });
+
   it('keeps a way in: the number can go only once there is an email address', async () => {
     const phone = newPhone();
     const account = clientOf(server, (await ok(verify(phone, await textedCode(phone)))).token);

@@ -68,6 +68,12 @@ export class PhoneSignInRequest extends PhoneProofRequest {
   displayName?: string;
 }
 
+export class AttachPhoneRequest extends PhoneProofRequest {
+  /** Needed if the account has one, except just after signing in. */
+  @IsPassword({ optional: true })
+  password?: string;
+}
+
 export class ResetCodeRequest {
   @IsEmailAddress()
   email!: string;

@@ -4,7 +4,7 @@ import { can, ROLES, type Role } from '../common/permissions';
 import { IsOneOf, IsText } from '../models';
 import { IsEmailAddress } from './fields';
 
-export const MEMBERSHIP_STATUSES = ['invited', 'active', 'removed'] as const;
+const MEMBERSHIP_STATUSES = ['invited', 'active', 'removed'] as const;
 export type MembershipStatus = (typeof MEMBERSHIP_STATUSES)[number];
 
 export const INVITATION_DAYS = 7;

@@ -1,6 +1,12 @@
-import { CODE_DIGITS, PhoneCodeRequest, PhoneProofRequest } from '@rigyard/core';
+import { AttachPhoneRequest, CODE_DIGITS, PhoneCodeRequest } from '@rigyard/core';
 import { useState, type ReactElement } from 'react';
-import { useRequestForm, YardForm, YardSubmit, YardTextField } from '@/components/form';
+import {
+  useRequestForm,
+  YardForm,
+  YardPasswordField,
+  YardSubmit,
+  YardTextField,
+} from '@/components/form';
 import { YardText } from '@/components/ui';
 import { requestPhoneCode } from '@/hooks/sign-in';
 import { useHealth } from '@/hooks/use-session';
@@ -9,22 +15,19 @@ import { DeliveryNotice } from './DeliveryNotice';
 import { ResendCode } from './ResendCode';
 
 interface Props {
-  onProof: (proof: PhoneProofRequest) => Promise<unknown>;
+  asksPassword?: boolean;
+  onProof: (proof: AttachPhoneRequest) => Promise<unknown>;
 }
 
 /** Asks for a phone number, then for the code sent to it. */
-export function PhoneProof({ onProof }: Props): ReactElement {
+export function PhoneProof(props: Props): ReactElement {
   const [{ phone, isSent }, setStep] = useState({ phone: '', isSent: false });
   const canText = useHealth()?.texts !== 'none';
   return (
     <>
       <DeliveryNotice by="texts" />
       {isSent ? (
-        <CodeStep
-          phone={phone}
-          onProof={onProof}
-          onBack={() => setStep({ phone, isSent: false })}
-        />
+        <CodeStep {...props} phone={phone} onBack={() => setStep({ phone, isSent: false })} />
       ) : (
         canText && (
           <NumberStep phone={phone} onSent={(sentTo) => setStep({ phone: sentTo, isSent: true })} />
@@ -62,14 +65,16 @@ function NumberStep({
 
 function CodeStep({
   phone,
+  asksPassword,
   onProof,
   onBack,
 }: PhoneCodeRequest & Props & { onBack: () => void }): ReactElement {
-  const form = useRequestForm({ model: PhoneProofRequest, values: { phone }, onSubmit: onProof });
+  const form = useRequestForm({ model: AttachPhoneRequest, values: { phone }, onSubmit: onProof });
   return (
     <YardForm form={form}>
       <YardText color="muted">{`Enter the ${CODE_DIGITS}-digit code for ${phone}.`}</YardText>
-      <CodeInput onFilled={form.submit} />
+      <CodeInput onFilled={asksPassword ? () => form.setFocus('password') : form.submit} />
+      {asksPassword && <YardPasswordField name="password" label="Your password" />}
       <YardSubmit label="Continue" />
       <ResendCode
         send={() => requestPhoneCode({ phone })}

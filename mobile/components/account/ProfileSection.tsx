@@ -21,7 +21,10 @@ function PhoneForm({ user, onSaved }: { user: User; onSaved: () => void }): Reac
   const detach = useDetachPhone();
   return (
     <>
-      <PhoneProof onProof={(proof) => attach.run(proof).then(onSaved)} />
+      <PhoneProof
+        asksPassword={!!user.email}
+        onProof={(proof) => attach.run(proof).then(onSaved)}
+      />
       <YardError error={detach.failure} />
       {!!user.phone && !!user.email && (
         <YardButton
