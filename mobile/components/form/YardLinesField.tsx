@@ -6,8 +6,15 @@ import {
   totalsOf,
   type PricedLine,
 } from '@rigyard/core';
-import type { ReactElement, ReactNode } from 'react';
-import { get, useFieldArray, useFormState, useWatch, type FieldError } from 'react-hook-form';
+import { memo, useState, type ReactElement, type ReactNode } from 'react';
+import {
+  get,
+  useFieldArray,
+  useFormContext,
+  useFormState,
+  useWatch,
+  type FieldError,
+} from 'react-hook-form';
 import { View } from 'react-native';
 import {
   FieldNote,
@@ -15,9 +22,11 @@ import {
   YardCard,
   YardIconButton,
   YardMoneyRow,
+  YardPressable,
   YardSection,
   YardText,
 } from '@/components/ui';
+import { describeLine, taxLabel } from '@/lib/money-words';
 import { YardDecimalField, YardMoneyField } from './NumberFields';
 import { YardTextField } from './TextFields';
 import { useShownField } from './YardForm';
@@ -59,7 +68,7 @@ function LineTotals({ name, currency, taxRatePct }: Props): ReactElement {
       />
       {taxRatePct !== undefined && (
         <>
-          <YardMoneyRow label={`Tax (${taxRatePct}%)`} amount={tax} currency={currency} />
+          <YardMoneyRow label={taxLabel(taxRatePct)} amount={tax} currency={currency} />
           <YardMoneyRow strong label="Total" amount={total} currency={currency} />
         </>
       )}
@@ -67,41 +76,91 @@ function LineTotals({ name, currency, taxRatePct }: Props): ReactElement {
   );
 }
 
+// Every mounted field listens to every keystroke, so a longer list shows finished lines as text.
+const MOST_UNFOLDED = 5;
+
+interface LineProps extends Pick<Props, 'currency' | 'extra'> {
+  path: string;
+  index: number;
+  count: number;
+  hasError: boolean;
+  read: (path: string) => (Partial<PricedLine> & { description?: string }) | undefined;
+  onRemove: (index: number) => void;
+}
+
+/** A line that was opened stays open until one is added or removed. */
+const Line = memo(function Line(props: LineProps): ReactElement {
+  const { path, index, count, hasError, read, onRemove, currency, extra } = props;
+  const [openedAtCount, setOpenedAtCount] = useState<number>();
+  const line = read(path);
+  const description = line?.description;
+
+  if (count > MOST_UNFOLDED && openedAtCount !== count) {
+    if (description && isPriced(line) && !hasError) {
+      const amount = formatMoney(lineAmount(line), currency);
+      return (
+        <YardPressable
+          label={`Edit line ${index + 1}: ${description}, ${amount}`}
+          onPress={() => setOpenedAtCount(count)}
+          className="gap-0.5 rounded-control border border-line bg-card px-4 py-3"
+        >
+          <YardText numberOfLines={1}>{`${index + 1}. ${description}`}</YardText>
+          <YardText variant="caption" tabular>
+            {`${describeLine(line, currency)} = ${amount}`}
+          </YardText>
+        </YardPressable>
+      );
+    }
+    setOpenedAtCount(count);
+  }
+  return (
+    <YardCard className="p-4">
+      <View className="-mr-2 -mt-2 flex-row items-center gap-2">
+        <YardText variant="label">{`Line ${index + 1}`}</YardText>
+        <LineAmount path={path} currency={currency} />
+        <YardIconButton
+          plain
+          icon="trash-outline"
+          label={`Remove line ${index + 1}`}
+          onPress={() => onRemove(index)}
+        />
+      </View>
+      {extra?.(path)}
+      <YardTextField name={`${path}.description`} label="Description" />
+      <View className="flex-row gap-3">
+        <View className="flex-[2]">
+          <YardDecimalField name={`${path}.qty`} label="Qty" decimals={QUANTITY_DECIMALS} />
+        </View>
+        <View className="flex-[3]">
+          <YardMoneyField name={`${path}.unitPrice`} label="Unit price" currency={currency} />
+        </View>
+      </View>
+    </YardCard>
+  );
+});
+
 export function YardLinesField(props: Props): ReactElement {
   const { name, label = 'Lines', currency, newLine, extra } = props;
   const { fields, append, remove } = useFieldArray({ name });
+  const { getValues } = useFormContext();
   const error = get(useFormState({ name }).errors, name) as FieldError | undefined;
   useShownField(name);
 
   return (
     <YardSection title={label}>
-      {fields.map(({ id }, index) => {
-        const path = `${name}.${index}`;
-        return (
-          <YardCard key={id} className="p-4">
-            <View className="-mr-2 -mt-2 flex-row items-center gap-2">
-              <YardText variant="label">{`Line ${index + 1}`}</YardText>
-              <LineAmount path={path} currency={currency} />
-              <YardIconButton
-                plain
-                icon="trash-outline"
-                label={`Remove line ${index + 1}`}
-                onPress={() => remove(index)}
-              />
-            </View>
-            {extra?.(path)}
-            <YardTextField name={`${path}.description`} label="Description" />
-            <View className="flex-row gap-3">
-              <View className="flex-[2]">
-                <YardDecimalField name={`${path}.qty`} label="Qty" decimals={QUANTITY_DECIMALS} />
-              </View>
-              <View className="flex-[3]">
-                <YardMoneyField name={`${path}.unitPrice`} label="Unit price" currency={currency} />
-              </View>
-            </View>
-          </YardCard>
-        );
-      })}
+      {fields.map(({ id }, index) => (
+        <Line
+          key={id}
+          path={`${name}.${index}`}
+          index={index}
+          count={fields.length}
+          hasError={!!get(error, String(index))}
+          read={getValues}
+          onRemove={remove}
+          currency={currency}
+          extra={extra}
+        />
+      ))}
       <FieldNote
         error={error?.message ?? error?.root?.message}
         hint={fields.length >= LIMITS.lines ? `The limit is ${LIMITS.lines} lines.` : undefined}
