@@ -18,6 +18,7 @@ import { InvoiceCard } from './InvoiceCard';
 
 const VIEWS: { value: string | undefined; label: string; query: InvoiceListQuery }[] = [
   { value: undefined, label: 'All states', query: {} },
+  { value: 'unpaid', label: 'Unpaid', query: { unpaid: true } },
   { value: 'overdue', label: 'Overdue', query: { overdue: true } },
   ...INVOICE_STATES.map((state) => ({
     value: state,
@@ -38,7 +39,7 @@ function Totals({ totals }: { totals: InvoiceTotals }): ReactElement {
   const { currency, count, balance, overdue, invoiced, credited, paid, drafted } = totals;
   return (
     <TotalsCard
-      label={`Outstanding on ${countOf(count, 'invoice')}`}
+      label={`${countOf(count, 'invoice')} · Outstanding`}
       amount={balance}
       currency={currency}
       warning={overdue > 0 ? `${formatMoney(overdue, currency)} overdue` : undefined}

@@ -3,11 +3,14 @@ import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { YardCard, YardList, YardSearch, YardText } from '@/components/ui';
 import { useCustomers } from '@/hooks/ledger';
+import { useMoneyFilters } from '@/hooks/use-money-filters';
+import { joined } from '@/lib/money-words';
 import { NameAndAmount } from './NameAndAmount';
 
 /** Each customer with what they owe, opening their statement. */
 export function CustomerList({ business }: { business: Business }): ReactElement {
   const [q, setQ] = useState('');
+  const { period } = useMoneyFilters();
   const { currency } = business;
   return (
     <YardList
@@ -20,14 +23,16 @@ export function CustomerList({ business }: { business: Business }): ReactElement
         title: q ? 'Nobody has that name' : 'No statements yet',
         message: 'Each customer who has been sent an invoice has a statement here.',
       }}
-      renderItem={({ key, name, balance, overdue, invoiceCount }) => (
+      renderItem={({ key, userId, name, balance, overdue, invoiceCount }) => (
         <YardCard
           className="grow gap-0.5"
-          onPress={() => router.push({ pathname: '/statement', params: { customer: key } })}
+          onPress={() =>
+            router.push({ pathname: '/statement', params: { ...period, customer: key } })
+          }
         >
           <NameAndAmount name={name} amount={balance} currency={currency} />
           <YardText variant="caption">
-            {countOf(invoiceCount, 'invoice')}
+            {joined(countOf(invoiceCount, 'invoice'), !userId && 'No account')}
             {overdue > 0 && (
               <YardText variant="caption" color="red">
                 {` · ${formatMoney(overdue, currency)} overdue`}

@@ -1,4 +1,14 @@
-import { countOf, formatDay, formatMoney, type Ageing, type MoneySummary } from '@rigyard/core';
+import {
+  addMonths,
+  countOf,
+  formatDay,
+  formatMoney,
+  monthStart,
+  type Ageing,
+  type MoneySummary,
+  type PeriodQuery,
+} from '@rigyard/core';
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import {
@@ -7,16 +17,19 @@ import {
   YardColumns,
   YardDivider,
   YardFigure,
+  YardIconButton,
   YardMoneyRow,
   YardQuery,
+  YardRow,
   YardScroll,
   YardSection,
   YardText,
 } from '@/components/ui';
 import { useAgeing, useMoneyChart, useMoneySummary } from '@/hooks/ledger';
-import { useMoneyFilters } from '@/hooks/use-money-filters';
+import { NO_FILTERS, useMoneyFilters } from '@/hooks/use-money-filters';
 import { useToday } from '@/hooks/use-session';
 import { joined } from '@/lib/money-words';
+import { openSection } from '@/lib/navigation';
 import { monthOf } from '@/lib/periods';
 import { FilterRow, PeriodFilter } from './Filters';
 import { MonthsChart } from './MonthsChart';
@@ -56,6 +69,28 @@ function Summary({ summary }: { summary: MoneySummary }): ReactElement {
   );
 }
 
+/** The lists that the summary adds up, and what is left to do before a month is closed. */
+function BehindTheFigures({ period }: { period: PeriodQuery }): ReactElement {
+  const invoices = (params: object) => (): void =>
+    openSection({ pathname: '/invoices', params: { ...NO_FILTERS, side: 'business', ...params } });
+  const lists = {
+    'Invoices sent on these dates': invoices(period),
+    'Payments on these dates': () => router.setParams({ ...period, view: 'ledger' }),
+    'Unpaid invoices': invoices({ state: 'unpaid' }),
+    'Deposits to settle': invoices({ state: 'deposit' }),
+    'Drafts, not yet counted': invoices({ state: 'draft' }),
+  };
+  return (
+    <YardSection title="Behind the figures">
+      <YardCard flush className="px-5 py-2">
+        {Object.entries(lists).map(([title, open]) => (
+          <YardRow plain key={title} title={title} onPress={open} />
+        ))}
+      </YardCard>
+    </YardSection>
+  );
+}
+
 function OwedByAge({ ageing }: { ageing: Ageing }): ReactElement {
   const { currency, asOf, total, buckets } = ageing;
   return (
@@ -78,8 +113,10 @@ function OwedByAge({ ageing }: { ageing: Ageing }): ReactElement {
 
 export function MonthEnd({ businessId }: { businessId: string }): ReactElement {
   const filters = useMoneyFilters();
-  const thisMonth = monthOf(useToday());
-  const period = (filters.period.from ?? filters.period.to) ? filters.period : thisMonth;
+  const today = useToday();
+  const period = (filters.period.from ?? filters.period.to) ? filters.period : monthOf(today);
+  const month = monthStart(period.from ?? period.to ?? today);
+  const step = (months: number): void => filters.change(monthOf(addMonths(month, months)));
   const summary = useMoneySummary(businessId, period);
   const chart = useMoneyChart(businessId);
   const ageing = useAgeing(businessId);
@@ -91,11 +128,19 @@ export function MonthEnd({ businessId }: { businessId: string }): ReactElement {
     >
       <FilterRow>
         <PeriodFilter bounded value={period} onChange={filters.change} />
+        <YardIconButton icon="chevron-back" label="Previous month" onPress={() => step(-1)} />
+        <YardIconButton
+          icon="chevron-forward"
+          label="Next month"
+          disabled={month >= monthStart(today)}
+          onPress={() => step(1)}
+        />
       </FilterRow>
       <YardColumns
         main={
           <>
             <YardQuery query={summary}>{(data) => <Summary summary={data} />}</YardQuery>
+            <BehindTheFigures period={period} />
             <YardSection title="Last 12 months">
               <YardQuery query={chart}>{(data) => <MonthsChart chart={data} />}</YardQuery>
             </YardSection>

@@ -75,14 +75,14 @@ export function MonthsChart({ chart: { months, currency } }: { chart: MoneyChart
             <YardIconButton
               plain
               icon="chevron-back"
-              label="Month before"
+              label="Earlier in the chart"
               disabled={chosen === 0}
               onPress={() => setChosen(chosen - 1)}
             />
             <YardIconButton
               plain
               icon="chevron-forward"
-              label="Month after"
+              label="Later in the chart"
               disabled={chosen === months.length - 1}
               onPress={() => setChosen(chosen + 1)}
             />

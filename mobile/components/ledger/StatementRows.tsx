@@ -27,7 +27,7 @@ export function StatementRows({ statement }: { statement: Statement }): ReactEle
           <View className="flex-row flex-wrap justify-between gap-x-3">
             <YardText variant="caption">{joined(formatDay(row.date), row.invoiceNumber)}</YardText>
             <YardText variant="caption" tabular className="grow text-right">
-              {`Owes ${formatMoney(row.balance, currency)}`}
+              {`Balance ${formatMoney(row.balance, currency)}`}
             </YardText>
           </View>
           {row.testCard && (

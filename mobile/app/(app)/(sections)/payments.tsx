@@ -13,7 +13,7 @@ const VIEWS = [
   { value: 'ledger', label: 'Ledger' },
   { value: 'month', label: 'Month end' },
   { value: 'customers', label: 'Statements' },
-  { value: 'mine', label: 'Mine' },
+  { value: 'mine', label: 'I paid' },
 ] as const;
 
 export default function PaymentsScreen(): ReactElement {
