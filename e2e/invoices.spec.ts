@@ -130,7 +130,6 @@ test('an invoice with a payment cannot be voided; once reversed it is voided and
   await button(page, 'Void invoice').click();
   await button(page, 'Reissue').click();
   await button(page, 'Make the draft').click();
-  await button(page, 'Edit').click();
   await field(page, 'Unit price').fill('50');
   await button(page, 'Save draft').click();
   await expect(shown(page, 'balance')).toContainText('$54.44');
@@ -184,12 +183,14 @@ test('the list, ledger, export, month end and statement agree', async ({ server,
   await ok(payCash(owner, other, 3800));
 
   const page = await openApp(owner, '/invoices?state=overdue');
-  await expect(shown(page, 'totals')).toContainText('1 invoice$415.00$415.00 overdue');
+  await expect(shown(page, 'totals')).toContainText(
+    '1 invoice · Outstanding$415.00$415.00 overdue',
+  );
   await button(page, 'State: Overdue').click();
   await button(page, 'All states').click();
-  await expect(shown(page, 'totals')).toContainText('2 invoices$465.00');
+  await expect(shown(page, 'totals')).toContainText('2 invoices · Outstanding$465.00');
   await field(page, 'Search by number or name').fill('bore');
-  await expect(shown(page, 'totals')).toContainText('1 invoice$50.00');
+  await expect(shown(page, 'totals')).toContainText('1 invoice · Outstanding$50.00');
 
   await page.goto('/payments');
   await expect(shown(page, 'totals')).toContainText('Collected$338.00');
@@ -205,6 +206,9 @@ test('the list, ledger, export, month end and statement agree', async ({ server,
   await expect(shown(page, 'summary')).toContainText(
     'Invoiced$803.00Less credited$0.00Less collected$338.00Outstanding$465.00Tax$73.00',
   );
+  await button(page, 'Previous month').click();
+  await expect(shown(page, 'summary')).toContainText('Invoiced$0.00');
+  await button(page, 'Next month').click();
   await page.getByRole('tab', { name: 'Statements' }).click();
   await button(page, /^Borealis/).click();
   await expect(text(page, /^Closing balance\$50.00$/)).toBeVisible();

@@ -134,8 +134,7 @@ describe('the history check', () => {
   it('notices a history rewritten whole, by the seal that it remembers', () => {
     const { invoice, entries } = sent({ paid: 100 });
     expect(checkHistory(invoice, entries, sent({ paid: 30000 }).invoice.seal)).toEqual({
-      status: 'broken',
-      problems: ['An entry that was seen here before is gone.'],
+      status: 'replaced',
     });
   });
 

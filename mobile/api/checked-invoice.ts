@@ -1,6 +1,6 @@
 import { checkHistory, type HistoryCheck, type HistoryEntry, type Invoice } from '@rigyard/core';
 import { ApiFailure, toFailure } from '@/lib/failure';
-import { readStored, writeDurably } from '@/lib/stored';
+import { readSeen, sightingOf, writeSeen, type Seen } from '@/lib/seen-seals';
 import { getInvoice, getWholeHistory } from './invoices';
 
 /** Loaded and cached as one, so that an invoice is never judged by a history of another moment. */
@@ -8,6 +8,8 @@ export interface CheckedInvoice {
   invoice: Invoice;
   entries: HistoryEntry[];
   check: HistoryCheck;
+  /** What this device remembered when it made the check. */
+  seen?: Seen;
 }
 
 async function loadWithHistory(id: string): Promise<[Invoice, HistoryEntry[]]> {
@@ -19,17 +21,22 @@ async function loadWithHistory(id: string): Promise<[Invoice, HistoryEntry[]]> {
 
 /** Checks the history on this device, against the last seal that this account verified here. */
 export async function getCheckedInvoice(userId: string, id: string): Promise<CheckedInvoice> {
-  // Apart from the cache, which is dropped to make room and on signing out.
-  const slot = `rigyard/seals/${userId}/${id.toLowerCase()}`;
-  const remembered = await readStored<string>(slot);
+  const seen = await readSeen(userId, id);
+  const { last } = seen;
   const [invoice, entries] = await loadWithHistory(id).catch((error: unknown) => {
-    const failure = toFailure(error);
-    if (!remembered || failure.code !== 'not_found') throw error;
-    throw new ApiFailure({ code: failure.code, message: failure.message, details: { remembered } });
+    const { code, message } = toFailure(error);
+    if (!last || code !== 'not_found') throw error;
+    throw new ApiFailure({ code, message, details: { lastSeen: last } });
   });
-  const check = checkHistory(invoice, entries, remembered);
-  if (check.status === 'verified' && check.seal !== remembered)
-    await writeDurably(slot, check.seal);
+  const check = checkHistory(invoice, entries, last?.seal);
+  if (check.status === 'verified' && check.seal !== last?.seal) {
+    await writeSeen(userId, id, { ...seen, last: sightingOf(invoice) });
+  }
   const isBehind = check.status === 'invoice_behind';
-  return { invoice, entries: isBehind ? entries.slice(0, invoice.entryCount) : entries, check };
+  const known = isBehind ? entries.slice(0, invoice.entryCount) : entries;
+  return { invoice, entries: known, check, seen };
 }
+
+/** For an invoice that this device verified, and that the server now says does not exist. */
+export const lastSeenIn = (failure: ApiFailure | null): Seen['last'] =>
+  failure?.details?.lastSeen as Seen['last'];

@@ -2,9 +2,9 @@ import {
   can,
   dayIn,
   diffEdit,
+  isOpenInvoice,
   type ByCurrency,
   type CreateInvoiceRequest,
-  type CreditRequest,
   type Day,
   type Invoice,
   type InvoiceListQuery,
@@ -12,18 +12,21 @@ import {
   type InvoiceTotals,
   type LinkableCustomer,
   type SettleDepositRequest,
+  type UpdateInvoiceRequest,
   type VoidInvoiceRequest,
 } from '@rigyard/core';
 import { replaceEqualDeep } from '@tanstack/react-query';
 import { getCheckedInvoice, type CheckedInvoice } from '@/api/checked-invoice';
 import * as invoices from '@/api/invoices';
 import { alreadyDone } from '@/lib/already-done';
+import { acceptLoss } from '@/lib/seen-seals';
 import { useEachMinute } from './use-each-minute';
 import { usePagedList, type PagedList } from './use-paged-list';
 import { useRecord, type Loaded } from './use-record';
 import { useBusiness, useMe, useUser } from './use-session';
 import { useWrite, type Write } from './use-write';
 
+export { lastSeenIn } from '@/api/checked-invoice';
 export type { CheckedInvoice };
 
 /** The business's books, or the person's own as a customer. */
@@ -65,18 +68,30 @@ export const useLinkableCustomers = (businessId: string, q: string): PagedList<L
     invoices.listLinkableCustomers(businessId, { q, cursor }),
   );
 
-const POLL_MS = 1500;
+const CHANGING_POLL_MS = 1500;
+// Both sides may be at the counter, each with the invoice open, while one of them pays or refunds.
+const UNSETTLED_POLL_MS = 10_000;
 
-const isChanging = ({ invoice, entries, check }: CheckedInvoice): boolean =>
-  invoice.pending > 0 ||
-  check.status === 'invoice_behind' ||
-  entries.some(({ cardRefund }) => cardRefund === 'pending');
+function pollMsOf({ invoice, entries, check }: CheckedInvoice): number | false {
+  const isChanging =
+    invoice.pending > 0 ||
+    check.status === 'invoice_behind' ||
+    entries.some(({ cardRefund }) => cardRefund === 'pending');
+  if (isChanging) return CHANGING_POLL_MS;
+  return (isOpenInvoice(invoice.state) || invoice.depositToSettle > 0) && UNSETTLED_POLL_MS;
+}
 
 export function useInvoice(id: string): Loaded<CheckedInvoice> {
   const userId = useUser()?.id ?? '';
   return useRecord(['invoice', id], () => getCheckedInvoice(userId, id), {
-    pollMs: (shown) => (shown && isChanging(shown) ? POLL_MS : false),
+    pollMs: (shown) => !!shown && pollMsOf(shown),
   });
+}
+
+/** Takes the invoice as it is shown, or nothing when it is gone. */
+export function useAcceptLoss(id: string): Write<Invoice | undefined> {
+  const userId = useUser()?.id ?? '';
+  return useWrite((shown) => acceptLoss(userId, id, shown));
 }
 
 export interface InvoiceRoles {
@@ -113,18 +128,25 @@ export const useUpdateInvoice = (opened: Invoice): Write<CreateInvoiceRequest, I
 export const useSendInvoice = (id: string): Write<void, Invoice> =>
   useWrite(() => invoices.sendInvoice(id));
 
+/** For a draft that has no customer yet. */
+export const useAddressAndSend = (id: string): Write<UpdateInvoiceRequest, Invoice> =>
+  useWrite(async (customer) => {
+    await invoices.updateInvoice(id, customer);
+    return invoices.sendInvoice(id);
+  });
+
 export const useVoidInvoice = (id: string): Write<VoidInvoiceRequest, Invoice> =>
   useWrite((request) => invoices.voidInvoice(id, request));
 
 export const useReissueInvoice = (id: string): Write<void, Invoice> =>
   useWrite(() => invoices.reissueInvoice(id));
 
+export type CreditKind = 'credit' | 'deposit';
+
 /** `opened` is the invoice as it was when the form opened. */
-export const useCreditInvoice = (opened: Invoice): Write<CreditRequest> =>
-  useWrite(async (request) => {
-    const { entryCount } = await invoices.creditInvoice(opened.id, request);
+export const useCreditInvoice = (opened: Invoice, kind: CreditKind): Write<SettleDepositRequest> =>
+  useWrite(async ({ amount, reason = '' }) => {
+    const send = kind === 'deposit' ? invoices.settleDeposit : invoices.creditInvoice;
+    const { entryCount } = await send(opened.id, { amount, reason });
     if (entryCount <= opened.entryCount) throw alreadyDone('credit');
   });
-
-export const useSettleDeposit = (id: string): Write<SettleDepositRequest, Invoice> =>
-  useWrite((request) => invoices.settleDeposit(id, request));

@@ -5,6 +5,7 @@ import {
   PAYMENT_METHOD_LABELS,
   sumOf,
   type EntryKind,
+  type HistoryEntry,
   type Invoice,
   type LedgerKind,
   type Money,
@@ -36,6 +37,20 @@ export function describeMovement({ kind, method, creditNumber }: Described): str
   return joined(MOVEMENT_LABELS[kind], !isAttempt && method && PAYMENT_METHOD_LABELS[method]);
 }
 
+/** What an entry's amount leaves unsaid. */
+export function remarksOn(entry: HistoryEntry, currency: string): string {
+  const { kind, amount, tax, deposit, reference } = entry;
+  const money = (figure: Money): string => formatMoney(figure, currency);
+  const returned = amount - tax;
+  const settlesDeposit = deposit > 0 && (kind === 'credit' || kind === 'deposit_kept');
+  return joined(
+    settlesDeposit && `Deposit: ${money(returned)} back, ${money(deposit - returned)} kept`,
+    kind === 'credit' && tax > 0 && `Includes ${money(tax)} tax`,
+    // A reversal or refund carries its payment's reference, and has none of its own.
+    reference && (kind === 'payment' ? `Reference ${reference}` : `Of payment ${reference}`),
+  );
+}
+
 export interface SumRow {
   label: string;
   amount: Money;
@@ -43,16 +58,19 @@ export interface SumRow {
   strong?: boolean;
 }
 
+const paidLabel = (hasRefunds: boolean): string => (hasRefunds ? 'Paid, less refunds' : 'Paid');
+
 /** From the subtotal to the balance. Each strong row follows from those above it. */
 export function invoiceSums(invoice: Invoice): SumRow[] {
   const { subtotal, taxRatePct, tax, total, credited, paid, balance, state } = invoice;
+  const hasRefunds = invoice.payments.some(({ refunded }) => refunded > 0);
   return [
     { label: 'Subtotal', amount: subtotal },
     { label: taxLabel(taxRatePct), amount: tax },
     { label: 'Total', amount: total, strong: true },
     ...(credited > 0 ? [{ label: 'Credited', amount: credited }] : []),
     ...(state === 'void' ? [{ label: 'Voided', amount: total }] : []),
-    { label: 'Paid', amount: paid },
+    { label: paidLabel(hasRefunds), amount: paid },
     { label: 'Balance', amount: balance, strong: true },
   ];
 }
@@ -64,7 +82,7 @@ export function statementSums({ opening, closing, rows }: Statement): SumRow[] {
     { label: 'Opening balance', amount: opening },
     { label: 'Invoiced', amount: added('sent', 'void') },
     { label: 'Credited', amount: added('credit') },
-    { label: 'Paid', amount: added('payment', 'reversal', 'refund') },
+    { label: paidLabel(added('refund') > 0), amount: added('payment', 'reversal', 'refund') },
     { label: 'Closing balance', amount: closing, strong: true },
   ];
 }

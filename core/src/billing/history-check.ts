@@ -10,7 +10,12 @@ export type HistoryCheck =
   | { status: 'unsent' }
   /** The history is sound and newer than this copy of the invoice. Load the invoice again. */
   | { status: 'invoice_behind' }
+  /** Sound in itself, but without the seal that this reader saw: restored, or rewritten whole. */
+  | { status: 'replaced' }
   | { status: 'broken'; problems: string[] };
+
+export const isHistoryInDoubt = ({ status }: HistoryCheck): boolean =>
+  status === 'broken' || status === 'replaced';
 
 const FIGURES = {
   state: 'state',
@@ -120,10 +125,10 @@ export function checkHistory(
   if (known.length < invoice.entryCount || seal !== invoice.seal) {
     problems.push('The history does not end where the invoice says it does.');
   }
-  if (rememberedSeal && !entries.some((entry) => entry.seal === rememberedSeal)) {
-    problems.push('An entry that was seen here before is gone.');
-  }
   if (problems.length > 0) return { status: 'broken', problems };
+  if (rememberedSeal && !entries.some((entry) => entry.seal === rememberedSeal)) {
+    return { status: 'replaced' };
+  }
   if (entries.length > known.length) return { status: 'invoice_behind' };
   return seal === null ? { status: 'unsent' } : { status: 'verified', seal };
 }

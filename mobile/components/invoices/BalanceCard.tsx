@@ -14,9 +14,13 @@ import { useInvoiceToday } from '@/hooks/invoices';
 import { joined } from '@/lib/money-words';
 import { InvoiceChips } from './InvoiceChips';
 
-function captionOf({ state, dueDate, overdue }: Invoice, today: Day): string {
-  if (state === 'draft') return 'The customer cannot see it until you send it.';
-  if (!isOpenInvoice(state) || !dueDate) return 'Nothing is owed.';
+function captionOf({ state, dueDate, overdue, customerUserId }: Invoice, today: Day): string {
+  if (state === 'draft') {
+    return customerUserId
+      ? 'The customer cannot see it until you send it.'
+      : 'It counts once you send it.';
+  }
+  if (!isOpenInvoice(state) || !dueDate) return 'Nothing to pay.';
   const late = overdue && dueDate < today && `${countOf(daysBetween(dueDate, today), 'day')} late`;
   return joined(`Due ${formatDay(dueDate)}`, late);
 }

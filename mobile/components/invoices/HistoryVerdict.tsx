@@ -1,10 +1,33 @@
-import { shortSeal } from '@rigyard/core';
+import { formatInstant, formatMoney, shortSeal, type Invoice } from '@rigyard/core';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { YardDivider, YardIcon, YardNotice, YardRow, YardSheet, YardText } from '@/components/ui';
+import {
+  YardConfirmSheet,
+  YardDivider,
+  YardIcon,
+  YardNotice,
+  YardRow,
+  YardSheet,
+  YardText,
+} from '@/components/ui';
+import { useAcceptLoss, type CheckedInvoice } from '@/hooks/invoices';
+import type { Sighting } from '@/lib/seen-seals';
 
-export function HistoryVerified({ seal }: { seal: string }): ReactElement {
+const MISMATCH = 'History does not match';
+const MOST_PROBLEMS = 4;
+
+function describeSighting({ seal, number, balance, currency }: Sighting): string {
+  const standing =
+    currency &&
+    balance !== undefined &&
+    `, when ${number} stood at ${formatMoney(balance, currency)}`;
+  return `seal ${shortSeal(seal)}${standing || ''}`;
+}
+
+export function HistoryVerified({ invoice, check, seen }: CheckedInvoice): ReactElement | null {
   const [isExplained, setIsExplained] = useState(false);
+  if (check.status !== 'verified') return null;
+  const { seal } = check;
   return (
     <View className="-mb-2 gap-2">
       <YardDivider />
@@ -27,22 +50,71 @@ export function HistoryVerified({ seal }: { seal: string }): ReactElement {
         <YardText selectable variant="caption" tabular>
           {seal.replace(/(.{8})(?!$)/g, '$1 ')}
         </YardText>
+        {seen?.lost && (
+          <YardNotice
+            tone="amber"
+            message={
+              `This device once saw ${describeSighting(seen.lost)}. You accepted a history ` +
+              `without it on ${formatInstant(seen.lost.acceptedAt, invoice.timeZone)}.`
+            }
+          />
+        )}
       </YardSheet>
     </View>
   );
 }
 
-const MOST_PROBLEMS = 4;
+interface LossProps {
+  id: string;
+  lastSeen: Sighting;
+  /** Absent when the whole invoice is gone. */
+  shown?: Invoice;
+}
 
-export function HistoryWarning({ problems }: { problems: string[] }): ReactElement {
+/** Only a person can tell a restored backup from a rewrite, so the warning stays until they say. */
+export function HistoryLoss({ id, lastSeen, shown }: LossProps): ReactElement {
+  const [isAsking, setIsAsking] = useState(false);
+  const accept = useAcceptLoss(id);
+  const loss = shown
+    ? 'An entry that was seen here before is gone.'
+    : 'This invoice was verified here before, and now it is gone.';
+  return (
+    <>
+      <YardNotice
+        tone="red"
+        title={MISMATCH}
+        message={
+          `${loss} This device last saw ${describeSighting(lastSeen)}.\n` +
+          'Either the server was restored from an older backup, or the record was rewritten. ' +
+          'Ask whoever runs the server.'
+        }
+        action={{ label: 'It was a restored backup', onPress: () => setIsAsking(true) }}
+      />
+      <YardConfirmSheet
+        danger
+        open={isAsking}
+        title="Accept the record as it is?"
+        message={
+          'The warning goes, on this device only. Nothing that was lost comes back: compare with ' +
+          'your receipts, and see that whatever is missing is recorded again.'
+        }
+        confirmLabel="Accept"
+        onConfirm={() => accept.run(shown)}
+        onClose={() => setIsAsking(false)}
+      />
+    </>
+  );
+}
+
+/** A history that fails its own seals or sums cannot be accepted. */
+export function HistoryWarning({ invoice, check, seen }: CheckedInvoice): ReactElement | null {
+  if (check.status === 'replaced' && seen?.last) {
+    return <HistoryLoss id={invoice.id} lastSeen={seen.last} shown={invoice} />;
+  }
+  if (check.status !== 'broken') return null;
   const advice =
     'Do not rely on these figures until you have compared them with a printed copy. ' +
     'Tell whoever runs the server.';
-  return (
-    <YardNotice
-      tone="red"
-      title="History does not match"
-      message={[...problems.slice(0, MOST_PROBLEMS), advice].join('\n')}
-    />
-  );
+  const message = [...check.problems.slice(0, MOST_PROBLEMS), advice].join('\n');
+  return <YardNotice tone="red" title={MISMATCH} message={message} />;
 }

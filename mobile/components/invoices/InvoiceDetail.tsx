@@ -26,7 +26,7 @@ interface Props {
 }
 
 export function InvoiceDetail({ record, load, back }: Props): ReactElement {
-  const { invoice, entries, check } = record;
+  const { invoice, entries } = record;
   const [task, setTask] = useState<InvoiceTask>();
   const { manages, isCustomer } = useInvoiceRoles(invoice);
   const { main, others } = useInvoiceActions(invoice, setTask);
@@ -35,6 +35,7 @@ export function InvoiceDetail({ record, load, back }: Props): ReactElement {
   const health = useHealth();
   const paysElsewhere =
     isCustomer && isOpenInvoice(invoice.state) && !!health && !tokenizerFor(health);
+  const needsPaper = invoice.state === 'sent' && !invoice.customerUserId;
 
   async function share(): Promise<void> {
     const outcome = await shareLink(appLink(`/invoices/${invoice.id}`), invoice.number);
@@ -44,11 +45,17 @@ export function InvoiceDetail({ record, load, back }: Props): ReactElement {
   const standing = (
     <>
       <BalanceCard invoice={invoice}>
-        {check.status === 'verified' && <HistoryVerified seal={check.seal} />}
+        <HistoryVerified {...record} />
       </BalanceCard>
       <CardNotice invoice={invoice} />
       {entries.length === 0 && !!invoice.voidReason && (
         <YardNotice title="Why it is void" message={invoice.voidReason} />
+      )}
+      {needsPaper && (
+        <YardNotice
+          message="This customer has no linked account, so nothing reaches them by itself."
+          action={{ label: 'Give them a copy', onPress: () => setTask({ name: 'print' }) }}
+        />
       )}
       {paysElsewhere && (
         <YardNotice
@@ -80,7 +87,7 @@ export function InvoiceDetail({ record, load, back }: Props): ReactElement {
       footer={isDesktop ? null : main}
       actions={
         <>
-          {!!invoice.issuedAt && (
+          {!!invoice.issuedAt && !!invoice.customerUserId && (
             <YardIconButton icon="link-outline" label="Share link" onPress={share} />
           )}
           <YardIconButton
@@ -91,7 +98,7 @@ export function InvoiceDetail({ record, load, back }: Props): ReactElement {
         </>
       }
     >
-      {check.status === 'broken' && <HistoryWarning problems={check.problems} />}
+      <HistoryWarning {...record} />
       {isDesktop ? (
         <YardColumns
           main={figures}

@@ -18,9 +18,10 @@ import {
   YardSelectField,
   YardSubmit,
   YardTextField,
+  type RequestForm,
 } from '@/components/form';
 import { YardScreen, YardSection, YardValueRow, type Option } from '@/components/ui';
-import { CustomerLinkField } from './CustomerLinkField';
+import { CustomerFields } from './CustomerFields';
 
 const LINE_KINDS: Option<InvoiceLineKind>[] = [
   { value: 'charge', label: 'Charge' },
@@ -29,6 +30,31 @@ const LINE_KINDS: Option<InvoiceLineKind>[] = [
   { value: 'part', label: 'Part' },
   { value: 'deposit', label: 'Deposit', detail: 'Goes back later through Settle deposit' },
 ];
+
+const NEW_LINE = { kind: 'charge' };
+
+const kindField = (path: string): ReactElement => (
+  <YardSelectField name={`${path}.kind`} label="Type" options={LINE_KINDS} />
+);
+
+/** Watches the tax rate by itself, so that typing it draws only the totals again. */
+function Lines({
+  form,
+  currency,
+}: {
+  form: RequestForm<CreateInvoiceRequest>;
+  currency: string;
+}): ReactElement {
+  return (
+    <YardLinesField
+      name="lines"
+      currency={currency}
+      taxRatePct={useFieldValue(form, 'taxRatePct')}
+      newLine={NEW_LINE}
+      extra={kindField}
+    />
+  );
+}
 
 interface Props {
   business: Pick<Business, 'id' | 'currency' | 'taxRatePct'>;
@@ -48,13 +74,12 @@ export function InvoiceEditor({ business, draft, onSave }: Props): ReactElement 
       dueDate,
       note,
       taxRatePct: business.taxRatePct,
-      lines: draft?.lines ?? [{ kind: 'charge', description: '', qty: 1, unitPrice: null }],
+      lines: draft?.lines ?? [{ ...NEW_LINE, description: '', qty: 1, unitPrice: null }],
     },
     check: ({ taxRatePct }) =>
       taxRatePct === undefined ? { taxRatePct: 'Enter a tax rate, or 0.' } : undefined,
     onSubmit: onSave,
   });
-  const taxRatePct = useFieldValue(form, 'taxRatePct');
   const back: Href = draft ? `/invoices/${draft.id}` : '/invoices';
 
   return (
@@ -70,10 +95,7 @@ export function InvoiceEditor({ business, draft, onSave }: Props): ReactElement 
           {keepsCustomer ? (
             <YardValueRow label="Renter" value={draft.customerName} />
           ) : (
-            <>
-              <YardTextField name="customerName" label="Customer name" kind="name" />
-              <CustomerLinkField form={form} businessId={business.id} />
-            </>
+            <CustomerFields businessId={business.id} />
           )}
           <YardTextField
             multiline
@@ -82,15 +104,7 @@ export function InvoiceEditor({ business, draft, onSave }: Props): ReactElement 
             placeholder="Optional"
           />
         </YardSection>
-        <YardLinesField
-          name="lines"
-          currency={business.currency}
-          taxRatePct={taxRatePct}
-          newLine={{ kind: 'charge' }}
-          extra={(path) => (
-            <YardSelectField name={`${path}.kind`} label="Type" options={LINE_KINDS} />
-          )}
-        />
+        <Lines form={form} currency={business.currency} />
         <YardSection title="Terms">
           <YardDecimalField
             name="taxRatePct"

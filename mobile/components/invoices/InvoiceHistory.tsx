@@ -19,7 +19,7 @@ import { NameAndAmount } from '@/components/ledger/NameAndAmount';
 import { YardButton, YardCard, YardChip, YardDot, YardSection, YardText } from '@/components/ui';
 import type { Tone } from '@/constants/theme';
 import { useInvoiceRoles } from '@/hooks/invoices';
-import { describeMovement, joined } from '@/lib/money-words';
+import { describeMovement, joined, remarksOn } from '@/lib/money-words';
 import type { StartTask } from './invoice-task';
 
 const TONES: Record<EntryKind, Tone> = {
@@ -38,18 +38,13 @@ interface Props {
 }
 
 function Entry({ invoice, entry, onStart }: Props & { entry: HistoryEntry }): ReactElement {
-  const { kind, date, createdAt, deposit, cardRefund } = entry;
+  const { kind, date, createdAt, cardRefund } = entry;
   const { manages } = useInvoiceRoles(invoice);
-  const money = (amount: number): string => formatMoney(amount, invoice.currency);
   const payment =
     kind === 'payment' ? invoice.payments.find(({ id }) => id === entry.paymentId) : undefined;
-  const returned = entry.amount - entry.tax;
-  const settlesDeposit = deposit > 0 && (kind === 'credit' || kind === 'deposit_kept');
   const remarks = joined(
     date !== dayIn(invoice.timeZone, createdAt) && `Dated ${formatDay(date)}`,
-    settlesDeposit && `Deposit: ${money(returned)} back, ${money(deposit - returned)} kept`,
-    kind === 'credit' && `Includes ${money(entry.tax)} tax`,
-    entry.reference && `Reference ${entry.reference}`,
+    remarksOn(entry, invoice.currency),
   );
   return (
     <View className="gap-2">
@@ -79,7 +74,7 @@ function Entry({ invoice, entry, onStart }: Props & { entry: HistoryEntry }): Re
             {shortSeal(entry.seal)}
           </YardText>
           <YardText variant="caption" tabular className="grow text-right">
-            {`Balance ${money(entry.balance)}`}
+            {`Balance ${formatMoney(entry.balance, invoice.currency)}`}
           </YardText>
         </View>
       </View>

@@ -2,13 +2,14 @@ import type { Payment } from '@rigyard/core';
 import type { ReactElement } from 'react';
 import { DocumentSheet } from '@/components/ledger/DocumentSheet';
 import { CardPaymentSheet } from '@/components/payments/CardPaymentSheet';
-import { CreditSheet, DepositSheet } from '@/components/payments/CreditSheets';
+import { CreditSheet } from '@/components/payments/CreditSheet';
 import { RecordPaymentSheet } from '@/components/payments/RecordPaymentSheet';
 import { ReverseSheet } from '@/components/payments/ReverseSheet';
 import type { CheckedInvoice } from '@/hooks/invoices';
 import { creditNoteDocument } from '@/lib/documents/credit-note';
 import { invoiceDocument } from '@/lib/documents/invoice';
 import { receiptDocument } from '@/lib/documents/receipt';
+import { AddressSheet } from './AddressSheet';
 import type { InvoiceTask } from './invoice-task';
 import { ReissueSheet, VoidSheet } from './VoidSheets';
 
@@ -22,6 +23,8 @@ interface Props {
 export function InvoiceSheets({ record, task, onClose, onCardTaken }: Props): ReactElement {
   const sheet = { invoice: record.invoice, onClose };
   switch (task.name) {
+    case 'address':
+      return <AddressSheet {...sheet} />;
     case 'record':
       return <RecordPaymentSheet {...sheet} />;
     case 'card':
@@ -29,9 +32,8 @@ export function InvoiceSheets({ record, task, onClose, onCardTaken }: Props): Re
     case 'reverse':
       return <ReverseSheet {...sheet} payment={task.payment} />;
     case 'credit':
-      return <CreditSheet {...sheet} />;
     case 'deposit':
-      return <DepositSheet {...sheet} />;
+      return <CreditSheet {...sheet} kind={task.name} />;
     case 'void':
       return <VoidSheet {...sheet} />;
     case 'reissue':

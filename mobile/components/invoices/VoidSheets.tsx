@@ -28,7 +28,7 @@ export function VoidSheet({ invoice, onClose }: MoneySheetProps): ReactElement {
       <YardText color="muted">
         {opened.state === 'draft'
           ? 'The draft is discarded, and its number stays on record.'
-          : 'Both of you will still see it, marked void. You can then reissue it with corrections.'}
+          : 'It stays on record, marked void. You can then reissue it with corrections.'}
       </YardText>
       <YardTextField name="reason" label="Reason" placeholder="Optional" />
       <EffectPreview invoice={opened} effect={voidEffect(opened)} />
@@ -39,6 +39,14 @@ export function VoidSheet({ invoice, onClose }: MoneySheetProps): ReactElement {
 
 export function ReissueSheet({ invoice, onClose }: MoneySheetProps): ReactElement {
   const reissue = useReissueInvoice(invoice.id);
+
+  async function startCorrecting(): Promise<void> {
+    const { id, state } = await reissue.run();
+    // The new invoice lies under its editor, so that saving leads to Send.
+    router.push(`/invoices/${id}`);
+    if (state === 'draft') router.push(`/invoices/${id}/edit`);
+  }
+
   return (
     <YardConfirmSheet
       open
@@ -48,7 +56,7 @@ export function ReissueSheet({ invoice, onClose }: MoneySheetProps): ReactElemen
         `and the same lines, which you can correct before sending. ${invoice.number} stays void.`
       }
       confirmLabel="Make the draft"
-      onConfirm={async () => router.push(`/invoices/${(await reissue.run()).id}`)}
+      onConfirm={startCorrecting}
       onClose={onClose}
     />
   );

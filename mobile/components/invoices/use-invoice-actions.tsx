@@ -8,7 +8,8 @@ import {
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { YardButton, YardError, type ButtonProps } from '@/components/ui';
+import { WriteButton } from '@/components/actions/WriteButton';
+import { YardButton, type ButtonProps } from '@/components/ui';
 import { useInvoiceRoles, useSendInvoice } from '@/hooks/invoices';
 import { useHealth } from '@/hooks/use-session';
 import { tokenizerFor } from '@/lib/card-tokens';
@@ -20,12 +21,11 @@ export interface InvoiceActions {
   others: ReactElement | null;
 }
 
-function SendButton({ invoice }: { invoice: Invoice }): ReactElement {
-  const send = useSendInvoice(invoice.id);
+function SendButton({ id }: Pick<Invoice, 'id'>): ReactElement {
+  const send = useSendInvoice(id);
   return (
     <View className="gap-3">
-      <YardError error={send.failure} />
-      <YardButton label="Send" busy={send.isPending} onPress={() => send.run().catch(() => {})} />
+      <WriteButton label="Send" write={send} />
     </View>
   );
 }
@@ -41,6 +41,7 @@ export function useInvoiceActions(invoice: Invoice, onStart: StartTask): Invoice
   const isPayable = !whyNotPay(invoice);
 
   const steps = [
+    isDraft && !invoice.customerName && opens('Send', { name: 'address' }),
     isCustomer && takesCards && isPayable && opens('Pay by card', { name: 'card' }),
     manages && isPayable && opens('Record cash payment', { name: 'record' }),
     manages && invoice.depositToSettle > 0 && opens('Settle deposit', { name: 'deposit' }),
@@ -62,10 +63,10 @@ export function useInvoiceActions(invoice: Invoice, onStart: StartTask): Invoice
 
   return {
     // An edit gives the button a fresh start, without its last refusal.
-    main: isDraft ? (
-      <SendButton key={`${invoice.customerName}/${invoice.lines.length}`} invoice={invoice} />
-    ) : next ? (
+    main: next ? (
       <YardButton {...next} />
+    ) : isDraft ? (
+      <SendButton key={invoice.lines.length} id={invoice.id} />
     ) : null,
     others:
       others.length === 0 ? null : (

@@ -10,20 +10,20 @@ interface Props {
 
 export function DocumentSheet({ document: { title, markup }, onClose }: Props): ReactElement {
   const [error, setError] = useState<unknown>();
-  const after = (work: Promise<void>): Promise<void> => work.then(onClose, setError);
+  // Saving leaves this sheet open: on iOS, closing it would take the share sheet with it.
   return (
     <YardSheet open title={title} onClose={onClose}>
       <YardError error={error} />
       <YardButton
         icon="download-outline"
         label="Save as PDF"
-        onPress={() => after(savePdf(markup, `${title}.pdf`))}
+        onPress={() => savePdf(markup, `${title}.pdf`).catch(setError)}
       />
       <YardButton
         variant="outline"
         icon="print-outline"
         label="Print"
-        onPress={() => after(printDocument(markup))}
+        onPress={() => printDocument(markup).then(onClose, setError)}
       />
     </YardSheet>
   );

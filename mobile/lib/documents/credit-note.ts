@@ -77,7 +77,7 @@ export function creditNoteDocument(
           currency,
         ),
         block('Where it went', applied.join('\n')),
-        sealBlock(credit.seal, check.status === 'broken'),
+        sealBlock(credit.seal, check),
       ]}`,
   });
 }

@@ -12,12 +12,12 @@ import {
 } from '@rigyard/core';
 import type { CheckedInvoice } from '@/api/checked-invoice';
 import { html, type Markup } from '../html';
-import { describeMovement, invoiceSums, joined } from '../money-words';
+import { describeMovement, invoiceSums, joined, remarksOn } from '../money-words';
 import { block, moneyDocument, sealBlock, sums, type MoneyDocument } from './parts';
 
 function headlineOf({ state, balance, total, currency, dueDate }: Invoice): string {
-  if (state === 'void') return 'Void: nothing is owed on this invoice';
-  if (state === 'paid') return 'Settled: nothing is owed on this invoice';
+  if (state === 'void') return 'Void, nothing to pay';
+  if (state === 'paid') return `${formatMoney(total, currency)} settled, nothing to pay`;
   if (state === 'draft') return `${formatMoney(total, currency)}, not yet sent`;
   return `${formatMoney(balance, currency)} due${dueDate ? ` by ${formatDay(dueDate)}` : ''}`;
 }
@@ -57,7 +57,11 @@ const historyTable = (entries: HistoryEntry[], currency: string): Markup =>
     </thead>
     <tbody>
       ${entries.map((entry) => {
-        const detail = joined(entry.reference, entry.reason, entry.testCard && TEST_CARD_NOTE);
+        const detail = joined(
+          entry.reason,
+          remarksOn(entry, currency),
+          entry.testCard && TEST_CARD_NOTE,
+        );
         return html`<tr>
           <td class="day">${formatDay(entry.date)}</td>
           <td>
@@ -74,6 +78,9 @@ const historyTable = (entries: HistoryEntry[], currency: string): Markup =>
 export function invoiceDocument({ invoice, entries, check }: CheckedInvoice): MoneyDocument {
   const { currency, state, depositToSettle } = invoice;
   const isOpen = isOpenInvoice(state);
+  const restsOnTestCard = invoice.payments.some(
+    ({ testCard, status }) => testCard && status === 'succeeded',
+  );
   const deposit = `${formatMoney(depositToSettle, currency)} before tax`;
   return moneyDocument({
     kind: 'Invoice',
@@ -89,7 +96,7 @@ export function invoiceDocument({ invoice, entries, check }: CheckedInvoice): Mo
       ['Replaces', invoice.replaces?.number ?? null],
       ['Replaced by', invoice.replacedBy?.number ?? null],
     ],
-    headline: headlineOf(invoice),
+    headline: joined(headlineOf(invoice), restsOnTestCard && TEST_CARD_NOTE),
     body: html`${[
       linesTable(invoice),
       sums(invoiceSums(invoice), currency),
@@ -97,7 +104,7 @@ export function invoiceDocument({ invoice, entries, check }: CheckedInvoice): Mo
       block('Deposit to settle', depositToSettle > 0 ? deposit : ''),
       block('Note', invoice.note),
       entries.length > 1 && historyTable(entries, currency),
-      sealBlock(invoice.seal, check.status === 'broken'),
+      sealBlock(invoice.seal, check),
     ]}`,
   });
 }

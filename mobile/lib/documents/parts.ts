@@ -1,4 +1,10 @@
-import { formatMoney, shortSeal, type Seller } from '@rigyard/core';
+import {
+  formatMoney,
+  isHistoryInDoubt,
+  shortSeal,
+  type HistoryCheck,
+  type Seller,
+} from '@rigyard/core';
 import { html, type Markup } from '../html';
 import type { SumRow } from '../money-words';
 import { paper } from '../paper';
@@ -37,15 +43,20 @@ th, td { padding-top: 4pt; padding-bottom: 4pt; }
 .seal b { color: #000; }
 `;
 
+const asCssText = (text: string): string =>
+  text.replace(/[^\w -]/gu, (character) => `\\${character.codePointAt(0)?.toString(16)} `);
+
 // A loose sheet still says what it belongs to. Printers without margin boxes leave this out.
 const footer = (title: string): string => `@page {
-  @bottom-left { content: "${title.replace(/[^\w -]/g, '')}"; font: 8pt sans-serif; color: #555; }
+  @bottom-left { content: "${asCssText(title)}"; font: 8pt sans-serif; color: #555; }
   @bottom-right { content: "Page " counter(page) " of " counter(pages); font: 8pt sans-serif; color: #555; }
 }`;
 
 interface Layout {
   kind: string;
   number: string;
+  /** For the file's name and the foot of each page, where the number is not enough. */
+  title?: string;
   /** A word in a box: Draft, Void, Paid. */
   mark?: string;
   seller: Seller;
@@ -75,7 +86,8 @@ export const sums = (rows: SumRow[], currency: string): Markup =>
     )}
   </div>`;
 
-export function sealBlock(seal: string | null, isBroken: boolean): Markup {
+export function sealBlock(seal: string | null, check: HistoryCheck): Markup {
+  const isBroken = isHistoryInDoubt(check);
   const meaning = isBroken
     ? html`<b>The history did not match its seals when this was printed.</b>`
     : html`The same seal stands in the invoice’s history in Rigyard, which is tamper-evident.`;
@@ -90,7 +102,7 @@ export function sealBlock(seal: string | null, isBroken: boolean): Markup {
 /** The frame of every money document: who, to whom, its facts and its one figure. */
 export function moneyDocument(layout: Layout): MoneyDocument {
   const { kind, number, mark, seller, addressedAs, customer, facts, headline, body } = layout;
-  const title = `${kind} ${number}`;
+  const { title = `${kind} ${number}` } = layout;
   const page = html`<div class="letterhead">
       <div>
         <div class="name written">${seller.name}</div>

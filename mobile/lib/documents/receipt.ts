@@ -45,6 +45,7 @@ export function receiptDocument(
     ],
     headline: joined(
       `${formatMoney(amount, currency)} received on ${formatDay(date)}`,
+      payment?.reversedAt && 'Since reversed',
       received.testCard && TEST_CARD_NOTE,
     ),
     body: html`${[
@@ -58,7 +59,7 @@ export function receiptDocument(
         currency,
       ),
       block('Since this payment', since.join('\n')),
-      sealBlock(received.seal, check.status === 'broken'),
+      sealBlock(received.seal, check),
     ]}`,
   });
 }

@@ -4,11 +4,15 @@ import { describeMovement, joined, statementSums } from '../money-words';
 import { describePeriod } from '../periods';
 import { block, moneyDocument, sums, type MoneyDocument } from './parts';
 
+const NAME_IN_TITLE = 40;
+
 export function statementDocument(statement: Statement): MoneyDocument {
   const { currency, from, to, opening, closing, rows, seller } = statement;
+  const shortName = [...statement.customerName].slice(0, NAME_IN_TITLE).join('').trim();
   return moneyDocument({
     kind: 'Statement',
     number: formatDay(to),
+    title: `Statement ${formatDay(to)}, ${shortName}`,
     seller,
     addressedAs: 'Account of',
     customer: statement,

@@ -36,6 +36,15 @@ test('50.00 at 8.87% prints a tax of 4.44 and a total of 54.44, and paying it le
   );
 });
 
+test('an invoice settled by a test card says so in its headline, and explains a refund', () => {
+  const card = paymentOf(71500, { method: 'card', testCard: true, refunded: 22000 });
+  const credited = after(paid(sent(), card), CREDIT, { creditNumber: 'CN-00001' });
+  const words = wordsOf(invoiceDocument(after(credited, cashMovement('refund', 22000))));
+  expect(words).toContain('$715.00 settled, nothing to pay · Test card, no money moved');
+  expect(words).toContain('Credited $220.00 Paid, less refunds $495.00 Balance $0.00');
+  expect(words).toContain('Deposit: $200.00 back, $0.00 kept');
+});
+
 test('each line is rounded by itself', () => {
   const words = wordsOf(invoiceDocument(sent({ lines: [line(0.33, 2550), line(0.33, 2550)] })));
   expect(words).toContain('Hire 0.33 $25.50 $8.42 Hire 0.33 $25.50 $8.42 Subtotal $16.84');
@@ -61,7 +70,7 @@ test('the receipt of a reversed payment says so', () => {
   const details = { paymentId: payment.id, method: 'cash', reason: 'Mistyped' };
   const books = after(paid(sent(), payment), cashMovement('reversal', 3000), details);
   const words = wordsOf(receiptDocument(books, books.entries[1]));
-  expect(words).toContain('Reversed');
+  expect(words).toContain('$30.00 received on 10 Mar 2027 · Since reversed');
   expect(words).toContain('Reversal · Cash · $30.00 · Mistyped');
 });
 
@@ -82,18 +91,21 @@ test('a statement adds up, and carries the seal of each row', () => {
   expect(words).toContain(
     'Opening balance $50.00 Invoiced $715.00 Credited $0.00 Paid −$300.00 Closing balance $465.00',
   );
+  expect(statementDocument(statementOf(books)).title).toBe('Statement 31 Mar 2027, Acme');
   for (const { seal } of books.entries) expect(words).toContain(shortSeal(seal));
 });
 
 test('a document does not vouch for a history that failed its check', () => {
   const books = sent();
   expect(wordsOf(invoiceDocument(books))).toContain(`Seal ${shortSeal(books.invoice.seal)}`);
-  const broken = { ...books, check: { status: 'broken' as const, problems: [] } };
-  expect(wordsOf(invoiceDocument(broken))).toContain('did not match its seals');
+  for (const status of ['broken', 'replaced'] as const) {
+    const doubted = { ...books, check: { status, problems: [] } };
+    expect(wordsOf(invoiceDocument(doubted))).toContain('did not match its seals');
+  }
 });
 
 test('whatever a person typed stays text in every document', () => {
-  const typed = '</div><script>alert("x")</script>';
+  const typed = '"</style></div><script>alert("x")</script>';
   const invoice = sent({
     seller: { name: typed, address: typed, taxNumber: typed, howToPay: typed },
     customerName: typed,

@@ -12,7 +12,7 @@ import {
   type,
   USER,
 } from '../support';
-import { INVOICE_ID, paid, paymentOf, sent } from './records';
+import { INVOICE_ID, line, paid, paymentOf, sent } from './records';
 
 jest.mock('expo-print', () => ({ printAsync: jest.fn(async () => {}) }));
 
@@ -129,6 +129,39 @@ test('a history rewritten whole, or an invoice removed, is noticed on the next v
   expect(await screen.findByText(/verified here before, and now it is gone/)).toBeTruthy();
 });
 
+test('after a restore the warning says what was seen, can be accepted, and leaves a trace', async () => {
+  const lost = paid(sent(), paymentOf(30000));
+  await openInvoice(lost, 'owner');
+  await screen.findByText('History verified');
+
+  screen.unmount();
+  await openInvoice(sent(), 'owner');
+  expect(await screen.findByText(/INV-00001 stood at \$415.00/)).toBeTruthy();
+  await press('It was a restored backup');
+  await press('Accept');
+  expect(screen.queryByText('History does not match')).toBeNull();
+  await press(/History verified/);
+  expect(screen.getByText(/stood at \$415.00. You accepted a history without it/)).toBeTruthy();
+});
+
+test('a seal stored by itself still counts, and a history that fails its seals cannot be accepted', async () => {
+  await AsyncStorage.setItem(`rigyard/seals/${USER.id}/${INVOICE_ID}`, '"0123456789abcdef"');
+  await openInvoice(sent(), 'owner');
+  expect(await screen.findByText(/last saw seal 0123 4567 89AB CDEF\./)).toBeTruthy();
+
+  books = { ...books, entries: [{ ...books.entries[0], amount: 1 }] };
+  await settle(10_000);
+  expect(screen.getByText(/changed after it was sent/)).toBeTruthy();
+  expect(screen.queryByText('It was a restored backup')).toBeNull();
+});
+
+test('an invoice left open on screen shows a payment made elsewhere', async () => {
+  await openInvoice(bill(), 'owner');
+  books = paid(books, cardPayment());
+  await settle(10_000);
+  expect(screen.getByText('Nothing to pay.')).toBeTruthy();
+});
+
 test('a payment that lands between the two answers raises no false alarm', async () => {
   const stale = [sent().entries];
   await openInvoice(paid(sent(), paymentOf(30000)), 'owner', {
@@ -146,12 +179,53 @@ test('Print hands the sealed invoice to the phone', async () => {
   );
 });
 
-test('saving a draft sends only what was changed', async () => {
-  const draft = { ...sent().invoice, state: 'draft', issuedAt: null, seal: null, entryCount: 0 };
-  await openApp(`${PATH}/edit`, {
-    api: { [`GET ${PATH}`]: draft, [`GET ${PATH}/history`]: pageOf(), [`PATCH ${PATH}`]: draft },
+async function openDraft(path: string, fields = {}) {
+  const { invoice } = sent(fields);
+  const draft = { ...invoice, state: 'draft', issuedAt: null, seal: null, entryCount: 0 };
+  await openApp(path, {
+    api: {
+      [`GET ${PATH}`]: draft,
+      [`GET ${PATH}/history`]: pageOf(),
+      [`PATCH ${PATH}`]: draft,
+      [`POST ${PATH}/send`]: invoice,
+    },
   });
+}
+
+const patches = () => sentTo(`PATCH ${PATH}`).map(({ body }) => body);
+
+test('saving a draft sends only what was changed', async () => {
+  await openDraft(`${PATH}/edit`);
   await type('Note', 'Gate code 12');
   await press('Save draft');
-  expect(sentTo(`PATCH ${PATH}`).map(({ body }) => body)).toEqual([{ note: 'Gate code 12' }]);
+  expect(patches()).toEqual([{ note: 'Gate code 12' }]);
+});
+
+test('a long draft mounts only the lines being worked on, and saves them all', async () => {
+  const lines = Array.from({ length: 8 }, (_, index) => line(1, 100, `Part ${index + 1}`));
+  await openDraft(`${PATH}/edit`, { lines });
+  expect(screen.queryByLabelText('Description')).toBeNull();
+  await press(/^Edit line 2:/);
+  await press('Remove line 2');
+  await press(/^Edit line 2: Part 3/);
+  await type('Qty', '4');
+  await press('Add line');
+  expect(screen.getByText('4 × $1.00 = $4.00')).toBeTruthy();
+  await type('Description', 'Delivery');
+  await type('Unit price', '9');
+  await press('Save draft');
+  expect(patches()).toEqual([
+    { lines: [lines[0], line(4, 100, 'Part 3'), ...lines.slice(3), line(1, 900, 'Delivery')] },
+  ]);
+});
+
+test('Send asks for the customer of a draft that has none', async () => {
+  await openDraft(PATH, { customerName: '' });
+  await press('Send');
+  await press('Send invoice');
+  expect(screen.getByText('Add a customer name before sending.')).toBeTruthy();
+  await type('Customer name', 'Acme');
+  await press('Send invoice');
+  expect(patches()).toEqual([{ customerName: 'Acme', customerUserId: null }]);
+  expect(sentTo(`POST ${PATH}/send`)).toHaveLength(1);
 });

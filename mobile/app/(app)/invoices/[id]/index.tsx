@@ -1,20 +1,21 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
-import { HistoryWarning } from '@/components/invoices/HistoryVerdict';
+import { HistoryLoss } from '@/components/invoices/HistoryVerdict';
 import { InvoiceDetail } from '@/components/invoices/InvoiceDetail';
 import { YardQuery, YardScreen } from '@/components/ui';
-import { useBooks, useInvoice } from '@/hooks/invoices';
+import { lastSeenIn, useBooks, useInvoice } from '@/hooks/invoices';
 
 export default function InvoiceScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
   const query = useInvoice(id);
+  const lastSeen = lastSeenIn(query.failure);
   const back = useBooks().isPermitted ? '/invoices' : '/';
 
   if (query.data) return <InvoiceDetail key={id} record={query.data} load={query} back={back} />;
   return (
     <YardScreen back={back} title="Invoice">
-      {query.failure?.details?.remembered ? (
-        <HistoryWarning problems={['This invoice was verified here before, and now it is gone.']} />
+      {lastSeen ? (
+        <HistoryLoss id={id} lastSeen={lastSeen} />
       ) : (
         <YardQuery query={query}>{() => null}</YardQuery>
       )}

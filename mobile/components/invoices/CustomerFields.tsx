@@ -1,9 +1,11 @@
-import type { CreateInvoiceRequest, LinkableCustomer } from '@rigyard/core';
+import type { LinkableCustomer, UpdateInvoiceRequest } from '@rigyard/core';
 import { useState, type ReactElement } from 'react';
-import { useField, useFieldValue, type RequestForm } from '@/components/form';
+import { useFormContext } from 'react-hook-form';
+import { useField, YardTextField } from '@/components/form';
 import { NameChoices } from '@/components/ledger/NameChoices';
 import { YardPickerBox, YardSheet } from '@/components/ui';
 import { useLinkableCustomers } from '@/hooks/invoices';
+import { useCustomers } from '@/hooks/ledger';
 
 interface ChoicesProps {
   businessId: string;
@@ -26,14 +28,13 @@ function Renters({ businessId, onChoose }: ChoicesProps): ReactElement {
 }
 
 interface Props {
-  form: RequestForm<CreateInvoiceRequest>;
   businessId: string;
 }
 
 /** Whose account the invoice goes to. The name of that account is shown, whatever is printed. */
-export function CustomerLinkField({ form, businessId }: Props): ReactElement {
-  const { onChange, error } = useField('customerUserId');
-  const userId = useFieldValue(form, 'customerUserId');
+function AccountField({ businessId }: Props): ReactElement {
+  const form = useFormContext<UpdateInvoiceRequest>();
+  const { value: userId, onChange, error } = useField('customerUserId');
   const [isOpen, setIsOpen] = useState(false);
   const [chosen, setChosen] = useState<LinkableCustomer | null>(null);
   const known = useLinkableCustomers(businessId, '').items;
@@ -41,7 +42,11 @@ export function CustomerLinkField({ form, businessId }: Props): ReactElement {
 
   function choose(renter: LinkableCustomer | null): void {
     const name = form.getValues('customerName');
-    if (renter && (!name || name === linked?.name)) form.setValue('customerName', renter.name);
+    if (renter && (!name || name === linked?.name)) {
+      form.setValue('customerName', renter.name, {
+        shouldValidate: !!form.getFieldState('customerName').error,
+      });
+    }
     onChange(renter?.userId ?? null);
     setChosen(renter);
     setIsOpen(false);
@@ -52,7 +57,7 @@ export function CustomerLinkField({ form, businessId }: Props): ReactElement {
       <YardPickerBox
         label="Rigyard account"
         placeholder="Not linked"
-        text={userId && (linked?.name ?? 'Linked')}
+        text={userId ? (linked?.name ?? 'Linked') : undefined}
         hint="A linked customer sees the invoice in the app once it is sent."
         error={error}
         onPress={() => setIsOpen(true)}
@@ -60,6 +65,22 @@ export function CustomerLinkField({ form, businessId }: Props): ReactElement {
       <YardSheet open={isOpen} title="Rigyard account" onClose={() => setIsOpen(false)}>
         <Renters businessId={businessId} onChoose={choose} />
       </YardSheet>
+    </>
+  );
+}
+
+/** Without an account a customer is known by name, so earlier names are offered as they were spelt. */
+export function CustomerFields({ businessId }: Props): ReactElement {
+  const unlinked = useCustomers(businessId, '').items.filter(({ userId }) => userId === null);
+  return (
+    <>
+      <YardTextField
+        name="customerName"
+        label="Customer name"
+        kind="name"
+        suggestions={unlinked.map(({ name }) => name)}
+      />
+      <AccountField businessId={businessId} />
     </>
   );
 }

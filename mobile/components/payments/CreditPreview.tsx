@@ -1,0 +1,46 @@
+import {
+  PAYMENT_METHOD_LABELS,
+  TEST_CARD_NOTE,
+  type CreditEffect,
+  type Invoice,
+} from '@rigyard/core';
+import type { ReactElement } from 'react';
+import { YardDivider, YardMoneyRow, YardText } from '@/components/ui';
+import { joined, taxLabel } from '@/lib/money-words';
+import { EffectPreview } from './EffectPreview';
+
+interface Props {
+  invoice: Invoice;
+  effect: CreditEffect;
+}
+
+export function CreditPreview({ invoice, effect }: Props): ReactElement {
+  const { credit, refunds } = effect;
+  const row = (label: string, amount: number, key = label): ReactElement => (
+    <YardMoneyRow key={key} label={label} amount={amount} currency={invoice.currency} />
+  );
+  const beforeTax = credit.amount - credit.tax;
+  const kept = credit.deposit - beforeTax;
+  return (
+    <EffectPreview invoice={invoice} effect={effect}>
+      {kept > 0 && row('Deposit kept', kept)}
+      {credit.kind === 'credit' && [
+        row(credit.deposit > 0 ? 'Deposit given back' : 'Credit', beforeTax),
+        row(taxLabel(invoice.taxRatePct), credit.tax),
+        row('Credit note, with tax', credit.amount),
+      ]}
+      {refunds.map(({ payment, amount }) =>
+        row(joined('Refund', PAYMENT_METHOD_LABELS[payment.method]), amount, payment.id),
+      )}
+      {refunds.some(({ payment }) => payment.method !== 'card') && (
+        <YardText variant="caption">You pay a cash or bank refund back yourself.</YardText>
+      )}
+      {refunds.some(({ payment }) => payment.testCard) && (
+        <YardText variant="caption" color="amber">
+          {TEST_CARD_NOTE}
+        </YardText>
+      )}
+      <YardDivider />
+    </EffectPreview>
+  );
+}
