@@ -54,8 +54,8 @@ export class ListingsRepository {
 
   unrated(query: ListingQuery, beforeSeq: number | undefined, take: number): Promise<ListingRow[]> {
     // Asked machine by machine, so that the planner keeps to the index order and stops at the limit.
-    const noRatings = sql`coalesce((SELECT count FROM rating_tallies WHERE subject_id = m.id), 0) = 0`;
-    return this.newestWhere(allOf(matching(query), sql`(${noRatings}) IS TRUE`), beforeSeq, take);
+    const noRatings = sql`(SELECT count > 0 FROM rating_tallies WHERE subject_id = m.id) IS NOT TRUE`;
+    return this.newestWhere(allOf(matching(query), noRatings), beforeSeq, take);
   }
 
   bestRated(
