@@ -21,6 +21,18 @@ import { useIsDesktop } from '@/hooks/use-is-desktop';
 export function ListingOverview({ listing }: { listing: ListingDetail }): ReactElement {
   const { business, currency, bookedDates } = listing;
   const isDesktop = useIsDesktop();
+  const calendar = (
+    <YardSection title="Booked dates">
+      <YardCard className="p-3">
+        <YardCalendar blocked={bookedDates} min={listing.today} />
+        {bookedDates.length === 0 && (
+          <YardText variant="caption" className="text-center">
+            Nothing is booked yet. Every day is free.
+          </YardText>
+        )}
+      </YardCard>
+    </YardSection>
+  );
   const ratings = <RatingsSection machineId={listing.id} />;
   return (
     <>
@@ -28,6 +40,7 @@ export function ListingOverview({ listing }: { listing: ListingDetail }): ReactE
         main={
           <>
             <PhotoGallery photos={listing.photos} category={listing.category} name={listing.name} />
+            {isDesktop && calendar}
             {isDesktop && ratings}
           </>
         }
@@ -53,16 +66,7 @@ export function ListingOverview({ listing }: { listing: ListingDetail }): ReactE
               right={<YardStars average={business.ratingAvg} count={business.ratingCount} />}
               onPress={() => router.push(`/businesses/${business.id}`)}
             />
-            <YardSection title="Booked dates">
-              <YardCard className="p-3">
-                <YardCalendar blocked={bookedDates} min={listing.today} />
-                {bookedDates.length === 0 && (
-                  <YardText variant="caption" className="text-center">
-                    Nothing is booked yet. Every day is free.
-                  </YardText>
-                )}
-              </YardCard>
-            </YardSection>
+            {!isDesktop && calendar}
             <MapCard pin={listing.pin} locationText={listing.locationText} />
           </>
         }

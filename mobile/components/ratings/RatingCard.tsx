@@ -65,7 +65,7 @@ interface Props {
 export function RatingCard({ rating, namesMachine, linksRental }: Props): ReactElement {
   const mayReply = can(useRoleIn(rating.businessId), 'ratings.reply');
   return (
-    <YardCard>
+    <YardCard className="grow">
       <View className="gap-1">
         <Rater rating={rating} />
         <YardText variant="caption">

@@ -34,6 +34,7 @@ export function RatingsList({
   return (
     <YardList
       list={list}
+      minColumnWidth={420}
       header={
         !unanswered && (
           <RatingsHeader summary={list.first?.summary} query={chosen} onChange={setChosen} />

@@ -35,40 +35,40 @@ export function WorkOrderOverview({
       <WorkOrderChips order={order} />
       <YardColumns
         main={
-          <>
-            <YardCard>
-              <YardRow
-                plain
-                icon="construct-outline"
-                title={machine.name}
-                subtitle={[
-                  machine.serial && `Serial ${machine.serial}`,
-                  machine.hourMeter > 0 && formatHours(machine.hourMeter),
-                ]
-                  .filter(Boolean)
-                  .join(' · ')}
-                onPress={
-                  can(role, 'machines.view')
-                    ? () => router.push(`/machines/${machineId}`)
-                    : undefined
-                }
+          <YardCard>
+            <YardRow
+              plain
+              icon="construct-outline"
+              title={machine.name}
+              subtitle={[
+                machine.serial && `Serial ${machine.serial}`,
+                machine.hourMeter > 0 && formatHours(machine.hourMeter),
+              ]
+                .filter(Boolean)
+                .join(' · ')}
+              onPress={
+                can(role, 'machines.view') ? () => router.push(`/machines/${machineId}`) : undefined
+              }
+            />
+            <YardDivider />
+            <YardValueRow label="Assignee" value={order.assigneeName ?? 'Unassigned'} />
+            {!!dueDate && (
+              <YardValueRow
+                label="Due"
+                value={formatDay(dueDate)}
+                color={order.overdue ? 'red' : undefined}
               />
-              <YardDivider />
-              <YardValueRow label="Assignee" value={order.assigneeName ?? 'Unassigned'} />
-              {!!dueDate && (
-                <YardValueRow
-                  label="Due"
-                  value={formatDay(dueDate)}
-                  color={order.overdue ? 'red' : undefined}
-                />
-              )}
-              {!!description && (
-                <>
-                  <YardDivider />
-                  <YardText>{description}</YardText>
-                </>
-              )}
-            </YardCard>
+            )}
+            {!!description && (
+              <>
+                <YardDivider />
+                <YardText>{description}</YardText>
+              </>
+            )}
+          </YardCard>
+        }
+        side={
+          <>
             <YardSection title="Labour and parts">
               <WorkLinesCard order={order} />
               {workOrderAllows('editLines', order.state, role) && (
@@ -79,9 +79,9 @@ export function WorkOrderOverview({
                 />
               )}
             </YardSection>
+            <WorkOrderOptions order={order} role={role} />
           </>
         }
-        side={<WorkOrderOptions order={order} role={role} />}
       />
     </>
   );
