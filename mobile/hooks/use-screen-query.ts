@@ -1,25 +1,27 @@
 import { NavigationContext } from '@react-navigation/native';
 import { hashKey, type QueryKey } from '@tanstack/react-query';
-import { useCallback, useContext, useEffect, useState, useSyncExternalStore } from 'react';
+import { startTransition, useCallback, useContext, useEffect, useState } from 'react';
 import { OFFLINE, toFailure, type ApiFailure } from '@/lib/failure';
 import { refreshMe, refreshMeNowAndThen } from '@/store/account';
 import { useConnectionStore } from '@/store/connection';
 import { accountKey } from '@/store/query-client';
 import { userIdOf, useSessionStore } from '@/store/session';
 
-/** True outside a navigator too, where the drawer and the banner are. */
+/**
+ * True outside a navigator too, where the drawer and the banner are. It changes in a transition,
+ * since rendering both screens again before the new one is painted would double a tap's time.
+ */
 function useIsShown(): boolean {
   const navigation = useContext(NavigationContext);
-  const subscribe = useCallback(
-    (listener: () => void) => {
-      const stops = (['focus', 'blur'] as const).map((event) =>
-        navigation?.addListener(event, listener),
-      );
-      return () => stops.forEach((stop) => stop?.());
-    },
-    [navigation],
-  );
-  return useSyncExternalStore(subscribe, () => navigation?.isFocused() ?? true);
+  const [isShown, setIsShown] = useState(() => navigation?.isFocused() ?? true);
+  useEffect(() => {
+    if (!navigation) return;
+    const follow = (): void => startTransition(() => setIsShown(navigation.isFocused()));
+    const stops = [navigation.addListener('focus', follow), navigation.addListener('blur', follow)];
+    follow();
+    return () => stops.forEach((stop) => stop());
+  }, [navigation]);
+  return isShown;
 }
 
 interface ScreenQuery {

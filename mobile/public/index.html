@@ -19,10 +19,16 @@
       #root {
         display: flex;
       }
-      /* A covered list that has no height mounts every row and loses its place. */
+      /*
+       * A covered list that has no height mounts every row and loses its place. `visibility` is
+       * inherited, so a change restyles the whole screen; `content-visibility` keeps that work.
+       */
       #root div[style*='display: none'] {
         display: flex !important;
-        visibility: hidden;
+        content-visibility: hidden;
+        @supports not (content-visibility: hidden) {
+          visibility: hidden;
+        }
       }
       :focus-visible {
         outline: 2px solid #fff;

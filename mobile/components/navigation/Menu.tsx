@@ -1,29 +1,27 @@
 import { countOf } from '@rigyard/core';
 import { router, usePathname } from 'expo-router';
-import type { ReactElement } from 'react';
+import { memo, useCallback } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { YardIcon, YardPressable, YardText, type IconName } from '@/components/ui';
+import { YardIcon, YardPressable, YardText } from '@/components/ui';
 import { useBusiness, useHealth } from '@/hooks/use-session';
 import { useUnsentCount } from '@/hooks/use-unsent-count';
 import { openSection } from '@/lib/navigation';
 import { BusinessSwitcher } from './BusinessSwitcher';
-import { isWithin, sectionsFor } from './sections';
+import { isWithin, sectionsFor, type Section } from './sections';
 
-interface ItemProps {
-  title: string;
-  icon: IconName;
+interface ItemProps extends Pick<Section, 'title' | 'icon' | 'href'> {
   isCurrent: boolean;
-  onPress: () => void;
+  onOpen: (href: string) => void;
 }
 
-function MenuItem({ title, icon, isCurrent, onPress }: ItemProps): ReactElement {
+const MenuItem = memo(function MenuItem({ title, icon, href, isCurrent, onOpen }: ItemProps) {
   const color = isCurrent ? 'ink' : 'muted';
   return (
     <YardPressable
       role="link"
       aria-current={isCurrent ? 'page' : undefined}
-      onPress={onPress}
+      onPress={() => onOpen(href)}
       className={`min-h-[46px] flex-row items-center gap-3 rounded-[14px] px-3 ${isCurrent ? 'bg-line' : ''}`}
     >
       <YardIcon name={icon} color={color} />
@@ -32,19 +30,21 @@ function MenuItem({ title, icon, isCurrent, onPress }: ItemProps): ReactElement 
       </YardText>
     </YardPressable>
   );
-}
+});
 
-export function Menu({ onLeave }: { onLeave: () => void }): ReactElement {
+export const Menu = memo(function Menu({ onLeave }: { onLeave: () => void }) {
   const insets = useSafeAreaInsets();
   const pathname = usePathname();
   const { role } = useBusiness();
   const unsent = useUnsentCount();
   const isTrial = useHealth()?.mode === 'trial';
-
-  function open(href: string): void {
-    onLeave();
-    openSection(href);
-  }
+  const open = useCallback(
+    (href: string) => {
+      onLeave();
+      openSection(href);
+    },
+    [onLeave],
+  );
 
   return (
     <ScrollView
@@ -67,17 +67,18 @@ export function Menu({ onLeave }: { onLeave: () => void }): ReactElement {
             key={section.title}
             {...section}
             isCurrent={isWithin(section, pathname)}
-            onPress={() => open(section.href)}
+            onOpen={open}
           />
         ))}
         {unsent > 0 && (
           <MenuItem
             title={`${countOf(unsent, 'change')} to send`}
             icon="cloud-upload-outline"
+            href="/waiting"
             isCurrent={pathname === '/waiting'}
-            onPress={() => {
+            onOpen={(href) => {
               onLeave();
-              router.navigate('/waiting');
+              router.navigate(href);
             }}
           />
         )}
@@ -92,4 +93,4 @@ export function Menu({ onLeave }: { onLeave: () => void }): ReactElement {
       )}
     </ScrollView>
   );
-}
+});

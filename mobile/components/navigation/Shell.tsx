@@ -1,40 +1,41 @@
-import { useCallback, useEffect, useState, type ReactElement, type ReactNode } from 'react';
-import { BackHandler, Keyboard, Platform, View } from 'react-native';
+import { useCallback, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { Keyboard, View } from 'react-native';
 import { Drawer } from 'react-native-drawer-layout';
 import { OpenMenuContext } from '@/components/ui';
 import { COLORS, LAYOUT } from '@/constants/theme';
 import { useIsDesktop } from '@/hooks/use-is-desktop';
 import { Menu } from './Menu';
+import { useOpenDrawer } from './use-open-drawer';
 
-/** The drawer lies around the whole stack, so that on a desktop it stays beside detail screens too. */
-export function Shell({
-  hasMenu,
-  children,
-}: {
+interface Props {
   hasMenu: boolean;
   children: ReactNode;
-}): ReactElement {
+}
+
+/** The drawer lies around the whole stack, so that on a desktop it stays beside detail screens too. */
+export function Shell({ hasMenu, children }: Props): ReactElement {
   const isPermanent = useIsDesktop() && hasMenu;
+  const menu = useRef<View>(null);
   const [isOpen, setIsOpen] = useState(false);
+  const [isSlidOut, setIsSlidOut] = useState(false);
   const open = useCallback(() => {
     Keyboard.dismiss();
     setIsOpen(true);
   }, []);
   const close = useCallback(() => setIsOpen(false), []);
+  if (isPermanent && (isOpen || isSlidOut)) {
+    setIsOpen(false);
+    setIsSlidOut(false);
+  }
+  useOpenDrawer(isOpen, close, menu);
 
-  useEffect(() => {
-    if (!isOpen || Platform.OS !== 'android') return;
-    return BackHandler.addEventListener('hardwareBackPress', () => {
-      close();
-      return true;
-    }).remove;
-  }, [isOpen, close]);
-
+  const isUsable = isOpen || isPermanent;
   return (
     <Drawer
       open={isOpen}
       onOpen={open}
       onClose={close}
+      onTransitionEnd={(closing) => setIsSlidOut(!closing)}
       drawerType={isPermanent ? 'permanent' : 'front'}
       // A swipe from the edge means Back.
       swipeEnabled={isOpen}
@@ -42,8 +43,8 @@ export function Shell({
       drawerStyle={{ width: LAYOUT.drawer, backgroundColor: COLORS.card }}
       // A closed drawer is only moved aside, where keyboards and screen readers would still find it.
       renderDrawerContent={() =>
-        (isOpen || isPermanent) && (
-          <View className="flex-1 border-r border-line">
+        (isUsable || isSlidOut) && (
+          <View ref={menu} aria-hidden={!isUsable} className="flex-1 border-r border-line">
             <Menu onLeave={close} />
           </View>
         )

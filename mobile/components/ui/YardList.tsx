@@ -1,6 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
-import { useContext, type ReactElement, type ReactNode } from 'react';
+import { isValidElement, memo, useContext, type ReactElement, type ReactNode } from 'react';
 import { ActivityIndicator, useWindowDimensions, View } from 'react-native';
+import { shallow } from 'zustand/shallow';
 import { COLORS, LAYOUT } from '@/constants/theme';
 import type { PagedList } from '@/hooks/use-paged-list';
 import { ContentWidthContext, refreshControlFor } from './YardScroll';
@@ -21,6 +22,19 @@ interface Props<Item> {
 }
 
 const idOf = (item: unknown): string => (item as { id: string }).id;
+
+const isSameElement = (a: ReactNode, b: ReactNode): boolean =>
+  isValidElement(a) &&
+  isValidElement(b) &&
+  a.type === b.type &&
+  a.key === b.key &&
+  shallow(a.props, b.props);
+
+/** A screen renders far more often than its rows change, so a row with the same props is skipped. */
+const Row = memo(
+  ({ children }: { children: ReactNode }) => <View className="grow px-1.5 pb-3">{children}</View>,
+  (before, now) => isSameElement(before.children, now.children),
+);
 
 export function YardList<Item>({
   list,
@@ -45,9 +59,7 @@ export function YardList<Item>({
         data={list.items}
         numColumns={columns}
         keyExtractor={keyOf}
-        renderItem={({ item, index }) => (
-          <View className="grow px-1.5 pb-3">{renderItem(item, index)}</View>
-        )}
+        renderItem={({ item, index }) => <Row>{renderItem(item, index)}</Row>}
         ListHeaderComponent={header ? <View className="gap-3 px-1.5 pb-4">{header}</View> : null}
         ListEmptyComponent={<View className="px-1.5">{whenEmpty}</View>}
         ListFooterComponent={

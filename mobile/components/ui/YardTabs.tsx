@@ -9,7 +9,12 @@ import { YardInset } from './YardScroll';
 /** The web build only stacks a tab behind the next, where keyboards and screen readers still reach it. */
 function HiddenWhenCovered({ children }: { children: ReactNode }): ReactElement {
   const isCovered = !useIsFocused() && Platform.OS === 'web';
-  return <View style={{ flex: 1, display: isCovered ? 'none' : 'flex' }}>{children}</View>;
+  return (
+    // The navigator switches pointer events, and every element that inherits them is restyled.
+    <View style={{ flex: 1, display: isCovered ? 'none' : 'flex', pointerEvents: 'auto' }}>
+      {children}
+    </View>
+  );
 }
 
 /** Sibling screens that stay mounted once seen, so that coming back to one is instant. */
