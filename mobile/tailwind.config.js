@@ -9,6 +9,8 @@ module.exports = {
   darkMode: 'class',
   // `font-semibold` names a family here; a weight on top of it would be faked by the browser.
   corePlugins: { fontWeight: false },
+  // Otherwise every element carries fifty custom properties, which slows each restyle.
+  experimental: { optimizeUniversalDefaults: true },
   theme: {
     colors: { ...COLORS, transparent: 'transparent' },
     fontFamily: mapValues(FONTS, (family) => [family]),
