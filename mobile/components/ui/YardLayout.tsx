@@ -1,4 +1,4 @@
-import { Children, isValidElement, type ReactElement, type ReactNode } from 'react';
+import { Children, isValidElement, useDeferredValue, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useIsDesktop } from '@/hooks/use-is-desktop';
 import { YardLink, type Action } from './YardButton';
@@ -56,6 +56,11 @@ export function YardColumns({ main, side }: { main: ReactNode; side: ReactNode }
       </View>
     </View>
   );
+}
+
+/** For what lies below the fold: it is rendered once the top of the screen has been painted. */
+export function YardLater({ children }: { children: ReactNode }): ReactNode {
+  return useDeferredValue(true, false) && children;
 }
 
 export function YardDivider(): ReactElement {

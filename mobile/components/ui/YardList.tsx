@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { isValidElement, memo, useContext, type ReactElement, type ReactNode } from 'react';
+import { isValidElement, memo, useContext, useDeferredValue, type ReactElement, type ReactNode } from 'react';
 import { ActivityIndicator, useWindowDimensions, View } from 'react-native';
 import { shallow } from 'zustand/shallow';
 import { COLORS, LAYOUT } from '@/constants/theme';
@@ -8,6 +8,7 @@ import { ContentWidthContext, refreshControlFor } from './YardScroll';
 import { YardEmpty, YardFailure, YardLoading, type EmptyProps } from './YardStates';
 
 const HALF_GAP = LAYOUT.gap / 2;
+const DRAWN_BEYOND_VIEW = 250;
 
 interface Props<Item> {
   list: Omit<PagedList<Item>, 'first'>;
@@ -36,14 +37,15 @@ const Row = memo(
   (before, now) => isSameElement(before.children, now.children),
 );
 
-export function YardList<Item>({
+function Rows<Item>({
   list,
+  isRefreshing,
   renderItem,
   empty,
   header,
   keyOf = idOf,
   minColumnWidth = Infinity,
-}: Props<Item>): ReactElement {
+}: Props<Item> & { isRefreshing: boolean }): ReactElement {
   const { width } = useWindowDimensions();
   const widest = useContext(ContentWidthContext);
   const room = width - (width >= LAYOUT.desktop ? LAYOUT.drawer : 0) - 2 * LAYOUT.margin;
@@ -67,14 +69,12 @@ export function YardList<Item>({
             <ActivityIndicator aria-label="Loading more" color={COLORS.muted} />
           ) : null
         }
+        drawDistance={DRAWN_BEYOND_VIEW}
         onEndReached={list.loadMore}
         onEndReachedThreshold={1}
         // Otherwise a row added at the top arrives out of sight.
         maintainVisibleContentPosition={{ disabled: true }}
-        refreshControl={refreshControlFor({
-          onRefresh: list.refresh,
-          refreshing: list.isRefreshing,
-        })}
+        refreshControl={refreshControlFor({ onRefresh: list.refresh, refreshing: isRefreshing })}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={{
           paddingHorizontal: LAYOUT.margin - HALF_GAP,
@@ -84,4 +84,12 @@ export function YardList<Item>({
       />
     </View>
   );
+}
+
+const UnchangedRows = memo(Rows) as typeof Rows;
+
+/** The rows follow their screen's render in the background, so that they never hold up a tap or a key. */
+export function YardList<Item>(props: Props<Item>): ReactElement {
+  // A phone takes its spinner away again unless it hears at once that the refresh began.
+  return <UnchangedRows {...useDeferredValue(props)} isRefreshing={props.list.isRefreshing} />;
 }
