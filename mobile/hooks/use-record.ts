@@ -9,7 +9,7 @@ export interface Loaded<Data> extends LoadState {
   data: Data | undefined;
 }
 
-export interface RecordOptions<Data> {
+interface RecordOptions<Data> {
   enabled?: boolean;
   /** Stands in until the record itself has been fetched: usually its row in a list. */
   seed?: () => Data | undefined;

@@ -14,7 +14,7 @@ import {
   type ControllerRenderProps,
   type FieldValues,
 } from 'react-hook-form';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import {
   SheetInputContext,
   YardButton,
@@ -49,7 +49,15 @@ export function useField(name: string): ControllerRenderProps & { error: string 
 
 function useHoldsInput(): boolean {
   const { isDirty, isSubmitting } = useFormState();
-  return isDirty && !isSubmitting;
+  const holdsInput = isDirty && !isSubmitting;
+  useEffect(() => {
+    if (!holdsInput || Platform.OS !== 'web') return;
+    // The browser then asks before it reloads or closes the page.
+    const ask = (event: Event): void => event.preventDefault();
+    addEventListener('beforeunload', ask);
+    return () => removeEventListener('beforeunload', ask);
+  }, [holdsInput]);
+  return holdsInput;
 }
 
 function SheetGuard({ onChange }: { onChange: (holdsInput: boolean) => void }): null {
@@ -65,6 +73,14 @@ function ScreenGuard(): ReactElement {
   const navigation = useNavigation();
   const [leave, setLeave] = useState<NavigationAction>();
   usePreventRemove(useHoldsInput(), ({ data }) => setLeave(data.action));
+
+  function close(): void {
+    setLeave(undefined);
+    // The browser's Back has changed the address already, so staying must change it back.
+    const cameByBrowser = Platform.OS === 'web' && leave?.type === 'RESET';
+    if (cameByBrowser && navigation.isFocused()) history.forward();
+  }
+
   return (
     <YardConfirmSheet
       danger
@@ -74,7 +90,7 @@ function ScreenGuard(): ReactElement {
       confirmLabel="Discard"
       cancelLabel="Keep editing"
       onConfirm={() => leave && navigation.dispatch(leave)}
-      onClose={() => setLeave(undefined)}
+      onClose={close}
     />
   );
 }

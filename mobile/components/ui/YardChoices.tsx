@@ -4,6 +4,9 @@ import { LAYOUT } from '@/constants/theme';
 import { YardPressable } from './YardPressable';
 import { YardText } from './YardText';
 
+/** Room for a focus ring, which a scrolling row would cut off. */
+const FOCUS_RING = 4;
+
 export interface Option<Value = string> {
   value: Value;
   label: string;
@@ -26,12 +29,20 @@ export function YardFilterChips<Value>({
   onChange,
 }: ChoiceProps<Value>): ReactElement {
   return (
-    <View role="group" aria-label={label} style={{ marginHorizontal: -LAYOUT.margin }}>
+    <View
+      role="group"
+      aria-label={label}
+      style={{ marginHorizontal: -LAYOUT.margin, marginVertical: -FOCUS_RING }}
+    >
       <ScrollView
         horizontal
         keyboardShouldPersistTaps="handled"
         showsHorizontalScrollIndicator={false}
-        contentContainerStyle={{ gap: 8, paddingHorizontal: LAYOUT.margin }}
+        contentContainerStyle={{
+          gap: 8,
+          paddingHorizontal: LAYOUT.margin,
+          paddingVertical: FOCUS_RING,
+        }}
       >
         {options.map((option) => {
           const selected = option.value === value;

@@ -1,4 +1,10 @@
-import { Children, isValidElement, useDeferredValue, type ReactElement, type ReactNode } from 'react';
+import {
+  Children,
+  isValidElement,
+  useDeferredValue,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { View } from 'react-native';
 import { useIsDesktop } from '@/hooks/use-is-desktop';
 import { YardLink, type Action } from './YardButton';

@@ -1,9 +1,18 @@
 import { FlashList } from '@shopify/flash-list';
-import { isValidElement, memo, useContext, useDeferredValue, type ReactElement, type ReactNode } from 'react';
+import {
+  isValidElement,
+  memo,
+  useContext,
+  useDeferredValue,
+  useRef,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { ActivityIndicator, useWindowDimensions, View } from 'react-native';
 import { shallow } from 'zustand/shallow';
 import { COLORS, LAYOUT } from '@/constants/theme';
 import type { PagedList } from '@/hooks/use-paged-list';
+import { orderRows } from './order-rows';
 import { ContentWidthContext, refreshControlFor } from './YardScroll';
 import { YardEmpty, YardFailure, YardLoading, type EmptyProps } from './YardStates';
 
@@ -33,7 +42,9 @@ const isSameElement = (a: ReactNode, b: ReactNode): boolean =>
 
 /** A screen renders far more often than its rows change, so a row with the same props is skipped. */
 const Row = memo(
-  ({ children }: { children: ReactNode }) => <View className="grow px-1.5 pb-3">{children}</View>,
+  ({ children }: { children: ReactNode }) => (
+    <View className="list-row grow px-1.5 pb-3">{children}</View>
+  ),
   (before, now) => isSameElement(before.children, now.children),
 );
 
@@ -46,6 +57,7 @@ function Rows<Item>({
   keyOf = idOf,
   minColumnWidth = Infinity,
 }: Props<Item> & { isRefreshing: boolean }): ReactElement {
+  const frame = useRef<View>(null);
   const { width } = useWindowDimensions();
   const widest = useContext(ContentWidthContext);
   const room = width - (width >= LAYOUT.desktop ? LAYOUT.drawer : 0) - 2 * LAYOUT.margin;
@@ -56,7 +68,11 @@ function Rows<Item>({
   else if (list.isLoading) whenEmpty = <YardLoading />;
 
   return (
-    <View className="w-full flex-1 self-center" style={{ maxWidth: widest + 2 * LAYOUT.margin }}>
+    <View
+      ref={frame}
+      className="w-full flex-1 self-center"
+      style={{ maxWidth: widest + 2 * LAYOUT.margin }}
+    >
       <FlashList
         data={list.items}
         numColumns={columns}
@@ -70,6 +86,7 @@ function Rows<Item>({
           ) : null
         }
         drawDistance={DRAWN_BEYOND_VIEW}
+        onCommitLayoutEffect={() => orderRows(frame.current)}
         onEndReached={list.loadMore}
         onEndReachedThreshold={1}
         // Otherwise a row added at the top arrives out of sight.

@@ -10,6 +10,16 @@ interface Props extends Omit<PressableProps, 'onPress'> {
   ref?: Ref<View>;
 }
 
+function chooseByArrow(event: KeyboardEvent): void {
+  const { previousElementSibling: previous, nextElementSibling: next } = event.currentTarget;
+  const neighbours = { ArrowLeft: previous, ArrowUp: previous, ArrowRight: next, ArrowDown: next };
+  const neighbour: unknown = Reflect.get(neighbours, event.key);
+  if (!(neighbour instanceof HTMLElement)) return;
+  event.preventDefault();
+  neighbour.focus();
+  neighbour.click();
+}
+
 export function YardPressable({
   label,
   role = 'button',
@@ -19,16 +29,15 @@ export function YardPressable({
   ...rest
 }: Props): ReactElement {
   // The web build leaves Enter on a link to the browser, and presses on Space for buttons only.
-  const pressByKey = (event: KeyboardEvent): void => {
+  const onKeyDown = (event: KeyboardEvent): void => {
     if (role === 'button' || rest.disabled) return;
+    if (role === 'tab' || role === 'radio') chooseByArrow(event);
     if (event.key !== (role === 'link' ? 'Enter' : ' ')) return;
     event.preventDefault();
     onPress?.();
   };
   const platformProps =
-    Platform.OS === 'web'
-      ? { 'aria-pressed': selected, onKeyDown: pressByKey }
-      : { 'aria-selected': selected };
+    Platform.OS === 'web' ? { 'aria-pressed': selected, onKeyDown } : { 'aria-selected': selected };
   return (
     <Pressable
       role={role}

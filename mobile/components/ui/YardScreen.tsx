@@ -1,10 +1,12 @@
 import type { Href } from 'expo-router';
 import { createContext, useContext, type ReactElement, type ReactNode } from 'react';
-import { KeyboardAvoidingView, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { COLORS, LAYOUT } from '@/constants/theme';
+import { LAYOUT } from '@/constants/theme';
 import { goBack } from '@/lib/navigation';
+import { AboveKeyboard } from './AboveKeyboard';
 import { OfflineBanner } from './OfflineBanner';
+import { useKeptFocus } from './use-kept-focus';
 import { YardIconButton } from './YardButton';
 import { ContentWidthContext, YardInset, YardScroll, type Refreshable } from './YardScroll';
 import { YardText } from './YardText';
@@ -44,6 +46,7 @@ export function YardScreen({
 }: Props): ReactElement {
   const insets = useSafeAreaInsets();
   const openMenu = useContext(OpenMenuContext);
+  useKeptFocus();
   const leading = back ? (
     <YardIconButton icon="arrow-back" label="Back" onPress={() => goBack(back)} />
   ) : (
@@ -74,12 +77,7 @@ export function YardScreen({
 
   return (
     <ContentWidthContext value={narrow ? LAYOUT.form : LAYOUT.content}>
-      <KeyboardAvoidingView
-        behavior="padding"
-        // The home bar's inset is under the keyboard once that is open.
-        keyboardVerticalOffset={-insets.bottom}
-        style={{ flex: 1, backgroundColor: COLORS.canvas }}
-      >
+      <AboveKeyboard>
         <View
           role="main"
           className="flex-1"
@@ -118,7 +116,7 @@ export function YardScreen({
             </View>
           ) : null}
         </View>
-      </KeyboardAvoidingView>
+      </AboveKeyboard>
     </ContentWidthContext>
   );
 }

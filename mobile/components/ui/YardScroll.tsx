@@ -42,6 +42,7 @@ export function YardScroll({
     <ScrollView
       // A keyboard can scroll only what it can focus.
       tabIndex={Platform.OS === 'web' ? 0 : undefined}
+      style={{ outlineOffset: -2 }}
       keyboardShouldPersistTaps="handled"
       refreshControl={refreshControlFor(refresh)}
       contentContainerStyle={{ paddingTop: 4, paddingBottom: 32 }}

@@ -1,8 +1,9 @@
 import { createContext, useEffect, useState, type ReactElement, type ReactNode } from 'react';
-import { Animated, KeyboardAvoidingView, Modal, Platform, ScrollView, View } from 'react-native';
+import { Animated, Modal, Platform, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { LAYOUT } from '@/constants/theme';
 import { useIsDesktop } from '@/hooks/use-is-desktop';
+import { AboveKeyboard } from './AboveKeyboard';
 import { YardButton, YardIconButton } from './YardButton';
 import { YardText } from './YardText';
 
@@ -49,7 +50,7 @@ function OpenSheet({ title, onClose, children }: Omit<SheetProps, 'open'>): Reac
       aria-label={title}
       onRequestClose={dismiss}
     >
-      <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
+      <AboveKeyboard>
         <View
           className={`flex-1 items-center bg-canvas/80 ${isDesktop ? 'justify-center pb-6' : 'justify-end'}`}
           style={{ paddingTop: insets.top + LAYOUT.margin }}
@@ -108,7 +109,7 @@ function OpenSheet({ title, onClose, children }: Omit<SheetProps, 'open'>): Reac
             </View>
           </Animated.View>
         </View>
-      </KeyboardAvoidingView>
+      </AboveKeyboard>
     </Modal>
   );
 }

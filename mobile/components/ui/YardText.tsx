@@ -15,10 +15,8 @@ const VARIANTS = {
   label: ['font-semibold text-[11px] leading-[14px] tracking-[1px] uppercase', 'faint'],
 } as const satisfies Record<string, [string, Color]>;
 
-export type TextVariant = keyof typeof VARIANTS;
-
 interface Props extends TextProps {
-  variant?: TextVariant;
+  variant?: keyof typeof VARIANTS;
   color?: Color;
   /** Digits of equal width, so that amounts line up. */
   tabular?: boolean;
