@@ -1,63 +1,140 @@
-import AxeBuilder from '@axe-core/playwright';
+import { readdirSync } from 'node:fs';
+import { join } from 'node:path';
 import type { Page } from '@playwright/test';
-import { payCash, sentInvoice } from '../api/test/billing/fixtures';
+import axe from 'axe-core';
+import { draftInvoice, payCash, sentInvoice } from '../api/test/billing/fixtures';
 import { addMaintenance } from '../api/test/machines/fixtures';
 import { addListing, rentalIn } from '../api/test/rentals/fixtures';
 import { addWorkOrder } from '../api/test/work-orders/fixtures';
-import { expect, ok, signUp, signUpOwner, test } from './support';
+import { button, expect, ok, signUp, signUpOwner, test } from './support';
 
 const WCAG_AA = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
 
-async function faultsAt(page: Page, paths: string[]) {
+/** The address of each file in mobile/app, with `:id` for a record. */
+const ROUTES = readdirSync(join(__dirname, '../mobile/app'), { recursive: true, encoding: 'utf8' })
+  .filter((file) => file.endsWith('.tsx') && !file.endsWith('_layout.tsx'))
+  .map((file) => `/${file}`.replace(/\/\(\w+\)|\/index\.tsx$|\.tsx$/g, '') || '/')
+  .map((route) => route.replace('[id]', ':id'));
+
+const routeOf = (path: string) => path.split('?')[0].replace(/[\da-f-]{36}/, ':id');
+
+/** An address, then the buttons there that open a sheet. */
+type Visit = [path: string, ...sheets: (string | RegExp)[]];
+
+/** Follows an address inside the running app, which is far quicker than loading it again. */
+async function follow(path: string) {
+  history.pushState(null, '', path);
+  dispatchEvent(new PopStateEvent('popstate'));
+  await new Promise(requestAnimationFrame);
+  await new Promise((settled) => requestIdleCallback(settled, { timeout: 200 }));
+}
+
+async function faultsOf(page: Page, visits: Visit[]) {
   const faults: string[] = [];
-  for (const path of paths) {
-    await page.goto(path);
-    await expect(page.getByRole('heading', { level: 1 })).toBeVisible();
+  await page.evaluate(axe.source);
+  async function check(place: string, within = 'html') {
     await expect(page.getByRole('progressbar', { name: 'Loading' })).toHaveCount(0);
-    // The app has no frames, which is all that the slower default mode is for.
-    const { violations } = await new AxeBuilder({ page })
-      .setLegacyMode()
-      .withTags(WCAG_AA)
-      .analyze();
-    faults.push(...violations.map(({ id, nodes }) => `${path}: ${id} in ${nodes[0].html}`));
+    const found = await page.evaluate(
+      async ([within, runOnly]) => {
+        const { violations } = await window.axe.run(within, {
+          runOnly,
+          resultTypes: ['violations'],
+        });
+        return violations.map(({ id, nodes }) => `${id} in ${nodes[0].html}`);
+      },
+      [within, WCAG_AA],
+    );
+    faults.push(...found.map((fault) => `${place}: ${fault}`));
+  }
+  for (const [path, ...sheets] of visits) {
+    await page.evaluate(follow, path);
+    await expect(page.getByRole('heading', { level: 1 })).toBeVisible();
+    await check(path);
+    for (const name of sheets) {
+      await button(page, name).first().click();
+      await check(`${path}, ${name}`, '[role=dialog]');
+      await page.keyboard.press('Escape');
+      await expect(page.getByRole('dialog')).toHaveCount(0);
+    }
   }
   return faults;
 }
 
-test('the main screens break none of the WCAG AA rules that a tool can check', async ({
+test('no screen or sheet breaks a WCAG AA rule that a tool can check', async ({
   server,
   openApp,
 }) => {
   test.slow();
   const [owner, renter] = await Promise.all([signUpOwner(server), signUp(server)]);
   const machine = await addListing(owner);
-  await addMaintenance(owner, machine, { date: '2025-01-10', nextDueDate: '2025-07-10' });
+  const record = await addMaintenance(owner, machine, {
+    date: '2025-01-10',
+    nextDueDate: '2025-07-10',
+  });
   const rated = await rentalIn('completed', owner, renter, machine);
   await ok(renter.post(`/rentals/${rated.id}/rating`, { stars: 4, comment: 'Fine.' }));
+  const unrated = await rentalIn('completed', owner, renter, machine);
+  const requested = await rentalIn('requested', owner, renter, machine);
   const rental = await rentalIn('approved', owner, renter, machine);
   const order = await addWorkOrder(owner, machine);
-  const invoice = await sentInvoice(owner);
+  const draft = await draftInvoice(owner);
+  const invoice = await sentInvoice(owner, { customerUserId: renter.id });
   await ok(payCash(owner, invoice, 30000));
 
-  const paths = [
-    '/',
-    '/machines',
-    '/machines/new',
-    `/machines/${machine.id}`,
-    `/machines/${machine.id}/maintenance`,
-    `/machines/${machine.id}/rentals`,
-    '/marketplace',
-    `/listings/${machine.id}`,
-    `/rentals/${rental.id}`,
-    `/work-orders/${order.id}`,
-    '/invoices/new',
-    `/invoices/${invoice.id}`,
-    '/payments',
-    '/ratings',
-    owner.yard,
-    '/team',
-    '/settings',
+  const asOwner: Visit[] = [
+    ['/'],
+    ['/machines', 'Import and export'],
+    ['/machines/new', /^Category/],
+    ['/machines/due'],
+    ['/machines/import'],
+    [`/machines/${machine.id}`, 'Archive'],
+    [`/machines/${machine.id}/edit`],
+    [`/machines/${machine.id}/maintenance`],
+    [`/machines/${machine.id}/rentals`, 'Block dates'],
+    [`/machines/${machine.id}/ratings`],
+    [`/maintenance/new?machineId=${machine.id}`, /^Date/],
+    [`/maintenance/${record.id}`],
+    ['/rentals/incoming'],
+    [`/rentals/${rental.id}`, 'Check out'],
+    ['/work-orders'],
+    ['/work-orders/new', /^Machine/],
+    [`/work-orders/${order.id}`],
+    [`/work-orders/${order.id}/edit`],
+    ['/invoices'],
+    ['/invoices/new'],
+    [`/invoices/${invoice.id}`, 'Record cash payment', 'Print or save as PDF'],
+    [`/invoices/${draft.id}/edit`],
+    ['/payments'],
+    [`/statement?customer=${renter.id}`],
+    ['/ratings', 'Reply'],
+    ['/team', /^Invite/],
+    ['/settings', /^Delete/],
+    ['/business-details'],
+    ['/notifications'],
+    ['/waiting'],
+    ['/+not-found'],
   ];
-  expect(await faultsAt(await openApp(owner), paths)).toEqual([]);
-  expect(await faultsAt(await openApp(), ['/sign-in'])).toEqual([]);
+  const asRenter: Visit[] = [
+    ['/setup'],
+    ['/join'],
+    ['/marketplace', 'Max daily rate'],
+    [`/listings/${machine.id}`],
+    [`/listings/${machine.id}/request`],
+    [owner.yard],
+    ['/rentals'],
+    ['/rentals/outgoing'],
+    [`/rentals/${requested.id}/edit`],
+    [`/rentals/${unrated.id}/rate`],
+    [`/invoices/${invoice.id}`, 'Pay by card'],
+  ];
+  const signedOut: Visit[] = [['/sign-in'], ['/sign-up'], ['/phone'], ['/reset-password']];
+
+  const visited = [...asOwner, ...asRenter, ...signedOut].map(([path]) => routeOf(path));
+  expect(new Set(visited)).toEqual(new Set(ROUTES));
+  const faults = await Promise.all([
+    faultsOf(await openApp(owner), asOwner),
+    faultsOf(await openApp(renter), asRenter),
+    faultsOf(await openApp(), signedOut),
+  ]);
+  expect(faults.flat()).toEqual([]);
 });
