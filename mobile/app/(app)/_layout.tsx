@@ -2,6 +2,7 @@ import { router, Stack, usePathname, useUnstableGlobalHref } from 'expo-router';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { Shell } from '@/components/navigation/Shell';
 import { useSession } from '@/hooks/use-session';
+import { lastLink } from '@/lib/last-link';
 import { returnAddress } from '@/store/return-address';
 
 const WITHOUT_MENU = ['/setup', '/join'];
@@ -9,12 +10,14 @@ const WITHOUT_MENU = ['/setup', '/join'];
 // One element for good, so that a change of address does not render every screen again.
 const screens = <Stack screenOptions={{ headerShown: false }} />;
 
-function ToSignIn({ returns }: { returns: boolean }): null {
+function ToSignIn({ isArrival, expired }: { isArrival: boolean; expired: boolean }): null {
   const [href] = useState(useUnstableGlobalHref());
   useEffect(() => {
-    returnAddress.href = returns ? href : null;
+    if (isArrival) returnAddress.href = lastLink.href ?? href;
+    // After signing out on purpose, the next person starts from the Dashboard.
+    else returnAddress.href = expired ? href : null;
     router.replace('/sign-in');
-  }, [href, returns]);
+  }, [href, isArrival, expired]);
   return null;
 }
 
@@ -22,7 +25,6 @@ export default function SignedInLayout(): ReactElement {
   const { status, expired } = useSession();
   const pathname = usePathname();
   const arrivedSignedOut = useRef(status !== 'signedIn').current;
-  // After signing out on purpose, the next person starts from the Dashboard.
-  if (status !== 'signedIn') return <ToSignIn returns={arrivedSignedOut || expired} />;
+  if (status !== 'signedIn') return <ToSignIn isArrival={arrivedSignedOut} expired={expired} />;
   return <Shell hasMenu={!WITHOUT_MENU.includes(pathname)}>{screens}</Shell>;
 }
