@@ -22,7 +22,13 @@ import { SHOWN, useScreenQuery } from './use-screen-query';
 import { useBusiness, useToday } from './use-session';
 import { retryItem, useQueued } from './waiting';
 
-export { createMachine, deleteMachine, setPhotos, updateMachine } from '@/store/queue/edits';
+export {
+  createMachine,
+  deleteMachine,
+  readMeter,
+  setPhotos,
+  updateMachine,
+} from '@/store/queue/edits';
 export type { ShownMachine, Unsent } from '@/store/queue/overlay';
 
 const useFleetCopy = (businessId?: string): FleetCopy | undefined =>

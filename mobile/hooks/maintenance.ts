@@ -12,7 +12,12 @@ import { useQueued } from './waiting';
 export { createMaintenance, deleteMaintenance, updateMaintenance } from '@/store/queue/edits';
 export type { ShownRecord } from '@/store/queue/overlay';
 
-export function useMaintenanceList(machineId: string): PagedList<ShownRecord> {
+interface RecordList extends PagedList<ShownRecord> {
+  /** There is no connection, and the device has never had the server's records. */
+  lacksEarlier: boolean;
+}
+
+export function useMaintenanceList(machineId: string): RecordList {
   const queued = useQueued((item) => item.machineId === machineId);
   const isLocal = queued.some(({ kind }) => kind === 'createMachine');
   const list = usePagedList(
@@ -21,11 +26,13 @@ export function useMaintenanceList(machineId: string): PagedList<ShownRecord> {
     { enabled: !isLocal },
   );
   const items = useMemo(() => recordsWith(list.items, queued), [list.items, queued]);
-  const isAnswered = isLocal || items.length > 0;
+  const lacksEarlier = list.failure?.code === 'offline';
+  const isAnswered = isLocal || lacksEarlier || items.length > 0;
   return {
     ...list,
     ...(isAnswered && SHOWN),
     items,
+    lacksEarlier,
     first: list.first || isAnswered ? { items, nextCursor: null } : undefined,
   };
 }

@@ -161,6 +161,19 @@ test('a doubtful reading is sent only once it is confirmed as it stands', async 
   expect(sentTo(`PATCH ${PATH}`)).toMatchObject([{ body: { hourMeter: 122, confirmMeter: true } }]);
 });
 
+test('the meter can be read from the machine, also when it has not moved', async () => {
+  await openApp(PATH, { api: { ...FLEET, [`PATCH ${PATH}`]: DIGGER } });
+  await press('Read the meter');
+  await press('Save');
+  expect(screen.getByText('Enter what the meter shows.')).toBeOnTheScreen();
+  await type('Hour meter', '1200');
+  await press('Save');
+  await settle(600);
+  expect(sentTo(`PATCH ${PATH}`).map(({ body }) => body)).toEqual([
+    { hourMeter: 1200, readOn: '2027-03-10', base: {} },
+  ]);
+});
+
 test('a repeated serial number is noticed with no word from the server', async () => {
   await openApp('/machines', { api: FLEET });
   await press('Add machine');

@@ -15,7 +15,7 @@ const decoder = new Piscina<Buffer, string | null>({
   filename: join(__dirname, 'decode-worker.js'),
   minThreads: 0,
   maxThreads: 1,
-  idleTimeout: 60_000,
+  idleTimeout: 5000,
 });
 
 /** The one that gives the best headings, since titles and decimal commas mislead a count. */

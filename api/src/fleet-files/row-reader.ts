@@ -40,7 +40,7 @@ type Texts = Map<ImportField, string>;
 
 const about = (row: number, texts: Texts, field: ImportField, message: string): RowNote => {
   const text = texts.get(field);
-  const value = text ? ` ${quoted(text)}` : '';
+  const value = text && !message.includes(quoted(text)) ? ` ${quoted(text)}` : '';
   return { row, message: `${IMPORT_FIELD_LABELS[field]}${value}: ${message}` };
 };
 

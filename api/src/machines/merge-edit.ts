@@ -15,7 +15,7 @@ export function refuseIfEditedMeanwhile<Fields extends object>(
   );
   throw new ApiError(
     'edit_conflict',
-    `Someone else has changed the ${names.join(', ')} meanwhile.`,
+    `Someone else has changed the ${new Intl.ListFormat('en-GB').format(names)} meanwhile.`,
     {
       details: { ...conflict },
     },

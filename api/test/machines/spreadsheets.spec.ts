@@ -153,7 +153,7 @@ describe('reading a file', () => {
     const { problems, saved } = await ok(upload(['Name;Hours;Rate;Listed', ...rows].join('\n')));
     expect(problems.map(({ row, message }) => `${row} ${message.slice(0, 45)}`)).toEqual([
       '4 Name: Enter a name for the machine.',
-      '5 Daily rate "1.250": "1.250" could mean two th',
+      '5 Daily rate: "1.250" could mean two things. Wr',
       '6 Daily rate: A listed machine needs a daily ra',
       '7 Daily rate "€ 10": This business keeps its pr',
       '8 Hour meter "-5": Enter zero or more.',

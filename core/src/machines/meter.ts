@@ -19,7 +19,7 @@ export interface DatedHours {
 export type ReadingSource = 'machine' | 'maintenance' | 'check_out' | 'return';
 
 export const READING_SOURCE_LABELS: Record<ReadingSource, string> = {
-  machine: 'Machine form',
+  machine: 'Entered by hand',
   maintenance: 'Maintenance',
   check_out: 'Check-out',
   return: 'Return',

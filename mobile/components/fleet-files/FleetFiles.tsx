@@ -18,7 +18,7 @@ export function FleetFiles(): ReactElement {
   return (
     <>
       <YardIconButton
-        icon="swap-vertical"
+        icon="folder-open-outline"
         label="Import and export"
         onPress={() => setOpen(true)}
       />

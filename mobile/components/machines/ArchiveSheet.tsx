@@ -1,6 +1,7 @@
 import type { Machine } from '@rigyard/core';
+import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
-import { toast, YardConfirmSheet, YardNotice, YardSheet } from '@/components/ui';
+import { toast, YardButton, YardConfirmSheet, YardNotice, YardSheet } from '@/components/ui';
 import { useArchiveMachine } from '@/hooks/machine-details';
 import { toFailure } from '@/lib/failure';
 
@@ -26,13 +27,19 @@ export function ArchiveSheet({ machine, refusal, onClose }: Props): ReactElement
     }
   }
 
-  if (machine.status === 'rented') {
+  const reason = machine.statusReason;
+  if (reason?.kind === 'rental') {
+    const openRental = (): void => {
+      onClose();
+      router.push(`/rentals/${reason.id}`);
+    };
     return (
       <YardSheet open title="It is out on hire" onClose={onClose}>
         <YardNotice
           tone="blue"
           message="A machine with an active rental cannot be archived or deleted. Mark the rental as returned first."
         />
+        <YardButton label="Open the rental" onPress={openRental} />
       </YardSheet>
     );
   }

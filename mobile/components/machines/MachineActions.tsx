@@ -47,7 +47,7 @@ export function MachineActions({ machine }: { machine: ShownMachine }): ReactEle
           variant="danger"
           icon="trash-outline"
           label="Delete"
-          onPress={() => setIsDeleting(true)}
+          onPress={() => (machine.status === 'rented' ? setArchiving({}) : setIsDeleting(true))}
         />
       </YardGrid>
       <YardConfirmSheet

@@ -65,7 +65,7 @@ function Card({ machine, today, isInGrid }: Props): ReactElement {
       <YardMachinePhoto
         uri={cover && thumbnailOf(cover)}
         category={category}
-        className={cover || isInGrid ? 'h-44' : 'h-28'}
+        className={cover || isInGrid ? 'h-44' : 'h-36'}
       />
       <View className="gap-2.5 px-5 pb-5 pt-4">
         <View className="gap-0.5">
@@ -102,7 +102,7 @@ function Card({ machine, today, isInGrid }: Props): ReactElement {
         {due && (
           <Fact
             icon="alert-circle"
-            text={describeDue(due) + (alsoDue.length > 0 ? `, ${alsoDue.length} more` : '')}
+            text={describeDue(due) + (alsoDue.length > 0 ? ` · ${alsoDue.length} more due` : '')}
             color={dueColor(due)}
           />
         )}

@@ -54,6 +54,7 @@ export function NextDueFields({ form, machine }: Props): ReactElement {
         label={LABELS.nextDueHours}
         decimals={METER_DECIMALS}
         unit="h"
+        hint="What the meter will show by then."
       />
       <YardFilterChips
         label="Usual intervals in hours"

@@ -1,7 +1,7 @@
 import { formatPin, type Pin } from '@rigyard/core';
 import type { ReactElement } from 'react';
 import { Platform, View } from 'react-native';
-import { toast, YardButton, YardCard, YardRow } from '@/components/ui';
+import { toast, YardButton, YardCard, YardText } from '@/components/ui';
 import { openInMaps } from '@/lib/open-maps';
 import { PinMap } from './PinMap';
 
@@ -19,12 +19,10 @@ export function MapCard({ pin, locationText }: Props): ReactElement | null {
     <YardCard flush>
       {pin && <PinMap pin={pin} />}
       <View className="gap-3 px-5 py-4">
-        <YardRow
-          plain
-          icon="location-outline"
-          title={locationText || 'Location'}
-          subtitle={pin && formatPin(pin)}
-        />
+        <View className="gap-0.5">
+          <YardText variant="strong">{locationText || 'Location'}</YardText>
+          {pin && <YardText variant="caption">{formatPin(pin)}</YardText>}
+        </View>
         {hasMapsApp && (
           <YardButton
             small

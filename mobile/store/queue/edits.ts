@@ -106,6 +106,18 @@ export async function updateMachine(
   });
 }
 
+/** A reading is an observation, so it has no base to clash with, and counts even if unchanged. */
+export async function readMeter(
+  machine: Machine,
+  hourMeter: number,
+  confirmMeter?: boolean,
+): Promise<void> {
+  const readOn = todayAt(machine.businessId);
+  if (!confirmMeter) refuseDoubtful(machine, { readOn, hourMeter });
+  const edit = { fields: { hourMeter }, base: {}, readOn, confirmMeter };
+  await submit({ ...subjectOf(machine), kind: 'updateMachine', ...edit });
+}
+
 /** `photos` is the wanted list, in order: those to keep, and the addresses of newly picked files. */
 export const setPhotos = (seen: Machine, photos: readonly string[]): Promise<void> =>
   savePhotos(subjectOf(seen), seen.photos, photos);

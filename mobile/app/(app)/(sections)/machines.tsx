@@ -22,7 +22,7 @@ import {
   type EmptyProps,
 } from '@/components/ui';
 import { LAYOUT } from '@/constants/theme';
-import { useMachines } from '@/hooks/machines';
+import { useKnownFleet, useMachines } from '@/hooks/machines';
 import { useBusiness, useToday } from '@/hooks/use-session';
 
 const CARD_WIDTH = 300;
@@ -78,10 +78,12 @@ function MachinesScreen(): ReactElement {
   const today = useToday();
   const filter = useFilter();
   const machines = useMachines(filter);
+  const fleet = useKnownFleet();
   const isInGrid = useWindowDimensions().width >= 2 * (CARD_WIDTH + LAYOUT.margin);
 
   const canManage = can('machines.manage');
   const isFiltered = Boolean(filter.q ?? filter.status ?? filter.category ?? filter.due);
+  const hasNoFleet = !isFiltered && machines.items.length === 0 && fleet.machines.length === 0;
   const noFleet = canManage ? START_FLEET : NO_FLEET;
   const actions = (
     <>
@@ -117,7 +119,7 @@ function MachinesScreen(): ReactElement {
       <YardList
         list={machines}
         minColumnWidth={CARD_WIDTH}
-        header={<MachineFilters filter={filter} onChange={changeFilter} />}
+        header={!hasNoFleet && <MachineFilters filter={filter} onChange={changeFilter} />}
         renderItem={(machine) => (
           <MachineCard machine={machine} today={today} isInGrid={isInGrid} />
         )}

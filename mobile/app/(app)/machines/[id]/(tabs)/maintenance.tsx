@@ -7,9 +7,21 @@ import { CostCard } from '@/components/maintenance/CostCard';
 import { DueCard } from '@/components/maintenance/DueCard';
 import { RecordCard } from '@/components/maintenance/RecordCard';
 import { UnsentNotice } from '@/components/offline/UnsentNotice';
-import { YardButton, YardColumns, YardList } from '@/components/ui';
+import { YardButton, YardColumns, YardList, YardNotice, type EmptyProps } from '@/components/ui';
 import { useMaintenanceList } from '@/hooks/maintenance';
 import { useBusiness, useToday } from '@/hooks/use-session';
+
+const NO_RECORDS: EmptyProps = {
+  icon: 'build-outline',
+  title: 'No maintenance yet',
+  message: 'Services, repairs and inspections show here, with what they cost and what is due next.',
+};
+
+const NOT_ON_DEVICE = {
+  icon: 'cloud-offline-outline',
+  title: 'Not on this device yet',
+  message: 'Earlier records show once you are connected.',
+} as const;
 
 export default function MaintenanceTab(): ReactElement {
   const machine = useShownMachine();
@@ -33,7 +45,12 @@ export default function MaintenanceTab(): ReactElement {
   const figures = (
     <>
       <CostCard machine={machine} />
-      {records.items.length > 0 && <ServiceHistoryButton machineId={machine.id} />}
+      {records.items.length > 0 &&
+        (records.lacksEarlier ? (
+          <YardNotice message={NOT_ON_DEVICE.message} />
+        ) : (
+          <ServiceHistoryButton machineId={machine.id} />
+        ))}
     </>
   );
   return (
@@ -43,12 +60,7 @@ export default function MaintenanceTab(): ReactElement {
       renderItem={(record) => (
         <RecordCard record={record} currency={machine.currency} canEdit={canEdit} />
       )}
-      empty={{
-        icon: 'build-outline',
-        title: 'No maintenance yet',
-        message:
-          'Services, repairs and inspections show here, with what they cost and what is due next.',
-      }}
+      empty={records.lacksEarlier ? NOT_ON_DEVICE : NO_RECORDS}
     />
   );
 }

@@ -1,0 +1,34 @@
+import { MachineChanges, type Machine } from '@rigyard/core';
+import type { ReactElement } from 'react';
+import { useRequestForm, YardForm, YardSubmit } from '@/components/form';
+import { toast } from '@/components/ui';
+import { readMeter } from '@/hooks/machines';
+import { useMeterQuestion } from '@/hooks/use-meter-question';
+import { MeterField } from './MeterField';
+import { MeterQuestion } from './MeterQuestion';
+
+interface Props {
+  machine: Machine;
+  onDone: () => void;
+}
+
+/** Today's reading, without a visit to the Machine Form. */
+export function ReadingForm({ machine, onDone }: Props): ReactElement {
+  const meter = useMeterQuestion();
+  const form = useRequestForm({
+    model: MachineChanges,
+    check: ({ hourMeter }) =>
+      hourMeter === undefined ? { hourMeter: 'Enter what the meter shows.' } : undefined,
+    async onSubmit({ hourMeter = 0 }) {
+      await meter.send((confirmMeter) => readMeter(machine, hourMeter, confirmMeter));
+      toast('Reading saved');
+      onDone();
+    },
+  });
+  return (
+    <YardForm form={form}>
+      <MeterField machine={machine} />
+      {meter.question ? <MeterQuestion question={meter.question} /> : <YardSubmit label="Save" />}
+    </YardForm>
+  );
+}
