@@ -7,7 +7,8 @@ import type { Settings } from './settings';
 
 const FORWARDING = /^(x-forwarded-|forwarded$|x-real-ip$|via$)/;
 
-const isLoopback = (host: string): boolean => /^(localhost|127(\.\d+){3}|::1|\[::1\])$/i.test(host);
+export const isLoopback = (host: string): boolean =>
+  /^(localhost|127(\.\d+){3}|::1|\[::1\])$/i.test(host);
 
 /** What belongs to this database for good: its signing key, and whether it is a trial. */
 export class Installation {

@@ -2,6 +2,7 @@ import { setTimeout } from 'node:timers/promises';
 import { Injectable, type OnModuleDestroy } from '@nestjs/common';
 import type { Delivery } from '@rigyard/core';
 import { createTransport, type Transporter } from 'nodemailer';
+import { isLoopback } from '../common/installation';
 import { Settings } from '../common/settings';
 import { Database } from '../database/database';
 import { TrialConsole } from './trial-console';
@@ -16,6 +17,12 @@ export interface Mail {
 
 const TIMEOUT_MS = 10_000;
 const STOP_WAIT_MS = 3000;
+
+/** Otherwise a password crosses the network in the clear when STARTTLS is not offered. */
+function needsTls({ username, hostname, searchParams }: URL): boolean {
+  const asked = searchParams.get('requireTLS');
+  return asked ? asked !== 'false' : username !== '' && !isLoopback(hostname);
+}
 
 @Injectable()
 export class Mailer implements OnModuleDestroy {
@@ -34,6 +41,7 @@ export class Mailer implements OnModuleDestroy {
       {
         url: SMTP_URL,
         pool: true,
+        requireTLS: needsTls(new URL(SMTP_URL)),
         connectionTimeout: TIMEOUT_MS,
         greetingTimeout: TIMEOUT_MS,
         socketTimeout: TIMEOUT_MS,

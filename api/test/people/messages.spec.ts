@@ -1,6 +1,7 @@
 import { Events } from '../../src/common/events';
 import { Notice } from '../../src/common/notice';
 import { Database } from '../../src/database/database';
+import { Mailer } from '../../src/messages/mailer';
 import { addMachine, addMaintenance, allPages } from '../machines/fixtures';
 import {
   clientOf,
@@ -185,6 +186,16 @@ describe('a live server with mail and texts', () => {
     await ok(owner.patch(`/machines/${machine.id}`, { hourMeter: 105 }));
     expect(await bodiesAt('2027-03-30T14:00:00Z')).toEqual(both);
   });
+});
+
+it.each([
+  ['smtp://yard:secret@mail.example:587', true],
+  ['smtp://yard:secret@mail.example:587?requireTLS=false', false],
+  ['smtp://yard:secret@localhost', false],
+  ['smtp://mail.example', false],
+])('insists on TLS for %s: %s', (SMTP_URL, requireTLS) => {
+  const { transport } = new Mailer({ SMTP_URL }, undefined, { deliveryBy: () => 'sent' });
+  expect(transport.options).toMatchObject({ requireTLS });
 });
 
 describe('a live server with neither', () => {
