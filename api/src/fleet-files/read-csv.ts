@@ -1,7 +1,5 @@
-import { join } from 'node:path';
 import { LIMITS } from '@rigyard/core';
 import { parse, type ParseResult, type Parser } from 'papaparse';
-import { Piscina } from 'piscina';
 import { findHeadings } from './headings';
 import { HEADINGS_WITHIN_ROWS, isBlankRow, tooManyRows, unreadable, type Table } from './table';
 
@@ -9,14 +7,6 @@ const DELIMITERS = [',', ';', '\t', '|'];
 const CHUNK = 128 * 1024;
 /** As many as a spreadsheet has, blank ones included. */
 const MOST_LINES = 1_048_576;
-
-// The thread ends when idle, and takes the detector's large models with it.
-const decoder = new Piscina<Buffer, string | null>({
-  filename: join(__dirname, 'decode-worker.js'),
-  minThreads: 0,
-  maxThreads: 1,
-  idleTimeout: 5000,
-});
 
 /** The one that gives the best headings, since titles and decimal commas mislead a count. */
 function delimiterOf(text: string): string {
@@ -29,10 +19,7 @@ function delimiterOf(text: string): string {
 }
 
 /** Parses a chunk at a time, letting other requests in between. */
-export async function readCsv(file: Buffer): Promise<Table> {
-  const decoded = await decoder.run(file);
-  if (decoded === null)
-    throw unreadable('This is not a spreadsheet that can be read. Save it as .xlsx or CSV.');
+export async function readCsv(decoded: string): Promise<Table> {
   // Excel does not show its own "sep=;" line, so that line has no row number. Cells are trimmed,
   // which takes care of the \r in \r\n.
   const text = decoded.replace(/\r(?!\n)/g, '\n').replace(/^sep=.\r?\n/, '');

@@ -5,9 +5,9 @@ import type { Arrival } from '../machines/new-machine';
 import { decimalMarkShownBy, NUMBER_FIELDS, quoted, signsOf, textOf } from './cells';
 import { findHeadings, type Headings } from './headings';
 import { readCsv } from './read-csv';
-import { readXlsx } from './read-xlsx';
 import { RowReader, type Line, type ReadRows } from './row-reader';
 import { isBlankRow, tooManyRows, unreadable, type Cell, type Table } from './table';
+import { unpackText, unpackWorkbook } from './unpack';
 
 export interface FleetSheet extends ReadRows {
   columns: ImportColumn[];
@@ -22,7 +22,9 @@ const MOST_COLUMNS_SHOWN = 100;
 const inTurn = pLimit(2);
 
 const readTables = async (file: Buffer): Promise<Table[]> =>
-  file.toString('latin1', 0, 4) === ZIP_SIGNATURE ? readXlsx(file) : [await readCsv(file)];
+  file.toString('latin1', 0, 4) === ZIP_SIGNATURE
+    ? unpackWorkbook(file)
+    : [await readCsv(await unpackText(file))];
 
 /** A file that uses both marks settles nothing. */
 function decimalMarkOf(

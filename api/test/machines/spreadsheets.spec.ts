@@ -52,6 +52,7 @@ describe('reading a file', () => {
     expect(await fleetOf()).toEqual([]);
   });
 
+  let plain;
   const total = (text) => text.replace('93.000;Total', 'Total;');
   it.each([
     ['semicolons and decimal commas', `\uFEFF${total(EUROPEAN)}`],
@@ -100,7 +101,8 @@ describe('reading a file', () => {
   ])('gives the same fleet from %s', async (_, file) => {
     const { machines, problems } = await preview(file);
     expect(problems).toEqual([]);
-    expect(withoutIds(machines)).toEqual(withoutIds((await preview(PLAIN)).machines));
+    plain ??= await preview(PLAIN);
+    expect(withoutIds(machines)).toEqual(withoutIds(plain.machines));
   });
 
   it.each([

@@ -2,10 +2,16 @@ import { formatDay, formatHours, METER_DECIMALS, type Machine } from '@rigyard/c
 import type { ReactElement } from 'react';
 import { YardDecimalField } from '@/components/form';
 
-export function MeterField({ machine }: { machine?: Machine }): ReactElement {
-  const hint = machine?.meterReadOn
-    ? `Last read: ${formatHours(machine.hourMeter)} on ${formatDay(machine.meterReadOn)}.`
-    : undefined;
+interface Props {
+  machine?: Pick<Machine, 'hourMeter' | 'meterReadOn'>;
+  isRequired?: boolean;
+}
+
+export function MeterField({ machine, isRequired }: Props): ReactElement {
+  const last =
+    machine?.meterReadOn &&
+    `Last read: ${formatHours(machine.hourMeter)} on ${formatDay(machine.meterReadOn)}.`;
+  const hint = [!isRequired && 'Optional.', last].filter(Boolean).join(' ');
   return (
     <YardDecimalField
       name="hourMeter"

@@ -27,7 +27,7 @@ export function ReadingForm({ machine, onDone }: Props): ReactElement {
   });
   return (
     <YardForm form={form}>
-      <MeterField machine={machine} />
+      <MeterField isRequired machine={machine} />
       {meter.question ? <MeterQuestion question={meter.question} /> : <YardSubmit label="Save" />}
     </YardForm>
   );

@@ -42,7 +42,7 @@ const newMachine = (item: ItemOf<'createMachine'>): Machine => ({
 });
 
 /** A record as it will be once the item is sent. One that is being deleted stays until it is. */
-export function recordAfter(
+function recordAfter(
   record: MaintenanceRecord | undefined,
   item: QueueItem,
 ): MaintenanceRecord | undefined {

@@ -18,7 +18,7 @@ function photosOf(item: Draft): PhotoRef[] {
   return 'photos' in item ? item.photos : [];
 }
 
-export function dependsOn(later: Draft, earlier: Draft): boolean {
+function dependsOn(later: Draft, earlier: Draft): boolean {
   if (isCreation(earlier)) return isPartOf(later, earlier);
   if (earlier.kind === 'addPhoto') return photosOf(later).includes(earlier.photo);
   if (!('base' in earlier && 'base' in later) || !isSameRecord(later, earlier)) return false;

@@ -8,31 +8,32 @@ import { unreadable, type Table } from './table';
 const MB = 1024 * 1024;
 const MOST_MEMORY = 256 * MB;
 const UNREADABLE_CODE = 65;
-const ARGUMENTS = [
-  '--max-old-space-size=160',
-  join(__dirname, 'xlsx-child.js'),
-  `${MOST_MEMORY}`,
-  `${UNREADABLE_CODE}`,
-];
+const CHILD = ['--max-old-space-size=160', join(__dirname, 'unpack-child.js')];
 
 function refuse(error: ExecFileException): never {
   if (error.syscall) throw error;
   if (error.code === UNREADABLE_CODE) {
-    throw unreadable('This file cannot be read as a workbook. Save it again as .xlsx or CSV.');
+    throw unreadable('This is not a spreadsheet that can be read. Save it as .xlsx or CSV.');
   }
   throw new ApiError(
     'too_large',
-    `This workbook unpacks to more than the limit of ${megabytes(MOST_MEMORY)}. ` +
+    `This file unpacks to more than the limit of ${megabytes(MOST_MEMORY)}. ` +
       `Save only the fleet's sheet, with at most ${groupThousands(LIMITS.importRows)} rows.`,
   );
 }
 
-export async function readXlsx(file: Buffer): Promise<Table[]> {
-  const reading = promisify(execFile)(process.execPath, ARGUMENTS, {
+async function unpack(kind: 'text' | 'workbook', file: Buffer): Promise<string> {
+  const command = [...CHILD, kind, `${MOST_MEMORY}`, `${UNREADABLE_CODE}`];
+  const reading = promisify(execFile)(process.execPath, command, {
     maxBuffer: 32 * MB,
     timeout: 30_000,
   });
   // A reader that has ended breaks the pipe, and its exit code says why.
   reading.child.stdin?.on('error', () => undefined).end(file);
-  return JSON.parse((await reading.catch(refuse)).stdout) as Table[];
+  return (await reading.catch(refuse)).stdout;
 }
+
+export const unpackText = (file: Buffer): Promise<string> => unpack('text', file);
+
+export const unpackWorkbook = async (file: Buffer): Promise<Table[]> =>
+  JSON.parse(await unpack('workbook', file)) as Table[];

@@ -1,0 +1,45 @@
+// Turns an upload on standard input into text, or into a workbook's sheets as JSON. As a process of
+// its own it stalls no request, gives its memory back, and can be ended by a file that unpacks to
+// gigabytes without ending the server.
+const { buffer } = require('node:stream/consumers');
+
+const [kind, mostBytes, unreadableCode] = process.argv.slice(2);
+
+// Unpacked bytes lie outside the heap, where the heap's own limit does not see them.
+setInterval(() => process.memoryUsage.rss() > Number(mostBytes) && process.exit(1), 5).unref();
+
+// What spreadsheets save as, around the world.
+const includeEncodings = [
+  ...['utf-8', 'utf-8-sig', 'utf-16', 'utf-16-le', 'utf-16-be'],
+  ...['cp1250', 'cp1251', 'cp1252', 'cp1253', 'cp1254', 'cp1255', 'cp1256', 'cp1257'],
+  ...['cp874', 'cp932', 'cp949', 'gb18030', 'big5hkscs', 'mac-roman'],
+];
+
+/** @param {Buffer} file What is not text has no encoding, and throws. */
+function toText(file) {
+  const { chardet } = require('jschardet');
+  const { encoding } = chardet.detect(file, { includeEncodings, maxBytes: file.length });
+  return require('iconv-lite').decode(file, String(encoding).replace('-SIG', ''));
+}
+
+function toCell(value) {
+  if (value instanceof Date) return value.toISOString().slice(0, 10);
+  return typeof value === 'number' ? value : String(value ?? '');
+}
+
+/** @param {Buffer} file */
+async function toSheets(file) {
+  const sheets = await require('read-excel-file/node')(file);
+  const filled = (row) => row.slice(0, row.findLastIndex((cell) => cell !== null) + 1);
+  return JSON.stringify(
+    sheets.map(({ sheet, data }) => ({
+      name: sheet,
+      rows: data.map((row) => filled(row).map(toCell)),
+    })),
+  );
+}
+
+buffer(process.stdin)
+  .then((file) => (kind === 'workbook' ? toSheets(file) : toText(file)))
+  .then((output) => process.stdout.write(output))
+  .catch(() => process.exit(Number(unreadableCode)));
