@@ -5,14 +5,10 @@ import { SERVER_URL } from './server-url';
 /** An address that opens for anyone, with or without the phone app. */
 export const appLink = (path: string): string => SERVER_URL + path;
 
-export async function copyText(text: string): Promise<void> {
-  await setStringAsync(text);
-}
-
 /** Browsers copy the link, since few have a share sheet. The caller should then say so. */
 export async function shareLink(url: string, title: string): Promise<'shared' | 'copied'> {
   if (Platform.OS === 'web') {
-    await copyText(url);
+    await setStringAsync(url);
     return 'copied';
   }
   // Android ignores `url`.
