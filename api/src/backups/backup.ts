@@ -2,6 +2,7 @@ import { createWriteStream, existsSync } from 'node:fs';
 import { mkdir, rename, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import { pipeline } from 'node:stream/promises';
+import { createGzip } from 'node:zlib';
 import { countOf, photoName } from '@rigyard/core';
 import type { ClientBase } from 'pg';
 import { create } from 'tar';
@@ -66,7 +67,9 @@ export async function backUp(
     const missing = photos.filter((url) => !existsSync(join(folder, PHOTOS, photoName(url))));
     const unfinished = join(folder, 'backup');
     await pipeline(
-      create({ cwd: folder, gzip: { level: 1 }, portable: true }, [MANIFEST, TABLES, PHOTOS]),
+      create({ cwd: folder, portable: true }, [MANIFEST, TABLES, PHOTOS]),
+      // tar's own gzip would run on the thread that answers requests.
+      createGzip({ level: 1, chunkSize: 2 ** 20 }),
       // It holds the signing key and everyone's records.
       createWriteStream(unfinished, { mode: 0o600, flush: true }),
     );
