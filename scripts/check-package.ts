@@ -11,7 +11,9 @@ import { scratchFolder, startServer } from '../bench/support/server';
 
 function pack(): string {
   const folder = scratchFolder();
-  execFileSync('npm', ['pack', '--silent', '--pack-destination', folder], { stdio: 'ignore' });
+  execFileSync('npm', ['pack', '--loglevel=error', '--pack-destination', folder], {
+    stdio: 'inherit',
+  });
   return join(folder, readdirSync(folder)[0] ?? '');
 }
 
@@ -23,7 +25,9 @@ runCommand(async () => {
     stdio: 'inherit',
   });
   const command = join(home, 'node_modules/.bin/rigyard');
-  assert.match(execFileSync(command, ['--help'], { encoding: 'utf8' }), /backup/);
+  const run = (...args: string[]): string =>
+    execFileSync(command, args, { cwd: home, env: { PATH: process.env.PATH }, encoding: 'utf8' });
+  assert.match(run('--help'), /backup/);
 
   const server = await startServer({ DATA_DIR: join(home, 'data') }, command);
   const page = await (await fetch(`${server.url}/invoices/any`)).text();
@@ -38,6 +42,8 @@ runCommand(async () => {
   const [{ id: machineId }] = (await renter.all('/listings')) as [Machine];
   await owner.post(`/machines/${machineId}/photos`, await photo(64, 48));
   assert.notEqual((await owner.all('/places?q=Oslo')).length, 0);
+  await owner.get('/places/map?latitude=59.9&longitude=10.7');
+  assert.equal((await fetch(`${server.url}/api/docs/swagger-ui-bundle.js`)).status, 200);
 
   const today = new Date().toISOString().slice(0, 10);
   const { id } = await renter.post<Rental>('/rentals', {
@@ -56,6 +62,8 @@ runCommand(async () => {
   await renter.post(`/rentals/${id}/rating`, { stars: 4 });
   assert.equal((await owner.get<Machine>(`/machines/${machineId}`)).ratingAvg, 4);
 
+  assert.match(run('verify'), /Checked 1 invoice\. Nothing is wrong/);
+  assert.match(run('backup'), /^Wrote /);
   assert.equal(await server.stop(), 0);
   console.log('The installed package serves the app and does the main job.');
 });
