@@ -17,11 +17,11 @@ export const INVOICE_COLUMNS = sql`i.id, i.seq, i.business_id AS "businessId",
   i.customer_user_id AS "customerUserId", i.customer_name AS "customerName",
   i.source_type AS "sourceType", i.source_id AS "sourceId", i.state, i.currency, i.subtotal,
   i.tax_rate_pct AS "taxRatePct", i.tax, i.total, i.paid, i.credited, i.pending,
+  i.credited_subtotal AS "creditedSubtotal",
   i.deposit_to_settle AS "depositToSettle", i.due_date AS "dueDate", i.issued_at AS "issuedAt",
   i.issued_on AS "issuedOn"`;
 
-export const CHAIN_COLUMNS = sql`i.credited_subtotal AS "creditedSubtotal", i.seal,
-  i.entry_count AS "entryCount"`;
+export const CHAIN_COLUMNS = sql`i.seal, i.entry_count AS "entryCount"`;
 
 const AS_INSTANT = sql`'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"'`;
 

@@ -9,7 +9,7 @@ type Derived = 'balance' | 'overdue';
 export type InvoiceRow = Omit<InvoiceSummary, Derived> & { seq: number; timeZone: string };
 
 /** Read under its lock, which every change to an invoice, its payments or its history holds. */
-export type LockedInvoice = InvoiceRow & Pick<Invoice, 'creditedSubtotal' | 'seal' | 'entryCount'>;
+export type LockedInvoice = InvoiceRow & Pick<Invoice, 'seal' | 'entryCount'>;
 
 export interface LinkRow extends InvoiceLink {
   /** The account that may open it as its customer. */

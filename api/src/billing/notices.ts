@@ -43,7 +43,7 @@ function wordsFor(invoice: LockedInvoice, first: SealedEntry, refunds: SealedEnt
     case 'credit':
     case 'refund':
       return {
-        title: `Credit note on ${number}`,
+        title: `${first.deposit > 0 ? 'Deposit settled' : 'Credit note'} on ${number}`,
         body: `${businessName} credited ${amount}${refunds.length > 0 ? ` and refunded ${refunded}` : ''}. ${balance}`,
       };
     case 'deposit_kept':

@@ -29,6 +29,9 @@ const figure = (amount: Money, currency: string): Figure =>
 // Drafts and voids count for nothing, so that the columns add up to the list's totals.
 const isBilled = ({ state }: InvoiceSummary): boolean => state !== 'draft' && state !== 'void';
 
+const taxLeftOn = ({ tax, credited, creditedSubtotal }: InvoiceSummary): Money =>
+  tax - (credited - creditedSubtotal);
+
 const LEDGER_COLUMNS: Columns<LedgerEntry> = {
   Date: (entry) => entry.date,
   Kind: (entry) => MOVEMENT_LABELS[entry.kind],
@@ -59,6 +62,8 @@ const INVOICE_COLUMNS: Columns<InvoiceSummary> = {
   Balance: (invoice) => figure(isBilled(invoice) ? invoice.balance : 0, invoice.currency),
   'Deposit to settle': (invoice) => figure(invoice.depositToSettle, invoice.currency),
   Invoiced: (invoice) => figure(isBilled(invoice) ? invoice.total : 0, invoice.currency),
+  'Tax less credits': (invoice) =>
+    figure(isBilled(invoice) ? taxLeftOn(invoice) : 0, invoice.currency),
 };
 
 /** The first page is loaded before anything is sent, so that a bad query gets a proper refusal. */

@@ -9,7 +9,7 @@ export const line = (qty: number, unitPrice: number, description = 'Hire') => ({
 export const deposit = (amount: number) => ({ ...line(1, amount, 'Deposit'), kind: 'deposit' });
 
 /** 715.00 at 10% tax. */
-export const THREE_DAYS = [line(3, 15000), deposit(20000)];
+const THREE_DAYS = [line(3, 15000), deposit(20000)];
 
 export const draftInvoice = (owner: Owner, fields = {}) =>
   ok(owner.post(`${owner.yard}/invoices`, { customerName: 'Acme', lines: THREE_DAYS, ...fields }));

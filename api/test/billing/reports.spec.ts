@@ -148,8 +148,8 @@ describe('a month end in Chicago', () => {
   it('exports invoices whose columns add up to those totals', async () => {
     const rows = await csvRows(owner, `${owner.yard}/invoices.csv`);
     const added = (column) => sumOf(rows.map((row) => Number(row[column].replace('.', ''))));
-    expect(['Invoiced', 'Credited', 'Paid', 'Balance'].map(added)).toEqual([
-      333300, 44000, 273300, 16000,
+    expect(['Invoiced', 'Credited', 'Paid', 'Balance', 'Tax less credits'].map(added)).toEqual([
+      333300, 44000, 273300, 16000, 26300,
     ]);
   });
 

@@ -22,7 +22,7 @@ export type InvoiceState = (typeof INVOICE_STATES)[number];
 
 export type InvoiceSourceType = 'rental' | 'work_order' | 'manual';
 
-export const INVOICE_LINE_KINDS = ['charge', 'hire', 'labour', 'part', 'deposit'] as const;
+const INVOICE_LINE_KINDS = ['charge', 'hire', 'labour', 'part', 'deposit'] as const;
 export type InvoiceLineKind = (typeof INVOICE_LINE_KINDS)[number];
 
 export const DEFAULT_DAYS_TO_PAY = 14;
@@ -68,6 +68,8 @@ export interface InvoiceSummary {
   paid: Money;
   /** Credit notes, with their tax. */
   credited: Money;
+  /** The part of `credited` before tax. */
+  creditedSubtotal: Money;
   /** Reserved by card payments that are not final yet. */
   pending: Money;
   balance: Money;
@@ -90,8 +92,6 @@ export interface Invoice extends InvoiceSummary {
   customerKey: string;
   seller: Seller;
   timeZone: string;
-  /** The part of `credited` before tax. */
-  creditedSubtotal: Money;
   /** Newest first, with pending and failed card attempts. */
   payments: Payment[];
   replaces: InvoiceLink | null;

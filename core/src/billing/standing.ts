@@ -9,16 +9,8 @@ export type Standing = Pick<
   'state' | 'total' | 'paid' | 'credited' | 'creditedSubtotal' | 'depositToSettle'
 >;
 
-export const ENTRY_KINDS = [
-  'sent',
-  'payment',
-  'reversal',
-  'credit',
-  'refund',
-  'deposit_kept',
-  'void',
-] as const;
-export type EntryKind = (typeof ENTRY_KINDS)[number];
+export type EntryKind =
+  'sent' | 'payment' | 'reversal' | 'credit' | 'refund' | 'deposit_kept' | 'void';
 
 /** One step in an invoice's life. Its kind gives the direction, so no figure is negative. */
 export interface Movement {
@@ -53,7 +45,7 @@ export const depositOn = (lines: readonly InvoiceLine[]): Money =>
 const COLLECTS: Partial<Record<EntryKind, 1 | -1>> = { payment: 1, reversal: -1, refund: -1 };
 
 /** What a movement adds to `paid`: its amount in the ledger. */
-export const collectedBy = ({ kind, amount }: Pick<Movement, 'kind' | 'amount'>): Money =>
+const collectedBy = ({ kind, amount }: Pick<Movement, 'kind' | 'amount'>): Money =>
   (COLLECTS[kind] ?? 0) * amount;
 
 /** What a movement adds to what the customer owes. */
