@@ -183,14 +183,12 @@ test('the list, ledger, export, month end and statement agree', async ({ server,
   await ok(payCash(owner, other, 3800));
 
   const page = await openApp(owner, '/invoices?state=overdue');
-  await expect(shown(page, 'totals')).toContainText(
-    '1 invoice · Outstanding$415.00$415.00 overdue',
-  );
+  await expect(shown(page, 'totals')).toContainText('$415.001 invoice listed$415.00 overdue');
   await button(page, 'State: Overdue').click();
   await button(page, 'All states').click();
-  await expect(shown(page, 'totals')).toContainText('2 invoices · Outstanding$465.00');
+  await expect(shown(page, 'totals')).toContainText('Outstanding$465.002 invoices');
   await field(page, 'Search by number or name').fill('bore');
-  await expect(shown(page, 'totals')).toContainText('1 invoice · Outstanding$50.00');
+  await expect(shown(page, 'totals')).toContainText('Outstanding$50.001 invoice');
 
   await page.goto('/payments');
   await expect(shown(page, 'totals')).toContainText('Collected$338.00');
@@ -209,6 +207,9 @@ test('the list, ledger, export, month end and statement agree', async ({ server,
   await button(page, 'Previous month').click();
   await expect(shown(page, 'summary')).toContainText('Invoiced$0.00');
   await button(page, 'Next month').click();
+  await button(page, 'Unpaid invoices').click();
+  await expect(shown(page, 'totals')).toContainText('Outstanding$465.002 invoices');
+  await page.goto('/payments');
   await page.getByRole('tab', { name: 'Statements' }).click();
   await button(page, /^Borealis/).click();
   await expect(text(page, /^Closing balance\$50.00$/)).toBeVisible();

@@ -23,7 +23,7 @@ import { acceptLoss } from '@/lib/seen-seals';
 import { useEachMinute } from './use-each-minute';
 import { usePagedList, type PagedList } from './use-paged-list';
 import { useRecord, type Loaded } from './use-record';
-import { useBusiness, useMe, useUser } from './use-session';
+import { useBusiness, useRoleIn, useUser } from './use-session';
 import { useWrite, type Write } from './use-write';
 
 export { lastSeenIn } from '@/api/checked-invoice';
@@ -41,7 +41,8 @@ export interface Books {
 
 export function useBooks(): Books {
   const { business, can: may } = useBusiness();
-  return { businessId: business?.id ?? null, isPermitted: !business || may('money.manage') };
+  const managed = business && may('money.manage') ? business.id : null;
+  return { businessId: managed, isPermitted: !business || managed !== null };
 }
 
 /** A null business gives the person's own bills. */
@@ -101,11 +102,9 @@ export interface InvoiceRoles {
 
 /** By the invoice's own business, which need not be the one chosen in the drawer. */
 export function useInvoiceRoles(invoice: InvoiceSummary): InvoiceRoles {
-  const me = useMe();
-  const membership = me?.memberships.find(({ businessId }) => businessId === invoice.businessId);
   return {
-    manages: can(membership?.role, 'money.manage'),
-    isCustomer: invoice.customerUserId === me?.user.id,
+    manages: can(useRoleIn(invoice.businessId), 'money.manage'),
+    isCustomer: invoice.customerUserId === useUser()?.id,
   };
 }
 

@@ -47,7 +47,7 @@ export function remarksOn(entry: HistoryEntry, currency: string): string {
     settlesDeposit && `Deposit: ${money(returned)} back, ${money(deposit - returned)} kept`,
     kind === 'credit' && tax > 0 && `Includes ${money(tax)} tax`,
     // A reversal or refund carries its payment's reference, and has none of its own.
-    reference && (kind === 'payment' ? `Reference ${reference}` : `Of payment ${reference}`),
+    reference && `${kind === 'payment' ? 'Reference' : 'Payment reference'} ${reference}`,
   );
 }
 

@@ -20,6 +20,7 @@ import {
   FieldNote,
   YardButton,
   YardCard,
+  YardIcon,
   YardIconButton,
   YardMoneyRow,
   YardPressable,
@@ -102,12 +103,15 @@ const Line = memo(function Line(props: LineProps): ReactElement {
         <YardPressable
           label={`Edit line ${index + 1}: ${description}, ${amount}`}
           onPress={() => setOpenedAtCount(count)}
-          className="gap-0.5 rounded-control border border-line bg-card px-4 py-3"
+          className="flex-row items-center gap-3 rounded-control border border-line bg-card px-4 py-3"
         >
-          <YardText numberOfLines={1}>{`${index + 1}. ${description}`}</YardText>
-          <YardText variant="caption" tabular>
-            {`${describeLine(line, currency)} = ${amount}`}
-          </YardText>
+          <View className="flex-1 gap-0.5">
+            <YardText numberOfLines={1}>{`${index + 1}. ${description}`}</YardText>
+            <YardText variant="caption" tabular>
+              {`${describeLine(line, currency)} = ${amount}`}
+            </YardText>
+          </View>
+          <YardIcon name="chevron-down" size={18} color="muted" />
         </YardPressable>
       );
     }

@@ -15,7 +15,7 @@ interface Props {
 
 /** Its figure is the balance while something is owed, and otherwise the total. */
 export function InvoiceCard({ invoice, side = 'business' }: Props): ReactElement {
-  const { state, currency, balance, total, dueDate, issuedOn } = invoice;
+  const { state, currency, balance, total, dueDate, issuedOn, depositToSettle } = invoice;
   const isOpen = isOpenInvoice(state);
   const when = isOpen
     ? dueDate && `Due ${formatDay(dueDate)}`
@@ -37,6 +37,11 @@ export function InvoiceCard({ invoice, side = 'business' }: Props): ReactElement
             </YardText>
           )}
         </View>
+        {depositToSettle > 0 && (
+          <YardText variant="caption" tabular>
+            {`Deposit ${formatMoney(depositToSettle, currency)}, before tax`}
+          </YardText>
+        )}
       </View>
       <InvoiceChips invoice={invoice} />
     </YardCard>

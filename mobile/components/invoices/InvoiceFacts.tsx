@@ -1,7 +1,9 @@
 import { formatDay, type Invoice } from '@rigyard/core';
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { YardCard, YardSection, YardText } from '@/components/ui';
+import { useBooks } from '@/hooks/invoices';
 
 function Fact({ label, text, more }: { label: string; text: string; more?: string }): ReactElement {
   return (
@@ -20,8 +22,15 @@ function Fact({ label, text, more }: { label: string; text: string; more?: strin
 export function InvoiceFacts({ invoice }: { invoice: Invoice }): ReactElement {
   const { seller, issuedOn, dueDate, note } = invoice;
   const taxNumber = seller.taxNumber && `Tax number ${seller.taxNumber}`;
+  // A statement is of the business chosen in the drawer.
+  const hasStatement = useBooks().businessId === invoice.businessId && !!issuedOn;
+  const openStatement = (): void =>
+    router.push({ pathname: '/statement', params: { customer: invoice.customerKey } });
   return (
-    <YardSection title="Details">
+    <YardSection
+      title="Details"
+      action={hasStatement && { label: 'Statement', onPress: openStatement }}
+    >
       <YardCard className="gap-4">
         <Fact
           label="From"

@@ -16,8 +16,7 @@ import { useInvoices, useInvoiceTotals } from '@/hooks/invoices';
 import { useMoneyFilters, type MoneyFilters } from '@/hooks/use-money-filters';
 import { InvoiceCard } from './InvoiceCard';
 
-const VIEWS: { value: string | undefined; label: string; query: InvoiceListQuery }[] = [
-  { value: undefined, label: 'All states', query: {} },
+const VIEWS: { value: string; label: string; query: InvoiceListQuery }[] = [
   { value: 'unpaid', label: 'Unpaid', query: { unpaid: true } },
   { value: 'overdue', label: 'Overdue', query: { overdue: true } },
   ...INVOICE_STATES.map((state) => ({
@@ -39,7 +38,8 @@ function Totals({ totals }: { totals: InvoiceTotals }): ReactElement {
   const { currency, count, balance, overdue, invoiced, credited, paid, drafted } = totals;
   return (
     <TotalsCard
-      label={`${countOf(count, 'invoice')} · Outstanding`}
+      label="Outstanding"
+      caption={`${countOf(count, 'invoice')} listed`}
       amount={balance}
       currency={currency}
       warning={overdue > 0 ? `${formatMoney(overdue, currency)} overdue` : undefined}
@@ -90,6 +90,7 @@ export function InvoiceList({ businessId }: { businessId: string | null }): Reac
       <FilterRow>
         <ChoiceFilter
           title="State"
+          allLabel="All states"
           options={views}
           value={filters.state}
           onChange={(state) => filters.change({ state })}

@@ -1,7 +1,6 @@
 import { formatMoney, lineAmount, type Invoice } from '@rigyard/core';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { NameAndAmount } from '@/components/ledger/NameAndAmount';
 import { Sums } from '@/components/ledger/Sums';
 import { YardCard, YardDivider, YardLink, YardSection, YardText } from '@/components/ui';
 import { describeLine, invoiceSums } from '@/lib/money-words';
@@ -20,15 +19,15 @@ export function LinesCard({ invoice }: { invoice: Invoice }): ReactElement {
         <InvoiceLinks invoice={invoice} />
         {shown.map((line, index) => (
           <View key={index} className="gap-0.5">
-            <NameAndAmount
-              whole
-              name={line.description}
-              amount={lineAmount(line)}
-              currency={currency}
-            />
-            <YardText variant="caption" tabular>
-              {describeLine(line, currency)}
-            </YardText>
+            <YardText>{line.description}</YardText>
+            <View className="flex-row flex-wrap items-baseline justify-between gap-x-3">
+              <YardText variant="caption" tabular>
+                {describeLine(line, currency)}
+              </YardText>
+              <YardText tabular className="grow text-right">
+                {formatMoney(lineAmount(line), currency)}
+              </YardText>
+            </View>
           </View>
         ))}
         {lines.length === 0 && <YardText color="muted">No lines yet.</YardText>}

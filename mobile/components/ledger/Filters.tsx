@@ -3,14 +3,15 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import {
   YardButton,
+  YardChoiceSheet,
   YardDateInput,
   YardGrid,
   YardIcon,
   YardPressable,
-  YardRow,
   YardSheet,
   YardText,
   type Option,
+  type SheetProps,
 } from '@/components/ui';
 import { LAYOUT } from '@/constants/theme';
 import { useCustomers } from '@/hooks/ledger';
@@ -38,12 +39,11 @@ interface FilterProps {
   title: string;
   /** What is chosen. Without it the filter is off, and shows its title. */
   text: string | undefined;
-  children: (close: () => void) => ReactNode;
+  children: (sheet: SheetProps) => ReactNode;
 }
 
 function Filter({ title, text, children }: FilterProps): ReactElement {
   const [isOpen, setIsOpen] = useState(false);
-  const close = (): void => setIsOpen(false);
   return (
     <>
       <YardPressable
@@ -56,9 +56,7 @@ function Filter({ title, text, children }: FilterProps): ReactElement {
         </YardText>
         <YardIcon name="chevron-down" size={14} color="muted" />
       </YardPressable>
-      <YardSheet open={isOpen} title={title} onClose={close}>
-        {children(close)}
-      </YardSheet>
+      {children({ open: isOpen, title, onClose: () => setIsOpen(false) })}
     </>
   );
 }
@@ -78,8 +76,8 @@ export function PeriodFilter({ value, onChange, bounded }: PeriodProps): ReactEl
   const { from, to } = value;
   return (
     <Filter title="Dates" text={(from ?? to) && describePeriod(value)}>
-      {(close) => (
-        <>
+      {(sheet) => (
+        <YardSheet {...sheet}>
           <YardGrid minWidth={130}>
             {presets.map((preset) => (
               <YardButton
@@ -89,7 +87,7 @@ export function PeriodFilter({ value, onChange, bounded }: PeriodProps): ReactEl
                 label={preset.label}
                 icon={preset.from === from && preset.to === to ? 'checkmark' : undefined}
                 onPress={() => {
-                  close();
+                  sheet.onClose();
                   onChange({ from: preset.from, to: preset.to });
                 }}
               />
@@ -105,8 +103,8 @@ export function PeriodFilter({ value, onChange, bounded }: PeriodProps): ReactEl
             value={to}
             onChange={(day) => onChange({ from: from && from > day ? undefined : from, to: day })}
           />
-          <YardButton label="Done" onPress={close} />
-        </>
+          <YardButton label="Done" onPress={sheet.onClose} />
+        </YardSheet>
       )}
     </Filter>
   );
@@ -114,31 +112,30 @@ export function PeriodFilter({ value, onChange, bounded }: PeriodProps): ReactEl
 
 interface ChoiceProps {
   title: string;
-  /** The one with no value turns the filter off. */
-  options: readonly Option<string | undefined>[];
+  /** The choice that turns the filter off. */
+  allLabel: string;
+  options: readonly Option[];
   value: string | undefined;
   onChange: (value: string | undefined) => void;
 }
 
-export function ChoiceFilter({ title, options, value, onChange }: ChoiceProps): ReactElement {
+export function ChoiceFilter({
+  title,
+  allLabel,
+  options,
+  value,
+  onChange,
+}: ChoiceProps): ReactElement {
   const chosen = options.find((option) => option.value === value);
   return (
-    <Filter title={title} text={chosen?.value && chosen.label}>
-      {(close) => (
-        <View className="gap-1">
-          {options.map((option) => (
-            <YardRow
-              plain
-              key={option.label}
-              title={option.label}
-              right={option === chosen && <YardIcon name="checkmark" />}
-              onPress={() => {
-                close();
-                onChange(option.value);
-              }}
-            />
-          ))}
-        </View>
+    <Filter title={title} text={chosen?.label}>
+      {(sheet) => (
+        <YardChoiceSheet
+          {...sheet}
+          options={[{ value: null, label: allLabel }, ...options]}
+          value={chosen?.value ?? null}
+          onChoose={(next) => onChange(next ?? undefined)}
+        />
       )}
     </Filter>
   );
@@ -172,14 +169,16 @@ interface CustomerProps {
 export function CustomerFilter({ businessId, filters }: CustomerProps): ReactElement {
   return (
     <Filter title="Customer" text={filters.customer && (filters.customerName ?? 'One customer')}>
-      {(close) => (
-        <Customers
-          businessId={businessId}
-          onChoose={(customer) => {
-            close();
-            filters.change({ customer: customer?.key, customerName: customer?.name });
-          }}
-        />
+      {(sheet) => (
+        <YardSheet {...sheet}>
+          <Customers
+            businessId={businessId}
+            onChoose={(customer) => {
+              sheet.onClose();
+              filters.change({ customer: customer?.key, customerName: customer?.name });
+            }}
+          />
+        </YardSheet>
       )}
     </Filter>
   );

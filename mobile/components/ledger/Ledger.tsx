@@ -15,10 +15,7 @@ export const ledgerQueryOf = ({ period, method, customer }: MoneyFilters): Ledge
   customer,
 });
 
-const METHODS = [
-  { value: undefined, label: 'All methods' },
-  ...PAYMENT_METHODS.map((value) => ({ value, label: PAYMENT_METHOD_LABELS[value] })),
-];
+const METHODS = PAYMENT_METHODS.map((value) => ({ value, label: PAYMENT_METHOD_LABELS[value] }));
 
 const NO_PAYMENTS: EmptyProps = {
   icon: 'wallet-outline',
@@ -40,6 +37,7 @@ export function Ledger({ businessId }: { businessId: string | null }): ReactElem
         <PeriodFilter value={filters.period} onChange={filters.change} />
         <ChoiceFilter
           title="Method"
+          allLabel="All methods"
           options={METHODS}
           value={filters.method}
           onChange={(method) => filters.change({ method })}

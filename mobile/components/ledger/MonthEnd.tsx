@@ -139,14 +139,24 @@ export function MonthEnd({ businessId }: { businessId: string }): ReactElement {
       <YardColumns
         main={
           <>
-            <YardQuery query={summary}>{(data) => <Summary summary={data} />}</YardQuery>
+            <YardSection title="Summary">
+              <YardQuery query={summary}>{(data) => <Summary summary={data} />}</YardQuery>
+            </YardSection>
             <BehindTheFigures period={period} />
+          </>
+        }
+        side={
+          <>
+            <YardSection title="Owed by age">
+              <YardQuery query={ageing}>{(data) => <OwedByAge ageing={data} />}</YardQuery>
+            </YardSection>
             <YardSection title="Last 12 months">
-              <YardQuery query={chart}>{(data) => <MonthsChart chart={data} />}</YardQuery>
+              <YardQuery query={chart}>
+                {(data) => <MonthsChart key={month} chart={data} startsOn={month} />}
+              </YardQuery>
             </YardSection>
           </>
         }
-        side={<YardQuery query={ageing}>{(data) => <OwedByAge ageing={data} />}</YardQuery>}
       />
     </YardScroll>
   );

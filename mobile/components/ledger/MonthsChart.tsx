@@ -1,4 +1,4 @@
-import { formatDay, formatMoney, type MoneyChart } from '@rigyard/core';
+import { formatDay, formatMoney, type Day, type MoneyChart } from '@rigyard/core';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { YardCard, YardIconButton, YardMoneyRow, YardText } from '@/components/ui';
@@ -11,9 +11,16 @@ const SERIES = [
   { name: 'collected', label: 'Collected', color: COLORS.ink },
 ] as const;
 
+interface Props {
+  chart: MoneyChart;
+  /** The month that is picked out first, if the chart has it. */
+  startsOn: Day;
+}
+
 /** A month of voids or refunds can be below zero, and then hangs under the line. */
-export function MonthsChart({ chart: { months, currency } }: { chart: MoneyChart }): ReactElement {
-  const [chosen, setChosen] = useState(months.length - 1);
+export function MonthsChart({ chart: { months, currency }, startsOn }: Props): ReactElement {
+  const first = months.findIndex(({ month }) => month === startsOn);
+  const [chosen, setChosen] = useState(first < 0 ? months.length - 1 : first);
   const values = months.flatMap((month) => SERIES.map(({ name }) => month[name]));
   const highest = Math.max(1, ...values);
   const perUnit = HEIGHT / (highest - Math.min(0, ...values));

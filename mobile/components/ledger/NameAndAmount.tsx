@@ -9,22 +9,16 @@ interface Props {
   currency: string;
   /** Greys out an amount that adds to no total. */
   uncounted?: boolean;
-  /** Never cuts the name short. */
-  whole?: boolean;
 }
 
 /** An amount is never cut or broken. Where both cannot fit, it drops under the name. */
-export function NameAndAmount({ name, amount, currency, uncounted, whole }: Props): ReactElement {
+export function NameAndAmount({ name, amount, currency, uncounted }: Props): ReactElement {
   return (
     <View className="flex-row flex-wrap justify-end gap-x-3">
-      <YardText
-        variant={whole ? 'body' : 'strong'}
-        numberOfLines={whole ? undefined : 2}
-        className="shrink grow basis-[130px]"
-      >
+      <YardText variant="strong" numberOfLines={2} className="shrink grow basis-[130px]">
         {name}
       </YardText>
-      <YardText variant={whole ? 'body' : 'strong'} color={uncounted ? 'faint' : 'ink'} tabular>
+      <YardText variant="strong" color={uncounted ? 'faint' : 'ink'} tabular>
         {formatMoney(amount, currency)}
       </YardText>
     </View>

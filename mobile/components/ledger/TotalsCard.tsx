@@ -8,22 +8,33 @@ interface Props {
   label: string;
   amount: Money;
   currency: string;
+  caption?: string;
   warning?: string;
   /** What the figure is made of. */
   parts: SumRow[];
 }
 
-export function TotalsCard({ label, amount, currency, warning, parts }: Props): ReactElement {
+export function TotalsCard({
+  label,
+  amount,
+  currency,
+  caption,
+  warning,
+  parts,
+}: Props): ReactElement {
   return (
     <View testID="totals">
       <YardCard className="flex-row flex-wrap items-end justify-between gap-x-8 gap-y-3">
         <View className="shrink">
           <YardFigure label={label} value={formatMoney(amount, currency)} />
-          {!!warning && (
-            <YardText variant="tag" color="red" tabular>
-              {warning}
-            </YardText>
-          )}
+          <View className="flex-row flex-wrap items-baseline gap-x-3">
+            {!!caption && <YardText variant="caption">{caption}</YardText>}
+            {!!warning && (
+              <YardText variant="tag" color="red" tabular>
+                {warning}
+              </YardText>
+            )}
+          </View>
         </View>
         <View className="shrink flex-row flex-wrap gap-x-6 gap-y-2">
           {parts.map((part) => (

@@ -38,6 +38,7 @@ th, td { padding-top: 4pt; padding-bottom: 4pt; }
 .sums .result:last-child { font-size: 12pt; }
 .block { margin-top: 22px; }
 .day { white-space: nowrap; }
+.sums, .seal { break-before: avoid; }
 .seal { margin-top: 22px; padding-top: 10px; border-top: 1px solid #ccc; font-size: 8pt; color: #555; }
 .code { font-family: Menlo, Consolas, monospace; font-size: 7.5pt; }
 .seal b { color: #000; }

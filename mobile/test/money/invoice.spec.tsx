@@ -127,6 +127,9 @@ test('a history rewritten whole, or an invoice removed, is noticed on the next v
   screen.unmount();
   await openInvoice(books, 'owner', { [`GET ${PATH}`]: refuse('not_found') });
   expect(await screen.findByText(/verified here before, and now it is gone/)).toBeTruthy();
+  await press('It was a restored backup');
+  await press('Accept');
+  expect(screen.queryByText('History does not match')).toBeNull();
 });
 
 test('after a restore the warning says what was seen, can be accepted, and leaves a trace', async () => {
