@@ -80,7 +80,7 @@ const order: WorkOrder = {
   id: ID,
   businessId: BUSINESS.id,
   machineId: ID,
-  machine: { name: 'Mini digger', serial: '', hourMeter: 0 },
+  machine: { name: 'Mini digger', serial: '', hourMeter: 0, meterReadOn: null },
   number: 'WO-00001',
   title: 'Leaking hose',
   description: '',

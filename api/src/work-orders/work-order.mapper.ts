@@ -13,7 +13,12 @@ export const toWorkOrder = (row: WorkOrderRow, role: Role | null, today: Day): W
   id: row.id,
   businessId: row.businessId,
   machineId: row.machineId,
-  machine: { name: row.machineName, serial: row.serial, hourMeter: fromTenths(row.meterTenths) },
+  machine: {
+    name: row.machineName,
+    serial: row.serial,
+    hourMeter: fromTenths(row.meterTenths),
+    meterReadOn: row.meterReadOn,
+  },
   number: row.number,
   title: row.title,
   description: row.description,

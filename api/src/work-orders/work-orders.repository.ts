@@ -1,5 +1,5 @@
 import { Injectable } from '@nestjs/common';
-import type { WorkLine, WorkOrder, WorkOrderQuery } from '@rigyard/core';
+import type { Day, WorkLine, WorkOrder, WorkOrderQuery } from '@rigyard/core';
 import type { PageWindow } from '../common/paging';
 import { Database } from '../database/database';
 import type { Prisma } from '../database/generated/client';
@@ -12,11 +12,13 @@ export interface WorkOrderRow extends Required<
   machineName: string;
   serial: string;
   meterTenths: number;
+  meterReadOn: Day | null;
 }
 
 const COLUMNS = sql`
   w.id, w.seq, w.business_id AS "businessId", w.machine_id AS "machineId", m.name AS "machineName",
-  m.serial, m.meter_tenths AS "meterTenths", w.number, w.title, w.description,
+  m.serial, m.meter_tenths AS "meterTenths", m.meter_read_on AS "meterReadOn",
+  w.number, w.title, w.description,
   w.assignee_user_id AS "assigneeUserId", u.display_name AS "assigneeName", w.due_date AS "dueDate",
   w.state, w.lines, w.archived, w.created_at AS "createdAt", b.currency,
   (SELECT id FROM invoices WHERE source_id = w.id AND state <> 'void') AS "invoiceId",

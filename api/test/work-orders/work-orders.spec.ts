@@ -178,7 +178,12 @@ describe('the team', () => {
     expect(await refusal(act(own, 'generate-invoice', {}, mechanic))).toEqual(NOT_PERMITTED);
     await ok(act(own, 'generate-invoice'));
     const seen = await ok(mechanic.get(path(own)));
-    expect(seen.machine).toEqual({ name: machine.name, serial: 'SN-1', hourMeter: 500 });
+    expect(seen.machine).toEqual({
+      name: machine.name,
+      serial: 'SN-1',
+      hourMeter: 500,
+      meterReadOn: '2027-03-10',
+    });
     expect(JSON.stringify(seen)).not.toMatch(/invoice/i);
   });
 

@@ -41,7 +41,7 @@ export interface WorkOrder {
   id: string;
   businessId: string;
   machineId: string;
-  machine: { name: string; serial: string; hourMeter: number };
+  machine: { name: string; serial: string; hourMeter: number; meterReadOn: Day | null };
   number: string;
   title: string;
   description: string;

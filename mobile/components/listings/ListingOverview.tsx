@@ -10,6 +10,7 @@ import {
   YardColumns,
   YardDivider,
   YardFigure,
+  YardLater,
   YardRow,
   YardSection,
   YardStars,
@@ -35,43 +36,47 @@ export function ListingOverview({ listing }: { listing: ListingDetail }): ReactE
   );
   const ratings = <RatingsSection machineId={listing.id} />;
   return (
-    <>
-      <YardColumns
-        main={
-          <>
-            <PhotoGallery photos={listing.photos} category={listing.category} name={listing.name} />
-            {isDesktop && calendar}
-            {isDesktop && ratings}
-          </>
-        }
-        side={
-          <>
-            <YardCard>
-              <YardFigure label="Daily rate" value={formatMoney(listing.dailyRate, currency)} />
-              <YardDivider />
-              <YardValueRow
-                label="Deposit"
-                value={listing.deposit > 0 ? formatMoney(listing.deposit, currency) : 'None'}
-              />
-              <YardValueRow label="Tax" value={`${listing.taxRatePct}%`} />
-              <YardValueRow
-                label="Machine rating"
-                value={<YardStars average={listing.ratingAvg} count={listing.ratingCount} />}
-              />
-            </YardCard>
-            <YardRow
-              icon="business-outline"
-              title={business.name}
-              subtitle="Owner"
-              right={<YardStars average={business.ratingAvg} count={business.ratingCount} />}
-              onPress={() => router.push(`/businesses/${business.id}`)}
+    <YardColumns
+      main={
+        <>
+          <PhotoGallery photos={listing.photos} category={listing.category} name={listing.name} />
+          {isDesktop && (
+            <YardLater>
+              {calendar}
+              {ratings}
+            </YardLater>
+          )}
+        </>
+      }
+      side={
+        <>
+          <YardCard>
+            <YardFigure label="Daily rate" value={formatMoney(listing.dailyRate, currency)} />
+            <YardDivider />
+            <YardValueRow
+              label="Deposit"
+              value={listing.deposit > 0 ? formatMoney(listing.deposit, currency) : 'None'}
             />
+            <YardValueRow label="Tax" value={`${listing.taxRatePct}%`} />
+            <YardValueRow
+              label="Machine rating"
+              value={<YardStars average={listing.ratingAvg} count={listing.ratingCount} />}
+            />
+          </YardCard>
+          <YardRow
+            icon="business-outline"
+            title={business.name}
+            subtitle="Owner"
+            right={<YardStars average={business.ratingAvg} count={business.ratingCount} />}
+            onPress={() => router.push(`/businesses/${business.id}`)}
+          />
+          <YardLater>
             {!isDesktop && calendar}
             <MapCard pin={listing.pin} locationText={listing.locationText} />
-          </>
-        }
-      />
-      {!isDesktop && ratings}
-    </>
+            {!isDesktop && ratings}
+          </YardLater>
+        </>
+      }
+    />
   );
 }

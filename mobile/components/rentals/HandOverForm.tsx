@@ -15,12 +15,12 @@ import {
   YardSubmit,
   YardToggleField,
 } from '@/components/form';
+import { MeterField } from '@/components/machines/MeterField';
 import { MeterQuestion } from '@/components/machines/MeterQuestion';
 import { YardMoneyRow, YardNotice } from '@/components/ui';
 import { useMachine } from '@/hooks/machines';
 import { useRentalStep } from '@/hooks/rentals';
 import { useMeterQuestion } from '@/hooks/use-meter-question';
-import { MeterField } from './MeterField';
 
 interface Props {
   rental: Rental;
@@ -53,7 +53,7 @@ export function HandOverForm({ rental, step, onDone }: Props): ReactElement {
           message={`The rental starts on ${formatDay(rental.startDate)}. Checking out now books the days until then too.`}
         />
       )}
-      <MeterField lastRead={machine?.hourMeter} />
+      <MeterField machine={machine} />
       <MeterQuestion question={meter.question} />
       {isReturn && extraDays > 0 && (
         <YardToggleField

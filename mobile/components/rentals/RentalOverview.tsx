@@ -6,6 +6,7 @@ import {
   YardCard,
   YardColumns,
   YardDivider,
+  YardLater,
   YardMachinePhoto,
   YardNotice,
   YardRow,
@@ -80,14 +81,14 @@ export function RentalOverview({ rental }: { rental: Rental }): ReactElement {
         </>
       }
       side={
-        <>
+        <YardLater>
           <YardSection title="Timeline">
             <YardCard>
               <YardTimeline steps={timelineOf(rental)} />
             </YardCard>
           </YardSection>
           <RentalOptions rental={rental} />
-        </>
+        </YardLater>
       }
     />
   );

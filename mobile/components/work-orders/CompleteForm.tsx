@@ -14,9 +14,9 @@ import {
   YardSelectField,
   YardSubmit,
 } from '@/components/form';
+import { MeterField } from '@/components/machines/MeterField';
 import { MeterQuestion } from '@/components/machines/MeterQuestion';
 import { optionsOf } from '@/components/machines/options';
-import { MeterField } from '@/components/rentals/MeterField';
 import { YardText } from '@/components/ui';
 import { useMeterQuestion } from '@/hooks/use-meter-question';
 import { useToday } from '@/hooks/use-session';
@@ -46,7 +46,7 @@ export function CompleteForm({
     <YardForm form={form}>
       <YardText color="muted">{`This adds a maintenance record of ${formatMoney(order.subtotal, order.currency)} to ${order.machine.name}.`}</YardText>
       <YardSelectField name="type" label="Type" options={TYPES} />
-      <MeterField lastRead={order.machine.hourMeter} />
+      <MeterField machine={order.machine} />
       <YardDateField name="nextDueDate" label="Next due date" min={today} clearable />
       <YardDecimalField
         name="nextDueHours"
