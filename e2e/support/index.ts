@@ -5,7 +5,7 @@ import { spawnStandIn, type RemoteStandIn } from '../../api/test/support/stand-i
 export * from '../../api/test/support/accounts';
 export { expect };
 
-export const PHONE = { width: 390, height: 844 };
+const PHONE = { width: 390, height: 844 };
 export const DESKTOP = { width: 1280, height: 800 };
 
 /** Opens the app on a device of its own: signed in as `account`, or signed out. */

@@ -33,6 +33,7 @@
       :focus-visible {
         outline: 2px solid #fff;
         outline-offset: 2px;
+        z-index: 1;
       }
       /* A field shows its focus on the box around it. */
       input:focus-visible,

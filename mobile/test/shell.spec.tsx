@@ -1,4 +1,6 @@
+import { fireEvent } from '@testing-library/react-native';
 import { router } from 'expo-router';
+import { DeviceEventEmitter, Platform } from 'react-native';
 import {
   act,
   BUSINESS,
@@ -30,6 +32,23 @@ describe('the shell', () => {
       .getAllByRole('link')
       .map((link) => link.findAllByType('Text').at(-1).props.children);
     expect(titles.join(', ')).toBe(`Dashboard, ${sections}, Notifications, Settings`);
+  });
+
+  test('a screen makes room for the keyboard, and takes all of it back', async () => {
+    await openApp('/notifications');
+    const frame = screen.root.findAll((node) => node.props.behavior === 'padding')[0].children[0];
+    const layout = { x: 0, y: 0, width: 390, height: 844 };
+    fireEvent(frame, 'layout', { nativeEvent: { layout }, persist() {} });
+    async function keyboard(change: 'Show' | 'Hide', screenY: number) {
+      const name = `keyboard${Platform.OS === 'ios' ? 'Will' : 'Did'}${change}`;
+      await act(async () => DeviceEventEmitter.emit(name, { endCoordinates: { screenY } }));
+    }
+
+    await keyboard('Show', 544);
+    expect(frame.children[0]).toHaveStyle({ paddingBottom: 300 });
+    // Android gives the window's height less its system bars.
+    await keyboard('Hide', 772);
+    expect(frame.children[0]).toHaveStyle({ paddingBottom: 0 });
   });
 
   test('a screen that the role lacks asks the server for nothing', async () => {

@@ -5,6 +5,7 @@ import {
   YardFilterChips,
   YardIconButton,
   YardInput,
+  YardReveal,
   YardText,
   type FieldText,
   type InputProps,
@@ -80,12 +81,14 @@ export function YardTextField({
         </YardText>
       )}
       {wasFocused && offered.length > 0 && (
-        <YardFilterChips
-          label="Suggestions"
-          options={offered.slice(0, MOST_SUGGESTIONS).map((label) => ({ label, value: label }))}
-          value={null}
-          onChange={onChange}
-        />
+        <YardReveal>
+          <YardFilterChips
+            label="Suggestions"
+            options={offered.slice(0, MOST_SUGGESTIONS).map((label) => ({ label, value: label }))}
+            value={null}
+            onChange={onChange}
+          />
+        </YardReveal>
       )}
     </View>
   );

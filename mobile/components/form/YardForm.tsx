@@ -119,9 +119,11 @@ export function YardForm<Request extends FieldValues>({
 }
 
 export function YardSubmit(button: Omit<ButtonProps, 'onPress' | 'busy'>): ReactElement {
-  const { submit, refusal } = useSubmission();
+  const { submit, refusal, shownFields } = useSubmission();
   const { isSubmitting, errors } = useFormState();
-  const message = refusal ?? (Object.keys(errors).length > 0 && 'Check the marked fields.');
+  // A marked field may be out of sight, unless it is the only one.
+  const hasMarks = shownFields.size > 1 && Object.keys(errors).length > 0;
+  const message = refusal ?? (hasMarks && 'Check the marked fields.');
   return (
     <View className="gap-3">
       {message && <YardNotice tone="red" message={message} />}

@@ -1,3 +1,4 @@
+import { ROLE_LABELS } from '@rigyard/core';
 import { useState, type ReactElement } from 'react';
 import { YardChoiceSheet, YardIcon, YardPressable, YardText } from '@/components/ui';
 import { chooseBusiness, useBusiness, useMe } from '@/hooks/use-session';
@@ -27,7 +28,11 @@ export function BusinessSwitcher({ onSwitched }: { onSwitched: () => void }): Re
       <YardChoiceSheet
         open={open}
         title="Switch business"
-        options={memberships.map(({ business: { id, name } }) => ({ value: id, label: name }))}
+        options={memberships.map(({ business: { id, name }, role }) => ({
+          value: id,
+          label: name,
+          detail: ROLE_LABELS[role],
+        }))}
         value={business?.id}
         onChoose={(id) => {
           chooseBusiness(id);

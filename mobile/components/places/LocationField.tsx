@@ -11,7 +11,7 @@ import {
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useField } from '@/components/form';
-import { YardCard, YardIconButton, YardInput, YardRow } from '@/components/ui';
+import { YardCard, YardIconButton, YardInput, YardReveal, YardRow } from '@/components/ui';
 import { useTowns } from '@/hooks/places';
 
 const MOST_USED_SHOWN = 3;
@@ -66,27 +66,29 @@ export function LocationField({ suggestions = [] }: { suggestions?: Location[] }
         onFocus={() => setIsChoosing(true)}
       />
       {used.length + towns.length > 0 && (
-        <YardCard className="gap-1 p-3">
-          {used.map((location) => (
-            <YardRow
-              plain
-              key={JSON.stringify(location)}
-              icon="time-outline"
-              title={location.locationText}
-              onPress={() => choose(location)}
-            />
-          ))}
-          {towns.map((town) => (
-            <YardRow
-              plain
-              key={JSON.stringify(town)}
-              icon="location-outline"
-              title={town.label}
-              subtitle={town.near && `Near ${town.near}`}
-              onPress={() => choose({ locationText: withTown(text, town), pin: town.pin })}
-            />
-          ))}
-        </YardCard>
+        <YardReveal>
+          <YardCard className="gap-1 p-3">
+            {used.map((location) => (
+              <YardRow
+                plain
+                key={JSON.stringify(location)}
+                icon="time-outline"
+                title={location.locationText}
+                onPress={() => choose(location)}
+              />
+            ))}
+            {towns.map((town) => (
+              <YardRow
+                plain
+                key={JSON.stringify(town)}
+                icon="location-outline"
+                title={town.label}
+                subtitle={town.near && `Near ${town.near}`}
+                onPress={() => choose({ locationText: withTown(text, town), pin: town.pin })}
+              />
+            ))}
+          </YardCard>
+        </YardReveal>
       )}
       {pin && (
         <YardRow

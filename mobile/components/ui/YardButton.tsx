@@ -51,7 +51,7 @@ export function YardButton({
       ) : (
         icon && <YardIcon name={icon} color={color} size={small ? 17 : 20} />
       )}
-      <YardText variant={small ? 'tag' : 'strong'} color={color} className="shrink text-center">
+      <YardText variant={small ? 'tag' : 'button'} color={color} className="shrink text-center">
         {label}
       </YardText>
     </YardPressable>

@@ -42,6 +42,7 @@ interface RowProps {
   onPress?: () => void;
   /** No card of its own, for use inside one. */
   plain?: boolean;
+  selected?: boolean;
 }
 
 export function YardRow({
@@ -52,6 +53,7 @@ export function YardRow({
   right,
   onPress,
   plain,
+  selected,
 }: RowProps): ReactElement {
   const content = (
     <>
@@ -70,10 +72,12 @@ export function YardRow({
       {right ?? (onPress && <YardIcon name="chevron-forward" size={18} color="faint" />)}
     </>
   );
-  const surface = plain ? 'min-h-[48px] py-1' : 'rounded-card border border-line bg-card px-5 py-4';
+  const surface = plain
+    ? '-mx-2 min-h-[48px] rounded-xl px-2 py-1'
+    : 'rounded-card border border-line bg-card px-5 py-4';
   const classes = `flex-row items-center gap-3 ${surface}`;
   return onPress ? (
-    <YardPressable onPress={onPress} className={classes}>
+    <YardPressable onPress={onPress} selected={selected} className={classes}>
       {content}
     </YardPressable>
   ) : (

@@ -54,6 +54,7 @@ function ChoiceRows<Value>({ options, value, onChoose }: Choices<Value>): ReactE
             key={String(option.value)}
             title={option.label}
             subtitle={option.detail}
+            selected={value === undefined ? undefined : option.value === value}
             right={value !== undefined && option.value === value && <YardIcon name="checkmark" />}
             onPress={() => onChoose(option.value)}
           />

@@ -61,6 +61,7 @@ export function YardFigure({
     <View className="gap-1">
       <YardText variant="label">{label}</YardText>
       <YardText
+        fits
         variant={length <= 11 ? 'figure' : length <= 17 ? 'headline' : 'heading'}
         color={color}
       >
@@ -85,7 +86,7 @@ export function YardTile({
       label={[`${label}: ${value}`, caption].filter(Boolean).join(', ')}
       className="grow gap-1 p-4"
     >
-      <YardText variant={length <= 7 ? 'headline' : length <= 10 ? 'heading' : 'tag'}>
+      <YardText fits variant={length <= 7 ? 'headline' : length <= 10 ? 'heading' : 'tag'}>
         {value}
       </YardText>
       <View className="flex-row items-center gap-2">

@@ -74,7 +74,13 @@ function OpenSheet({ title, onClose, children }: Omit<SheetProps, 'open'>): Reac
               style={{ paddingBottom: insets.bottom }}
             >
               <View className="flex-row items-center gap-3 pb-2 pl-6 pr-4 pt-4">
-                <YardText variant="heading" role="heading" aria-level={2} className="flex-1">
+                <YardText
+                  variant="heading"
+                  role="heading"
+                  aria-level={2}
+                  numberOfLines={3}
+                  className="min-w-0 flex-1"
+                >
                   {title}
                 </YardText>
                 <YardIconButton icon="close" label="Close" onPress={dismiss} />

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Text, type TextProps } from 'react-native';
+import { Platform, Text, type TextProps } from 'react-native';
 import { COLORS, type Color } from '@/constants/theme';
 
 const VARIANTS = {
@@ -8,6 +8,7 @@ const VARIANTS = {
   headline: ['font-extrabold text-[26px] leading-[31px] tracking-[-0.8px]', 'ink'],
   heading: ['font-extrabold text-[20px] leading-[26px] tracking-[-0.4px]', 'ink'],
   strong: ['font-semibold text-[16px] leading-[22px]', 'ink'],
+  button: ['font-extrabold text-[16px] leading-[22px]', 'ink'],
   body: ['font-regular text-[15px] leading-[22px]', 'ink'],
   caption: ['font-regular text-[13px] leading-[18px]', 'muted'],
   tag: ['font-semibold text-[13px] leading-[18px]', 'ink'],
@@ -20,12 +21,15 @@ interface Props extends TextProps {
   color?: Color;
   /** Digits of equal width, so that amounts line up. */
   tabular?: boolean;
+  /** Shrinks to one line where a phone's large text would break it. */
+  fits?: boolean;
 }
 
 export function YardText({
   variant = 'body',
   color,
   tabular,
+  fits,
   className = '',
   style,
   ...rest
@@ -33,7 +37,9 @@ export function YardText({
   const [classes, usualColor] = VARIANTS[variant];
   return (
     <Text
-      maxFontSizeMultiplier={1.6}
+      // A title is large already, and any larger would break inside a word.
+      maxFontSizeMultiplier={variant === 'title' ? 1.3 : 1.6}
+      {...(fits && Platform.OS !== 'web' && { numberOfLines: 1, adjustsFontSizeToFit: true })}
       className={`${classes} ${className}`}
       style={[
         { color: COLORS[color ?? usualColor] },

@@ -7,6 +7,7 @@ export * from './YardChoiceSheet';
 export * from './YardChoices';
 export * from './YardConfirmSheet';
 export * from './YardFigures';
+export * from './YardFilterChips';
 export * from './YardIcon';
 export * from './YardInput';
 export * from './YardLayout';
