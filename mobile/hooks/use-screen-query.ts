@@ -1,6 +1,6 @@
 import { NavigationContext } from '@react-navigation/native';
 import { hashKey, type QueryKey } from '@tanstack/react-query';
-import { startTransition, useCallback, useContext, useEffect, useState } from 'react';
+import { useCallback, useContext, useEffect, useState } from 'react';
 import { OFFLINE, toFailure, type ApiFailure } from '@/lib/failure';
 import { refreshMe, refreshMeNowAndThen } from '@/store/account';
 import { useConnectionStore } from '@/store/connection';
@@ -8,17 +8,18 @@ import { accountKey } from '@/store/query-client';
 import { userIdOf, useSessionStore } from '@/store/session';
 
 /**
- * True outside a navigator too, where the drawer and the banner are. It changes in a transition,
- * since rendering both screens again before the new one is painted would double a tap's time.
+ * True outside a navigator too, where the drawer and the banner are. It changes only once the new
+ * screen is painted, since rendering both screens again before that would double a tap's time.
  */
 function useIsShown(): boolean {
   const navigation = useContext(NavigationContext);
   const [isShown, setIsShown] = useState(() => navigation?.isFocused() ?? true);
   useEffect(() => {
     if (!navigation) return;
-    const follow = (): void => startTransition(() => setIsShown(navigation.isFocused()));
+    const update = (): void => setIsShown(navigation.isFocused());
+    const follow = (): unknown => requestAnimationFrame(() => setTimeout(update));
     const stops = [navigation.addListener('focus', follow), navigation.addListener('blur', follow)];
-    follow();
+    update();
     return () => stops.forEach((stop) => stop());
   }, [navigation]);
   return isShown;

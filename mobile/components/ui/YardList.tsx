@@ -105,8 +105,11 @@ function Rows<Item>({
 
 const UnchangedRows = memo(Rows) as typeof Rows;
 
-/** The rows follow their screen's render in the background, so that they never hold up a tap or a key. */
+/** While the items stay the same, the list follows its screen's render in the background. */
 export function YardList<Item>(props: Props<Item>): ReactElement {
+  const deferred = useDeferredValue(props);
+  // FlashList takes in new items as it renders, so that render must not be one that React can drop.
+  const shown = deferred.list.items === props.list.items ? deferred : props;
   // A phone takes its spinner away again unless it hears at once that the refresh began.
-  return <UnchangedRows {...useDeferredValue(props)} isRefreshing={props.list.isRefreshing} />;
+  return <UnchangedRows {...shown} isRefreshing={props.list.isRefreshing} />;
 }
