@@ -75,7 +75,8 @@ test('a rental is invoiced, mistyped, corrected, paid by card and its deposit re
   });
 
   await test.step('the deposit goes back with its tax', async () => {
-    await yard.reload();
+    await yard.goto('/');
+    await button(yard, /Deposit \$200.00, before tax/).click();
     await button(yard, 'Settle deposit').click();
     await expect(shown(yard, 'effect')).toContainText('Refund · Card$220.00');
     await button(yard, 'Confirm settlement').click();

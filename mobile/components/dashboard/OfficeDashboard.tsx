@@ -2,6 +2,7 @@ import { formatDay, formatMoney, monthEnd, monthStart, type Dashboard } from '@r
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { InvoiceCard } from '@/components/invoices/InvoiceCard';
 import { LedgerRow } from '@/components/ledger/LedgerRow';
 import { RatingsTile } from '@/components/ratings/RatingsTile';
 import { RentalCard } from '@/components/rentals/RentalCard';
@@ -15,6 +16,7 @@ import {
   YardText,
 } from '@/components/ui';
 import { useDashboard } from '@/hooks/dashboard';
+import { useInvoices } from '@/hooks/invoices';
 import { useRentals } from '@/hooks/rentals';
 import { openSection } from '@/lib/navigation';
 import { Bills, RentalsToRate } from './RenterLists';
@@ -67,6 +69,7 @@ function Transactions({ recentTransactions }: Dashboard): ReactElement {
 export function OfficeDashboard({ businessId }: { businessId: string }): ReactElement {
   const dashboard = useDashboard(businessId);
   const unbilled = useRentals('owner', { ...SHORT_LIST, view: 'unsent' });
+  const deposits = useInvoices(businessId, { ...SHORT_LIST, depositToSettle: true });
   return (
     <YardQuery query={dashboard}>
       {(figures) => (
@@ -90,6 +93,12 @@ export function OfficeDashboard({ businessId }: { businessId: string }): ReactEl
                 list={unbilled}
                 all="/rentals/incoming?view=unsent"
                 renderItem={(rental) => <RentalCard rental={rental} />}
+              />
+              <ShortList
+                title="Deposits to settle"
+                list={deposits}
+                all="/invoices?side=business&state=deposit"
+                renderItem={(invoice) => <InvoiceCard invoice={invoice} />}
               />
               <Bills />
               <RentalsToRate />
