@@ -16,7 +16,9 @@ import type { Outcome, Task } from './tasks';
 async function connectToExisting(settings: Settings): Promise<Connection> {
   const { DATABASE_URL, DATA_DIR } = settings;
   if (!DATABASE_URL && !existsSync(databaseFolder(DATA_DIR))) {
-    throw new OperatorError(`There is no Rigyard database in ${DATA_DIR}. Check DATA_DIR.`);
+    throw new OperatorError(
+      `There is no Rigyard database in ${DATA_DIR}. Check DATA_DIR, and that this user may read it.`,
+    );
   }
   const connection = await connect(settings);
   if (DATABASE_URL && (await withClient(connection, appliedMigrations)).length === 0) {
