@@ -40,14 +40,16 @@ export class MachinesRepository {
     actorUserId: string,
     how: 'created' | 'imported',
   ): Promise<void> {
-    const rows = machines.map((machine) => ({
-      ...toFormColumns(machine),
-      id: machine.id,
-      business_id: machine.businessId,
-      status: machine.status,
-      meter_tenths: toTenths(machine.hourMeter),
-      meter_read_on: machine.meterReadOn,
-    }));
+    // Not a spread, which is several times slower, while an import holds the connection.
+    const rows = machines.map((machine) =>
+      Object.assign(toFormColumns(machine), {
+        id: machine.id,
+        business_id: machine.businessId,
+        status: machine.status,
+        meter_tenths: toTenths(machine.hourMeter),
+        meter_read_on: machine.meterReadOn,
+      }),
+    );
     const columns = sql`${FORM_COLUMNS}, id, business_id, status, meter_tenths, meter_read_on`;
     await this.db.rows(sql`
       WITH added AS (
