@@ -27,9 +27,29 @@ function toCell(value) {
   return typeof value === 'number' ? value : String(value ?? '');
 }
 
+/**
+ * The reader takes a failed formula (#REF!, #N/A) for an empty cell, which would make a price zero.
+ * Marked as text, it is reported as it is in a CSV file.
+ * @param {Buffer} file
+ */
+function withErrorsAsText(file) {
+  const { unzipSync, zipSync } = require('fflate');
+  // Each part is held several times over.
+  let room = Number(mostBytes) / 4;
+  const parts = unzipSync(file, {
+    filter: ({ name, originalSize }) =>
+      /\.(xml|rels)$/i.test(name) && ((room -= originalSize) >= 0 || process.exit(1)),
+  });
+  for (const [name, bytes] of Object.entries(parts)) {
+    const xml = Buffer.from(bytes).toString('latin1');
+    parts[name] = Buffer.from(xml.replace(/(<(?:\w+:)?c\s[^<>]*\bt=)"e"/g, '$1"str"'), 'latin1');
+  }
+  return Buffer.from(zipSync(parts, { level: 0 }));
+}
+
 /** @param {Buffer} file */
 async function toSheets(file) {
-  const sheets = await require('read-excel-file/node')(file);
+  const sheets = await require('read-excel-file/node')(withErrorsAsText(file));
   const filled = (row) => row.slice(0, row.findLastIndex((cell) => cell !== null) + 1);
   return JSON.stringify(
     sheets.map(({ sheet, data }) => ({

@@ -17,7 +17,7 @@ function refuse(error: ExecFileException): never {
   }
   throw new ApiError(
     'too_large',
-    `This file unpacks to more than the limit of ${megabytes(MOST_MEMORY)}. ` +
+    `This file unpacks to more than can be read in ${megabytes(MOST_MEMORY)}. ` +
       `Save only the fleet's sheet, with at most ${groupThousands(LIMITS.importRows)} rows.`,
   );
 }

@@ -140,6 +140,18 @@ describe('reading a file', () => {
     ]);
   });
 
+  it("takes a workbook's failed formula for a problem, not for an empty cell", async () => {
+    const file = workbook({
+      Fleet: [
+        ['Name', 'Deposit'],
+        ['Roller', '#N/A'],
+      ],
+    });
+    expect((await preview(file)).problems).toEqual([
+      { row: 2, message: 'Deposit "#N/A": Enter a number.' },
+    ]);
+  });
+
   it('names each problem by row, and saves nothing', async () => {
     const rows = [
       'Good;;10;',

@@ -4,6 +4,7 @@ const OFFICE = 'http://schemas.openxmlformats.org/officeDocument/2006/relationsh
 
 function cellXml(value, column: number, row: number) {
   const at = `r="${String.fromCharCode(65 + column)}${row}"`;
+  if (/^#[A-Z]/.test(value)) return `<c ${at} t="e"><f>A1</f><v>${value}</v></c>`;
   if (typeof value === 'string') return `<c ${at} t="inlineStr"><is><t>${value}</t></is></c>`;
   return `<c ${at} t="${typeof value === 'boolean' ? 'b' : 'n'}"><v>${Number(value)}</v></c>`;
 }
