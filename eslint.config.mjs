@@ -73,9 +73,19 @@ export default ts.config(
     'A controller calls a service.',
   ),
   mayNotImport(
+    ['api/src/**/*.service.ts'],
+    ['../*/*.repository', '**/*.controller'],
+    "A service reaches another feature through that feature's services.",
+  ),
+  mayNotImport(
     ['api/src/**/*.repository.ts'],
     ['**/*.service', '**/*.controller'],
     'A repository only queries.',
+  ),
+  mayNotImport(
+    ['api/src/{common,database}/**'],
+    ['../**/*.service', '../**/*.repository', '../**/*.module'],
+    'What features share knows nothing of them.',
   ),
   mayNotImport(
     ['mobile/app/**', 'mobile/components/**'],

@@ -3,6 +3,7 @@ generator client {
   output              = "../../src/database/generated"
   moduleFormat        = "cjs"
   importFileExtension = ""
+  compilerBuild       = "small"
 }
 
 datasource db {

@@ -40,8 +40,7 @@ export class AccountService {
     private readonly clock: Clock,
   ) {}
 
-  async me({ userId, sessionId }: Actor): Promise<Me> {
-    await this.sessions.keepAlive(sessionId);
+  async me({ userId }: Actor): Promise<Me> {
     const user = toUser(await this.accounts.byId(userId));
     return { user, memberships: await this.businesses.ofUser(user) };
   }

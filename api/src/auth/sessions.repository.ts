@@ -23,13 +23,6 @@ export class SessionsRepository {
     return (await this.db.prisma.session.count({ where: { id, createdAt: { gt: instant } } })) > 0;
   }
 
-  /** Writes at most once a day. */
-  async markSeen(id: string, now: Date): Promise<void> {
-    await this.db.rows(sql`
-      UPDATE sessions SET seen_at = ${now}
-      WHERE id = ${id} AND seen_at < ${now}::timestamptz - interval '1 day'`);
-  }
-
   async remove(id: string): Promise<void> {
     await this.db.prisma.session.deleteMany({ where: { id } });
   }

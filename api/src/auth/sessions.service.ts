@@ -41,10 +41,6 @@ export class SessionsService {
     return this.sessions.hasStartedSince(sessionId, since);
   }
 
-  keepAlive(sessionId: string): Promise<void> {
-    return this.sessions.markSeen(sessionId, this.clock.now());
-  }
-
   end(sessionId: string): Promise<void> {
     return this.sessions.remove(sessionId);
   }

@@ -10,6 +10,7 @@ import { Counters } from './counters';
 import { Events } from './events';
 import { ErrorFilter } from './http/error.filter';
 import { ModelPipe } from './http/model.pipe';
+import { Uploads } from './http/uploads';
 import { Installation } from './installation';
 import { Jobs } from './jobs';
 import { Printer } from './printer';
@@ -54,6 +55,7 @@ export class PlatformModule {
         Idempotency,
         RequestLimit,
         TokenStrategy,
+        Uploads,
         { provide: APP_GUARD, useClass: AccessGuard },
         { provide: APP_INTERCEPTOR, useClass: WriteInterceptor },
         { provide: APP_PIPE, useClass: ModelPipe },

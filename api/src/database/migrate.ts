@@ -6,7 +6,7 @@ import { OperatorError } from '../common/operator-error';
 export const MIGRATIONS_DIR = join(__dirname, '../../prisma/migrations');
 export const MIGRATIONS_TABLE = 'migrations';
 
-export const migrationNames = (): string[] =>
+const migrationNames = (): string[] =>
   readdirSync(MIGRATIONS_DIR)
     .map((file) => parse(file).name)
     .sort();
@@ -42,5 +42,7 @@ export async function migrate(client: ClientBase, count?: number): Promise<void>
     count,
     advisoryLockMode: 'wait',
     logger: { debug: quiet, info: quiet, warn: quiet, error: quiet },
+  }).catch(({ message }: Error) => {
+    throw new OperatorError(`Cannot set up the database's tables: ${message.split('\n')[0]}`);
   });
 }

@@ -16,5 +16,3 @@ export const containing = (text: string): string => `%${text.replace(/[\\%_]/g, 
 
 /** Prisma's models carry a DATE as midnight UTC. */
 export const dayToDate = (day: Day): Date => new Date(`${day}T00:00:00Z`);
-
-export const dateToDay = (date: Date): Day => date.toISOString().slice(0, 10);

@@ -1,3 +1,4 @@
+import { readFile } from 'node:fs/promises';
 import {
   Controller,
   Get,
@@ -18,7 +19,7 @@ import {
 import type { Request } from 'express';
 import { InBusiness } from '../common/access/access';
 import { Caller, type BusinessActor } from '../common/access/actor';
-import { Upload } from '../common/http/body';
+import { Upload } from '../common/http/uploads';
 import { Committer, Staged, type Commit } from '../common/writes/staged';
 import { ExportService } from './export.service';
 import { ImportService } from './import.service';
@@ -39,13 +40,13 @@ export class FleetFilesController {
   @InBusiness('machines.manage')
   @Upload({ noun: 'an import', maxBytes: LIMITS.importBytes })
   @Staged()
-  import(
+  async import(
     @Caller() actor: BusinessActor,
     @UploadedFile() file: Express.Multer.File,
     @Query() query: ImportQuery,
     @Committer() commit: Commit,
   ): Promise<ImportResult> {
-    return this.imports.import(actor, file.buffer, query, commit);
+    return this.imports.import(actor, await readFile(file.path), query, commit);
   }
 
   @Get('machines.csv')

@@ -1,6 +1,4 @@
-// Turns an upload on standard input into text, or into a workbook's sheets as JSON. As a process of
-// its own it stalls no request, gives its memory back, and can be ended by a file that unpacks to
-// gigabytes without ending the server.
+// Turns an upload on standard input into text, or into a workbook's sheets as JSON. See `runChild`.
 const { buffer } = require('node:stream/consumers');
 
 const [kind, mostBytes, unreadableCode] = process.argv.slice(2);

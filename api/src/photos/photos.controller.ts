@@ -4,7 +4,7 @@ import type { Response } from 'express';
 import { Public } from '../common/access/access';
 import { Caller, type BusinessActor } from '../common/access/actor';
 import { notFound } from '../common/api-error';
-import { Upload } from '../common/http/body';
+import { Upload } from '../common/http/uploads';
 import { Committer, Staged, type Commit } from '../common/writes/staged';
 import { OnMachine } from '../machines/machine.access';
 import { isPhotoName, PhotoFolder } from './photo-folder';
@@ -33,7 +33,7 @@ export class PhotosController {
     @UploadedFile() file: Express.Multer.File,
     @Committer() commit: Commit,
   ): Promise<Machine> {
-    return this.photos.add(actor, id, file.buffer, commit);
+    return this.photos.add(actor, id, file.path, commit);
   }
 
   @Put('machines/:id/photos')

@@ -48,10 +48,10 @@ export class PhotosService implements OnModuleInit {
   async add(
     actor: BusinessActor,
     machineId: string,
-    upload: Buffer,
+    uploadPath: string,
     commit: Commit,
   ): Promise<Machine> {
-    const resized = await resizePhoto(upload);
+    const resized = await resizePhoto(uploadPath);
     const url = newPhotoUrl();
     await this.loose.add([url], this.clock.now());
     await this.folder.write(url, resized);

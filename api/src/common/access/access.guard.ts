@@ -1,10 +1,11 @@
 import { Injectable, type ExecutionContext } from '@nestjs/common';
 import { AuthGuard } from '@nestjs/passport';
-import { isId } from '@rigyard/core';
+import { DAY_MS, isId } from '@rigyard/core';
 import { ApiError, notFound, notPermitted } from '../api-error';
+import { Clock } from '../clock';
 import { ACCESS, isAllowed, type AccessRule } from './access';
 import { AccessRepository } from './access.repository';
-import type { ApiRequest } from './actor';
+import type { Actor, ApiRequest } from './actor';
 import { RequestLimit } from './request-limit';
 import type { TokenClaims } from './token.strategy';
 
@@ -18,6 +19,7 @@ export class AccessGuard extends AuthGuard('jwt') {
   constructor(
     private readonly access: AccessRepository,
     private readonly limit: RequestLimit,
+    private readonly clock: Clock,
   ) {
     super();
   }
@@ -33,14 +35,13 @@ export class AccessGuard extends AuthGuard('jwt') {
     await this.limit.count(sub);
 
     if (rule.kind === 'signedIn') {
-      request.actor = await this.access.actor(sid);
-      if (!request.actor) throw signedOut();
+      request.actor = await this.admit(await this.access.actor(sid));
       return true;
     }
 
     const id = request.params[rule.param];
-    const found = await this.access.actorOn(sid, rule.target.locate(isId(id) ? id : NO_RECORD));
-    if (!found) throw signedOut();
+    const record = rule.target.locate(isId(id) ? id : NO_RECORD);
+    const found = await this.admit(await this.access.actorOn(sid, record));
     request.actor = found;
     if (!found.business) throw notFound(rule.target.noun);
     if (!isAllowed(rule.allowed, found.role, found.isParty)) throw notPermitted();
@@ -52,5 +53,15 @@ export class AccessGuard extends AuthGuard('jwt') {
   override handleRequest<Claims>(error: unknown, claims: Claims | false): Claims {
     if (error || !claims) throw signedOut();
     return claims;
+  }
+
+  /** A sign-in that is in use is never swept as idle. */
+  private async admit<Found extends Actor>(actor: Found | undefined): Promise<Found> {
+    if (!actor) throw signedOut();
+    const now = this.clock.now();
+    if (now.getTime() - Date.parse(actor.seenAt) > DAY_MS) {
+      await this.access.markSeen(actor.sessionId, now);
+    }
+    return actor;
   }
 }

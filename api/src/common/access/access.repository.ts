@@ -6,7 +6,8 @@ import type { Actor, BusinessActor, BusinessContext } from './actor';
 
 type RecordAccess = Omit<BusinessActor, 'business'> & { business: BusinessContext | null };
 
-const ACTOR = sql`s.id AS "sessionId", s.user_id AS "userId", u.display_name AS "displayName"`;
+const ACTOR = sql`s.id AS "sessionId", s.user_id AS "userId", u.display_name AS "displayName",
+  s.seen_at AS "seenAt"`;
 
 @Injectable()
 export class AccessRepository {
@@ -16,6 +17,10 @@ export class AccessRepository {
     return this.db.row(sql`
       SELECT ${ACTOR} FROM sessions s JOIN users u ON u.id = s.user_id
       WHERE s.id = ${idOfSecret(secret)}`);
+  }
+
+  async markSeen(sessionId: string, now: Date): Promise<void> {
+    await this.db.rows(sql`UPDATE sessions SET seen_at = ${now} WHERE id = ${sessionId}`);
   }
 
   /** Session, record, business and role in one query, since every request pays for it. */

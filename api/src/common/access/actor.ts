@@ -1,5 +1,5 @@
 import { createParamDecorator, type ExecutionContext } from '@nestjs/common';
-import type { Role } from '@rigyard/core';
+import type { Instant, Role } from '@rigyard/core';
 import type { Request } from 'express';
 
 /** Whoever is signed in. */
@@ -7,6 +7,8 @@ export interface Actor {
   userId: string;
   sessionId: string;
   displayName: string;
+  /** When the sign-in was last used, to within a day. */
+  seenAt: Instant;
 }
 
 export interface BusinessContext {

@@ -12,7 +12,7 @@ import {
 } from '@nestjs/swagger';
 import { fieldsOf, type Model } from '@rigyard/core';
 import { ACCESS, type AccessRule } from '../access/access';
-import { UPLOAD } from './body';
+import { UPLOAD } from './uploads';
 
 const FILE_BODY = {
   schema: {

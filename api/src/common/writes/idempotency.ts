@@ -1,4 +1,5 @@
 import { createHash } from 'node:crypto';
+import { createReadStream } from 'node:fs';
 import { Injectable } from '@nestjs/common';
 import type { Response } from 'express';
 import { configure } from 'safe-stable-stringify';
@@ -17,6 +18,7 @@ export interface StoredAnswer {
 export interface RequestKey {
   userId: string;
   key: string;
+  fingerprint: string;
 }
 
 interface KeyRow extends StoredAnswer {
@@ -34,25 +36,38 @@ const canonical = configure({ maximumDepth: 8 });
 const keyReused = (): ApiError =>
   new ApiError('key_reused', 'This Idempotency-Key was already used for a different request.');
 
-function fingerprint({ method, path, query, body, file }: ApiRequest): string {
+async function fingerprintOf({ method, path, query, body, file }: ApiRequest): Promise<string> {
   // A quick hash of a password would undo the slow one that guards it.
   const withoutPasswords = (name: string, value: unknown): unknown =>
     /password/i.test(name) ? '' : value;
-  return createHash('sha256')
-    .update(canonical([method, path, query, body], withoutPasswords) ?? '')
-    .update(file?.buffer ?? '')
-    .digest('base64');
+  const hash = createHash('sha256').update(
+    canonical([method, path, query, body], withoutPasswords) ?? '',
+  );
+  if (file) for await (const chunk of createReadStream(file.path)) hash.update(chunk as Buffer);
+  return hash.digest('base64');
 }
 
 export const isWrite = ({ method }: ApiRequest): boolean => method !== 'GET' && method !== 'HEAD';
 
-export function keyOf(request: ApiRequest): RequestKey | undefined {
+function givenKey(request: ApiRequest): Omit<RequestKey, 'fingerprint'> | undefined {
   const key = request.get('Idempotency-Key');
   if (!key || !request.actor || !isWrite(request)) return undefined;
   if (key.length > MAX_KEY_LENGTH) {
     throw invalid({ idempotencyKey: `Use at most ${MAX_KEY_LENGTH} characters.` });
   }
   return { userId: request.actor.userId, key };
+}
+
+// An upload is gone by the time that its refusal is looked up, so its key is remembered.
+const keys = new WeakMap<ApiRequest, RequestKey>();
+
+/** For a request whose body has been read. */
+export async function keyOf(request: ApiRequest): Promise<RequestKey | undefined> {
+  const given = givenKey(request);
+  if (given && !keys.has(request)) {
+    keys.set(request, { ...given, fingerprint: await fingerprintOf(request) });
+  }
+  return keys.get(request);
 }
 
 /**
@@ -65,13 +80,12 @@ export class Idempotency {
   constructor(private readonly db: Database) {}
 
   async store(
-    { userId, key }: RequestKey,
-    request: ApiRequest,
+    { userId, key, fingerprint }: RequestKey,
     { status, answer }: StoredAnswer,
   ): Promise<void> {
     const stored = await this.db.row(sql`
       INSERT INTO idempotency_keys (user_id, key, fingerprint, status, encrypted_answer)
-      VALUES (${userId}, ${idOfSecret(key)}, ${fingerprint(request)}, ${status},
+      VALUES (${userId}, ${idOfSecret(key)}, ${fingerprint}, ${status},
         ${answer && encrypt(answer, key)})
       ON CONFLICT DO NOTHING RETURNING status`);
     if (!stored) throw keyReused();
@@ -89,16 +103,16 @@ export class Idempotency {
     response: Response,
     refusal: ApiError,
   ): Promise<StoredAnswer | undefined> {
-    const given = REFUSALS_OF_A_REPEAT.includes(refusal.status) && keyOf(request);
+    const given = REFUSALS_OF_A_REPEAT.includes(refusal.status) && givenKey(request);
     if (!given) return undefined;
     const first = await this.db.row<KeyRow>(sql`
       SELECT fingerprint, status, answer, encrypted_answer AS encrypted FROM idempotency_keys
       WHERE user_id = ${given.userId} AND key = ${idOfSecret(given.key)}`);
     if (!first) return undefined;
     // The guard refuses before the body is read: a deleted record's upload can only be refused.
-    if (request.is('multipart') && !request.file) return undefined;
+    if (request.is('multipart') && !keys.has(request)) return undefined;
     if (request.body === undefined) await readJson(request, response);
-    if (first.fingerprint !== fingerprint(request)) throw keyReused();
+    if (first.fingerprint !== (await keyOf(request))?.fingerprint) throw keyReused();
     const { status, answer, encrypted } = first;
     return { status, answer: encrypted ? decrypt(encrypted, given.key) : answer };
   }

@@ -10,7 +10,8 @@ import type { Response } from 'express';
 import { from, lastValueFrom, type Observable } from 'rxjs';
 import { Database } from '../../database/database';
 import { invalid } from '../api-error';
-import { readJson, readUpload, UPLOAD, type UploadRule } from '../http/body';
+import { readJson, type SizeLimit } from '../http/body';
+import { UPLOAD, Uploads } from '../http/uploads';
 import { Idempotency, isWrite, keyOf, type RequestKey, type StoredAnswer } from './idempotency';
 import { STAGED, type Commit, type StagedRequest } from './staged';
 
@@ -36,12 +37,13 @@ export class WriteInterceptor implements NestInterceptor {
   constructor(
     private readonly db: Database,
     private readonly idempotency: Idempotency,
+    private readonly uploads: Uploads,
   ) {}
 
   intercept(context: ExecutionContext, next: CallHandler): Observable<unknown> {
-    return isWrite(context.switchToHttp().getRequest())
-      ? from(this.write(context, next))
-      : next.handle();
+    const request = context.switchToHttp().getRequest<StagedRequest>();
+    if (!isWrite(request)) return next.handle();
+    return from(this.write(context, next).finally(() => this.uploads.discard(request)));
   }
 
   private async write(context: ExecutionContext, next: CallHandler): Promise<unknown> {
@@ -49,13 +51,13 @@ export class WriteInterceptor implements NestInterceptor {
     const response = context.switchToHttp().getResponse<Response>();
     await this.readBody(context, request, response);
 
-    const key = keyOf(request);
+    const key = await keyOf(request);
     const handle = (): Promise<unknown> => lastValueFrom(next.handle());
     let committed: { answer: unknown } | undefined;
     const commit: Commit = (work) =>
       this.db.transaction(async () => {
         const answer = await work();
-        if (key) await this.idempotency.store(key, request, toStored(response, answer));
+        if (key) await this.idempotency.store(key, toStored(response, answer));
         committed = { answer };
         return answer;
       });
@@ -82,8 +84,8 @@ export class WriteInterceptor implements NestInterceptor {
     request: StagedRequest,
     response: Response,
   ): Promise<void> {
-    const upload = Reflect.getMetadata(UPLOAD, context.getHandler()) as UploadRule | undefined;
-    if (upload) return readUpload(request, response, upload);
+    const upload = Reflect.getMetadata(UPLOAD, context.getHandler()) as SizeLimit | undefined;
+    if (upload) return this.uploads.receive(request, response, upload);
     await readJson(request, response);
     const [stray] = takesBody(context) ? [] : Object.keys(request.body as object);
     if (stray !== undefined) throw invalid({ [stray]: 'This field is not known.' });

@@ -1,0 +1,69 @@
+import { mkdir, readdir, rm, stat } from 'node:fs/promises';
+import { join } from 'node:path';
+import { promisify } from 'node:util';
+import { Injectable, SetMetadata, type OnModuleInit } from '@nestjs/common';
+import type { Request, Response } from 'express';
+import multer, { MulterError } from 'multer';
+import { invalid, type ApiError } from '../api-error';
+import { Jobs } from '../jobs';
+import { Settings } from '../settings';
+import { tooLarge, type SizeLimit } from './body';
+
+export const UPLOAD = Symbol('upload');
+
+/** The route takes one multipart `file`. `@UploadedFile()` has its `path` until the handler ends. */
+export const Upload = (limit: SizeLimit): MethodDecorator => SetMetadata(UPLOAD, limit);
+
+const MULTIPART_FRAMING_BYTES = 16 * 1024;
+const HOUR_MS = 3_600_000;
+
+const noFile = (): ApiError =>
+  invalid({ file: 'Send one file, in a multipart field named "file".' });
+
+/** Uploads go to disk as they arrive, so that many at once cost no memory. */
+@Injectable()
+export class Uploads implements OnModuleInit {
+  private readonly folder: string;
+
+  constructor(
+    settings: Settings,
+    private readonly jobs: Jobs,
+  ) {
+    this.folder = join(settings.DATA_DIR, 'uploads');
+  }
+
+  async onModuleInit(): Promise<void> {
+    await mkdir(this.folder, { recursive: true, mode: 0o700 });
+    this.jobs.every('sweep-uploads', HOUR_MS, () => this.removeLeftByCrashes());
+  }
+
+  async receive(request: Request, response: Response, limit: SizeLimit): Promise<void> {
+    if (Number(request.headers['content-length']) > limit.maxBytes + MULTIPART_FRAMING_BYTES) {
+      throw tooLarge(limit);
+    }
+    // The parser refuses a file that reaches its limit, and ours is the largest allowed.
+    const limits = { fileSize: limit.maxBytes + 1, files: 1, fields: 0 };
+    const parse = promisify(multer({ dest: this.folder, limits }).single('file'));
+    await parse(request, response).catch((error: NodeJS.ErrnoException) => {
+      if (error.syscall) throw error;
+      throw error instanceof MulterError && error.code === 'LIMIT_FILE_SIZE'
+        ? tooLarge(limit)
+        : noFile();
+    });
+    if (!request.file) throw noFile();
+    if (request.file.size > limit.maxBytes) throw tooLarge(limit);
+  }
+
+  async discard({ file }: Request): Promise<void> {
+    if (file?.path) await rm(file.path, { force: true });
+  }
+
+  private async removeLeftByCrashes(): Promise<void> {
+    for (const name of await readdir(this.folder)) {
+      const path = join(this.folder, name);
+      // An upload that is still under way may end at any moment.
+      const found = await stat(path).catch(() => undefined);
+      if (found && found.mtimeMs < Date.now() - HOUR_MS) await rm(path, { force: true });
+    }
+  }
+}
