@@ -1,5 +1,5 @@
 import { randomBytes } from 'node:crypto';
-import { existsSync, readdirSync, writeFileSync } from 'node:fs';
+import { existsSync, readdirSync, utimesSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { photoName, thumbnailOf } from '@rigyard/core';
 import sharp from 'sharp';
@@ -94,6 +94,17 @@ it('adds one photo when an upload is replayed', async () => {
   const send = () => ok(upload(png).set('Idempotency-Key', 'photo'));
   const [first, second] = await Promise.all([send(), send()]);
   expect([second, await ok(owner.get(`/machines/${machine.id}`))]).toEqual([first, first]);
+});
+
+it('keeps no upload once it is answered, and sweeps up those that a crash left', async () => {
+  const uploads = join(server.dataDir, 'uploads');
+  for (const name of ['crashed', 'arriving']) writeFileSync(join(uploads, name), '');
+  utimesSync(join(uploads, 'crashed'), 0, 0);
+  await addPhoto();
+  await upload(Buffer.from('no photo')).expect(400);
+  server.setClock('2027-04-01T00:00:00Z');
+  await server.runJobs();
+  expect(readdirSync(uploads)).toEqual(['arriving']);
 });
 
 it('reorders and removes, and erases the files that nothing uses', async () => {
