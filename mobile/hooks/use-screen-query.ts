@@ -1,6 +1,7 @@
 import { NavigationContext } from '@react-navigation/native';
 import { hashKey, type QueryKey } from '@tanstack/react-query';
 import { useCallback, useContext, useEffect, useState } from 'react';
+import { afterPaint } from '@/lib/after-paint';
 import { OFFLINE, toFailure, type ApiFailure } from '@/lib/failure';
 import { refreshMe, refreshMeNowAndThen } from '@/store/account';
 import { useConnectionStore } from '@/store/connection';
@@ -17,7 +18,7 @@ function useIsShown(): boolean {
   useEffect(() => {
     if (!navigation) return;
     const update = (): void => setIsShown(navigation.isFocused());
-    const follow = (): unknown => requestAnimationFrame(() => setTimeout(update));
+    const follow = (): void => afterPaint(update);
     const stops = [navigation.addListener('focus', follow), navigation.addListener('blur', follow)];
     update();
     return () => stops.forEach((stop) => stop());

@@ -3,7 +3,14 @@ import type { Href } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { CardAttempts, CardNotice } from '@/components/payments/CardAttempts';
 import { useCardOutcome } from '@/components/payments/use-card-outcome';
-import { toast, YardColumns, YardIconButton, YardNotice, YardScreen } from '@/components/ui';
+import {
+  toast,
+  YardColumns,
+  YardIconButton,
+  YardLater,
+  YardNotice,
+  YardScreen,
+} from '@/components/ui';
 import { useInvoiceRoles, type CheckedInvoice } from '@/hooks/invoices';
 import { useIsDesktop } from '@/hooks/use-is-desktop';
 import type { LoadState } from '@/hooks/use-screen-query';
@@ -70,11 +77,17 @@ export function InvoiceDetail({ record, load, back }: Props): ReactElement {
   const figures = (
     <>
       <LinesCard invoice={invoice} />
-      <InvoiceHistory invoice={invoice} entries={entries} onStart={setTask} />
-      <CardAttempts invoice={invoice} />
+      <YardLater>
+        <InvoiceHistory invoice={invoice} entries={entries} onStart={setTask} />
+        <CardAttempts invoice={invoice} />
+      </YardLater>
     </>
   );
-  const facts = <InvoiceFacts invoice={invoice} />;
+  const facts = (
+    <YardLater>
+      <InvoiceFacts invoice={invoice} />
+    </YardLater>
+  );
 
   return (
     <YardScreen

@@ -5,6 +5,7 @@ import {
   useContext,
   useDeferredValue,
   useRef,
+  useState,
   type ReactElement,
   type ReactNode,
 } from 'react';
@@ -12,6 +13,7 @@ import { ActivityIndicator, useWindowDimensions, View } from 'react-native';
 import { shallow } from 'zustand/shallow';
 import { COLORS, LAYOUT } from '@/constants/theme';
 import type { PagedList } from '@/hooks/use-paged-list';
+import { afterPaint } from '@/lib/after-paint';
 import { orderRows } from './order-rows';
 import { ContentWidthContext, refreshControlFor } from './YardScroll';
 import { YardEmpty, YardFailure, YardLoading, type EmptyProps } from './YardStates';
@@ -58,6 +60,8 @@ function Rows<Item>({
   minColumnWidth = Infinity,
 }: Props<Item> & { isRefreshing: boolean }): ReactElement {
   const frame = useRef<View>(null);
+  // The rows in view are painted before any beyond it are drawn.
+  const [drawDistance, setDrawDistance] = useState(0);
   const { width } = useWindowDimensions();
   const widest = useContext(ContentWidthContext);
   const room = width - (width >= LAYOUT.desktop ? LAYOUT.drawer : 0) - 2 * LAYOUT.margin;
@@ -85,8 +89,9 @@ function Rows<Item>({
             <ActivityIndicator aria-label="Loading more" color={COLORS.muted} />
           ) : null
         }
-        drawDistance={DRAWN_BEYOND_VIEW}
+        drawDistance={drawDistance}
         onCommitLayoutEffect={() => orderRows(frame.current)}
+        onLoad={() => afterPaint(() => setDrawDistance(DRAWN_BEYOND_VIEW))}
         onEndReached={list.loadMore}
         onEndReachedThreshold={1}
         // Otherwise a row added at the top arrives out of sight.

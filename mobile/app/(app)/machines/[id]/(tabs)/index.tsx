@@ -13,7 +13,7 @@ import { StatusCard } from '@/components/machines/StatusCard';
 import { DueCard } from '@/components/maintenance/DueCard';
 import { UnsentNotice } from '@/components/offline/UnsentNotice';
 import { MapCard } from '@/components/places/MapCard';
-import { YardColumns, YardScroll } from '@/components/ui';
+import { YardColumns, YardLater, YardScroll } from '@/components/ui';
 import { useMachine } from '@/hooks/machines';
 import { useIsDesktop } from '@/hooks/use-is-desktop';
 import { useBusiness, useToday } from '@/hooks/use-session';
@@ -31,7 +31,9 @@ export default function InfoTab(): ReactElement {
       <StatusCard machine={machine} />
       <DueCard machineId={machine.id} items={dueOf(machine, today)} />
       {canManage && !machine.isLocal && <NextSteps machine={machine} />}
-      {can('money.manage') && !machine.isLocal && <EarningsCard machine={machine} />}
+      <YardLater>
+        {can('money.manage') && !machine.isLocal && <EarningsCard machine={machine} />}
+      </YardLater>
     </>
   );
   const actions = canManage && <MachineActions machine={machine} />;
@@ -43,12 +45,14 @@ export default function InfoTab(): ReactElement {
           <>
             <MachinePhotos machine={machine} />
             {!isDesktop && standing}
-            <MeterCard machine={machine} />
-            <MachineDetails machine={machine} />
-            <MapCard pin={machine.pin} locationText={machine.locationText} />
-            {!machine.isLocal && <PrintLabelButton machineId={machine.id} />}
-            {!isDesktop && actions}
-            {!machine.isLocal && <MachineHistory machine={machine} />}
+            <YardLater>
+              <MeterCard machine={machine} />
+              <MachineDetails machine={machine} />
+              <MapCard pin={machine.pin} locationText={machine.locationText} />
+              {!machine.isLocal && <PrintLabelButton machineId={machine.id} />}
+              {!isDesktop && actions}
+              {!machine.isLocal && <MachineHistory machine={machine} />}
+            </YardLater>
           </>
         }
         side={
