@@ -1,6 +1,7 @@
 import { existsSync } from 'node:fs';
-import { rename, rm } from 'node:fs/promises';
+import { mkdir, rename, rm } from 'node:fs/promises';
 import { join } from 'node:path';
+import { extract } from 'tar';
 import { syncFiles } from '../../common/sync-files';
 import type { Connection } from '../connection';
 import { connectToEngine, startEngine } from './engine';
@@ -8,13 +9,22 @@ import { lockFolder } from './folder-lock';
 import { SyncedFolder } from './synced-folder';
 import { scheduleUpkeep } from './upkeep';
 
+const EMPTY_DATABASE = join(__dirname, '../../../data/empty-database.tgz');
+
 export const databaseFolder = (dataDir: string): string => join(dataDir, 'database');
 
 /** A half-made folder never opens, so it gets its name only once it is whole and on disk. */
 async function createDatabase(folder: string): Promise<void> {
   const unfinished = `${folder}.new`;
   await rm(unfinished, { recursive: true, force: true });
-  await (await startEngine({ fs: new SyncedFolder(unfinished) })).close();
+  await mkdir(unfinished, { mode: 0o700 });
+  extract({
+    file: EMPTY_DATABASE,
+    cwd: unfinished,
+    strict: true,
+    preserveOwner: false,
+    sync: true,
+  });
   await syncFiles(unfinished);
   await rename(unfinished, folder);
 }
