@@ -20,9 +20,12 @@ export class ImportRepository {
     );
   }
 
+  /** Tells the planner the new sizes, a table at a time so that other requests get in between. */
   analyzeAfterCommit(): void {
-    // One at a time, so that other requests get in between.
-    for (const table of ['machines', 'meter_readings', 'machine_changes'])
-      this.db.analyzeAfterCommit(table);
+    this.db.afterCommit(async () => {
+      await this.db.rows(sql`ANALYZE machines`);
+      await this.db.rows(sql`ANALYZE meter_readings`);
+      await this.db.rows(sql`ANALYZE machine_changes`);
+    });
   }
 }
