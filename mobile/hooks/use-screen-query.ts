@@ -5,22 +5,24 @@ import { afterPaint } from '@/lib/after-paint';
 import { OFFLINE, toFailure, type ApiFailure } from '@/lib/failure';
 import { refreshMe, refreshMeNowAndThen } from '@/store/account';
 import { useConnectionStore } from '@/store/connection';
-import { accountKey } from '@/store/query-client';
+import { accountKey, queryClient } from '@/store/query-client';
 import { userIdOf, useSessionStore } from '@/store/session';
 
 /**
  * True outside a navigator too, where the drawer and the banner are. It changes only once the new
  * screen is painted, since rendering both screens again before that would double a tap's time.
  */
-function useIsShown(): boolean {
+function useIsShown(queryKey: QueryKey): boolean {
   const navigation = useContext(NavigationContext);
-  const [isShown, setIsShown] = useState(() => navigation?.isFocused() ?? true);
+  const [isShown, setIsShown] = useState(
+    // With nothing to show yet, the request must not wait for the paint.
+    () => !navigation || (navigation.isFocused() && !queryClient.getQueryData(queryKey)),
+  );
   useEffect(() => {
     if (!navigation) return;
-    const update = (): void => setIsShown(navigation.isFocused());
-    const follow = (): void => afterPaint(update);
+    const follow = (): void => afterPaint(() => setIsShown(navigation.isFocused()));
     const stops = [navigation.addListener('focus', follow), navigation.addListener('blur', follow)];
-    update();
+    follow();
     return () => stops.forEach((stop) => stop());
   }, [navigation]);
   return isShown;
@@ -35,11 +37,12 @@ interface ScreenQuery {
 /** A covered screen stays mounted. It stops listening, and fetches again when it is shown. */
 export function useScreenQuery(key: QueryKey, enabled = true): ScreenQuery {
   const userId = useSessionStore(userIdOf);
-  const subscribed = useIsShown();
+  const queryKey = accountKey(userId, key);
+  const subscribed = useIsShown(queryKey);
   useEffect(() => {
     if (subscribed) refreshMeNowAndThen();
   }, [subscribed]);
-  return { queryKey: accountKey(userId, key), enabled: enabled && userId !== null, subscribed };
+  return { queryKey, enabled: enabled && userId !== null, subscribed };
 }
 
 /** Whether two keys differ only in their filters, which are an object at the end. */

@@ -1,5 +1,5 @@
 import { Redirect } from 'expo-router';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { CrewDashboard } from '@/components/dashboard/CrewDashboard';
 import { OfficeDashboard } from '@/components/dashboard/OfficeDashboard';
 import { Bills, OwnRentals, RentalsToRate } from '@/components/dashboard/RenterLists';
@@ -8,7 +8,7 @@ import { YardChip, YardScreen } from '@/components/ui';
 import { useRefreshAll } from '@/hooks/dashboard';
 import { useBusiness, useHealth, useSession, useUser } from '@/hooks/use-session';
 
-export default function DashboardScreen(): ReactElement {
+function DashboardScreen(): ReactElement {
   const { business, can } = useBusiness();
   const user = useUser();
   const refresh = useRefreshAll();
@@ -39,3 +39,6 @@ export default function DashboardScreen(): ReactElement {
     </YardScreen>
   );
 }
+
+// The router would render it whole on each return.
+export default memo(DashboardScreen);

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { LeavingSection } from '@/components/account/LeavingSection';
 import { ProfileSection } from '@/components/account/ProfileSection';
 import { BusinessSection } from '@/components/business/BusinessSection';
@@ -6,7 +6,7 @@ import { NotificationToggles } from '@/components/notifications/NotificationTogg
 import { YardColumns, YardScreen } from '@/components/ui';
 import { useUser } from '@/hooks/use-session';
 
-export default function SettingsScreen(): ReactElement | null {
+function SettingsScreen(): ReactElement | null {
   const user = useUser();
   if (!user) return null;
   return (
@@ -28,3 +28,6 @@ export default function SettingsScreen(): ReactElement | null {
     </YardScreen>
   );
 }
+
+// The router would render it whole on each return.
+export default memo(SettingsScreen);
