@@ -1,6 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
 import {
-  isValidElement,
   memo,
   useContext,
   useDeferredValue,
@@ -10,10 +9,10 @@ import {
   type ReactNode,
 } from 'react';
 import { ActivityIndicator, useWindowDimensions, View } from 'react-native';
-import { shallow } from 'zustand/shallow';
 import { COLORS, LAYOUT } from '@/constants/theme';
 import type { PagedList } from '@/hooks/use-paged-list';
 import { afterPaint } from '@/lib/after-paint';
+import { ListCell, ListRow } from './ListRow';
 import { orderRows } from './order-rows';
 import { ContentWidthContext, refreshControlFor } from './YardScroll';
 import { YardEmpty, YardFailure, YardLoading, type EmptyProps } from './YardStates';
@@ -34,21 +33,6 @@ interface Props<Item> {
 }
 
 const idOf = (item: unknown): string => (item as { id: string }).id;
-
-const isSameElement = (a: ReactNode, b: ReactNode): boolean =>
-  isValidElement(a) &&
-  isValidElement(b) &&
-  a.type === b.type &&
-  a.key === b.key &&
-  shallow(a.props, b.props);
-
-/** A screen renders far more often than its rows change, so a row with the same props is skipped. */
-const Row = memo(
-  ({ children }: { children: ReactNode }) => (
-    <View className="list-row grow px-1.5 pb-3">{children}</View>
-  ),
-  (before, now) => isSameElement(before.children, now.children),
-);
 
 function Rows<Item>({
   list,
@@ -81,7 +65,8 @@ function Rows<Item>({
         data={list.items}
         numColumns={columns}
         keyExtractor={keyOf}
-        renderItem={({ item, index }) => <Row>{renderItem(item, index)}</Row>}
+        renderItem={({ item, index }) => <ListRow>{renderItem(item, index)}</ListRow>}
+        CellRendererComponent={ListCell}
         ListHeaderComponent={header ? <View className="gap-3 px-1.5 pb-4">{header}</View> : null}
         ListEmptyComponent={<View className="px-1.5">{whenEmpty}</View>}
         ListFooterComponent={

@@ -1,0 +1,35 @@
+import {
+  isValidElement,
+  memo,
+  useLayoutEffect,
+  useRef,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
+import { View, type ViewProps } from 'react-native';
+import { shallow } from 'zustand/shallow';
+
+/** A size is reported late, and FlashList throws if the list has since lost that row. */
+export function ListCell({ onLayout, ...view }: ViewProps): ReactElement {
+  const listener = useRef(onLayout);
+  useLayoutEffect(() => {
+    listener.current = onLayout;
+    return () => (listener.current = undefined);
+  }, [onLayout]);
+  return <View {...view} onLayout={(event) => listener.current?.(event)} />;
+}
+
+const isSameElement = (a: ReactNode, b: ReactNode): boolean =>
+  isValidElement(a) &&
+  isValidElement(b) &&
+  a.type === b.type &&
+  a.key === b.key &&
+  shallow(a.props, b.props);
+
+/** A screen renders far more often than its rows change, so a row with the same props is skipped. */
+export const ListRow = memo(
+  ({ children }: { children: ReactNode }) => (
+    <View className="list-row grow px-1.5 pb-3">{children}</View>
+  ),
+  (before, now) => isSameElement(before.children, now.children),
+);
