@@ -92,11 +92,6 @@ export class Database {
     while (this.underWay.size > 0) await Promise.allSettled(this.underWay);
   }
 
-  /** After a bulk write, so that the planner does not go by the table's old size. */
-  analyzeAfterCommit(...tables: string[]): void {
-    this.afterCommit(() => this.connection.pool.query(`ANALYZE ${tables.join(', ')}`));
-  }
-
   async close(): Promise<void> {
     await this.settled();
     await this.root.$disconnect();
