@@ -38,11 +38,15 @@ function withErrorsAsText(file) {
     filter: ({ name, originalSize }) =>
       /\.(xml|rels)$/i.test(name) && ((room -= originalSize) >= 0 || process.exit(1)),
   });
-  for (const [name, bytes] of Object.entries(parts)) {
-    const xml = Buffer.from(bytes).toString('latin1');
+  let isChanged = false;
+  for (const [name, part] of Object.entries(parts)) {
+    const bytes = Buffer.from(part.buffer, part.byteOffset, part.length);
+    if (!bytes.includes('t="e"')) continue;
+    const xml = bytes.toString('latin1');
     parts[name] = Buffer.from(xml.replace(/(<(?:\w+:)?c\s[^<>]*\bt=)"e"/g, '$1"str"'), 'latin1');
+    isChanged = true;
   }
-  return Buffer.from(zipSync(parts, { level: 0 }));
+  return isChanged ? Buffer.from(zipSync(parts, { level: 1 })) : file;
 }
 
 /** @param {Buffer} file */

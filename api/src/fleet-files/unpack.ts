@@ -7,7 +7,8 @@ import { unreadable, type Table } from './table';
 
 const MOST_MEMORY = 256 * 1024 * 1024;
 const UNREADABLE_CODE = 65;
-const CHILD = ['--max-old-space-size=160', join(__dirname, 'unpack-child.js')];
+const HEAP = ['--max-old-space-size=160', '--max-semi-space-size=2'];
+const CHILD = [...HEAP, join(__dirname, 'unpack-child.js')];
 
 function refuse(error: ExecFileException | ApiError): never {
   if (error instanceof ApiError) throw error;
