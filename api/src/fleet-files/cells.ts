@@ -78,7 +78,12 @@ export function currencyProblem(
   { currency, signs }: CellContext,
 ): string | undefined {
   const sign = /\p{Sc}/u.exec(text.normalize('NFKC'))?.[0] ?? LETTER_SIGN.exec(text)?.[1];
-  const codes = text.toUpperCase().match(/\p{L}+/gu) ?? [];
+  // An "all in" rate is not in lek, whose code is ALL.
+  const codes =
+    text
+      .toUpperCase()
+      .replace(/\bALL[ -]IN\b/, '')
+      .match(/\p{L}+/gu) ?? [];
   const isForeign =
     (sign && !signs.includes(sign.toLowerCase())) ||
     codes.some((code) => code !== currency && isCurrency(code));

@@ -134,6 +134,10 @@ describe('reading a file', () => {
       '2 Deposit "150 kr": This business keeps its prices in USD',
       '3 Deposit "9 GBP": This business keeps its prices in USD',
     ]);
+    expect(await preview('Name;Rate (all in)\nA;150')).toMatchObject({
+      machines: [{ dailyRate: 15000 }],
+      problems: [],
+    });
     owner = await signUpOwner(server, { currency: 'SEK' });
     expect((await preview('Name;Rate (SEK)\nA;1 250,50 kr')).machines).toMatchObject([
       { dailyRate: 125050 },
