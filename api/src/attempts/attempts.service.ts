@@ -1,11 +1,10 @@
 import { Injectable } from '@nestjs/common';
+import { HOUR_MS } from '@rigyard/core';
 import { ApiError } from '../common/api-error';
 import { Clock } from '../common/clock';
 import { Jobs } from '../common/jobs';
 import { ATTEMPT_LIMITS, type AttemptKey } from './attempt-limits';
 import { AttemptsRepository } from './attempts.repository';
-
-const SWEEP_MS = 60 * 60_000;
 
 function overLimit({ limit }: AttemptKey): ApiError {
   const { max, of } = ATTEMPT_LIMITS[limit];
@@ -20,7 +19,7 @@ export class AttemptsService {
     private readonly clock: Clock,
     jobs: Jobs,
   ) {
-    jobs.every('sweep-attempts', SWEEP_MS, () => attempts.removeExpired(clock.now()));
+    jobs.every('sweep-attempts', HOUR_MS, () => attempts.removeExpired(clock.now()));
   }
 
   /** Counts one, or refuses it. A failure must be counted outside the transaction that it undoes. */

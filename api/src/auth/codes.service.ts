@@ -1,6 +1,6 @@
 import { createHmac, randomInt } from 'node:crypto';
 import { Injectable } from '@nestjs/common';
-import { CODE_DIGITS, CODE_MINUTES } from '@rigyard/core';
+import { CODE_DIGITS, CODE_MINUTES, HOUR_MS } from '@rigyard/core';
 import { AttemptsService } from '../attempts/attempts.service';
 import { ApiError, invalid } from '../common/api-error';
 import { Clock } from '../common/clock';
@@ -10,7 +10,6 @@ import { Database } from '../database/database';
 import { CodesRepository } from './codes.repository';
 
 const MAX_TRIES = 5;
-const SWEEP_MS = 60 * 60_000;
 
 const wrongCode = (): ApiError =>
   invalid({ code: 'That code is wrong or has expired. Check it, or ask for a new one.' });
@@ -26,7 +25,7 @@ export class CodesService {
     private readonly clock: Clock,
     jobs: Jobs,
   ) {
-    jobs.every('sweep-codes', SWEEP_MS, () => codes.removeExpired(clock.now()));
+    jobs.every('sweep-codes', HOUR_MS, () => codes.removeExpired(clock.now()));
   }
 
   /** Replaces the address's earlier code. */

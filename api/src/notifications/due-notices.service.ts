@@ -6,6 +6,7 @@ import {
   DUE_SOON_DAYS,
   dueOf,
   fromTenths,
+  HOUR_MS,
   type DueItem,
 } from '@rigyard/core';
 import { Clock } from '../common/clock';
@@ -20,8 +21,6 @@ interface Due {
   item: DueItem;
 }
 
-// Hourly, since each business's day starts at its own midnight.
-const EVERY_MS = 60 * 60_000;
 const MOST_NAMED = 5;
 
 function wordsFor(due: Due[]): Pick<NoticeContent, 'title' | 'body' | 'link'> {
@@ -47,7 +46,8 @@ export class DueNoticesService {
     private readonly clock: Clock,
     jobs: Jobs,
   ) {
-    jobs.every('maintenance-due', EVERY_MS, () => this.announce());
+    // Hourly, since each business's day starts at its own midnight.
+    jobs.every('maintenance-due', HOUR_MS, () => this.announce());
   }
 
   private async announce(): Promise<void> {

@@ -1,5 +1,5 @@
 import { Injectable, type OnModuleInit } from '@nestjs/common';
-import { MAX_PHOTOS, orderPhotos, photoName, type Machine } from '@rigyard/core';
+import { HOUR_MS, MAX_PHOTOS, orderPhotos, photoName, type Machine } from '@rigyard/core';
 import type { BusinessActor } from '../common/access/actor';
 import { wrongState } from '../common/api-error';
 import { Clock } from '../common/clock';
@@ -14,8 +14,6 @@ import { MachinesService } from '../machines/machines.service';
 import { LoosePhotosRepository } from './loose-photos.repository';
 import { newPhotoUrl, PhotoFolder } from './photo-folder';
 import { resizePhoto } from './resize-photo';
-
-const HOUR_MS = 3_600_000;
 
 /**
  * A file is listed as loose before it is written and again when it is given up, and the sweep

@@ -6,9 +6,10 @@ import { Clock } from '../../src/common/clock';
 import { Installation } from '../../src/common/installation';
 import { readSettings } from '../../src/common/settings';
 import { Database } from '../../src/database/database';
+import { allPages } from '../machines/fixtures';
 import { clientOf, NOW, ok, refusal, useServer } from '../support';
 import { problemsFound, summaryOf, yardWithCustomer } from './books';
-import { allItems, historyOf, line, payByCard, payCash, reload, reverse } from './fixtures';
+import { historyOf, line, payByCard, payCash, reload, reverse } from './fixtures';
 
 const server = useServer();
 const WRONG_STATE = [409, 'wrong_state'];
@@ -60,7 +61,7 @@ describe('a card payment', () => {
       failureReason: 'The card was declined.',
     });
     expect(await reload(owner, invoice)).toMatchObject({ state: 'sent', paid: 0, pending: 0 });
-    expect(await allItems(owner, `${owner.yard}/ledger`)).toEqual([]);
+    expect(await allPages(owner, `${owner.yard}/ledger`)).toEqual([]);
   });
 
   it('asks the card for whole yen', async () => {
@@ -125,10 +126,10 @@ describe('a card payment', () => {
 
   it('tells the business, as an invoice tells its customer', async () => {
     await ok(payByCard(customer, invoice, 71500));
-    expect(await allItems(customer, '/notifications')).toMatchObject([
+    expect(await allPages(customer, '/notifications')).toMatchObject([
       { title: 'Invoice INV-00001' },
     ]);
-    expect((await allItems(owner, '/notifications'))[0].body).toBe(
+    expect((await allPages(owner, '/notifications'))[0].body).toBe(
       'Acme paid $715.00 by card. The balance is $0.00. Test card, no money moved.',
     );
   });
@@ -157,7 +158,7 @@ describe('a refund to a card', () => {
     jest.spyOn(gateway(), 'refund').mockResolvedValue('failed');
     await returnDeposit();
     expect(await refundStatus()).toBe('failed');
-    expect((await allItems(owner, '/notifications'))[0].title).toBe(
+    expect((await allPages(owner, '/notifications'))[0].title).toBe(
       'Card refund failed on INV-00001',
     );
   });

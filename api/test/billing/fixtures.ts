@@ -1,3 +1,4 @@
+import { allPages } from '../machines/fixtures';
 import { ok, type Account, type Owner } from '../support/accounts';
 
 export const line = (qty: number, unitPrice: number, description = 'Hire') => ({
@@ -30,17 +31,5 @@ export const reverse = (owner: Account, payment, reason = 'Mistyped') =>
 
 export const reload = (account: Account, invoice) => ok(account.get(`/invoices/${invoice.id}`));
 
-/** Every page of a list. */
-export async function allItems(account: Account, path: string, query = {}) {
-  const items = [];
-  let cursor;
-  do {
-    const page = await ok(account.get(path).query({ ...query, cursor }));
-    items.push(...page.items);
-    cursor = page.nextCursor;
-  } while (cursor);
-  return items;
-}
-
 export const historyOf = (account: Account, invoice) =>
-  allItems(account, `/invoices/${invoice.id}/history`);
+  allPages(account, `/invoices/${invoice.id}/history`);

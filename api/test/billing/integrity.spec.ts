@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { checkHistory, sumOf } from '@rigyard/core';
 import fc from 'fast-check';
+import { allPages } from '../machines/fixtures';
 import { NOW, ok, signUpOwner, useServer } from '../support';
 import { csvRows, problemsFound, summaryOf, yardWithCustomer } from './books';
 import {
-  allItems,
   deposit,
   historyOf,
   line,
@@ -80,8 +80,8 @@ describe('random money actions, repeated and raced', () => {
     const exported = await csvRows(owner, `${owner.yard}/ledger.csv`);
     expect([
       summary.collected,
-      sum(await allItems(owner, `${owner.yard}/ledger`), 'amount'),
-      sum(await allItems(customer, '/ledger'), 'amount'),
+      sum(await allPages(owner, `${owner.yard}/ledger`), 'amount'),
+      sum(await allPages(customer, '/ledger'), 'amount'),
       (await ok(owner.get(`${owner.yard}/dashboard`))).collectedThisMonth,
       sumOf(exported.map(({ Amount }) => Number(Amount.replace('.', '')))),
     ]).toEqual(Array(5).fill(sum(sent, 'paid')));
@@ -105,7 +105,7 @@ describe('random money actions, repeated and raced', () => {
       await yard.bill({ lines: [line(3, 1999)] });
       const load = async () =>
         Promise.all(
-          (await allItems(owner, `${owner.yard}/invoices`)).map((row) => reload(owner, row)),
+          (await allPages(owner, `${owner.yard}/invoices`)).map((row) => reload(owner, row)),
         );
 
       const paymentIds = [];

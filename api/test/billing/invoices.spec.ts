@@ -1,9 +1,9 @@
 import { checkHistory } from '@rigyard/core';
+import { allPages } from '../machines/fixtures';
 import { addListing, rentalIn } from '../rentals/fixtures';
 import { ok, refusal, signUp, signUpMember, signUpOwner, useServer } from '../support';
 import { csvRows, problemsFound, summaryOf, yardWithCustomer } from './books';
 import {
-  allItems,
   deposit,
   draftInvoice,
   historyOf,
@@ -80,7 +80,7 @@ describe('drafts', () => {
       number: 'INV-00001',
       customerName: 'Test Renter',
     });
-    expect(await allItems(owner, `${owner.yard}/linkable-customers`)).toEqual([
+    expect(await allPages(owner, `${owner.yard}/linkable-customers`)).toEqual([
       { userId: customer.id, name: 'Test Renter' },
     ]);
   });
@@ -98,7 +98,7 @@ describe('who sees what', () => {
     expect(await refusal(customer.get(`/invoices/${draft.id}`))).toEqual(FORBIDDEN);
     expect(await ok(act(owner, draft, 'void'))).toMatchObject({ state: 'void', balance: 0 });
     expect(await refusal(customer.get(`/invoices/${draft.id}/history`))).toEqual(FORBIDDEN);
-    expect(await allItems(customer, '/invoices')).toEqual([]);
+    expect(await allPages(customer, '/invoices')).toEqual([]);
     expect((await summaryOf(owner)).invoiced).toBe(0);
     const sent = await ok(act(owner, await ok(act(owner, draft, 'reissue')), 'send'));
     expect([sent.replaces.id, (await reload(customer, sent)).replaces]).toEqual([draft.id, null]);
@@ -165,7 +165,7 @@ describe('cash and bank payments', () => {
     ]);
     expect(race.map(({ status }) => status).sort()).toEqual([201, 409]);
     expect(await tap()).toEqual(first);
-    const payments = await allItems(owner, `/invoices/${invoice.id}/payments`, { limit: 1 });
+    const payments = await allPages(owner, `/invoices/${invoice.id}/payments`, { limit: 1 });
     expect(payments.map(({ amount }) => amount)).toEqual([41500, 30000]);
   });
 
@@ -182,7 +182,7 @@ describe('cash and bank payments', () => {
 
     await ok(payCash(owner, invoice, 30000));
     expect(await refusal(reverse(owner, typo))).toEqual(WRONG_STATE);
-    const ledger = await allItems(owner, `${owner.yard}/ledger`);
+    const ledger = await allPages(owner, `${owner.yard}/ledger`);
     expect(ledger.map(({ amount }) => amount)).toEqual([30000, -3000, 3000]);
     expect((await historyOf(owner, invoice)).map(({ balance }) => balance)).toEqual([
       71500, 68500, 71500, 41500,

@@ -1,16 +1,8 @@
 import { sumOf } from '@rigyard/core';
+import { allPages } from '../machines/fixtures';
 import { ok, refusal, signUpOwner, useServer } from '../support';
 import { csvRows, summaryOf, yardWithCustomer } from './books';
-import {
-  allItems,
-  deposit,
-  draftInvoice,
-  line,
-  payByCard,
-  payCash,
-  reverse,
-  sentInvoice,
-} from './fixtures';
+import { deposit, draftInvoice, line, payByCard, payCash, reverse, sentInvoice } from './fixtures';
 
 const server = useServer();
 const MARCH = { from: '2027-03-01', to: '2027-03-31' };
@@ -19,7 +11,7 @@ const numbersOf = (invoices) => invoices.map(({ number }) => Number(number.slice
 describe('a month end in Chicago', () => {
   let owner, customer;
   const report = (name, query = {}) => ok(owner.get(`${owner.yard}/${name}`).query(query));
-  const list = (name, query = {}) => allItems(owner, `${owner.yard}/${name}`, query);
+  const list = (name, query = {}) => allPages(owner, `${owner.yard}/${name}`, query);
 
   beforeAll(async () => {
     const yard = await yardWithCustomer(server, { timeZone: 'America/Chicago' });
@@ -107,7 +99,7 @@ describe('a month end in Chicago', () => {
       'failed',
       'payment',
     ]);
-    expect((await allItems(customer, '/ledger')).map(({ amount }) => amount)).toEqual([
+    expect((await allPages(customer, '/ledger')).map(({ amount }) => amount)).toEqual([
       -22000, 41500, 30000,
     ]);
     expect((await ok(customer.get('/ledger-totals'))).byCurrency).toEqual([
@@ -213,7 +205,7 @@ it("judges a customer's bills overdue by the business's day", async () => {
   const { customer, bill } = await yardWithCustomer(server, { timeZone: 'Pacific/Kiritimati' });
   await bill({ dueDate: '2027-03-10' });
   await bill({ dueDate: '2027-03-11' });
-  expect(await allItems(customer, '/invoices', { overdue: true, q: 'yard' })).toMatchObject([
+  expect(await allPages(customer, '/invoices', { overdue: true, q: 'yard' })).toMatchObject([
     { number: 'INV-00001', overdue: true, businessName: 'Test Yard' },
   ]);
   expect((await ok(customer.get('/invoice-totals'))).byCurrency).toMatchObject([

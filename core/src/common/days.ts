@@ -14,7 +14,8 @@ export interface DayRange {
   endDate: Day;
 }
 
-export const DAY_MS = 24 * 60 * 60_000;
+export const HOUR_MS = 60 * 60_000;
+export const DAY_MS = 24 * HOUR_MS;
 
 const DAY = 'YYYY-MM-DD';
 
