@@ -5,7 +5,7 @@ import type { BusinessActor } from '../common/access/actor';
 import { wrongState } from '../common/api-error';
 import { Clock } from '../common/clock';
 import type { Commit } from '../common/writes/staged';
-import { MachinesRepository } from '../machines/machines.repository';
+import { MachinesService } from '../machines/machines.service';
 import { ImportRepository } from './import.repository';
 import { matchFleet, type Matched } from './match-fleet';
 import { readFleet, type FleetSheet } from './read-fleet';
@@ -41,7 +41,7 @@ function toResult(
 export class ImportService {
   constructor(
     private readonly imports: ImportRepository,
-    private readonly machines: MachinesRepository,
+    private readonly machines: MachinesService,
     private readonly clock: Clock,
   ) {}
 
@@ -73,11 +73,7 @@ export class ImportService {
 
   private async save(machines: Machine[], actorUserId: string): Promise<void> {
     for (let from = 0; from < machines.length; from += ROWS_A_STATEMENT) {
-      await this.machines.insert(
-        machines.slice(from, from + ROWS_A_STATEMENT),
-        actorUserId,
-        'imported',
-      );
+      await this.machines.addImported(machines.slice(from, from + ROWS_A_STATEMENT), actorUserId);
       // The embedded database runs on this thread.
       await setImmediate();
     }

@@ -42,7 +42,6 @@ import { UpkeepRepository } from './upkeep.repository';
   exports: [
     FleetSummaryService,
     MachineListService,
-    MachinesRepository,
     MachinesService,
     MachineStateService,
     MeterService,

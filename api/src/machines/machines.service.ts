@@ -48,6 +48,11 @@ export class MachinesService {
     return machine;
   }
 
+  /** For machines from `newMachine`, already checked. */
+  addImported(machines: Machine[], actorUserId: string): Promise<void> {
+    return this.machines.insert(machines, actorUserId, 'imported');
+  }
+
   async update(actor: BusinessActor, id: string, request: UpdateMachineRequest): Promise<Machine> {
     const { base, readOn, confirmMeter, ...changes } = request;
     const before = await this.state.lock(id);
@@ -71,6 +76,12 @@ export class MachinesService {
     const after = await this.get(actor, id);
     await this.history.record(before, after, actor.userId);
     return after;
+  }
+
+  /** The machine must be locked. */
+  async setPhotos(actor: BusinessActor, id: string, photos: string[]): Promise<Machine> {
+    await this.machines.savePhotos(id, photos, this.clock.now());
+    return this.get(actor, id);
   }
 
   async archive(actor: BusinessActor, id: string, cancelApproved = false): Promise<Machine> {

@@ -9,7 +9,6 @@ import type { Commit } from '../common/writes/staged';
 import { Database } from '../database/database';
 import { MachineStateService } from '../machines/machine-state.service';
 import { MachineDeleting } from '../machines/machine.events';
-import { MachinesRepository } from '../machines/machines.repository';
 import { MachinesService } from '../machines/machines.service';
 import { LoosePhotosRepository } from './loose-photos.repository';
 import { newPhotoUrl, PhotoFolder } from './photo-folder';
@@ -25,7 +24,6 @@ export class PhotosService implements OnModuleInit {
   constructor(
     private readonly folder: PhotoFolder,
     private readonly loose: LoosePhotosRepository,
-    private readonly rows: MachinesRepository,
     private readonly machines: MachinesService,
     private readonly state: MachineStateService,
     private readonly db: Database,
@@ -59,28 +57,23 @@ export class PhotosService implements OnModuleInit {
         throw wrongState(`A machine can have ${MAX_PHOTOS} photos. Remove one first.`);
       }
       await this.loose.forget(url);
-      return this.save(actor, machineId, [...photos, url]);
+      return this.machines.setPhotos(actor, machineId, [...photos, url]);
     });
   }
 
   async order(actor: BusinessActor, machineId: string, wanted: string[]): Promise<Machine> {
     const { photos } = await this.state.lock(machineId);
-    return this.save(actor, machineId, orderPhotos(photos, wanted));
+    return this.machines.setPhotos(actor, machineId, orderPhotos(photos, wanted));
   }
 
   async remove(actor: BusinessActor, machineId: string, name: string): Promise<Machine> {
     const { photos } = await this.state.lock(machineId);
     await this.giveUp(photos.filter((url) => photoName(url) === name));
-    return this.save(
+    return this.machines.setPhotos(
       actor,
       machineId,
       photos.filter((url) => photoName(url) !== name),
     );
-  }
-
-  private async save(actor: BusinessActor, machineId: string, photos: string[]): Promise<Machine> {
-    await this.rows.savePhotos(machineId, photos, this.clock.now());
-    return this.machines.get(actor, machineId);
   }
 
   private async giveUp(urls: string[]): Promise<void> {
