@@ -193,7 +193,7 @@ test('the list, ledger, export, month end and statement agree', async ({ server,
 
   await page.goto('/payments');
   await expect(shown(page, 'totals')).toContainText('Collected$338.00');
-  await button(page, 'Method: all').click();
+  await button(page, 'Method').click();
   await button(page, 'Cash').click();
   await expect(shown(page, 'totals')).toContainText('Collected$38.00');
   const download = page.waitForEvent('download');

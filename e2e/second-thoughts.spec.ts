@@ -22,7 +22,7 @@ test('a renter filters the marketplace, cancels and deletes a request, and withd
   const ratedIsFirst = async () => (await top('Cheap compressor')) < (await top('Dear compressor'));
   await button(page, 'Compressor').click();
   await expect.poll(ratedIsFirst).toBe(false);
-  await button(page, 'Newest').click();
+  await button(page, 'Sort').click();
   await button(page, 'Best rated').click();
   await expect.poll(ratedIsFirst).toBe(true);
   await button(page, 'Max daily rate').click();

@@ -1,7 +1,8 @@
 import { formatDay, formatMoney } from '@rigyard/core';
 import { useState, type ReactElement } from 'react';
+import { FilterRow } from '@/components/filters/Filter';
 import { DocumentSheet } from '@/components/ledger/DocumentSheet';
-import { FilterRow, PeriodFilter } from '@/components/ledger/Filters';
+import { PeriodFilter } from '@/components/ledger/Filters';
 import { StatementRows } from '@/components/ledger/StatementRows';
 import { Sums } from '@/components/ledger/Sums';
 import { withPermission } from '@/components/navigation/withPermission';

@@ -8,7 +8,8 @@ import {
 } from '@rigyard/core';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { ChoiceFilter, CustomerFilter, FilterRow, PeriodFilter } from '@/components/ledger/Filters';
+import { ChoiceFilter, FilterRow } from '@/components/filters/Filter';
+import { CustomerFilter, PeriodFilter } from '@/components/ledger/Filters';
 import { noMatch, withTotals } from '@/components/ledger/filtered-list';
 import { TotalsCard } from '@/components/ledger/TotalsCard';
 import { YardList, YardSearch, type EmptyProps } from '@/components/ui';

@@ -1,65 +1,12 @@
 import { type Customer, type PeriodQuery } from '@rigyard/core';
-import { useState, type ReactElement, type ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
-import {
-  YardButton,
-  YardChoiceSheet,
-  YardDateInput,
-  YardGrid,
-  YardIcon,
-  YardPressable,
-  YardSheet,
-  YardText,
-  type Option,
-  type SheetProps,
-} from '@/components/ui';
-import { LAYOUT } from '@/constants/theme';
+import { useState, type ReactElement } from 'react';
+import { Filter } from '@/components/filters/Filter';
+import { YardButton, YardDateInput, YardGrid, YardSheet } from '@/components/ui';
 import { useCustomers } from '@/hooks/ledger';
 import type { MoneyFilters } from '@/hooks/use-money-filters';
 import { useToday } from '@/hooks/use-session';
 import { describePeriod, presetsOn, type Preset } from '@/lib/periods';
 import { NameChoices } from './NameChoices';
-
-export function FilterRow({ children }: { children: ReactNode }): ReactElement {
-  return (
-    <View style={{ marginHorizontal: -LAYOUT.margin }}>
-      <ScrollView
-        horizontal
-        keyboardShouldPersistTaps="handled"
-        showsHorizontalScrollIndicator={false}
-        contentContainerStyle={{ gap: 8, paddingHorizontal: LAYOUT.margin }}
-      >
-        {children}
-      </ScrollView>
-    </View>
-  );
-}
-
-interface FilterProps {
-  title: string;
-  /** What is chosen. Without it the filter is off, and shows its title. */
-  text: string | undefined;
-  children: (sheet: SheetProps) => ReactNode;
-}
-
-function Filter({ title, text, children }: FilterProps): ReactElement {
-  const [isOpen, setIsOpen] = useState(false);
-  return (
-    <>
-      <YardPressable
-        label={`${title}: ${text ?? 'all'}`}
-        onPress={() => setIsOpen(true)}
-        className={`min-h-[44px] max-w-[260px] flex-row items-center gap-1.5 rounded-full border pl-4 pr-3 ${text ? 'border-ink bg-raised' : 'border-line bg-card'}`}
-      >
-        <YardText variant="tag" color={text ? 'ink' : 'muted'} numberOfLines={1} className="shrink">
-          {text ?? title}
-        </YardText>
-        <YardIcon name="chevron-down" size={14} color="muted" />
-      </YardPressable>
-      {children({ open: isOpen, title, onClose: () => setIsOpen(false) })}
-    </>
-  );
-}
 
 interface PeriodProps {
   value: PeriodQuery;
@@ -105,37 +52,6 @@ export function PeriodFilter({ value, onChange, bounded }: PeriodProps): ReactEl
           />
           <YardButton label="Done" onPress={sheet.onClose} />
         </YardSheet>
-      )}
-    </Filter>
-  );
-}
-
-interface ChoiceProps {
-  title: string;
-  /** The choice that turns the filter off. */
-  allLabel: string;
-  options: readonly Option[];
-  value: string | undefined;
-  onChange: (value: string | undefined) => void;
-}
-
-export function ChoiceFilter({
-  title,
-  allLabel,
-  options,
-  value,
-  onChange,
-}: ChoiceProps): ReactElement {
-  const chosen = options.find((option) => option.value === value);
-  return (
-    <Filter title={title} text={chosen?.label}>
-      {(sheet) => (
-        <YardChoiceSheet
-          {...sheet}
-          options={[{ value: null, label: allLabel }, ...options]}
-          value={chosen?.value ?? null}
-          onChoose={(next) => onChange(next ?? undefined)}
-        />
       )}
     </Filter>
   );

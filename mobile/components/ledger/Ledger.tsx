@@ -1,10 +1,11 @@
 import { PAYMENT_METHOD_LABELS, PAYMENT_METHODS, type LedgerQuery } from '@rigyard/core';
 import type { ReactElement } from 'react';
+import { ChoiceFilter, FilterRow } from '@/components/filters/Filter';
 import { YardList, type EmptyProps } from '@/components/ui';
 import { useLedger, useLedgerTotals } from '@/hooks/ledger';
 import { useMoneyFilters, type MoneyFilters } from '@/hooks/use-money-filters';
 import { openSection } from '@/lib/navigation';
-import { ChoiceFilter, CustomerFilter, FilterRow, PeriodFilter } from './Filters';
+import { CustomerFilter, PeriodFilter } from './Filters';
 import { noMatch, withTotals } from './filtered-list';
 import { LedgerRow } from './LedgerRow';
 import { TotalsCard } from './TotalsCard';

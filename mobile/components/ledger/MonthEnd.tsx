@@ -11,6 +11,7 @@ import {
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { FilterRow } from '@/components/filters/Filter';
 import {
   YardBarChart,
   YardCard,
@@ -31,7 +32,7 @@ import { useToday } from '@/hooks/use-session';
 import { joined } from '@/lib/money-words';
 import { openSection } from '@/lib/navigation';
 import { monthOf } from '@/lib/periods';
-import { FilterRow, PeriodFilter } from './Filters';
+import { PeriodFilter } from './Filters';
 import { MonthsChart } from './MonthsChart';
 import { Sums } from './Sums';
 

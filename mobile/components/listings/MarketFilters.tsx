@@ -6,22 +6,14 @@ import {
   type ListingSort,
 } from '@rigyard/core';
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { Filter, FilterRow, SortFilter } from '@/components/filters/Filter';
 import { useRequestForm, YardForm, YardMoneyField, YardSubmit } from '@/components/form';
 import { optionsOf } from '@/components/machines/options';
-import {
-  YardButton,
-  YardChoiceSheet,
-  YardFilterChips,
-  YardSelect,
-  YardSheet,
-} from '@/components/ui';
+import { YardButton, YardFilterChips, YardSelect, YardSheet } from '@/components/ui';
 
 const CATEGORIES = [{ value: undefined, label: 'All' }, ...optionsOf(MACHINE_CATEGORY_LABELS)];
 
-const SORT_LABELS: Record<ListingSort, string> = { newest: 'Newest', rating: 'Best rated' };
-
-const SORTS = optionsOf(SORT_LABELS);
+const SORT_LABELS: Record<ListingSort, string> = { newest: 'Newest first', rating: 'Best rated' };
 
 const CURRENCY_OPTIONS = CURRENCIES.map(({ code, name }) => ({
   value: code,
@@ -76,9 +68,11 @@ function RateLimitForm({ query, likelyCurrency, onChange }: Props): ReactElement
 
 export function MarketFilters(props: Props): ReactElement {
   const { query, onChange } = props;
-  const { category, maxDailyRate, currency, sort = 'newest' } = query;
-  const [sheet, setSheet] = useState<'rate' | 'sort'>();
-  const close = (): void => setSheet(undefined);
+  const { category, maxDailyRate, currency, sort } = query;
+  const limit =
+    currency && maxDailyRate !== undefined
+      ? `Up to ${formatMoney(maxDailyRate, currency)}`
+      : undefined;
   return (
     <>
       <YardFilterChips
@@ -87,43 +81,26 @@ export function MarketFilters(props: Props): ReactElement {
         value={category}
         onChange={(chosen) => onChange({ ...query, category: chosen })}
       />
-      <View className="flex-row flex-wrap gap-2">
-        <YardButton
-          small
-          variant="outline"
-          icon="pricetag-outline"
-          label={
-            currency && maxDailyRate !== undefined
-              ? `Up to ${formatMoney(maxDailyRate, currency)}`
-              : 'Max daily rate'
-          }
-          onPress={() => setSheet('rate')}
+      <FilterRow>
+        <Filter title="Max daily rate" text={limit}>
+          {(sheet) => (
+            <YardSheet {...sheet}>
+              <RateLimitForm
+                {...props}
+                onChange={(changed) => {
+                  onChange(changed);
+                  sheet.onClose();
+                }}
+              />
+            </YardSheet>
+          )}
+        </Filter>
+        <SortFilter
+          labels={SORT_LABELS}
+          value={sort}
+          onChange={(chosen) => onChange({ ...query, sort: chosen })}
         />
-        <YardButton
-          small
-          variant="outline"
-          icon="swap-vertical"
-          label={SORT_LABELS[sort]}
-          onPress={() => setSheet('sort')}
-        />
-      </View>
-      <YardSheet open={sheet === 'rate'} title="Daily rate" onClose={close}>
-        <RateLimitForm
-          {...props}
-          onChange={(changed) => {
-            onChange(changed);
-            close();
-          }}
-        />
-      </YardSheet>
-      <YardChoiceSheet
-        open={sheet === 'sort'}
-        title="Sort by"
-        options={SORTS}
-        value={sort}
-        onChoose={(chosen) => onChange({ ...query, sort: chosen })}
-        onClose={close}
-      />
+      </FilterRow>
     </>
   );
 }
