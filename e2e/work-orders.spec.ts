@@ -26,7 +26,6 @@ test("a mechanic's completed work order becomes a draft invoice of 80.00", async
   await button(workshop, 'Start').click();
   await expect(button(workshop, 'Complete')).toBeDisabled();
   await button(workshop, 'Add lines').click();
-  await button(workshop, 'Add line').click();
   await field(workshop, 'Description').fill('Fit new hose');
   await field(workshop, 'Qty').fill('2');
   await field(workshop, 'Unit price').fill('40.00');

@@ -1,9 +1,9 @@
-import { formatMoney, lineAmount, type Invoice } from '@rigyard/core';
+import { formatMoney, type Invoice } from '@rigyard/core';
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { LineRow } from '@/components/ledger/LineRow';
 import { Sums } from '@/components/ledger/Sums';
 import { YardCard, YardDivider, YardLink, YardSection, YardText } from '@/components/ui';
-import { describeLine, invoiceSums } from '@/lib/money-words';
+import { invoiceSums } from '@/lib/money-words';
 import { InvoiceLinks } from './InvoiceLinks';
 
 const FIRST_LINES = 10;
@@ -18,17 +18,7 @@ export function LinesCard({ invoice }: { invoice: Invoice }): ReactElement {
       <YardCard>
         <InvoiceLinks invoice={invoice} />
         {shown.map((line, index) => (
-          <View key={index} className="gap-0.5">
-            <YardText>{line.description}</YardText>
-            <View className="flex-row flex-wrap items-baseline justify-between gap-x-3">
-              <YardText variant="caption" tabular>
-                {describeLine(line, currency)}
-              </YardText>
-              <YardText tabular className="grow text-right">
-                {formatMoney(lineAmount(line), currency)}
-              </YardText>
-            </View>
-          </View>
+          <LineRow key={index} line={line} currency={currency} />
         ))}
         {lines.length === 0 && <YardText color="muted">No lines yet.</YardText>}
         {shown.length < lines.length && (

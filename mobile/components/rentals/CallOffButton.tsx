@@ -34,7 +34,11 @@ function CallOffForm({ rental, step, onDone }: Props & { onDone: () => void }): 
 export function CallOffButton(props: Props): ReactElement {
   const cancelLabel = props.rental.state === 'requested' ? 'Cancel request' : 'Cancel rental';
   return (
-    <SheetButton variant="outline" label={props.step === 'decline' ? 'Decline' : cancelLabel}>
+    <SheetButton
+      small={props.step === 'cancel'}
+      variant="outline"
+      label={props.step === 'decline' ? 'Decline' : cancelLabel}
+    >
       {(close) => <CallOffForm {...props} onDone={close} />}
     </SheetButton>
   );

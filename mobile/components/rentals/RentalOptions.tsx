@@ -16,6 +16,7 @@ export function RentalOptions({ rental }: { rental: Rental }): ReactElement {
       {sideThatMay('cancel', rental) && <CallOffButton rental={rental} step="cancel" />}
       {sideThatMay('archive', rental) && (
         <WriteButton
+          small
           variant="outline"
           icon="archive-outline"
           label={rental.archived ? 'Restore' : 'Archive'}
@@ -23,7 +24,7 @@ export function RentalOptions({ rental }: { rental: Rental }): ReactElement {
         />
       )}
       {sideThatMay('delete', rental) && (
-        <YardButton variant="danger" label="Delete" onPress={() => setIsDeleting(true)} />
+        <YardButton small variant="danger" label="Delete" onPress={() => setIsDeleting(true)} />
       )}
       <YardConfirmSheet
         danger

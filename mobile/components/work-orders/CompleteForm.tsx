@@ -1,6 +1,7 @@
 import {
   CompleteWorkOrderRequest,
   formatMoney,
+  MAINTENANCE_FIELD_LABELS as LABELS,
   MAINTENANCE_TYPE_LABELS,
   METER_DECIMALS,
   type WorkOrder,
@@ -47,10 +48,10 @@ export function CompleteForm({
       <YardText color="muted">{`This adds a maintenance record of ${formatMoney(order.subtotal, order.currency)} to ${order.machine.name}.`}</YardText>
       <YardSelectField name="type" label="Type" options={TYPES} />
       <MeterField machine={order.machine} />
-      <YardDateField name="nextDueDate" label="Next due date" min={today} clearable />
+      <YardDateField name="nextDueDate" label={LABELS.nextDueDate} min={today} clearable />
       <YardDecimalField
         name="nextDueHours"
-        label="Next due at"
+        label={LABELS.nextDueHours}
         unit="h"
         decimals={METER_DECIMALS}
         hint="With no next date or hours, what is due stays as it is."

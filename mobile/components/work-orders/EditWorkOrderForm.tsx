@@ -5,7 +5,7 @@ import { YardConfirmSheet, YardScreen } from '@/components/ui';
 import { useUpdateWorkOrder } from '@/hooks/work-orders';
 import { goBack } from '@/lib/navigation';
 import { WorkLinesCard } from './WorkLinesCard';
-import { JobFields, WorkLinesField } from './WorkOrderFields';
+import { JobFields, NEW_WORK_LINE, WorkLinesField } from './WorkOrderFields';
 
 interface Props {
   order: WorkOrder;
@@ -15,12 +15,13 @@ interface Props {
 export function EditWorkOrderForm({ order, onlyLines }: Props): ReactElement {
   const { id, machineId, title, description, assigneeUserId, dueDate, lines } = order;
   const [seen] = useState({ machineId, title, description, assigneeUserId, dueDate, lines });
+  const startsLines = onlyLines && seen.lines.length === 0;
   const expectedLines = useRef(lines);
   const update = useUpdateWorkOrder(id);
   const back = `/work-orders/${id}` as const;
   const form = useRequestForm({
     model: CreateWorkOrderRequest,
-    values: seen,
+    values: startsLines ? { ...seen, lines: [NEW_WORK_LINE] } : seen,
     // Only what was changed is sent, so that a new due date does not undo a mechanic's lines.
     async onSubmit({ lines: edited = [], ...job }) {
       await update.run({
@@ -43,7 +44,7 @@ export function EditWorkOrderForm({ order, onlyLines }: Props): ReactElement {
     <YardForm form={form} guard>
       <YardScreen
         narrow
-        title={onlyLines ? 'Edit lines' : 'Edit work order'}
+        title={startsLines ? 'Add lines' : onlyLines ? 'Edit lines' : 'Edit work order'}
         eyebrow={`${order.number} · ${order.machine.name}`}
         back={back}
         footer={<YardSubmit label="Save" />}

@@ -1,6 +1,6 @@
-import { formatMoney, lineAmount, WORK_LINE_KIND_LABELS, type WorkOrder } from '@rigyard/core';
+import { WORK_LINE_KIND_LABELS, type WorkOrder } from '@rigyard/core';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { LineRow } from '@/components/ledger/LineRow';
 import { YardCard, YardDivider, YardMoneyRow, YardText } from '@/components/ui';
 
 export function WorkLinesCard({
@@ -12,14 +12,12 @@ export function WorkLinesCard({
     <YardCard>
       {lines.length === 0 && <YardText color="muted">No labour or parts yet.</YardText>}
       {lines.map((line, index) => (
-        <View key={index} className="gap-0.5">
-          <YardText variant="strong">{line.description}</YardText>
-          <YardMoneyRow
-            label={`${WORK_LINE_KIND_LABELS[line.kind]} · ${line.qty} × ${formatMoney(line.unitPrice, currency)}`}
-            amount={lineAmount(line)}
-            currency={currency}
-          />
-        </View>
+        <LineRow
+          key={index}
+          line={line}
+          currency={currency}
+          kind={WORK_LINE_KIND_LABELS[line.kind]}
+        />
       ))}
       {lines.length > 0 && (
         <>

@@ -11,6 +11,8 @@ import { optionsOf } from '@/components/machines/options';
 import { YardSegments } from '@/components/ui';
 import { useAssignees } from './use-assignees';
 
+export const NEW_WORK_LINE = { kind: 'labour', description: '', qty: 1, unitPrice: null };
+
 const KINDS = optionsOf(WORK_LINE_KIND_LABELS);
 
 export function JobFields(): ReactElement {
@@ -22,7 +24,7 @@ export function JobFields(): ReactElement {
         name="assigneeUserId"
         label="Assignee"
         options={useAssignees()}
-        clearLabel="Nobody"
+        clearLabel="Unassigned"
       />
       <YardDateField name="dueDate" label="Due date" clearable />
     </>
@@ -40,7 +42,7 @@ export function WorkLinesField({ currency }: { currency: string }): ReactElement
       name="lines"
       label="Labour and parts"
       currency={currency}
-      newLine={{ kind: 'labour' }}
+      newLine={NEW_WORK_LINE}
       extra={(path) => <KindField name={`${path}.kind`} />}
     />
   );

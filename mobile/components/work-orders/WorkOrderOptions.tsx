@@ -24,6 +24,7 @@ export function WorkOrderOptions({
     <>
       {allows('cancel') && (
         <YardButton
+          small
           variant="outline"
           label="Cancel work order"
           onPress={() => setAsking('cancel')}
@@ -31,6 +32,7 @@ export function WorkOrderOptions({
       )}
       {allows('archive') && (
         <WriteButton
+          small
           variant="outline"
           icon="archive-outline"
           label={archived ? 'Restore' : 'Archive'}
@@ -38,7 +40,7 @@ export function WorkOrderOptions({
         />
       )}
       {allows('delete') && !order.invoiced && (
-        <YardButton variant="danger" label="Delete" onPress={() => setAsking('delete')} />
+        <YardButton small variant="danger" label="Delete" onPress={() => setAsking('delete')} />
       )}
       <YardConfirmSheet
         danger

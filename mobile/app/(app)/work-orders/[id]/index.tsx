@@ -2,7 +2,7 @@ import { workOrderAllows } from '@rigyard/core';
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { PendingScreen } from '@/components/navigation/PendingScreen';
-import { YardIconButton, YardScreen } from '@/components/ui';
+import { YardButton, YardScreen } from '@/components/ui';
 import { WorkOrderOverview } from '@/components/work-orders/WorkOrderOverview';
 import { workOrderStepOf } from '@/components/work-orders/WorkOrderStep';
 import { useRoleIn } from '@/hooks/use-session';
@@ -20,9 +20,12 @@ export default function WorkOrderScreen(): ReactElement {
       eyebrow={order.number}
       back="/work-orders"
       onRefresh={query.refresh}
+      refreshing={query.isRefreshing}
       actions={
         workOrderAllows('edit', order.state, role) && (
-          <YardIconButton
+          <YardButton
+            small
+            variant="outline"
             icon="create-outline"
             label="Edit"
             onPress={() => router.push(`/work-orders/${id}/edit`)}
