@@ -90,7 +90,7 @@ test('a rental is invoiced, mistyped, corrected, paid by card and its deposit re
         /Invoice sent\$715.00.*−\$30.00.*Keyed 30 for 300.*−\$300.00.*Card−\$415.00.*Test card, no money moved.*CN-00001−\$220.00.*Refund · Card\$220.00.*Balance \$0.00$/,
       );
       await expect(shown(page, 'balance')).toContainText('$0.00');
-      await expect(text(page, 'Deposit to settle')).toBeHidden();
+      await expect(text(page, /Deposit to settle|Includes deposit/)).toBeHidden();
     }
     const seal = await text(yard, /^Seal /).innerText();
     await expect(text(site, seal)).toBeVisible();

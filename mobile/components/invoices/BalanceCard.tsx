@@ -10,7 +10,7 @@ import {
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { YardBar, YardCard, YardFigure } from '@/components/ui';
-import { useInvoiceToday } from '@/hooks/invoices';
+import { useInvoiceRoles, useInvoiceToday } from '@/hooks/invoices';
 import { joined } from '@/lib/money-words';
 import { InvoiceChips } from './InvoiceChips';
 
@@ -32,6 +32,7 @@ interface Props {
 
 export function BalanceCard({ invoice, children }: Props): ReactElement {
   const { balance, total, currency, state } = invoice;
+  const { manages } = useInvoiceRoles(invoice);
   const today = useInvoiceToday(invoice);
   return (
     <YardCard className="gap-4">
@@ -43,7 +44,7 @@ export function BalanceCard({ invoice, children }: Props): ReactElement {
         />
       </View>
       {state === 'partially_paid' && <YardBar share={1 - balance / total} color="green" />}
-      <InvoiceChips invoice={invoice} />
+      <InvoiceChips invoice={invoice} side={manages ? 'business' : 'mine'} />
       {children}
     </YardCard>
   );

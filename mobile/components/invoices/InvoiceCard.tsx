@@ -43,7 +43,7 @@ export function InvoiceCard({ invoice, side = 'business' }: Props): ReactElement
           </YardText>
         )}
       </View>
-      <InvoiceChips invoice={invoice} />
+      <InvoiceChips invoice={invoice} side={side} />
     </YardCard>
   );
 }

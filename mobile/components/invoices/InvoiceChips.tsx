@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { YardChip } from '@/components/ui';
 import type { Tone } from '@/constants/theme';
+import type { MoneySide } from '@/hooks/invoices';
 
 const TONES: Record<InvoiceState, Tone> = {
   draft: 'grey',
@@ -12,13 +13,20 @@ const TONES: Record<InvoiceState, Tone> = {
   void: 'grey',
 };
 
-export function InvoiceChips({ invoice }: { invoice: InvoiceSummary }): ReactElement {
+interface Props {
+  invoice: InvoiceSummary;
+  side: MoneySide;
+}
+
+export function InvoiceChips({ invoice, side }: Props): ReactElement {
+  // To the customer, "to settle" would read as more to pay.
+  const deposit = side === 'mine' ? 'Includes deposit' : 'Deposit to settle';
   return (
     <View className="shrink flex-row flex-wrap gap-2">
       <YardChip tone={TONES[invoice.state]} label={INVOICE_STATE_LABELS[invoice.state]} />
       {invoice.overdue && <YardChip tone="red" label="Overdue" />}
       {invoice.pending > 0 && <YardChip tone="amber" label="Card pending" />}
-      {invoice.depositToSettle > 0 && <YardChip tone="grey" label="Deposit to settle" />}
+      {invoice.depositToSettle > 0 && <YardChip tone="grey" label={deposit} />}
     </View>
   );
 }

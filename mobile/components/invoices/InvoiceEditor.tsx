@@ -25,7 +25,7 @@ import { CustomerFields } from './CustomerFields';
 
 const LINE_KINDS: Option<InvoiceLineKind>[] = [
   { value: 'charge', label: 'Charge' },
-  { value: 'hire', label: 'Hire' },
+  { value: 'hire', label: 'Rental' },
   { value: 'labour', label: 'Labour' },
   { value: 'part', label: 'Part' },
   { value: 'deposit', label: 'Deposit', detail: 'Goes back later through Settle deposit' },

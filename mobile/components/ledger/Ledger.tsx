@@ -22,7 +22,7 @@ const NO_PAYMENTS: EmptyProps = {
   icon: 'wallet-outline',
   title: 'No payments yet',
   message: 'Every payment, reversal and refund on an invoice is listed here.',
-  action: { label: 'Go to invoices', variant: 'outline', onPress: () => openSection('/invoices') },
+  action: { label: 'Go to Invoices', variant: 'outline', onPress: () => openSection('/invoices') },
 };
 
 /** A null business lists what the person has paid. */

@@ -27,7 +27,7 @@ export function ListingCard({ listing }: { listing: Listing }): ReactElement {
           <YardStars average={listing.ratingAvg} count={listing.ratingCount} />
           <YardText variant="heading" tabular>
             {formatMoney(listing.dailyRate, listing.currency)}
-            <YardText variant="caption"> / day</YardText>
+            <YardText variant="caption"> a day</YardText>
           </YardText>
         </View>
       </View>

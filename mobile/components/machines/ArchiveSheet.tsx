@@ -34,12 +34,12 @@ export function ArchiveSheet({ machine, refusal, onClose }: Props): ReactElement
       router.push(`/rentals/${reason.id}`);
     };
     return (
-      <YardSheet open title="It is out on hire" onClose={onClose}>
+      <YardSheet open title="It is out on a rental" onClose={onClose}>
         <YardNotice
           tone="blue"
           message="A machine with an active rental cannot be archived or deleted. Mark the rental as returned first."
         />
-        <YardButton label="Open the rental" onPress={openRental} />
+        <YardButton label="Open rental" onPress={openRental} />
       </YardSheet>
     );
   }

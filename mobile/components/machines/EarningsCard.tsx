@@ -23,12 +23,12 @@ export function EarningsCard({ machine }: { machine: ShownMachine }): ReactEleme
         {year ? (
           <>
             <YardFigure
-              label="Hire billed"
+              label="Rentals billed"
               value={formatMoney(year.hireBilled, currency)}
               caption="Less credits, without deposits or tax"
             />
             <YardDivider />
-            <YardValueRow label="Days on hire" value={year.daysOnHire} />
+            <YardValueRow label="Days rented" value={year.daysOnHire} />
             <YardMoneyRow
               label="Maintenance cost"
               amount={year.maintenanceCost}

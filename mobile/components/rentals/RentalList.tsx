@@ -27,7 +27,7 @@ const viewFilter = (view: RentalView, label: string): Filter => ({
 
 const filtersWith = (waiting: Filter): Filter[] => [
   ALL,
-  viewFilter('running', 'Running'),
+  viewFilter('running', 'Unfinished'),
   waiting,
   ...RENTAL_STATES.map((state) => ({
     value: state,
@@ -51,9 +51,9 @@ export function RentalList({ side, empty }: { side: RentalSide; empty: EmptyProp
   const list = useRentals(side, filter.query);
   const noMatch: EmptyProps = {
     icon: 'calendar-outline',
-    title: 'Nothing here',
-    message: `No rental falls under ${filter.label}.`,
-    action: { label: 'Show all', variant: 'outline', onPress: () => choose({}) },
+    title: 'No rentals match',
+    message: `There are none under “${filter.label}”.`,
+    action: { label: 'Clear filters', variant: 'outline', onPress: () => choose({}) },
   };
   return (
     <YardList

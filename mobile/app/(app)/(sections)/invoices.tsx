@@ -11,6 +11,7 @@ import {
 } from '@/components/ui';
 import { useBooks } from '@/hooks/invoices';
 import { NO_FILTERS, useMoneyFilters } from '@/hooks/use-money-filters';
+import { useBusiness } from '@/hooks/use-session';
 
 const SIDES = [
   { value: 'business', label: 'To customers' },
@@ -19,20 +20,21 @@ const SIDES = [
 
 export default function InvoicesScreen(): ReactElement {
   const books = useBooks();
+  const { business } = useBusiness();
   const { side } = useLocalSearchParams();
   const query = invoiceQueryOf(useMoneyFilters());
   const businessId = side === 'mine' ? null : books.businessId;
 
   if (!books.isPermitted) {
     return (
-      <YardScreen eyebrow="Money" title="Invoices">
+      <YardScreen eyebrow={business?.name} title="Invoices">
         <YardNotPermitted />
       </YardScreen>
     );
   }
   return (
     <YardScreen
-      eyebrow="Money"
+      eyebrow={businessId ? business?.name : 'As a customer'}
       title="Invoices"
       scroll={false}
       actions={

@@ -89,7 +89,7 @@ function MachinesScreen(): ReactElement {
     <>
       <YardIconButton
         icon="alarm-outline"
-        label="Due list"
+        label="Machines due for service"
         onPress={() => router.push('/machines/due')}
       />
       {canManage && (

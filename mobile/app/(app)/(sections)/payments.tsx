@@ -25,14 +25,18 @@ export default function PaymentsScreen(): ReactElement {
 
   if (!isPermitted || !business) {
     return (
-      <YardScreen eyebrow="Money" title="Payments" scroll={!isPermitted}>
+      <YardScreen
+        eyebrow={business?.name ?? 'As a customer'}
+        title="Payments"
+        scroll={!isPermitted}
+      >
         {isPermitted ? <Ledger businessId={null} /> : <YardNotPermitted />}
       </YardScreen>
     );
   }
   return (
     <YardScreen
-      eyebrow="Money"
+      eyebrow={view === 'mine' ? 'As a customer' : business.name}
       title="Payments"
       scroll={false}
       actions={

@@ -24,7 +24,7 @@ const STATES = [
 const create = (): void => router.push('/work-orders/new');
 
 const NO_MATCH: EmptyProps = {
-  title: 'No work order matches',
+  title: 'No work orders match',
   message: 'Try another status or assignee.',
   action: {
     label: 'Clear filters',

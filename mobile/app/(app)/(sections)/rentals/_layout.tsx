@@ -8,7 +8,7 @@ const TABS = [
 
 export default function RentalsLayout(): ReactElement {
   return (
-    <YardScreen title="Rentals" eyebrow="Requests and hires" scroll={false}>
+    <YardScreen title="Rentals" eyebrow="Requests and bookings" scroll={false}>
       <YardTabs tabs={TABS} />
     </YardScreen>
   );
