@@ -1,4 +1,5 @@
 import { formatDay, formatMoney } from '@rigyard/core';
+import { Redirect } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { FilterRow } from '@/components/filters/Filter';
 import { DocumentSheet } from '@/components/ledger/DocumentSheet';
@@ -13,14 +14,16 @@ import { useMoneyFilters } from '@/hooks/use-money-filters';
 import { statementDocument } from '@/lib/documents/statement';
 import { statementSums } from '@/lib/money-words';
 
-function StatementScreen(): ReactElement {
-  const { customer = '', period, change } = useMoneyFilters();
+const CUSTOMERS = '/payments?view=customers';
+
+function CustomerStatement({ customer }: { customer: string }): ReactElement {
+  const { period, change } = useMoneyFilters();
   const query = useStatement(useBooks().businessId ?? '', { ...period, customer });
   const [isPrinting, setIsPrinting] = useState(false);
   return (
     <YardScreen
       narrow
-      back="/payments?view=customers"
+      back={CUSTOMERS}
       eyebrow="Statement"
       title={query.data?.customerName ?? 'Customer'}
       onRefresh={query.refresh}
@@ -59,6 +62,11 @@ function StatementScreen(): ReactElement {
       </YardQuery>
     </YardScreen>
   );
+}
+
+function StatementScreen(): ReactElement {
+  const { customer } = useMoneyFilters();
+  return customer ? <CustomerStatement customer={customer} /> : <Redirect href={CUSTOMERS} />;
 }
 
 export default withPermission('money.manage', StatementScreen);

@@ -13,6 +13,7 @@ import {
 } from '@/components/form';
 import { YardButton, YardLink, YardMachinePhoto, YardScreen, YardText } from '@/components/ui';
 import { signInWithPassword } from '@/hooks/sign-in';
+import { useHealth } from '@/hooks/use-session';
 
 // On a shorter screen the pictures would push Sign up out of sight.
 const ROOMY_HEIGHT = 780;
@@ -31,6 +32,7 @@ function Fleet(): ReactElement | null {
 export default function SignInScreen(): ReactElement {
   const form = useRequestForm({ model: SignInRequest, onSubmit: signInWithPassword });
   const email = useFieldValue(form, 'email');
+  const sendsTexts = useHealth()?.texts !== 'none';
   return (
     <YardForm form={form}>
       <YardScreen
@@ -49,12 +51,14 @@ export default function SignInScreen(): ReactElement {
           className="-my-2 self-end"
         />
         <YardSubmit label="Sign in" />
-        <YardButton
-          variant="outline"
-          icon="phone-portrait-outline"
-          label="Use a phone number"
-          onPress={() => router.navigate('/phone')}
-        />
+        {sendsTexts && (
+          <YardButton
+            variant="outline"
+            icon="phone-portrait-outline"
+            label="Use a phone number"
+            onPress={() => router.navigate('/phone')}
+          />
+        )}
         <View className="flex-row flex-wrap items-center justify-center gap-x-2">
           <YardText color="muted">New to Rigyard?</YardText>
           <YardLink label="Sign up" href="/sign-up" />

@@ -5,9 +5,11 @@ import { NewPasswordField } from '@/components/account/NewPasswordField';
 import { useRequestForm, YardForm, YardSubmit, YardTextField } from '@/components/form';
 import { YardLink, YardScreen } from '@/components/ui';
 import { createAccount } from '@/hooks/sign-in';
+import { useHealth } from '@/hooks/use-session';
 
 export default function SignUpScreen(): ReactElement {
   const form = useRequestForm({ model: SignUpRequest, onSubmit: createAccount });
+  const sendsTexts = useHealth()?.texts !== 'none';
   return (
     <YardForm form={form}>
       <YardScreen
@@ -21,7 +23,9 @@ export default function SignUpScreen(): ReactElement {
         <YardTextField name="email" kind="email" label="Email" />
         <NewPasswordField label="Password" />
         <YardSubmit label="Sign up" />
-        <YardLink label="Use a phone number instead" href="/phone" className="self-center" />
+        {sendsTexts && (
+          <YardLink label="Use a phone number instead" href="/phone" className="self-center" />
+        )}
       </YardScreen>
     </YardForm>
   );

@@ -9,8 +9,9 @@ import {
   type FieldProblems,
 } from '@rigyard/core';
 import type { ReactElement } from 'react';
+import { useFormState } from 'react-hook-form';
 import { useField } from '@/components/form';
-import { YardCalendar, YardCard, YardNotice, YardText } from '@/components/ui';
+import { YardCalendar, YardCard, YardNotice, YardReveal, YardText } from '@/components/ui';
 
 /** For a form's `check`. The server looks again, as the calendar may be out of date. */
 export function clashProblems(
@@ -36,6 +37,8 @@ export function DateRangeField({
 }): ReactElement {
   const start = useField('startDate');
   const end = useField('endDate');
+  // A small phone shows the problem only by scrolling, which each refused send does again.
+  const { submitCount } = useFormState();
   const dates: DayRange | undefined =
     start.value && end.value ? { startDate: start.value, endDate: end.value } : undefined;
   const clash = dates && clashProblems(dates, booked)?.endDate;
@@ -62,7 +65,11 @@ export function DateRangeField({
           }}
         />
       </YardCard>
-      {!!problem && <YardNotice tone="red" message={problem} />}
+      {!!problem && (
+        <YardReveal key={submitCount}>
+          <YardNotice tone="red" message={problem} />
+        </YardReveal>
+      )}
     </>
   );
 }
