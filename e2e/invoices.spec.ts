@@ -63,6 +63,7 @@ test('a rental is invoiced, mistyped, corrected, paid by card and its deposit re
   const site = await openApp(renter, path);
 
   await test.step('a declined card changes nothing, and a good one completes the rental', async () => {
+    await expect(text(site, 'Includes deposit')).toBeVisible();
     await button(site, 'Pay by card').click();
     await field(site, 'Card number').fill('4000 0000 0000 0002');
     await button(site, 'Pay $415.00').click();
@@ -210,8 +211,8 @@ test('the list, ledger, export, month end and statement agree', async ({ server,
   await button(page, 'Next month').click();
   await button(page, 'Unpaid invoices').click();
   await expect(shown(page, 'totals')).toContainText('Outstanding$465.002 invoices');
-  await page.goto('/payments');
-  await page.getByRole('tab', { name: 'Statements' }).click();
+  await page.goto('/statement');
+  await expect(page.getByRole('tab', { name: 'Statements', selected: true })).toBeVisible();
   await button(page, /^Borealis/).click();
   await expect(text(page, /^Closing balance\$50.00$/)).toBeVisible();
 });

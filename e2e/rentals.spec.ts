@@ -21,7 +21,9 @@ test('a request that overlaps approved dates is refused with a date conflict', a
   const machine = await addListing(owner, { name: 'Contested digger' });
   const { id } = await rentalIn('requested', owner, first, machine, march(10, 12));
 
-  const renter = await openApp(second, `/listings/${machine.id}`);
+  const renter = await openApp(second, `/listings/${machine.id}`, {
+    viewport: { width: 360, height: 640 },
+  });
   await button(renter, 'Request rental').click();
   await pickDays(renter, 12, 14);
   await field(renter, 'Note').fill('Gate 2');
@@ -31,7 +33,7 @@ test('a request that overlaps approved dates is refused with a date conflict', a
   await expect(button(yard, 'Check out')).toBeVisible();
 
   await button(renter, 'Send request').click();
-  await expect(text(renter, /Date conflict.*10 Mar – 12 Mar 2027/)).toBeVisible();
+  await expect(text(renter, /Date conflict.*10 Mar – 12 Mar 2027/)).toBeInViewport({ ratio: 1 });
   await expect(field(renter, 'Note')).toHaveValue('Gate 2');
 
   await pickDays(renter, 13, 14);

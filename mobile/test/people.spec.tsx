@@ -47,6 +47,9 @@ it('offers no code that the server cannot send', async () => {
   await openApp('/reset-password', { as: 'nobody', api: { 'GET /health': health } });
   expect(screen.getByText(/cannot send mail/)).toBeTruthy();
   expect(screen.queryByRole('button', { name: 'Send code' })).toBeNull();
+  await press('Back');
+  expect(screen).toHavePathname('/sign-in');
+  expect(screen.queryByRole('button', { name: 'Use a phone number' })).toBeNull();
 });
 
 it('lets a manager share an invitation, for any role but owner', async () => {

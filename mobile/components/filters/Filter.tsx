@@ -85,7 +85,7 @@ export function ChoiceFilter<Value extends string>({
 }
 
 interface SortProps<Value extends string> {
-  labels: Record<Value | 'newest', string>;
+  labels: Record<Value, string> & { newest: string };
   value: Value | undefined;
   onChange: (value: Value | undefined) => void;
 }
