@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { readFileSync } from 'node:fs';
+import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { JwtService } from '@nestjs/jwt';
 import { PasswordResetService } from '../../src/auth/password-reset.service';
@@ -113,13 +113,14 @@ it('keeps the sign-ins and request keys of version 1 through the upgrade', async
       .post(`${owner.yard}/memberships`, { inviteEmail: 'crew@example.com', role: 'operator' })
       .set('Idempotency-Key', key);
   const first = await ok(send(owner));
+  const upgrade = readdirSync(MIGRATIONS_DIR).find((name) => name.includes('secrets_at_rest'));
   await server.sql(`
     ALTER TABLE sessions DROP seen_at;
     ALTER TABLE idempotency_keys DROP encrypted_answer, ALTER key TYPE text;
     UPDATE sessions SET id = '${sid}' WHERE user_id = '${owner.id}';
     UPDATE idempotency_keys SET key = '${key}', answer = '${JSON.stringify(first)}'
     WHERE user_id = '${owner.id}';
-    ${readFileSync(join(MIGRATIONS_DIR, '0013_secrets_at_rest.sql'), 'utf8')}`);
+    ${readFileSync(join(MIGRATIONS_DIR, upgrade), 'utf8')}`);
   const token = server.app.get(JwtService).sign({ sub: owner.id, sid });
   expect(await ok(send(clientOf(server, token)))).toEqual(first);
 });
