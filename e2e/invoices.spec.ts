@@ -153,6 +153,7 @@ test('a payment keeps its input offline, counts once after a lost reply, and tam
   await expect(field(page, 'Amount')).toHaveValue('415');
 
   await server.setSwitches({ loseReplies: 99 });
+  await expect(sheet(page)).toContainText('The connection is back');
   await button(page, 'Record payment').click();
   await expect.poll(async () => (await reload(owner, invoice)).paid).toBe(41500);
   await expect(button(page, 'Record payment')).toBeEnabled();

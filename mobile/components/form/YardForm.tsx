@@ -19,7 +19,7 @@ import {
   SheetInputContext,
   YardButton,
   YardConfirmSheet,
-  YardNotice,
+  YardRefusal,
   type ButtonProps,
 } from '@/components/ui';
 import type { RequestForm, Submission } from './use-request-form';
@@ -126,7 +126,7 @@ export function YardSubmit(button: Omit<ButtonProps, 'onPress' | 'busy'>): React
   const message = refusal ?? (hasMarks && 'Check the marked fields.');
   return (
     <View className="gap-3">
-      {message && <YardNotice tone="red" message={message} />}
+      {message && <YardRefusal message={message} />}
       <YardButton {...button} busy={isSubmitting} onPress={submit} />
     </View>
   );
