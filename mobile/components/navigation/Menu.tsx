@@ -72,7 +72,7 @@ export const Menu = memo(function Menu({ onLeave }: { onLeave: () => void }) {
         ))}
         {unsent > 0 && (
           <MenuItem
-            title={`${countOf(unsent, 'change')} to send`}
+            title={`${countOf(unsent, 'change')} waiting`}
             icon="cloud-upload-outline"
             href="/waiting"
             isCurrent={pathname === '/waiting'}

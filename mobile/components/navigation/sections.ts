@@ -5,6 +5,8 @@ export interface Section {
   title: string;
   icon: IconName;
   href: string;
+  /** Other addresses whose screens belong to it. */
+  covers?: string[];
   /** What a member of a business needs to see it. */
   needs?: Permission;
   /** Also shown to someone with no business. */
@@ -12,9 +14,20 @@ export interface Section {
 }
 
 const SECTIONS: readonly Section[] = [
-  { title: 'Dashboard', icon: 'grid-outline', href: '/' },
-  { title: 'Machines', icon: 'construct-outline', href: '/machines', needs: 'machines.view' },
-  { title: 'Marketplace', icon: 'storefront-outline', href: '/marketplace' },
+  { title: 'Dashboard', icon: 'grid-outline', href: '/', covers: ['/ratings'] },
+  {
+    title: 'Machines',
+    icon: 'construct-outline',
+    href: '/machines',
+    covers: ['/maintenance'],
+    needs: 'machines.view',
+  },
+  {
+    title: 'Marketplace',
+    icon: 'storefront-outline',
+    href: '/marketplace',
+    covers: ['/listings', '/businesses'],
+  },
   { title: 'Rentals', icon: 'calendar-outline', href: '/rentals/outgoing' },
   {
     title: 'Work Orders',
@@ -33,12 +46,13 @@ const SECTIONS: readonly Section[] = [
     title: 'Payments',
     icon: 'card-outline',
     href: '/payments',
+    covers: ['/statement'],
     needs: 'money.manage',
     forRenters: true,
   },
   { title: 'Team', icon: 'people-outline', href: '/team', needs: 'team.manage' },
   { title: 'Notifications', icon: 'notifications-outline', href: '/notifications' },
-  { title: 'Settings', icon: 'settings-outline', href: '/settings' },
+  { title: 'Settings', icon: 'settings-outline', href: '/settings', covers: ['/business-details'] },
 ];
 
 export function sectionsFor(role: Role | null): Section[] {
@@ -53,5 +67,5 @@ export function sectionsFor(role: Role | null): Section[] {
 
 const firstPart = (path: string): string | undefined => path.split('/')[1];
 
-export const isWithin = ({ href }: Section, pathname: string): boolean =>
-  firstPart(href) === firstPart(pathname);
+export const isWithin = ({ href, covers = [] }: Section, pathname: string): boolean =>
+  [href, ...covers].map(firstPart).includes(firstPart(pathname));

@@ -3,11 +3,12 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { YardTile } from '@/components/ui';
 import { useRatingTrend } from '@/hooks/ratings';
+import { joined } from '@/lib/money-words';
 
 export function RatingsTile(): ReactElement {
   const { data } = useRatingTrend();
   const counts = data?.count
-    ? `${countOf(data.count, 'rating')}, ${data.unanswered} unanswered`
+    ? joined(countOf(data.count, 'rating'), data.unanswered > 0 && `${data.unanswered} unanswered`)
     : 'No ratings yet';
   return (
     <YardTile

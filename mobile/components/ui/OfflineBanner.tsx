@@ -16,20 +16,21 @@ export function OfflineBanner(): ReactElement | null {
   return (
     <View
       role="status"
-      className="min-h-[36px] flex-row flex-wrap items-center gap-x-2 px-6 py-2"
+      className="min-h-[36px] flex-row items-center gap-x-2 px-6 py-2"
       style={{ backgroundColor: washOf('amber') }}
     >
       <YardIcon name="cloud-offline-outline" size={16} color="amber" />
       <YardText variant="tag" color="amber">
         Offline
       </YardText>
-      <YardText variant="caption" className="grow">
+      <YardText variant="caption" className="flex-1">
         {age && `Updated ${age}`}
       </YardText>
       {unsent > 0 && (
         <YardLink
           label={`${countOf(unsent, 'change')} waiting`}
           onPress={() => router.navigate('/waiting')}
+          className="-my-2 shrink"
         />
       )}
     </View>

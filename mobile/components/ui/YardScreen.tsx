@@ -3,6 +3,7 @@ import { createContext, useContext, type ReactElement, type ReactNode } from 're
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { LAYOUT } from '@/constants/theme';
+import { useIsDesktop } from '@/hooks/use-is-desktop';
 import { goBack } from '@/lib/navigation';
 import { AboveKeyboard } from './AboveKeyboard';
 import { OfflineBanner } from './OfflineBanner';
@@ -15,6 +16,9 @@ import { YardText } from './YardText';
 export const OpenMenuContext = createContext<(() => void) | null>(null);
 
 const LONG_TITLE = 18;
+
+// YardColumns gives its side two fifths of what the 24-point gap leaves.
+const UNDER_SIDE_COLUMN = { width: '40%', paddingLeft: 24 * 0.4 } as const;
 
 interface Props extends Refreshable {
   title: string;
@@ -46,6 +50,7 @@ export function YardScreen({
 }: Props): ReactElement {
   const insets = useSafeAreaInsets();
   const openMenu = useContext(OpenMenuContext);
+  const isDesktop = useIsDesktop();
   useKeptFocus();
   const leading = back ? (
     <YardIconButton icon="arrow-back" label="Back" onPress={() => goBack(back)} />
@@ -109,7 +114,10 @@ export function YardScreen({
           {footer ? (
             <View className="border-t border-line py-3">
               <YardInset>
-                <View className="w-full gap-4 self-end" style={{ maxWidth: LAYOUT.form }}>
+                <View
+                  className="w-full gap-4 self-end"
+                  style={isDesktop && !narrow && UNDER_SIDE_COLUMN}
+                >
                   {footer}
                 </View>
               </YardInset>
