@@ -3,6 +3,8 @@ import axios, { type AxiosRequestConfig, type AxiosResponse } from 'axios';
 import { ApiFailure, OFFLINE, UNEXPLAINED } from '../lib/failure';
 
 const TIMEOUT_MS = 15_000;
+// Progress counts what the system has taken, which may be a whole photo before any of it has left.
+const DRAIN_MS = 60_000;
 
 export interface Request {
   method: 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
@@ -49,17 +51,17 @@ async function untilStalled<Answer>(
 ): Promise<Answer> {
   const stop = new AbortController();
   let timer: ReturnType<typeof setTimeout> | undefined;
-  const waitAfresh = (): void => {
+  const waitAfresh = (ms = timeout): void => {
     clearTimeout(timer);
-    timer = setTimeout(() => stop.abort(), timeout);
+    timer = setTimeout(() => stop.abort(), ms);
   };
   waitAfresh();
   try {
     return await send({
       signal: stop.signal,
-      onDownloadProgress: waitAfresh,
+      onDownloadProgress: () => waitAfresh(),
       onUploadProgress({ progress = 0 }) {
-        waitAfresh();
+        waitAfresh(progress < 1 ? timeout : Math.max(timeout, DRAIN_MS));
         onProgress?.(progress);
       },
     });

@@ -185,6 +185,14 @@ describe("files, through React Native's own XMLHttpRequest", () => {
     expect(onProgress.mock.calls.flat()).toEqual([0.25, 0.5, 0.75, 1]);
   });
 
+  test('an upload that the system has taken whole gets a minute to arrive', async () => {
+    const { outcome } = await startImport();
+    request.__didUploadProgress(1, 4, 4);
+    await wait(45);
+    await answer(201, '{"machines":2}');
+    expect(await outcome).toEqual({ machines: 2 });
+  });
+
   test('an upload that stands still for 15 seconds is given up', async () => {
     const { outcome } = await startImport();
     await wait(15);
