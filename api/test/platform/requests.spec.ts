@@ -1,5 +1,10 @@
 import { randomUUID } from 'node:crypto';
+import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import express from 'express';
 import request from 'supertest';
+import { webApp } from '../../src/common/http/web-app';
 import { clientOf, ok, refusal, signUp, signUpOwner, useServer } from '../support';
 
 const server = useServer();
@@ -96,4 +101,14 @@ it('describes its routes and their fields in OpenAPI', async () => {
     required: ['name', 'currency', 'taxRatePct'],
     properties: { taxRatePct: { type: 'number', maximum: 30 } },
   });
+});
+
+it("sends the app's page to a browser that holds one of a later date", async () => {
+  const build = mkdtempSync(join(tmpdir(), 'rigyard-test-'));
+  writeFileSync(join(build, 'index.html'), 'This release');
+  const { status, text } = await request(express().use(webApp(build)))
+    .get('/invoices')
+    .set('If-Modified-Since', 'Fri, 01 Jan 2100 00:00:00 GMT');
+  rmSync(build, { recursive: true });
+  expect([status, text]).toEqual([200, 'This release']);
 });

@@ -24,9 +24,10 @@ export function webApp(root: string): Router {
     (request, response, next) => {
       const isPage = ['GET', 'HEAD'].includes(request.method) && !/\.\w+$/.test(request.path);
       if (!isPage) return next();
+      // Another release's page need not have a later date, so none is judged by its date.
       response
         .set('Cache-Control', 'no-cache')
-        .sendFile(join(root, 'index.html'), { dotfiles: 'allow' });
+        .sendFile(join(root, 'index.html'), { dotfiles: 'allow', lastModified: false });
     },
   );
 }
