@@ -1,9 +1,8 @@
-import { ApiError } from '../common/api-error';
+import { ApiError, refusalAt } from '../common/api-error';
 
 export function addressTaken(field: 'email' | 'phone'): ApiError {
   const noun = field === 'email' ? 'email address' : 'phone number';
-  const message = `There is already an account with this ${noun}.`;
-  return new ApiError('already_exists', message, { fields: { [field]: message } });
+  return refusalAt('already_exists', field, `There is already an account with this ${noun}.`);
 }
 
 export const accountChanged = (): ApiError =>

@@ -7,7 +7,7 @@ import type {
   User,
 } from '@rigyard/core';
 import type { Actor, BusinessActor } from '../common/access/actor';
-import { ApiError } from '../common/api-error';
+import { ApiError, refusalAt } from '../common/api-error';
 import { Clock } from '../common/clock';
 import { Events } from '../common/events';
 import { CurrencyChanged } from './business.events';
@@ -44,7 +44,7 @@ export class BusinessesService {
     const from = await this.businesses.lock(id);
     const to = request.currency ?? from;
     if (to !== from && (await this.businesses.hasTraded(id))) {
-      throw new ApiError('wrong_state', CURRENCY_LOCKED, { fields: { currency: CURRENCY_LOCKED } });
+      throw refusalAt('wrong_state', 'currency', CURRENCY_LOCKED);
     }
     await this.businesses.update(id, { ...request });
     if (to !== from) await this.events.publish(new CurrencyChanged(id, from, to, actor.userId));

@@ -19,6 +19,10 @@ export function invalid(fields: FieldProblems): ApiError {
   return new ApiError('invalid', message.join(' '), { fields: Object.fromEntries(problems) });
 }
 
+/** A refusal that a form shows beside one of its fields. */
+export const refusalAt = (code: ErrorCode, field: string, message: string): ApiError =>
+  new ApiError(code, message, { fields: { [field]: message } });
+
 export const notFound = (noun: string): ApiError =>
   new ApiError('not_found', `That ${noun} was not found.`);
 

@@ -1,5 +1,5 @@
 import { groupThousands, LIMITS, type DecimalMark } from '@rigyard/core';
-import { ApiError } from '../common/api-error';
+import { ApiError, refusalAt } from '../common/api-error';
 
 /** A number comes only from a workbook, where it needs no reading. */
 export type Cell = string | number;
@@ -17,8 +17,7 @@ export const HEADINGS_WITHIN_ROWS = 50;
 
 export const isBlankRow = (row: Cell[]): boolean => row.every((cell) => String(cell).trim() === '');
 
-export const unreadable = (message: string): ApiError =>
-  new ApiError('invalid', message, { fields: { file: message } });
+export const unreadable = (message: string): ApiError => refusalAt('invalid', 'file', message);
 
 export const tooManyRows = (): ApiError =>
   new ApiError(

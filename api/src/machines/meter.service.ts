@@ -8,7 +8,7 @@ import {
   type PageQuery,
   type ReadingSource,
 } from '@rigyard/core';
-import { ApiError, invalid, notFound, wrongState } from '../common/api-error';
+import { invalid, notFound, refusalAt, wrongState } from '../common/api-error';
 import { pageOf, windowOf } from '../common/paging';
 import { MachineStateService, type LockedMachine } from './machine-state.service';
 import { MeterRepository } from './meter.repository';
@@ -42,7 +42,7 @@ export class MeterService {
         { readOn, hourMeter },
         await this.readings.around(machine.id, readOn),
       );
-      if (doubt) throw new ApiError('meter_doubtful', doubt, { fields: { hourMeter: doubt } });
+      if (doubt) throw refusalAt('meter_doubtful', 'hourMeter', doubt);
     }
     await this.readings.insert({ machineId: machine.id, readOn, hourMeter, source, sourceId });
     await this.state.refreshUpkeep(machine);

@@ -6,7 +6,6 @@ import {
   ROLE_LABELS,
   rolesManagedBy,
   type AcceptInvitationRequest,
-  type ErrorCode,
   type Invitation,
   type InviteRequest,
   type Membership,
@@ -14,7 +13,7 @@ import {
 import { AttemptsService } from '../attempts/attempts.service';
 import { BusinessesService } from '../businesses/businesses.service';
 import type { Actor, BusinessActor } from '../common/access/actor';
-import { ApiError } from '../common/api-error';
+import { refusalAt } from '../common/api-error';
 import { Clock } from '../common/clock';
 import { Mailer } from '../messages/mailer';
 import { hashInviteCode, newInviteCode } from './invite-code';
@@ -22,9 +21,6 @@ import { MembershipsRepository } from './memberships.repository';
 import { MembershipsService, requireManages } from './memberships.service';
 
 const INVITATION_MS = INVITATION_DAYS * DAY_MS;
-
-const refuse = (code: ErrorCode, field: string, message: string): ApiError =>
-  new ApiError(code, message, { fields: { [field]: message } });
 
 @Injectable()
 export class InvitationsService {
@@ -43,7 +39,7 @@ export class InvitationsService {
     const { members, caller } = await this.team.lockTeam(businessId, actor.userId);
     requireManages(caller, role);
     if (members.some(({ email }) => email === inviteEmail)) {
-      throw refuse('already_exists', 'inviteEmail', 'This person is already on the team.');
+      throw refusalAt('already_exists', 'inviteEmail', 'This person is already on the team.');
     }
     const replaceable = rolesManagedBy(caller.role);
     await this.memberships.withdrawInvitations(businessId, { inviteEmail }, replaceable);
@@ -66,18 +62,19 @@ export class InvitationsService {
 
   async accept({ userId }: Actor, { code }: AcceptInvitationRequest): Promise<Membership> {
     const found = await this.memberships.byInviteHash(hashInviteCode(code));
-    if (!found) throw refuse('not_found', 'code', 'No invitation has this code. Check it again.');
+    if (!found)
+      throw refusalAt('not_found', 'code', 'No invitation has this code. Check it again.');
     await this.businesses.lock(found.businessId);
 
     const { id, status, inviteExpiresAt, businessName } = await this.memberships.byId(found.id);
     if (status !== 'invited') {
-      throw refuse('wrong_state', 'code', 'This invitation has been used or withdrawn.');
+      throw refusalAt('wrong_state', 'code', 'This invitation has been used or withdrawn.');
     }
     if (new Date(inviteExpiresAt ?? 0) <= this.clock.now()) {
-      throw refuse('wrong_state', 'code', 'This invitation has expired. Ask for a new one.');
+      throw refusalAt('wrong_state', 'code', 'This invitation has expired. Ask for a new one.');
     }
     if ((await this.memberships.businessIdsOf(userId)).includes(found.businessId)) {
-      throw refuse('already_exists', 'code', `You are already on the team of ${businessName}.`);
+      throw refusalAt('already_exists', 'code', `You are already on the team of ${businessName}.`);
     }
     await this.memberships.update(id, { userId, status: 'active' });
     return this.team.get(id);

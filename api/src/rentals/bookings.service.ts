@@ -12,7 +12,7 @@ import {
   type PageQuery,
 } from '@rigyard/core';
 import type { BusinessActor } from '../common/access/actor';
-import { ApiError, invalid } from '../common/api-error';
+import { invalid, refusalAt } from '../common/api-error';
 import { Clock } from '../common/clock';
 import { pageOf, windowOf } from '../common/paging';
 import { MachineStateService } from '../machines/machine-state.service';
@@ -62,8 +62,6 @@ export class BookingsService {
   /** The machine must be locked, so that the dates stay free until the transaction ends. */
   async requireFree(machine: { id: string; today: Day }, dates: DayRange): Promise<void> {
     const clash = await this.bookings.firstOverlap(machine.id, machine.today, dates);
-    if (!clash) return;
-    const message = dateConflictMessage(clash);
-    throw new ApiError('date_conflict', message, { fields: { endDate: message } });
+    if (clash) throw refusalAt('date_conflict', 'endDate', dateConflictMessage(clash));
   }
 }

@@ -2,6 +2,7 @@ import { mkdir, readdir, rm, stat } from 'node:fs/promises';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
 import { Injectable, SetMetadata, type OnModuleInit } from '@nestjs/common';
+import { HOUR_MS } from '@rigyard/core';
 import type { Request, Response } from 'express';
 import multer, { MulterError } from 'multer';
 import { invalid, type ApiError } from '../api-error';
@@ -15,7 +16,6 @@ export const UPLOAD = Symbol('upload');
 export const Upload = (limit: SizeLimit): MethodDecorator => SetMetadata(UPLOAD, limit);
 
 const MULTIPART_FRAMING_BYTES = 16 * 1024;
-const HOUR_MS = 3_600_000;
 
 const noFile = (): ApiError =>
   invalid({ file: 'Send one file, in a multipart field named "file".' });
