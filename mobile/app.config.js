@@ -26,7 +26,7 @@ const allowPlainHttpServer = (config) =>
 module.exports = allowPlainHttpServer({
   name: 'Rigyard',
   slug: 'rigyard',
-  version: '1.0.0',
+  version: '1.1.0',
   scheme: 'rigyard',
   userInterfaceStyle: 'dark',
   backgroundColor: BLACK,
