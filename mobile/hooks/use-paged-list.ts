@@ -1,11 +1,13 @@
 import type { Page } from '@rigyard/core';
-import { useInfiniteQuery, type InfiniteData, type QueryKey } from '@tanstack/react-query';
+import { hashKey, useInfiniteQuery, type InfiniteData, type QueryKey } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { hidesRecord, type ApiFailure } from '@/lib/failure';
 import { differInFilters, useLoadState, useScreenQuery, type LoadState } from './use-screen-query';
 
 export interface PagedList<Item, First = Page<Item>> extends LoadState {
   items: Item[];
+  /** Changes when it becomes another list: other filters, another business. */
+  identity?: string;
   /** The first page, for what it carries beside its rows: totals, a summary. */
   first: First | undefined;
   hasMore: boolean;
@@ -37,6 +39,7 @@ export function usePagedList<Answer extends Page<unknown>>(
   return {
     ...useLoadState(query, pages !== undefined),
     items,
+    identity: hashKey(screen.queryKey),
     first: pages?.[0],
     hasMore: hasNextPage,
     isLoadingMore: isFetchingNextPage,

@@ -1,8 +1,9 @@
-import { FlashList } from '@shopify/flash-list';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import {
   memo,
   useContext,
   useDeferredValue,
+  useEffect,
   useRef,
   useState,
   type ReactElement,
@@ -51,6 +52,14 @@ function Rows<Item>({
   const room = width - (width >= LAYOUT.desktop ? LAYOUT.drawer : 0) - 2 * LAYOUT.margin;
   const columns = Math.max(1, Math.floor(Math.min(room, widest) / minColumnWidth));
 
+  const rows = useRef<FlashListRef<Item>>(null);
+  const shownIdentity = useRef(list.identity);
+  useEffect(() => {
+    if (shownIdentity.current === list.identity) return;
+    shownIdentity.current = list.identity;
+    rows.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [list.identity]);
+
   let whenEmpty = <YardEmpty {...empty} />;
   if (list.failure) whenEmpty = <YardFailure failure={list.failure} onRetry={list.refresh} />;
   else if (list.isLoading) whenEmpty = <YardLoading />;
@@ -62,6 +71,7 @@ function Rows<Item>({
       style={{ maxWidth: widest + 2 * LAYOUT.margin }}
     >
       <FlashList
+        ref={rows}
         data={list.items}
         numColumns={columns}
         keyExtractor={keyOf}
