@@ -5,7 +5,7 @@ import type { LoadState } from '@/hooks/use-screen-query';
 
 export const noMatch = (noun: string, filters: MoneyFilters): EmptyProps => ({
   icon: 'search',
-  title: `No ${noun} matches`,
+  title: `No ${noun}s match`,
   message: 'Try other dates or filters.',
   action: { label: 'Clear filters', variant: 'outline', onPress: filters.clear },
 });

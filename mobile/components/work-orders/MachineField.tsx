@@ -24,7 +24,7 @@ function MachineChoices({ onChoose }: { onChoose: (id: string) => void }): React
       {list.isLoading && <YardLoading />}
       {!list.isLoading && !list.failure && machines.length === 0 && (
         <YardText color="muted">
-          {q ? 'No machine matches.' : 'Add a machine under Machines first.'}
+          {q ? 'No machines match.' : 'Add a machine under Machines first.'}
         </YardText>
       )}
       {machines.map((machine) => (
