@@ -22,7 +22,7 @@ const CACHE = join(__dirname, '../../../node_modules/.cache/rigyard');
 async function migratedTemplate() {
   const hash = createHash('sha256');
   for (const name of readdirSync(MIGRATIONS_DIR))
-    hash.update(readFileSync(join(MIGRATIONS_DIR, name)));
+    hash.update(name).update(readFileSync(join(MIGRATIONS_DIR, name)));
   const file = join(CACHE, `${hash.digest('hex')}.tar`);
   if (!existsSync(file)) {
     const engine = await startEngine({});
