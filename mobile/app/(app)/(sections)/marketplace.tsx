@@ -17,7 +17,7 @@ export default function MarketplaceScreen(): ReactElement {
   const list = useListings(query);
   const noMatch: EmptyProps = {
     icon: 'search-outline',
-    title: 'No machine matches',
+    title: 'No machines match',
     message: 'Try another category or a higher rate.',
     action: {
       label: 'Clear filters',
