@@ -43,8 +43,7 @@ export class Database {
 
   /** Each text is prepared once on a connection, so pass lists as one array: `= ANY(${ids})`. */
   async rows<Row extends object>({ text, values }: Sql): Promise<Row[]> {
-    const name = this.statementNames.get(text) ?? `s${this.statementNames.size}`;
-    this.statementNames.set(text, name);
+    const name = this.statementName(text);
     const runner = this.open?.client ?? this.connection.pool;
     return (await runner.query<Row>({ name, text, values, types: ROW_TYPES })).rows;
   }
@@ -96,6 +95,14 @@ export class Database {
     await this.settled();
     await this.root.$disconnect();
     await this.connection.close();
+  }
+
+  /** A search has none: the best plan depends on its words, and a prepared one settles on one plan. */
+  private statementName(text: string): string | undefined {
+    if (text.includes('LIKE ')) return undefined;
+    const name = this.statementNames.get(text) ?? `s${this.statementNames.size}`;
+    this.statementNames.set(text, name);
+    return name;
   }
 
   private track<Result>(work: Promise<Result>): Promise<Result> {
