@@ -217,3 +217,16 @@ test('the list, ledger, export, month end and statement agree', async ({ server,
   await button(page, /^Borealis/).click();
   await expect(text(page, /^Closing balance\$50.00$/)).toBeVisible();
 });
+
+test('an earlier customer is suggested, however far down the list', async ({ server, openApp }) => {
+  const owner = await signUpOwner(server);
+  const firstPage = Array.from({ length: 50 }, (_, at) => `Acme ${at}`);
+  for (const customerName of [...firstPage, 'Zenith Paving']) {
+    await sentInvoice(owner, { customerName });
+  }
+
+  const page = await openApp(owner, '/invoices/new');
+  await field(page, 'Customer name').fill('zen');
+  await page.getByText('Zenith Paving').click();
+  await expect(field(page, 'Customer name')).toHaveValue('Zenith Paving');
+});

@@ -1,11 +1,12 @@
 import type { LinkableCustomer, UpdateInvoiceRequest } from '@rigyard/core';
 import { useState, type ReactElement } from 'react';
-import { useFormContext } from 'react-hook-form';
+import { useFormContext, useWatch } from 'react-hook-form';
 import { useField, YardTextField } from '@/components/form';
 import { NameChoices } from '@/components/ledger/NameChoices';
 import { YardPickerBox, YardSheet } from '@/components/ui';
 import { useLinkableCustomers } from '@/hooks/invoices';
 import { useCustomers } from '@/hooks/ledger';
+import { useTypedText } from '@/hooks/use-typed-text';
 
 interface ChoicesProps {
   businessId: string;
@@ -71,7 +72,8 @@ function AccountField({ businessId }: Props): ReactElement {
 
 /** Without an account a customer is known by name, so earlier names are offered as they were spelt. */
 export function CustomerFields({ businessId }: Props): ReactElement {
-  const unlinked = useCustomers(businessId, '').items.filter(({ userId }) => userId === null);
+  const typed = useTypedText(useWatch({ name: 'customerName' }) ?? '');
+  const unlinked = useCustomers(businessId, typed).items.filter(({ userId }) => userId === null);
   return (
     <>
       <YardTextField

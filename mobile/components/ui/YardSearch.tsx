@@ -1,6 +1,7 @@
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { TextInput, View } from 'react-native';
 import { COLORS } from '@/constants/theme';
+import { TYPING_PAUSE_MS } from '@/hooks/use-typed-text';
 import { YardIconButton } from './YardButton';
 import { YardIcon } from './YardIcon';
 
@@ -12,7 +13,12 @@ interface Props {
   pauseMs?: number;
 }
 
-export function YardSearch({ label, value, onChange, pauseMs = 200 }: Props): ReactElement {
+export function YardSearch({
+  label,
+  value,
+  onChange,
+  pauseMs = TYPING_PAUSE_MS,
+}: Props): ReactElement {
   const [draft, setDraft] = useState<string>();
   const [focused, setFocused] = useState(false);
   const report = useEffectEvent(onChange);
