@@ -66,6 +66,7 @@ model InvoiceEntry {
   seq            BigInt   @default(autoincrement())
   businessId     String   @map("business_id") @db.Uuid
   customerUserId String?  @map("customer_user_id") @db.Uuid
+  customerKey    String   @map("customer_key")
   kind           String
   date           DateTime @db.Date
   amount         BigInt
@@ -124,4 +125,16 @@ model InvoiceSum {
   lastSeq    BigInt    @map("last_seq")
 
   @@map("invoice_sums")
+}
+
+model Customer {
+  businessId   String  @map("business_id") @db.Uuid
+  key          String
+  userId       String? @map("user_id") @db.Uuid
+  name         String
+  lastSeq      BigInt  @map("last_seq")
+  invoiceCount BigInt  @map("invoice_count")
+
+  @@id([businessId, key])
+  @@map("customers")
 }

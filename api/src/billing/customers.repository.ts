@@ -31,14 +31,15 @@ export class CustomersRepository {
     window: ByName,
   ): Promise<Customer[]> {
     const customers = sql`
-      SELECT i.customer_key AS key, i.customer_user_id AS "userId", count(*) AS "invoiceCount",
-        (SELECT customer_name FROM invoices WHERE business_id = ${businessId} AND seq = max(i.seq))
-          AS name,
-        coalesce(sum(${OWED}) FILTER (WHERE ${IS_OPEN}), 0) AS balance,
-        coalesce(sum(${OWED}) FILTER (WHERE ${IS_OPEN} AND i.due_date < ${today}), 0) AS overdue
-      FROM invoices i WHERE i.business_id = ${businessId} AND i.issued_at IS NOT NULL
-      GROUP BY 1, 2`;
-    return this.db.rows(byName(customers, sql`key`, q, window));
+      SELECT key, user_id AS "userId", invoice_count AS "invoiceCount", name FROM customers
+      WHERE business_id = ${businessId}`;
+    return this.db.rows(sql`
+      SELECT * FROM (${byName(customers, sql`key`, q, window)}) c, LATERAL (
+        SELECT coalesce(sum(${OWED}), 0) AS balance,
+          coalesce(sum(${OWED}) FILTER (WHERE i.due_date < ${today}), 0) AS overdue
+        FROM invoices i WHERE i.business_id = ${businessId} AND i.customer_key = c.key AND ${IS_OPEN}
+      ) owed
+      ORDER BY lower(name), key`);
   }
 
   linkable(businessId: string, q: string | undefined, window: ByName): Promise<LinkableCustomer[]> {

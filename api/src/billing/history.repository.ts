@@ -39,20 +39,19 @@ export class HistoryRepository {
       ? sql`payment AS (${insertPayment(invoice, received.payment, received.actorName)}),`
       : empty;
     await this.db.rows(sql`
-      WITH ${payment} entries AS (
-        INSERT INTO invoice_entries (invoice_id, business_id, customer_user_id, position, kind,
-          date, amount, tax, deposit, balance, payment_id, method, test_card, reference,
-          credit_number, reason, actor_name, created_at, seal)
-        SELECT ${invoice.id}::uuid, ${invoice.businessId}::uuid, ${invoice.customerUserId}::uuid, e.*
-        FROM json_to_recordset(${JSON.stringify(entries)}::json) e ("position" integer, kind text,
-          date date, amount bigint, tax bigint, deposit bigint, balance bigint, "paymentId" uuid,
-          method text, "testCard" boolean, reference text, "creditNumber" text, reason text,
-          "actorName" text, "createdAt" timestamptz, seal text)
+      WITH ${payment} invoice AS (
+        UPDATE invoices SET state = ${invoice.state}, paid = ${invoice.paid},
+          credited = ${invoice.credited}, credited_subtotal = ${invoice.creditedSubtotal},
+          pending = ${invoice.pending}, deposit_to_settle = ${invoice.depositToSettle},
+          seal = ${invoice.seal}, entry_count = ${invoice.entryCount}
+        WHERE id = ${invoice.id} RETURNING id, business_id, customer_user_id, customer_key
       )
-      UPDATE invoices SET state = ${invoice.state}, paid = ${invoice.paid},
-        credited = ${invoice.credited}, credited_subtotal = ${invoice.creditedSubtotal},
-        pending = ${invoice.pending}, deposit_to_settle = ${invoice.depositToSettle},
-        seal = ${invoice.seal}, entry_count = ${invoice.entryCount}
-      WHERE id = ${invoice.id}`);
+      INSERT INTO invoice_entries (invoice_id, business_id, customer_user_id, customer_key,
+        position, kind, date, amount, tax, deposit, balance, payment_id, method, test_card,
+        reference, credit_number, reason, actor_name, created_at, seal)
+      SELECT * FROM invoice, json_to_recordset(${JSON.stringify(entries)}::json) e (
+        "position" integer, kind text, date date, amount bigint, tax bigint, deposit bigint,
+        balance bigint, "paymentId" uuid, method text, "testCard" boolean, reference text,
+        "creditNumber" text, reason text, "actorName" text, "createdAt" timestamptz, seal text)`);
   }
 }

@@ -35,10 +35,12 @@ const STRAY_RECORDS = sql`
   SELECT r.business_id, coalesce(i.number || ': A ' || r.noun || ' is filed under the wrong business or customer.',
     'A ' || r.noun || ' belongs to an invoice that is gone.') AS problem
   FROM (
-    SELECT invoice_id, business_id, customer_user_id, 'payment' AS noun FROM payments
-    UNION ALL SELECT invoice_id, business_id, customer_user_id, 'history entry' FROM invoice_entries
+    SELECT invoice_id, business_id, customer_user_id, NULL AS customer_key, 'payment' AS noun FROM payments
+    UNION ALL
+    SELECT invoice_id, business_id, customer_user_id, customer_key, 'history entry' FROM invoice_entries
   ) r LEFT JOIN invoices i ON i.id = r.invoice_id
-  WHERE (r.business_id, r.customer_user_id) IS DISTINCT FROM (i.business_id, i.customer_user_id)`;
+  WHERE (r.business_id, r.customer_user_id) IS DISTINCT FROM (i.business_id, i.customer_user_id)
+    OR r.customer_key <> i.customer_key`;
 
 const UNCOUNTED_ENTRIES = sql`
   SELECT i.business_id, i.number || ': Entry ' || e.position || ' is not counted on the invoice.' AS problem
@@ -65,6 +67,16 @@ const WRONG_SUMS = sql`
   GROUP BY business_id, state, due_date, issued_on
   HAVING (sum(count), sum(total), sum(credited), sum(paid)) <> (0, 0, 0, 0)`;
 
+const WRONG_CUSTOMERS = sql`
+  SELECT DISTINCT business_id, 'The list of customers does not match the invoices.' AS problem
+  FROM customers c FULL JOIN (
+    SELECT DISTINCT ON (business_id, customer_key) business_id, customer_key AS key, customer_user_id,
+      customer_name, seq, count(*) OVER (PARTITION BY business_id, customer_key)
+    FROM invoices WHERE issued_at IS NOT NULL ORDER BY business_id, customer_key, seq DESC
+  ) i USING (business_id, key)
+  WHERE (c.user_id, c.name, c.last_seq, c.invoice_count)
+    IS DISTINCT FROM (i.customer_user_id, i.customer_name, i.seq, i.count)`;
+
 const CHECKS = [
   numberGaps('INV', sql`SELECT business_id, number FROM invoices`),
   numberGaps(
@@ -75,6 +87,7 @@ const CHECKS = [
   UNCOUNTED_ENTRIES,
   WRONG_DAYS,
   WRONG_SUMS,
+  WRONG_CUSTOMERS,
 ];
 
 @Injectable()

@@ -8,15 +8,24 @@ import { allOf, empty, raw, sql, type Sql } from '../database/sql';
 export type LedgerRow = LedgerEntry & { seq: number };
 export type LedgerWindow = PageWindow<[string, number]>;
 
-/** For entries and for card attempts, each under the alias `r` with its own day column. */
-const matching = (books: Books, query: LedgerQuery, day: string): Sql =>
+/** The columns in which entries and card attempts differ. Both go under the alias `r`. */
+interface Source {
+  day: string;
+  customerKey: string;
+}
+
+const ENTRIES: Source = { day: 'r.date', customerKey: 'r.customer_key' };
+const ATTEMPTS: Source = {
+  day: 'r.received_on',
+  customerKey: '(SELECT customer_key FROM invoices WHERE id = r.invoice_id)',
+};
+
+const matching = (books: Books, query: LedgerQuery, { day, customerKey }: Source): Sql =>
   allOf(
     inBooks('r', books),
     inPeriod(day, query),
     query.method && sql`r.method = ${query.method}`,
-    query.customer &&
-      sql`r.invoice_id IN (SELECT id FROM invoices c
-        WHERE ${inBooks('c', books)} AND c.customer_key = ${query.customer})`,
+    query.customer && sql`${raw(customerKey)} = ${query.customer}`,
   );
 
 @Injectable()
@@ -24,13 +33,13 @@ export class LedgerRepository {
   constructor(private readonly db: Database) {}
 
   page(books: Books, query: LedgerQuery, { after, take }: LedgerWindow): Promise<LedgerRow[]> {
-    const newest = (day: string): Sql => sql`
-      ${allOf(matching(books, query, day), after && sql`(${raw(day)}, r.seq) < (${after[0]}, ${after[1]})`)}
-      ORDER BY ${raw(day)} DESC, r.seq DESC LIMIT ${take}`;
+    const newest = (source: Source, day = raw(source.day)): Sql => sql`
+      ${allOf(matching(books, query, source), after && sql`(${day}, r.seq) < (${after[0]}, ${after[1]})`)}
+      ORDER BY ${day} DESC, r.seq DESC LIMIT ${take}`;
     const attempts = sql`UNION ALL (
       SELECT r.seq, r.id::text, r.status, r.amount, r.received_on, r.invoice_id, r.id, r.method,
         r.test_card, r.reference, coalesce(r.failure_reason, ''), r.actor_name, r.created_at
-      FROM payments r WHERE r.status IN ('pending', 'failed') AND ${newest('r.received_on')})`;
+      FROM payments r WHERE r.status IN ('pending', 'failed') AND ${newest(ATTEMPTS)})`;
     return this.db.rows(sql`
       SELECT l.*, i.currency, i.number AS "invoiceNumber", i.customer_name AS "customerName",
         i.seller ->> 'name' AS "businessName"
@@ -41,7 +50,7 @@ export class LedgerRepository {
           r.invoice_id AS "invoiceId", r.payment_id AS "paymentId", r.method,
           r.test_card AS "testCard", r.reference, r.reason, r.actor_name AS "actorName",
           r.created_at AS "createdAt"
-        FROM invoice_entries r WHERE r.payment_id IS NOT NULL AND ${newest('r.date')})
+        FROM invoice_entries r WHERE r.payment_id IS NOT NULL AND ${newest(ENTRIES)})
         ${query.attempts ? attempts : empty}
       ) l JOIN invoices i ON i.id = l."invoiceId"
       ORDER BY l.date DESC, l.seq DESC LIMIT ${take}`);
@@ -58,7 +67,7 @@ export class LedgerRepository {
           coalesce(sum(r.amount) FILTER (WHERE r.kind = 'reversal'), 0) AS reversed,
           coalesce(sum(r.amount) FILTER (WHERE r.kind = 'refund'), 0) AS refunded
         FROM invoice_entries r
-        WHERE r.payment_id IS NOT NULL AND ${matching(books, query, 'r.date')} GROUP BY 1
+        WHERE r.payment_id IS NOT NULL AND ${matching(books, query, ENTRIES)} GROUP BY 1
       ) sums JOIN businesses b ON b.id = sums.business_id
       GROUP BY b.currency ORDER BY b.currency`);
   }

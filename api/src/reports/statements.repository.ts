@@ -7,12 +7,8 @@ import { sql, type Sql } from '../database/sql';
 
 type Parties = Pick<Statement, 'seller' | 'customerName' | 'customerDetails'>;
 
-// The OFFSET makes the planner look entries up by invoice, and not read everybody's to join them.
-const ENTRIES = sql`invoices i,
-  LATERAL (SELECT * FROM invoice_entries WHERE invoice_id = i.id OFFSET 0) e`;
-
 const ofCustomer = (businessId: string, customerKey: string): Sql =>
-  sql`i.business_id = ${businessId} AND i.customer_key = ${customerKey}`;
+  sql`e.business_id = ${businessId} AND e.customer_key = ${customerKey}`;
 
 @Injectable()
 export class StatementsRepository {
@@ -23,15 +19,15 @@ export class StatementsRepository {
     return this.db.row(sql`
       SELECT ${SELLER_TODAY} AS seller, i.customer_name AS "customerName",
         i.customer_details AS "customerDetails"
-      FROM invoices i JOIN businesses b ON b.id = i.business_id
-      WHERE ${ofCustomer(businessId, customerKey)} AND i.issued_at IS NOT NULL
-      ORDER BY i.seq DESC LIMIT 1`);
+      FROM customers c JOIN businesses b ON b.id = c.business_id
+      JOIN invoices i ON i.business_id = c.business_id AND i.seq = c.last_seq
+      WHERE c.business_id = ${businessId} AND c.key = ${customerKey}`);
   }
 
   async owedBefore(businessId: string, customerKey: string, day: Day): Promise<Money> {
     const { owed } = await this.db.one<{ owed: Money }>(sql`
       SELECT coalesce(sum(s.invoiced - s.credited - s.collected), 0) AS owed
-      FROM ${ENTRIES}, day_share(e.kind, e.amount, e.tax, e.deposit) s
+      FROM invoice_entries e, day_share(e.kind, e.amount, e.tax, e.deposit) s
       WHERE ${ofCustomer(businessId, customerKey)} AND e.date < ${day}`);
     return owed;
   }
@@ -47,7 +43,8 @@ export class StatementsRepository {
       SELECT e.kind, e.date, i.id AS "invoiceId", i.number AS "invoiceNumber",
         e.credit_number AS "creditNumber", e.method, e.test_card AS "testCard", e.reference,
         e.amount, e.seal
-      FROM ${ENTRIES} WHERE ${ofCustomer(businessId, customerKey)} AND ${inPeriod('e.date', period)}
+      FROM invoice_entries e JOIN invoices i ON i.id = e.invoice_id
+      WHERE ${ofCustomer(businessId, customerKey)} AND ${inPeriod('e.date', period)}
       ORDER BY e.date, e.seq LIMIT ${take}`);
   }
 }

@@ -192,6 +192,14 @@ describe('tampering', () => {
       'UPDATE invoice_sums SET paid = 5 WHERE business_id = (SELECT business_id FROM invoices WHERE id = $id)',
       'The invoice totals do not match',
     ],
+    [
+      "UPDATE invoice_entries SET customer_key = 'x' WHERE invoice_id = $id",
+      'wrong business or customer',
+    ],
+    [
+      'DELETE FROM customers WHERE business_id = (SELECT business_id FROM invoices WHERE id = $id)',
+      'The list of customers does not match',
+    ],
   ])('by %s is named by verify', async (statement, finding) => {
     const { owner, invoice } = await partlyPaid();
     await beneathTriggers(on(invoice, statement));

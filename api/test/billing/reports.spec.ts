@@ -212,3 +212,19 @@ it("judges a customer's bills overdue by the business's day", async () => {
     { balance: 143000, overdue: 71500 },
   ]);
 });
+
+it("counts a customer's invoices sent at once, and spells the name as on the latest", async () => {
+  const owner = await signUpOwner(server);
+  const send = ({ id }) => ok(owner.post(`/invoices/${id}/send`));
+  const drafts = [];
+  for (const customerName of ['acme', 'ACME', 'acme', 'aCME', 'Acme', 'ACME']) {
+    drafts.push(await draftInvoice(owner, { customerName }));
+  }
+  await draftInvoice(owner, { customerName: 'Never sent' });
+  await Promise.all(drafts.slice(1, 5).map(send));
+  await send(drafts[0]);
+  await ok(payCash(owner, drafts[0], 71500));
+  expect(await allPages(owner, `${owner.yard}/customers`)).toEqual([
+    { key: 'name:acme', userId: null, name: 'Acme', invoiceCount: 5, balance: 286000, overdue: 0 },
+  ]);
+});

@@ -30,8 +30,8 @@ function InfoTab(): ReactElement {
     <>
       <StatusCard machine={machine} />
       <DueCard machineId={machine.id} items={dueOf(machine, today)} />
-      {canManage && !machine.isLocal && <NextSteps machine={machine} />}
       <YardLater>
+        {canManage && !machine.isLocal && <NextSteps machine={machine} />}
         {can('money.manage') && !machine.isLocal && <EarningsCard machine={machine} />}
       </YardLater>
     </>
