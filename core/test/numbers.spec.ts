@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { formatMoney, moneyToText, readDecimal, readMoney, totalsOf } from '../src';
+import { countOf, formatMoney, moneyToText, readDecimal, readMoney, totalsOf } from '../src';
 
 describe('typed amounts', () => {
   it.each([
@@ -72,4 +72,12 @@ describe('totals', () => {
     const line = { qty: 0.33, unitPrice: 2550 };
     expect(totalsOf([line, line], 0).subtotal).toBe(1684);
   });
+});
+
+it('groups the thousands of a count, as of an amount', () => {
+  expect([1, 999, 12000].map((count) => countOf(count, 'invoice'))).toEqual([
+    '1 invoice',
+    '999 invoices',
+    '12,000 invoices',
+  ]);
 });
