@@ -57,9 +57,11 @@ export function YardColumns({ main, side }: { main: ReactNode; side: ReactNode }
       <View className="gap-4" style={isDesktop && { flex: 3 }}>
         {main}
       </View>
-      <View className="gap-4" style={isDesktop && { flex: 2 }}>
-        {side}
-      </View>
+      {!!side && (
+        <View className="gap-4" style={isDesktop && { flex: 2 }}>
+          {side}
+        </View>
+      )}
     </View>
   );
 }

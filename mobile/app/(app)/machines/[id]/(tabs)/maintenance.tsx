@@ -28,6 +28,7 @@ export default function MaintenanceTab(): ReactElement {
   const records = useMaintenanceList(machine.id);
   const canEdit = useBusiness().can('machines.manage');
   const today = useToday();
+  const hasHistory = records.items.length > 0 || records.isLoading || records.lacksEarlier;
 
   const needs = (
     <>
@@ -56,7 +57,7 @@ export default function MaintenanceTab(): ReactElement {
   return (
     <YardList
       list={records}
-      header={<YardColumns main={needs} side={figures} />}
+      header={<YardColumns main={needs} side={hasHistory && figures} />}
       renderItem={(record) => (
         <RecordCard record={record} currency={machine.currency} canEdit={canEdit} />
       )}
