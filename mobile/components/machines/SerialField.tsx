@@ -1,12 +1,12 @@
 import { MACHINE_FIELD_LABELS, serialKey } from '@rigyard/core';
-import { useEffect, useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { YardTextField } from '@/components/form';
 import { YardNotice } from '@/components/ui';
 import { useMachineHints } from '@/hooks/machine-details';
 import { useKnownFleet } from '@/hooks/machines';
+import { useTypedText } from '@/hooks/use-typed-text';
 
-const TYPING_PAUSE_MS = 250;
 const MOST_NAMED = 5;
 
 function Twins({ serial, machineId }: { serial: string; machineId?: string }): ReactElement | null {
@@ -28,11 +28,7 @@ function Twins({ serial, machineId }: { serial: string; machineId?: string }): R
 /** Warns of a serial number that the fleet already has, and refuses nothing. */
 export function SerialField({ machineId }: { machineId?: string }): ReactElement {
   const typed = serialKey(useWatch({ name: 'serial' }) ?? '');
-  const [settled, setSettled] = useState(typed);
-  useEffect(() => {
-    const timer = setTimeout(() => setSettled(typed), TYPING_PAUSE_MS);
-    return () => clearTimeout(timer);
-  }, [typed]);
+  const settled = useTypedText(typed);
   return (
     <>
       <YardTextField name="serial" label={MACHINE_FIELD_LABELS.serial} kind="code" />
