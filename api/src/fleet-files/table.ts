@@ -1,4 +1,4 @@
-import { groupThousands, LIMITS, type DecimalMark } from '@rigyard/core';
+import { countOf, LIMITS, type DecimalMark } from '@rigyard/core';
 import { ApiError, refusalAt } from '../common/api-error';
 
 /** A number comes only from a workbook, where it needs no reading. */
@@ -20,7 +20,4 @@ export const isBlankRow = (row: Cell[]): boolean => row.every((cell) => String(c
 export const unreadable = (message: string): ApiError => refusalAt('invalid', 'file', message);
 
 export const tooManyRows = (): ApiError =>
-  new ApiError(
-    'too_large',
-    `The limit for an import is ${groupThousands(LIMITS.importRows)} rows.`,
-  );
+  new ApiError('too_large', `The limit for an import is ${countOf(LIMITS.importRows, 'row')}.`);

@@ -1,6 +1,6 @@
 import type { ExecFileException } from 'node:child_process';
 import { join } from 'node:path';
-import { groupThousands, LIMITS, megabytes } from '@rigyard/core';
+import { countOf, LIMITS, megabytes } from '@rigyard/core';
 import { ApiError } from '../common/api-error';
 import { runChild } from '../common/child';
 import { unreadable, type Table } from './table';
@@ -18,7 +18,7 @@ function refuse(error: ExecFileException | ApiError): never {
   throw new ApiError(
     'too_large',
     `This file unpacks to more than can be read in ${megabytes(MOST_MEMORY)}. ` +
-      `Save only the fleet's sheet, with at most ${groupThousands(LIMITS.importRows)} rows.`,
+      `Save only the fleet's sheet, with at most ${countOf(LIMITS.importRows, 'row')}.`,
   );
 }
 

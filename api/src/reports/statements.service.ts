@@ -1,6 +1,6 @@
 import { Injectable } from '@nestjs/common';
 import {
-  groupThousands,
+  countOf,
   owedBy,
   STATEMENT_ROW_LIMIT,
   type Statement,
@@ -36,7 +36,7 @@ export class StatementsService {
     if (entries.length > STATEMENT_ROW_LIMIT) {
       throw new ApiError(
         'too_large',
-        `The limit for a statement is ${groupThousands(STATEMENT_ROW_LIMIT)} rows. Choose a shorter period.`,
+        `The limit for a statement is ${countOf(STATEMENT_ROW_LIMIT, 'row')}. Choose a shorter period.`,
       );
     }
     const opening = from ? await this.statements.owedBefore(id, customer, from) : 0;

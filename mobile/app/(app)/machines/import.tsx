@@ -1,4 +1,4 @@
-import { countOf, groupThousands, LIMITS, megabytes } from '@rigyard/core';
+import { countOf, LIMITS, megabytes } from '@rigyard/core';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { FileButton } from '@/components/fleet-files/FileButtons';
@@ -17,7 +17,7 @@ import {
 import { useFleetCsv, useFleetImport } from '@/hooks/fleet-files';
 import { openSection } from '@/lib/navigation';
 
-const LIMIT = `Up to ${groupThousands(LIMITS.importRows)} rows or ${megabytes(LIMITS.importBytes)}.`;
+const LIMIT = `Up to ${countOf(LIMITS.importRows, 'row')} or ${megabytes(LIMITS.importBytes)}.`;
 
 function Progress({ sent, work }: { sent: number; work: string }): ReactElement {
   const percent = Math.round(sent * 100);
