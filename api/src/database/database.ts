@@ -41,7 +41,7 @@ export class Database {
     return this.open?.prisma ?? this.root;
   }
 
-  /** Each text is prepared once on a connection, so pass lists as one array: `= ANY(${ids})`. */
+  /** Each text but a search's is prepared once on a connection, so pass lists as one array: `= ANY(${ids})`. */
   async rows<Row extends object>({ text, values }: Sql): Promise<Row[]> {
     const name = this.statementName(text);
     const runner = this.open?.client ?? this.connection.pool;

@@ -33,9 +33,12 @@ export class LedgerRepository {
   constructor(private readonly db: Database) {}
 
   page(books: Books, query: LedgerQuery, { after, take }: LedgerWindow): Promise<LedgerRow[]> {
-    const newest = (source: Source, day = raw(source.day)): Sql => sql`
-      ${allOf(matching(books, query, source), after && sql`(${day}, r.seq) < (${after[0]}, ${after[1]})`)}
-      ORDER BY ${day} DESC, r.seq DESC LIMIT ${take}`;
+    const newest = (source: Source): Sql => {
+      const day = raw(source.day);
+      const older = after && sql`(${day}, r.seq) < (${after[0]}, ${after[1]})`;
+      return sql`${allOf(matching(books, query, source), older)}
+        ORDER BY ${day} DESC, r.seq DESC LIMIT ${take}`;
+    };
     const attempts = sql`UNION ALL (
       SELECT r.seq, r.id::text, r.status, r.amount, r.received_on, r.invoice_id, r.id, r.method,
         r.test_card, r.reference, coalesce(r.failure_reason, ''), r.actor_name, r.created_at
