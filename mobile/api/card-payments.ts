@@ -1,5 +1,5 @@
 import type { CardDetails, Money, Payment } from '@rigyard/core';
-import type { CardTokenizer } from '@/lib/card-tokens';
+import type { CardTokenizer } from '@/lib/money/card-tokens';
 import { chargeCardToken } from './payments';
 
 /** The app's payments interface. The server sets a payment's final status. */

@@ -1,6 +1,6 @@
 import { checkHistory, type HistoryCheck, type HistoryEntry, type Invoice } from '@rigyard/core';
-import { ApiFailure, toFailure } from '@/lib/failure';
-import { readSeen, sightingOf, writeSeen, type Seen } from '@/lib/seen-seals';
+import { ApiFailure, toFailure } from '@/lib/server/failure';
+import { readSeen, sightingOf, writeSeen, type Seen } from '@/lib/money/seen-seals';
 import { getInvoice, getWholeHistory } from './invoices';
 
 /** Loaded and cached as one, so that an invoice is never judged by a history of another moment. */

@@ -1,6 +1,6 @@
-import { toFailure } from '@/lib/failure';
-import { API_URL } from '@/lib/server-url';
-import { uploadForm, type UploadFile } from '@/lib/upload-form';
+import { toFailure } from '@/lib/server/failure';
+import { API_URL } from '@/lib/server/server-url';
+import { uploadForm, type UploadFile } from '@/lib/server/upload-form';
 import { setReachable } from '@/store/connection';
 import { expireSession, useSessionStore } from '@/store/session';
 import { withRequestKey } from './request-keys';

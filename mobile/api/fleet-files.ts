@@ -1,5 +1,5 @@
 import { LIMITS, type ImportResult, type MachineLabel, type Page } from '@rigyard/core';
-import type { UploadFile } from '@/lib/upload-form';
+import type { UploadFile } from '@/lib/server/upload-form';
 import { api } from './client';
 
 const NOTES_SHOWN = 50;

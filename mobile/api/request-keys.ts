@@ -1,9 +1,9 @@
 import { sha256 } from '@noble/hashes/sha2';
 import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { isRefusal, toFailure } from '@/lib/failure';
-import { newId } from '@/lib/new-id';
-import { readStored, removeUnder, writeDurably } from '@/lib/stored';
+import { isRefusal, toFailure } from '@/lib/server/failure';
+import { newId } from '@/lib/device/new-id';
+import { readStored, removeUnder, writeDurably } from '@/lib/storage/stored';
 
 const prefixOf = (userId: string): string => `rigyard/keys/${userId}/`;
 

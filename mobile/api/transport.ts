@@ -1,6 +1,6 @@
 import { ERROR_STATUS, type ErrorBody, type ErrorCode } from '@rigyard/core';
 import axios, { type AxiosRequestConfig, type AxiosResponse } from 'axios';
-import { ApiFailure, OFFLINE, UNEXPLAINED } from '../lib/failure';
+import { ApiFailure, OFFLINE, UNEXPLAINED } from '../lib/server/failure';
 
 const TIMEOUT_MS = 15_000;
 // Progress counts what the system has taken, which may be a whole photo before any of it has left.

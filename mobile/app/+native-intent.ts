@@ -1,4 +1,4 @@
-import { lastLink } from '@/lib/last-link';
+import { lastLink } from '@/lib/navigation/last-link';
 
 /** The router calls this with each link from the system, and with `rigyard:///` on a plain start. */
 export function redirectSystemPath({ path }: { path: string }): string {

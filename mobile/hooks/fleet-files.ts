@@ -6,11 +6,11 @@ import { getMachine } from '@/api/machines';
 import { listMaintenance } from '@/api/maintenance';
 import { machineLabelsDocument } from '@/lib/documents/machine-labels';
 import { serviceHistoryDocument } from '@/lib/documents/service-history';
-import { ApiFailure } from '@/lib/failure';
-import { pickSpreadsheet } from '@/lib/pick-spreadsheet';
-import { printDocument, savePdf } from '@/lib/print';
-import { saveServerFile } from '@/lib/save-file';
-import type { UploadFile } from '@/lib/upload-form';
+import { ApiFailure } from '@/lib/server/failure';
+import { pickSpreadsheet } from '@/lib/files/pick-spreadsheet';
+import { printDocument, savePdf } from '@/lib/files/print';
+import { saveServerFile } from '@/lib/files/save-file';
+import type { UploadFile } from '@/lib/server/upload-form';
 import { useBusiness, useToday } from './use-session';
 import { useWrite } from './use-write';
 

@@ -18,8 +18,8 @@ import {
 import { replaceEqualDeep } from '@tanstack/react-query';
 import { getCheckedInvoice, type CheckedInvoice } from '@/api/checked-invoice';
 import * as invoices from '@/api/invoices';
-import { alreadyDone } from '@/lib/already-done';
-import { acceptLoss } from '@/lib/seen-seals';
+import { alreadyDone } from '@/lib/money/already-done';
+import { acceptLoss } from '@/lib/money/seen-seals';
 import { useEachMinute } from './use-each-minute';
 import { usePagedList, type PagedList } from './use-paged-list';
 import { useRecord, type Loaded } from './use-record';

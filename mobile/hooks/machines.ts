@@ -9,7 +9,7 @@ import { hashKey, skipToken, useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 import { listDue } from '@/api/machine-details';
-import { hidesRecord } from '@/lib/failure';
+import { hidesRecord } from '@/lib/server/failure';
 import { useConnectionStore } from '@/store/connection';
 import { fetchMachine, fetchMachinePage, findInFleets, fleetKey } from '@/store/fleet-copy';
 import type { FleetCopy } from '@/store/fleet-copy';

@@ -9,9 +9,9 @@ import type {
 import { payingWith } from '@/api/card-payments';
 import { recordPayment, reversePayment } from '@/api/payments';
 import { fetchRental } from '@/api/rentals';
-import { alreadyDone } from '@/lib/already-done';
-import { tokenizerFor } from '@/lib/card-tokens';
-import { ApiFailure } from '@/lib/failure';
+import { alreadyDone } from '@/lib/money/already-done';
+import { tokenizerFor } from '@/lib/money/card-tokens';
+import { ApiFailure } from '@/lib/server/failure';
 import { useWrite, type Write } from './use-write';
 
 function unlessSeenOn(opened: Invoice, payment: Payment): Payment {

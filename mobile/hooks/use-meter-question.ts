@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { ApiFailure, toFailure } from '@/lib/failure';
+import { ApiFailure, toFailure } from '@/lib/server/failure';
 
 export interface OpenQuestion {
   message: string;

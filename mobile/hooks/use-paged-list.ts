@@ -1,7 +1,7 @@
 import type { Page } from '@rigyard/core';
 import { hashKey, useInfiniteQuery, type InfiniteData, type QueryKey } from '@tanstack/react-query';
 import { useMemo } from 'react';
-import { hidesRecord, type ApiFailure } from '@/lib/failure';
+import { hidesRecord, type ApiFailure } from '@/lib/server/failure';
 import { differInFilters, useLoadState, useScreenQuery, type LoadState } from './use-screen-query';
 
 export interface PagedList<Item, First = Page<Item>> extends LoadState {

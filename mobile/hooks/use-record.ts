@@ -1,6 +1,6 @@
 import type { Page } from '@rigyard/core';
 import { useQuery, type InfiniteData, type QueryKey } from '@tanstack/react-query';
-import { hidesRecord } from '@/lib/failure';
+import { hidesRecord } from '@/lib/server/failure';
 import { accountKey, queryClient } from '@/store/query-client';
 import { userIdOf, useSessionStore } from '@/store/session';
 import { differInFilters, useLoadState, useScreenQuery, type LoadState } from './use-screen-query';

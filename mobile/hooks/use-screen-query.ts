@@ -1,8 +1,8 @@
 import { NavigationContext } from '@react-navigation/native';
 import { hashKey, type QueryKey } from '@tanstack/react-query';
 import { useCallback, useContext, useEffect, useState } from 'react';
-import { afterPaint } from '@/lib/after-paint';
-import { OFFLINE, toFailure, type ApiFailure } from '@/lib/failure';
+import { afterPaint } from '@/lib/device/after-paint';
+import { OFFLINE, toFailure, type ApiFailure } from '@/lib/server/failure';
 import { refreshMe, refreshMeNowAndThen } from '@/store/account';
 import { useConnectionStore } from '@/store/connection';
 import { accountKey, queryClient } from '@/store/query-client';

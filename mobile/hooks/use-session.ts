@@ -11,7 +11,7 @@ import {
 } from '@rigyard/core';
 import { useMemo } from 'react';
 import { useShallow } from 'zustand/react/shallow';
-import { deviceTimeZone } from '@/lib/device';
+import { deviceTimeZone } from '@/lib/device/locale';
 import { useConnectionStore } from '@/store/connection';
 import { membershipOf, useSessionStore, type SessionState } from '@/store/session';
 import { useEachMinute } from './use-each-minute';

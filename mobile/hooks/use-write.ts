@@ -1,5 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
-import { isRefusal, toFailure, type ApiFailure } from '@/lib/failure';
+import { isRefusal, toFailure, type ApiFailure } from '@/lib/server/failure';
 import { refreshEverything } from '@/store/account';
 import { requireConnection } from '@/store/sync';
 

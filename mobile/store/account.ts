@@ -2,7 +2,7 @@ import { can, type SignedIn } from '@rigyard/core';
 import { matchQuery, replaceEqualDeep } from '@tanstack/react-query';
 import { forgetRequestKeys } from '@/api/request-keys';
 import { getMe, revokeToken } from '@/api/session';
-import { CACHE_PREFIX, removeUnder } from '@/lib/stored';
+import { CACHE_PREFIX, removeUnder } from '@/lib/storage/stored';
 import { fleetKey, refreshFleet } from './fleet-copy';
 import { accountKey, queryClient, refetchVisible } from './query-client';
 import { closeQueue, eraseQueue, flushQueue, openQueue } from './queue/store';

@@ -1,7 +1,7 @@
 import { LIMITS, type Machine, type MachineFilter, type Page } from '@rigyard/core';
 import type { QueryKey } from '@tanstack/react-query';
 import { getMachine, listMachines } from '@/api/machines';
-import { hidesRecord, toFailure } from '@/lib/failure';
+import { hidesRecord, toFailure } from '@/lib/server/failure';
 import { accountKey, queryClient } from './query-client';
 import { userIdOf, useSessionStore } from './session';
 

@@ -1,5 +1,5 @@
 import { QueryCache, QueryClient, type QueryKey } from '@tanstack/react-query';
-import { hidesRecord, toFailure, type ApiFailure } from '@/lib/failure';
+import { hidesRecord, toFailure, type ApiFailure } from '@/lib/server/failure';
 
 declare module '@tanstack/react-query' {
   interface Register {

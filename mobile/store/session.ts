@@ -1,7 +1,7 @@
 import type { Business, Me } from '@rigyard/core';
 import { create } from 'zustand';
-import { readStored, writeDurably } from '@/lib/stored';
-import { readToken, writeToken } from '@/lib/token-storage';
+import { readStored, writeDurably } from '@/lib/storage/stored';
+import { readToken, writeToken } from '@/lib/storage/token-storage';
 
 export const SESSION_KEY = 'rigyard/session';
 

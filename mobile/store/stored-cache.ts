@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { Query, QueryClient, QueryKey } from '@tanstack/react-query';
-import { CACHE_PREFIX, keysUnder } from '@/lib/stored';
+import { CACHE_PREFIX, keysUnder } from '@/lib/storage/stored';
 
 /**
  * Android reads no row above 2 MB and holds 6 MB in all; a browser holds about 5 MB. The cache

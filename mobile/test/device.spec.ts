@@ -8,11 +8,11 @@ import NativeFormData from 'react-native/Libraries/Network/FormData';
 import Networking from 'react-native/Libraries/Network/RCTNetworking';
 import NativeRequest from 'react-native/Libraries/Network/XMLHttpRequest';
 import { html } from '@/lib/html';
-import { openInMaps } from '@/lib/open-maps';
+import { openInMaps } from '@/lib/device/open-maps';
 import { paper } from '@/lib/paper';
-import { pickSpreadsheet } from '@/lib/pick-spreadsheet';
-import { printDocument, savePdf } from '@/lib/print';
-import { shareLink } from '@/lib/share';
+import { pickSpreadsheet } from '@/lib/files/pick-spreadsheet';
+import { printDocument, savePdf } from '@/lib/files/print';
+import { shareLink } from '@/lib/device/share';
 
 jest.mock('expo-print', () => ({ printAsync: jest.fn(), printToFileAsync: jest.fn() }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
@@ -138,7 +138,7 @@ describe("files, through React Native's own XMLHttpRequest", () => {
     jest.isolateModules(() => (axios = require('axios')));
     jest.doMock('axios', () => axios);
     ({ api } = require('@/api/client'));
-    ({ saveServerFile } = require('@/lib/save-file'));
+    ({ saveServerFile } = require('@/lib/files/save-file'));
     jest.useFakeTimers();
   });
 

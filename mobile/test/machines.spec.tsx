@@ -4,8 +4,8 @@ import { ImageManipulator } from 'expo-image-manipulator';
 import * as picker from 'expo-image-picker';
 import { openSettings } from 'expo-linking';
 import { printAsync } from 'expo-print';
-import { handOverCsv } from '@/lib/hand-over';
-import { pickPhotos } from '@/lib/pick-photos';
+import { handOverCsv } from '@/lib/files/hand-over';
+import { pickPhotos } from '@/lib/photos/pick-photos';
 import {
   BUSINESS,
   NOW,
@@ -20,7 +20,7 @@ import {
   YARD,
 } from './support';
 
-jest.mock('@/lib/hand-over');
+jest.mock('@/lib/files/hand-over');
 jest.mock('expo-document-picker');
 jest.mock('expo-print', () => ({ printAsync: jest.fn() }));
 jest.mock('expo-image-picker');

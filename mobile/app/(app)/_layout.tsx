@@ -2,7 +2,7 @@ import { router, Stack, usePathname, useUnstableGlobalHref } from 'expo-router';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { Shell } from '@/components/navigation/Shell';
 import { useSession } from '@/hooks/use-session';
-import { lastLink } from '@/lib/last-link';
+import { lastLink } from '@/lib/navigation/last-link';
 import { returnAddress } from '@/store/return-address';
 
 const WITHOUT_MENU = ['/setup', '/join'];

@@ -6,7 +6,7 @@ import { useRequestForm, YardForm, YardSubmit } from '@/components/form';
 import { YardButton, YardLink, YardScreen } from '@/components/ui';
 import { useCreateBusiness } from '@/hooks/businesses';
 import { skipSetup, useSession } from '@/hooks/use-session';
-import { deviceCurrency, deviceTimeZone } from '@/lib/device';
+import { deviceCurrency, deviceTimeZone } from '@/lib/device/locale';
 import { openSection } from '@/lib/navigation';
 
 export default function SetupScreen(): ReactElement {

@@ -2,7 +2,7 @@ import { CURRENCIES, QUANTITY_DECIMALS } from '@rigyard/core';
 import TIME_ZONES from '@vvo/tzdb/time-zones-names.json';
 import type { ReactElement } from 'react';
 import { YardDecimalField, YardSelectField, YardTextField } from '@/components/form';
-import { deviceTimeZone } from '@/lib/device';
+import { deviceTimeZone } from '@/lib/device/locale';
 
 const COMMON = ['USD', 'EUR', 'GBP', 'CAD', 'AUD', 'INR', 'JPY', 'MXN', 'BRL', 'ZAR'];
 

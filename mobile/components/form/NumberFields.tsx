@@ -9,7 +9,7 @@ import {
 } from '@rigyard/core';
 import { useState, type ReactElement } from 'react';
 import { YardInput } from '@/components/ui';
-import { deviceDecimalMark } from '@/lib/device';
+import { deviceDecimalMark } from '@/lib/device/locale';
 import { useSubmitOnEnter, type FieldProps } from './TextFields';
 import { isUnreadable, type Unreadable } from './to-request';
 import { useField } from './YardForm';

@@ -11,7 +11,7 @@ import {
   type PathValue,
   type UseFormReturn,
 } from 'react-hook-form';
-import { toFailure } from '@/lib/failure';
+import { toFailure } from '@/lib/server/failure';
 import { isUnreadable, toRequest } from './to-request';
 
 interface Options<Request> {

@@ -11,7 +11,7 @@ import {
   YardText,
 } from '@/components/ui';
 import { useAcceptLoss, type CheckedInvoice } from '@/hooks/invoices';
-import type { Sighting } from '@/lib/seen-seals';
+import type { Sighting } from '@/lib/money/seen-seals';
 
 const MISMATCH = 'History does not match';
 const MOST_PROBLEMS = 4;

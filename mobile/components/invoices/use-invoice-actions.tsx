@@ -12,7 +12,7 @@ import { WriteButton } from '@/components/actions/WriteButton';
 import { YardButton, type ButtonProps } from '@/components/ui';
 import { useInvoiceRoles, useSendInvoice } from '@/hooks/invoices';
 import { useHealth } from '@/hooks/use-session';
-import { tokenizerFor } from '@/lib/card-tokens';
+import { tokenizerFor } from '@/lib/money/card-tokens';
 import type { InvoiceTask, StartTask } from './invoice-task';
 
 /** What this person can do with the invoice now, the next step first. */

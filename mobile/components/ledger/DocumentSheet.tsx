@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { YardButton, YardError, YardSheet } from '@/components/ui';
 import type { MoneyDocument } from '@/lib/documents/parts';
-import { printDocument, savePdf } from '@/lib/print';
+import { printDocument, savePdf } from '@/lib/files/print';
 
 interface Props {
   document: MoneyDocument;

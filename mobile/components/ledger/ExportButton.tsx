@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { toast, YardIconButton } from '@/components/ui';
-import { toFailure } from '@/lib/failure';
-import { saveServerFile } from '@/lib/save-file';
+import { toFailure } from '@/lib/server/failure';
+import { saveServerFile } from '@/lib/files/save-file';
 
 interface Props {
   businessId: string;

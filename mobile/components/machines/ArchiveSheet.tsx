@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { toast, YardButton, YardConfirmSheet, YardNotice, YardSheet } from '@/components/ui';
 import { useArchiveMachine } from '@/hooks/machine-details';
-import { toFailure } from '@/lib/failure';
+import { toFailure } from '@/lib/server/failure';
 
 interface Props {
   machine: Machine;

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { toast, YardButton, YardConfirmSheet, YardGrid, YardSection } from '@/components/ui';
 import { deleteMachine, type ShownMachine } from '@/hooks/machines';
-import { toFailure } from '@/lib/failure';
+import { toFailure } from '@/lib/server/failure';
 import { openSection } from '@/lib/navigation';
 import { ArchiveSheet } from './ArchiveSheet';
 

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { YardCard, YardMachinePhoto, YardText } from '@/components/ui';
 import type { Waiting } from '@/hooks/waiting';
-import { deviceTimeZone } from '@/lib/device';
+import { deviceTimeZone } from '@/lib/device/locale';
 import { theirsOf } from '@/store/queue/rules';
 import { EDIT_TITLES, editLines } from './describe';
 import { RefusalActions } from './RefusalActions';

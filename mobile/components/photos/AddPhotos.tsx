@@ -2,8 +2,8 @@ import { openSettings } from 'expo-linking';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { YardButton, YardNotice } from '@/components/ui';
-import { toFailure } from '@/lib/failure';
-import { pickPhotos, type PhotoSource } from '@/lib/pick-photos';
+import { toFailure } from '@/lib/server/failure';
+import { pickPhotos, type PhotoSource } from '@/lib/photos/pick-photos';
 
 const WHY: Record<PhotoSource, { title: string; reason: string }> = {
   camera: {

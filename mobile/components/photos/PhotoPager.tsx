@@ -3,7 +3,7 @@ import { Image } from 'expo-image';
 import { useRef, useState, type ReactElement } from 'react';
 import { Platform, Pressable, ScrollView, View, type LayoutRectangle } from 'react-native';
 import { YardIconButton, YardText } from '@/components/ui';
-import { absoluteUrl } from '@/lib/server-url';
+import { absoluteUrl } from '@/lib/server/server-url';
 
 /** A mouse cannot swipe, so a browser gets arrows too. */
 const HAS_MOUSE = Platform.OS === 'web';

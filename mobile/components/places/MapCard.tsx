@@ -2,7 +2,7 @@ import { formatPin, type Pin } from '@rigyard/core';
 import type { ReactElement } from 'react';
 import { Platform, View } from 'react-native';
 import { toast, YardButton, YardCard, YardText } from '@/components/ui';
-import { openInMaps } from '@/lib/open-maps';
+import { openInMaps } from '@/lib/device/open-maps';
 import { PinMap } from './PinMap';
 
 interface Props {

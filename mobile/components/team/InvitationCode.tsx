@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { YardButton, YardNotice, YardText } from '@/components/ui';
 import { useHealth } from '@/hooks/use-session';
-import { appLink, shareLink } from '@/lib/share';
+import { appLink, shareLink } from '@/lib/device/share';
 
 export function InvitationCode({ invitation }: { invitation: Invitation }): ReactElement {
   const { inviteCode, inviteEmail, role } = invitation;

@@ -2,7 +2,7 @@ import { dayIn, formatDay, ROLE_LABELS, type Membership } from '@rigyard/core';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { YardCard, YardChip, YardIcon, YardText } from '@/components/ui';
-import { deviceTimeZone } from '@/lib/device';
+import { deviceTimeZone } from '@/lib/device/locale';
 
 interface Props {
   member: Membership;

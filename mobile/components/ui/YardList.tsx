@@ -12,7 +12,7 @@ import {
 import { ActivityIndicator, useWindowDimensions, View } from 'react-native';
 import { COLORS, LAYOUT } from '@/constants/theme';
 import type { PagedList } from '@/hooks/use-paged-list';
-import { afterPaint } from '@/lib/after-paint';
+import { afterPaint } from '@/lib/device/after-paint';
 import { ListCell, ListRow } from './ListRow';
 import { orderRows } from './order-rows';
 import { ContentWidthContext, refreshControlFor } from './YardScroll';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import type { Tone } from '@/constants/theme';
-import { OFFLINE, toFailure } from '@/lib/failure';
+import { OFFLINE, toFailure } from '@/lib/server/failure';
 import { useConnectionStore } from '@/store/connection';
 import { YardLink, type Action } from './YardButton';
 import { washOf } from './YardChip';

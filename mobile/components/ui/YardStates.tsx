@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import type { Loaded } from '@/hooks/use-record';
-import type { ApiFailure } from '@/lib/failure';
+import type { ApiFailure } from '@/lib/server/failure';
 import { YardButton, type Action, type ButtonProps } from './YardButton';
 import { YardIcon, type IconName } from './YardIcon';
 import { YardText } from './YardText';

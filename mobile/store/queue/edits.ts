@@ -15,8 +15,8 @@ import {
   type MaintenanceFields,
   type MaintenanceRecord,
 } from '@rigyard/core';
-import { ApiFailure } from '@/lib/failure';
-import { newId } from '@/lib/new-id';
+import { ApiFailure } from '@/lib/server/failure';
+import { newId } from '@/lib/device/new-id';
 import { accountKey } from '../query-client';
 import { businessOf, membershipOf, useSessionStore } from '../session';
 import type { Edit, Subject } from './items';

@@ -1,5 +1,5 @@
 import type { Machine } from '@rigyard/core';
-import { isRefusal, toFailure, type ApiFailure } from '../../lib/failure';
+import { isRefusal, toFailure, type ApiFailure } from '../../lib/server/failure';
 import { isDeletion, QUEUE_VERSION, type Draft, type PhotoRef, type QueueItem } from './items';
 import * as rules from './rules';
 

@@ -7,7 +7,7 @@ import type {
   MaintenanceFields,
   MaintenanceRecord,
 } from '@rigyard/core';
-import type { FailureBody } from '../../lib/failure';
+import type { FailureBody } from '../../lib/server/failure';
 
 /** Of the stored format. An item of another version is left alone, for the app that wrote it. */
 export const QUEUE_VERSION = 1;

@@ -1,7 +1,7 @@
 import { MAX_PHOTOS, PHOTOS_PATH } from '@rigyard/core';
-import { ApiFailure } from '@/lib/failure';
-import { newId } from '@/lib/new-id';
-import { dropPhoto, keepPhoto } from '@/lib/queued-photos';
+import { ApiFailure } from '@/lib/server/failure';
+import { newId } from '@/lib/device/new-id';
+import { dropPhoto, keepPhoto } from '@/lib/photos/queued-photos';
 import { devicePhoto, type PhotoRef, type Subject } from './items';
 import { openedQueue, useQueueStore } from './store';
 import { enqueue, NO_ROOM } from './submit';

@@ -1,4 +1,4 @@
-import { ApiFailure, type FailureCode } from '@/lib/failure';
+import { ApiFailure, type FailureCode } from '@/lib/server/failure';
 import { useConnectionStore } from '../connection';
 import type { Draft } from './items';
 import { openedQueue, useQueueStore } from './store';

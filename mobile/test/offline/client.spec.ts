@@ -8,7 +8,7 @@ jest.mock('expo-constants', () => ({ expoConfig: { hostUri: '192.168.1.20:8081' 
 
 // The client takes axios's defaults as it loads.
 const { api } = require('@/api/client');
-const { absoluteUrl } = require('@/lib/server-url');
+const { absoluteUrl } = require('@/lib/server/server-url');
 const { useConnectionStore } = require('@/store/connection');
 const { NO_ACCOUNT, replaceSession, useSessionStore } = require('@/store/session');
 
@@ -25,7 +25,7 @@ beforeEach(async () => {
 });
 
 test("under Expo's dev server, the API and the reachability check are on that computer", async () => {
-  require('@/lib/network-changes');
+  require('@/lib/server/network-changes');
   answer(200);
   await api.get('/me');
   expect(adapter.mock.calls[0][0]).toMatchObject({

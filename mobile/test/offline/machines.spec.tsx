@@ -13,7 +13,7 @@ import { createMaintenance, updateMaintenance, useMaintenanceList } from '@/hook
 import { useOffline } from '@/hooks/use-offline';
 import { useUnsentCount } from '@/hooks/use-unsent-count';
 import { useWrite } from '@/hooks/use-write';
-import { writeToken } from '@/lib/token-storage';
+import { writeToken } from '@/lib/storage/token-storage';
 import { restoreSession, signOut, startSession } from '@/store/account';
 import { useQueueStore } from '@/store/queue/store';
 import { useSessionStore } from '@/store/session';

@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { QueryClient } from '@tanstack/react-query';
-import { writeDurably } from '@/lib/stored';
+import { writeDurably } from '@/lib/storage/stored';
 import { CACHE_BYTES, StoredCache } from '@/store/stored-cache';
 
 const DAY_MS = 24 * 3600 * 1000;

@@ -4,7 +4,7 @@ import { ListingCard } from '@/components/listings/ListingCard';
 import { MarketFilters } from '@/components/listings/MarketFilters';
 import { YardList, YardScreen, type EmptyProps } from '@/components/ui';
 import { useListings } from '@/hooks/listings';
-import { deviceCurrency } from '@/lib/device';
+import { deviceCurrency } from '@/lib/device/locale';
 
 const NOTHING_LISTED: EmptyProps = {
   icon: 'storefront-outline',

@@ -6,7 +6,7 @@ import { NotificationRow } from '@/components/notifications/NotificationRow';
 import { toast, YardButton, YardList, YardScreen } from '@/components/ui';
 import { useMarkRead, useNotifications } from '@/hooks/notifications';
 import { chooseBusiness } from '@/hooks/use-session';
-import { toFailure } from '@/lib/failure';
+import { toFailure } from '@/lib/server/failure';
 
 export default function NotificationsScreen(): ReactElement {
   const notifications = useNotifications();

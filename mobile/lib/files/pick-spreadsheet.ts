@@ -1,5 +1,5 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import type { UploadFile } from './upload-form';
+import type { UploadFile } from '../server/upload-form';
 
 /** Any file may be picked, since phones label CSV in many ways and the server goes by content. */
 export async function pickSpreadsheet(): Promise<UploadFile | undefined> {

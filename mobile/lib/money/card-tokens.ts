@@ -1,5 +1,5 @@
 import { TEST_CARD_TOKENS, type CardDetails, type Health } from '@rigyard/core';
-import { ApiFailure } from './failure';
+import { ApiFailure } from '../server/failure';
 
 /** Gives the same token for the same card, or a retry would be a second payment. */
 export type CardTokenizer = (card: CardDetails) => Promise<string>;

@@ -1,4 +1,4 @@
-import { ApiFailure } from './failure';
+import { ApiFailure } from '../server/failure';
 
 /**
  * A request whose reply was lost keeps its key, so the same request from a later form gets the old

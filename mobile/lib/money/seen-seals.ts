@@ -1,5 +1,5 @@
 import type { Instant, Invoice, Money } from '@rigyard/core';
-import { readStored, writeDurably } from './stored';
+import { readStored, writeDurably } from '../storage/stored';
 
 /** Where an invoice stood when this device last verified it. */
 export interface Sighting extends Partial<Pick<Invoice, 'number' | 'currency'>> {

@@ -1,6 +1,6 @@
 import { setStringAsync } from 'expo-clipboard';
 import { Platform, Share } from 'react-native';
-import { SERVER_URL } from './server-url';
+import { SERVER_URL } from '../server/server-url';
 
 /** An address that opens for anyone, with or without the phone app. */
 export const appLink = (path: string): string => SERVER_URL + path;
