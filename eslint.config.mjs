@@ -72,10 +72,15 @@ export default ts.config(
     ['**/*.repository', '**/database/*'],
     'A controller calls a service.',
   ),
-  mayNotImport(
-    ['api/src/**/*.service.ts'],
-    ['../*/*.repository', '**/*.controller'],
-    "A service reaches another feature through that feature's services.",
+  ...[
+    ['api/src/*/*.service.ts', '../*/**/*.repository'],
+    ['api/src/*/*/*.service.ts', '../../*/**/*.repository'],
+  ].map(([services, otherFeatures]) =>
+    mayNotImport(
+      [services],
+      [otherFeatures, '**/*.controller'],
+      "A service reaches another feature through that feature's services.",
+    ),
   ),
   mayNotImport(
     ['api/src/**/*.repository.ts'],

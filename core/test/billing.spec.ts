@@ -6,7 +6,7 @@ import {
   checkHistory,
   creditEffect,
   depositEffect,
-  draftStanding,
+  draftFigures,
   extendHistory,
   reversalEffect,
   sealOfInvoice,
@@ -63,7 +63,7 @@ function sent({ paid = 0, lines = LINES, taxRatePct = 10, deposit = 20000 } = {}
   const { invoice, entries } = extendHistory(
     {
       ...frozen,
-      ...draftStanding(totals.total),
+      ...draftFigures(totals.total),
       payments,
       pending: 0,
       seal: sealOfInvoice(frozen),

@@ -4,24 +4,24 @@ import { CardPaymentsService } from './cards/card-payments.service';
 import { CardRefundsService } from './cards/card-refunds.service';
 import { CardsRepository } from './cards/cards.repository';
 import { TrialGateway } from './cards/trial-gateway';
-import { CreditsService } from './credits.service';
-import { CustomersRepository } from './customers.repository';
-import { CustomersService } from './customers.service';
-import { EndTrialService } from './end-trial.service';
-import { HistoryRepository } from './history.repository';
-import { HistoryService } from './history.service';
-import { InvoiceDraftsService } from './invoice-drafts.service';
-import { InvoiceListController } from './invoice-list.controller';
-import { InvoiceListRepository } from './invoice-list.repository';
-import { InvoiceListService } from './invoice-list.service';
-import { InvoicesController } from './invoices.controller';
-import { InvoicesRepository } from './invoices.repository';
-import { InvoicesService } from './invoices.service';
-import { PaymentsController } from './payments.controller';
-import { PaymentsRepository } from './payments.repository';
-import { PaymentsService } from './payments.service';
-import { VerifyRepository } from './verify.repository';
-import { VerifyService } from './verify.service';
+import { CreditsService } from './payments/credits.service';
+import { CustomersRepository } from './customers/customers.repository';
+import { CustomersService } from './customers/customers.service';
+import { EndTrialService } from './cards/end-trial.service';
+import { InvoiceHistoryRepository } from './history/invoice-history.repository';
+import { InvoiceHistoryService } from './history/invoice-history.service';
+import { InvoiceDraftsService } from './invoices/invoice-drafts.service';
+import { InvoiceListController } from './invoices/invoice-list.controller';
+import { InvoiceListRepository } from './invoices/invoice-list.repository';
+import { InvoiceListService } from './invoices/invoice-list.service';
+import { InvoicesController } from './invoices/invoices.controller';
+import { InvoicesRepository } from './invoices/invoices.repository';
+import { InvoicesService } from './invoices/invoices.service';
+import { PaymentsController } from './payments/payments.controller';
+import { PaymentsRepository } from './payments/payments.repository';
+import { PaymentsService } from './payments/payments.service';
+import { VerifyRepository } from './verify/verify.repository';
+import { VerifyService } from './verify/verify.service';
 
 @Module({
   controllers: [InvoiceListController, InvoicesController, PaymentsController],
@@ -34,8 +34,8 @@ import { VerifyService } from './verify.service';
     CustomersRepository,
     CustomersService,
     EndTrialService,
-    HistoryRepository,
-    HistoryService,
+    InvoiceHistoryRepository,
+    InvoiceHistoryService,
     InvoiceDraftsService,
     InvoiceListRepository,
     InvoiceListService,

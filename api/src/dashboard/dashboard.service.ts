@@ -2,7 +2,7 @@ import { Injectable } from '@nestjs/common';
 import type { Dashboard } from '@rigyard/core';
 import type { BusinessContext } from '../common/access/actor';
 import { Clock } from '../common/clock';
-import { FleetSummaryService } from '../machines/fleet-summary.service';
+import { FleetSummaryService } from '../machines/fleet/fleet-summary.service';
 import { MoneyOverviewService } from '../reports/money-overview.service';
 import { DashboardRepository } from './dashboard.repository';
 

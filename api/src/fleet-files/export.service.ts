@@ -2,7 +2,7 @@ import { Injectable, type StreamableFile } from '@nestjs/common';
 import { IMPORT_FIELD_LABELS, moneyToText, type ImportField, type Machine } from '@rigyard/core';
 import type { BusinessContext } from '../common/access/actor';
 import { csvFile, Figure, type CsvRow } from '../common/csv';
-import { MachineListService } from '../machines/machine-list.service';
+import { MachineListService } from '../machines/fleet/machine-list.service';
 
 const ROWS_A_BATCH = 500;
 

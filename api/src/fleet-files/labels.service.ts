@@ -5,7 +5,7 @@ import { toString as drawCode } from 'qrcode';
 import type { BusinessActor } from '../common/access/actor';
 import { notFound } from '../common/api-error';
 import { Settings } from '../common/settings';
-import { MachineListService } from '../machines/machine-list.service';
+import { MachineListService } from '../machines/fleet/machine-list.service';
 import { MachinesService } from '../machines/machines.service';
 
 @Injectable()

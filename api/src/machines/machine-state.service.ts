@@ -9,10 +9,10 @@ import {
 } from '@rigyard/core';
 import { notFound } from '../common/api-error';
 import { Clock } from '../common/clock';
-import { HistoryService } from './history.service';
+import { MachineHistoryService } from './history/machine-history.service';
 import { toMachine } from './machine.mapper';
 import { MachinesRepository } from './machines.repository';
-import { UpkeepRepository } from './upkeep.repository';
+import { ScheduleRepository } from './schedule/schedule.repository';
 
 /** A machine as it was when locked, with its business's day. */
 export interface LockedMachine extends Machine {
@@ -25,8 +25,8 @@ export interface LockedMachine extends Machine {
 export class MachineStateService {
   constructor(
     private readonly machines: MachinesRepository,
-    private readonly upkeep: UpkeepRepository,
-    private readonly history: HistoryService,
+    private readonly schedules: ScheduleRepository,
+    private readonly history: MachineHistoryService,
     private readonly clock: Clock,
   ) {}
 
@@ -45,12 +45,12 @@ export class MachineStateService {
 
   async setArchived(machine: LockedMachine, archived: boolean, actorUserId: string): Promise<void> {
     await this.settleStatus(machine, archived, actorUserId);
-    await this.refreshUpkeep(machine);
+    await this.refreshMeterAndSchedule(machine);
   }
 
   /** After a reading or maintenance record has changed. */
-  async refreshUpkeep({ id }: LockedMachine): Promise<void> {
-    const { status, readOn, records, ...latest } = await this.upkeep.facts(id);
+  async refreshMeterAndSchedule({ id }: LockedMachine): Promise<void> {
+    const { status, readOn, records, ...latest } = await this.schedules.facts(id);
     const tenths = latest.tenths ?? 0;
     const schedule = scheduleOf(records);
     const plans = plannedEntries({ schedule, status }).map(
@@ -60,7 +60,7 @@ export class MachineStateService {
         tenthsLeft: nextDueHours === null ? null : toTenths(nextDueHours) - tenths,
       }),
     );
-    await this.upkeep.save(id, { tenths, readOn, schedule, plans }, this.clock.now());
+    await this.schedules.save(id, { tenths, readOn, schedule, plans }, this.clock.now());
   }
 
   private async settleStatus(

@@ -9,8 +9,8 @@ import {
   type Page,
 } from '@rigyard/core';
 import { Caller, type BusinessActor } from '../common/access/actor';
-import { FiguresService } from './figures.service';
-import { HistoryService } from './history.service';
+import { FiguresService } from './figures/figures.service';
+import { MachineHistoryService } from './history/machine-history.service';
 import { OnMachine } from './machine.access';
 import { MachinesService } from './machines.service';
 
@@ -18,7 +18,7 @@ import { MachinesService } from './machines.service';
 export class MachinesController {
   constructor(
     private readonly machines: MachinesService,
-    private readonly history: HistoryService,
+    private readonly history: MachineHistoryService,
     private readonly figures: FiguresService,
   ) {}
 

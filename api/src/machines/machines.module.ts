@@ -1,23 +1,23 @@
 import { Module } from '@nestjs/common';
-import { DueRepository } from './due.repository';
-import { FiguresRepository } from './figures.repository';
-import { FiguresService } from './figures.service';
-import { FleetSummaryService } from './fleet-summary.service';
-import { FleetController } from './fleet.controller';
-import { HistoryRepository } from './history.repository';
-import { HistoryService } from './history.service';
-import { MachineListRepository } from './machine-list.repository';
-import { MachineListService } from './machine-list.service';
+import { DueRepository } from './schedule/due.repository';
+import { FiguresRepository } from './figures/figures.repository';
+import { FiguresService } from './figures/figures.service';
+import { FleetSummaryService } from './fleet/fleet-summary.service';
+import { FleetController } from './fleet/fleet.controller';
+import { MachineHistoryRepository } from './history/machine-history.repository';
+import { MachineHistoryService } from './history/machine-history.service';
+import { MachineListRepository } from './fleet/machine-list.repository';
+import { MachineListService } from './fleet/machine-list.service';
 import { MachineStateService } from './machine-state.service';
 import { MachinesController } from './machines.controller';
 import { MachinesRepository } from './machines.repository';
 import { MachinesService } from './machines.service';
-import { MeterController } from './meter.controller';
-import { MeterRepository } from './meter.repository';
-import { MeterService } from './meter.service';
+import { MeterController } from './meter/meter.controller';
+import { MeterRepository } from './meter/meter.repository';
+import { MeterService } from './meter/meter.service';
 import { PricesRepository } from './prices.repository';
 import { PricesService } from './prices.service';
-import { UpkeepRepository } from './upkeep.repository';
+import { ScheduleRepository } from './schedule/schedule.repository';
 
 @Module({
   controllers: [FleetController, MachinesController, MeterController],
@@ -26,8 +26,8 @@ import { UpkeepRepository } from './upkeep.repository';
     FiguresRepository,
     FiguresService,
     FleetSummaryService,
-    HistoryRepository,
-    HistoryService,
+    MachineHistoryRepository,
+    MachineHistoryService,
     MachineListRepository,
     MachineListService,
     MachineStateService,
@@ -37,7 +37,7 @@ import { UpkeepRepository } from './upkeep.repository';
     MeterService,
     PricesRepository,
     PricesService,
-    UpkeepRepository,
+    ScheduleRepository,
   ],
   exports: [
     FleetSummaryService,

@@ -10,13 +10,13 @@ import type { BusinessActor } from '../common/access/actor';
 import { ApiError, invalid, notFound, wrongState } from '../common/api-error';
 import { Clock } from '../common/clock';
 import { Events } from '../common/events';
-import { HistoryService } from './history.service';
+import { MachineHistoryService } from './history/machine-history.service';
 import { MachineStateService } from './machine-state.service';
 import { MachineArchiving, MachineDeleting } from './machine.events';
 import { toMachine } from './machine.mapper';
 import { MachinesRepository } from './machines.repository';
 import { refuseIfEditedMeanwhile } from './merge-edit';
-import { MeterService } from './meter.service';
+import { MeterService } from './meter/meter.service';
 import { machineProblems, newMachine } from './new-machine';
 
 @Injectable()
@@ -25,7 +25,7 @@ export class MachinesService {
     private readonly machines: MachinesRepository,
     private readonly state: MachineStateService,
     private readonly meter: MeterService,
-    private readonly history: HistoryService,
+    private readonly history: MachineHistoryService,
     private readonly events: Events,
     private readonly clock: Clock,
   ) {}

@@ -16,7 +16,7 @@ import { Clock } from '../common/clock';
 import { pageOf, windowOf } from '../common/paging';
 import { MachineStateService, type LockedMachine } from '../machines/machine-state.service';
 import { refuseIfEditedMeanwhile } from '../machines/merge-edit';
-import { MeterService, refuseFutureDay } from '../machines/meter.service';
+import { MeterService, refuseFutureDay } from '../machines/meter/meter.service';
 import { MaintenanceRepository } from './maintenance.repository';
 
 export interface WorkDone extends Partial<Omit<CreateMaintenanceRequest, 'id' | 'date'>> {
@@ -81,7 +81,7 @@ export class MaintenanceService {
     const after = { ...before, ...changes, updatedAt: this.clock.now().toISOString() };
     await this.records.save(after);
     if (after.hourMeter === before.hourMeter && after.date === before.date) {
-      await this.state.refreshUpkeep(machine);
+      await this.state.refreshMeterAndSchedule(machine);
     } else {
       await this.meter.dropReadingOf(id);
       await this.carryToMachine(machine, after, confirmMeter);
@@ -93,7 +93,7 @@ export class MaintenanceService {
     const { machine } = await this.lock(id);
     await this.records.delete(id);
     await this.meter.dropReadingOf(id);
-    await this.state.refreshUpkeep(machine);
+    await this.state.refreshMeterAndSchedule(machine);
   }
 
   /** The machine's lock covers its records, so the record is read again once that is held. */
@@ -132,7 +132,7 @@ export class MaintenanceService {
     confirmMeter?: boolean,
   ): Promise<void> {
     return hourMeter === null
-      ? this.state.refreshUpkeep(machine)
+      ? this.state.refreshMeterAndSchedule(machine)
       : this.meter.record(machine, {
           source: 'maintenance',
           sourceId: id,

@@ -13,7 +13,7 @@ import { ApiError, wrongState } from '../common/api-error';
 import { Clock } from '../common/clock';
 import { dayToDate } from '../database/sql';
 import { MachineStateService, type LockedMachine } from '../machines/machine-state.service';
-import { MeterService } from '../machines/meter.service';
+import { MeterService } from '../machines/meter/meter.service';
 import { BookingsRepository } from './bookings.repository';
 import { BookingsService } from './bookings.service';
 import { RentalProgressService } from './rental-progress.service';

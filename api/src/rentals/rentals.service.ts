@@ -8,7 +8,7 @@ import {
   type RentalQuery,
   type RentalSide,
 } from '@rigyard/core';
-import { InvoiceDraftsService } from '../billing/invoice-drafts.service';
+import { InvoiceDraftsService } from '../billing/invoices/invoice-drafts.service';
 import type { BusinessActor } from '../common/access/actor';
 import { ApiError, notFound } from '../common/api-error';
 import { Clock } from '../common/clock';

@@ -13,7 +13,7 @@ import {
   type Page,
   type PageQuery,
 } from '@rigyard/core';
-import { InvoiceListService } from '../billing/invoice-list.service';
+import { InvoiceListService } from '../billing/invoices/invoice-list.service';
 import type { BusinessActor } from '../common/access/actor';
 import { csvFile, Figure, type CsvRow } from '../common/csv';
 import { LedgerService } from './ledger.service';

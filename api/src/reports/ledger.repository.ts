@@ -1,6 +1,6 @@
 import { Injectable } from '@nestjs/common';
 import type { LedgerEntry, LedgerQuery, LedgerTotals } from '@rigyard/core';
-import { inBooks, inPeriod, type Books } from '../billing/books';
+import { inScope, inPeriod, type LedgerScope } from '../billing/ledger-scope';
 import type { PageWindow } from '../common/paging';
 import { Database } from '../database/database';
 import { allOf, empty, raw, sql, type Sql } from '../database/sql';
@@ -20,9 +20,9 @@ const ATTEMPTS: Source = {
   customerKey: '(SELECT customer_key FROM invoices WHERE id = r.invoice_id)',
 };
 
-const matching = (books: Books, query: LedgerQuery, { day, customerKey }: Source): Sql =>
+const matching = (scope: LedgerScope, query: LedgerQuery, { day, customerKey }: Source): Sql =>
   allOf(
-    inBooks('r', books),
+    inScope('r', scope),
     inPeriod(day, query),
     query.method && sql`r.method = ${query.method}`,
     query.customer && sql`${raw(customerKey)} = ${query.customer}`,
@@ -32,11 +32,15 @@ const matching = (books: Books, query: LedgerQuery, { day, customerKey }: Source
 export class LedgerRepository {
   constructor(private readonly db: Database) {}
 
-  page(books: Books, query: LedgerQuery, { after, take }: LedgerWindow): Promise<LedgerRow[]> {
+  page(
+    scope: LedgerScope,
+    query: LedgerQuery,
+    { after, take }: LedgerWindow,
+  ): Promise<LedgerRow[]> {
     const newest = (source: Source): Sql => {
       const day = raw(source.day);
       const older = after && sql`(${day}, r.seq) < (${after[0]}, ${after[1]})`;
-      return sql`${allOf(matching(books, query, source), older)}
+      return sql`${allOf(matching(scope, query, source), older)}
         ORDER BY ${day} DESC, r.seq DESC LIMIT ${take}`;
     };
     const attempts = sql`UNION ALL (
@@ -60,7 +64,7 @@ export class LedgerRepository {
   }
 
   /** A business's currency is fixed once it has an invoice, so the invoices need not be read. */
-  totals(books: Books, query: LedgerQuery): Promise<LedgerTotals[]> {
+  totals(scope: LedgerScope, query: LedgerQuery): Promise<LedgerTotals[]> {
     return this.db.rows(sql`
       SELECT b.currency, sum(received) AS received, sum(reversed) AS reversed,
         sum(refunded) AS refunded, sum(received - reversed - refunded) AS collected
@@ -70,7 +74,7 @@ export class LedgerRepository {
           coalesce(sum(r.amount) FILTER (WHERE r.kind = 'reversal'), 0) AS reversed,
           coalesce(sum(r.amount) FILTER (WHERE r.kind = 'refund'), 0) AS refunded
         FROM invoice_entries r
-        WHERE r.payment_id IS NOT NULL AND ${matching(books, query, ENTRIES)} GROUP BY 1
+        WHERE r.payment_id IS NOT NULL AND ${matching(scope, query, ENTRIES)} GROUP BY 1
       ) sums JOIN businesses b ON b.id = sums.business_id
       GROUP BY b.currency ORDER BY b.currency`);
   }

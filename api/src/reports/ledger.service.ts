@@ -1,6 +1,6 @@
 import { Injectable } from '@nestjs/common';
 import type { ByCurrency, LedgerEntry, LedgerQuery, LedgerTotals, Page } from '@rigyard/core';
-import { checkPeriod, type Books } from '../billing/books';
+import { checkPeriod, type LedgerScope } from '../billing/ledger-scope';
 import { pageOf, windowOf } from '../common/paging';
 import { LedgerRepository } from './ledger.repository';
 
@@ -8,10 +8,10 @@ import { LedgerRepository } from './ledger.repository';
 export class LedgerService {
   constructor(private readonly ledger: LedgerRepository) {}
 
-  async page(books: Books, query: LedgerQuery): Promise<Page<LedgerEntry>> {
+  async page(scope: LedgerScope, query: LedgerQuery): Promise<Page<LedgerEntry>> {
     checkPeriod(query);
     const window = windowOf(query, 'day', 'whole');
-    const rows = await this.ledger.page(books, query, window);
+    const rows = await this.ledger.page(scope, query, window);
     return pageOf(
       rows,
       window,
@@ -20,8 +20,8 @@ export class LedgerService {
     );
   }
 
-  async totals(books: Books, query: LedgerQuery): Promise<ByCurrency<LedgerTotals>> {
+  async totals(scope: LedgerScope, query: LedgerQuery): Promise<ByCurrency<LedgerTotals>> {
     checkPeriod(query);
-    return { byCurrency: await this.ledger.totals(books, query) };
+    return { byCurrency: await this.ledger.totals(scope, query) };
   }
 }

@@ -1,7 +1,7 @@
 import { Injectable } from '@nestjs/common';
 import type { Day, Money, Statement, StatementRow } from '@rigyard/core';
-import { inPeriod, type Period } from '../billing/books';
-import { SELLER_TODAY } from '../billing/invoice.sql';
+import { inPeriod, type Period } from '../billing/ledger-scope';
+import { SELLER_TODAY } from '../billing/invoices/invoice.sql';
 import { Database } from '../database/database';
 import { sql, type Sql } from '../database/sql';
 

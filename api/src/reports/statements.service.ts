@@ -6,7 +6,7 @@ import {
   type Statement,
   type StatementQuery,
 } from '@rigyard/core';
-import { checkPeriod } from '../billing/books';
+import { checkPeriod } from '../billing/ledger-scope';
 import type { BusinessContext } from '../common/access/actor';
 import { ApiError, notFound } from '../common/api-error';
 import { Clock } from '../common/clock';

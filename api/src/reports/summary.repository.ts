@@ -1,7 +1,7 @@
 import { Injectable } from '@nestjs/common';
 import type { Day, Money, MoneyMonth, MoneySummary } from '@rigyard/core';
-import type { Period } from '../billing/books';
-import { IS_OPEN, OWED } from '../billing/invoice.sql';
+import type { Period } from '../billing/ledger-scope';
+import { IS_OPEN, OWED } from '../billing/invoices/invoice.sql';
 import { Database } from '../database/database';
 import { sql } from '../database/sql';
 

@@ -10,7 +10,7 @@ import {
   type MoneyChart,
   type MoneySummary,
 } from '@rigyard/core';
-import { checkPeriod, type Period } from '../billing/books';
+import { checkPeriod, type Period } from '../billing/ledger-scope';
 import type { BusinessContext } from '../common/access/actor';
 import { Clock } from '../common/clock';
 import { SummaryRepository } from './summary.repository';

@@ -8,7 +8,7 @@ import {
   type WorkOrder,
   type WorkOrderState,
 } from '@rigyard/core';
-import { InvoiceDraftsService } from '../billing/invoice-drafts.service';
+import { InvoiceDraftsService } from '../billing/invoices/invoice-drafts.service';
 import type { BusinessActor } from '../common/access/actor';
 import { wrongState } from '../common/api-error';
 import { MachineStateService } from '../machines/machine-state.service';

@@ -1,5 +1,5 @@
 import { parse } from 'papaparse';
-import { VerifyService } from '../../src/billing/verify.service';
+import { VerifyService } from '../../src/billing/verify/verify.service';
 import { ok, signUp, signUpOwner } from '../support';
 import { sentInvoice } from './fixtures';
 

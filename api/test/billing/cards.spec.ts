@@ -1,6 +1,6 @@
 import { createApp } from '../../src/app';
 import { CardGateways } from '../../src/billing/cards/card-gateways';
-import { EndTrialService } from '../../src/billing/end-trial.service';
+import { EndTrialService } from '../../src/billing/cards/end-trial.service';
 import { TrialGateway } from '../../src/billing/cards/trial-gateway';
 import { Clock } from '../../src/common/clock';
 import { Installation } from '../../src/common/installation';

@@ -6,7 +6,7 @@ import { createApp } from '../../src/app';
 import { backUp } from '../../src/backups/backup';
 import { restore } from '../../src/backups/restore';
 import { TablesRepository } from '../../src/backups/tables.repository';
-import { VerifyService } from '../../src/billing/verify.service';
+import { VerifyService } from '../../src/billing/verify/verify.service';
 import { readSettings } from '../../src/common/settings';
 import { connectToEngine, startEngine } from '../../src/database/embedded/engine';
 import { openDatabase, withClient } from '../../src/database/open';

@@ -3,10 +3,10 @@ import { taxOn } from '../numbers/totals';
 import type { Invoice } from './invoices';
 import type { Payment } from './payments';
 import type { Creditable } from './refusals';
-import { balanceOf, standingAfter, type Movement, type Standing } from './standing';
+import { balanceOf, figuresAfter, type Movement, type InvoiceFigures } from './invoice-figures';
 
 /** How an invoice would stand after an action, to show before it is confirmed. */
-export interface Effect extends Standing {
+export interface Effect extends InvoiceFigures {
   balance: Money;
 }
 
@@ -34,18 +34,18 @@ export const voidMovement = (
   deposit: invoice.depositToSettle,
 });
 
-function effectOf(before: Standing, ...movements: Movement[]): Effect {
-  const after = movements.reduce(standingAfter, before);
+function effectOf(before: InvoiceFigures, ...movements: Movement[]): Effect {
+  const after = movements.reduce(figuresAfter, before);
   return { ...after, balance: balanceOf(after) };
 }
 
-export const paymentEffect = (invoice: Standing, amount: Money): Effect =>
+export const paymentEffect = (invoice: InvoiceFigures, amount: Money): Effect =>
   effectOf(invoice, cashMovement('payment', amount));
 
-export const reversalEffect = (invoice: Standing, payment: Pick<Payment, 'amount'>): Effect =>
+export const reversalEffect = (invoice: InvoiceFigures, payment: Pick<Payment, 'amount'>): Effect =>
   effectOf(invoice, cashMovement('reversal', payment.amount));
 
-export const voidEffect = (invoice: Standing & Pick<Invoice, 'tax'>): Effect =>
+export const voidEffect = (invoice: InvoiceFigures & Pick<Invoice, 'tax'>): Effect =>
   effectOf(invoice, voidMovement(invoice));
 
 type Refundable = Creditable & Pick<Invoice, 'payments'>;

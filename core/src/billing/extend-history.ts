@@ -1,7 +1,7 @@
 import type { Invoice } from './invoices';
 import type { Payment } from './payments';
 import { sealOfEntry, type EntryContent, type SealedEntry } from './seal';
-import { balanceOf, standingAfter, type Movement, type Standing } from './standing';
+import { balanceOf, figuresAfter, type Movement, type InvoiceFigures } from './invoice-figures';
 
 /** Who, when, and the business's day that it counts on. */
 export type EntryStamp = Pick<EntryContent, 'actorName' | 'createdAt' | 'date'>;
@@ -14,7 +14,7 @@ export interface NewEntry extends Movement {
 }
 
 /** For the first entry, `seal` is that of the frozen invoice. */
-type ChainEnd = Standing & Pick<Invoice, 'seal' | 'entryCount'>;
+type ChainEnd = InvoiceFigures & Pick<Invoice, 'seal' | 'entryCount'>;
 
 /** Seals entries onto the end of a history, and gives the invoice as it then stands. */
 export function extendHistory<Shape extends ChainEnd>(
@@ -24,7 +24,7 @@ export function extendHistory<Shape extends ChainEnd>(
 ): { invoice: Shape; entries: SealedEntry[] } {
   const invoice = { ...before };
   const entries = added.map((entry): SealedEntry => {
-    Object.assign(invoice, standingAfter(invoice, entry));
+    Object.assign(invoice, figuresAfter(invoice, entry));
     invoice.entryCount += 1;
     const content: EntryContent = {
       position: invoice.entryCount,

@@ -2,7 +2,7 @@ import { sumOf, totalsOf } from '../numbers/totals';
 import type { Invoice } from './invoices';
 import type { Payment } from './payments';
 import { sealOfEntry, sealOfInvoice, type SealedEntry } from './seal';
-import { balanceOf, draftStanding, standingAfter } from './standing';
+import { balanceOf, draftFigures, figuresAfter } from './invoice-figures';
 
 export type HistoryCheck =
   | { status: 'verified'; seal: string }
@@ -48,15 +48,15 @@ function figureProblems(invoice: Invoice, entries: readonly SealedEntry[]): stri
   if (subtotal !== invoice.subtotal || tax !== invoice.tax || total !== invoice.total) {
     problems.push('The totals do not follow from the lines.');
   }
-  let standing = draftStanding(total);
-  if (invoice.issuedAt === null && invoice.state === 'void') standing.state = 'void';
+  let running = draftFigures(total);
+  if (invoice.issuedAt === null && invoice.state === 'void') running.state = 'void';
   for (const entry of entries) {
-    standing = standingAfter(standing, entry);
-    if (entry.balance !== balanceOf(standing)) {
+    running = figuresAfter(running, entry);
+    if (entry.balance !== balanceOf(running)) {
       problems.push(`The balance after entry ${entry.position} does not add up.`);
     }
   }
-  const expected = { ...standing, balance: balanceOf(standing) };
+  const expected = { ...running, balance: balanceOf(running) };
   for (const figure of Object.keys(FIGURES) as (keyof typeof FIGURES)[]) {
     if (expected[figure] !== invoice[figure]) {
       problems.push(`The ${FIGURES[figure]} does not follow from the history.`);

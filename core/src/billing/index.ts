@@ -9,4 +9,4 @@ export * from './payments';
 export * from './refusals';
 export * from './reports';
 export * from './seal';
-export * from './standing';
+export * from './invoice-figures';

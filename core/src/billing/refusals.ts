@@ -2,7 +2,7 @@ import type { Day } from '../common/days';
 import { formatMoney, type Money } from '../numbers/money';
 import type { Invoice } from './invoices';
 import type { Payment, SettleDepositRequest } from './payments';
-import { balanceOf, type Standing } from './standing';
+import { balanceOf, type InvoiceFigures } from './invoice-figures';
 
 /** Why an action is not allowed. The server answers with it, and the app shows it beforehand. */
 export interface MoneyRefusal {
@@ -12,7 +12,7 @@ export interface MoneyRefusal {
   field?: string;
 }
 
-export type Payable = Standing & Pick<Invoice, 'pending' | 'currency'>;
+export type Payable = InvoiceFigures & Pick<Invoice, 'pending' | 'currency'>;
 export type Creditable = Payable & Pick<Invoice, 'subtotal' | 'taxRatePct'>;
 
 const wrongState = (message: string): MoneyRefusal => ({ code: 'wrong_state', message });
@@ -26,7 +26,7 @@ const tooMuch = (message: string): MoneyRefusal => ({
 const IS_VOID = wrongState('This invoice is void.');
 const CARD_PENDING = wrongState('A card payment is pending. Wait until it succeeds or fails.');
 
-function whyNotLive({ state }: Standing): MoneyRefusal | undefined {
+function whyNotLive({ state }: InvoiceFigures): MoneyRefusal | undefined {
   if (state === 'draft') return wrongState('This invoice is a draft. Send it first.');
   return state === 'void' ? IS_VOID : undefined;
 }

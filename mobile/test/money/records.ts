@@ -3,10 +3,10 @@ import {
   cashMovement,
   checkHistory,
   depositOn,
-  draftStanding,
+  draftFigures,
   sealOfEntry,
   sealOfInvoice,
-  standingAfter,
+  figuresAfter,
   totalsOf,
   type HistoryEntry,
   type Invoice,
@@ -32,7 +32,7 @@ type Books = ReturnType<typeof checked>;
 
 /** Adds a sealed entry, as the server would. */
 export function after({ invoice, entries }: Books, movement: Movement, details = {}) {
-  const standing = standingAfter(invoice, movement);
+  const standing = figuresAfter(invoice, movement);
   const content = {
     ...movement,
     position: entries.length + 1,
@@ -62,7 +62,7 @@ export function sent(fields: Partial<Invoice> = {}) {
   const totals = totalsOf(lines, taxRatePct);
   const invoice: Invoice = {
     ...totals,
-    ...draftStanding(totals.total),
+    ...draftFigures(totals.total),
     id: INVOICE_ID,
     businessId: '00000000-0000-4000-8000-000000000002',
     businessName: 'Test Yard',

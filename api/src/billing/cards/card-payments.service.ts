@@ -8,10 +8,10 @@ import { Events } from '../../common/events';
 import { Jobs } from '../../common/jobs';
 import type { Commit } from '../../common/writes/staged';
 import { Database } from '../../database/database';
-import { HistoryService } from '../history.service';
-import { InvoicesRepository } from '../invoices.repository';
-import { noticeOfLateCard } from '../notices';
-import { newPayment, PaymentsService } from '../payments.service';
+import { InvoiceHistoryService } from '../history/invoice-history.service';
+import { InvoicesRepository } from '../invoices/invoices.repository';
+import { noticeOfLateCard } from '../history/notices';
+import { newPayment, PaymentsService } from '../payments/payments.service';
 import { refuseIf } from '../refuse';
 import type { ChargeOutcome } from './card-gateway';
 import { CardGateways } from './card-gateways';
@@ -37,7 +37,7 @@ export class CardPaymentsService implements OnApplicationBootstrap, OnModuleDest
     private readonly gateways: CardGateways,
     private readonly invoices: InvoicesRepository,
     private readonly payments: PaymentsService,
-    private readonly history: HistoryService,
+    private readonly history: InvoiceHistoryService,
     private readonly events: Events,
     private readonly clock: Clock,
     jobs: Jobs,

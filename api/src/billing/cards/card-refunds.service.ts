@@ -3,8 +3,8 @@ import type { SealedEntry } from '@rigyard/core';
 import { Events } from '../../common/events';
 import { Jobs } from '../../common/jobs';
 import { Database } from '../../database/database';
-import { InvoicesRepository } from '../invoices.repository';
-import { noticeOfRefusedRefund } from '../notices';
+import { InvoicesRepository } from '../invoices/invoices.repository';
+import { noticeOfRefusedRefund } from '../history/notices';
 import { CardGateways } from './card-gateways';
 import { CardsRepository, type PendingRefund } from './cards.repository';
 

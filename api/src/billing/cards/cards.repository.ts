@@ -2,8 +2,8 @@ import { Injectable } from '@nestjs/common';
 import type { Payment } from '@rigyard/core';
 import { Database } from '../../database/database';
 import { sql } from '../../database/sql';
-import type { LockedInvoice } from '../invoices.repository';
-import { insertPayment, PAYMENTS } from '../payments.repository';
+import type { LockedInvoice } from '../invoices/invoices.repository';
+import { insertPayment, PAYMENTS } from '../payments/payments.repository';
 import type { CardCharge, CardRefund } from './card-gateway';
 
 export interface PendingCharge extends CardCharge {
@@ -44,7 +44,7 @@ export class CardsRepository {
   }
 
   /** Test payments that still count, or still may. */
-  async standingTestPayments(): Promise<string[]> {
+  async unreversedTestPayments(): Promise<string[]> {
     const rows = await this.db.rows<{ id: string }>(sql`
       SELECT id FROM payments WHERE test_card AND status IN ('pending', 'succeeded') ORDER BY seq`);
     return rows.map(({ id }) => id);

@@ -1,0 +1,63 @@
+import { Injectable } from '@nestjs/common';
+import {
+  addDays,
+  can,
+  DEFAULT_DAYS_TO_PAY,
+  depositOn,
+  sealOfInvoice,
+  voidMovement,
+  whyNotSendInvoice,
+  whyNotVoid,
+  type Invoice,
+  type VoidInvoiceRequest,
+} from '@rigyard/core';
+import type { Actor, BusinessActor } from '../../common/access/actor';
+import { Clock } from '../../common/clock';
+import { InvoiceHistoryService } from '../history/invoice-history.service';
+import { toInvoice } from './invoice.mapper';
+import { InvoicesRepository } from './invoices.repository';
+import { refuseIf } from '../refuse';
+
+@Injectable()
+export class InvoicesService {
+  constructor(
+    private readonly invoices: InvoicesRepository,
+    private readonly history: InvoiceHistoryService,
+    private readonly clock: Clock,
+  ) {}
+
+  async get(id: string, reader?: BusinessActor): Promise<Invoice> {
+    const row = await this.invoices.detail(id);
+    const asCustomer = reader && !can(reader.role, 'money.manage') ? reader.userId : undefined;
+    return toInvoice(row, this.clock.today(row.timeZone), asCustomer);
+  }
+
+  async send(actor: Actor, id: string): Promise<Invoice> {
+    await this.invoices.lock(id);
+    const draft = await this.invoices.detail(id);
+    refuseIf(whyNotSendInvoice(draft));
+    const stamp = this.history.stamp(draft, actor);
+    const sent = {
+      ...draft,
+      issuedAt: stamp.createdAt,
+      issuedOn: stamp.date,
+      dueDate: draft.dueDate ?? addDays(stamp.date, DEFAULT_DAYS_TO_PAY),
+    };
+    await this.invoices.freeze(sent);
+    await this.history.append({ ...sent, seal: sealOfInvoice(sent) }, stamp, [
+      { kind: 'sent', amount: sent.total, tax: sent.tax, deposit: depositOn(sent.lines) },
+    ]);
+    return this.get(id);
+  }
+
+  async void(actor: Actor, id: string, { reason = '' }: VoidInvoiceRequest): Promise<Invoice> {
+    const invoice = await this.invoices.lock(id);
+    refuseIf(whyNotVoid(invoice));
+    const stamp = this.history.stamp(invoice, actor);
+    await this.invoices.noteVoid(id, reason, stamp.createdAt);
+    if (invoice.state !== 'draft') {
+      await this.history.append(invoice, stamp, [{ ...voidMovement(invoice), reason }]);
+    }
+    return this.get(id);
+  }
+}

@@ -1,0 +1,108 @@
+import { randomUUID } from 'node:crypto';
+import { Injectable } from '@nestjs/common';
+import {
+  cashMovement,
+  whyNotPay,
+  whyNotReceivedOn,
+  whyNotReverse,
+  type Page,
+  type PageQuery,
+  type Payment,
+  type RecordPaymentRequest,
+} from '@rigyard/core';
+import type { Actor } from '../../common/access/actor';
+import { pageOf, windowOf } from '../../common/paging';
+import { InvoiceHistoryService, type Author, type Stamp } from '../history/invoice-history.service';
+import { InvoicesRepository, type LockedInvoice } from '../invoices/invoices.repository';
+import { PaymentsRepository } from './payments.repository';
+import { refuseIf } from '../refuse';
+
+export const newPayment = (
+  invoice: Pick<LockedInvoice, 'id' | 'currency'>,
+  stamp: Pick<Stamp, 'date' | 'createdAt'>,
+  given: Pick<Payment, 'amount' | 'method' | 'status'> &
+    Partial<Pick<Payment, 'reference' | 'testCard'>>,
+): Payment => ({
+  id: randomUUID(),
+  invoiceId: invoice.id,
+  amount: given.amount,
+  currency: invoice.currency,
+  method: given.method,
+  status: given.status,
+  processorRef: null,
+  receivedOn: stamp.date,
+  reference: given.reference ?? '',
+  refunded: 0,
+  reversedAt: null,
+  failureReason: null,
+  testCard: given.testCard ?? false,
+  createdAt: stamp.createdAt,
+});
+
+@Injectable()
+export class PaymentsService {
+  constructor(
+    private readonly payments: PaymentsRepository,
+    private readonly invoices: InvoicesRepository,
+    private readonly history: InvoiceHistoryService,
+  ) {}
+
+  get(id: string): Promise<Payment> {
+    return this.payments.get(id);
+  }
+
+  async page(invoiceId: string, query: PageQuery): Promise<Page<Payment>> {
+    const window = windowOf(query, 'whole');
+    const rows = await this.payments.page(invoiceId, window);
+    return pageOf(
+      rows,
+      window,
+      ({ seq }): [number] => [seq],
+      ({ seq, ...payment }) => payment,
+    );
+  }
+
+  async record(actor: Actor, invoiceId: string, request: RecordPaymentRequest): Promise<Payment> {
+    const { amount, method, reference } = request;
+    const invoice = await this.invoices.lock(invoiceId);
+    const now = this.history.stamp(invoice, actor);
+    const stamp = { ...now, date: request.receivedOn ?? now.date };
+    refuseIf(whyNotReceivedOn(stamp.date, now.date) ?? whyNotPay(invoice, amount));
+    const payment = newPayment(invoice, stamp, { amount, method, reference, status: 'succeeded' });
+    await this.history.append(
+      invoice,
+      stamp,
+      [{ ...cashMovement('payment', amount), payment }],
+      payment,
+    );
+    return payment;
+  }
+
+  async reverse(actor: Actor, id: string, reason: string): Promise<Payment> {
+    const { invoice, payment } = await this.lock(id);
+    refuseIf(whyNotReverse(payment));
+    await this.takeBack(actor, invoice, payment, payment.amount, reason);
+    return this.payments.get(id);
+  }
+
+  /** A payment changes only under its invoice's lock, so it is read again once that is held. */
+  async lock(id: string): Promise<{ invoice: LockedInvoice; payment: Payment }> {
+    const invoice = await this.invoices.lock((await this.payments.get(id)).invoiceId);
+    return { invoice, payment: await this.payments.get(id) };
+  }
+
+  /** Writes a reversal that the caller has judged. */
+  async takeBack(
+    author: Author,
+    invoice: LockedInvoice,
+    payment: Payment,
+    amount: number,
+    reason: string,
+  ): Promise<void> {
+    const stamp = this.history.stamp(invoice, author);
+    await this.payments.markReversed(payment.id, stamp.createdAt);
+    await this.history.append(invoice, stamp, [
+      { ...cashMovement('reversal', amount), payment, reason },
+    ]);
+  }
+}

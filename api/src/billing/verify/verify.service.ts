@@ -1,0 +1,68 @@
+import { Injectable } from '@nestjs/common';
+import { checkHistory, customerKeyOf, type SealedEntry } from '@rigyard/core';
+import { Clock } from '../../common/clock';
+import { InvoiceHistoryRepository } from '../history/invoice-history.repository';
+import { toInvoice } from '../invoices/invoice.mapper';
+import { InvoicesRepository, type InvoiceDetailRow } from '../invoices/invoices.repository';
+import { VerifyRepository } from './verify.repository';
+
+const BATCH = 200;
+const MOST_PROBLEMS = 1000;
+const BEFORE_EVERY_ID = '00000000-0000-0000-0000-000000000000';
+
+export interface Verification {
+  invoices: number;
+  entries: number;
+  /** A line each, for a person: the first 1,000. None means that the books are sound. */
+  problems: string[];
+}
+
+/** Checks every business's books, a batch at a time. It writes nothing and holds no lock. */
+@Injectable()
+export class VerifyService {
+  constructor(
+    private readonly invoices: InvoicesRepository,
+    private readonly history: InvoiceHistoryRepository,
+    private readonly books: VerifyRepository,
+    private readonly clock: Clock,
+  ) {}
+
+  async verify(): Promise<Verification> {
+    const result: Verification = { invoices: 0, entries: 0, problems: [] };
+    const note = (subject: string, problem: string): void => {
+      if (result.problems.length < MOST_PROBLEMS) result.problems.push(`${subject}: ${problem}`);
+    };
+    for (const { businessName, problem } of await this.books.findingsAcrossInvoices(
+      MOST_PROBLEMS,
+    )) {
+      note(businessName, problem);
+    }
+    let after: string | undefined = BEFORE_EVERY_ID;
+    while (after) {
+      const rows: InvoiceDetailRow[] = await this.invoices.detailsAfter(after, BATCH);
+      const histories = new Map(rows.map(({ id }) => [id, [] as SealedEntry[]]));
+      const entries = await this.history.ofInvoices([...histories.keys()]);
+      for (const entry of entries) histories.get(entry.invoiceId)?.push(entry);
+      for (const row of rows) {
+        for (const problem of this.problemsOf(row, histories.get(row.id) ?? [])) {
+          note(`${row.businessName}: ${row.number}`, problem);
+        }
+      }
+      result.invoices += rows.length;
+      result.entries += entries.length;
+      after = rows.at(-1)?.id;
+    }
+    return result;
+  }
+
+  private problemsOf(row: InvoiceDetailRow, entries: SealedEntry[]): string[] {
+    // Entries past the row's count came after it was read, or are reported as not counted.
+    const counted = entries.slice(0, row.entryCount);
+    const check = checkHistory(toInvoice(row, this.clock.today('UTC')), counted);
+    const problems = check.status === 'broken' ? check.problems : [];
+    if (row.customerKey !== customerKeyOf(row.customerUserId, row.customerName)) {
+      problems.push('It is filed under the wrong customer.');
+    }
+    return problems;
+  }
+}

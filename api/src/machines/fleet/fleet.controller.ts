@@ -1,0 +1,49 @@
+import { Body, Controller, Get, Post, Query } from '@nestjs/common';
+import {
+  CreateMachineRequest,
+  MachineHintsQuery,
+  MachineListQuery,
+  PageQuery,
+  type Machine,
+  type MachineHints,
+  type MaintenanceDue,
+  type Page,
+} from '@rigyard/core';
+import { InBusiness } from '../../common/access/access';
+import { Caller, type BusinessActor } from '../../common/access/actor';
+import { FleetSummaryService } from './fleet-summary.service';
+import { MachineListService } from './machine-list.service';
+import { MachinesService } from '../machines.service';
+
+@Controller('businesses/:businessId')
+export class FleetController {
+  constructor(
+    private readonly machines: MachinesService,
+    private readonly list: MachineListService,
+    private readonly summary: FleetSummaryService,
+  ) {}
+
+  @Get('machines')
+  @InBusiness('machines.view')
+  page(@Caller() actor: BusinessActor, @Query() query: MachineListQuery): Promise<Page<Machine>> {
+    return this.list.page(actor.business, query);
+  }
+
+  @Post('machines')
+  @InBusiness('machines.manage')
+  create(@Caller() actor: BusinessActor, @Body() request: CreateMachineRequest): Promise<Machine> {
+    return this.machines.create(actor, request);
+  }
+
+  @Get('machine-hints')
+  @InBusiness('machines.manage')
+  hints(@Caller() actor: BusinessActor, @Query() query: MachineHintsQuery): Promise<MachineHints> {
+    return this.list.hints(actor.business.id, query);
+  }
+
+  @Get('maintenance-due')
+  @InBusiness('machines.view')
+  due(@Caller() actor: BusinessActor, @Query() query: PageQuery): Promise<Page<MaintenanceDue>> {
+    return this.summary.dueList(actor.business, query);
+  }
+}

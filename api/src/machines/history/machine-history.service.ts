@@ -1,0 +1,48 @@
+import { Injectable } from '@nestjs/common';
+import {
+  diffEdit,
+  MACHINE_FIELD_LABELS,
+  type Machine,
+  type MachineChange,
+  type MachineFields,
+  type Page,
+  type PageQuery,
+} from '@rigyard/core';
+import { Clock } from '../../common/clock';
+import { pageOf, windowOf } from '../../common/paging';
+import { MachineHistoryRepository } from './machine-history.repository';
+
+const TRACKED = [
+  ...(Object.keys(MACHINE_FIELD_LABELS) as (keyof MachineFields)[]),
+  'status',
+] as const;
+
+/** Who changed what on a machine, and when. */
+@Injectable()
+export class MachineHistoryService {
+  constructor(
+    private readonly history: MachineHistoryRepository,
+    private readonly clock: Clock,
+  ) {}
+
+  record(before: Machine, after: Machine, actorUserId: string): Promise<void> {
+    const { changes } = diffEdit<Machine>(before, after);
+    const lines = TRACKED.filter((field) => field in changes).map((field) => ({
+      field,
+      from: before[field],
+      to: after[field],
+    }));
+    return this.history.add(before, actorUserId, lines, this.clock.now());
+  }
+
+  async page(machineId: string, query: PageQuery): Promise<Page<MachineChange>> {
+    const window = windowOf(query, 'whole');
+    const rows = await this.history.page(machineId, window.after?.[0], window.take);
+    return pageOf(
+      rows,
+      window,
+      ({ seq }): [number] => [seq],
+      ({ seq: _seq, ...change }) => change,
+    );
+  }
+}
