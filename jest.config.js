@@ -2,7 +2,7 @@ const project = (name) => ({
   displayName: name,
   rootDir: name,
   roots: ['<rootDir>/test'],
-  transform: { '\\.ts$': ['ts-jest', { tsconfig: `${__dirname}/tsconfig.json` }] },
+  transform: { '\\.ts$': `${__dirname}/scripts/jest-transform.js` },
   transformIgnorePatterns: ['/node_modules/', '/dist/'],
 });
 
