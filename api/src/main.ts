@@ -4,7 +4,7 @@ import { resolve } from 'node:path';
 import { fieldsOf } from '@rigyard/core';
 import { program } from 'commander';
 import { DatabaseError } from 'pg';
-import { perform, restoreFrom } from './cli/commands';
+import { backUpTo, perform, restoreFrom } from './cli/commands';
 import type { Task } from './cli/tasks';
 import { OperatorError } from './common/operator-error';
 import { readSettings, Settings } from './common/settings';
@@ -17,6 +17,8 @@ async function serve(): Promise<void> {
   const checked = settings();
   // The server takes a second or more to load, which the other commands need not wait for.
   await (await import('./cli/serve.js')).serve(checked);
+  // A connection that has gone silent never answers its goodbye.
+  process.exit();
 }
 
 /** What is the operator's to put right gets one line. Anything else is a fault, and keeps its stack. */
@@ -49,7 +51,7 @@ program
     'the file to write',
     `rigyard-${new Date().toISOString().replace(/[-:]|\..*/g, '')}.backup`,
   )
-  .action((file: string) => run('backup', resolve(file)));
+  .action((file: string) => backUpTo(settings(), resolve(file)));
 
 program
   .command('restore')

@@ -1,5 +1,7 @@
+import { photoName, thumbnailOf } from '@rigyard/core';
 import { escapeIdentifier as quoted, type ClientBase } from 'pg';
 import { MIGRATIONS_TABLE } from '../database/migrate';
+import type { StoredItem } from './stored-files';
 
 export const BATCH_ROWS = 1000;
 
@@ -31,11 +33,20 @@ export class TablesRepository {
     return (await this.client.query('SELECT FROM users LIMIT 1')).rowCount === 1;
   }
 
-  async photoUrls(): Promise<string[]> {
+  async signingKey(): Promise<string | undefined> {
+    const { rows } = await this.client.query<{ key: string }>(
+      'SELECT signing_key AS key FROM installation',
+    );
+    return rows[0]?.key;
+  }
+
+  async storedItems(): Promise<StoredItem[]> {
     const { rows } = await this.client.query<{ url: string }>(
       'SELECT unnest(photos) AS url FROM machines',
     );
-    return rows.map(({ url }) => url);
+    return rows.map(({ url }) =>
+      [url, thumbnailOf(url)].map((size) => `photos/${photoName(size)}`),
+    );
   }
 
   async *read(table: string): AsyncGenerator<string[]> {

@@ -1,48 +1,51 @@
 import { existsSync } from 'node:fs';
 import { backUp } from '../backups/backup';
 import { restore } from '../backups/restore';
+import { requireAccess } from '../common/file-permissions';
 import { OperatorError } from '../common/operator-error';
+import { withProgress } from '../common/progress';
 import type { Settings } from '../common/settings';
 import type { Connection } from '../database/connection';
-import { FolderInUse } from '../database/embedded/folder-lock';
+import { FolderInUse, lockFolder } from '../database/embedded/folder-lock';
+import { openLiveCopy } from '../database/embedded/live-copy';
+import { noteMove, refuseIfMoved } from '../database/embedded/moved';
 import { databaseFolder } from '../database/embedded/open-embedded';
 import { appliedMigrations } from '../database/migrate';
-import { connect, withClient } from '../database/open';
+import { connect, nameOfDatabase, withClient } from '../database/open';
+import { FOR_LONG_WORK } from '../database/timeouts';
 import { sendTask } from './control-socket';
-import { prepareDataDir } from './data-dir';
-import type { Outcome, Task } from './tasks';
+import { prepareForRestore } from './data-dir';
+import type { Task } from './tasks';
 
 /** A mistyped setting must not give a clean report or a backup of nothing. */
 async function connectToExisting(settings: Settings): Promise<Connection> {
   const { DATABASE_URL, DATA_DIR } = settings;
   if (!DATABASE_URL && !existsSync(databaseFolder(DATA_DIR))) {
+    if (existsSync(DATA_DIR)) requireAccess(DATA_DIR);
+    await refuseIfMoved(DATA_DIR);
     throw new OperatorError(
       `There is no Rigyard database in ${DATA_DIR}. Check DATA_DIR, and that this user may read it.`,
     );
   }
-  const connection = await connect(settings);
+  const connection = await connect(settings, FOR_LONG_WORK);
   if (DATABASE_URL && (await withClient(connection, appliedMigrations)).length === 0) {
     await connection.close();
-    throw new OperatorError('There is no Rigyard database at DATABASE_URL. Check it.');
+    throw new OperatorError(
+      `There is no Rigyard database at DATABASE_URL (${nameOfDatabase(settings)}). Check it.`,
+    );
   }
   return connection;
 }
 
-async function outcomeOf(settings: Settings, task: Task): Promise<Outcome> {
-  let connection: Connection;
-  try {
-    connection = await connectToExisting(settings);
-  } catch (error) {
-    if (error instanceof FolderInUse) return sendTask(settings.DATA_DIR, task);
+/** Gives nothing if a running server has the embedded database. */
+async function reachDatabase(settings: Settings): Promise<Connection | undefined> {
+  const connection = await connectToExisting(settings).catch((error: unknown) => {
+    if (error instanceof FolderInUse) return undefined;
     throw error;
-  }
-  // A backup must not migrate what it saves.
-  if (task.name === 'backup') {
-    const line = backUp(connection, settings.DATA_DIR, task.argument);
-    return { ok: true, lines: [await line.finally(() => connection.close())] };
-  }
-  const { runAlone } = await import('./tasks.js');
-  return runAlone(connection, settings, task);
+  });
+  // Standard output holds only the result, for scripts to read.
+  console.error(`Using ${nameOfDatabase(settings)}.`);
+  return connection;
 }
 
 /** A signal would otherwise end the process without removing its scratch folder. */
@@ -51,15 +54,37 @@ function exitOnSignal(): void {
 }
 
 export async function perform(settings: Settings, task: Task): Promise<void> {
-  exitOnSignal();
-  const { ok, lines } = await outcomeOf(settings, task);
+  const connection = await reachDatabase(settings);
+  const { ok, lines } = connection
+    ? await (await import('./tasks.js')).runAlone(connection, settings, task)
+    : await sendTask(settings.DATA_DIR, task);
   (ok ? console.log : console.error)(lines.join('\n'));
   process.exitCode = ok ? 0 : 1;
 }
 
-export async function restoreFrom(settings: Settings, file: string): Promise<void> {
+/** It does not migrate what it saves. */
+export async function backUpTo(settings: Settings, file: string): Promise<void> {
   exitOnSignal();
-  await prepareDataDir(settings);
-  await restore(() => connect(settings), settings.DATA_DIR, file);
-  console.log(`Restored ${file}`);
+  await withProgress((progress) => {
+    const open = async (scratch: string): Promise<Connection> => {
+      const connection = await reachDatabase(settings);
+      progress.update('Copying the database');
+      return connection ?? openLiveCopy(settings.DATA_DIR, scratch);
+    };
+    return backUp(open, settings.DATA_DIR, file, progress);
+  });
+  console.log(`Wrote ${file}`);
+}
+
+export async function restoreFrom(settings: Settings, file: string): Promise<void> {
+  const { DATABASE_URL, DATA_DIR: dataDir } = settings;
+  const databaseName = nameOfDatabase(settings);
+  exitOnSignal();
+  await prepareForRestore(settings);
+  // A server that went on with the embedded database would write books that the move leaves behind.
+  if (DATABASE_URL && existsSync(databaseFolder(dataDir))) lockFolder(dataDir);
+  const target = { connect: () => connect(settings), databaseName, dataDir };
+  const signingKey = await withProgress((progress) => restore(target, file, progress));
+  if (DATABASE_URL && signingKey) await noteMove(dataDir, signingKey, databaseName);
+  console.log(`Restored ${file} into ${databaseName}`);
 }

@@ -3,12 +3,11 @@ import { NestFactory } from '@nestjs/core';
 import { countOf } from '@rigyard/core';
 import { AppModule } from '../app.module';
 import { PasswordResetService } from '../auth/password-reset.service';
-import { backUp } from '../backups/backup';
 import { EndTrialService } from '../billing/cards/end-trial.service';
 import { VerifyService } from '../billing/verify/verify.service';
-import { Settings } from '../common/settings';
+import { withProgress } from '../common/progress';
+import type { Settings } from '../common/settings';
 import type { Connection } from '../database/connection';
-import { Database } from '../database/database';
 import { openDatabase } from '../database/open';
 
 export interface Outcome {
@@ -38,10 +37,6 @@ const TASKS = {
       `The new password of ${email} is ${await app.get(PasswordResetService).resetByOperator(email)}`,
     );
   },
-
-  async backup(app: INestApplicationContext, file: string): Promise<Outcome> {
-    return done(await backUp(app.get(Database).connection, app.get(Settings).DATA_DIR, file));
-  },
 };
 
 /** A command's work, which runs in whichever process has the database. */
@@ -59,7 +54,7 @@ export async function runAlone(
   settings: Settings,
   task: Task,
 ): Promise<Outcome> {
-  const db = await openDatabase(connection);
+  const db = await withProgress((progress) => openDatabase(connection, progress));
   // Nothing is served, so this never counts as a live start, which test payments would refuse.
   const surroundings = { db, settings: { ...settings, TRIAL: true } };
   try {

@@ -1,5 +1,13 @@
-import { Pool, type PoolClient, type PoolConfig } from 'pg';
+import {
+  Pool,
+  type Client,
+  type ClientBase,
+  type DatabaseError,
+  type PoolClient,
+  type PoolConfig,
+} from 'pg';
 import { isOutage } from './sql-errors';
+import { applyTimeouts, FOR_REQUESTS, type Timeouts } from './timeouts';
 
 type ConnectCallback = Parameters<Pool['connect']>[0];
 
@@ -47,14 +55,31 @@ export interface Connection {
   close(): Promise<void>;
 }
 
-export function connectToServer(url: string): Connection {
+const READ_ONLY = '25006';
+
+async function setUp(client: ClientBase, timeouts: Timeouts): Promise<void> {
+  // During a failover the name may still lead to a standby. The next connection looks it up afresh.
+  const wire = (client as Client).connection;
+  wire.on('errorMessage', ({ code }: DatabaseError) => code === READ_ONLY && wire.stream.destroy());
+  await applyTimeouts(client, timeouts);
+  // Compiling a query takes longer than any of ours runs.
+  await client.query(`SET timezone = 'UTC'; SET datestyle = 'ISO'; SET jit = off`);
+}
+
+/** pg checks the certificate and its name in all of these modes, but warns unless asked by this one. */
+const withCheckedTls = (url: string): string =>
+  url.includes('uselibpqcompat=true')
+    ? url
+    : url.replace(/(?<=[?&]sslmode=)(prefer|require|verify-ca)\b/, 'verify-full');
+
+export function connectToServer(url: string, timeouts = FOR_REQUESTS): Connection {
   const pool = new WatchedPool({
-    connectionString: url,
+    connectionString: withCheckedTls(url),
     max: 16,
     connectionTimeoutMillis: 14_000,
-    // Compiling a query takes longer than any of ours runs.
-    onConnect: (client) =>
-      client.query(`SET timezone = 'UTC'; SET datestyle = 'ISO'; SET jit = off`),
+    // Shorter than the silence after which a connection counts as lost.
+    idleTimeoutMillis: 10_000,
+    onConnect: (client) => setUp(client, timeouts),
   });
   return { pool, embedded: false, close: () => pool.end() };
 }

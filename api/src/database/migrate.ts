@@ -2,6 +2,7 @@ import { readdirSync } from 'node:fs';
 import { join, parse } from 'node:path';
 import type { ClientBase } from 'pg';
 import { OperatorError } from '../common/operator-error';
+import { NO_PROGRESS } from '../common/progress';
 
 export const MIGRATIONS_DIR = join(__dirname, '../../prisma/migrations');
 export const MIGRATIONS_TABLE = 'migrations';
@@ -30,8 +31,21 @@ export function refuseUnknownMigrations(names: string[]): void {
 }
 
 /** Applies the migrations that are still to run, or the next `count` of them. */
-export async function migrate(client: ClientBase, count?: number): Promise<void> {
-  refuseUnknownMigrations(await appliedMigrations(client));
+export async function migrate(
+  client: ClientBase,
+  count?: number,
+  progress = NO_PROGRESS,
+): Promise<void> {
+  const applied = await appliedMigrations(client);
+  refuseUnknownMigrations(applied);
+  const steps = migrationNames().slice(applied.length).slice(0, count);
+  const announce = (message: string): void => {
+    const step = steps.findIndex((name) => message.includes(`MIGRATION ${name} `)) + 1;
+    // An empty database is set up in a moment.
+    if (step > 0 && applied.length > 0) {
+      progress.step(`Upgrading the database: step ${step} of ${steps.length}`);
+    }
+  };
   const { runner } = await import('node-pg-migrate');
   const quiet = (): void => undefined;
   await runner({
@@ -41,7 +55,7 @@ export async function migrate(client: ClientBase, count?: number): Promise<void>
     direction: 'up',
     count,
     advisoryLockMode: 'wait',
-    logger: { debug: quiet, info: quiet, warn: quiet, error: quiet },
+    logger: { debug: quiet, info: announce, warn: quiet, error: quiet },
   }).catch(({ message }: Error) => {
     throw new OperatorError(`Cannot set up the database's tables: ${message.split('\n')[0]}`);
   });

@@ -13,10 +13,10 @@ export function sqlStateOf(error: unknown): string | undefined {
   return (meta?.driverAdapterError?.cause ?? cause)?.originalCode;
 }
 
-// Lost connection, out of resources, shutting down, I/O error.
-const OUTAGE_STATES = /^(08|53|57|58)/;
+// Lost connection, out of resources, shutting down, I/O error, a standby, and the timeouts.
+const OUTAGE_STATES = /^(08|53|57|58|25006|25P03|55P03)/;
 const OUTAGE_CODES =
-  /^(P10(01|02|08|17)|P2024|P2028|E(CONNREFUSED|CONNRESET|PIPE|TIMEDOUT|NOSPC|DQUOT|NOTFOUND))$/;
+  /^(P10(01|02|08|17)|P2024|P2028|E(CONNREFUSED|CONNRESET|PIPE|TIMEDOUT|NOSPC|DQUOT|NOTFOUND|AI_AGAIN|HOSTUNREACH|NETUNREACH))$/;
 const OUTAGE_MESSAGES =
   /Connection terminated|not queryable|after calling end|timeout exceeded when trying to connect|DatabaseNotReachable|ConnectionClosed/;
 

@@ -6,10 +6,12 @@ import { Public } from '../common/access/access';
 import { Installation } from '../common/installation';
 import { Mailer } from '../messages/mailer';
 import { Texter } from '../messages/texter';
+import { HealthService } from './health.service';
 
 @Controller('health')
 export class HealthController {
   constructor(
+    private readonly checks: HealthService,
     private readonly installation: Installation,
     private readonly mailer: Mailer,
     private readonly texter: Texter,
@@ -18,7 +20,8 @@ export class HealthController {
 
   @Get()
   @Public()
-  health(@Headers() headers: IncomingHttpHeaders): Health {
+  async health(@Headers() headers: IncomingHttpHeaders): Promise<Health> {
+    await this.checks.requireDatabase();
     return {
       status: 'ok',
       mode: this.installation.mode,

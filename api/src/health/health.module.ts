@@ -2,6 +2,11 @@ import { Module } from '@nestjs/common';
 import { BillingModule } from '../billing/billing.module';
 import { MessagesModule } from '../messages/messages.module';
 import { HealthController } from './health.controller';
+import { HealthService } from './health.service';
 
-@Module({ imports: [BillingModule, MessagesModule], controllers: [HealthController] })
+@Module({
+  imports: [BillingModule, MessagesModule],
+  controllers: [HealthController],
+  providers: [HealthService],
+})
 export class HealthModule {}

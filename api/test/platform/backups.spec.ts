@@ -5,8 +5,10 @@ import { create, extract } from 'tar';
 import { createApp } from '../../src/app';
 import { backUp } from '../../src/backups/backup';
 import { restore } from '../../src/backups/restore';
+import { inScratchFolder } from '../../src/backups/scratch-folder';
 import { TablesRepository } from '../../src/backups/tables.repository';
 import { VerifyService } from '../../src/billing/verify/verify.service';
+import { lastBackupAt } from '../../src/common/backup-lock';
 import { readSettings } from '../../src/common/settings';
 import { connectToEngine, startEngine } from '../../src/database/embedded/engine';
 import { openDatabase, withClient } from '../../src/database/open';
@@ -18,7 +20,8 @@ const photos = join(dataDir, 'photos');
 let connection;
 
 const query = async (text) => (await connection.pool.query(text)).rows;
-const load = (file) => restore(async () => ({ ...connection, close() {} }), dataDir, file);
+const connect = async () => ({ ...connection, close() {} });
+const load = (file, progress?) => restore({ connect, databaseName: 'it', dataDir }, file, progress);
 
 const structureNow = () =>
   query(`SELECT indexdef FROM pg_indexes WHERE schemaname = 'public'
@@ -68,7 +71,11 @@ it("leaves a database that holds somebody else's table alone", async () => {
 
 // Restoring loads the tables of version 1 and then migrates them, so this covers both formats.
 it('opens a version 1 backup whole', async () => {
-  await load(VERSION_1);
+  const step = jest.fn();
+  await load(VERSION_1, { step, update() {} });
+  expect(step).toHaveBeenCalledWith(
+    expect.stringMatching(/^Upgrading the database: step 2 of \d+$/),
+  );
   const db = await openDatabase({ ...connection, close() {} });
   const app = await createApp({ db, settings: readSettings({ DATA_DIR: dataDir }) });
 
@@ -84,19 +91,33 @@ it('opens a version 1 backup whole', async () => {
   await db.close();
 });
 
-it('backs up the whole of a photo that was still being written when it began', async () => {
-  const [name] = fs.readdirSync(photos);
-  const whole = fs.readFileSync(join(photos, name));
-  fs.truncateSync(join(photos, name), 10);
-  connection.pool.once('acquire', () => fs.writeFileSync(join(photos, name), whole));
+it('packs the files that rows name, and none that is still being written', async () => {
+  const names = fs.readdirSync(photos);
+  fs.writeFileSync(join(photos, 'unfinished.jpg'), 'half');
   const file = join(root, 'busy.backup');
-  await backUp(connection, dataDir, file);
-  expect(fs.readFileSync(join(unpack(file), 'photos', name))).toEqual(whole);
+  expect(lastBackupAt(dataDir)).toBeUndefined();
+  await backUp(connect, dataDir, file);
+  const packed = join(unpack(file), 'photos');
+  expect(fs.readdirSync(packed)).toEqual(names);
+  for (const name of names)
+    expect(fs.readFileSync(join(packed, name))).toEqual(fs.readFileSync(join(photos, name)));
+  expect(lastBackupAt(dataDir).getTime()).toBeGreaterThan(0);
+});
+
+it("removes what a killed run left, but not a running one's folder or the operator's own", async () => {
+  const parent = join(root, 'nightly');
+  fs.mkdirSync(join(parent, '.rigyard-killed/tables'), { recursive: true });
+  fs.mkdirSync(join(parent, '.rigyard-server/photos'), { recursive: true });
+  await inScratchFolder(parent, async (running) => {
+    await backUp(connect, dataDir, join(parent, 'next.backup'));
+    expect(fs.existsSync(running)).toBe(true);
+  });
+  expect(fs.readdirSync(parent)).toEqual(['.rigyard-server', 'next.backup']);
 });
 
 it('does not call a backup good when its photos are in another folder', async () => {
   const file = join(root, 'bare.backup');
-  await expect(backUp(connection, join(root, 'typo'), file)).rejects.toThrow('without 1 photo');
+  await expect(backUp(connect, join(root, 'typo'), file)).rejects.toThrow('without 1 photo');
 });
 
 it('remakes every index, foreign key and trigger', async () => {

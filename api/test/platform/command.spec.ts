@@ -130,6 +130,20 @@ it('backs up a running server, and restores all of it into an empty database onl
   });
 });
 
+(SERVER_URL ? it : it.skip)('refuses books that have been moved, and says where to', async () => {
+  const { url, drop } = await createServerDatabase(SERVER_URL);
+  const { host, pathname } = new URL(url);
+  const moved = [1, expect.stringContaining(`was moved to PostgreSQL at ${host}${pathname}.`)];
+  await rigyard({ ...source, DATABASE_URL: url }, 'restore', backup).finally(drop);
+  expect(
+    await Promise.all([
+      failure(source),
+      failure(source, 'verify'),
+      failure(source, 'backup', join(root, 'stale.backup')),
+    ]),
+  ).toEqual([moved, moved, moved]);
+});
+
 it('resets a password and ends the old sign-in', async () => {
   const password = (await rigyard(target, 'reset-password', owner.email)).split(' ').at(-1);
   expect((await asOwner().get('/me')).status).toBe(401);

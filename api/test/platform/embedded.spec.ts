@@ -2,7 +2,7 @@ import fs from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { openEmbedded } from '../../src/database/embedded/open-embedded';
-import { tidy } from '../../src/database/embedded/upkeep';
+import { vacuum } from '../../src/database/embedded/vacuum';
 
 const dataDir = fs.mkdtempSync(join(tmpdir(), 'rigyard-test-'));
 let connection;
@@ -31,10 +31,10 @@ it('refuses a second engine on the folder', async () => {
   await expect(openEmbedded(dataDir)).rejects.toThrow('already using');
 });
 
-it('reuses the space of old rows once it has tidied', async () => {
+it('reuses the space of old rows once it has vacuumed', async () => {
   const sizeAfterRewrite = async () => {
     await query('UPDATE notes SET n = n + 1');
-    await tidy(connection.pool);
+    await vacuum(connection.pool);
     return (await query(`SELECT pg_relation_size('notes')::int AS bytes`))[0].bytes;
   };
   const first = await sizeAfterRewrite();

@@ -2,12 +2,13 @@ import { existsSync } from 'node:fs';
 import { mkdir, rename, rm } from 'node:fs/promises';
 import { join } from 'node:path';
 import { extract } from 'tar';
+import { refuseRootIn, requireAccessBelow } from '../../common/file-permissions';
 import { syncFiles } from '../../common/sync-files';
 import type { Connection } from '../connection';
 import { connectToEngine, startEngine } from './engine';
 import { lockFolder } from './folder-lock';
 import { SyncedFolder } from './synced-folder';
-import { scheduleUpkeep } from './upkeep';
+import { scheduleVacuum } from './vacuum';
 
 const EMPTY_DATABASE = join(__dirname, '../../../data/empty-database.tgz');
 
@@ -33,12 +34,15 @@ export async function openEmbedded(dataDir: string): Promise<Connection> {
   const unlock = lockFolder(dataDir);
   const folder = databaseFolder(dataDir);
   if (!existsSync(folder)) await createDatabase(folder);
+  refuseRootIn(folder);
+  // The engine meets a file that it may not open with a trace that names nothing.
+  requireAccessBelow(folder);
   const connection = connectToEngine(await startEngine({ fs: new SyncedFolder(folder) }));
-  const stopUpkeep = scheduleUpkeep(connection.pool);
+  const stopVacuum = scheduleVacuum(connection.pool, dataDir);
   return {
     ...connection,
     async close() {
-      await stopUpkeep();
+      await stopVacuum();
       await connection.close();
       unlock();
     },

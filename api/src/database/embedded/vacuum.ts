@@ -1,10 +1,11 @@
 import { Logger } from '@nestjs/common';
 import type { Pool } from 'pg';
+import { isBackupRunning } from '../../common/backup-lock';
 
 const EVERY_MS = 30_000;
 
 /** The embedded engine has no background workers, so this does what theirs would. */
-export async function tidy(pool: Pool): Promise<void> {
+export async function vacuum(pool: Pool): Promise<void> {
   await pool.query('SELECT pg_stat_force_next_flush()');
   const { rows } = await pool.query<{ name: string }>(`
     SELECT relid::regclass::text AS name FROM pg_stat_user_tables JOIN pg_class ON oid = relid
@@ -14,12 +15,12 @@ export async function tidy(pool: Pool): Promise<void> {
 }
 
 /** Returns the function that stops it. */
-export function scheduleUpkeep(pool: Pool): () => Promise<void> {
+export function scheduleVacuum(pool: Pool, dataDir: string): () => Promise<void> {
   let running = Promise.resolve();
   const timer = setInterval(() => {
     running = running
-      .then(() => tidy(pool))
-      .catch((error: unknown) => new Logger('Upkeep').warn(String(error)));
+      .then(() => (isBackupRunning(dataDir) ? undefined : vacuum(pool)))
+      .catch((error: unknown) => new Logger('Vacuum').warn(String(error)));
   }, EVERY_MS).unref();
   return () => {
     clearInterval(timer);
