@@ -1,6 +1,7 @@
 import { Module, type DynamicModule } from '@nestjs/common';
 import { APP_FILTER, APP_GUARD, APP_INTERCEPTOR, APP_PIPE, DiscoveryModule } from '@nestjs/core';
 import { Database } from '../database/database';
+import { Metrics } from '../metrics/metrics';
 import { AccessGuard } from './access/access.guard';
 import { AccessRepository } from './access/access.repository';
 import { RequestLimit } from './access/request-limit';
@@ -44,6 +45,7 @@ export class PlatformModule {
       Counters,
       Events,
       Jobs,
+      Metrics,
     ];
     return {
       module: PlatformModule,
