@@ -3,6 +3,7 @@ model Invoice {
   seq              BigInt    @default(autoincrement())
   businessId       String    @map("business_id") @db.Uuid
   number           String
+  /// @type core.InvoiceSourceType
   sourceType       String    @map("source_type")
   sourceId         String?   @map("source_id") @db.Uuid
   replacesId       String?   @map("replaces_id") @db.Uuid
@@ -10,8 +11,10 @@ model Invoice {
   customerName     String    @map("customer_name")
   customerDetails  String    @default("") @map("customer_details")
   customerKey      String    @map("customer_key")
+  /// @type core.Seller
   seller           Json?
   currency         String
+  /// @type core.InvoiceLine[]
   lines            Json
   note             String    @default("")
   subtotal         BigInt
@@ -21,6 +24,7 @@ model Invoice {
   dueDate          DateTime? @map("due_date") @db.Date
   issuedAt         DateTime? @map("issued_at") @db.Timestamptz
   issuedOn         DateTime? @map("issued_on") @db.Date
+  /// @type core.InvoiceState
   state            String
   paid             BigInt    @default(0)
   credited         BigInt    @default(0)
@@ -44,6 +48,7 @@ model Payment {
   businessId     String    @map("business_id") @db.Uuid
   customerUserId String?   @map("customer_user_id") @db.Uuid
   amount         BigInt
+  /// @type core.PaymentMethod
   method         String
   reference      String    @default("")
   testCard       Boolean   @default(false) @map("test_card")
@@ -53,6 +58,7 @@ model Payment {
   cardToken      String?   @map("card_token")
   processorRef   String?   @map("processor_ref")
   failureReason  String?   @map("failure_reason")
+  /// @type core.PaymentStatus
   status         String
   refunded       BigInt    @default(0)
   reversedAt     DateTime? @map("reversed_at") @db.Timestamptz
@@ -67,6 +73,7 @@ model InvoiceEntry {
   businessId     String   @map("business_id") @db.Uuid
   customerUserId String?  @map("customer_user_id") @db.Uuid
   customerKey    String   @map("customer_key")
+  /// @type core.EntryKind
   kind           String
   date           DateTime @db.Date
   amount         BigInt
@@ -74,6 +81,7 @@ model InvoiceEntry {
   deposit        BigInt
   balance        BigInt
   paymentId      String?  @map("payment_id") @db.Uuid
+  /// @type core.PaymentMethod
   method         String?
   testCard       Boolean  @map("test_card")
   reference      String
@@ -91,6 +99,7 @@ model CardRefund {
   id        String @id @default(dbgenerated("gen_random_uuid()")) @db.Uuid
   invoiceId String @map("invoice_id") @db.Uuid
   position  Int
+  /// @type core.CardRefundStatus
   status    String
 
   @@unique([invoiceId, position])
@@ -114,6 +123,7 @@ model MoneyDay {
 model InvoiceSum {
   slot       BigInt    @id @default(autoincrement())
   businessId String    @map("business_id") @db.Uuid
+  /// @type core.InvoiceState
   state      String
   dueDate    DateTime? @map("due_date") @db.Date
   issuedOn   DateTime? @map("issued_on") @db.Date

@@ -3,6 +3,7 @@ model Machine {
   seq          BigInt    @default(autoincrement())
   businessId   String    @map("business_id") @db.Uuid
   name         String
+  /// @type core.MachineCategory
   category     String
   make         String    @default("")
   model        String    @default("")
@@ -17,8 +18,11 @@ model Machine {
   photos       String[]  @default([])
   meterTenths  Int       @default(0) @map("meter_tenths")
   meterReadOn  DateTime? @map("meter_read_on") @db.Date
+  /// @type core.ScheduleEntry[]
   schedule     Json      @default("[]")
+  /// @type core.MachineStatus
   status       String    @default("available")
+  /// @type core.StatusReason
   statusReason Json?     @map("status_reason")
   searchText   String    @map("search_text")
   sortName     String    @map("sort_name")
@@ -35,6 +39,7 @@ model MaintenanceRecord {
   businessId      String    @map("business_id") @db.Uuid
   machineId       String    @map("machine_id") @db.Uuid
   date            DateTime  @db.Date
+  /// @type core.MaintenanceType
   type            String
   description     String
   cost            BigInt    @default(0)
@@ -54,6 +59,7 @@ model MeterReading {
   machineId String   @map("machine_id") @db.Uuid
   readOn    DateTime @map("read_on") @db.Date
   tenths    Int
+  /// @type core.ReadingSource
   source    String
   sourceId  String?  @map("source_id") @db.Uuid
 
@@ -63,6 +69,7 @@ model MeterReading {
 
 model MaintenancePlan {
   machineId   String    @map("machine_id") @db.Uuid
+  /// @type core.MaintenanceType
   type        String
   businessId  String    @map("business_id") @db.Uuid
   nextDueDate DateTime? @map("next_due_date") @db.Date
@@ -77,8 +84,11 @@ model MachineChange {
   seq         BigInt   @default(autoincrement())
   machineId   String   @map("machine_id") @db.Uuid
   actorUserId String   @map("actor_user_id") @db.Uuid
+  /// @type core.MachineChange['field']
   field       String
+  /// @type core.MachineValue
   oldValue    Json?    @map("old_value")
+  /// @type core.MachineValue
   newValue    Json?    @map("new_value")
   currency    String
   createdAt   DateTime @map("created_at") @db.Timestamptz

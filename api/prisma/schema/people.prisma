@@ -5,7 +5,7 @@ model User {
   displayName  String       @map("display_name")
   passwordHash String?      @map("password_hash")
   createdAt    DateTime     @map("created_at") @db.Timestamptz
-  deletedAt DateTime? @map("deleted_at") @db.Timestamptz
+  deletedAt    DateTime?    @map("deleted_at") @db.Timestamptz
   sessions     Session[]
   memberships  Membership[]
 
@@ -39,19 +39,41 @@ model Business {
 }
 
 model Membership {
-  id          String   @id @default(uuid()) @db.Uuid
-  seq         BigInt   @default(autoincrement())
-  businessId  String   @map("business_id") @db.Uuid
-  userId      String?  @map("user_id") @db.Uuid
-  role        String
-  status      String
-  inviteEmail String?  @map("invite_email")
-  inviteHash String? @unique @map("invite_hash")
+  id              String    @id @default(uuid()) @db.Uuid
+  seq             BigInt    @default(autoincrement())
+  businessId      String    @map("business_id") @db.Uuid
+  userId          String?   @map("user_id") @db.Uuid
+  /// @type core.Role
+  role            String
+  /// @type core.MembershipStatus
+  status          String
+  inviteEmail     String?   @map("invite_email")
+  inviteHash      String?   @unique @map("invite_hash")
   inviteExpiresAt DateTime? @map("invite_expires_at") @db.Timestamptz
-  invitedByUserId String? @map("invited_by_user_id") @db.Uuid
-  createdAt   DateTime @map("created_at") @db.Timestamptz
-  business    Business @relation(fields: [businessId], references: [id])
-  user        User?    @relation(fields: [userId], references: [id])
+  invitedByUserId String?   @map("invited_by_user_id") @db.Uuid
+  createdAt       DateTime  @map("created_at") @db.Timestamptz
+  business        Business  @relation(fields: [businessId], references: [id])
+  user            User?     @relation(fields: [userId], references: [id])
 
   @@map("memberships")
+}
+
+model Code {
+  address   String   @id
+  codeHash  String   @map("code_hash")
+  tries     Int      @default(0)
+  expiresAt DateTime @map("expires_at") @db.Timestamptz
+
+  @@map("codes")
+}
+
+model Attempt {
+  limitName String     @map("limit_name")
+  subject   String
+  source    String
+  madeAt    DateTime[] @map("made_at") @db.Timestamptz
+  expiresAt DateTime   @map("expires_at") @db.Timestamptz
+
+  @@id([limitName, subject, source])
+  @@map("attempts")
 }

@@ -9,3 +9,39 @@ generator client {
 datasource db {
   provider = "postgresql"
 }
+
+model Installation {
+  id          Boolean @id @default(true)
+  signingKey  String  @map("signing_key")
+  hasBeenLive Boolean @default(false) @map("has_been_live")
+
+  @@map("installation")
+}
+
+model ScheduledJob {
+  name      String   @id
+  nextRunAt DateTime @map("next_run_at") @db.Timestamptz
+
+  @@map("scheduled_jobs")
+}
+
+model Counter {
+  businessId String @map("business_id") @db.Uuid
+  name       String
+  value      Int
+
+  @@id([businessId, name])
+  @@map("counters")
+}
+
+model IdempotencyKey {
+  userId          String  @map("user_id") @db.Uuid
+  key             String  @db.Uuid
+  fingerprint     String
+  status          Int
+  answer          String?
+  encryptedAnswer Bytes?  @map("encrypted_answer")
+
+  @@id([userId, key])
+  @@map("idempotency_keys")
+}

@@ -28,3 +28,16 @@ model RatingMonth {
   @@id([businessId, month])
   @@map("rating_months")
 }
+
+model RatingTally {
+  subjectId String @id @map("subject_id") @db.Uuid
+  count     Int    @default(0)
+  starSum   Int    @default(0) @map("star_sum")
+  stars1    Int    @default(0) @map("stars_1")
+  stars2    Int    @default(0) @map("stars_2")
+  stars3    Int    @default(0) @map("stars_3")
+  stars4    Int    @default(0) @map("stars_4")
+  stars5    Int    @default(0) @map("stars_5")
+
+  @@map("rating_tallies")
+}

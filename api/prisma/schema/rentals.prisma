@@ -13,10 +13,12 @@ model Rental {
   taxRatePct       Decimal   @map("tax_rate_pct") @db.Decimal(5, 3)
   currency         String
   note             String    @default("")
+  /// @type core.RentalState
   state            String
   checkedOutOn     DateTime? @map("checked_out_on") @db.Date
   returnedOn       DateTime? @map("returned_on") @db.Date
   extraDaysCharged Boolean   @default(false) @map("extra_days_charged")
+  /// @type core.RentalStep[]
   timeline         Json      @default("[]")
   archivedByOwner  Boolean   @default(false) @map("archived_by_owner")
   archivedByRenter Boolean   @default(false) @map("archived_by_renter")

@@ -8,7 +8,9 @@ model WorkOrder {
   description    String    @default("")
   assigneeUserId String?   @map("assignee_user_id") @db.Uuid
   dueDate        DateTime? @map("due_date") @db.Date
+  /// @type core.WorkOrderState
   state          String
+  /// @type core.WorkLine[]
   lines          Json      @default("[]")
   archived       Boolean   @default(false)
   createdAt      DateTime  @map("created_at") @db.Timestamptz

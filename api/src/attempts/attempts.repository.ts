@@ -1,15 +1,17 @@
 import { Injectable } from '@nestjs/common';
 import { Database } from '../database/database';
-import { sql, type Sql } from '../database/sql';
+import { aliased, isTrue, qb, sql, type Condition, type Expression } from '../database/sql';
 import { ATTEMPT_LIMITS, type AttemptKey } from './attempt-limits';
 
-const windowOf = ({ limit }: AttemptKey): Sql =>
+const madeAt = aliased<{ attempts: 'attempts' }>().ref('attempts.made_at');
+
+const windowOf = ({ limit }: AttemptKey): Expression<unknown> =>
   sql`make_interval(mins => ${ATTEMPT_LIMITS[limit].minutes})`;
 
-const recent = (key: AttemptKey, now: Date): Sql =>
-  sql`ARRAY(SELECT t FROM unnest(a.made_at) t WHERE t > ${now}::timestamptz - ${windowOf(key)})`;
+const recent = (key: AttemptKey, now: Date): Expression<Date[]> =>
+  sql`ARRAY(SELECT t FROM unnest(${madeAt}) t WHERE t > ${now}::timestamptz - ${windowOf(key)})`;
 
-const hasRoom = (key: AttemptKey, now: Date): Sql =>
+const hasRoom = (key: AttemptKey, now: Date): Condition =>
   sql`cardinality(${recent(key, now)}) < ${ATTEMPT_LIMITS[key.limit].max}`;
 
 @Injectable()
@@ -19,33 +21,49 @@ export class AttemptsRepository {
   /** False, and nothing is added, once the limit has been reached. */
   async add(key: AttemptKey, now: Date): Promise<boolean> {
     const { limit, subject = '', source = '' } = key;
-    const added = await this.db.row(sql`
-      INSERT INTO attempts AS a (limit_name, subject, source, made_at, expires_at)
-      VALUES (${limit}, ${subject}, ${source}, ARRAY[${now}::timestamptz],
-        ${now}::timestamptz + ${windowOf(key)})
-      ON CONFLICT (limit_name, subject, source) DO UPDATE
-      SET made_at = ${recent(key, now)} || excluded.made_at, expires_at = excluded.expires_at
-      WHERE ${hasRoom(key, now)}
-      RETURNING limit_name`);
-    return added !== undefined;
+    return this.db.any(
+      qb
+        .insertInto('attempts')
+        .values({
+          limit_name: limit,
+          subject,
+          source,
+          made_at: [now],
+          expires_at: sql`${now}::timestamptz + ${windowOf(key)}`,
+        })
+        .onConflict((conflict) =>
+          conflict
+            .columns(['limit_name', 'subject', 'source'])
+            .doUpdateSet(({ ref }) => ({
+              made_at: sql`${recent(key, now)} || ${ref('excluded.made_at')}`,
+              expires_at: ref('excluded.expires_at'),
+            }))
+            .where(hasRoom(key, now)),
+        )
+        .returning('limit_name'),
+    );
   }
 
   /** Waits for attempts that are being added. */
   async hasRoom(key: AttemptKey, now: Date): Promise<boolean> {
     const { limit, subject = '', source = '' } = key;
-    const row = await this.db.row<{ room: boolean }>(sql`
-      SELECT ${hasRoom(key, now)} AS room FROM attempts a
-      WHERE limit_name = ${limit} AND subject = ${subject} AND source = ${source} FOR SHARE`);
+    const row = await this.db.row(
+      qb
+        .selectFrom('attempts')
+        .select(isTrue(hasRoom(key, now)).as('room'))
+        .where((eb) => eb.and({ limit_name: limit, subject, source }))
+        .forShare(),
+    );
     return row?.room ?? true;
   }
 
-  async removeAll(limit: AttemptKey['limit'], subject: string): Promise<void> {
-    await this.db.rows(
-      sql`DELETE FROM attempts WHERE limit_name = ${limit} AND subject = ${subject}`,
+  removeAll(limit: AttemptKey['limit'], subject: string): Promise<void> {
+    return this.db.run(
+      qb.deleteFrom('attempts').where('limit_name', '=', limit).where('subject', '=', subject),
     );
   }
 
-  async removeExpired(now: Date): Promise<void> {
-    await this.db.rows(sql`DELETE FROM attempts WHERE expires_at <= ${now}`);
+  removeExpired(now: Date): Promise<void> {
+    return this.db.run(qb.deleteFrom('attempts').where('expires_at', '<=', now.toISOString()));
   }
 }

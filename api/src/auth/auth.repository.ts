@@ -1,7 +1,7 @@
 import { Injectable } from '@nestjs/common';
 import { Database } from '../database/database';
+import { lit, oneOf, qb } from '../database/sql';
 import type { Prisma, User } from '../database/generated/client';
-import { sql } from '../database/sql';
 
 @Injectable()
 export class AuthRepository {
@@ -27,17 +27,24 @@ export class AuthRepository {
   }
 
   /** A returned rental's invoice counts before it is sent, or the renter could vanish in between. */
-  async hasUnpaidBill(userId: string): Promise<boolean> {
-    const bill = await this.db.row(sql`
-      SELECT id FROM invoices
-      WHERE customer_user_id = ${userId}
-        AND (state IN ('sent', 'partially_paid') OR (state = 'draft' AND source_type = 'rental'))
-      LIMIT 1`);
-    return bill !== undefined;
+  hasUnpaidBill(userId: string): Promise<boolean> {
+    return this.db.any(
+      qb
+        .selectFrom('invoices')
+        .select('id')
+        .where('customer_user_id', '=', userId)
+        .where((eb) =>
+          eb.or([
+            eb('state', 'in', oneOf(['sent', 'partially_paid'])),
+            eb.and({ state: 'draft', source_type: 'rental' }),
+          ]),
+        )
+        .limit(lit(1)),
+    );
   }
 
   /** The answers kept for its repeated requests quote the account's name and addresses. */
   async forgetRequestsOf(userId: string): Promise<void> {
-    await this.db.rows(sql`DELETE FROM idempotency_keys WHERE user_id = ${userId}`);
+    await this.db.run(qb.deleteFrom('idempotency_keys').where('user_id', '=', userId));
   }
 }

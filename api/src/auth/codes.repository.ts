@@ -1,33 +1,45 @@
 import { Injectable } from '@nestjs/common';
 import { Database } from '../database/database';
-import { sql } from '../database/sql';
+import { qb } from '../database/sql';
 
 @Injectable()
 export class CodesRepository {
   constructor(private readonly db: Database) {}
 
-  async replace(address: string, codeHash: string, expiresAt: Date): Promise<void> {
-    await this.db.rows(sql`
-      INSERT INTO codes (address, code_hash, expires_at) VALUES (${address}, ${codeHash}, ${expiresAt})
-      ON CONFLICT (address) DO UPDATE
-      SET code_hash = excluded.code_hash, expires_at = excluded.expires_at, tries = 0`);
+  replace(address: string, codeHash: string, expiresAt: Date): Promise<void> {
+    const code = { code_hash: codeHash, expires_at: expiresAt, tries: 0 };
+    return this.db.run(
+      qb
+        .insertInto('codes')
+        .values({ address, ...code })
+        .onConflict((conflict) => conflict.column('address').doUpdateSet(code)),
+    );
   }
 
   /** Undefined if the address has no code that is still valid. */
   countTry(address: string, now: Date): Promise<{ codeHash: string; tries: number } | undefined> {
-    return this.db.row(sql`
-      UPDATE codes SET tries = tries + 1 WHERE address = ${address} AND expires_at > ${now}
-      RETURNING code_hash AS "codeHash", tries`);
+    return this.db.row(
+      qb
+        .updateTable('codes')
+        .set((eb) => ({ tries: eb('tries', '+', 1) }))
+        .where('address', '=', address)
+        .where('expires_at', '>', now.toISOString())
+        .returning(['code_hash as codeHash', 'tries']),
+    );
   }
 
   /** False if another request used it first. */
-  async remove(address: string, codeHash: string): Promise<boolean> {
-    const removed = await this.db.row(sql`
-      DELETE FROM codes WHERE address = ${address} AND code_hash = ${codeHash} RETURNING tries`);
-    return removed !== undefined;
+  remove(address: string, codeHash: string): Promise<boolean> {
+    return this.db.any(
+      qb
+        .deleteFrom('codes')
+        .where('address', '=', address)
+        .where('code_hash', '=', codeHash)
+        .returning('tries'),
+    );
   }
 
-  async removeExpired(now: Date): Promise<void> {
-    await this.db.rows(sql`DELETE FROM codes WHERE expires_at <= ${now}`);
+  removeExpired(now: Date): Promise<void> {
+    return this.db.run(qb.deleteFrom('codes').where('expires_at', '<=', now.toISOString()));
   }
 }

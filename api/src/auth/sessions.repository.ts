@@ -1,22 +1,30 @@
 import { Injectable } from '@nestjs/common';
+import { insertSelect } from '../database/bulk';
 import { Database } from '../database/database';
+import { allOf, qb, val } from '../database/sql';
 import type { User } from '../database/generated/client';
-import { allOf, sql } from '../database/sql';
 
 @Injectable()
 export class SessionsRepository {
   constructor(private readonly db: Database) {}
 
   /** False if the account was deleted, or its password changed, since `user` was read. */
-  async add(id: string, user: User, now: Date): Promise<boolean> {
-    const added = await this.db.row(sql`
-      INSERT INTO sessions (id, user_id, created_at, seen_at)
-      SELECT ${id}::uuid, id, ${now}::timestamptz, ${now}::timestamptz FROM users
-      WHERE id = ${user.id} AND password_hash IS NOT DISTINCT FROM ${user.passwordHash}
-        AND deleted_at IS NULL
-      FOR SHARE
-      RETURNING id`);
-    return added !== undefined;
+  add(id: string, user: User, now: Date): Promise<boolean> {
+    const insert = insertSelect(qb.insertInto('sessions'), (eb) =>
+      eb
+        .selectFrom('users')
+        .select([
+          val(id).as('id'),
+          'id as user_id',
+          val(now).as('created_at'),
+          val(now).as('seen_at'),
+        ])
+        .where('id', '=', user.id)
+        .where('password_hash', 'is not distinct from', user.passwordHash)
+        .where('deleted_at', 'is', null)
+        .forShare(),
+    );
+    return this.db.any(insert.returning('id'));
   }
 
   async hasStartedSince(id: string, instant: Date): Promise<boolean> {
@@ -28,9 +36,12 @@ export class SessionsRepository {
   }
 
   async removeAllOf(userId: string, exceptId?: string): Promise<void> {
-    await this.db.rows(sql`
-      DELETE FROM sessions
-      WHERE ${allOf(sql`user_id = ${userId}`, exceptId && sql`id <> ${exceptId}`)}`);
+    await this.db.run(
+      qb
+        .deleteFrom('sessions')
+        .where('user_id', '=', userId)
+        .where((eb) => allOf(exceptId && eb('id', '<>', exceptId))),
+    );
   }
 
   async removeUnseenSince(instant: Date): Promise<void> {

@@ -1,18 +1,23 @@
 import { OnRecord, type AccessTarget } from '../common/access/access';
-import { sql } from '../database/sql';
+import { qb } from '../database/sql';
+import { SENT_TO } from './invoices/invoice.sql';
 
-// An invoice names its customer only once it is sent, so a draft stays hidden even when discarded.
 const INVOICE: AccessTarget = {
   noun: 'invoice',
-  locate: (id) => sql`
-    SELECT business_id, CASE WHEN issued_at IS NOT NULL THEN customer_user_id END AS party_user_id
-    FROM invoices WHERE id = ${id}`,
+  locate: (id) =>
+    qb
+      .selectFrom('invoices as i')
+      .select(['i.business_id', SENT_TO.as('party_user_id')])
+      .where('i.id', '=', id),
 };
 
 const PAYMENT: AccessTarget = {
   noun: 'payment',
-  locate: (id) => sql`
-    SELECT business_id, customer_user_id AS party_user_id FROM payments WHERE id = ${id}`,
+  locate: (id) =>
+    qb
+      .selectFrom('payments')
+      .select(['business_id', 'customer_user_id as party_user_id'])
+      .where('id', '=', id),
 };
 
 const ALLOWED = {

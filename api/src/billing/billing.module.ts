@@ -20,7 +20,6 @@ import { InvoicesService } from './invoices/invoices.service';
 import { PaymentsController } from './payments/payments.controller';
 import { PaymentsRepository } from './payments/payments.repository';
 import { PaymentsService } from './payments/payments.service';
-import { VerifyRepository } from './verify/verify.repository';
 import { VerifyService } from './verify/verify.service';
 
 @Module({
@@ -44,7 +43,6 @@ import { VerifyService } from './verify/verify.service';
     PaymentsRepository,
     PaymentsService,
     TrialGateway,
-    VerifyRepository,
     VerifyService,
   ],
   exports: [CardGateways, InvoiceDraftsService, InvoiceListService],

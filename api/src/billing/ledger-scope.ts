@@ -1,6 +1,7 @@
 import type { Day } from '@rigyard/core';
 import { invalid } from '../common/api-error';
-import { allOf, raw, sql, type Sql } from '../database/sql';
+import { type Params } from '../database/compile-once';
+import { aliased, allOf, type Condition, type Expression } from '../database/sql';
 
 /** Whose money is read: a business's own, or what one person owes and pays to any business. */
 export type LedgerScope = { businessId: string } | { customerUserId: string };
@@ -10,14 +11,20 @@ export interface Period {
   to?: Day;
 }
 
-/** For invoices, payments and entries alike, under that alias. */
-export const inScope = (alias: string, scope: LedgerScope): Sql =>
-  'businessId' in scope
-    ? sql`${raw(alias)}.business_id = ${scope.businessId}`
-    : sql`${raw(alias)}.customer_user_id = ${scope.customerUserId}`;
+const eb = aliased<{ i: 'invoices'; p: 'payments'; e: 'invoice_entries' }>();
 
-export const inPeriod = (column: string, { from, to }: Period): Sql =>
-  allOf(from && sql`${raw(column)} >= ${from}`, to && sql`${raw(column)} <= ${to}`);
+export const inScope = (
+  alias: 'i' | 'p' | 'e',
+  scope: LedgerScope | Params<LedgerScope>,
+): Condition =>
+  'businessId' in scope
+    ? eb(`${alias}.business_id`, '=', scope.businessId)
+    : eb(`${alias}.customer_user_id`, '=', scope.customerUserId);
+
+export const inPeriod = (
+  day: Expression<Day | null>,
+  { from, to }: Period | Params<Period>,
+): Condition => allOf(from && eb(day, '>=', from), to && eb(day, '<=', to));
 
 export function checkPeriod({ from, to }: Period): void {
   if (from && to && to < from) throw invalid({ to: 'The last day is before the first.' });

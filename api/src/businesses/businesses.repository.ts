@@ -1,23 +1,36 @@
 import { Injectable } from '@nestjs/common';
-import type { Business, Role } from '@rigyard/core';
+import { compileOnce, type Params } from '../database/compile-once';
 import { Database } from '../database/database';
+import { isTrue, lit, oneOf, qb, type RowOf } from '../database/sql';
 import type { Prisma } from '../database/generated/client';
-import { sql } from '../database/sql';
+import { TALLY_COLUMNS } from '../ratings/tally.sql';
 
-export type BusinessRow = Omit<Business, 'ratingAvg'> & { starSum: number };
+const BUSINESSES = qb
+  .selectFrom('businesses as b')
+  .leftJoin('rating_tallies as t', 't.subject_id', 'b.id')
+  .select([
+    'b.id',
+    'b.owner_user_id as ownerUserId',
+    'b.name',
+    'b.currency',
+    'b.tax_rate_pct as taxRatePct',
+    'b.time_zone as timeZone',
+    'b.address',
+    'b.tax_number as taxNumber',
+    'b.how_to_pay as howToPay',
+    ...TALLY_COLUMNS,
+  ]);
 
-export interface OwnMembershipRow extends BusinessRow {
-  membershipId: string;
-  role: Role;
-  inviteEmail: string | null;
-}
+const OF_USER = compileOnce((p: Params<{ userId: string }>) =>
+  BUSINESSES.innerJoin('memberships as m', 'm.business_id', 'b.id')
+    .select(['m.id as membershipId', 'm.role', 'm.invite_email as inviteEmail'])
+    .where('m.user_id', '=', p.userId)
+    .where('m.status', '=', lit('active'))
+    .orderBy('m.seq'),
+);
 
-const COLUMNS = sql`
-  b.id, b.owner_user_id AS "ownerUserId", b.name, b.currency, b.tax_rate_pct AS "taxRatePct",
-  b.time_zone AS "timeZone", b.address, b.tax_number AS "taxNumber", b.how_to_pay AS "howToPay",
-  coalesce(t.count, 0) AS "ratingCount", coalesce(t.star_sum, 0) AS "starSum"`;
-
-const BUSINESSES = sql`businesses b LEFT JOIN rating_tallies t ON t.subject_id = b.id`;
+export type BusinessRow = RowOf<typeof BUSINESSES>;
+export type OwnMembershipRow = RowOf<typeof OF_USER>;
 
 @Injectable()
 export class BusinessesRepository {
@@ -38,13 +51,13 @@ export class BusinessesRepository {
   }
 
   byId(id: string): Promise<BusinessRow> {
-    return this.db.one(sql`SELECT ${COLUMNS} FROM ${BUSINESSES} WHERE b.id = ${id}`);
+    return this.db.one(BUSINESSES.where('b.id', '=', id));
   }
 
   /** Gives the currency, which cannot change under the lock. */
   async lock(id: string): Promise<string> {
-    const { currency } = await this.db.one<{ currency: string }>(
-      sql`SELECT currency FROM businesses WHERE id = ${id} FOR NO KEY UPDATE`,
+    const { currency } = await this.db.one(
+      qb.selectFrom('businesses').select('currency').where('id', '=', id).forNoKeyUpdate(),
     );
     return currency;
   }
@@ -60,24 +73,41 @@ export class BusinessesRepository {
     });
   }
 
-  async hasTraded(id: string): Promise<boolean> {
-    const { traded } = await this.db.one<{ traded: boolean }>(sql`
-      SELECT EXISTS (SELECT FROM invoices WHERE business_id = ${id})
-        OR EXISTS (SELECT FROM rentals WHERE owner_business_id = ${id}) AS traded`);
-    return traded;
+  hasTraded(id: string): Promise<boolean> {
+    const invoices = qb.selectFrom('invoices').select('id').where('business_id', '=', id);
+    const rentals = qb.selectFrom('rentals').select('id').where('owner_business_id', '=', id);
+    return this.db.any(
+      qb
+        .selectNoFrom(lit(true).as('traded'))
+        .where(({ exists }) => exists(invoices).or(exists(rentals))),
+    );
   }
 
   openWork(id: string): Promise<{ machines: boolean; invoices: boolean }> {
-    return this.db.one(sql`
-      SELECT EXISTS (SELECT FROM machines WHERE business_id = ${id} AND status <> 'archived') AS machines,
-        EXISTS (SELECT FROM invoices WHERE business_id = ${id}
-          AND (state IN ('draft', 'sent', 'partially_paid') OR deposit_to_settle > 0)) AS invoices`);
+    const machines = qb
+      .selectFrom('machines')
+      .select('id')
+      .where('business_id', '=', id)
+      .where('status', '<>', lit('archived'));
+    const invoices = qb
+      .selectFrom('invoices')
+      .select('id')
+      .where('business_id', '=', id)
+      .where((eb) =>
+        eb.or([
+          eb('state', 'in', oneOf(['draft', 'sent', 'partially_paid'])),
+          eb('deposit_to_settle', '>', lit(0)),
+        ]),
+      );
+    return this.db.one(
+      qb.selectNoFrom(({ exists }) => [
+        isTrue(exists(machines)).as('machines'),
+        isTrue(exists(invoices)).as('invoices'),
+      ]),
+    );
   }
 
   ofUser(userId: string): Promise<OwnMembershipRow[]> {
-    return this.db.rows(sql`
-      SELECT ${COLUMNS}, m.id AS "membershipId", m.role, m.invite_email AS "inviteEmail"
-      FROM ${BUSINESSES} JOIN memberships m ON m.business_id = b.id
-      WHERE m.user_id = ${userId} AND m.status = 'active' ORDER BY m.seq`);
+    return this.db.rows(OF_USER({ userId }));
   }
 }

@@ -1,18 +1,21 @@
 import { Injectable } from '@nestjs/common';
-import type {
-  BusinessDetails,
-  CreateBusinessRequest,
-  Me,
-  UpdateBusinessRequest,
-  User,
+import {
+  LIMITS,
+  OVER_AMOUNT_LIMIT,
+  restateAmount,
+  type BusinessDetails,
+  type CreateBusinessRequest,
+  type Me,
+  type Money,
+  type UpdateBusinessRequest,
+  type User,
 } from '@rigyard/core';
 import type { Actor, BusinessActor } from '../common/access/actor';
-import { ApiError, refusalAt } from '../common/api-error';
+import { ApiError, invalid, refusalAt } from '../common/api-error';
 import { Clock } from '../common/clock';
-import { Events } from '../common/events';
-import { CurrencyChanged } from './business.events';
 import { toBusiness, toOwnMembership } from './business.mapper';
 import { BusinessesRepository } from './businesses.repository';
+import { PricesRepository } from './prices.repository';
 
 const CURRENCY_LOCKED = 'The currency cannot change once a rental or an invoice exists.';
 
@@ -20,7 +23,7 @@ const CURRENCY_LOCKED = 'The currency cannot change once a rental or an invoice 
 export class BusinessesService {
   constructor(
     private readonly businesses: BusinessesRepository,
-    private readonly events: Events,
+    private readonly prices: PricesRepository,
     private readonly clock: Clock,
   ) {}
 
@@ -47,7 +50,7 @@ export class BusinessesService {
       throw refusalAt('wrong_state', 'currency', CURRENCY_LOCKED);
     }
     await this.businesses.update(id, { ...request });
-    if (to !== from) await this.events.publish(new CurrencyChanged(id, from, to, actor.userId));
+    if (to !== from) await this.restatePrices(id, from, to);
     return this.get(id);
   }
 
@@ -72,5 +75,17 @@ export class BusinessesService {
     if (invoices) {
       throw new ApiError('in_use', 'Settle or void every open invoice and deposit first.');
     }
+  }
+
+  private restatePrices(id: string, from: string, to: string): Promise<void> {
+    const requireWithinLimit = (amount: Money): Money => {
+      if (amount <= LIMITS.amount) return amount;
+      throw invalid({ currency: `A price would be too large in ${to}. ${OVER_AMOUNT_LIMIT}` });
+    };
+    return this.prices.restate(id, {
+      amount: (old) => requireWithinLimit(restateAmount(old, from, to)),
+      requireWithinLimit,
+      now: this.clock.now().toISOString(),
+    });
   }
 }

@@ -1,6 +1,6 @@
 import { Injectable } from '@nestjs/common';
 import { Database } from '../database/database';
-import { sql } from '../database/sql';
+import { qb } from '../database/sql';
 
 /** Each business's numbers for invoices, credit notes and work orders: no gaps and no twins. */
 @Injectable()
@@ -12,10 +12,17 @@ export class Counters {
     businessId: string,
     prefix: 'INV' | 'CN' | 'WO',
   ): Promise<{ value: number; number: string }> {
-    const { value } = await this.db.one<{ value: number }>(sql`
-      INSERT INTO counters (business_id, name, value) VALUES (${businessId}, ${prefix}, 1)
-      ON CONFLICT (business_id, name) DO UPDATE SET value = counters.value + 1
-      RETURNING value`);
+    const { value } = await this.db.one(
+      qb
+        .insertInto('counters')
+        .values({ business_id: businessId, name: prefix, value: 1 })
+        .onConflict((conflict) =>
+          conflict
+            .columns(['business_id', 'name'])
+            .doUpdateSet((eb) => ({ value: eb('counters.value', '+', 1) })),
+        )
+        .returning('value'),
+    );
     return { value, number: `${prefix}-${String(value).padStart(5, '0')}` };
   }
 }

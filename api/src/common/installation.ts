@@ -2,7 +2,7 @@ import { createSecretKey, randomBytes, type KeyObject } from 'node:crypto';
 import type { IncomingHttpHeaders } from 'node:http';
 import type { ServerMode } from '@rigyard/core';
 import { Database } from '../database/database';
-import { sql } from '../database/sql';
+import { qb } from '../database/sql';
 import type { Settings } from './settings';
 
 const FORWARDING = /^(x-forwarded-|forwarded$|x-real-ip$|via$)/;
@@ -20,10 +20,13 @@ export class Installation {
   ) {}
 
   static async load(db: Database, settings: Settings): Promise<Installation> {
-    const row = await db.one<{ key: string; hasBeenLive: boolean }>(sql`
-      INSERT INTO installation (signing_key) VALUES (${randomBytes(32).toString('hex')})
-      ON CONFLICT (id) DO UPDATE SET id = true
-      RETURNING signing_key AS key, has_been_live AS "hasBeenLive"`);
+    const row = await db.one(
+      qb
+        .insertInto('installation')
+        .values({ signing_key: randomBytes(32).toString('hex') })
+        .onConflict((conflict) => conflict.column('id').doUpdateSet({ id: true }))
+        .returning(['signing_key as key', 'has_been_live as hasBeenLive']),
+    );
     const isPrivate = isLoopback(settings.HOST) && !settings.PUBLIC_URL;
     const mode = (settings.TRIAL || isPrivate) && !row.hasBeenLive ? 'trial' : 'live';
     return new Installation(db, settings, createSecretKey(row.key, 'hex'), mode);
@@ -31,7 +34,8 @@ export class Installation {
 
   /** Called once the server listens, so that a start that fails leaves a trial a trial. */
   async recordStart(): Promise<void> {
-    if (this.mode === 'live') await this.db.rows(sql`UPDATE installation SET has_been_live = true`);
+    if (this.mode === 'live')
+      await this.db.run(qb.updateTable('installation').set({ has_been_live: true }));
   }
 
   /** A trial server behind a proxy looks private but is not, so the request must look local too. */

@@ -1,6 +1,7 @@
 import { Injectable, Logger, type OnModuleDestroy } from '@nestjs/common';
+import { insertSelect } from '../database/bulk';
 import { Database } from '../database/database';
-import { sql } from '../database/sql';
+import { qb, val } from '../database/sql';
 import { Clock } from './clock';
 
 interface Job {
@@ -51,13 +52,24 @@ export class Jobs implements OnModuleDestroy {
 
   private async takeTurn(name: string, { everyMs, run }: Job): Promise<void> {
     const now = this.clock.now();
-    const claimed = await this.db.row(sql`
-      INSERT INTO scheduled_jobs AS job (name, next_run_at)
-      SELECT ${name}, ${new Date(now.getTime() + everyMs)}::timestamptz
-      WHERE NOT EXISTS (SELECT FROM scheduled_jobs WHERE name = ${name} AND next_run_at > ${now})
-      ON CONFLICT (name) DO UPDATE SET next_run_at = excluded.next_run_at
-      WHERE job.next_run_at <= ${now}
-      RETURNING name`);
-    if (claimed) await run();
+    const next = new Date(now.getTime() + everyMs);
+    const notYet = qb
+      .selectFrom('scheduled_jobs')
+      .select('name')
+      .where('name', '=', name)
+      .where('next_run_at', '>', now.toISOString());
+    const claim = insertSelect(qb.insertInto('scheduled_jobs'), ({ not, exists }) =>
+      qb
+        .selectNoFrom([val(name).as('name'), val(next).as('next_run_at')])
+        .where(not(exists(notYet))),
+    )
+      .onConflict((conflict) =>
+        conflict
+          .column('name')
+          .doUpdateSet({ next_run_at: next })
+          .where('scheduled_jobs.next_run_at', '<=', now.toISOString()),
+      )
+      .returning('name');
+    if (await this.db.any(claim)) await run();
   }
 }

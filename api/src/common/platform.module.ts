@@ -6,6 +6,7 @@ import { AccessGuard } from './access/access.guard';
 import { AccessRepository } from './access/access.repository';
 import { RequestLimit } from './access/request-limit';
 import { TokenStrategy } from './access/token.strategy';
+import { Checks } from './checks';
 import { Clock } from './clock';
 import { Counters } from './counters';
 import { Events } from './events';
@@ -42,6 +43,7 @@ export class PlatformModule {
       { provide: Clock, useValue: clock },
       { provide: Printer, useValue: printer },
       { provide: Installation, useFactory: () => Installation.load(db, settings) },
+      Checks,
       Counters,
       Events,
       Jobs,

@@ -1,18 +1,28 @@
 import { Injectable } from '@nestjs/common';
 import type { Dashboard } from '@rigyard/core';
+import { compileOnce, type Params } from '../database/compile-once';
 import { Database } from '../database/database';
-import { sql } from '../database/sql';
+import { countAll, lit, oneOf, qb } from '../database/sql';
+
+const WAITING_WORK = compileOnce((p: Params<{ businessId: string }>) => {
+  const orders = qb
+    .selectFrom('work_orders')
+    .select(countAll().as('openWorkOrders'))
+    .where('business_id', '=', p.businessId)
+    .where('state', 'in', oneOf(['open', 'in_progress']));
+  const requests = qb
+    .selectFrom('rentals')
+    .select(countAll().as('rentalRequests'))
+    .where('owner_business_id', '=', p.businessId)
+    .where('state', '=', lit('requested'));
+  return qb.selectFrom([orders.as('orders'), requests.as('requests')]).selectAll();
+});
 
 @Injectable()
 export class DashboardRepository {
   constructor(private readonly db: Database) {}
 
   waitingWork(businessId: string): Promise<Pick<Dashboard, 'openWorkOrders' | 'rentalRequests'>> {
-    return this.db.one(sql`
-      SELECT
-        (SELECT count(*) FROM work_orders
-          WHERE business_id = ${businessId} AND state IN ('open', 'in_progress')) AS "openWorkOrders",
-        (SELECT count(*) FROM rentals
-          WHERE owner_business_id = ${businessId} AND state = 'requested') AS "rentalRequests"`);
+    return this.db.one(WAITING_WORK({ businessId }));
   }
 }

@@ -1,11 +1,16 @@
 import { AsyncLocalStorage } from 'node:async_hooks';
 import { Logger } from '@nestjs/common';
 import { PrismaPg } from '@prisma/adapter-pg';
+import type { Compilable, RawBuilder } from 'kysely';
 import type { PoolClient } from 'pg';
+import type { Statement } from './compile-once';
 import type { Connection } from './connection';
 import { PrismaClient, type Prisma } from './generated/client';
 import { ROW_TYPES } from './row-types';
-import type { Sql } from './sql';
+import { qb } from './sql';
+
+/** Built with `qb`, or by `compileOnce`. */
+export type Query<Row> = Compilable<Row> | Statement<Row>;
 
 type Task = () => Promise<unknown>;
 
@@ -18,7 +23,7 @@ interface Scope {
 // With the defaults, transactions that queue for the embedded database's one connection give up.
 const PATIENCE = { maxWait: 120_000, timeout: 3_600_000 };
 
-/** Prisma's models and plain SQL. Both run in the current transaction, if there is one. */
+/** Prisma's models and built queries. Both run in the current transaction, if there is one. */
 export class Database {
   private readonly logger = new Logger(Database.name);
   private readonly scopes = new AsyncLocalStorage<Scope>();
@@ -41,22 +46,38 @@ export class Database {
     return this.open?.prisma ?? this.root;
   }
 
-  /** Each text but a search's is prepared once on a connection, so pass lists as one array: `= ANY(${ids})`. */
-  async rows<Row extends object>({ text, values }: Sql): Promise<Row[]> {
-    const name = this.statementName(text);
-    const runner = this.open?.client ?? this.connection.pool;
-    return (await runner.query<Row>({ name, text, values, types: ROW_TYPES })).rows;
+  /**
+   * Each text is prepared once on a connection. A search is not: its best plan depends on its
+   * words, and a prepared statement settles on one plan.
+   */
+  rows<Row>(query: Query<Row>, { isSearch = false } = {}): Promise<NoInfer<Row>[]> {
+    const statement = 'compile' in query ? query.compile() : query;
+    return this.send(statement, isSearch ? undefined : this.statementName(statement.sql));
   }
 
-  async row<Row extends object>(query: Sql): Promise<Row | undefined> {
-    return (await this.rows<Row>(query))[0];
+  async row<Row>(query: Query<Row>): Promise<NoInfer<Row> | undefined> {
+    return (await this.rows(query))[0];
   }
 
   /** For a query that always gives a row. */
-  async one<Row extends object>(query: Sql): Promise<Row> {
-    const row = await this.row<Row>(query);
+  async one<Row>(query: Query<Row>): Promise<NoInfer<Row>> {
+    const row = await this.row(query);
     if (!row) throw new Error('The query gave no row');
     return row;
+  }
+
+  /** Whether the query gives a row. A write needs `returning`. */
+  async any(query: Query<Record<string, unknown>>): Promise<boolean> {
+    return (await this.rows(query)).length > 0;
+  }
+
+  async run(query: Query<unknown>): Promise<void> {
+    await this.rows(query);
+  }
+
+  /** SQL that the build cannot check: for the catalog, locks and maintenance. It is not prepared. */
+  unchecked<Row>(statement: RawBuilder<Row>): Promise<Row[]> {
+    return this.send(statement.compile(qb));
   }
 
   /** Joins the current transaction, or opens one. */
@@ -97,9 +118,13 @@ export class Database {
     await this.connection.close();
   }
 
-  /** A search has none: the best plan depends on its words, and a prepared one settles on one plan. */
-  private statementName(text: string): string | undefined {
-    if (text.includes('LIKE ')) return undefined;
+  private async send<Row>({ sql, parameters }: Statement<Row>, name?: string): Promise<Row[]> {
+    const runner = this.open?.client ?? this.connection.pool;
+    const values = parameters as unknown[];
+    return (await runner.query({ name, text: sql, values, types: ROW_TYPES })).rows as Row[];
+  }
+
+  private statementName(text: string): string {
     const name = this.statementNames.get(text) ?? `s${this.statementNames.size}`;
     this.statementNames.set(text, name);
     return name;

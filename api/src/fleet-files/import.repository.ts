@@ -1,6 +1,6 @@
 import { Injectable } from '@nestjs/common';
 import { Database } from '../database/database';
-import { sql } from '../database/sql';
+import { qb, sql } from '../database/sql';
 import type { Identity } from './match-fleet';
 
 @Injectable()
@@ -10,22 +10,25 @@ export class ImportRepository {
   /** Two imports of one file take turns, so that the second sees the first one's machines. */
   lockBusiness(businessId: string): Promise<{ currency: string }> {
     return this.db.one(
-      sql`SELECT currency FROM businesses WHERE id = ${businessId} FOR NO KEY UPDATE`,
+      qb.selectFrom('businesses').select('currency').where('id', '=', businessId).forNoKeyUpdate(),
     );
   }
 
   identities(businessId: string): Promise<Identity[]> {
     return this.db.rows(
-      sql`SELECT name, make, model, serial FROM machines WHERE business_id = ${businessId}`,
+      qb
+        .selectFrom('machines')
+        .select(['name', 'make', 'model', 'serial'])
+        .where('business_id', '=', businessId),
     );
   }
 
   /** Tells the planner the new sizes, a table at a time so that other requests get in between. */
   analyzeAfterCommit(): void {
     this.db.afterCommit(async () => {
-      await this.db.rows(sql`ANALYZE machines`);
-      await this.db.rows(sql`ANALYZE meter_readings`);
-      await this.db.rows(sql`ANALYZE machine_changes`);
+      await this.db.unchecked(sql`ANALYZE machines`);
+      await this.db.unchecked(sql`ANALYZE meter_readings`);
+      await this.db.unchecked(sql`ANALYZE machine_changes`);
     });
   }
 }

@@ -1,61 +1,118 @@
 import { Injectable } from '@nestjs/common';
-import type { Listing, ListingQuery } from '@rigyard/core';
+import type { ListingQuery } from '@rigyard/core';
+import { compileOnce, type Params } from '../database/compile-once';
 import { Database } from '../database/database';
-import { allOf, sql, type Sql } from '../database/sql';
+import { aliased, allOf, isTrue, lit, qb, type Condition, type RowOf } from '../database/sql';
+import { RATING_SCORE, TALLY_COLUMNS } from '../ratings/tally.sql';
 
-export interface ListingRow extends Omit<Listing, 'thumbnail' | 'ratingAvg'> {
-  seq: number;
-  starSum: number;
-}
+const eb = aliased<{ m: 'machines'; b: 'businesses'; t: 'rating_tallies' }>();
 
-export interface RatedListingRow extends ListingRow {
-  score: number;
-}
+const LISTINGS = qb
+  .selectFrom('machines as m')
+  .innerJoin('businesses as b', 'b.id', 'm.business_id')
+  .leftJoin('rating_tallies as t', 't.subject_id', 'm.id')
+  .select([
+    'm.id',
+    'm.seq',
+    'm.business_id as businessId',
+    'b.name as businessName',
+    'm.name',
+    'm.category',
+    'm.make',
+    'm.model',
+    'm.year',
+    'm.photos',
+    'm.location_text as locationText',
+    'm.daily_rate as dailyRate',
+    'm.deposit',
+    'b.currency',
+    'b.tax_rate_pct as taxRatePct',
+    ...TALLY_COLUMNS,
+  ])
+  .where('m.listed', '=', lit(true))
+  .where('m.status', '<>', lit('archived'));
 
-export interface ListingDetailRow extends ListingRow {
-  latitude: number | null;
-  longitude: number | null;
-  timeZone: string;
-  businessStarSum: number;
-  businessRatingCount: number;
-  isOwn: boolean;
-}
+type Filters = Pick<ListingQuery, 'category' | 'maxDailyRate' | 'currency' | 'businessId'>;
 
-const COLUMNS = sql`
-  m.id, m.seq, m.business_id AS "businessId", b.name AS "businessName", m.name, m.category, m.make,
-  m.model, m.year, m.photos, m.location_text AS "locationText", m.daily_rate AS "dailyRate",
-  m.deposit, b.currency, b.tax_rate_pct AS "taxRatePct",
-  coalesce(t.count, 0) AS "ratingCount", coalesce(t.star_sum, 0) AS "starSum"`;
+const filtersOf = ({ category, maxDailyRate, currency, businessId }: ListingQuery): Filters => ({
+  category,
+  maxDailyRate,
+  currency,
+  businessId,
+});
 
-const LISTINGS = sql`
-  machines m JOIN businesses b ON b.id = m.business_id
-  LEFT JOIN rating_tallies t ON t.subject_id = m.id`;
-
-const ON_MARKET = sql`m.listed AND m.status <> 'archived'`;
-
-const SCORE = sql`rating_score(t.star_sum, t.count)`;
-
-const matching = ({ category, maxDailyRate, currency, businessId }: ListingQuery): Sql =>
+const matching = (p: Params<Filters>): Condition =>
   allOf(
-    ON_MARKET,
-    category && sql`m.category = ${category}`,
-    maxDailyRate !== undefined && sql`m.daily_rate <= ${maxDailyRate}`,
-    currency && sql`b.currency = ${currency}`,
-    businessId && sql`m.business_id = ${businessId}`,
+    p.category && eb('m.category', '=', p.category),
+    p.maxDailyRate && eb('m.daily_rate', '<=', p.maxDailyRate),
+    p.currency && eb('b.currency', '=', p.currency),
+    p.businessId && eb('m.business_id', '=', p.businessId),
   );
+
+// Asked machine by machine, so that the planner keeps to the index order and stops at the limit.
+const IS_RATED = eb
+  .selectFrom('rating_tallies as own')
+  .select((own) => own('own.count', '>', lit(0)).as('rated'))
+  .whereRef('own.subject_id', '=', 'm.id');
+
+const NEWEST = compileOnce(
+  (p: Params<Filters & { before?: number; take: number }>, which: 'all' | 'unrated') =>
+    LISTINGS.where(
+      allOf(
+        matching(p),
+        which === 'unrated' && eb(IS_RATED, 'is not', true),
+        p.before && eb('m.seq', '<', p.before),
+      ),
+    )
+      .orderBy('m.seq', 'desc')
+      .limit(p.take),
+);
+
+const BEST_RATED = compileOnce(
+  (p: Params<Filters & { score?: number; id?: string; take: number }>) => {
+    const last = p.score && p.id && eb.tuple(p.score, p.id);
+    return LISTINGS.select(RATING_SCORE.as('score'))
+      .where('t.count', '>', lit(0))
+      .where(allOf(matching(p), last && eb(eb.refTuple(RATING_SCORE, 't.subject_id'), '<', last)))
+      .orderBy(RATING_SCORE, 'desc')
+      .orderBy('t.subject_id', 'desc')
+      .limit(p.take);
+  },
+);
+
+const DETAIL = compileOnce((p: Params<{ machineId: string; viewerId: string }>) => {
+  const membership = eb
+    .selectFrom('memberships as own')
+    .select('own.id')
+    .where('own.user_id', '=', p.viewerId)
+    .whereRef('own.business_id', '=', 'b.id')
+    .where('own.status', '=', lit('active'));
+  return LISTINGS.leftJoin('rating_tallies as bt', 'bt.subject_id', 'b.id')
+    .select(({ fn }) => [
+      'm.latitude',
+      'm.longitude',
+      'b.time_zone as timeZone',
+      fn.coalesce('bt.count', lit(0)).as('businessRatingCount'),
+      fn.coalesce('bt.star_sum', lit(0)).as('businessStarSum'),
+      isTrue(eb.exists(membership)).as('isOwn'),
+    ])
+    .where('m.id', '=', p.machineId);
+});
+
+export type ListingRow = RowOf<typeof LISTINGS>;
+export type RatedListingRow = RowOf<typeof BEST_RATED>;
+export type ListingDetailRow = RowOf<typeof DETAIL>;
 
 @Injectable()
 export class ListingsRepository {
   constructor(private readonly db: Database) {}
 
-  newest(query: ListingQuery, beforeSeq: number | undefined, take: number): Promise<ListingRow[]> {
-    return this.newestWhere(matching(query), beforeSeq, take);
+  newest(query: ListingQuery, before: number | undefined, take: number): Promise<ListingRow[]> {
+    return this.db.rows(NEWEST({ ...filtersOf(query), before, take }, 'all'));
   }
 
-  unrated(query: ListingQuery, beforeSeq: number | undefined, take: number): Promise<ListingRow[]> {
-    // Asked machine by machine, so that the planner keeps to the index order and stops at the limit.
-    const noRatings = sql`(SELECT count > 0 FROM rating_tallies WHERE subject_id = m.id) IS NOT TRUE`;
-    return this.newestWhere(allOf(matching(query), noRatings), beforeSeq, take);
+  unrated(query: ListingQuery, before: number | undefined, take: number): Promise<ListingRow[]> {
+    return this.db.rows(NEWEST({ ...filtersOf(query), before, take }, 'unrated'));
   }
 
   bestRated(
@@ -63,36 +120,10 @@ export class ListingsRepository {
     after: { score: number; id: string } | undefined,
     take: number,
   ): Promise<RatedListingRow[]> {
-    const filter = allOf(
-      matching(query),
-      sql`t.count > 0`,
-      after &&
-        sql`(${SCORE}, t.subject_id) < (${after.score}::double precision, ${after.id}::uuid)`,
-    );
-    return this.db.rows(sql`
-      SELECT ${COLUMNS}, ${SCORE} AS score FROM ${LISTINGS} WHERE ${filter}
-      ORDER BY ${SCORE} DESC, t.subject_id DESC LIMIT ${take}`);
+    return this.db.rows(BEST_RATED({ ...filtersOf(query), ...after, take }));
   }
 
   detail(machineId: string, viewerId: string): Promise<ListingDetailRow | undefined> {
-    return this.db.row(sql`
-      SELECT ${COLUMNS}, m.latitude, m.longitude, b.time_zone AS "timeZone",
-        coalesce(bt.count, 0) AS "businessRatingCount", coalesce(bt.star_sum, 0) AS "businessStarSum",
-        EXISTS (
-          SELECT FROM memberships WHERE user_id = ${viewerId} AND business_id = b.id AND status = 'active'
-        ) AS "isOwn"
-      FROM ${LISTINGS} LEFT JOIN rating_tallies bt ON bt.subject_id = b.id
-      WHERE m.id = ${machineId} AND ${ON_MARKET}`);
-  }
-
-  private newestWhere(
-    filter: Sql,
-    beforeSeq: number | undefined,
-    take: number,
-  ): Promise<ListingRow[]> {
-    return this.db.rows(sql`
-      SELECT ${COLUMNS} FROM ${LISTINGS}
-      WHERE ${allOf(filter, beforeSeq !== undefined && sql`m.seq < ${beforeSeq}`)}
-      ORDER BY m.seq DESC LIMIT ${take}`);
+    return this.db.row(DETAIL({ machineId, viewerId }));
   }
 }

@@ -1,11 +1,10 @@
-import { OnRecord, type AccessTarget } from '../common/access/access';
+import { NO_PARTY, OnRecord, type AccessTarget } from '../common/access/access';
 import type { Permission } from '@rigyard/core';
-import { sql } from '../database/sql';
+import { qb } from '../database/sql';
 
 export const MACHINE: AccessTarget = {
   noun: 'machine',
-  locate: (id) =>
-    sql`SELECT business_id, NULL::uuid AS party_user_id FROM machines WHERE id = ${id}`,
+  locate: (id) => qb.selectFrom('machines').select(['business_id', NO_PARTY]).where('id', '=', id),
 };
 
 /** For routes whose `:id` is a machine. */
@@ -14,7 +13,10 @@ export const OnMachine = (permission: Permission): MethodDecorator =>
 
 export const READING: AccessTarget = {
   noun: 'reading',
-  locate: (id) => sql`
-    SELECT m.business_id, NULL::uuid AS party_user_id
-    FROM meter_readings r JOIN machines m ON m.id = r.machine_id WHERE r.id = ${id}`,
+  locate: (id) =>
+    qb
+      .selectFrom('meter_readings as r')
+      .innerJoin('machines as m', 'm.id', 'r.machine_id')
+      .select(['m.business_id', NO_PARTY])
+      .where('r.id', '=', id),
 };

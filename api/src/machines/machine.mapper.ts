@@ -6,18 +6,24 @@ import {
   serialKey,
   type Machine,
 } from '@rigyard/core';
+import type { Row, RowOf } from '../database/sql';
+import type { MACHINES } from './machine.sql';
 
-export interface MachineRow extends Omit<
-  Machine,
-  'hourMeter' | 'pin' | 'currency' | 'ratingAvg' | 'ratingCount'
-> {
-  seq: number;
-  meterTenths: number;
-  latitude: number | null;
-  longitude: number | null;
-  ratingCount: number | null;
-  starSum: number | null;
-}
+export type MachineRow = RowOf<typeof MACHINES>;
+
+type FormColumns = Omit<
+  Row<'machines'>,
+  | 'id'
+  | 'seq'
+  | 'business_id'
+  | 'photos'
+  | 'meter_tenths'
+  | 'meter_read_on'
+  | 'schedule'
+  | 'status'
+  | 'status_reason'
+  | 'created_at'
+>;
 
 export const toMachine = (row: MachineRow, currency: string): Machine => ({
   id: row.id,
@@ -49,7 +55,7 @@ export const toMachine = (row: MachineRow, currency: string): Machine => ({
 });
 
 /** The columns that the Machine Form decides, with the keys that searching and sorting use. */
-export const toFormColumns = (machine: Machine): Record<string, unknown> => ({
+export const toFormColumns = (machine: Machine): FormColumns => ({
   name: machine.name,
   category: machine.category,
   make: machine.make,
@@ -57,8 +63,8 @@ export const toFormColumns = (machine: Machine): Record<string, unknown> => ({
   year: machine.year,
   serial: machine.serial,
   location_text: machine.locationText,
-  latitude: machine.pin?.latitude,
-  longitude: machine.pin?.longitude,
+  latitude: machine.pin?.latitude ?? null,
+  longitude: machine.pin?.longitude ?? null,
   daily_rate: machine.dailyRate,
   deposit: machine.deposit,
   listed: machine.listed,

@@ -15,8 +15,6 @@ import { MachinesService } from './machines.service';
 import { MeterController } from './meter/meter.controller';
 import { MeterRepository } from './meter/meter.repository';
 import { MeterService } from './meter/meter.service';
-import { PricesRepository } from './prices.repository';
-import { PricesService } from './prices.service';
 import { ScheduleRepository } from './schedule/schedule.repository';
 
 @Module({
@@ -35,8 +33,6 @@ import { ScheduleRepository } from './schedule/schedule.repository';
     MachinesService,
     MeterRepository,
     MeterService,
-    PricesRepository,
-    PricesService,
     ScheduleRepository,
   ],
   exports: [

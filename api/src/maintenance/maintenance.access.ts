@@ -1,8 +1,8 @@
-import type { AccessTarget } from '../common/access/access';
-import { sql } from '../database/sql';
+import { NO_PARTY, type AccessTarget } from '../common/access/access';
+import { qb } from '../database/sql';
 
 export const MAINTENANCE_RECORD: AccessTarget = {
   noun: 'maintenance record',
   locate: (id) =>
-    sql`SELECT business_id, NULL::uuid AS party_user_id FROM maintenance_records WHERE id = ${id}`,
+    qb.selectFrom('maintenance_records').select(['business_id', NO_PARTY]).where('id', '=', id),
 };

@@ -1,13 +1,25 @@
 import { Injectable } from '@nestjs/common';
 import { toTenths, type Day, type MaintenanceRecord } from '@rigyard/core';
 import { Database } from '../database/database';
+import { allOf, calc, dayToDate, qb } from '../database/sql';
 import type { Prisma } from '../database/generated/client';
-import { allOf, dayToDate, sql } from '../database/sql';
 
-const COLUMNS = sql`
-  id, machine_id AS "machineId", date, type, description, cost, meter_tenths / 10.0 AS "hourMeter",
-  next_due_date AS "nextDueDate", next_due_tenths / 10.0 AS "nextDueHours",
-  work_order_id AS "workOrderId", work_order_number AS "workOrderNumber", updated_at AS "updatedAt"`;
+const RECORDS = qb
+  .selectFrom('maintenance_records')
+  .select(({ ref }) => [
+    'id',
+    'machine_id as machineId',
+    'date',
+    'type',
+    'description',
+    'cost',
+    calc`${ref('meter_tenths')} / 10.0`.as('hourMeter'),
+    'next_due_date as nextDueDate',
+    calc`${ref('next_due_tenths')} / 10.0`.as('nextDueHours'),
+    'work_order_id as workOrderId',
+    'work_order_number as workOrderNumber',
+    'updated_at as updatedAt',
+  ]);
 
 const tenthsOrNull = (hours: number | null): number | null =>
   hours === null ? null : toTenths(hours);
@@ -31,7 +43,7 @@ export class MaintenanceRepository {
   constructor(private readonly db: Database) {}
 
   byId(id: string): Promise<MaintenanceRecord | undefined> {
-    return this.db.row(sql`SELECT ${COLUMNS} FROM maintenance_records WHERE id = ${id}`);
+    return this.db.row(RECORDS.where('id', '=', id));
   }
 
   page(
@@ -39,10 +51,14 @@ export class MaintenanceRepository {
     after: [Day, number] | undefined,
     take: number,
   ): Promise<(MaintenanceRecord & { seq: number })[]> {
-    return this.db.rows(sql`
-      SELECT ${COLUMNS}, seq FROM maintenance_records
-      WHERE ${allOf(sql`machine_id = ${machineId}`, after && sql`(date, seq) < (${after[0]}, ${after[1]})`)}
-      ORDER BY date DESC, seq DESC LIMIT ${take}`);
+    return this.db.rows(
+      RECORDS.select('seq')
+        .where('machine_id', '=', machineId)
+        .where((eb) => allOf(after && eb(eb.refTuple('date', 'seq'), '<', eb.tuple(...after))))
+        .orderBy('date', 'desc')
+        .orderBy('seq', 'desc')
+        .limit(take),
+    );
   }
 
   async insert(businessId: string, record: MaintenanceRecord): Promise<void> {

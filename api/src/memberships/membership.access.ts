@@ -1,9 +1,14 @@
 import type { AccessTarget } from '../common/access/access';
-import { sql } from '../database/sql';
+import { lit, onlyIf, qb } from '../database/sql';
 
 export const MEMBERSHIP: AccessTarget = {
   noun: 'team member',
-  locate: (id) => sql`
-    SELECT business_id, CASE WHEN status = 'active' THEN user_id END AS party_user_id
-    FROM memberships WHERE id = ${id}`,
+  locate: (id) =>
+    qb
+      .selectFrom('memberships')
+      .select((eb) => [
+        'business_id',
+        onlyIf(eb('status', '=', lit('active')), eb.ref('user_id')).as('party_user_id'),
+      ])
+      .where('id', '=', id),
 };

@@ -1,26 +1,34 @@
 import { Injectable } from '@nestjs/common';
-import type { Membership, MembershipStatus, Role } from '@rigyard/core';
+import type { MembershipStatus, Role } from '@rigyard/core';
 import type { PageWindow } from '../common/paging';
 import { Database } from '../database/database';
+import { allOf, lit, qb, type RowOf } from '../database/sql';
 import type { Prisma } from '../database/generated/client';
-import { allOf, sql } from '../database/sql';
 
-export interface MembershipRow extends Membership {
-  seq: number;
-  businessName: string;
-}
+const MEMBERSHIPS = qb
+  .selectFrom('memberships as m')
+  .innerJoin('businesses as b', 'b.id', 'm.business_id')
+  .leftJoin('users as u', 'u.id', 'm.user_id')
+  .select([
+    'm.id',
+    'm.seq',
+    'm.business_id as businessId',
+    'b.name as businessName',
+    'm.user_id as userId',
+    'u.display_name as displayName',
+    'u.email',
+    'u.phone',
+    'm.role',
+    'm.status',
+    'm.invite_email as inviteEmail',
+    'm.invite_expires_at as inviteExpiresAt',
+  ]);
+
+export type MembershipRow = RowOf<typeof MEMBERSHIPS>;
 
 export interface MemberRow extends MembershipRow {
   userId: string;
 }
-
-const MEMBERSHIPS = sql`
-  SELECT m.id, m.seq, m.business_id AS "businessId", b.name AS "businessName", m.user_id AS "userId",
-    u.display_name AS "displayName", u.email, u.phone, m.role, m.status,
-    m.invite_email AS "inviteEmail", m.invite_expires_at AS "inviteExpiresAt"
-  FROM memberships m
-  JOIN businesses b ON b.id = m.business_id
-  LEFT JOIN users u ON u.id = m.user_id`;
 
 @Injectable()
 export class MembershipsRepository {
@@ -31,26 +39,35 @@ export class MembershipsRepository {
     status: MembershipStatus | undefined,
     { after, take }: PageWindow<[number]>,
   ): Promise<MembershipRow[]> {
-    const wanted = allOf(
-      sql`m.business_id = ${businessId}`,
-      status ? sql`m.status = ${status}` : sql`m.status <> 'removed'`,
-      after && sql`m.seq < ${after[0]}`,
+    return this.db.rows(
+      MEMBERSHIPS.where((eb) =>
+        allOf(
+          eb('m.business_id', '=', businessId),
+          status ? eb('m.status', '=', status) : eb('m.status', '<>', lit('removed')),
+          after && eb('m.seq', '<', after[0]),
+        ),
+      )
+        .orderBy('m.seq', 'desc')
+        .limit(take),
     );
-    return this.db.rows(sql`${MEMBERSHIPS} WHERE ${wanted} ORDER BY m.seq DESC LIMIT ${take}`);
   }
 
   byId(id: string): Promise<MembershipRow> {
-    return this.db.one(sql`${MEMBERSHIPS} WHERE m.id = ${id}`);
+    return this.db.one(MEMBERSHIPS.where('m.id', '=', id));
   }
 
   byInviteHash(inviteHash: string): Promise<MembershipRow | undefined> {
-    return this.db.row(sql`${MEMBERSHIPS} WHERE m.invite_hash = ${inviteHash}`);
+    return this.db.row(MEMBERSHIPS.where('m.invite_hash', '=', inviteHash));
   }
 
   /** Active members, the longest serving first. */
   membersOf(businessId: string): Promise<MemberRow[]> {
-    return this.db.rows(sql`
-      ${MEMBERSHIPS} WHERE m.business_id = ${businessId} AND m.status = 'active' ORDER BY m.seq`);
+    return this.db.rows(
+      MEMBERSHIPS.where('m.business_id', '=', businessId)
+        .where('m.status', '=', lit('active'))
+        .orderBy('m.seq')
+        .$narrowType<{ userId: string }>(),
+    );
   }
 
   /** In the order in which to lock them. */

@@ -7,17 +7,78 @@ import {
 } from '@rigyard/core';
 import type { NoticeContent } from '../common/notice';
 import type { PageWindow } from '../common/paging';
+import { insertSelect } from '../database/bulk';
+import { compileOnce, type Params } from '../database/compile-once';
 import { Database } from '../database/database';
-import { allOf, sql, type Sql } from '../database/sql';
+import { aliased, allOf, countAll, lit, oneOf, qb, type Value } from '../database/sql';
 
 export type NotificationRow = AppNotification & { seq: number };
 
-const IN_OFFICE = sql`status = 'active' AND role = ANY(${rolesThatCan('money.manage')})`;
+const IN_OFFICE = qb
+  .selectFrom('memberships')
+  .where('status', '=', lit('active'))
+  .where('role', 'in', oneOf(rolesThatCan('money.manage')));
 
 // Someone who has left the office must not keep its figures.
-const shownTo = (userId: string): Sql => sql`
-  user_id = ${userId} AND (business_id IS NULL OR business_id IN (
-    SELECT business_id FROM memberships WHERE user_id = ${userId} AND ${IN_OFFICE}))`;
+const shownTo = (userId: Value<string>) => {
+  const offices = IN_OFFICE.select('business_id').where('user_id', '=', userId);
+  return qb
+    .selectFrom('notifications')
+    .where('user_id', '=', userId)
+    .where((eb) => eb('business_id', 'is', null).or('business_id', 'in', offices));
+};
+
+interface NewNotice extends Pick<NoticeContent, 'kind' | 'title' | 'body' | 'link'> {
+  /** Without it, the business's office is told. */
+  userId?: string;
+  businessId: string | null;
+  byUserId: string | null;
+  now: Date;
+}
+
+const ADD = compileOnce((p: Params<NewNotice>) => {
+  const eb = aliased<{ u: 'users' }>();
+  const office = IN_OFFICE.select('user_id').where('business_id', '=', p.businessId.$notNull());
+  const mute = eb
+    .selectFrom('notification_mutes')
+    .select('kind')
+    .whereRef('user_id', '=', 'u.id')
+    .where('kind', '=', p.kind);
+  const told = qb
+    .selectFrom('users as u')
+    .select(['u.id', 'u.email'])
+    .where(p.userId ? eb('u.id', '=', p.userId) : eb('u.id', 'in', office))
+    .where('u.deleted_at', 'is', null)
+    .where(p.byUserId, 'is distinct from', eb.ref('u.id'))
+    .where(eb.not(eb.exists(mute)));
+  return qb
+    .with('told', () => told)
+    .with('added', (next) =>
+      insertSelect(next.insertInto('notifications'), ({ selectFrom }) =>
+        selectFrom('told').select([
+          'id as user_id',
+          p.businessId.as('business_id'),
+          p.kind.as('kind'),
+          p.title.as('title'),
+          p.body.as('body'),
+          p.link.as('link'),
+          p.now.as('created_at'),
+        ]),
+      ),
+    )
+    .selectFrom('told')
+    .select('email')
+    .where('email', 'is not', null)
+    .$narrowType<{ email: string }>();
+});
+
+const COUNT_UNREAD = compileOnce((p: Params<{ userId: string }>) => {
+  const unread = shownTo(p.userId)
+    .select('id')
+    .where('read', '=', lit(false))
+    .limit(MAX_UNREAD_COUNT);
+  return qb.selectFrom(unread.as('unread')).select(countAll().as('count'));
+});
 
 @Injectable()
 export class NotificationsRepository {
@@ -27,64 +88,76 @@ export class NotificationsRepository {
   async add(notice: NoticeContent, now: Date): Promise<string[]> {
     const { to, kind, title, body, link, byUserId = null } = notice;
     const businessId = 'businessId' in to ? to.businessId : null;
-    const addressed =
-      'userId' in to
-        ? sql`u.id = ${to.userId}`
-        : sql`u.id IN (SELECT user_id FROM memberships WHERE business_id = ${businessId} AND ${IN_OFFICE})`;
-    const told = await this.db.rows<{ email: string }>(sql`
-      WITH told AS (
-        SELECT u.id, u.email FROM users u
-        WHERE ${addressed} AND u.deleted_at IS NULL AND u.id IS DISTINCT FROM ${byUserId}
-          AND NOT EXISTS (SELECT FROM notification_mutes WHERE user_id = u.id AND kind = ${kind})
-      ), added AS (
-        INSERT INTO notifications (user_id, business_id, kind, title, body, link, created_at)
-        SELECT id, ${businessId}::uuid, ${kind}, ${title}, ${body}, ${link}, ${now}::timestamptz FROM told
-      )
-      SELECT email FROM told WHERE email IS NOT NULL`);
+    const userId = 'userId' in to ? to.userId : undefined;
+    const told = await this.db.rows(
+      ADD({ userId, businessId, byUserId, kind, title, body, link, now }),
+    );
     return told.map(({ email }) => email);
   }
 
   page(userId: string, { after, take }: PageWindow<[number]>): Promise<NotificationRow[]> {
-    return this.db.rows(sql`
-      SELECT id, seq, business_id AS "businessId", kind, title, body, link, read, created_at AS "createdAt"
-      FROM notifications WHERE ${allOf(shownTo(userId), after && sql`seq < ${after[0]}`)}
-      ORDER BY seq DESC LIMIT ${take}`);
+    return this.db.rows(
+      shownTo(userId)
+        .select([
+          'id',
+          'seq',
+          'business_id as businessId',
+          'kind',
+          'title',
+          'body',
+          'link',
+          'read',
+          'created_at as createdAt',
+        ])
+        .where((eb) => allOf(after && eb('seq', '<', after[0])))
+        .orderBy('seq', 'desc')
+        .limit(take),
+    );
   }
 
   async countUnread(userId: string): Promise<number> {
-    const { count } = await this.db.one<{ count: number }>(sql`
-      SELECT count(*) FROM (
-        SELECT FROM notifications WHERE ${shownTo(userId)} AND NOT read LIMIT ${MAX_UNREAD_COUNT}
-      ) unread`);
-    return count;
+    return (await this.db.one(COUNT_UNREAD({ userId }))).count;
   }
 
-  async markRead(userId: string, id?: string): Promise<void> {
-    await this.db.rows(sql`
-      UPDATE notifications SET read = true
-      WHERE ${allOf(sql`user_id = ${userId} AND NOT read`, id && sql`id = ${id}`)}`);
+  markRead(userId: string, id?: string): Promise<void> {
+    return this.db.run(
+      qb
+        .updateTable('notifications')
+        .set({ read: true })
+        .where('user_id', '=', userId)
+        .where('read', '=', lit(false))
+        .where((eb) => allOf(id && eb('id', '=', id))),
+    );
   }
 
-  async removeAllOf(userId: string): Promise<void> {
-    await this.db.rows(sql`DELETE FROM notifications WHERE user_id = ${userId}`);
+  removeAllOf(userId: string): Promise<void> {
+    return this.db.run(qb.deleteFrom('notifications').where('user_id', '=', userId));
   }
 
-  async removeOlderThan(instant: Date): Promise<void> {
-    await this.db.rows(sql`DELETE FROM notifications WHERE created_at < ${instant}`);
+  removeOlderThan(instant: Date): Promise<void> {
+    return this.db.run(
+      qb.deleteFrom('notifications').where('created_at', '<', instant.toISOString()),
+    );
   }
 
   async mutedKinds(userId: string): Promise<NotificationKind[]> {
-    const mutes = await this.db.rows<{ kind: NotificationKind }>(
-      sql`SELECT kind FROM notification_mutes WHERE user_id = ${userId}`,
+    const mutes = await this.db.rows(
+      qb.selectFrom('notification_mutes').select('kind').where('user_id', '=', userId),
     );
     return mutes.map(({ kind }) => kind);
   }
 
-  async setMuted(userId: string, kind: NotificationKind, muted: boolean): Promise<void> {
-    await this.db.rows(
+  setMuted(userId: string, kind: NotificationKind, muted: boolean): Promise<void> {
+    return this.db.run(
       muted
-        ? sql`INSERT INTO notification_mutes (user_id, kind) VALUES (${userId}, ${kind}) ON CONFLICT DO NOTHING`
-        : sql`DELETE FROM notification_mutes WHERE user_id = ${userId} AND kind = ${kind}`,
+        ? qb
+            .insertInto('notification_mutes')
+            .values({ user_id: userId, kind })
+            .onConflict((conflict) => conflict.doNothing())
+        : qb
+            .deleteFrom('notification_mutes')
+            .where('user_id', '=', userId)
+            .where('kind', '=', kind),
     );
   }
 }

@@ -1,15 +1,21 @@
 import { Injectable } from '@nestjs/common';
-import type { Day, Rating, RatingQuery, RatingSort, RentalState } from '@rigyard/core';
+import type { Day, RatingQuery, RatingSort, RentalState } from '@rigyard/core';
 import type { PageWindow } from '../common/paging';
+import { insertSelect } from '../database/bulk';
+import { compileOnce, type Params } from '../database/compile-once';
 import { Database } from '../database/database';
+import {
+  aliased,
+  allOf,
+  calc,
+  cast,
+  isTrue,
+  qb,
+  val,
+  type Expression,
+  type RowOf,
+} from '../database/sql';
 import type { Prisma } from '../database/generated/client';
-import { allOf, sql, type Sql } from '../database/sql';
-
-export type RatingRow = Omit<Rating, 'raterName'> & {
-  seq: number;
-  /** Null once the account has been deleted. */
-  raterDisplayName: string | null;
-};
 
 export type Subject = { machineId: string } | { businessId: string };
 
@@ -21,40 +27,102 @@ interface NewRating {
   createdAt: Date;
 }
 
-const withNames = (ratings: Sql): Sql => sql`
-  SELECT g.id, g.seq, g.rental_id AS "rentalId", g.rater_user_id AS "raterUserId",
-    g.machine_id AS "machineId", g.business_id AS "businessId", g.stars, g.comment, g.month, g.reply,
-    g.edited_at IS NOT NULL AS edited, g.reply_edited_at IS NOT NULL AS "replyEdited",
-    g.created_at AS "createdAt",
-    (SELECT display_name FROM users WHERE id = g.rater_user_id AND deleted_at IS NULL) AS "raterDisplayName",
-    (SELECT name FROM machines WHERE id = g.machine_id) AS "machineName",
-    (SELECT name FROM businesses WHERE id = g.business_id) AS "businessName",
-    (SELECT days FROM rentals WHERE id = g.rental_id) AS "rentalDays"
-  FROM ratings g WHERE g.withdrawn_at IS NULL AND ${ratings}`;
+const eb = aliased<{ g: 'ratings' }>();
 
-/** Each order, and the rows that follow a given one in it. Equal stars come newest first. */
-const ORDERS: Record<RatingSort, { by: Sql; after: (stars: number, seq: number) => Sql }> = {
-  newest: { by: sql`g.seq DESC`, after: (_, seq) => sql`g.seq < ${seq}` },
-  highest: {
-    by: sql`g.stars DESC, g.seq DESC`,
-    after: (stars, seq) => sql`(g.stars, g.seq) < (${stars}::bigint, ${seq})`,
-  },
-  lowest: {
-    by: sql`-g.stars DESC, g.seq DESC`,
-    after: (stars, seq) => sql`(-g.stars, g.seq) < (${-stars}::bigint, ${seq})`,
-  },
+const RATINGS = qb
+  .selectFrom('ratings as g')
+  .select([
+    'g.id',
+    'g.seq',
+    'g.rental_id as rentalId',
+    'g.rater_user_id as raterUserId',
+    'g.machine_id as machineId',
+    'g.business_id as businessId',
+    'g.stars',
+    'g.comment',
+    'g.month',
+    'g.reply',
+    'g.created_at as createdAt',
+    isTrue(eb('g.edited_at', 'is not', null)).as('edited'),
+    isTrue(eb('g.reply_edited_at', 'is not', null)).as('replyEdited'),
+    eb
+      .selectFrom('users as u')
+      .select('u.display_name')
+      .whereRef('u.id', '=', 'g.rater_user_id')
+      .where('u.deleted_at', 'is', null)
+      .as('raterDisplayName'),
+    eb
+      .selectFrom('machines as m')
+      .select('m.name')
+      .whereRef('m.id', '=', 'g.machine_id')
+      .$asScalar()
+      .as('machineName'),
+    eb
+      .selectFrom('businesses as b')
+      .select('b.name')
+      .whereRef('b.id', '=', 'g.business_id')
+      .$asScalar()
+      .as('businessName'),
+    eb
+      .selectFrom('rentals as r')
+      .select('r.days')
+      .whereRef('r.id', '=', 'g.rental_id')
+      .$asScalar()
+      .as('rentalDays'),
+  ])
+  .where('g.withdrawn_at', 'is', null);
+
+/** `raterDisplayName` is null once the account has been deleted. */
+export type RatingRow = RowOf<typeof RATINGS>;
+
+/** What each order goes down by, as its index has it. Equal stars come newest first. */
+const RANKS: Record<RatingSort, ((stars: Expression<number>) => Expression<number>) | undefined> = {
+  newest: undefined,
+  highest: (stars) => stars,
+  lowest: (stars) => calc`-${stars}`,
 };
+
+type PageValues = Subject & {
+  stars?: number;
+  afterStars?: number;
+  afterSeq?: number;
+  take: number;
+};
+
+const PAGE = compileOnce((p: Params<PageValues>, sort: RatingSort, unanswered?: boolean) => {
+  const rank = RANKS[sort];
+  const follows =
+    p.afterStars &&
+    p.afterSeq &&
+    (rank
+      ? eb(
+          eb.refTuple(rank(eb.ref('g.stars')), 'g.seq'),
+          '<',
+          eb.tuple(rank(cast(p.afterStars, 'bigint')), p.afterSeq),
+        )
+      : eb('g.seq', '<', p.afterSeq));
+  const wanted = allOf(
+    'machineId' in p
+      ? eb('g.machine_id', '=', p.machineId)
+      : eb('g.business_id', '=', p.businessId),
+    p.stars && eb('g.stars', '=', p.stars),
+    unanswered && eb('g.reply', 'is', null),
+    follows,
+  );
+  const ranked = rank ? RATINGS.orderBy(rank(eb.ref('g.stars')), 'desc') : RATINGS;
+  return ranked.where(wanted).orderBy('g.seq', 'desc').limit(p.take);
+});
 
 @Injectable()
 export class RatingsRepository {
   constructor(private readonly db: Database) {}
 
   find(id: string): Promise<RatingRow | undefined> {
-    return this.db.row(withNames(sql`g.id = ${id}`));
+    return this.db.row(RATINGS.where('g.id', '=', id));
   }
 
   lock(id: string): Promise<RatingRow | undefined> {
-    return this.db.row(withNames(sql`g.id = ${id} FOR NO KEY UPDATE OF g`));
+    return this.db.row(RATINGS.where('g.id', '=', id).forNoKeyUpdate('g'));
   }
 
   page(
@@ -62,37 +130,35 @@ export class RatingsRepository {
     { sort = 'newest', stars, unanswered }: RatingQuery,
     { after, take }: PageWindow<[number, number]>,
   ): Promise<RatingRow[]> {
-    const order = ORDERS[stars ? 'newest' : sort];
-    const wanted = allOf(
-      'machineId' in subject
-        ? sql`g.machine_id = ${subject.machineId}`
-        : sql`g.business_id = ${subject.businessId}`,
-      !!stars && sql`g.stars = ${stars}`,
-      unanswered && sql`g.reply IS NULL`,
-      after && order.after(...after),
-    );
-    return this.db.rows(withNames(sql`${wanted} ORDER BY ${order.by} LIMIT ${take}`));
+    const values = { ...subject, stars, afterStars: after?.[0], afterSeq: after?.[1], take };
+    return this.db.rows(PAGE(values, stars ? 'newest' : sort, unanswered));
   }
 
   async rentalState(rentalId: string): Promise<RentalState | undefined> {
-    const query = sql`SELECT state FROM rentals WHERE id = ${rentalId}`;
-    return (await this.db.row<{ state: RentalState }>(query))?.state;
+    const query = qb.selectFrom('rentals').select('state').where('id', '=', rentalId);
+    return (await this.db.row(query))?.state;
   }
 
   /** Undefined if the rental has been rated before. */
-  async insert({
-    rentalId,
-    stars,
-    comment,
-    month,
-    createdAt,
-  }: NewRating): Promise<string | undefined> {
-    const row = await this.db.row<{ id: string }>(sql`
-      INSERT INTO ratings (rental_id, rater_user_id, machine_id, business_id, stars, comment, month, created_at)
-      SELECT id, renter_user_id, machine_id, owner_business_id,
-        ${stars}::integer, ${comment}::text, ${month}::date, ${createdAt}::timestamptz
-      FROM rentals WHERE id = ${rentalId}
-      ON CONFLICT (rental_id) DO NOTHING RETURNING id`);
+  async insert(rating: NewRating): Promise<string | undefined> {
+    const insert = insertSelect(qb.insertInto('ratings'), ({ selectFrom }) =>
+      selectFrom('rentals')
+        .select([
+          'id as rental_id',
+          'renter_user_id as rater_user_id',
+          'machine_id',
+          'owner_business_id as business_id',
+          val(rating.stars).as('stars'),
+          val(rating.comment).as('comment'),
+          val(rating.month).as('month'),
+          val(rating.createdAt).as('created_at'),
+        ])
+        .where('id', '=', rating.rentalId)
+        .$narrowType<{ machine_id: string }>(),
+    );
+    const row = await this.db.row(
+      insert.onConflict((conflict) => conflict.column('rental_id').doNothing()).returning('id'),
+    );
     return row?.id;
   }
 

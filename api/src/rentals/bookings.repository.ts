@@ -1,8 +1,9 @@
 import { Injectable } from '@nestjs/common';
 import type { Block, Booking, Day, DayRange } from '@rigyard/core';
 import type { PageWindow } from '../common/paging';
+import { compileOnce, type Params } from '../database/compile-once';
 import { Database } from '../database/database';
-import { allOf, dayToDate, sql, type Sql } from '../database/sql';
+import { allOf, cast, dayToDate, lit, onlyIf, qb, sql } from '../database/sql';
 
 export type BookingRow = Omit<Booking, 'kind'>;
 export type BlockRow = Block & { seq: number };
@@ -14,45 +15,85 @@ interface NewBooking extends DayRange {
   createdAt: Date;
 }
 
-const BLOCK = sql`
-  id, seq, machine_id AS "machineId", start_date AS "startDate", end_date AS "endDate", reason,
-  created_at AS "createdAt"`;
+const BLOCK = [
+  'id',
+  'seq',
+  'machine_id as machineId',
+  'start_date as startDate',
+  'end_date as endDate',
+  'reason',
+  'created_at as createdAt',
+] as const;
 
-/** A machine's bookings that reach `from`. One still out past its end holds the calendar through today. */
-function bookingsOf(machineId: string, today: Day, from: Day): Sql {
-  const out = sql`FROM rentals WHERE machine_id = ${machineId} AND state = 'active'`;
-  return sql`
-    SELECT * FROM (
-      SELECT k.id, k.start_date AS "startDate", k.reason, k.rental_id AS "rentalId",
-        (SELECT display_name FROM users
-          WHERE id = (SELECT renter_user_id FROM rentals WHERE id = k.rental_id)) AS "renterName",
-        CASE WHEN k.rental_id = (SELECT id ${out}) THEN greatest(k.end_date, ${today}::date)
-          ELSE k.end_date END AS "endDate"
-      FROM bookings k
-      WHERE k.machine_id = ${machineId} AND k.end_date >= least(${from}::date, (SELECT end_date ${out}))
-      ORDER BY k.end_date
-    ) booked WHERE "endDate" >= ${from}`;
-}
+/**
+ * A machine's bookings that reach `from`; with `to`, the first that starts by then. One still out
+ * past its end holds the calendar through today.
+ */
+const BOOKINGS = compileOnce(
+  (p: Params<{ machineId: string; today: Day; from: Day; to?: Day }>) => {
+    const out = qb
+      .selectFrom('rentals as r')
+      .where('r.machine_id', '=', p.machineId)
+      .where('r.state', '=', lit('active'));
+    const booked = qb
+      .selectFrom('bookings as k')
+      .select((eb) => {
+        const renter = eb
+          .selectFrom('rentals as r')
+          .select('r.renter_user_id')
+          .whereRef('r.id', '=', 'k.rental_id');
+        const heldThrough = onlyIf(
+          eb('k.rental_id', '=', out.select('r.id')),
+          cast(p.today, 'date'),
+        );
+        return [
+          'k.id',
+          'k.start_date as startDate',
+          'k.reason',
+          'k.rental_id as rentalId',
+          eb
+            .selectFrom('users as u')
+            .select('u.display_name')
+            .where('u.id', '=', renter)
+            .as('renterName'),
+          eb.fn<Day>('greatest', ['k.end_date', heldThrough]).as('endDate'),
+        ];
+      })
+      .where('k.machine_id', '=', p.machineId)
+      .where('k.end_date', '>=', sql<Day>`least(${p.from}::date, ${out.select('r.end_date')})`)
+      .orderBy('k.end_date');
+    const reaching = qb
+      .selectFrom(booked.as('booked'))
+      .selectAll()
+      .where('endDate', '>=', p.from)
+      .orderBy('startDate');
+    return p.to ? reaching.where('startDate', '<=', p.to).limit(lit(1)) : reaching;
+  },
+);
 
 @Injectable()
 export class BookingsRepository {
   constructor(private readonly db: Database) {}
 
   fromToday(machineId: string, today: Day): Promise<BookingRow[]> {
-    return this.db.rows(sql`${bookingsOf(machineId, today, today)} ORDER BY "startDate"`);
+    return this.db.rows(BOOKINGS({ machineId, today, from: today }));
   }
 
   firstOverlap(machineId: string, today: Day, dates: DayRange): Promise<BookingRow | undefined> {
-    return this.db.row(sql`
-      ${bookingsOf(machineId, today, dates.startDate)} AND "startDate" <= ${dates.endDate}
-      ORDER BY "startDate" LIMIT 1`);
+    return this.db.row(BOOKINGS({ machineId, today, from: dates.startDate, to: dates.endDate }));
   }
 
   blocks(machineId: string, { after, take }: PageWindow<[number]>): Promise<BlockRow[]> {
-    return this.db.rows(sql`
-      SELECT ${BLOCK} FROM bookings
-      WHERE ${allOf(sql`machine_id = ${machineId} AND rental_id IS NULL`, after && sql`seq < ${after[0]}`)}
-      ORDER BY seq DESC LIMIT ${take}`);
+    return this.db.rows(
+      qb
+        .selectFrom('bookings')
+        .select(BLOCK)
+        .where('machine_id', '=', machineId)
+        .where('rental_id', 'is', null)
+        .where((eb) => allOf(after && eb('seq', '<', after[0])))
+        .orderBy('seq', 'desc')
+        .limit(take),
+    );
   }
 
   add({
@@ -63,10 +104,19 @@ export class BookingsRepository {
     reason = '',
     createdAt,
   }: NewBooking): Promise<BlockRow> {
-    return this.db.one(sql`
-      INSERT INTO bookings (machine_id, rental_id, start_date, end_date, reason, created_at)
-      VALUES (${machineId}, ${rentalId ?? null}, ${startDate}, ${endDate}, ${reason}, ${createdAt})
-      RETURNING ${BLOCK}`);
+    return this.db.one(
+      qb
+        .insertInto('bookings')
+        .values({
+          machine_id: machineId,
+          rental_id: rentalId ?? null,
+          start_date: startDate,
+          end_date: endDate,
+          reason,
+          created_at: createdAt,
+        })
+        .returning(BLOCK),
+    );
   }
 
   async moveStart(rentalId: string, day: Day): Promise<void> {

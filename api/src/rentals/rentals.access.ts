@@ -1,16 +1,22 @@
-import type { AccessTarget } from '../common/access/access';
-import { sql } from '../database/sql';
+import { NO_PARTY, type AccessTarget } from '../common/access/access';
+import { qb } from '../database/sql';
 
 export const RENTAL: AccessTarget = {
   noun: 'rental',
-  locate: (id) => sql`
-    SELECT owner_business_id AS business_id, renter_user_id AS party_user_id
-    FROM rentals WHERE id = ${id}`,
+  locate: (id) =>
+    qb
+      .selectFrom('rentals')
+      .select(['owner_business_id as business_id', 'renter_user_id as party_user_id'])
+      .where('id', '=', id),
 };
 
 export const BLOCK: AccessTarget = {
   noun: 'block',
-  locate: (id) => sql`
-    SELECT m.business_id, NULL::uuid AS party_user_id
-    FROM bookings k JOIN machines m ON m.id = k.machine_id WHERE k.id = ${id} AND k.rental_id IS NULL`,
+  locate: (id) =>
+    qb
+      .selectFrom('bookings as k')
+      .innerJoin('machines as m', 'm.id', 'k.machine_id')
+      .select(['m.business_id', NO_PARTY])
+      .where('k.id', '=', id)
+      .where('k.rental_id', 'is', null),
 };

@@ -1,85 +1,164 @@
 import { Injectable } from '@nestjs/common';
-import type { Day, Rental, RentalQuery, RentalSide, RentalState, RentalView } from '@rigyard/core';
+import type { RentalQuery, RentalSide, RentalState, RentalView } from '@rigyard/core';
 import type { PageWindow } from '../common/paging';
+import { compileOnce, type Params } from '../database/compile-once';
 import { Database } from '../database/database';
+import {
+  aliased,
+  allOf,
+  isTrue,
+  lit,
+  lookUp,
+  oneOf,
+  onlyIf,
+  qb,
+  type Condition,
+  type Row,
+  type RowOf,
+  type Subquery,
+} from '../database/sql';
 import type { Prisma } from '../database/generated/client';
-import { allOf, sql, type Sql } from '../database/sql';
-
-type Derived = 'thumbnail' | 'sides' | 'archived' | 'clashing' | 'lapsed' | 'overdue' | 'extraDays';
-
-export interface RentalRow extends Omit<Rental, Derived | 'subtotal' | 'tax' | 'total'> {
-  seq: number;
-  photo: string | null;
-  archivedByOwner: boolean;
-  archivedByRenter: boolean;
-  /** For a request: a booking overlaps its dates. */
-  datesTaken: boolean;
-  /** For a request: the machine is out on another rental, and has been since this day. */
-  machineOutSince: Day | null;
-}
+import { FIRST_PHOTO } from '../machines/machine.sql';
 
 export type RentalChanges = Prisma.RentalUpdateManyMutationInput;
 
-const COLUMNS = sql`
-  r.id, r.seq, r.machine_id AS "machineId", coalesce(m.name, r.machine_name) AS "machineName",
-  coalesce(m.category, 'other') AS "machineCategory", m.photos[1] AS photo,
-  (m.listed AND m.status <> 'archived') IS TRUE AS "machineListed",
-  r.owner_business_id AS "ownerBusinessId", b.name AS "businessName", b.time_zone AS "timeZone",
-  r.renter_user_id AS "renterUserId", u.display_name AS "renterName",
-  r.start_date AS "startDate", r.end_date AS "endDate", r.days, r.daily_rate AS "dailyRate",
-  r.deposit, r.tax_rate_pct AS "taxRatePct", r.currency, r.note, r.state, r.timeline,
-  r.checked_out_on AS "checkedOutOn", r.returned_on AS "returnedOn",
-  r.extra_days_charged AS "extraDaysCharged", r.created_at AS "createdAt",
-  r.archived_by_owner AS "archivedByOwner", r.archived_by_renter AS "archivedByRenter",
-  i.id AS "invoiceId", i.state AS "invoiceState",
-  g.id AS "ratingId", g.withdrawn_at IS NOT NULL AS "ratingWithdrawn",
-  r.state = 'requested' AND (
-    SELECT start_date <= r.end_date FROM bookings
-    WHERE machine_id = r.machine_id AND end_date >= r.start_date ORDER BY end_date LIMIT 1
-  ) IS TRUE AS "datesTaken",
-  CASE WHEN r.state = 'requested' THEN (
-    SELECT checked_out_on FROM rentals WHERE machine_id = r.machine_id AND state = 'active'
-  ) END AS "machineOutSince"`;
+const eb = aliased<{ r: 'rentals' }>();
 
-// A LIMIT makes the planner look each row up, where it would otherwise read the whole table for one page.
-const JOINS = sql`
-  JOIN LATERAL (SELECT * FROM businesses WHERE id = r.owner_business_id LIMIT 1) b ON true
-  JOIN LATERAL (SELECT * FROM users WHERE id = r.renter_user_id LIMIT 1) u ON true
-  LEFT JOIN LATERAL (SELECT * FROM machines WHERE id = r.machine_id LIMIT 1) m ON true
-  LEFT JOIN LATERAL (SELECT * FROM invoices WHERE source_id = r.id AND state <> 'void' LIMIT 1) i ON true
-  LEFT JOIN LATERAL (SELECT * FROM ratings WHERE rental_id = r.id LIMIT 1) g ON true`;
+const RENTALS = qb.selectFrom('rentals as r').selectAll();
 
-const RUNNING = sql`r.state IN ('requested', 'approved', 'active')`;
+const IS_REQUEST = eb('r.state', '=', lit('requested'));
+const RUNNING = eb('r.state', 'in', oneOf(['requested', 'approved', 'active']));
 
-const SIDES: Record<RentalSide, { party: Sql; archived: Sql }> = {
-  owner: { party: sql`r.owner_business_id`, archived: sql`r.archived_by_owner` },
-  renter: { party: sql`r.renter_user_id`, archived: sql`r.archived_by_renter` },
-};
+const LIVE_INVOICE = eb
+  .selectFrom('invoices as i')
+  .select(['i.id', 'i.state'])
+  .whereRef('i.source_id', '=', 'r.id')
+  .where('i.state', '<>', lit('void'))
+  .limit(lit(1));
 
-const VIEWS: Record<Exclude<RentalView, 'archived'>, Sql> = {
+const NEXT_BOOKING_START = eb
+  .selectFrom('bookings as k')
+  .select('k.start_date')
+  .whereRef('k.machine_id', '=', 'r.machine_id')
+  .whereRef('k.end_date', '>=', 'r.start_date')
+  .orderBy('k.end_date')
+  .limit(lit(1));
+
+const OUT_SINCE = eb
+  .selectFrom('rentals as other')
+  .select('other.checked_out_on')
+  .whereRef('other.machine_id', '=', 'r.machine_id')
+  .where('other.state', '=', lit('active'));
+
+const detailsOf = (rentals: Subquery<Row<'rentals'>>) =>
+  qb
+    .selectFrom(rentals.as('r'))
+    .crossJoinLateral(lookUp('businesses', 'id', eb.ref('r.owner_business_id')).as('b'))
+    .crossJoinLateral(lookUp('users', 'id', eb.ref('r.renter_user_id')).as('u'))
+    .leftJoinLateral(lookUp('machines', 'id', eb.ref('r.machine_id')).as('m'), (join) =>
+      join.onTrue(),
+    )
+    .leftJoinLateral(LIVE_INVOICE.as('i'), (join) => join.onTrue())
+    .leftJoinLateral(lookUp('ratings', 'rental_id', eb.ref('r.id')).as('g'), (join) =>
+      join.onTrue(),
+    )
+    .select((row) => [
+      'r.id',
+      'r.seq',
+      'r.machine_id as machineId',
+      row.fn.coalesce('m.name', 'r.machine_name').as('machineName'),
+      row.fn.coalesce('m.category', lit('other')).as('machineCategory'),
+      FIRST_PHOTO.as('photo'),
+      isTrue(row('m.listed', 'is', true).and('m.status', '<>', lit('archived'))).as(
+        'machineListed',
+      ),
+      'r.owner_business_id as ownerBusinessId',
+      'b.name as businessName',
+      'b.time_zone as timeZone',
+      'r.renter_user_id as renterUserId',
+      'u.display_name as renterName',
+      'r.start_date as startDate',
+      'r.end_date as endDate',
+      'r.days',
+      'r.daily_rate as dailyRate',
+      'r.deposit',
+      'r.tax_rate_pct as taxRatePct',
+      'r.currency',
+      'r.note',
+      'r.state',
+      'r.timeline',
+      'r.checked_out_on as checkedOutOn',
+      'r.returned_on as returnedOn',
+      'r.extra_days_charged as extraDaysCharged',
+      'r.created_at as createdAt',
+      'r.archived_by_owner as archivedByOwner',
+      'r.archived_by_renter as archivedByRenter',
+      'i.id as invoiceId',
+      'i.state as invoiceState',
+      'g.id as ratingId',
+      isTrue(row('g.withdrawn_at', 'is not', null)).as('ratingWithdrawn'),
+      // For a request: whether a booking overlaps it, and since when the machine is out on another rental.
+      isTrue(IS_REQUEST.and('r.end_date', '>=', NEXT_BOOKING_START)).as('datesTaken'),
+      onlyIf(IS_REQUEST, OUT_SINCE.$asScalar()).as('machineOutSince'),
+    ]);
+
+const DETAILS = detailsOf(RENTALS);
+const LOCKED = DETAILS.orderBy('r.seq').forNoKeyUpdate('r');
+
+export type RentalRow = RowOf<typeof DETAILS>;
+
+const BY_ID = compileOnce((p: Params<{ id: string }>) => DETAILS.where('r.id', '=', p.id));
+const LOCK = compileOnce((p: Params<{ id: string }>) => LOCKED.where('r.id', '=', p.id));
+
+const SIDES = {
+  owner: { party: 'r.owner_business_id', archived: 'r.archived_by_owner' },
+  renter: { party: 'r.renter_user_id', archived: 'r.archived_by_renter' },
+} as const;
+
+const VIEWS: Record<Exclude<RentalView, 'archived'>, Condition> = {
   running: RUNNING,
-  unsent: sql`r.state = 'returned' AND NOT r.invoice_sent`,
-  unrated: sql`r.state = 'completed' AND NOT r.rated`,
+  unsent: eb('r.state', '=', lit('returned')).and(eb.not('r.invoice_sent')),
+  unrated: eb('r.state', '=', lit('completed')).and(eb.not('r.rated')),
 };
+
+interface PageValues extends Pick<RentalQuery, 'state' | 'machineId'> {
+  partyId: string;
+  before?: number;
+  take: number;
+}
+
+const PAGE = compileOnce((p: Params<PageValues>, side: RentalSide, view?: RentalView) => {
+  const { party, archived } = SIDES[side];
+  const wanted = allOf(
+    eb(party, '=', p.partyId),
+    view && view !== 'archived' ? VIEWS[view] : eb(archived, '=', view === 'archived'),
+    p.state && eb('r.state', '=', p.state),
+    p.machineId && eb('r.machine_id', '=', p.machineId),
+    p.before && eb('r.seq', '<', p.before),
+  );
+  // The page is cut before the joins, so that they never run for more rows than are shown.
+  const page = RENTALS.where(wanted).orderBy('r.seq', 'desc').limit(p.take);
+  return detailsOf(page).orderBy('r.seq', 'desc');
+});
 
 @Injectable()
 export class RentalsRepository {
   constructor(private readonly db: Database) {}
 
   byId(id: string): Promise<RentalRow | undefined> {
-    return this.db.row(sql`SELECT ${COLUMNS} FROM rentals r ${JOINS} WHERE r.id = ${id}`);
+    return this.db.row(BY_ID({ id }));
   }
 
-  async lock(id: string): Promise<RentalRow | undefined> {
-    return (await this.lockWhere(sql`r.id = ${id}`))[0];
+  lock(id: string): Promise<RentalRow | undefined> {
+    return this.db.row(LOCK({ id }));
   }
 
   lockRunning(of: { machineId: string } | { renterUserId: string }): Promise<RentalRow[]> {
     const whose =
       'machineId' in of
-        ? sql`r.machine_id = ${of.machineId}`
-        : sql`r.renter_user_id = ${of.renterUserId}`;
-    return this.lockWhere(allOf(whose, RUNNING));
+        ? eb('r.machine_id', '=', of.machineId)
+        : eb('r.renter_user_id', '=', of.renterUserId);
+    return this.db.rows(LOCKED.where(whose).where(RUNNING));
   }
 
   /** `partyId` is the business for the owner's side, and the user for the renter's. */
@@ -89,38 +168,37 @@ export class RentalsRepository {
     { state, view, machineId }: RentalQuery,
     { after, take }: PageWindow<[number]>,
   ): Promise<RentalRow[]> {
-    const { party, archived } = SIDES[side];
-    const filter = allOf(
-      sql`${party} = ${partyId}`,
-      view && view !== 'archived' ? VIEWS[view] : sql`${archived} = ${view === 'archived'}`,
-      state && sql`r.state = ${state}`,
-      machineId && sql`r.machine_id = ${machineId}`,
-      after && sql`r.seq < ${after[0]}`,
-    );
-    // The page is cut before the joins, so that they never run for more rows than are shown.
-    return this.db.rows(sql`
-      SELECT ${COLUMNS}
-      FROM (SELECT * FROM rentals r WHERE ${filter} ORDER BY r.seq DESC LIMIT ${take}) r ${JOINS}
-      ORDER BY r.seq DESC`);
+    return this.db.rows(PAGE({ partyId, state, machineId, before: after?.[0], take }, side, view));
   }
 
   async machineOf(id: string): Promise<string | null | undefined> {
-    const row = await this.db.row<{ machineId: string | null }>(sql`
-      SELECT machine_id AS "machineId" FROM rentals WHERE id = ${id}`);
+    const row = await this.db.row(
+      qb.selectFrom('rentals').select('machine_id as machineId').where('id', '=', id),
+    );
     return row?.machineId;
   }
 
   /** Holds the business's row, so that its currency cannot change while a request copies it. */
   lockTaxRateFor(machineId: string): Promise<{ taxRatePct: number } | undefined> {
-    return this.db.row(sql`
-      SELECT b.tax_rate_pct AS "taxRatePct"
-      FROM businesses b JOIN machines m ON m.business_id = b.id WHERE m.id = ${machineId} FOR SHARE OF b`);
+    return this.db.row(
+      qb
+        .selectFrom('businesses as b')
+        .innerJoin('machines as m', 'm.business_id', 'b.id')
+        .select('b.tax_rate_pct as taxRatePct')
+        .where('m.id', '=', machineId)
+        .forShare('b'),
+    );
   }
 
-  async isMember(userId: string, businessId: string): Promise<boolean> {
-    return !!(await this.db.row(sql`
-      SELECT id FROM memberships
-      WHERE user_id = ${userId} AND business_id = ${businessId} AND status = 'active'`));
+  isMember(userId: string, businessId: string): Promise<boolean> {
+    return this.db.any(
+      qb
+        .selectFrom('memberships')
+        .select('id')
+        .where((row) =>
+          row.and({ user_id: userId, business_id: businessId, status: lit('active') }),
+        ),
+    );
   }
 
   async create(data: Prisma.RentalCreateManyInput & { state: RentalState }): Promise<string> {
@@ -133,10 +211,5 @@ export class RentalsRepository {
 
   async delete(id: string): Promise<void> {
     await this.db.prisma.rental.deleteMany({ where: { id } });
-  }
-
-  private lockWhere(filter: Sql): Promise<RentalRow[]> {
-    return this.db.rows(sql`
-      SELECT ${COLUMNS} FROM rentals r ${JOINS} WHERE ${filter} ORDER BY r.seq FOR NO KEY UPDATE OF r`);
   }
 }

@@ -1,32 +1,163 @@
 import { Injectable } from '@nestjs/common';
-import type { LedgerEntry, LedgerQuery, LedgerTotals } from '@rigyard/core';
+import type { Day, LedgerEntry, LedgerQuery, LedgerTotals } from '@rigyard/core';
+import { entryAdds } from '../billing/history/entry.sql';
+import { SELLER_NAME } from '../billing/invoices/invoice.sql';
 import { inScope, inPeriod, type LedgerScope } from '../billing/ledger-scope';
 import type { PageWindow } from '../common/paging';
+import { compileOnce, type Params } from '../database/compile-once';
 import { Database } from '../database/database';
-import { allOf, empty, raw, sql, type Sql } from '../database/sql';
+import {
+  aliased,
+  allOf,
+  cast,
+  lit,
+  oneOf,
+  qb,
+  sql,
+  total,
+  unionAll,
+  type Condition,
+  type Expression,
+  type Row,
+} from '../database/sql';
 
 export type LedgerRow = LedgerEntry & { seq: number };
 export type LedgerWindow = PageWindow<[string, number]>;
 
-/** The columns in which entries and card attempts differ. Both go under the alias `r`. */
-interface Source {
-  day: string;
-  customerKey: string;
-}
+type Filters = LedgerScope & Pick<LedgerQuery, 'from' | 'to' | 'method' | 'customer'>;
+type PageValues = Filters & { afterDay?: Day; afterSeq?: number; take: number };
 
-const ENTRIES: Source = { day: 'r.date', customerKey: 'r.customer_key' };
-const ATTEMPTS: Source = {
-  day: 'r.received_on',
-  customerKey: '(SELECT customer_key FROM invoices WHERE id = r.invoice_id)',
-};
+const filtersOf = (scope: LedgerScope, { from, to, method, customer }: LedgerQuery): Filters => ({
+  from,
+  to,
+  method,
+  customer: customer || undefined,
+  ...scope,
+});
 
-const matching = (scope: LedgerScope, query: LedgerQuery, { day, customerKey }: Source): Sql =>
-  allOf(
-    inScope('r', scope),
-    inPeriod(day, query),
-    query.method && sql`r.method = ${query.method}`,
-    query.customer && sql`${raw(customerKey)} = ${query.customer}`,
-  );
+const eb = aliased<{ e: 'invoice_entries'; p: 'payments' }>();
+
+const isOlder = (
+  day: Expression<Day>,
+  seq: Expression<number>,
+  { afterDay, afterSeq }: Params<PageValues>,
+): Condition =>
+  allOf(afterDay && afterSeq && eb(eb.refTuple(day, seq), '<', eb.tuple(afterDay, afterSeq)));
+
+/** Payments, reversals and refunds. */
+const entries = (p: Params<Filters>) =>
+  qb
+    .selectFrom('invoice_entries as e')
+    .where(
+      allOf(
+        eb('e.payment_id', 'is not', null),
+        inScope('e', p),
+        inPeriod(eb.ref('e.date'), p),
+        p.method && eb('e.method', '=', p.method),
+        p.customer && eb('e.customer_key', '=', p.customer),
+      ),
+    );
+
+const ENTRY_ID = sql<string>`${eb.ref('e.payment_id')} ||
+  CASE WHEN ${eb('e.kind', '=', lit('payment'))} THEN '' ELSE '-' || ${eb.ref('e.position')} END`;
+
+const newestEntries = (p: Params<PageValues>) =>
+  entries(p)
+    .select([
+      'e.seq',
+      ENTRY_ID.as('id'),
+      'e.kind',
+      entryAdds('collected').as('amount'),
+      'e.date',
+      'e.invoice_id as invoiceId',
+      'e.payment_id as paymentId',
+      'e.method',
+      'e.test_card as testCard',
+      'e.reference',
+      'e.reason',
+      'e.actor_name as actorName',
+      'e.created_at as createdAt',
+    ])
+    .where(isOlder(eb.ref('e.date'), eb.ref('e.seq'), p))
+    .orderBy('e.date', 'desc')
+    .orderBy('e.seq', 'desc')
+    .limit(p.take);
+
+const PAYER = eb
+  .selectFrom('invoices as i')
+  .select('i.customer_key')
+  .whereRef('i.id', '=', 'p.invoice_id');
+
+const newestAttempts = (p: Params<PageValues>) =>
+  qb
+    .selectFrom('payments as p')
+    .select([
+      'p.seq',
+      cast(eb.ref('p.id'), 'text').as('id'),
+      'p.status as kind',
+      'p.amount',
+      'p.received_on as date',
+      'p.invoice_id as invoiceId',
+      'p.id as paymentId',
+      'p.method',
+      'p.test_card as testCard',
+      'p.reference',
+      eb.fn.coalesce('p.failure_reason', lit('')).as('reason'),
+      'p.actor_name as actorName',
+      'p.created_at as createdAt',
+    ])
+    .where(
+      allOf(
+        eb('p.status', 'in', oneOf(['pending', 'failed'])),
+        inScope('p', p),
+        inPeriod(eb.ref('p.received_on'), p),
+        p.method && eb('p.method', '=', p.method),
+        p.customer && eb(PAYER, '=', p.customer),
+        isOlder(eb.ref('p.received_on'), eb.ref('p.seq'), p),
+      ),
+    )
+    .orderBy('p.received_on', 'desc')
+    .orderBy('p.seq', 'desc')
+    .limit(p.take);
+
+const PAGE = compileOnce((p: Params<PageValues>, withAttempts?: boolean) => {
+  const rows = unionAll(newestEntries(p), ...(withAttempts ? [newestAttempts(p)] : []));
+  return qb
+    .selectFrom(rows.as('l'))
+    .innerJoin('invoices as i', 'i.id', 'l.invoiceId')
+    .selectAll('l')
+    .select([
+      'i.currency',
+      'i.number as invoiceNumber',
+      'i.customer_name as customerName',
+      SELLER_NAME.as('businessName'),
+    ])
+    .orderBy('l.date', 'desc')
+    .orderBy('l.seq', 'desc')
+    .limit(p.take)
+    .$narrowType<Pick<LedgerEntry, 'kind' | 'paymentId' | 'method' | 'businessName'>>();
+});
+
+// A business's currency is fixed once it has an invoice, so the invoices need not be read.
+const TOTALS = compileOnce((p: Params<Filters>) => {
+  const byKind = entries(p)
+    .select(['e.business_id', 'e.kind', total(eb.ref('e.amount')).as('amount')])
+    .groupBy(['e.business_id', 'e.kind']);
+  const ofKind = (kind: Row<'invoice_entries'>['kind']) =>
+    total(eb.ref('e.amount'), eb('e.kind', '=', lit(kind)));
+  return qb
+    .selectFrom(byKind.as('e'))
+    .innerJoin('businesses as b', 'b.id', 'e.business_id')
+    .select([
+      'b.currency',
+      ofKind('payment').as('received'),
+      ofKind('reversal').as('reversed'),
+      ofKind('refund').as('refunded'),
+      total(entryAdds('collected')).as('collected'),
+    ])
+    .groupBy('b.currency')
+    .orderBy('b.currency');
+});
 
 @Injectable()
 export class LedgerRepository {
@@ -37,45 +168,11 @@ export class LedgerRepository {
     query: LedgerQuery,
     { after, take }: LedgerWindow,
   ): Promise<LedgerRow[]> {
-    const newest = (source: Source): Sql => {
-      const day = raw(source.day);
-      const older = after && sql`(${day}, r.seq) < (${after[0]}, ${after[1]})`;
-      return sql`${allOf(matching(scope, query, source), older)}
-        ORDER BY ${day} DESC, r.seq DESC LIMIT ${take}`;
-    };
-    const attempts = sql`UNION ALL (
-      SELECT r.seq, r.id::text, r.status, r.amount, r.received_on, r.invoice_id, r.id, r.method,
-        r.test_card, r.reference, coalesce(r.failure_reason, ''), r.actor_name, r.created_at
-      FROM payments r WHERE r.status IN ('pending', 'failed') AND ${newest(ATTEMPTS)})`;
-    return this.db.rows(sql`
-      SELECT l.*, i.currency, i.number AS "invoiceNumber", i.customer_name AS "customerName",
-        i.seller ->> 'name' AS "businessName"
-      FROM ((
-        SELECT r.seq,
-          r.payment_id || CASE r.kind WHEN 'payment' THEN '' ELSE '-' || r.position END AS id,
-          r.kind, CASE r.kind WHEN 'payment' THEN r.amount ELSE -r.amount END AS amount, r.date,
-          r.invoice_id AS "invoiceId", r.payment_id AS "paymentId", r.method,
-          r.test_card AS "testCard", r.reference, r.reason, r.actor_name AS "actorName",
-          r.created_at AS "createdAt"
-        FROM invoice_entries r WHERE r.payment_id IS NOT NULL AND ${newest(ENTRIES)})
-        ${query.attempts ? attempts : empty}
-      ) l JOIN invoices i ON i.id = l."invoiceId"
-      ORDER BY l.date DESC, l.seq DESC LIMIT ${take}`);
+    const values = { afterDay: after?.[0], afterSeq: after?.[1], take, ...filtersOf(scope, query) };
+    return this.db.rows(PAGE(values, query.attempts));
   }
 
-  /** A business's currency is fixed once it has an invoice, so the invoices need not be read. */
   totals(scope: LedgerScope, query: LedgerQuery): Promise<LedgerTotals[]> {
-    return this.db.rows(sql`
-      SELECT b.currency, sum(received) AS received, sum(reversed) AS reversed,
-        sum(refunded) AS refunded, sum(received - reversed - refunded) AS collected
-      FROM (
-        SELECT r.business_id,
-          coalesce(sum(r.amount) FILTER (WHERE r.kind = 'payment'), 0) AS received,
-          coalesce(sum(r.amount) FILTER (WHERE r.kind = 'reversal'), 0) AS reversed,
-          coalesce(sum(r.amount) FILTER (WHERE r.kind = 'refund'), 0) AS refunded
-        FROM invoice_entries r
-        WHERE r.payment_id IS NOT NULL AND ${matching(scope, query, ENTRIES)} GROUP BY 1
-      ) sums JOIN businesses b ON b.id = sums.business_id
-      GROUP BY b.currency ORDER BY b.currency`);
+    return this.db.rows(TOTALS(filtersOf(scope, query)));
   }
 }

@@ -1,48 +1,77 @@
 import { Injectable } from '@nestjs/common';
-import type { Day, Money, MoneyMonth, MoneySummary } from '@rigyard/core';
-import type { Period } from '../billing/ledger-scope';
+import type { Day, Money, MoneyMonth } from '@rigyard/core';
 import { IS_OPEN, OWED } from '../billing/invoices/invoice.sql';
+import type { Period } from '../billing/ledger-scope';
+import { compileOnce, type Params } from '../database/compile-once';
 import { Database } from '../database/database';
-import { sql } from '../database/sql';
+import { calc, qb, sql, total, type RowOf } from '../database/sql';
 
-export type PeriodSums = Omit<MoneySummary, 'currency' | 'outstanding'>;
+const PERIOD = compileOnce((p: Params<{ businessId: string; from: Day; to: Day }>) =>
+  qb
+    .selectFrom('money_days')
+    .select(({ eb, ref }) => {
+      const within = eb.between('date', p.from, p.to);
+      const owed = calc`${ref('invoiced')} - ${ref('credited')} - ${ref('collected')}`;
+      return [
+        total(owed, eb('date', '<', p.from)).as('opening'),
+        total(ref('invoiced'), within).as('invoiced'),
+        total(ref('credited'), within).as('credited'),
+        total(ref('tax'), within).as('tax'),
+        total(ref('collected'), within).as('collected'),
+        total(ref('deposits')).as('depositsToSettle'),
+      ];
+    })
+    .where('business_id', '=', p.businessId),
+);
+
+export type PeriodSums = RowOf<typeof PERIOD>;
+
+const openSums = (businessId: string) =>
+  qb.selectFrom('invoice_sums as i').where('i.business_id', '=', businessId).where(IS_OPEN);
 
 @Injectable()
 export class SummaryRepository {
   constructor(private readonly db: Database) {}
 
   period(businessId: string, { from = '-infinity', to = 'infinity' }: Period): Promise<PeriodSums> {
-    return this.db.one(sql`
-      SELECT coalesce(sum(invoiced - credited - collected) FILTER (WHERE before), 0) AS opening,
-        coalesce(sum(invoiced) FILTER (WHERE within), 0) AS invoiced,
-        coalesce(sum(credited) FILTER (WHERE within), 0) AS credited,
-        coalesce(sum(tax) FILTER (WHERE within), 0) AS tax,
-        coalesce(sum(collected) FILTER (WHERE within), 0) AS collected,
-        coalesce(sum(deposits), 0) AS "depositsToSettle"
-      FROM (
-        SELECT *, date < ${from} AS before, date BETWEEN ${from} AND ${to} AS within
-        FROM money_days WHERE business_id = ${businessId}
-      ) days`);
+    return this.db.one(PERIOD({ businessId, from, to }));
   }
 
   /** Only the months in which something happened. */
   months(businessId: string, from: Day): Promise<MoneyMonth[]> {
-    return this.db.rows(sql`
-      SELECT date_trunc('month', date::timestamp)::date AS month, sum(invoiced) AS invoiced,
-        sum(credited) AS credited, sum(collected) AS collected
-      FROM money_days WHERE business_id = ${businessId} AND date >= ${from} GROUP BY 1`);
+    return this.db.rows(
+      qb
+        .selectFrom('money_days')
+        .select(({ ref }) => [
+          sql<Day>`date_trunc('month', ${ref('date')}::timestamp)::date`.as('month'),
+          total(ref('invoiced')).as('invoiced'),
+          total(ref('credited')).as('credited'),
+          total(ref('collected')).as('collected'),
+        ])
+        .where('business_id', '=', businessId)
+        .where('date', '>=', from)
+        .groupBy('month'),
+    );
   }
 
   owedByDueDate(businessId: string): Promise<{ dueDate: Day; count: number; balance: Money }[]> {
-    return this.db.rows(sql`
-      SELECT i.due_date AS "dueDate", sum(i.count) AS count, sum(${OWED}) AS balance
-      FROM invoice_sums i WHERE i.business_id = ${businessId} AND ${IS_OPEN} GROUP BY 1`);
+    return this.db.rows(
+      openSums(businessId)
+        .select(({ ref }) => [
+          ref('i.due_date').$notNull().as('dueDate'),
+          total(ref('i.count')).as('count'),
+          total(OWED).as('balance'),
+        ])
+        .groupBy('i.due_date'),
+    );
   }
 
   async overdueCount(businessId: string, today: Day): Promise<number> {
-    const { count } = await this.db.one<{ count: number }>(sql`
-      SELECT coalesce(sum(i.count), 0) AS count FROM invoice_sums i
-      WHERE i.business_id = ${businessId} AND ${IS_OPEN} AND i.due_date < ${today}`);
+    const { count } = await this.db.one(
+      openSums(businessId)
+        .select(({ ref }) => total(ref('i.count')).as('count'))
+        .where('i.due_date', '<', today),
+    );
     return count;
   }
 }

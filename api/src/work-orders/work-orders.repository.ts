@@ -1,47 +1,97 @@
 import { Injectable } from '@nestjs/common';
-import type { Day, WorkLine, WorkOrder, WorkOrderQuery } from '@rigyard/core';
+import type { WorkOrderQuery } from '@rigyard/core';
 import type { PageWindow } from '../common/paging';
+import { compileOnce, type Params } from '../database/compile-once';
 import { Database } from '../database/database';
+import {
+  aliased,
+  allOf,
+  isTrue,
+  lit,
+  oneOf,
+  qb,
+  type Row,
+  type RowOf,
+  type Subquery,
+} from '../database/sql';
 import type { Prisma } from '../database/generated/client';
-import { allOf, sql } from '../database/sql';
 
-export interface WorkOrderRow extends Required<
-  Omit<WorkOrder, 'machine' | 'overdue' | 'subtotal'>
-> {
-  seq: number;
-  machineName: string;
-  serial: string;
-  meterTenths: number;
-  meterReadOn: Day | null;
+const eb = aliased<{ w: 'work_orders' }>();
+
+const ORDERS = qb.selectFrom('work_orders as w').selectAll();
+
+const UNFINISHED = eb('w.state', 'in', oneOf(['open', 'in_progress']));
+
+const ITS_INVOICES = eb
+  .selectFrom('invoices as i')
+  .select('i.id')
+  .whereRef('i.source_id', '=', 'w.id');
+
+const detailsOf = (orders: Subquery<Row<'work_orders'>>) =>
+  qb
+    .selectFrom(orders.as('w'))
+    .innerJoin('businesses as b', 'b.id', 'w.business_id')
+    .innerJoin('machines as m', 'm.id', 'w.machine_id')
+    .leftJoin('users as u', 'u.id', 'w.assignee_user_id')
+    .select([
+      'w.id',
+      'w.seq',
+      'w.business_id as businessId',
+      'w.machine_id as machineId',
+      'm.name as machineName',
+      'm.serial',
+      'm.meter_tenths as meterTenths',
+      'm.meter_read_on as meterReadOn',
+      'w.number',
+      'w.title',
+      'w.description',
+      'w.assignee_user_id as assigneeUserId',
+      'u.display_name as assigneeName',
+      'w.due_date as dueDate',
+      'w.state',
+      'w.lines',
+      'w.archived',
+      'w.created_at as createdAt',
+      'b.currency',
+      ITS_INVOICES.where('i.state', '<>', lit('void')).as('invoiceId'),
+      isTrue(eb(ITS_INVOICES.limit(lit(1)), 'is not', null)).as('invoiced'),
+    ]);
+
+const DETAILS = detailsOf(ORDERS);
+
+export type WorkOrderRow = RowOf<typeof DETAILS>;
+
+const BY_ID = compileOnce((p: Params<{ id: string }>) => DETAILS.where('w.id', '=', p.id));
+
+interface PageValues extends Pick<WorkOrderQuery, 'state' | 'assigneeUserId' | 'machineId'> {
+  businessId: string;
+  before?: number;
+  take: number;
 }
 
-const COLUMNS = sql`
-  w.id, w.seq, w.business_id AS "businessId", w.machine_id AS "machineId", m.name AS "machineName",
-  m.serial, m.meter_tenths AS "meterTenths", m.meter_read_on AS "meterReadOn",
-  w.number, w.title, w.description,
-  w.assignee_user_id AS "assigneeUserId", u.display_name AS "assigneeName", w.due_date AS "dueDate",
-  w.state, w.lines, w.archived, w.created_at AS "createdAt", b.currency,
-  (SELECT id FROM invoices WHERE source_id = w.id AND state <> 'void') AS "invoiceId",
-  (SELECT id FROM invoices WHERE source_id = w.id LIMIT 1) IS NOT NULL AS invoiced`;
-
-const JOINS = sql`
-  JOIN businesses b ON b.id = w.business_id
-  JOIN machines m ON m.id = w.machine_id
-  LEFT JOIN users u ON u.id = w.assignee_user_id`;
-
-const UNFINISHED = sql`w.state IN ('open', 'in_progress')`;
+const PAGE = compileOnce((p: Params<PageValues>, view: WorkOrderQuery['view']) => {
+  const wanted = allOf(
+    eb('w.business_id', '=', p.businessId),
+    view === 'unfinished' ? UNFINISHED : eb('w.archived', '=', view === 'archived'),
+    p.state && eb('w.state', '=', p.state),
+    p.assigneeUserId && eb('w.assignee_user_id', '=', p.assigneeUserId),
+    p.machineId && eb('w.machine_id', '=', p.machineId),
+    p.before && eb('w.seq', '<', p.before),
+  );
+  const page = ORDERS.where(wanted).orderBy('w.seq', 'desc').limit(p.take);
+  return detailsOf(page).orderBy('w.seq', 'desc');
+});
 
 @Injectable()
 export class WorkOrdersRepository {
   constructor(private readonly db: Database) {}
 
   byId(id: string): Promise<WorkOrderRow | undefined> {
-    return this.db.row(sql`SELECT ${COLUMNS} FROM work_orders w ${JOINS} WHERE w.id = ${id}`);
+    return this.db.row(BY_ID({ id }));
   }
 
   lock(id: string): Promise<WorkOrderRow | undefined> {
-    return this.db.row(sql`
-      SELECT ${COLUMNS} FROM work_orders w ${JOINS} WHERE w.id = ${id} FOR NO KEY UPDATE OF w`);
+    return this.db.row(DETAILS.where('w.id', '=', id).forNoKeyUpdate('w'));
   }
 
   page(
@@ -49,42 +99,42 @@ export class WorkOrdersRepository {
     { state, view, assigneeUserId, machineId }: WorkOrderQuery,
     { after, take }: PageWindow<[number]>,
   ): Promise<WorkOrderRow[]> {
-    const filter = allOf(
-      sql`w.business_id = ${businessId}`,
-      view === 'unfinished' ? UNFINISHED : sql`w.archived = ${view === 'archived'}`,
-      state && sql`w.state = ${state}`,
-      assigneeUserId && sql`w.assignee_user_id = ${assigneeUserId}`,
-      machineId && sql`w.machine_id = ${machineId}`,
-      after && sql`w.seq < ${after[0]}`,
-    );
-    return this.db.rows(sql`
-      SELECT ${COLUMNS}
-      FROM (SELECT * FROM work_orders w WHERE ${filter} ORDER BY w.seq DESC LIMIT ${take}) w ${JOINS}
-      ORDER BY w.seq DESC`);
-  }
-
-  linesOf(businessId: string): Promise<{ id: string; lines: WorkLine[] }[]> {
-    return this.db.rows(sql`
-      SELECT id, lines FROM work_orders WHERE business_id = ${businessId} AND lines <> '[]'
-      ORDER BY seq FOR NO KEY UPDATE`);
+    const values = { businessId, state, assigneeUserId, machineId, before: after?.[0], take };
+    return this.db.rows(PAGE(values, view));
   }
 
   /** Holds the business's row, so that its currency cannot change under an order's prices. */
   lockBilling(businessId: string): Promise<{ currency: string; taxRatePct: number }> {
-    return this.db.one(sql`
-      SELECT currency, tax_rate_pct AS "taxRatePct" FROM businesses WHERE id = ${businessId} FOR SHARE`);
+    return this.db.one(
+      qb
+        .selectFrom('businesses')
+        .select(['currency', 'tax_rate_pct as taxRatePct'])
+        .where('id', '=', businessId)
+        .forShare(),
+    );
   }
 
   /** Holds the membership, so that a removal at the same moment finds the order to unassign. */
-  async holdMember(businessId: string, userId: string): Promise<boolean> {
-    return !!(await this.db.row(sql`
-      SELECT id FROM memberships
-      WHERE business_id = ${businessId} AND user_id = ${userId} AND status = 'active' FOR SHARE`));
+  holdMember(businessId: string, userId: string): Promise<boolean> {
+    return this.db.any(
+      qb
+        .selectFrom('memberships')
+        .select('id')
+        .where((row) =>
+          row.and({ business_id: businessId, user_id: userId, status: lit('active') }),
+        )
+        .forShare(),
+    );
   }
 
-  async hasMachine(businessId: string, machineId: string): Promise<boolean> {
-    return !!(await this.db.row(sql`
-      SELECT id FROM machines WHERE id = ${machineId} AND business_id = ${businessId}`));
+  hasMachine(businessId: string, machineId: string): Promise<boolean> {
+    return this.db.any(
+      qb
+        .selectFrom('machines')
+        .select('id')
+        .where('id', '=', machineId)
+        .where('business_id', '=', businessId),
+    );
   }
 
   async create(data: Prisma.WorkOrderCreateManyInput): Promise<string> {
@@ -96,9 +146,14 @@ export class WorkOrdersRepository {
   }
 
   async unassign(businessId: string, userId: string): Promise<void> {
-    await this.db.rows(sql`
-      UPDATE work_orders w SET assignee_user_id = NULL
-      WHERE business_id = ${businessId} AND assignee_user_id = ${userId} AND ${UNFINISHED}`);
+    await this.db.run(
+      qb
+        .updateTable('work_orders as w')
+        .set({ assignee_user_id: null })
+        .where('w.business_id', '=', businessId)
+        .where('w.assignee_user_id', '=', userId)
+        .where(UNFINISHED),
+    );
   }
 
   async delete(id: string): Promise<void> {

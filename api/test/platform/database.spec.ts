@@ -1,24 +1,66 @@
-import { Prisma } from '../../src/database/generated/client';
+import { addedTo, ENTRY_KINDS, MOVEMENT_SUMS, signIn, type MovementSum } from '@rigyard/core';
 import { Jobs } from '../../src/common/jobs';
+import { compileOnce, type Params } from '../../src/database/compile-once';
 import { Database } from '../../src/database/database';
-import { sql } from '../../src/database/sql';
+import { COLUMN_DEFINITIONS } from '../../src/database/generated/tables';
+import { cast, lit, qb, sql } from '../../src/database/sql';
 import { NOW, ok, refusal, signUp, useServer } from '../support';
 
 const server = useServer({ REQUESTS_PER_MINUTE: '3' });
 
-it.each(Object.values(Prisma.ModelName))("Prisma's %s agrees with the migrations", async (name) => {
-  const { prisma } = server.app.get(Database);
-  const model = prisma[name[0].toLowerCase() + name.slice(1)];
-  const { dbName, fields } = prisma._runtimeDataModel.models[name];
-  const columns = await server.sql(
-    'SELECT column_name FROM information_schema.columns WHERE table_name = $1',
-    [dbName],
+it('has the tables, types, nulls and defaults that the Prisma schema declares', async () => {
+  const columns = await server.sql(`
+    SELECT relname, attname, format_type(atttypid, atttypmod) AS type, NOT attnotnull AS nullable,
+      atthasdef OR attidentity <> '' AS "hasDefault"
+    FROM pg_attribute JOIN pg_class c ON c.oid = attrelid
+    WHERE relnamespace = current_schema()::regnamespace AND relkind = 'r' AND relname <> 'migrations'
+      AND attnum > 0 AND NOT attisdropped`);
+  const migrated = {};
+  for (const { relname, attname, ...definition } of columns) {
+    (migrated[relname] ??= {})[attname] = definition;
+  }
+  expect(migrated).toEqual(COLUMN_DEFINITIONS);
+});
+
+it("takes the kinds of entry in core's table, and its trigger sums them by that table's signs", async () => {
+  const [{ rule }] = await server.sql(
+    `SELECT pg_get_constraintdef(oid) AS rule FROM pg_constraint WHERE conname = 'invoice_entries_kind_check'`,
   );
-  const declared = fields
-    .filter(({ kind }) => kind !== 'object')
-    .map((field) => field.dbName ?? field.name);
-  expect(declared.sort()).toEqual(columns.map((column) => column.column_name).sort());
-  await expect(model.findMany()).resolves.toBeInstanceOf(Array);
+  expect(rule.match(/(?<=')\w+(?=')/g).sort()).toEqual([...ENTRY_KINDS].sort());
+  for (const kind of ENTRY_KINDS) {
+    const entry = {
+      kind,
+      amount: 700,
+      tax: signIn('tax', kind) ? 50 : 0,
+      deposit: signIn('deposits', kind) ? 3 : 0,
+    };
+    const [share] = await server.sql(
+      'SELECT * FROM day_share($1, $2, $3, $4)',
+      Object.values(entry),
+    );
+    for (const sum of Object.keys(MOVEMENT_SUMS) as MovementSum[]) {
+      expect([kind, sum, Number(share[sum])]).toEqual([kind, sum, addedTo(sum, entry)]);
+    }
+  }
+});
+
+it('compiles a query once for each set of values, and prepares it unless it is a search', async () => {
+  const db = server.app.get(Database);
+  const build = jest.fn(({ n }: Params<{ n?: number }>) =>
+    qb.selectNoFrom(cast(n ?? lit(-1), 'integer').as('echoed')),
+  );
+  const echo = compileOnce(build);
+  const answers = await Promise.all([0, 7, undefined].map((n) => db.one(echo({ n }))));
+  expect(answers).toEqual([{ echoed: 0 }, { echoed: 7 }, { echoed: -1 }]);
+  expect(build).toHaveBeenCalledTimes(2);
+
+  const prepared = await db.transaction(async () => {
+    await db.rows(qb.selectNoFrom(lit(1).as('searched')), { isSearch: true });
+    await db.rows(qb.selectNoFrom(lit(1).as('listed')));
+    return JSON.stringify(await db.unchecked(sql`SELECT statement FROM pg_prepared_statements`));
+  });
+  expect(prepared).toContain('listed');
+  expect(prepared).not.toContain('searched');
 });
 
 it('undoes Prisma and SQL writes together, and skips the work that was to follow', async () => {
@@ -26,7 +68,7 @@ it('undoes Prisma and SQL writes together, and skips the work that was to follow
   const after = jest.fn(async () => undefined);
   const failed = db.transaction(async () => {
     await db.prisma.user.create({ data: { displayName: 'Undone', createdAt: NOW } });
-    await db.rows(sql`INSERT INTO scheduled_jobs VALUES ('undone', ${NOW})`);
+    await db.run(qb.insertInto('scheduled_jobs').values({ name: 'undone', next_run_at: NOW }));
     db.afterCommit(after);
     throw new Error('refused');
   });

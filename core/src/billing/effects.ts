@@ -3,7 +3,8 @@ import { taxOn } from '../numbers/totals';
 import type { Invoice } from './invoices';
 import type { Payment } from './payments';
 import type { Creditable } from './refusals';
-import { balanceOf, figuresAfter, type Movement, type InvoiceFigures } from './invoice-figures';
+import { balanceOf, figuresAfter, type InvoiceFigures } from './invoice-figures';
+import type { Movement } from './movements';
 
 /** How an invoice would stand after an action, to show before it is confirmed. */
 export interface Effect extends InvoiceFigures {

@@ -1,7 +1,8 @@
 import type { Invoice } from './invoices';
 import type { Payment } from './payments';
 import { sealOfEntry, type EntryContent, type SealedEntry } from './seal';
-import { balanceOf, figuresAfter, type Movement, type InvoiceFigures } from './invoice-figures';
+import { balanceOf, figuresAfter, type InvoiceFigures } from './invoice-figures';
+import type { Movement } from './movements';
 
 /** Who, when, and the business's day that it counts on. */
 export type EntryStamp = Pick<EntryContent, 'actorName' | 'createdAt' | 'date'>;

@@ -5,6 +5,7 @@ export * from './extend-history';
 export * from './history-check';
 export * from './invoices';
 export * from './labels';
+export * from './movements';
 export * from './payments';
 export * from './refusals';
 export * from './reports';

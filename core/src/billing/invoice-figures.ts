@@ -2,26 +2,13 @@ import type { Day } from '../common/days';
 import type { Money } from '../numbers/money';
 import { lineAmount, sumOf } from '../numbers/totals';
 import type { Invoice, InvoiceLine, InvoiceState } from './invoices';
+import { addedTo, signIn, type Movement } from './movements';
 
 /** The figures of an invoice that money records move. */
 export type InvoiceFigures = Pick<
   Invoice,
   'state' | 'total' | 'paid' | 'credited' | 'creditedSubtotal' | 'depositToSettle'
 >;
-
-export type EntryKind =
-  'sent' | 'payment' | 'reversal' | 'credit' | 'refund' | 'deposit_kept' | 'void';
-
-/** One step in an invoice's life. Its kind gives the direction, so no figure is negative. */
-export interface Movement {
-  kind: EntryKind;
-  /** With tax. */
-  amount: Money;
-  /** The tax within `amount`, for `sent`, `void` and `credit`. */
-  tax: Money;
-  /** The deposit, before tax, that `sent` opens and that a settlement or `void` closes. */
-  deposit: Money;
-}
 
 export const balanceOf = ({
   state,
@@ -42,29 +29,16 @@ export const isInvoiceOverdue = (
 export const depositOn = (lines: readonly InvoiceLine[]): Money =>
   sumOf(lines.filter(({ kind }) => kind === 'deposit').map(lineAmount));
 
-const COLLECTS: Partial<Record<EntryKind, 1 | -1>> = { payment: 1, reversal: -1, refund: -1 };
-
-/** What a movement adds to `paid`: its amount in the ledger. */
-const collectedBy = ({ kind, amount }: Pick<Movement, 'kind' | 'amount'>): Money =>
-  (COLLECTS[kind] ?? 0) * amount;
-
-/** What a movement adds to what the customer owes. */
-export function owedBy(movement: Pick<Movement, 'kind' | 'amount'>): Money {
-  const { kind, amount } = movement;
-  if (kind === 'sent') return amount;
-  return 0 - (kind === 'void' || kind === 'credit' ? amount : collectedBy(movement));
-}
-
 /** The one place where a movement changes an invoice: the server, previews and checks all use it. */
 export function figuresAfter(before: InvoiceFigures, movement: Movement): InvoiceFigures {
-  const { kind, amount, tax, deposit } = movement;
+  const { kind, amount, tax } = movement;
   const after: InvoiceFigures = {
     state: 'sent',
     total: before.total,
-    paid: before.paid + collectedBy(movement),
-    credited: before.credited + (kind === 'credit' ? amount : 0),
-    creditedSubtotal: before.creditedSubtotal + (kind === 'credit' ? amount - tax : 0),
-    depositToSettle: before.depositToSettle + (kind === 'sent' ? deposit : -deposit),
+    paid: before.paid + addedTo('collected', movement),
+    credited: before.credited + addedTo('credited', movement),
+    creditedSubtotal: before.creditedSubtotal + signIn('credited', kind) * (amount - tax),
+    depositToSettle: before.depositToSettle + addedTo('deposits', movement),
   };
   if (kind === 'void') after.state = 'void';
   else if (balanceOf(after) === 0) after.state = 'paid';

@@ -2,7 +2,7 @@ import type { InvoiceState } from './invoices';
 import type { Payment, PaymentMethod, PaymentStatus } from './payments';
 import type { LedgerKind } from './reports';
 import type { CardRefundStatus } from './seal';
-import type { EntryKind } from './invoice-figures';
+import type { EntryKind } from './movements';
 
 export const TEST_CARD_NOTE = 'Test card, no money moved';
 

@@ -5,7 +5,7 @@ import type { Money } from '../numbers/money';
 import { IsCustomerKey } from './customers';
 import type { Seller } from './invoices';
 import { PAYMENT_METHODS, type PaymentMethod } from './payments';
-import type { EntryKind } from './invoice-figures';
+import type { EntryKind } from './movements';
 
 /** `pending` and `failed` are card attempts: listed only when asked for, and never counted. */
 export type LedgerKind = 'payment' | 'reversal' | 'refund' | 'pending' | 'failed';

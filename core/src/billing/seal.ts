@@ -4,7 +4,7 @@ import type { Day, Instant } from '../common/days';
 import type { Money } from '../numbers/money';
 import type { Invoice } from './invoices';
 import type { PaymentMethod } from './payments';
-import type { Movement } from './invoice-figures';
+import type { Movement } from './movements';
 
 /** What a seal covers. */
 export interface EntryContent extends Movement {

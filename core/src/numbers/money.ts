@@ -1,6 +1,6 @@
 import { LIMITS } from '../common/limits';
 import { currencyDecimals } from './currencies';
-import { groupThousands, scaledToText } from './decimals';
+import { divideRounded, groupThousands, scaledToText } from './decimals';
 import { readScaled, type DecimalMark, type Reading } from './typed-numbers';
 
 /** A whole number of a currency's minor units. */
@@ -19,6 +19,12 @@ export const moneyToText = (amount: Money, currency: string): string =>
 export function formatMoney(amount: Money, currency: string): string {
   const sign = SIGNS[currency] ?? `${currency}\u00a0`;
   return `${amount < 0 ? '−' : ''}${sign}${groupThousands(moneyToText(Math.abs(amount), currency))}`;
+}
+
+/** The same face value in another currency's minor units: 150.00 becomes 150, not 15,000. */
+export function restateAmount(amount: Money, from: string, to: string): Money {
+  const unit = (currency: string): bigint => 10n ** BigInt(currencyDecimals(currency));
+  return Number(divideRounded(BigInt(amount) * unit(to), unit(from)));
 }
 
 export function readMoney(text: string, currency: string, decimalMark?: DecimalMark): Reading {

@@ -1,9 +1,10 @@
 import { Injectable } from '@nestjs/common';
 import type { Payment } from '@rigyard/core';
+import { insertMany, type NewRow } from '../../database/bulk';
 import { Database } from '../../database/database';
-import { sql } from '../../database/sql';
+import { allOf, lit, oneOf, qb } from '../../database/sql';
 import type { LockedInvoice } from '../invoices/invoices.repository';
-import { insertPayment, PAYMENTS } from '../payments/payments.repository';
+import { PAYMENTS, toPaymentRow } from '../payments/payments.repository';
 import type { CardCharge, CardRefund } from './card-gateway';
 
 export interface PendingCharge extends CardCharge {
@@ -20,57 +21,100 @@ export interface PendingRefund extends CardRefund {
 export class CardsRepository {
   constructor(private readonly db: Database) {}
 
-  async insertPending(
-    invoice: LockedInvoice,
-    payment: Payment,
-    charge: PendingCharge,
-  ): Promise<void> {
-    await this.db.rows(insertPayment(invoice, payment, charge.payerName, charge.token));
+  insertPending(invoice: LockedInvoice, payment: Payment, charge: PendingCharge): Promise<void> {
+    return this.db.run(
+      qb
+        .insertInto('payments')
+        .values({ ...toPaymentRow(invoice, payment, charge.payerName), card_token: charge.token }),
+    );
   }
 
   pendingCharges(): Promise<PendingCharge[]> {
-    return this.db.rows(sql`
-      SELECT p.id AS key, p.amount, i.currency, p.card_token AS token, p.created_at AS "createdAt",
-        p.test_card AS "testCard", p.actor_name AS "payerName"
-      FROM ${PAYMENTS} WHERE p.status = 'pending' ORDER BY p.seq`);
+    return this.db.rows(
+      PAYMENTS.select([
+        'p.id as key',
+        'p.amount',
+        'i.currency',
+        'p.card_token as token',
+        'p.created_at as createdAt',
+        'p.test_card as testCard',
+        'p.actor_name as payerName',
+      ])
+        .where('p.status', '=', lit('pending'))
+        .orderBy('p.seq')
+        .$narrowType<{ token: string }>(),
+    );
   }
 
-  async finish(payment: Payment): Promise<void> {
-    await this.db.rows(sql`
-      UPDATE payments SET status = ${payment.status}, received_on = ${payment.receivedOn},
-        processor_ref = ${payment.processorRef}, failure_reason = ${payment.failureReason},
-        card_token = NULL
-      WHERE id = ${payment.id}`);
+  finish(payment: Payment): Promise<void> {
+    return this.db.run(
+      qb
+        .updateTable('payments')
+        .set({
+          status: payment.status,
+          received_on: payment.receivedOn,
+          processor_ref: payment.processorRef,
+          failure_reason: payment.failureReason,
+          card_token: null,
+        })
+        .where('id', '=', payment.id),
+    );
   }
 
   /** Test payments that still count, or still may. */
   async unreversedTestPayments(): Promise<string[]> {
-    const rows = await this.db.rows<{ id: string }>(sql`
-      SELECT id FROM payments WHERE test_card AND status IN ('pending', 'succeeded') ORDER BY seq`);
+    const rows = await this.db.rows(
+      qb
+        .selectFrom('payments')
+        .select('id')
+        .where('test_card', '=', lit(true))
+        .where('status', 'in', oneOf(['pending', 'succeeded']))
+        .orderBy('seq'),
+    );
     return rows.map(({ id }) => id);
   }
 
   async insertRefunds(invoiceId: string, positions: number[]): Promise<void> {
-    await this.db.rows(sql`
-      INSERT INTO card_refunds (invoice_id, position, status)
-      SELECT ${invoiceId}::uuid, unnest(${positions}::integer[]), 'pending'`);
+    if (positions.length === 0) return;
+    const refunds = positions.map((position): NewRow<'card_refunds'> => ({
+      invoice_id: invoiceId,
+      position,
+      status: 'pending',
+    }));
+    await this.db.run(insertMany('card_refunds', refunds));
   }
 
   /** Of one invoice, or of all. */
   pendingRefunds(invoiceId: string | null): Promise<PendingRefund[]> {
-    return this.db.rows(sql`
-      SELECT r.id AS key, p.processor_ref AS "processorRef", e.amount, i.currency,
-        p.test_card AS "testCard", i.id AS "invoiceId"
-      FROM card_refunds r JOIN invoice_entries e USING (invoice_id, position)
-      JOIN (${PAYMENTS}) ON p.id = e.payment_id
-      WHERE r.status = 'pending' AND r.invoice_id = coalesce(${invoiceId}::uuid, r.invoice_id)
-      ORDER BY e.seq`);
+    return this.db.rows(
+      PAYMENTS.innerJoin('invoice_entries as e', 'e.payment_id', 'p.id')
+        .innerJoin('card_refunds as r', (join) =>
+          join.onRef('r.invoice_id', '=', 'e.invoice_id').onRef('r.position', '=', 'e.position'),
+        )
+        .select([
+          'r.id as key',
+          'p.processor_ref as processorRef',
+          'p.test_card as testCard',
+          'e.amount',
+          'i.currency',
+          'i.id as invoiceId',
+        ])
+        .where('r.status', '=', lit('pending'))
+        .where((eb) => allOf(invoiceId && eb('r.invoice_id', '=', invoiceId)))
+        .orderBy('e.seq')
+        .$narrowType<{ processorRef: string }>(),
+    );
   }
 
   /** False when someone else has finished it. */
-  async finishRefund(id: string, status: 'succeeded' | 'failed'): Promise<boolean> {
-    const changed = await this.db.row(sql`
-      UPDATE card_refunds SET status = ${status} WHERE id = ${id} AND status = 'pending' RETURNING id`);
-    return changed !== undefined;
+  finishRefund(id: string, status: 'succeeded' | 'failed'): Promise<boolean> {
+    return this.db.any(
+      qb
+        .updateTable('card_refunds')
+        .set({ status })
+        .where('id', '=', id)
+        .where('status', '=', lit('pending'))
+        .returning('id'),
+    );
   }
 }

@@ -2,23 +2,52 @@ import { Injectable } from '@nestjs/common';
 import type { Customer, Day, LinkableCustomer } from '@rigyard/core';
 import type { PageWindow } from '../../common/paging';
 import { Database } from '../../database/database';
-import { allOf, containing, sql, type Sql } from '../../database/sql';
+import {
+  aliased,
+  allOf,
+  cast,
+  containing,
+  oneOf,
+  qb,
+  sql,
+  total,
+  type Condition,
+  type Expression,
+  type Value,
+} from '../../database/sql';
 import { IS_OPEN, OWED } from '../invoices/invoice.sql';
 
 type ByName = PageWindow<[string, string]>;
 
-const hasRentedFrom = (businessId: string): Sql => sql`u.id IN (
-  SELECT renter_user_id FROM rentals WHERE owner_business_id = ${businessId}
-    AND state IN ('approved', 'active', 'returned', 'completed'))`;
+const eb = aliased<{ c: 'customers'; u: 'users'; i: 'invoices' }>();
 
-/** Rows with a `name` and a `key`, searched and paged in the order of the alphabet. */
-const byName = (rows: Sql, key: Sql, q: string | undefined, { after, take }: ByName): Sql => sql`
-  SELECT * FROM (${rows}) named
-  WHERE ${allOf(
-    q && sql`name ILIKE ${containing(q)}`,
-    after && sql`(lower(name), ${key}) > (lower(${after[0]}), ${after[1]})`,
-  )}
-  ORDER BY lower(name), ${key} LIMIT ${take}`;
+const lower = (text: Value<string>): Expression<string> => sql`lower(${text})`;
+
+/** The rows of a page that goes by the alphabet, then by `key`. */
+const byName = (
+  name: Expression<string>,
+  key: Expression<string>,
+  q: string | undefined,
+  { after }: ByName,
+): Condition =>
+  allOf(
+    q && eb(name, 'ilike', containing(q)),
+    after && eb(eb.refTuple(lower(name), key), '>', eb.tuple(lower(after[0]), after[1])),
+  );
+
+const rentersFrom = (businessId: string) =>
+  qb
+    .selectFrom('users as u')
+    .select('u.display_name as name')
+    .where(
+      'u.id',
+      'in',
+      qb
+        .selectFrom('rentals')
+        .select('renter_user_id')
+        .where('owner_business_id', '=', businessId)
+        .where('state', 'in', oneOf(['approved', 'active', 'returned', 'completed'])),
+    );
 
 @Injectable()
 export class CustomersRepository {
@@ -30,33 +59,61 @@ export class CustomersRepository {
     q: string | undefined,
     window: ByName,
   ): Promise<Customer[]> {
-    const customers = sql`
-      SELECT key, user_id AS "userId", invoice_count AS "invoiceCount", name FROM customers
-      WHERE business_id = ${businessId}`;
-    return this.db.rows(sql`
-      SELECT * FROM (${byName(customers, sql`key`, q, window)}) c, LATERAL (
-        SELECT coalesce(sum(${OWED}), 0) AS balance,
-          coalesce(sum(${OWED}) FILTER (WHERE i.due_date < ${today}), 0) AS overdue
-        FROM invoices i WHERE i.business_id = ${businessId} AND i.customer_key = c.key AND ${IS_OPEN}
-      ) owed
-      ORDER BY lower(name), key`);
+    const name = eb.ref('c.name');
+    const page = qb
+      .selectFrom('customers as c')
+      .selectAll()
+      .where('c.business_id', '=', businessId)
+      .where(byName(name, eb.ref('c.key'), q, window))
+      .orderBy(lower(name))
+      .orderBy('c.key')
+      .limit(window.take);
+    const owed = eb
+      .selectFrom('invoices as i')
+      .select([total(OWED).as('balance'), total(OWED, eb('i.due_date', '<', today)).as('overdue')])
+      .where('i.business_id', '=', businessId)
+      .whereRef('i.customer_key', '=', 'c.key')
+      .where(IS_OPEN);
+    return this.db.rows(
+      qb
+        .selectFrom(page.as('c'))
+        .crossJoinLateral(owed.as('owed'))
+        .select([
+          'c.key',
+          'c.user_id as userId',
+          'c.invoice_count as invoiceCount',
+          'c.name',
+          'owed.balance',
+          'owed.overdue',
+        ])
+        .orderBy(lower(name))
+        .orderBy('c.key'),
+      { isSearch: !!q },
+    );
   }
 
   linkable(businessId: string, q: string | undefined, window: ByName): Promise<LinkableCustomer[]> {
-    const renters = sql`
-      SELECT u.id AS "userId", u.display_name AS name FROM users u WHERE ${hasRentedFrom(businessId)}`;
-    return this.db.rows(byName(renters, sql`"userId"::text`, q, window));
+    const name = eb.ref('u.display_name');
+    const key = cast(eb.ref('u.id'), 'text');
+    return this.db.rows(
+      rentersFrom(businessId)
+        .select('u.id as userId')
+        .where(byName(name, key, q, window))
+        .orderBy(lower(name))
+        .orderBy(key)
+        .limit(window.take),
+      { isSearch: !!q },
+    );
   }
 
   renter(businessId: string, userId: string): Promise<{ name: string } | undefined> {
-    return this.db.row(sql`
-      SELECT u.display_name AS name FROM users u
-      WHERE u.id = ${userId} AND ${hasRentedFrom(businessId)}`);
+    return this.db.row(rentersFrom(businessId).where('u.id', '=', userId));
   }
 
   async nameOf(userId: string): Promise<string> {
-    const { name } = await this.db.one<{ name: string }>(sql`
-      SELECT display_name AS name FROM users WHERE id = ${userId}`);
+    const { name } = await this.db.one(
+      qb.selectFrom('users').select('display_name as name').where('id', '=', userId),
+    );
     return name;
   }
 }

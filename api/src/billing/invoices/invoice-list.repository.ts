@@ -1,10 +1,26 @@
 import { Injectable } from '@nestjs/common';
 import type { Day, InvoiceListQuery, InvoiceTotals } from '@rigyard/core';
 import type { PageWindow } from '../../common/paging';
+import { compileOnce, type Params } from '../../database/compile-once';
 import { Database } from '../../database/database';
-import { allOf, containing, sql, type Sql } from '../../database/sql';
+import {
+  aliased,
+  allOf,
+  containing,
+  json,
+  lit,
+  oneOf,
+  qb,
+  sql,
+  total,
+  type Condition,
+  type JsonText,
+  type Row,
+  type RowOf,
+  type Subquery,
+} from '../../database/sql';
 import { inScope, inPeriod, type LedgerScope } from '../ledger-scope';
-import { BUSINESS_NAME, INVOICE_COLUMNS, IS_OPEN, OWED } from './invoice.sql';
+import { BUSINESS_NAME, INVOICES, IS_OPEN, OWED } from './invoice.sql';
 import type { InvoiceRow } from './invoices.repository';
 
 export interface InvoiceSearch {
@@ -14,30 +30,62 @@ export interface InvoiceSearch {
   today: Day | Record<string, Day>;
 }
 
-const isOverdue = (today: InvoiceSearch['today']): Sql =>
-  typeof today === 'string'
-    ? sql`${IS_OPEN} AND i.due_date < ${today}`
-    : sql`${IS_OPEN} AND i.due_date < (${JSON.stringify(today)}::jsonb ->> b.time_zone)::date`;
+type Filters = LedgerScope &
+  Pick<InvoiceListQuery, 'state' | 'customer' | 'from' | 'to'> & {
+    pattern?: string;
+    today?: Day;
+    todayByZone?: JsonText<Record<string, Day>>;
+  };
 
-const flagged = (wanted: boolean | undefined, condition: Sql): Sql | undefined => {
+type Flag = boolean | undefined;
+type Flags = [unpaid: Flag, overdue: Flag, depositToSettle: Flag];
+
+const filtersOf = ({ scope, query, today }: InvoiceSearch): Filters => ({
+  state: query.state,
+  customer: query.customer || undefined,
+  from: query.from,
+  to: query.to,
+  pattern: query.q ? containing(query.q) : undefined,
+  ...(typeof today === 'string' ? { today } : { todayByZone: json(today) }),
+  ...scope,
+});
+
+const flagsOf = ({ query }: InvoiceSearch): Flags => [
+  query.unpaid,
+  query.overdue,
+  query.depositToSettle,
+];
+
+const eb = aliased<{ i: 'invoices'; b: 'businesses' }>();
+
+const isOverdue = ({ today, todayByZone }: Params<Filters>): Condition =>
+  allOf(
+    IS_OPEN,
+    eb(
+      'i.due_date',
+      '<',
+      today ?? sql<Day>`(${todayByZone}::jsonb ->> ${eb.ref('b.time_zone')})::date`,
+    ),
+  );
+
+const flagged = (wanted: Flag, condition: Condition): Condition | undefined => {
   if (wanted === undefined) return undefined;
-  return wanted ? condition : sql`NOT (${condition})`;
+  return wanted ? condition : eb.not(condition);
 };
 
-function matching({ scope, query, today }: InvoiceSearch): Sql {
-  const isOwn = 'businessId' in scope;
-  const otherParty = isOwn ? sql`i.customer_name` : BUSINESS_NAME;
-  const text = query.q && containing(query.q);
+function matching(p: Params<Filters>, [unpaid, overdue, depositToSettle]: Flags): Condition {
+  const isOwn = 'businessId' in p;
+  const otherParty = isOwn ? eb.ref('i.customer_name') : BUSINESS_NAME;
   return allOf(
-    inScope('i', scope),
-    !isOwn && sql`i.issued_at IS NOT NULL`,
-    query.state && sql`i.state = ${query.state}`,
-    text && sql`i.number ILIKE ${text} OR ${otherParty} ILIKE ${text}`,
-    flagged(query.unpaid, IS_OPEN),
-    flagged(query.overdue, isOverdue(today)),
-    flagged(query.depositToSettle, sql`i.deposit_to_settle > 0`),
-    query.customer && sql`i.customer_key = ${query.customer}`,
-    inPeriod('i.issued_on', query),
+    inScope('i', p),
+    !isOwn && eb('i.issued_at', 'is not', null),
+    p.state && eb('i.state', '=', p.state),
+    p.pattern && eb('i.number', 'ilike', p.pattern).or(otherParty, 'ilike', p.pattern),
+    flagged(unpaid, IS_OPEN),
+    flagged(overdue, isOverdue(p)),
+    flagged(depositToSettle, eb('i.deposit_to_settle', '>', lit(0))),
+    p.customer && eb('i.customer_key', '=', p.customer),
+    inPeriod(eb.ref('i.issued_on'), p),
   );
 }
 
@@ -45,47 +93,94 @@ function matching({ scope, query, today }: InvoiceSearch): Sql {
 const isSummed = ({ scope, query }: InvoiceSearch): boolean =>
   'businessId' in scope && !query.q && !query.customer && query.depositToSettle === undefined;
 
+const PAGE = compileOnce(
+  (
+    p: Params<Filters & { first?: number; last?: number; before?: number; take: number }>,
+    ...flags: Flags
+  ) =>
+    INVOICES.where(
+      allOf(
+        matching(p, flags),
+        p.first && p.last && eb.between('i.seq', p.first, p.last),
+        p.before && eb('i.seq', '<', p.before),
+      ),
+    )
+      .orderBy('i.seq', 'desc')
+      .limit(p.take),
+);
+
+const TOTALS = compileOnce((p: Params<Filters>, summed: boolean, ...flags: Flags) => {
+  const source: Subquery<Omit<Row<'invoice_sums'>, 'slot' | 'first_seq' | 'last_seq'>> = summed
+    ? qb.selectFrom('invoice_sums').selectAll()
+    : qb.selectFrom('invoices').selectAll().select(lit(1).as('count'));
+  return qb
+    .selectFrom(source.as('i'))
+    .innerJoin('businesses as b', 'b.id', 'i.business_id')
+    .select(({ ref }) => [
+      'b.currency',
+      total(ref('i.count')).as('count'),
+      total(ref('i.credited')).as('credited'),
+      total(ref('i.paid')).as('paid'),
+      total(ref('i.total'), eb('i.state', '=', lit('draft'))).as('drafted'),
+      total(ref('i.total'), eb('i.state', 'not in', oneOf(['draft', 'void']))).as('invoiced'),
+      total(OWED, IS_OPEN).as('balance'),
+      total(OWED, isOverdue(p)).as('overdue'),
+    ])
+    .where(matching(p, flags))
+    .groupBy('b.currency')
+    .having(({ ref }) => total(ref('i.count')), '>', lit(0))
+    .orderBy('b.currency');
+});
+
+const SPAN = compileOnce((p: Params<Filters>, ...flags: Flags) => {
+  const groups = qb
+    .selectFrom('invoice_sums as i')
+    .select(({ fn }) => [fn.min('i.first_seq').as('first'), fn.max('i.last_seq').as('last')])
+    .where(matching(p, flags))
+    .groupBy(['i.state', 'i.due_date', 'i.issued_on'])
+    .having(({ ref }) => total(ref('i.count')), '>', lit(0));
+  return qb
+    .selectFrom(groups.as('groups'))
+    .select(({ fn }) => [
+      fn.coalesce(fn.min('first'), lit(0)).as('first'),
+      fn.coalesce(fn.max('last'), lit(0)).as('last'),
+    ]);
+});
+
 @Injectable()
 export class InvoiceListRepository {
   constructor(private readonly db: Database) {}
 
   async page(search: InvoiceSearch, { after, take }: PageWindow<[number]>): Promise<InvoiceRow[]> {
     const span = await this.spanOfDates(search);
-    return this.db.rows(sql`
-      SELECT ${INVOICE_COLUMNS} FROM invoices i JOIN businesses b ON b.id = i.business_id
-      WHERE ${allOf(matching(search), span, after && sql`i.seq < ${after[0]}`)}
-      ORDER BY i.seq DESC LIMIT ${take}`);
+    const values = { before: after?.[0], take, ...span, ...filtersOf(search) };
+    return this.db.rows(PAGE(values, ...flagsOf(search)), { isSearch: !!search.query.q });
   }
 
   totals(search: InvoiceSearch): Promise<InvoiceTotals[]> {
-    const source = isSummed(search) ? sql`invoice_sums` : sql`(SELECT *, 1 AS count FROM invoices)`;
-    return this.db.rows(sql`
-      SELECT b.currency, sum(i.count) AS count, sum(i.credited) AS credited, sum(i.paid) AS paid,
-        coalesce(sum(i.total) FILTER (WHERE i.state = 'draft'), 0) AS drafted,
-        coalesce(sum(i.total) FILTER (WHERE i.state NOT IN ('draft', 'void')), 0) AS invoiced,
-        coalesce(sum(${OWED}) FILTER (WHERE ${IS_OPEN}), 0) AS balance,
-        coalesce(sum(${OWED}) FILTER (WHERE ${isOverdue(search.today)}), 0) AS overdue
-      FROM ${source} i JOIN businesses b ON b.id = i.business_id
-      WHERE ${matching(search)} GROUP BY 1 HAVING sum(i.count) > 0 ORDER BY 1`);
+    const totals = TOTALS(filtersOf(search), isSummed(search), ...flagsOf(search));
+    return this.db.rows(totals, { isSearch: !!search.query.q });
   }
 
   async timeZonesBilling(customerUserId: string): Promise<string[]> {
-    const rows = await this.db.rows<{ timeZone: string }>(sql`
-      SELECT DISTINCT time_zone AS "timeZone" FROM businesses
-      WHERE id IN (SELECT business_id FROM invoices WHERE customer_user_id = ${customerUserId})`);
+    const billing = qb
+      .selectFrom('invoices')
+      .select('business_id')
+      .where('customer_user_id', '=', customerUserId);
+    const rows = await this.db.rows(
+      qb
+        .selectFrom('businesses')
+        .select('time_zone as timeZone')
+        .distinct()
+        .where('id', 'in', billing),
+    );
     return rows.map(({ timeZone }) => timeZone);
   }
 
   /** A list goes by `seq`, so a filter by date would otherwise read every newer invoice first. */
-  private async spanOfDates(search: InvoiceSearch): Promise<Sql | undefined> {
+  private async spanOfDates(search: InvoiceSearch): Promise<RowOf<typeof SPAN> | undefined> {
     const { unpaid, overdue, from, to } = search.query;
     if (!isSummed(search) || !(unpaid || overdue || from || to)) return undefined;
-    const { first, last } = await this.db.one<{ first: number; last: number }>(sql`
-      SELECT coalesce(min(first), 0) AS first, coalesce(max(last), 0) AS last
-      FROM (
-        SELECT min(i.first_seq) AS first, max(i.last_seq) AS last FROM invoice_sums i
-        WHERE ${matching(search)} GROUP BY i.state, i.due_date, i.issued_on HAVING sum(i.count) > 0
-      ) groups`);
-    return sql`i.seq BETWEEN ${first} AND ${last}`;
+    return this.db.one(SPAN(filtersOf(search), ...flagsOf(search)));
   }
 }

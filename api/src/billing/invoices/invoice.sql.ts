@@ -1,33 +1,86 @@
-import { sql } from '../../database/sql';
+import type { Instant, Seller } from '@rigyard/core';
+import {
+  aliased,
+  calc,
+  jsonBuildObject,
+  oneOf,
+  onlyIf,
+  qb,
+  sql,
+  type Expression,
+  type RawBuilder,
+} from '../../database/sql';
 
-// These read `invoices i` (or `invoice_sums i`), joined to `businesses b`, and `payments p`.
+const eb = aliased<{ i: 'invoices'; b: 'businesses'; p: 'payments' }>();
+const summed = aliased<{ i: 'invoices' | 'invoice_sums' }>();
 
-export const IS_OPEN = sql`i.state IN ('sent', 'partially_paid')`;
+export const IS_OPEN = summed('i.state', 'in', oneOf(['sent', 'partially_paid']));
 
 /** Of an invoice that is open. */
-export const OWED = sql`(i.total - i.credited - i.paid)`;
+export const OWED = calc`${summed.ref('i.total')} - ${summed.ref('i.credited')} - ${summed.ref('i.paid')}`;
 
-export const BUSINESS_NAME = sql`coalesce(i.seller ->> 'name', b.name)`;
+/** An invoice names its customer only once it is sent, so a draft stays hidden even when discarded. */
+export const SENT_TO = onlyIf(eb('i.issued_at', 'is not', null), eb.ref('i.customer_user_id'));
 
-export const SELLER_TODAY = sql`jsonb_build_object('name', b.name, 'address', b.address,
-  'taxNumber', b.tax_number, 'howToPay', b.how_to_pay)`;
+/** Null until the invoice is sent. */
+export const SELLER_NAME = eb.ref('i.seller', '->>').key('name');
 
-export const INVOICE_COLUMNS = sql`i.id, i.seq, i.business_id AS "businessId",
-  ${BUSINESS_NAME} AS "businessName", b.time_zone AS "timeZone", i.number,
-  i.customer_user_id AS "customerUserId", i.customer_name AS "customerName",
-  i.source_type AS "sourceType", i.source_id AS "sourceId", i.state, i.currency, i.subtotal,
-  i.tax_rate_pct AS "taxRatePct", i.tax, i.total, i.paid, i.credited, i.pending,
-  i.credited_subtotal AS "creditedSubtotal",
-  i.deposit_to_settle AS "depositToSettle", i.due_date AS "dueDate", i.issued_at AS "issuedAt",
-  i.issued_on AS "issuedOn"`;
+export const BUSINESS_NAME = eb.fn.coalesce(SELLER_NAME, 'b.name');
 
-export const CHAIN_COLUMNS = sql`i.seal, i.entry_count AS "entryCount"`;
+export const SELLER_TODAY: RawBuilder<Seller> = jsonBuildObject({
+  name: eb.ref('b.name'),
+  address: eb.ref('b.address'),
+  taxNumber: eb.ref('b.tax_number'),
+  howToPay: eb.ref('b.how_to_pay'),
+});
 
-const AS_INSTANT = sql`'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"'`;
+export const INVOICES = qb
+  .selectFrom('invoices as i')
+  .innerJoin('businesses as b', 'b.id', 'i.business_id')
+  .select([
+    'i.id',
+    'i.seq',
+    'i.business_id as businessId',
+    BUSINESS_NAME.as('businessName'),
+    'b.time_zone as timeZone',
+    'i.number',
+    'i.customer_user_id as customerUserId',
+    'i.customer_name as customerName',
+    'i.source_type as sourceType',
+    'i.source_id as sourceId',
+    'i.state',
+    'i.currency',
+    'i.subtotal',
+    'i.tax_rate_pct as taxRatePct',
+    'i.tax',
+    'i.total',
+    'i.paid',
+    'i.credited',
+    'i.pending',
+    'i.credited_subtotal as creditedSubtotal',
+    'i.deposit_to_settle as depositToSettle',
+    'i.due_date as dueDate',
+    'i.issued_at as issuedAt',
+    'i.issued_on as issuedOn',
+  ]);
+
+const asInstant = <Moment extends Instant | null>(moment: Expression<Moment>): RawBuilder<Moment> =>
+  sql`to_char(${moment}, 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
 
 /** Moments are written out here, so that they read the same in a row and inside JSON. */
-export const PAYMENT_COLUMNS = sql`p.id, p.invoice_id AS "invoiceId", p.amount, i.currency,
-  p.method, p.status, p.processor_ref AS "processorRef", p.received_on AS "receivedOn", p.reference,
-  p.refunded, to_char(p.reversed_at, ${AS_INSTANT}) AS "reversedAt",
-  p.failure_reason AS "failureReason", p.test_card AS "testCard",
-  to_char(p.created_at, ${AS_INSTANT}) AS "createdAt"`;
+export const PAYMENT_COLUMNS = [
+  'p.id',
+  'p.invoice_id as invoiceId',
+  'p.amount',
+  'i.currency',
+  'p.method',
+  'p.status',
+  'p.processor_ref as processorRef',
+  'p.received_on as receivedOn',
+  'p.reference',
+  'p.refunded',
+  asInstant(eb.ref('p.reversed_at')).as('reversedAt'),
+  'p.failure_reason as failureReason',
+  'p.test_card as testCard',
+  asInstant(eb.ref('p.created_at')).as('createdAt'),
+] as const;

@@ -1,25 +1,20 @@
 import { Injectable } from '@nestjs/common';
-import type { Instant, Invoice, InvoiceLink, InvoiceSummary, Totals } from '@rigyard/core';
+import type { Instant, Invoice, Seller, Totals } from '@rigyard/core';
+import { compileOnce, type Params } from '../../database/compile-once';
 import { Database } from '../../database/database';
-import { sql, type Sql } from '../../database/sql';
-import { CHAIN_COLUMNS, INVOICE_COLUMNS, PAYMENT_COLUMNS, SELLER_TODAY } from './invoice.sql';
-
-type Derived = 'balance' | 'overdue';
-
-export type InvoiceRow = Omit<InvoiceSummary, Derived> & { seq: number; timeZone: string };
-
-/** Read under its lock, which every change to an invoice, its payments or its history holds. */
-export type LockedInvoice = InvoiceRow & Pick<Invoice, 'seal' | 'entryCount'>;
-
-export interface LinkRow extends InvoiceLink {
-  /** The account that may open it as its customer. */
-  sentTo: string | null;
-}
-
-export interface InvoiceDetailRow extends LockedInvoice, Omit<Invoice, Derived> {
-  replaces: LinkRow | null;
-  replacedBy: LinkRow | null;
-}
+import {
+  aliased,
+  json,
+  jsonArrayFrom,
+  jsonBuildObject,
+  lit,
+  onlyIf,
+  qb,
+  sql,
+  type Changes,
+  type RowOf,
+} from '../../database/sql';
+import { INVOICES, PAYMENT_COLUMNS, SELLER_TODAY } from './invoice.sql';
 
 export type DraftContent = Totals &
   Pick<
@@ -38,62 +33,109 @@ export type DraftOrigin = Pick<Invoice, 'businessId' | 'sourceType' | 'sourceId'
   replacesId: string | null;
 };
 
-const CONTENT_COLUMNS = sql`customer_user_id, customer_name, customer_details, customer_key, lines,
-  note, subtotal, tax_rate_pct, tax, total, due_date`;
+const toContentColumns = (draft: DraftContent) =>
+  ({
+    customer_user_id: draft.customerUserId,
+    customer_name: draft.customerName,
+    customer_details: draft.customerDetails,
+    customer_key: draft.customerKey,
+    lines: json(draft.lines),
+    note: draft.note,
+    subtotal: draft.subtotal,
+    tax_rate_pct: draft.taxRatePct,
+    tax: draft.tax,
+    total: draft.total,
+    due_date: draft.dueDate,
+  }) satisfies Changes<'invoices'>;
 
-const contentValues = (draft: DraftContent): Sql => sql`${draft.customerUserId},
-  ${draft.customerName}, ${draft.customerDetails}, ${draft.customerKey},
-  ${JSON.stringify(draft.lines)}, ${draft.note}, ${draft.subtotal}, ${draft.taxRatePct},
-  ${draft.tax}, ${draft.total}, ${draft.dueDate}`;
+const WITH_CHAIN = INVOICES.select(['i.seal', 'i.entry_count as entryCount']);
 
-const LINK = sql`json_build_object('id', id, 'number', number,
-  'sentTo', CASE WHEN issued_at IS NOT NULL THEN customer_user_id END)`;
+const LINKED = aliased<{ i: 'invoices' }>()
+  .selectFrom('invoices as l')
+  .select((eb) =>
+    jsonBuildObject({
+      id: eb.ref('l.id'),
+      number: eb.ref('l.number'),
+      sentTo: onlyIf(eb('l.issued_at', 'is not', null), eb.ref('l.customer_user_id')),
+    }).as('link'),
+  );
 
 // One statement, so that the figures and the payments are of the same moment.
-const DETAILS = sql`
-  SELECT ${INVOICE_COLUMNS}, ${CHAIN_COLUMNS}, i.lines, i.note,
-    i.customer_details AS "customerDetails", i.customer_key AS "customerKey",
-    coalesce(i.seller, ${SELLER_TODAY}) AS seller, i.voided_at AS "voidedAt",
-    i.void_reason AS "voidReason", i.created_at AS "createdAt",
-    (SELECT ${LINK} FROM invoices WHERE id = i.replaces_id) AS replaces,
-    (SELECT ${LINK} FROM invoices WHERE replaces_id = i.id AND i.state = 'void') AS "replacedBy",
-    array_to_json(ARRAY(
-      SELECT (SELECT row_to_json(payment) FROM (SELECT ${PAYMENT_COLUMNS}) payment)
-      FROM payments p WHERE p.invoice_id = i.id ORDER BY p.seq DESC)) AS payments
-  FROM invoices i JOIN businesses b ON b.id = i.business_id`;
+const DETAILS = WITH_CHAIN.select((eb) => [
+  'i.lines',
+  'i.note',
+  'i.customer_details as customerDetails',
+  'i.customer_key as customerKey',
+  'i.voided_at as voidedAt',
+  'i.void_reason as voidReason',
+  'i.created_at as createdAt',
+  eb.fn.coalesce('i.seller', eb.cast<Seller>(SELLER_TODAY, 'jsonb')).as('seller'),
+  LINKED.whereRef('l.id', '=', 'i.replaces_id').as('replaces'),
+  LINKED.whereRef('l.replaces_id', '=', 'i.id').where('i.state', '=', lit('void')).as('replacedBy'),
+  jsonArrayFrom(
+    eb
+      .selectFrom('payments as p')
+      .select(PAYMENT_COLUMNS)
+      .whereRef('p.invoice_id', '=', 'i.id')
+      .orderBy('p.seq', 'desc'),
+  ).as('payments'),
+]);
+
+const DETAIL = compileOnce((p: Params<{ id: string }>) => DETAILS.where('i.id', '=', p.id));
+
+const LOCK = compileOnce((p: Params<{ id: string }>) =>
+  WITH_CHAIN.where('i.id', '=', p.id).forNoKeyUpdate('i'),
+);
+
+export type InvoiceRow = RowOf<typeof INVOICES>;
+
+/** Read under its lock, which every change to an invoice, its payments or its history holds. */
+export type LockedInvoice = RowOf<typeof LOCK>;
+
+/** `sentTo` is the account that may open it as its customer. */
+export type LinkRow = RowOf<typeof LINKED>['link'];
+
+export type InvoiceDetailRow = RowOf<typeof DETAIL>;
 
 @Injectable()
 export class InvoicesRepository {
   constructor(private readonly db: Database) {}
 
   detail(id: string): Promise<InvoiceDetailRow> {
-    return this.db.one(sql`${DETAILS} WHERE i.id = ${id}`);
+    return this.db.one(DETAIL({ id }));
   }
 
   /** Walks every invoice of every business. */
   detailsAfter(id: string, take: number): Promise<InvoiceDetailRow[]> {
-    return this.db.rows(sql`${DETAILS} WHERE i.id > ${id} ORDER BY i.id LIMIT ${take}`);
+    return this.db.rows(DETAILS.where('i.id', '>', id).orderBy('i.id').limit(take));
   }
 
   lock(id: string): Promise<LockedInvoice> {
-    return this.db.one(sql`
-      SELECT ${INVOICE_COLUMNS}, ${CHAIN_COLUMNS}
-      FROM invoices i JOIN businesses b ON b.id = i.business_id
-      WHERE i.id = ${id} FOR NO KEY UPDATE OF i`);
+    return this.db.one(LOCK({ id }));
   }
 
   /** Holds the business's currency still until the invoice that will fix it is committed. */
   holdTerms(businessId: string): Promise<Pick<Invoice, 'currency' | 'taxRatePct'>> {
-    return this.db.one(sql`
-      SELECT currency, tax_rate_pct AS "taxRatePct" FROM businesses
-      WHERE id = ${businessId} FOR SHARE`);
+    return this.db.one(
+      qb
+        .selectFrom('businesses')
+        .select(['currency', 'tax_rate_pct as taxRatePct'])
+        .where('id', '=', businessId)
+        .forShare(),
+    );
   }
 
   /** The newest invoice of a rental or work order. Others who ask wait for this transaction. */
   async lockSource(sourceId: string): Promise<Pick<Invoice, 'id' | 'state'> | undefined> {
-    await this.db.rows(sql`SELECT pg_advisory_xact_lock(hashtextextended(${sourceId}, 0))`);
-    return this.db.row(sql`
-      SELECT id, state FROM invoices WHERE source_id = ${sourceId} ORDER BY seq DESC LIMIT 1`);
+    await this.db.unchecked(sql`SELECT pg_advisory_xact_lock(hashtextextended(${sourceId}, 0))`);
+    return this.db.row(
+      qb
+        .selectFrom('invoices')
+        .select(['id', 'state'])
+        .where('source_id', '=', sourceId)
+        .orderBy('seq', 'desc')
+        .limit(lit(1)),
+    );
   }
 
   async insert(
@@ -102,38 +144,54 @@ export class InvoicesRepository {
     draft: DraftContent,
     at: Date,
   ): Promise<string> {
-    const { id } = await this.db.one<{ id: string }>(sql`
-      INSERT INTO invoices (business_id, number, source_type, source_id, replaces_id, currency,
-        state, created_at, ${CONTENT_COLUMNS})
-      VALUES (${origin.businessId}, ${number}, ${origin.sourceType}, ${origin.sourceId},
-        ${origin.replacesId}, ${origin.currency}, 'draft', ${at}, ${contentValues(draft)})
-      RETURNING id`);
+    const { id } = await this.db.one(
+      qb
+        .insertInto('invoices')
+        .values({
+          business_id: origin.businessId,
+          number,
+          source_type: origin.sourceType,
+          source_id: origin.sourceId,
+          replaces_id: origin.replacesId,
+          currency: origin.currency,
+          state: 'draft',
+          created_at: at,
+          ...toContentColumns(draft),
+        })
+        .returning('id'),
+    );
     return id;
   }
 
-  async updateDraft(id: string, draft: DraftContent): Promise<void> {
-    await this.db.rows(sql`
-      UPDATE invoices SET (${CONTENT_COLUMNS}) = (${contentValues(draft)}) WHERE id = ${id}`);
+  updateDraft(id: string, draft: DraftContent): Promise<void> {
+    return this.update(id, toContentColumns(draft));
   }
 
-  async freeze(
+  freeze(
     sent: Pick<Invoice, 'id' | 'seller' | 'dueDate' | 'issuedAt' | 'issuedOn'>,
   ): Promise<void> {
-    await this.db.rows(sql`
-      UPDATE invoices SET seller = ${JSON.stringify(sent.seller)}, due_date = ${sent.dueDate},
-        issued_at = ${sent.issuedAt}, issued_on = ${sent.issuedOn}
-      WHERE id = ${sent.id}`);
+    return this.update(sent.id, {
+      seller: json(sent.seller),
+      due_date: sent.dueDate,
+      issued_at: sent.issuedAt,
+      issued_on: sent.issuedOn,
+    });
   }
 
   /** A draft has no history, so this alone discards it. A sent invoice is voided by its entry. */
-  async noteVoid(id: string, reason: string, at: Instant): Promise<void> {
-    await this.db.rows(sql`
-      UPDATE invoices SET voided_at = ${at}, void_reason = ${reason},
-        state = CASE state WHEN 'draft' THEN 'void' ELSE state END
-      WHERE id = ${id}`);
+  noteVoid(id: string, reason: string, at: Instant): Promise<void> {
+    return this.update(id, {
+      voided_at: at,
+      void_reason: reason,
+      state: (eb) => eb.case('state').when('draft').then(lit('void')).else(eb.ref('state')).end(),
+    });
   }
 
-  async setPending(id: string, pending: number): Promise<void> {
-    await this.db.rows(sql`UPDATE invoices SET pending = ${pending} WHERE id = ${id}`);
+  setPending(id: string, pending: number): Promise<void> {
+    return this.update(id, { pending });
+  }
+
+  private update(id: string, changes: Changes<'invoices'>): Promise<void> {
+    return this.db.run(qb.updateTable('invoices').set(changes).where('id', '=', id));
   }
 }

@@ -1,54 +1,94 @@
 import { Injectable } from '@nestjs/common';
 import type { Instant, Money, Payment } from '@rigyard/core';
 import type { PageWindow } from '../../common/paging';
+import { recordsOf } from '../../database/bulk';
 import { Database } from '../../database/database';
-import { allOf, sql, type Sql } from '../../database/sql';
+import { allOf, json, lit, qb, type Row } from '../../database/sql';
 import { PAYMENT_COLUMNS } from '../invoices/invoice.sql';
 import type { LockedInvoice } from '../invoices/invoices.repository';
 
-export const PAYMENTS = sql`payments p JOIN invoices i ON i.id = p.invoice_id`;
+export const PAYMENTS = qb
+  .selectFrom('payments as p')
+  .innerJoin('invoices as i', 'i.id', 'p.invoice_id');
 
-export const insertPayment = (
+export const NEW_PAYMENT_COLUMNS = [
+  'id',
+  'invoice_id',
+  'business_id',
+  'customer_user_id',
+  'amount',
+  'method',
+  'status',
+  'received_on',
+  'reference',
+  'test_card',
+  'actor_name',
+  'created_at',
+] as const;
+
+export type NewPayment = Pick<Row<'payments'>, (typeof NEW_PAYMENT_COLUMNS)[number]>;
+
+export const toPaymentRow = (
   invoice: LockedInvoice,
   payment: Payment,
   actorName: string,
-  cardToken: string | null = null,
-): Sql => sql`
-  INSERT INTO payments (id, invoice_id, business_id, customer_user_id, amount, method, status,
-    received_on, reference, test_card, card_token, actor_name, created_at)
-  VALUES (${payment.id}, ${invoice.id}, ${invoice.businessId}, ${invoice.customerUserId},
-    ${payment.amount}, ${payment.method}, ${payment.status}, ${payment.receivedOn},
-    ${payment.reference}, ${payment.testCard}, ${cardToken}, ${actorName}, ${payment.createdAt})`;
+): NewPayment => ({
+  id: payment.id,
+  invoice_id: invoice.id,
+  business_id: invoice.businessId,
+  customer_user_id: invoice.customerUserId,
+  amount: payment.amount,
+  method: payment.method,
+  status: payment.status,
+  received_on: payment.receivedOn,
+  reference: payment.reference,
+  test_card: payment.testCard,
+  actor_name: actorName,
+  created_at: payment.createdAt,
+});
 
 @Injectable()
 export class PaymentsRepository {
   constructor(private readonly db: Database) {}
 
   get(id: string): Promise<Payment> {
-    return this.db.one(sql`SELECT ${PAYMENT_COLUMNS} FROM ${PAYMENTS} WHERE p.id = ${id}`);
+    return this.db.one(PAYMENTS.select(PAYMENT_COLUMNS).where('p.id', '=', id));
   }
 
   page(
     invoiceId: string,
     { after, take }: PageWindow<[number]>,
   ): Promise<(Payment & { seq: number })[]> {
-    return this.db.rows(sql`
-      SELECT p.seq, ${PAYMENT_COLUMNS} FROM ${PAYMENTS}
-      WHERE ${allOf(sql`p.invoice_id = ${invoiceId}`, after && sql`p.seq < ${after[0]}`)}
-      ORDER BY p.seq DESC LIMIT ${take}`);
+    return this.db.rows(
+      PAYMENTS.select(['p.seq', ...PAYMENT_COLUMNS])
+        .where('p.invoice_id', '=', invoiceId)
+        .where((eb) => allOf(after && eb('p.seq', '<', after[0])))
+        .orderBy('p.seq', 'desc')
+        .limit(take),
+    );
   }
 
-  async markReversed(id: string, at: Instant): Promise<void> {
-    await this.db.rows(sql`
-      UPDATE payments SET status = 'refunded', reversed_at = ${at} WHERE id = ${id}`);
+  markReversed(id: string, at: Instant): Promise<void> {
+    return this.db.run(
+      qb.updateTable('payments').set({ status: 'refunded', reversed_at: at }).where('id', '=', id),
+    );
   }
 
-  async addRefunds(refunds: { payment: Payment; amount: Money }[]): Promise<void> {
-    await this.db.rows(sql`
-      UPDATE payments p SET refunded = p.refunded + r.amount,
-        status = CASE p.amount WHEN p.refunded + r.amount THEN 'refunded' ELSE p.status END
-      FROM unnest(${refunds.map(({ payment }) => payment.id)}::uuid[],
-        ${refunds.map(({ amount }) => amount)}::bigint[]) r (id, amount)
-      WHERE p.id = r.id`);
+  addRefunds(refunds: { payment: Payment; amount: Money }[]): Promise<void> {
+    const amounts = refunds.map(({ payment, amount }) => ({ id: payment.id, amount }));
+    return this.db.run(
+      qb
+        .updateTable('payments as p')
+        .from(recordsOf('payments', json(amounts)).as('r'))
+        .set((eb) => {
+          const refunded = eb('p.refunded', '+', eb.ref('r.amount'));
+          const isWhole = eb('p.amount', '=', refunded);
+          return {
+            refunded,
+            status: eb.case().when(isWhole).then(lit('refunded')).else(eb.ref('p.status')).end(),
+          };
+        })
+        .whereRef('p.id', '=', 'r.id'),
+    );
   }
 }

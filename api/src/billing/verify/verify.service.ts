@@ -1,10 +1,12 @@
 import { Injectable } from '@nestjs/common';
 import { checkHistory, customerKeyOf, type SealedEntry } from '@rigyard/core';
+import { Checks } from '../../common/checks';
 import { Clock } from '../../common/clock';
 import { InvoiceHistoryRepository } from '../history/invoice-history.repository';
 import { toInvoice } from '../invoices/invoice.mapper';
 import { InvoicesRepository, type InvoiceDetailRow } from '../invoices/invoices.repository';
-import { VerifyRepository } from './verify.repository';
+import { RECORD_CHECKS } from './records.checks';
+import { SUM_CHECKS } from './sums.checks';
 
 const BATCH = 200;
 const MOST_PROBLEMS = 1000;
@@ -17,26 +19,24 @@ export interface Verification {
   problems: string[];
 }
 
-/** Checks every business's books, a batch at a time. It writes nothing and holds no lock. */
+/** Runs every feature's checks, then goes through each invoice's history. It writes nothing and holds no lock. */
 @Injectable()
 export class VerifyService {
   constructor(
     private readonly invoices: InvoicesRepository,
     private readonly history: InvoiceHistoryRepository,
-    private readonly books: VerifyRepository,
+    private readonly checks: Checks,
     private readonly clock: Clock,
-  ) {}
+  ) {
+    checks.add(...RECORD_CHECKS, ...SUM_CHECKS);
+  }
 
   async verify(): Promise<Verification> {
-    const result: Verification = { invoices: 0, entries: 0, problems: [] };
+    const problems = (await this.checks.problems(MOST_PROBLEMS)).slice(0, MOST_PROBLEMS);
+    const result: Verification = { invoices: 0, entries: 0, problems };
     const note = (subject: string, problem: string): void => {
       if (result.problems.length < MOST_PROBLEMS) result.problems.push(`${subject}: ${problem}`);
     };
-    for (const { businessName, problem } of await this.books.findingsAcrossInvoices(
-      MOST_PROBLEMS,
-    )) {
-      note(businessName, problem);
-    }
     let after: string | undefined = BEFORE_EVERY_ID;
     while (after) {
       const rows: InvoiceDetailRow[] = await this.invoices.detailsAfter(after, BATCH);

@@ -40,8 +40,8 @@ export class AccessGuard extends AuthGuard('jwt') {
     }
 
     const id = request.params[rule.param];
-    const record = rule.target.locate(isId(id) ? id : NO_RECORD);
-    const found = await this.admit(await this.access.actorOn(sid, record));
+    const recordId = isId(id) ? id : NO_RECORD;
+    const found = await this.admit(await this.access.actorOn(sid, rule.target, recordId));
     request.actor = found;
     if (!found.business) throw notFound(rule.target.noun);
     if (!isAllowed(rule.allowed, found.role, found.isParty)) throw notPermitted();

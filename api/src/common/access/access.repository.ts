@@ -1,39 +1,75 @@
 import { Injectable } from '@nestjs/common';
+import { compileOnce, type Params } from '../../database/compile-once';
 import { Database } from '../../database/database';
-import { sql, type Sql } from '../../database/sql';
+import { aliased, isTrue, jsonBuildObject, lit, onlyIf, qb } from '../../database/sql';
 import { idOfSecret } from '../secrets';
+import type { AccessTarget } from './access';
 import type { Actor, BusinessActor, BusinessContext } from './actor';
 
 type RecordAccess = Omit<BusinessActor, 'business'> & { business: BusinessContext | null };
 
-const ACTOR = sql`s.id AS "sessionId", s.user_id AS "userId", u.display_name AS "displayName",
-  s.seen_at AS "seenAt"`;
+const ACTORS = qb
+  .selectFrom('sessions as s')
+  .innerJoin('users as u', 'u.id', 's.user_id')
+  .select([
+    's.id as sessionId',
+    's.user_id as userId',
+    'u.display_name as displayName',
+    's.seen_at as seenAt',
+  ]);
+
+const ACTOR = compileOnce((p: Params<{ sessionId: string }>) =>
+  ACTORS.where('s.id', '=', p.sessionId),
+);
+
+const { ref } = aliased<{ b: 'businesses' }>();
+
+const BUSINESS = jsonBuildObject({
+  id: ref('b.id'),
+  name: ref('b.name'),
+  currency: ref('b.currency'),
+  taxRatePct: ref('b.tax_rate_pct'),
+  timeZone: ref('b.time_zone'),
+});
+
+/** Session, record, business and role in one query, since every request pays for it. */
+const actorOn = (target: AccessTarget) =>
+  compileOnce((p: Params<{ sessionId: string; id: string }>) =>
+    ACTORS.leftJoin(target.locate(p.id).as('r'), (join) => join.onTrue())
+      .leftJoin('businesses as b', 'b.id', 'r.business_id')
+      .leftJoin('memberships as m', (join) =>
+        join
+          .onRef('m.business_id', '=', 'b.id')
+          .onRef('m.user_id', '=', 's.user_id')
+          .on('m.status', '=', lit('active')),
+      )
+      .select((eb) => [
+        'm.role',
+        isTrue(eb('r.party_user_id', '=', eb.ref('s.user_id'))).as('isParty'),
+        onlyIf(eb('b.id', 'is not', null), BUSINESS).as('business'),
+      ])
+      .where('s.id', '=', p.sessionId),
+  );
 
 @Injectable()
 export class AccessRepository {
+  private readonly byTarget = new Map<AccessTarget, ReturnType<typeof actorOn>>();
+
   constructor(private readonly db: Database) {}
 
   actor(secret: string): Promise<Actor | undefined> {
-    return this.db.row(sql`
-      SELECT ${ACTOR} FROM sessions s JOIN users u ON u.id = s.user_id
-      WHERE s.id = ${idOfSecret(secret)}`);
+    return this.db.row(ACTOR({ sessionId: idOfSecret(secret) }));
   }
 
-  async markSeen(sessionId: string, now: Date): Promise<void> {
-    await this.db.rows(sql`UPDATE sessions SET seen_at = ${now} WHERE id = ${sessionId}`);
+  markSeen(sessionId: string, now: Date): Promise<void> {
+    return this.db.run(
+      qb.updateTable('sessions').set({ seen_at: now }).where('id', '=', sessionId),
+    );
   }
 
-  /** Session, record, business and role in one query, since every request pays for it. */
-  actorOn(secret: string, record: Sql): Promise<RecordAccess | undefined> {
-    return this.db.row(sql`
-      SELECT ${ACTOR}, m.role, coalesce(r.party_user_id = s.user_id, false) AS "isParty",
-        CASE WHEN b.id IS NOT NULL THEN json_build_object('id', b.id, 'name', b.name,
-          'currency', b.currency, 'taxRatePct', b.tax_rate_pct, 'timeZone', b.time_zone) END AS business
-      FROM sessions s
-      JOIN users u ON u.id = s.user_id
-      LEFT JOIN (${record}) r ON true
-      LEFT JOIN businesses b ON b.id = r.business_id
-      LEFT JOIN memberships m ON m.business_id = b.id AND m.user_id = s.user_id AND m.status = 'active'
-      WHERE s.id = ${idOfSecret(secret)}`);
+  actorOn(secret: string, target: AccessTarget, id: string): Promise<RecordAccess | undefined> {
+    const query = this.byTarget.get(target) ?? actorOn(target);
+    this.byTarget.set(target, query);
+    return this.db.row(query({ sessionId: idOfSecret(secret), id }));
   }
 }

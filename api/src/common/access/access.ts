@@ -1,13 +1,18 @@
 import { SetMetadata } from '@nestjs/common';
 import { can, type Permission, type Role } from '@rigyard/core';
-import { sql, type Sql } from '../../database/sql';
+import { cast, lit, qb, type Expression, type Subquery } from '../../database/sql';
+
+/** A select of a record's business, and of the person that it names. */
+export type Located = Subquery<{ business_id: string; party_user_id: string | null }>;
+
+/** For a record that names nobody. */
+export const NO_PARTY = cast(lit(null), 'uuid').as('party_user_id');
 
 /** How the guard finds a kind of record. */
 export interface AccessTarget {
   /** For "That … was not found." */
   noun: string;
-  /** Selects `business_id` and `party_user_id` (null if it names nobody) of the record. */
-  locate: (id: string) => Sql;
+  locate: (id: Expression<string>) => Located;
 }
 
 /** Any one of these lets a caller in. */
@@ -31,7 +36,7 @@ const declare = (rule: AccessRule): MethodDecorator => SetMetadata(ACCESS, rule)
 
 const BUSINESS: AccessTarget = {
   noun: 'business',
-  locate: (id) => sql`SELECT ${id}::uuid AS business_id, NULL::uuid AS party_user_id`,
+  locate: (id) => qb.selectNoFrom([cast(id, 'uuid').as('business_id'), NO_PARTY]),
 };
 
 /** Needs no token. Such a write gets no transaction and no idempotency key. */

@@ -3,8 +3,9 @@ import { createReadStream } from 'node:fs';
 import { Injectable } from '@nestjs/common';
 import type { Response } from 'express';
 import { configure } from 'safe-stable-stringify';
+import { compileOnce, type Params } from '../../database/compile-once';
 import { Database } from '../../database/database';
-import { sql } from '../../database/sql';
+import { qb, type Row } from '../../database/sql';
 import type { ApiRequest } from '../access/actor';
 import { ApiError, invalid } from '../api-error';
 import { readJson } from '../http/body';
@@ -21,10 +22,13 @@ export interface RequestKey {
   fingerprint: string;
 }
 
-interface KeyRow extends StoredAnswer {
-  fingerprint: string;
-  encrypted: Buffer | null;
-}
+const STORE = compileOnce((row: Params<Omit<Row<'idempotency_keys'>, 'answer'>>) =>
+  qb
+    .insertInto('idempotency_keys')
+    .values(row)
+    .onConflict((conflict) => conflict.doNothing())
+    .returning('status'),
+);
 
 const MAX_KEY_LENGTH = 255;
 
@@ -83,18 +87,26 @@ export class Idempotency {
     { userId, key, fingerprint }: RequestKey,
     { status, answer }: StoredAnswer,
   ): Promise<void> {
-    const stored = await this.db.row(sql`
-      INSERT INTO idempotency_keys (user_id, key, fingerprint, status, encrypted_answer)
-      VALUES (${userId}, ${idOfSecret(key)}, ${fingerprint}, ${status},
-        ${answer && encrypt(answer, key)})
-      ON CONFLICT DO NOTHING RETURNING status`);
+    const stored = await this.db.any(
+      STORE({
+        user_id: userId,
+        key: idOfSecret(key),
+        fingerprint,
+        status,
+        encrypted_answer: answer ? encrypt(answer, key) : null,
+      }),
+    );
     if (!stored) throw keyReused();
   }
 
   async amend({ userId, key }: RequestKey, { status, answer }: StoredAnswer): Promise<void> {
-    await this.db.rows(sql`
-      UPDATE idempotency_keys SET status = ${status}, encrypted_answer = ${answer && encrypt(answer, key)}
-      WHERE user_id = ${userId} AND key = ${idOfSecret(key)}`);
+    await this.db.run(
+      qb
+        .updateTable('idempotency_keys')
+        .set({ status, encrypted_answer: answer ? encrypt(answer, key) : null })
+        .where('user_id', '=', userId)
+        .where('key', '=', idOfSecret(key)),
+    );
   }
 
   /** The answer that this request had before, if it is a repeat. */
@@ -105,9 +117,13 @@ export class Idempotency {
   ): Promise<StoredAnswer | undefined> {
     const given = REFUSALS_OF_A_REPEAT.includes(refusal.status) && givenKey(request);
     if (!given) return undefined;
-    const first = await this.db.row<KeyRow>(sql`
-      SELECT fingerprint, status, answer, encrypted_answer AS encrypted FROM idempotency_keys
-      WHERE user_id = ${given.userId} AND key = ${idOfSecret(given.key)}`);
+    const first = await this.db.row(
+      qb
+        .selectFrom('idempotency_keys')
+        .select(['fingerprint', 'status', 'answer', 'encrypted_answer as encrypted'])
+        .where('user_id', '=', given.userId)
+        .where('key', '=', idOfSecret(given.key)),
+    );
     if (!first) return undefined;
     // The guard refuses before the body is read: a deleted record's upload can only be refused.
     if (request.is('multipart') && !keys.has(request)) return undefined;

@@ -1,45 +1,89 @@
 import { Injectable } from '@nestjs/common';
 import type { Day, Money } from '@rigyard/core';
+import { compileOnce, type Params } from '../../database/compile-once';
 import { Database } from '../../database/database';
-import { sql } from '../../database/sql';
+import { aliased, calc, lit, qb, sql, total, type RowOf } from '../../database/sql';
 
-export interface Earnings {
-  daysOnHire: number;
-  hireBilled: Money;
-  maintenanceCost: Money;
-}
+const RUNNING = compileOnce(({ machineId }: Params<{ machineId: string }>) => {
+  const readings = qb.selectFrom('meter_readings').where('machine_id', '=', machineId);
+  const firstDay = readings.select(({ fn }) => fn.min('read_on').as('day'));
+  const first = readings
+    .select(({ fn }) => fn.min('tenths').as('tenths'))
+    .where('read_on', '=', firstDay);
+  const costs = qb
+    .selectFrom('maintenance_records')
+    .select(({ ref }) => total(ref('cost')).as('costToDate'))
+    .where('machine_id', '=', machineId);
+  return qb
+    .selectFrom(['machines as m', first.as('first'), costs.as('costs')])
+    .select(({ ref }) => [
+      'costToDate',
+      calc`greatest(0, ${ref('m.meter_tenths')} - ${ref('first.tenths')})`.as('tenthsRun'),
+    ])
+    .where('m.id', '=', machineId);
+});
+
+const eb = aliased<{ r: 'rentals'; i: 'invoices' }>();
+
+/** A credit that settles the deposit has a `deposit` of its own, and is no part of the hire. */
+const NOT_HIRE = eb
+  .selectFrom('invoice_entries as e')
+  .select((entry) =>
+    total(
+      entry
+        .case('e.kind')
+        .when('sent')
+        .then(entry.ref('e.deposit'))
+        .else(entry('e.amount', '-', entry.ref('e.tax')))
+        .end(),
+    ).as('amount'),
+  )
+  .whereRef('e.invoice_id', '=', 'i.id')
+  .where((entry) =>
+    entry('e.kind', '=', lit('sent')).or(
+      entry.and({ 'e.kind': lit('credit'), 'e.deposit': lit(0) }),
+    ),
+  )
+  .$asScalar();
+
+const EARNINGS = compileOnce(
+  ({ machineId, from, to }: Params<{ machineId: string; from: Day; to: Day }>) => {
+    // Days on hire are those that the machine was out, each counted once.
+    const daysOut = sql<{ day: number }>`generate_series(
+      greatest(${eb.ref('r.checked_out_on')} - ${from}::date, 0),
+      least(${eb.ref('r.returned_on')}, ${to}::date) - ${from}::date)`;
+    const hire = qb
+      .selectFrom(['rentals as r', daysOut.as('day')])
+      .select(({ fn }) => fn.count<number>('day').distinct().as('daysOnHire'))
+      .where('r.machine_id', '=', machineId)
+      .where('r.checked_out_on', 'is not', null);
+    const billed = qb
+      .selectFrom('rentals as r')
+      .innerJoin('invoices as i', 'i.source_id', 'r.id')
+      .select(total(calc`greatest(0, ${eb.ref('i.subtotal')} - ${NOT_HIRE})`).as('hireBilled'))
+      .where('r.machine_id', '=', machineId)
+      .where('i.state', '<>', lit('void'))
+      .where(eb.between('i.issued_on', from, to));
+    const costs = qb
+      .selectFrom('maintenance_records')
+      .select(({ ref }) => total(ref('cost')).as('maintenanceCost'))
+      .where('machine_id', '=', machineId)
+      .where(({ between }) => between('date', from, to));
+    return qb.selectFrom([hire.as('hire'), billed.as('billed'), costs.as('costs')]).selectAll();
+  },
+);
+
+export type Earnings = RowOf<typeof EARNINGS>;
 
 @Injectable()
 export class FiguresRepository {
   constructor(private readonly db: Database) {}
 
   running(machineId: string): Promise<{ costToDate: Money; tenthsRun: number } | undefined> {
-    return this.db.row(sql`
-      SELECT
-        (SELECT coalesce(sum(cost), 0) FROM maintenance_records WHERE machine_id = m.id) AS "costToDate",
-        greatest(0, m.meter_tenths - (SELECT min(tenths) FROM meter_readings WHERE machine_id = m.id
-          AND read_on = (SELECT min(read_on) FROM meter_readings WHERE machine_id = m.id))) AS "tenthsRun"
-      FROM machines m WHERE m.id = ${machineId}`);
+    return this.db.row(RUNNING({ machineId }));
   }
 
-  /**
-   * Days on hire are those that the machine was out. A credit that settles the deposit has a
-   * `deposit` of its own, and is no part of the hire.
-   */
   earnings(machineId: string, from: Day, to: Day): Promise<Earnings> {
-    return this.db.one(sql`
-      SELECT
-        (SELECT count(DISTINCT day) FROM rentals, generate_series(
-           greatest(checked_out_on - ${from}::date, 0),
-           least(returned_on, ${to}::date) - ${from}::date) AS day
-         WHERE machine_id = ${machineId} AND checked_out_on IS NOT NULL) AS "daysOnHire",
-        (SELECT coalesce(sum(greatest(0, i.subtotal - (
-           SELECT sum(CASE kind WHEN 'sent' THEN deposit ELSE amount - tax END) FROM invoice_entries
-           WHERE invoice_id = i.id AND (kind = 'sent' OR kind = 'credit' AND deposit = 0)))), 0)
-         FROM rentals r JOIN invoices i ON i.source_id = r.id
-         WHERE r.machine_id = ${machineId} AND i.state <> 'void'
-           AND i.issued_on BETWEEN ${from} AND ${to}) AS "hireBilled",
-        (SELECT coalesce(sum(cost), 0) FROM maintenance_records
-         WHERE machine_id = ${machineId} AND date BETWEEN ${from} AND ${to}) AS "maintenanceCost"`);
+    return this.db.one(EARNINGS({ machineId, from, to }));
   }
 }

@@ -1,7 +1,8 @@
 import { Injectable } from '@nestjs/common';
 import type { Machine, MachineChange } from '@rigyard/core';
+import { insertMany } from '../../database/bulk';
 import { Database } from '../../database/database';
-import { allOf, sql } from '../../database/sql';
+import { allOf, qb } from '../../database/sql';
 
 export type Change = Pick<MachineChange, 'field' | 'from' | 'to'>;
 
@@ -16,10 +17,16 @@ export class MachineHistoryRepository {
     now: Date,
   ): Promise<void> {
     if (changes.length === 0) return;
-    await this.db.rows(sql`
-      INSERT INTO machine_changes (machine_id, actor_user_id, field, old_value, new_value, currency, created_at)
-      SELECT ${id}, ${actorUserId}, field, "from", "to", ${currency}, ${now}
-      FROM jsonb_to_recordset(${JSON.stringify(changes)}) AS change(field text, "from" jsonb, "to" jsonb)`);
+    const rows = changes.map(({ field, from, to }) => ({
+      machine_id: id,
+      actor_user_id: actorUserId,
+      field,
+      old_value: from,
+      new_value: to,
+      currency,
+      created_at: now.toISOString(),
+    }));
+    await this.db.run(insertMany('machine_changes', rows));
   }
 
   page(
@@ -27,11 +34,24 @@ export class MachineHistoryRepository {
     before: number | undefined,
     take: number,
   ): Promise<(MachineChange & { seq: number })[]> {
-    return this.db.rows(sql`
-      SELECT c.id, c.seq, c.field, c.old_value AS "from", c.new_value AS "to", c.currency,
-        u.display_name AS "actorName", c.created_at AS "createdAt"
-      FROM machine_changes c JOIN users u ON u.id = c.actor_user_id
-      WHERE ${allOf(sql`c.machine_id = ${machineId}`, before !== undefined && sql`c.seq < ${before}`)}
-      ORDER BY c.seq DESC LIMIT ${take}`);
+    return this.db.rows(
+      qb
+        .selectFrom('machine_changes as c')
+        .innerJoin('users as u', 'u.id', 'c.actor_user_id')
+        .select([
+          'c.id',
+          'c.seq',
+          'c.field',
+          'c.old_value as from',
+          'c.new_value as to',
+          'c.currency',
+          'u.display_name as actorName',
+          'c.created_at as createdAt',
+        ])
+        .where('c.machine_id', '=', machineId)
+        .where((eb) => allOf(before !== undefined && eb('c.seq', '<', before)))
+        .orderBy('c.seq', 'desc')
+        .limit(take),
+    );
   }
 }

@@ -1,17 +1,25 @@
 import { Injectable } from '@nestjs/common';
 import { toTenths, type DatedHours, type Day, type MeterReading } from '@rigyard/core';
 import { Database } from '../../database/database';
-import { allOf, dayToDate, sql } from '../../database/sql';
+import { allOf, calc, dayToDate, lit, qb, unionAll } from '../../database/sql';
 
-const DATED_HOURS = sql`read_on AS "readOn", tenths / 10.0 AS "hourMeter"`;
-const COLUMNS = sql`id, machine_id AS "machineId", ${DATED_HOURS}, source, source_id AS "sourceId"`;
+const DATED_HOURS = qb
+  .selectFrom('meter_readings')
+  .select(({ ref }) => ['read_on as readOn', calc`${ref('tenths')} / 10.0`.as('hourMeter')]);
+
+const READINGS = DATED_HOURS.select([
+  'id',
+  'machine_id as machineId',
+  'source',
+  'source_id as sourceId',
+]);
 
 @Injectable()
 export class MeterRepository {
   constructor(private readonly db: Database) {}
 
   byId(id: string): Promise<MeterReading | undefined> {
-    return this.db.row(sql`SELECT ${COLUMNS} FROM meter_readings WHERE id = ${id}`);
+    return this.db.row(READINGS.where('id', '=', id));
   }
 
   page(
@@ -19,19 +27,24 @@ export class MeterRepository {
     after: [Day, number] | undefined,
     take: number,
   ): Promise<(MeterReading & { seq: number })[]> {
-    return this.db.rows(sql`
-      SELECT ${COLUMNS}, seq FROM meter_readings
-      WHERE ${allOf(sql`machine_id = ${machineId}`, after && sql`(read_on, seq) < (${after[0]}, ${after[1]})`)}
-      ORDER BY read_on DESC, seq DESC LIMIT ${take}`);
+    return this.db.rows(
+      READINGS.select('seq')
+        .where('machine_id', '=', machineId)
+        .where((eb) => allOf(after && eb(eb.refTuple('read_on', 'seq'), '<', eb.tuple(...after))))
+        .orderBy('read_on', 'desc')
+        .orderBy('seq', 'desc')
+        .limit(take),
+    );
   }
 
   /** The reading that stands on that day, and the one that stands on the next day that has any. */
   around(machineId: string, day: Day): Promise<DatedHours[]> {
-    const readings = sql`SELECT ${DATED_HOURS} FROM meter_readings WHERE machine_id = ${machineId}`;
-    return this.db.rows(sql`
-      (${readings} AND read_on <= ${day} ORDER BY read_on DESC, seq DESC LIMIT 1)
-      UNION ALL
-      (${readings} AND read_on > ${day} ORDER BY read_on, seq DESC LIMIT 1)`);
+    const reading = DATED_HOURS.where('machine_id', '=', machineId).limit(lit(1));
+    const both = unionAll(
+      reading.where('read_on', '<=', day).orderBy('read_on', 'desc').orderBy('seq', 'desc'),
+      reading.where('read_on', '>', day).orderBy('read_on').orderBy('seq', 'desc'),
+    );
+    return this.db.rows(qb.selectFrom(both.as('around')).selectAll());
   }
 
   async insert({

@@ -8,59 +8,107 @@ import {
   type Day,
   type DueCounts,
   type DueFilter,
-  type Machine,
-  type MaintenanceType,
 } from '@rigyard/core';
+import { compileOnce, type Params } from '../../database/compile-once';
 import { Database } from '../../database/database';
-import { allOf, sql, type Sql } from '../../database/sql';
-
-export interface DueRow extends Pick<Machine, 'category' | 'schedule'> {
-  machineId: string;
-  machineName: string;
-  photo: string | null;
-  type: MaintenanceType;
-  meterTenths: number;
-  slack: number;
-}
+import {
+  aliased,
+  allOf,
+  calc,
+  countAll,
+  isTrue,
+  lookUp,
+  qb,
+  sql,
+  type Condition,
+  type RowOf,
+  type Value,
+} from '../../database/sql';
+import { FIRST_PHOTO } from '../machine.sql';
 
 export type DueKey = [slack: number, machineId: string, type: string];
 
-/** A condition on `maintenance_plans`. */
-export function isDue(businessId: string, today: Day, filter: DueFilter): Sql {
-  const [lastDay, mostTenths] =
-    filter === 'overdue'
-      ? [addDays(today, -1), -1]
-      : [addDays(today, DUE_SOON_DAYS), toTenths(DUE_SOON_HOURS)];
-  return sql`business_id = ${businessId} AND (next_due_date <= ${lastDay} OR tenths_left <= ${mostTenths})`;
+/** A plan is due if it falls on or before that day, or has at most those tenths of an hour left. */
+export interface DueLimits {
+  lastDay: Day;
+  mostTenths: number;
 }
+
+export const dueLimits = (today: Day, filter: DueFilter): DueLimits =>
+  filter === 'overdue'
+    ? { lastDay: addDays(today, -1), mostTenths: -1 }
+    : { lastDay: addDays(today, DUE_SOON_DAYS), mostTenths: toTenths(DUE_SOON_HOURS) };
+
+const eb = aliased<{ p: 'maintenance_plans' }>();
+
+export const isDue = ({ lastDay, mostTenths }: DueLimits | Params<DueLimits>): Condition =>
+  eb('p.next_due_date', '<=', lastDay).or('p.tenths_left', '<=', mostTenths);
+
+const duePlans = (businessId: Value<string>, limits: DueLimits | Params<DueLimits>) =>
+  qb
+    .selectFrom('maintenance_plans as p')
+    .where('p.business_id', '=', businessId)
+    .where(isDue(limits));
+
+interface PageValues extends DueLimits {
+  businessId: string;
+  today: Day;
+  slack?: number;
+  machineId?: string;
+  type?: string;
+  take: number;
+}
+
+const PAGE = compileOnce((p: Params<PageValues>) => {
+  const daysLeft = sql<number>`(${eb.ref('p.next_due_date')} - ${p.today}::date)`;
+  const slack = calc`least(${daysLeft} * ${DUE_SCALE.perDay}::bigint,
+    ${eb.ref('p.tenths_left')} * ${DUE_SCALE.perTenth}::bigint)`.$notNull();
+  const key = eb.refTuple(slack, 'p.machine_id', 'p.type');
+  const page = duePlans(p.businessId, p)
+    .select(['p.machine_id', 'p.type', slack.as('slack')])
+    .where(allOf(p.slack && sql`${key} > (${p.slack}, ${p.machineId}, ${p.type})`))
+    .orderBy('slack')
+    .orderBy('p.machine_id')
+    .orderBy('p.type')
+    .limit(p.take);
+  return qb
+    .selectFrom(page.as('p'))
+    .crossJoinLateral(lookUp('machines', 'id', eb.ref('p.machine_id')).as('m'))
+    .select([
+      'p.machine_id as machineId',
+      'p.type',
+      'p.slack',
+      'm.name as machineName',
+      FIRST_PHOTO.as('photo'),
+      'm.meter_tenths as meterTenths',
+      'm.category',
+      'm.schedule',
+    ])
+    .orderBy('p.slack')
+    .orderBy('p.machine_id')
+    .orderBy('p.type');
+});
+
+export type DueRow = RowOf<typeof PAGE>;
 
 @Injectable()
 export class DueRepository {
   constructor(private readonly db: Database) {}
 
   page(businessId: string, today: Day, after: DueKey | undefined, take: number): Promise<DueRow[]> {
-    return this.db.rows(sql`
-      SELECT p.machine_id AS "machineId", p.type, p.slack, m.name AS "machineName", m.photos[1] AS photo,
-        m.meter_tenths AS "meterTenths", m.category, m.schedule
-      FROM (
-        SELECT * FROM (
-          SELECT machine_id, type, least(
-            (next_due_date - ${today}::date) * ${DUE_SCALE.perDay}::bigint,
-            tenths_left * ${DUE_SCALE.perTenth}::bigint) AS slack
-          FROM maintenance_plans WHERE ${isDue(businessId, today, 'any')}
-        ) due
-        WHERE ${allOf(after && sql`(slack, machine_id, type) > (${after[0]}, ${after[1]}, ${after[2]})`)}
-        ORDER BY slack, machine_id, type LIMIT ${take}
-      ) p, LATERAL (SELECT * FROM machines WHERE id = p.machine_id LIMIT 1) m
-      ORDER BY p.slack, p.machine_id, p.type`);
+    const [slack, machineId, type] = after ?? [];
+    return this.db.rows(
+      PAGE({ businessId, today, slack, machineId, type, take, ...dueLimits(today, 'any') }),
+    );
   }
 
   counts(businessId: string, today: Day): Promise<DueCounts> {
-    return this.db.one(sql`
-      SELECT count(*) FILTER (WHERE overdue) AS overdue, count(*) FILTER (WHERE NOT overdue) AS "dueSoon"
-      FROM (
-        SELECT (${isDue(businessId, today, 'overdue')}) IS TRUE AS overdue
-        FROM maintenance_plans WHERE ${isDue(businessId, today, 'any')}
-      ) due`);
+    const isOverdue = isTrue(isDue(dueLimits(today, 'overdue')));
+    return this.db.one(
+      duePlans(businessId, dueLimits(today, 'any')).select([
+        countAll(isOverdue).as('overdue'),
+        countAll(eb.not(isOverdue)).as('dueSoon'),
+      ]),
+    );
   }
 }

@@ -1,15 +1,17 @@
 import { Injectable } from '@nestjs/common';
-import type { Day, MachineStatus, MaintenanceType, ScheduleEntry } from '@rigyard/core';
+import type { Day, MaintenanceType, ScheduleEntry } from '@rigyard/core';
+import { insertSelect, recordsOf } from '../../database/bulk';
 import { Database } from '../../database/database';
-import { sql } from '../../database/sql';
-
-export interface ScheduleFacts {
-  status: MachineStatus;
-  tenths: number | null;
-  readOn: Day | null;
-  /** In the order entered. */
-  records: (ScheduleEntry & { workOrderNumber: string | null })[];
-}
+import {
+  aliased,
+  arrayOf,
+  calc,
+  json,
+  jsonBuildObject,
+  lit,
+  qb,
+  type RowOf,
+} from '../../database/sql';
 
 export interface MeterAndSchedule {
   tenths: number;
@@ -18,41 +20,101 @@ export interface MeterAndSchedule {
   plans: { type: MaintenanceType; nextDueDate: Day | null; tenthsLeft: number | null }[];
 }
 
+const eb = aliased<{ m: 'machines' }>();
+
+const LATEST_READING = eb
+  .selectFrom('meter_readings as r')
+  .select(['r.tenths', 'r.read_on'])
+  .whereRef('r.machine_id', '=', 'm.id')
+  .orderBy('r.read_on', 'desc')
+  .orderBy('r.seq', 'desc')
+  .limit(lit(1));
+
+const RECORDS_AS_ENTERED = eb
+  .selectFrom('maintenance_records as r')
+  .select(({ ref }) =>
+    jsonBuildObject({
+      type: ref('r.type'),
+      date: ref('r.date'),
+      nextDueDate: ref('r.next_due_date'),
+      nextDueHours: calc`${ref('r.next_due_tenths')} / 10.0`,
+      workOrderNumber: ref('r.work_order_number'),
+    }).as('record'),
+  )
+  .whereRef('r.machine_id', '=', 'm.id')
+  .orderBy('r.seq');
+
+/** What each machine's meter and schedule follow from. */
+export const SCHEDULE_FACTS = qb
+  .selectFrom('machines as m')
+  .leftJoinLateral(LATEST_READING.as('latest'), (join) => join.onTrue())
+  .select([
+    'm.status',
+    'latest.tenths',
+    'latest.read_on as readOn',
+    arrayOf(RECORDS_AS_ENTERED).as('records'),
+  ]);
+
+export type ScheduleFacts = RowOf<typeof SCHEDULE_FACTS>;
+
 /** The meter and the schedule that a machine's row carries. */
 @Injectable()
 export class ScheduleRepository {
   constructor(private readonly db: Database) {}
 
   facts(machineId: string): Promise<ScheduleFacts> {
-    return this.db.one(sql`
-      SELECT m.status, latest.tenths, latest.read_on AS "readOn", ARRAY(
-        SELECT json_build_object('type', type, 'date', date, 'nextDueDate', next_due_date,
-          'nextDueHours', next_due_tenths / 10.0, 'workOrderNumber', work_order_number)
-        FROM maintenance_records WHERE machine_id = m.id ORDER BY seq) AS records
-      FROM machines m LEFT JOIN LATERAL (
-        SELECT tenths, read_on FROM meter_readings WHERE machine_id = m.id
-        ORDER BY read_on DESC, seq DESC LIMIT 1) latest ON true
-      WHERE m.id = ${machineId}`);
+    return this.db.one(SCHEDULE_FACTS.where('m.id', '=', machineId));
   }
 
-  async save(
+  save(
     machineId: string,
     { tenths, readOn, schedule, plans }: MeterAndSchedule,
     now: Date,
   ): Promise<void> {
-    await this.db.rows(sql`
-      WITH machine AS (
-        UPDATE machines SET meter_tenths = ${tenths}, meter_read_on = ${readOn},
-          schedule = ${JSON.stringify(schedule)}, updated_at = ${now}
-        WHERE id = ${machineId} RETURNING id, business_id
-      ), dropped AS (
-        DELETE FROM maintenance_plans
-        WHERE machine_id = ${machineId} AND type <> ALL(${plans.map(({ type }) => type)})
-      )
-      INSERT INTO maintenance_plans (machine_id, business_id, type, next_due_date, tenths_left)
-      SELECT machine.*, plan.* FROM machine,
-        json_to_recordset(${JSON.stringify(plans)}) AS plan(type text, "nextDueDate" date, "tenthsLeft" integer)
-      ON CONFLICT (machine_id, type)
-      DO UPDATE SET next_due_date = excluded.next_due_date, tenths_left = excluded.tenths_left`);
+    const planned = recordsOf(
+      'maintenance_plans',
+      json(
+        plans.map((plan) => ({
+          type: plan.type,
+          next_due_date: plan.nextDueDate,
+          tenths_left: plan.tenthsLeft,
+        })),
+      ),
+    ).as('planned');
+    const machine = qb
+      .updateTable('machines')
+      .set({
+        meter_tenths: tenths,
+        meter_read_on: readOn,
+        schedule: json(schedule),
+        updated_at: now,
+      })
+      .where('id', '=', machineId)
+      .returning(['id as machine_id', 'business_id']);
+    const dropped = qb
+      .deleteFrom('maintenance_plans')
+      .where('machine_id', '=', machineId)
+      .where('type', 'not in', qb.selectFrom(planned).select('planned.type'));
+    const insert = qb
+      .with('machine', () => machine)
+      .with('dropped', () => dropped)
+      .insertInto('maintenance_plans')
+      .onConflict((conflict) =>
+        conflict.columns(['machine_id', 'type']).doUpdateSet(({ ref }) => ({
+          next_due_date: ref('excluded.next_due_date'),
+          tenths_left: ref('excluded.tenths_left'),
+        })),
+      );
+    return this.db.run(
+      insertSelect(insert, ({ selectFrom }) =>
+        selectFrom(['machine', planned]).select([
+          'machine.machine_id',
+          'machine.business_id',
+          'type',
+          'next_due_date',
+          'tenths_left',
+        ]),
+      ),
+    );
   }
 }

@@ -1,0 +1,35 @@
+model Notification {
+  id         String   @id @default(dbgenerated("gen_random_uuid()")) @db.Uuid
+  seq        BigInt   @default(autoincrement())
+  userId     String   @map("user_id") @db.Uuid
+  businessId String?  @map("business_id") @db.Uuid
+  /// @type core.NotificationKind
+  kind       String
+  title      String
+  body       String
+  link       String
+  read       Boolean  @default(false)
+  createdAt  DateTime @map("created_at") @db.Timestamptz
+
+  @@map("notifications")
+}
+
+model NotificationMute {
+  userId String @map("user_id") @db.Uuid
+  /// @type core.NotificationKind
+  kind   String
+
+  @@id([userId, kind])
+  @@map("notification_mutes")
+}
+
+model MaintenanceNotice {
+  machineId     String    @map("machine_id") @db.Uuid
+  /// @type core.MaintenanceType
+  type          String
+  nextDueDate   DateTime? @map("next_due_date") @db.Date
+  nextDueTenths Int?      @map("next_due_tenths")
+
+  @@id([machineId, type])
+  @@map("maintenance_notices")
+}

@@ -1,0 +1,101 @@
+import { MOVEMENT_SUMS, type MovementSum } from '@rigyard/core';
+import { foundBy, mismatches, refill, type Check } from '../../common/checks';
+import { countAll, lit, qb, sql, total } from '../../database/sql';
+import { entryAdds } from '../history/entry.sql';
+
+function moneyDays(): Check {
+  const day = ['business_id', 'date'] as const;
+  const sums = Object.keys(MOVEMENT_SUMS) as MovementSum[];
+  const stored = qb
+    .selectFrom('money_days')
+    .select(day)
+    .select(({ ref }) => sums.map((sum) => total(ref(sum)).as(sum)))
+    .groupBy(day);
+  const expected = qb
+    .selectFrom('invoice_entries as e')
+    .select(day)
+    .select(sums.map((sum) => total(entryAdds(sum)).as(sum)))
+    .groupBy(day);
+  return {
+    find: foundBy(
+      qb
+        .selectFrom(mismatches(stored, expected).as('wrong'))
+        .select(({ ref }) => [
+          'business_id',
+          sql<string>`'The totals of ' || ${ref('date')} || ' do not match the ledger.'`.as(
+            'problem',
+          ),
+        ]),
+    ),
+    rebuild: refill('money_days', expected),
+  };
+}
+
+function invoiceSums(): Check {
+  const group = ['business_id', 'state', 'due_date', 'issued_on'] as const;
+  const amounts = ['total', 'credited', 'paid'] as const;
+  const sums = ['count', ...amounts] as const;
+  const stored = qb
+    .selectFrom('invoice_sums')
+    .select(group)
+    .select(({ ref }) => sums.map((sum) => total(ref(sum)).as(sum)))
+    .groupBy(group)
+    .having((eb) => eb.or(sums.map((sum) => eb(total(eb.ref(sum)), '<>', 0))));
+  const expected = qb
+    .selectFrom('invoices')
+    .select([...group, countAll().as('count')])
+    .select(({ ref }) => amounts.map((amount) => total(ref(amount)).as(amount)))
+    .groupBy(group);
+  return {
+    find: foundBy(
+      qb
+        .selectFrom(mismatches(stored, expected).as('wrong'))
+        .select([
+          'business_id',
+          lit('The invoice totals do not match the invoices.').as('problem'),
+        ]),
+    ),
+    rebuild: refill(
+      'invoice_sums',
+      expected.select(({ fn }) => [fn.min('seq').as('first_seq'), fn.max('seq').as('last_seq')]),
+    ),
+  };
+}
+
+function customers(): Check {
+  const stored = qb
+    .selectFrom('customers')
+    .select(['business_id', 'key', 'user_id', 'name', 'last_seq', 'invoice_count']);
+  const expected = qb
+    .selectFrom('invoices')
+    .distinctOn(['business_id', 'customer_key'])
+    .select(({ fn }) => [
+      'business_id',
+      'customer_key as key',
+      'customer_user_id as user_id',
+      'customer_name as name',
+      'seq as last_seq',
+      fn
+        .countAll<number>()
+        .over((all) => all.partitionBy(['business_id', 'customer_key']))
+        .as('invoice_count'),
+    ])
+    .where('issued_at', 'is not', null)
+    .orderBy('business_id')
+    .orderBy('customer_key')
+    .orderBy('seq', 'desc');
+  return {
+    find: foundBy(
+      qb
+        .selectFrom(mismatches(stored, expected).as('wrong'))
+        .select([
+          'business_id',
+          lit('The list of customers does not match the invoices.').as('problem'),
+        ]),
+    ),
+    rebuild: refill('customers', expected),
+  };
+}
+
+/** The tables that triggers keep, each against the records that it sums. */
+export const SUM_CHECKS: Check[] = [moneyDays(), invoiceSums(), customers()];

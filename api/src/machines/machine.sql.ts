@@ -1,0 +1,58 @@
+import { aliased, jsonBuildObject, lit, qb, sql } from '../database/sql';
+
+const eb = aliased<{ m: 'machines' }>();
+
+/** Of `machines as m`, with a left join of `rating_tallies as t`. */
+export const MACHINE_COLUMNS = [
+  'm.id',
+  'm.seq',
+  'm.business_id as businessId',
+  'm.name',
+  'm.category',
+  'm.make',
+  'm.model',
+  'm.year',
+  'm.serial',
+  'm.meter_tenths as meterTenths',
+  'm.meter_read_on as meterReadOn',
+  'm.photos',
+  'm.location_text as locationText',
+  'm.latitude',
+  'm.longitude',
+  'm.daily_rate as dailyRate',
+  'm.deposit',
+  'm.listed',
+  'm.status',
+  'm.status_reason as statusReason',
+  'm.schedule',
+  'm.updated_at as updatedAt',
+  't.count as ratingCount',
+  't.star_sum as starSum',
+] as const;
+
+export const MACHINES = qb
+  .selectFrom('machines as m')
+  .leftJoin('rating_tallies as t', 't.subject_id', 'm.id')
+  .select(MACHINE_COLUMNS);
+
+export const FIRST_PHOTO = sql<string | null>`${eb.ref('m.photos')}[1]`;
+
+/** What the status of the machine `m` follows from. */
+export const STATUS_FACTS = [
+  eb
+    .selectFrom('rentals as r')
+    .select(({ ref }) =>
+      jsonBuildObject({ id: ref('r.id'), until: ref('r.end_date') }).as('rental'),
+    )
+    .whereRef('r.machine_id', '=', 'm.id')
+    .where('r.state', '=', lit('active'))
+    .as('activeRental'),
+  eb
+    .selectFrom('work_orders as w')
+    .select(({ ref }) => jsonBuildObject({ id: ref('w.id'), number: ref('w.number') }).as('order'))
+    .whereRef('w.machine_id', '=', 'm.id')
+    .where('w.state', '=', lit('in_progress'))
+    .orderBy('w.seq')
+    .limit(lit(1))
+    .as('orderInProgress'),
+] as const;
