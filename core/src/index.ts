@@ -4,6 +4,7 @@ export * from './dashboard';
 export * from './machines';
 export * from './models';
 export * from './numbers';
+export * from './operator';
 export * from './people';
 export * from './ratings';
 export * from './rentals';

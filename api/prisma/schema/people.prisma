@@ -4,6 +4,7 @@ model User {
   phone        String?      @unique
   displayName  String       @map("display_name")
   passwordHash String?      @map("password_hash")
+  suspendedFor String? @map("suspended_for")
   createdAt    DateTime     @map("created_at") @db.Timestamptz
   deletedAt    DateTime?    @map("deleted_at") @db.Timestamptz
   sessions     Session[]
@@ -32,6 +33,7 @@ model Business {
   address     String       @default("")
   taxNumber   String       @default("") @map("tax_number")
   howToPay    String       @default("") @map("how_to_pay")
+  suspendedFor String? @map("suspended_for")
   createdAt   DateTime     @map("created_at") @db.Timestamptz
   memberships Membership[]
 

@@ -10,6 +10,7 @@ import {
 } from '@rigyard/core';
 import { InBusiness, OnRecord, SignedIn } from '../common/access/access';
 import { Caller, type Actor, type BusinessActor } from '../common/access/actor';
+import { DespiteSuspension } from '../common/access/suspension';
 import { InvitationsService } from './invitations.service';
 import { MEMBERSHIP } from './membership.access';
 import { MembershipsService } from './memberships.service';
@@ -34,6 +35,7 @@ export class MembershipsController {
   }
 
   @Post('businesses/:businessId/leave')
+  @DespiteSuspension()
   @InBusiness('business.view')
   leave(@Caller() { business, userId }: BusinessActor): Promise<void> {
     return this.memberships.leave(business.id, userId);
@@ -69,6 +71,7 @@ export class MembershipsController {
   }
 
   @Delete('memberships/:id')
+  @DespiteSuspension()
   @OnRecord(MEMBERSHIP, { permission: 'team.manage' })
   remove(@Caller() actor: BusinessActor, @Param('id') id: string): Promise<Membership> {
     return this.memberships.remove(actor, id);

@@ -50,17 +50,17 @@ export class RentalRequestsService {
 
   async create({ userId }: Actor, request: CreateRentalRequest): Promise<Rental> {
     const { machineId, startDate, endDate, note, expectedTotal } = request;
-    const tax = await this.repository.lockTaxRateFor(machineId);
-    if (!tax) throw notFound('machine');
+    const business = await this.repository.lockBusinessOf(machineId);
+    if (!business) throw notFound('machine');
     const machine = await this.machines.lock(machineId);
     if (await this.repository.isMember(userId, machine.businessId)) {
       throw notPermitted('You cannot rent a machine from your own business.');
     }
 
     const { dailyRate, deposit, currency, today } = machine;
-    const terms = { startDate, endDate, dailyRate, deposit, taxRatePct: tax.taxRatePct };
+    const terms = { startDate, endDate, dailyRate, deposit, taxRatePct: business.taxRatePct };
     requireWithinLimits(terms, today);
-    if (!machine.listed || machine.status === 'archived') {
+    if (!machine.listed || machine.status === 'archived' || business.suspendedFor !== null) {
       throw wrongState('This machine is not on the marketplace.');
     }
     await this.bookings.requireFree(machine, terms);

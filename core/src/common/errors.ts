@@ -2,6 +2,8 @@ export const ERROR_STATUS = {
   invalid: 400,
   unauthenticated: 401,
   not_permitted: 403,
+  suspended: 403,
+  sign_ups_closed: 403,
   not_found: 404,
   date_conflict: 409,
   exceeds_balance: 409,

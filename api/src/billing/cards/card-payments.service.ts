@@ -1,7 +1,8 @@
 import type { IncomingHttpHeaders } from 'node:http';
 import { Injectable, type OnApplicationBootstrap, type OnModuleDestroy } from '@nestjs/common';
 import { cashMovement, whyNotPay, type CardPaymentRequest, type Payment } from '@rigyard/core';
-import type { Actor } from '../../common/access/actor';
+import type { BusinessActor } from '../../common/access/actor';
+import { refuseSuspendedBusiness } from '../../common/access/suspension';
 import { wrongState } from '../../common/api-error';
 import { Clock } from '../../common/clock';
 import { Events } from '../../common/events';
@@ -57,11 +58,12 @@ export class CardPaymentsService implements OnApplicationBootstrap, OnModuleDest
 
   /** The payment and its key are committed first, so a crash can never lose a charge. */
   async pay(
-    actor: Actor,
+    actor: BusinessActor,
     invoiceId: string,
     { amount, cardToken }: CardPaymentRequest,
     { headers, commit }: { headers: IncomingHttpHeaders; commit: Commit },
   ): Promise<Payment> {
+    refuseSuspendedBusiness(actor.business, actor.role);
     const offered = this.gateways.offeredTo(headers);
     if (offered === 'none') throw wrongState('This server does not take card payments.');
     const testCard = offered === 'test';

@@ -7,6 +7,7 @@ import { ACCESS, isAllowed, type AccessRule } from './access';
 import { AccessRepository } from './access.repository';
 import type { Actor, ApiRequest } from './actor';
 import { RequestLimit } from './request-limit';
+import { isOpenToSuspended, refuseSuspendedAccount, refuseSuspendedBusiness } from './suspension';
 import type { TokenClaims } from './token.strategy';
 
 const NO_RECORD = '00000000-0000-0000-0000-000000000000';
@@ -45,6 +46,9 @@ export class AccessGuard extends AuthGuard('jwt') {
     request.actor = found;
     if (!found.business) throw notFound(rule.target.noun);
     if (!isAllowed(rule.allowed, found.role, found.isParty)) throw notPermitted();
+    // Its customers can still cancel and rate.
+    if (found.role && !isOpenToSuspended(context))
+      refuseSuspendedBusiness(found.business, found.role);
     // Ids are sealed and compared as text, so they have one spelling.
     request.params[rule.param] = String(id).toLowerCase();
     return true;
@@ -58,6 +62,7 @@ export class AccessGuard extends AuthGuard('jwt') {
   /** A sign-in that is in use is never swept as idle. */
   private async admit<Found extends Actor>(actor: Found | undefined): Promise<Found> {
     if (!actor) throw signedOut();
+    refuseSuspendedAccount(actor);
     const now = this.clock.now();
     if (now.getTime() - Date.parse(actor.seenAt) > DAY_MS) {
       await this.access.markSeen(actor.sessionId, now);

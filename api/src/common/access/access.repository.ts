@@ -16,6 +16,7 @@ const ACTORS = qb
     's.user_id as userId',
     'u.display_name as displayName',
     's.seen_at as seenAt',
+    'u.suspended_for as suspendedFor',
   ]);
 
 const ACTOR = compileOnce((p: Params<{ sessionId: string }>) =>
@@ -30,6 +31,7 @@ const BUSINESS = jsonBuildObject({
   currency: ref('b.currency'),
   taxRatePct: ref('b.tax_rate_pct'),
   timeZone: ref('b.time_zone'),
+  suspendedFor: ref('b.suspended_for'),
 });
 
 /** Session, record, business and role in one query, since every request pays for it. */

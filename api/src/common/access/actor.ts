@@ -9,6 +9,7 @@ export interface Actor {
   displayName: string;
   /** When the sign-in was last used, to within a day. */
   seenAt: Instant;
+  suspendedFor: string | null;
 }
 
 export interface BusinessContext {
@@ -17,6 +18,7 @@ export interface BusinessContext {
   currency: string;
   taxRatePct: number;
   timeZone: string;
+  suspendedFor: string | null;
 }
 
 /** The caller of an `@InBusiness` or `@OnRecord` route. */
