@@ -40,8 +40,15 @@ program.command('serve').description('serve the API and the web app (the default
 
 program
   .command('verify')
-  .description("check every invoice's history, figures and number")
+  .description("check every invoice's history, figures and number, and all that is derived")
   .action(() => run('verify'));
+
+program
+  .command('rebuild')
+  .description(
+    'work out totals, rating tallies, rental flags and machine status again, then verify',
+  )
+  .action(() => run('rebuild'));
 
 program
   .command('backup')

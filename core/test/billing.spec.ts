@@ -138,6 +138,18 @@ describe('the history check', () => {
     });
   });
 
+  it.each([{ seal: `v2.${'ab'.repeat(32)}` }, { kind: 'from_the_future' }])(
+    'asks for an update at %j, yet still catches a changed entry that it knows',
+    (newer) => {
+      const { invoice, entries } = sent({ paid: 100 });
+      const [first, last] = [entries[0], { ...entries[1], ...newer, amount: 7 }];
+      const shown = { ...invoice, seal: last.seal };
+      expect(checkHistory(shown, [first, last], first.seal)).toEqual({ status: 'needs_update' });
+      expect(checkHistory(shown, [{ ...first, amount: 1 }, last]).status).toBe('broken');
+      expect(shortSeal(last.seal)).toMatch(/^([0-9A-F]{4} ?){4}$/);
+    },
+  );
+
   it('does not take an older copy of the invoice for tampering', () => {
     expect(checkHistory(sent().invoice, sent({ paid: 100 }).entries).status).toBe('invoice_behind');
   });

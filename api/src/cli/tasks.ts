@@ -5,6 +5,7 @@ import { AppModule } from '../app.module';
 import { PasswordResetService } from '../auth/password-reset.service';
 import { EndTrialService } from '../billing/cards/end-trial.service';
 import { VerifyService } from '../billing/verify/verify.service';
+import { Checks } from '../common/checks';
 import { withProgress } from '../common/progress';
 import type { Settings } from '../common/settings';
 import type { Connection } from '../database/connection';
@@ -23,6 +24,12 @@ const TASKS = {
     return problems.length === 0
       ? done(`Checked ${countOf(invoices, 'invoice')}. Nothing is wrong.`)
       : { ok: false, lines: problems };
+  },
+
+  async rebuild(app: INestApplicationContext): Promise<Outcome> {
+    await app.get(Checks).rebuild();
+    const { ok, lines } = await TASKS.verify(app);
+    return { ok, lines: ['Worked out every total, tally, flag and status again.', ...lines] };
   },
 
   async 'end-trial'(app: INestApplicationContext): Promise<Outcome> {

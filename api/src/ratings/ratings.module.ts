@@ -1,5 +1,7 @@
 import { Module } from '@nestjs/common';
+import { Checks } from '../common/checks';
 import { RatingListsService } from './rating-lists.service';
+import { RATING_CHECKS } from './ratings.checks';
 import { RatingsController } from './ratings.controller';
 import { RatingsRepository } from './ratings.repository';
 import { RatingsService } from './ratings.service';
@@ -9,4 +11,8 @@ import { TalliesRepository } from './tallies.repository';
   controllers: [RatingsController],
   providers: [RatingListsService, RatingsRepository, RatingsService, TalliesRepository],
 })
-export class RatingsModule {}
+export class RatingsModule {
+  constructor(checks: Checks) {
+    checks.add(...RATING_CHECKS);
+  }
+}

@@ -1,4 +1,5 @@
 import { Module } from '@nestjs/common';
+import { Checks } from '../common/checks';
 import { BillingModule } from '../billing/billing.module';
 import { MachinesModule } from '../machines/machines.module';
 import { BookingsController } from './bookings.controller';
@@ -7,6 +8,7 @@ import { BookingsService } from './bookings.service';
 import { RentalProgressService } from './rental-progress.service';
 import { RentalRequestsService } from './rental-requests.service';
 import { RentalStepsService } from './rental-steps.service';
+import { RENTAL_CHECKS } from './rentals.checks';
 import { RentalsController } from './rentals.controller';
 import { RentalsListener } from './rentals.listener';
 import { RentalsRepository } from './rentals.repository';
@@ -27,4 +29,8 @@ import { RentalsService } from './rentals.service';
   ],
   exports: [BookingsService],
 })
-export class RentalsModule {}
+export class RentalsModule {
+  constructor(checks: Checks) {
+    checks.add(...RENTAL_CHECKS);
+  }
+}

@@ -11,6 +11,18 @@ const server = useServer();
 const yard = { name: 'North Yard', currency: 'USD', taxRatePct: 8.875, timeZone: 'UTC' };
 const businessesOf = async (account) => (await ok(account.get('/me'))).memberships.length;
 
+it('makes requests and responses with the prototypes that Express would give them', async () => {
+  let born;
+  server.app.getHttpServer().prependOnceListener('request', (...pair) => {
+    born = pair.map((made) => [made, Object.getPrototypeOf(made)]);
+  });
+  await signUp(server);
+  expect(born.map(([made, prototype]) => Object.getPrototypeOf(made) === prototype)).toEqual([
+    true,
+    true,
+  ]);
+});
+
 describe('access', () => {
   it('tells no token, not yours and not there apart', async () => {
     const [owner, other] = [await signUpOwner(server), await signUp(server)];

@@ -1,7 +1,7 @@
 import { sumOf, totalsOf } from '../numbers/totals';
 import type { Invoice } from './invoices';
 import type { Payment } from './payments';
-import { sealOfEntry, sealOfInvoice, type SealedEntry } from './seal';
+import { isNewerEntry, sealOfEntry, sealOfInvoice, sealVersionOf, type SealedEntry } from './seal';
 import { balanceOf, draftFigures, figuresAfter } from './invoice-figures';
 
 export type HistoryCheck =
@@ -10,6 +10,8 @@ export type HistoryCheck =
   | { status: 'unsent' }
   /** The history is sound and newer than this copy of the invoice. Load the invoice again. */
   | { status: 'invoice_behind' }
+  /** It has a seal or a kind of entry from a later Rigyard. Nothing is known to be wrong. */
+  | { status: 'needs_update' }
   /** Sound in itself, but without the seal that this reader saw: restored, or rewritten whole. */
   | { status: 'replaced' }
   | { status: 'broken'; problems: string[] };
@@ -27,17 +29,18 @@ const FIGURES = {
 } as const;
 
 function chainProblems(invoice: Invoice, entries: readonly SealedEntry[]): string[] {
-  let previous = sealOfInvoice(invoice);
   const problems: string[] = [];
   for (const [index, entry] of entries.entries()) {
-    if (sealOfEntry(previous, entry) !== entry.seal) {
+    if (isNewerEntry(entry)) continue;
+    const version = sealVersionOf(entry.seal);
+    const previous = entries[index - 1]?.seal ?? sealOfInvoice(invoice, version);
+    if (sealOfEntry(previous, entry, version) !== entry.seal) {
       problems.push(
         index === 0
           ? 'The invoice or its first entry was changed after it was sent.'
           : `Entry ${index + 1} does not match its seal.`,
       );
     }
-    previous = entry.seal;
   }
   return problems;
 }
@@ -114,10 +117,13 @@ export function checkHistory(
 ): HistoryCheck {
   const known = entries.slice(0, invoice.entryCount);
   const seal = known.at(-1)?.seal ?? null;
+  const isNewer = entries.some(isNewerEntry);
   const problems: string[] = [];
   try {
     problems.push(...chainProblems(invoice, entries));
-    problems.push(...figureProblems(invoice, known), ...paymentProblems(invoice, known));
+    if (!isNewer) {
+      problems.push(...figureProblems(invoice, known), ...paymentProblems(invoice, known));
+    }
   } catch {
     // Lines that were tampered with need not be lines any more.
     problems.push('The invoice is damaged, and its totals cannot be worked out.');
@@ -129,6 +135,7 @@ export function checkHistory(
   if (rememberedSeal && !entries.some((entry) => entry.seal === rememberedSeal)) {
     return { status: 'replaced' };
   }
+  if (isNewer) return { status: 'needs_update' };
   if (entries.length > known.length) return { status: 'invoice_behind' };
   return seal === null ? { status: 'unsent' } : { status: 'verified', seal };
 }

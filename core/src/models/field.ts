@@ -1,5 +1,3 @@
-import { ValidateBy } from 'class-validator';
-
 export type Model<Shape extends object = object> = new () => Shape;
 
 export interface Presence {
@@ -9,7 +7,10 @@ export interface Presence {
   nullable?: boolean;
 }
 
-/** One declaration gives a field its check, its message and its OpenAPI description. */
+/**
+ * One declaration gives a field its tidying, its check, its message and its OpenAPI description.
+ * class-validator's decorators give only the check, and search every model's rules on each call.
+ */
 export interface FieldRule extends Presence {
   schema: { type: string } & Record<string, unknown>;
   /** Shown when a required field is missing or blank. */
@@ -30,7 +31,7 @@ export function fieldsOf(model: object): ReadonlyMap<string, FieldRule> {
   return rulesByModel.get(model) ?? (typeof parent === 'function' ? fieldsOf(parent) : new Map());
 }
 
-function problemOf(rule: FieldRule, value: unknown): string | undefined {
+export function problemOf(rule: FieldRule, value: unknown): string | undefined {
   if (value === undefined && rule.optional) return undefined;
   if (value === null && rule.nullable) return undefined;
   if (value === undefined || value === null) return rule.whenMissing ?? 'This is required.';
@@ -42,13 +43,6 @@ export const Field =
   (prototype, property) => {
     const model = prototype.constructor;
     rulesByModel.set(model, new Map(fieldsOf(model)).set(String(property), rule));
-    ValidateBy({
-      name: 'field',
-      validator: {
-        validate: (value) => problemOf(rule, value) === undefined,
-        defaultMessage: (args) => problemOf(rule, args?.value) ?? '',
-      },
-    })(prototype, property);
   };
 
 /** The same fields, each optional, less those named: the body of a PATCH. */

@@ -60,6 +60,9 @@ export class VerifyService {
     const counted = entries.slice(0, row.entryCount);
     const check = checkHistory(toInvoice(row, this.clock.today('UTC')), counted);
     const problems = check.status === 'broken' ? check.problems : [];
+    if (check.status === 'needs_update') {
+      problems.push('Its history has an entry that this version of Rigyard cannot check.');
+    }
     if (row.customerKey !== customerKeyOf(row.customerUserId, row.customerName)) {
       problems.push('It is filed under the wrong customer.');
     }

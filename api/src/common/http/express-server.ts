@@ -7,7 +7,8 @@ const KEEP_ALIVE_MS = 125_000;
 
 /**
  * Express swaps the prototype of every request and response, after which V8 handles them slowly.
- * These are born with Express's prototypes, so that the swap changes nothing.
+ * These are born with Express's prototypes, so that the swap changes nothing. Express has no setting
+ * for it, and without it a short read takes about half as much processor time again.
  */
 export class ExpressServer extends ExpressAdapter {
   override initHttpServer(): void {
