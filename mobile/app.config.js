@@ -46,7 +46,8 @@ module.exports = allowPlainHttpServer({
   },
   web: { output: 'single', favicon: './assets/icon.png' },
   plugins: [
-    'expo-router',
+    // Built with Xcode 27, an app with no scene manifest stops at launch.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     ['expo-secure-store', { faceIDPermission: false }],
     ['expo-splash-screen', { image: MARK, imageWidth: 200, backgroundColor: BLACK }],
     [

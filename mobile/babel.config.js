@@ -1,6 +1,8 @@
 module.exports = (api) => {
-  api.cache(true);
+  const isTest = api.env('test');
   return {
     presets: [['babel-preset-expo', { jsxImportSource: 'nativewind' }], 'nativewind/babel'],
+    // Metro handles `import()` itself, and Jest does not.
+    plugins: isTest ? ['@babel/plugin-transform-dynamic-import'] : [],
   };
 };

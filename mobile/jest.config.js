@@ -8,6 +8,7 @@ const SOURCE_PACKAGES = [
   '@react-navigation',
   '@shopify/flash-list',
   'nativewind',
+  'standard-navigation',
 ];
 
 const project = (platform) => ({
@@ -18,12 +19,7 @@ const project = (platform) => ({
   moduleNameMapper: {
     '^@/(.*)$': '<rootDir>/$1',
     '\\.css$': '<rootDir>/test/support/stylesheet.js',
-    // The router's test tools want Jest 29's, and the workspace's root has the server's Jest 30.
-    '^expect/build/matchers$': require.resolve('expect/build/matchers', {
-      paths: [require.resolve('jest-circus', { paths: [require.resolve('jest')] })],
-    }),
   },
-  // Set here, because the router's test tools start the fake timers afresh.
   fakeTimers: { now: Date.parse(NOW) },
   setupFilesAfterEnv: ['<rootDir>/test/support/setup.ts'],
 });

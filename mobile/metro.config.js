@@ -4,7 +4,7 @@ const { withNativeWind } = require('nativewind/metro');
 
 const config = getDefaultConfig(__dirname);
 
-// The default cache is shared by the whole machine, and the router's entry holds the app's path.
+// The default cache is shared by the whole machine, and some entries hold this checkout's path.
 config.cacheStores = ({ FileStore }) => [
   new FileStore({ root: path.join(__dirname, '.expo', 'metro-cache') }),
 ];

@@ -1,6 +1,6 @@
 import { checkHistory, type HistoryCheck, type HistoryEntry, type Invoice } from '@rigyard/core';
 import { ApiFailure, toFailure } from '@/lib/server/failure';
-import { readSeen, sightingOf, writeSeen, type Seen } from '@/lib/money/seen-seals';
+import { readSeen, seenSealOf, writeSeen, type Seen } from '@/lib/money/seen-seals';
 import { getInvoice, getWholeHistory } from './invoices';
 
 /** Loaded and cached as one, so that an invoice is never judged by a history of another moment. */
@@ -30,7 +30,7 @@ export async function getCheckedInvoice(userId: string, id: string): Promise<Che
   });
   const check = checkHistory(invoice, entries, last?.seal);
   if (check.status === 'verified' && check.seal !== last?.seal) {
-    await writeSeen(userId, id, { ...seen, last: sightingOf(invoice) });
+    await writeSeen(userId, id, { ...seen, last: seenSealOf(invoice) });
   }
   const isBehind = check.status === 'invoice_behind';
   const known = isBehind ? entries.slice(0, invoice.entryCount) : entries;

@@ -17,7 +17,7 @@ import {
 import { api } from './client';
 
 /** Whose records: a business's or, for null, the person's own as a customer. */
-export const booksOf = (businessId: string | null): string =>
+export const ledgerPathOf = (businessId: string | null): string =>
   businessId === null ? '' : `/businesses/${businessId}`;
 
 // The id may come from a link.
@@ -26,17 +26,19 @@ export const invoicePath = (id: string): string => `/invoices/${encodeURICompone
 export const listInvoices = (
   businessId: string | null,
   query: InvoiceListQuery,
-): Promise<Page<InvoiceSummary>> => api.get(`${booksOf(businessId)}/invoices`, query);
+): Promise<Page<InvoiceSummary>> => api.get(`${ledgerPathOf(businessId)}/invoices`, query);
 
 export const getInvoiceTotals = (
   businessId: string | null,
   query: InvoiceListQuery,
-): Promise<ByCurrency<InvoiceTotals>> => api.get(`${booksOf(businessId)}/invoice-totals`, query);
+): Promise<ByCurrency<InvoiceTotals>> =>
+  api.get(`${ledgerPathOf(businessId)}/invoice-totals`, query);
 
 export const listLinkableCustomers = (
   businessId: string,
   query: { q: string; cursor?: string },
-): Promise<Page<LinkableCustomer>> => api.get(`${booksOf(businessId)}/linkable-customers`, query);
+): Promise<Page<LinkableCustomer>> =>
+  api.get(`${ledgerPathOf(businessId)}/linkable-customers`, query);
 
 export const getInvoice = (id: string): Promise<Invoice> => api.get(invoicePath(id));
 
@@ -55,7 +57,7 @@ export async function getWholeHistory(id: string): Promise<HistoryEntry[]> {
 }
 
 export const createInvoice = (businessId: string, draft: CreateInvoiceRequest): Promise<Invoice> =>
-  api.post(`${booksOf(businessId)}/invoices`, draft);
+  api.post(`${ledgerPathOf(businessId)}/invoices`, draft);
 
 export const updateInvoice = (id: string, changes: UpdateInvoiceRequest): Promise<Invoice> =>
   api.patch(invoicePath(id), changes);

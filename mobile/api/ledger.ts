@@ -14,31 +14,31 @@ import type {
   StatementQuery,
 } from '@rigyard/core';
 import { api } from './client';
-import { booksOf } from './invoices';
+import { ledgerPathOf } from './invoices';
 
 export const listLedger = (
   businessId: string | null,
   query: LedgerQuery,
-): Promise<Page<LedgerEntry>> => api.get(`${booksOf(businessId)}/ledger`, query);
+): Promise<Page<LedgerEntry>> => api.get(`${ledgerPathOf(businessId)}/ledger`, query);
 
 export const getLedgerTotals = (
   businessId: string | null,
   query: LedgerQuery,
-): Promise<ByCurrency<LedgerTotals>> => api.get(`${booksOf(businessId)}/ledger-totals`, query);
+): Promise<ByCurrency<LedgerTotals>> => api.get(`${ledgerPathOf(businessId)}/ledger-totals`, query);
 
 export const getMoneySummary = (businessId: string, period: PeriodQuery): Promise<MoneySummary> =>
-  api.get(`${booksOf(businessId)}/money-summary`, period);
+  api.get(`${ledgerPathOf(businessId)}/money-summary`, period);
 
 export const getMoneyChart = (businessId: string): Promise<MoneyChart> =>
-  api.get(`${booksOf(businessId)}/money-chart`);
+  api.get(`${ledgerPathOf(businessId)}/money-chart`);
 
 export const getAgeing = (businessId: string): Promise<Ageing> =>
-  api.get(`${booksOf(businessId)}/ageing`);
+  api.get(`${ledgerPathOf(businessId)}/ageing`);
 
 export const listCustomers = (
   businessId: string,
   query: CustomerListQuery,
-): Promise<Page<Customer>> => api.get(`${booksOf(businessId)}/customers`, query);
+): Promise<Page<Customer>> => api.get(`${ledgerPathOf(businessId)}/customers`, query);
 
 export const getStatement = (businessId: string, query: StatementQuery): Promise<Statement> =>
-  api.get(`${booksOf(businessId)}/statement`, query);
+  api.get(`${ledgerPathOf(businessId)}/statement`, query);

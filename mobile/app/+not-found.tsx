@@ -1,6 +1,6 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { YardEmpty, YardScreen } from '@/components/ui';
+import { router } from '@/lib/navigation';
 
 export default function NotFoundScreen(): ReactElement {
   return (

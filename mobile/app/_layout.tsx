@@ -3,26 +3,26 @@ import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
 import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
 import { Inter_800ExtraBold } from '@expo-google-fonts/inter/800ExtraBold';
 import Ionicons from '@expo/vector-icons/Ionicons';
-import { DarkTheme, ThemeProvider } from '@react-navigation/native';
 import { useFonts } from 'expo-font';
-import { Slot, type ErrorBoundaryProps } from 'expo-router';
+import { hide as hideSplash } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactElement } from 'react';
+import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
 import { Platform, View } from 'react-native';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { Navigation } from '@/components/navigation/Navigation';
 import { DataProvider } from '@/components/offline/DataProvider';
 import { YardEmpty, YardToastHost } from '@/components/ui';
-import { COLORS } from '@/constants/theme';
+import { NAVIGATORS, SCREENS } from './routes';
 
-const THEME = { ...DarkTheme, colors: { ...DarkTheme.colors, background: COLORS.canvas } };
-
-export function ErrorBoundary({ retry }: ErrorBoundaryProps): ReactElement {
+function Crashed({ resetErrorBoundary }: FallbackProps): ReactElement {
   return (
     <View className="flex-1 justify-center bg-canvas px-6">
       <YardEmpty
         icon="alert-circle-outline"
         title="Something went wrong"
         message="Everything that you saved is safe."
-        action={{ label: 'Try again', onPress: retry }}
+        action={{ label: 'Try again', onPress: resetErrorBoundary }}
       />
     </View>
   );
@@ -38,12 +38,14 @@ export default function RootLayout(): ReactElement | null {
   // A browser swaps a font in when it arrives; a phone does not.
   if (!hasFonts && !fontError && Platform.OS !== 'web') return null;
   return (
-    <ThemeProvider value={THEME}>
-      <StatusBar style="light" />
-      <DataProvider>
-        <Slot />
-      </DataProvider>
-      <YardToastHost />
-    </ThemeProvider>
+    <ErrorBoundary FallbackComponent={Crashed} onError={hideSplash}>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <StatusBar style="light" />
+        <DataProvider>
+          <Navigation navigators={NAVIGATORS} screens={SCREENS} />
+        </DataProvider>
+        <YardToastHost />
+      </SafeAreaProvider>
+    </ErrorBoundary>
   );
 }

@@ -32,14 +32,14 @@ export type { CheckedInvoice };
 /** The business's books, or the person's own as a customer. */
 export type MoneySide = 'business' | 'mine';
 
-export interface Books {
+export interface LedgerScope {
   /** The business whose money this person manages. Null for someone who only rents. */
   businessId: string | null;
   /** False for a mechanic or operator, who opens a private bill from its rental. */
   isPermitted: boolean;
 }
 
-export function useBooks(): Books {
+export function useLedgerScope(): LedgerScope {
   const { business, can: may } = useBusiness();
   const managed = business && may('money.manage') ? business.id : null;
   return { businessId: managed, isPermitted: !business || managed !== null };

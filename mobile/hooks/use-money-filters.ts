@@ -1,5 +1,5 @@
 import { PAYMENT_METHODS, type PaymentMethod, type PeriodQuery } from '@rigyard/core';
-import { router, useLocalSearchParams } from 'expo-router';
+import { router, useParams } from '@/lib/navigation';
 import { periodIn } from '@/lib/periods';
 
 const NAMES = ['q', 'state', 'method', 'customer', 'customerName', 'from', 'to'] as const;
@@ -17,8 +17,8 @@ export interface MoneyFilters extends Pick<Params, 'q' | 'state' | 'customer' | 
 
 /** The filters live in the address, so that a tile or a link can set them. */
 export function useMoneyFilters(): MoneyFilters {
-  const params = useLocalSearchParams();
-  const textOf = (name: keyof Params): string | undefined => [params[name]].flat()[0] || undefined;
+  const params = useParams<'/invoices' | '/payments' | '/statement'>();
+  const textOf = (name: keyof Params): string | undefined => params[name] || undefined;
   return {
     q: textOf('q'),
     state: textOf('state'),

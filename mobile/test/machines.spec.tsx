@@ -28,10 +28,6 @@ jest.mock('expo-image-manipulator', () => ({
   SaveFormat: { JPEG: 'jpeg' },
   ImageManipulator: { manipulate: jest.fn() },
 }));
-jest.mock('expo-linking', () => ({
-  ...jest.requireActual('expo-linking'),
-  openSettings: jest.fn(),
-}));
 
 const DIGGER = {
   ...MACHINE_DEFAULTS,

@@ -1,6 +1,6 @@
 import { fireEvent } from '@testing-library/react-native';
-import { router } from 'expo-router';
 import { DeviceEventEmitter, Platform } from 'react-native';
+import { router } from '@/lib/navigation';
 import {
   act,
   BUSINESS,

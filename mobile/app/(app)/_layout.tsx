@@ -1,30 +1,27 @@
-import { router, Stack, usePathname, useUnstableGlobalHref } from 'expo-router';
+import { useNavigationState } from '@react-navigation/native';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { Shell } from '@/components/navigation/Shell';
 import { useSession } from '@/hooks/use-session';
-import { lastLink } from '@/lib/navigation/last-link';
+import { router, usePathname, type LayoutProps } from '@/lib/navigation';
+import { addressOf } from '@/lib/navigation/router';
 import { returnAddress } from '@/store/return-address';
 
 const WITHOUT_MENU = ['/setup', '/join'];
 
-// One element for good, so that a change of address does not render every screen again.
-const screens = <Stack screenOptions={{ headerShown: false }} />;
-
-function ToSignIn({ isArrival, expired }: { isArrival: boolean; expired: boolean }): null {
-  const [href] = useState(useUnstableGlobalHref());
+function ToSignIn({ comesBack }: { comesBack: boolean }): null {
+  const [href] = useState(useNavigationState(addressOf));
   useEffect(() => {
-    if (isArrival) returnAddress.href = lastLink.href ?? href;
-    // After signing out on purpose, the next person starts from the Dashboard.
-    else returnAddress.href = expired ? href : null;
+    returnAddress.href = comesBack ? href : null;
     router.replace('/sign-in');
-  }, [href, isArrival, expired]);
+  }, [href, comesBack]);
   return null;
 }
 
-export default function SignedInLayout(): ReactElement {
+export default function SignedInLayout({ children }: LayoutProps): ReactElement {
   const { status, expired } = useSession();
   const pathname = usePathname();
   const arrivedSignedOut = useRef(status !== 'signedIn').current;
-  if (status !== 'signedIn') return <ToSignIn isArrival={arrivedSignedOut} expired={expired} />;
-  return <Shell hasMenu={!WITHOUT_MENU.includes(pathname)}>{screens}</Shell>;
+  // After signing out on purpose, the next person starts from the Dashboard.
+  if (status !== 'signedIn') return <ToSignIn comesBack={arrivedSignedOut || expired} />;
+  return <Shell hasMenu={!WITHOUT_MENU.includes(pathname)}>{children}</Shell>;
 }

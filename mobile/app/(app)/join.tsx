@@ -1,14 +1,13 @@
 import { AcceptInvitationRequest } from '@rigyard/core';
-import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useRequestForm, YardForm, YardSubmit, YardTextField } from '@/components/form';
 import { toast, YardScreen } from '@/components/ui';
 import { useJoinTeam } from '@/hooks/team';
 import { useUser } from '@/hooks/use-session';
-import { openSection } from '@/lib/navigation';
+import { openSection, useParams } from '@/lib/navigation';
 
 export default function JoinScreen(): ReactElement {
-  const { code } = useLocalSearchParams<{ code?: string }>();
+  const { code } = useParams<'/join'>();
   // A second link may arrive while the screen is open.
   return <JoinForm key={code} code={code} />;
 }

@@ -1,5 +1,4 @@
 import { CreateBusinessRequest } from '@rigyard/core';
-import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { CurrencyField, NameField, TaxRateField } from '@/components/business/BusinessFields';
 import { useRequestForm, YardForm, YardSubmit } from '@/components/form';
@@ -7,7 +6,7 @@ import { YardButton, YardLink, YardScreen } from '@/components/ui';
 import { useCreateBusiness } from '@/hooks/businesses';
 import { skipSetup, useSession } from '@/hooks/use-session';
 import { deviceCurrency, deviceTimeZone } from '@/lib/device/locale';
-import { openSection } from '@/lib/navigation';
+import { openSection, router } from '@/lib/navigation';
 
 export default function SetupScreen(): ReactElement {
   const [isFirstVisit] = useState(useSession().offerSetup);

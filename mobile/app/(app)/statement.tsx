@@ -1,5 +1,4 @@
 import { formatDay, formatMoney } from '@rigyard/core';
-import { Redirect } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { FilterRow } from '@/components/filters/Filter';
 import { DocumentSheet } from '@/components/ledger/DocumentSheet';
@@ -8,17 +7,18 @@ import { StatementRows } from '@/components/ledger/StatementRows';
 import { Sums } from '@/components/ledger/Sums';
 import { withPermission } from '@/components/navigation/withPermission';
 import { YardCard, YardFigure, YardIconButton, YardQuery, YardScreen } from '@/components/ui';
-import { useBooks } from '@/hooks/invoices';
+import { useLedgerScope } from '@/hooks/invoices';
 import { useStatement } from '@/hooks/ledger';
 import { useMoneyFilters } from '@/hooks/use-money-filters';
 import { statementDocument } from '@/lib/documents/statement';
 import { statementSums } from '@/lib/money-words';
+import { Redirect } from '@/lib/navigation';
 
 const CUSTOMERS = '/payments?view=customers';
 
 function CustomerStatement({ customer }: { customer: string }): ReactElement {
   const { period, change } = useMoneyFilters();
-  const query = useStatement(useBooks().businessId ?? '', { ...period, customer });
+  const query = useStatement(useLedgerScope().businessId ?? '', { ...period, customer });
   const [isPrinting, setIsPrinting] = useState(false);
   return (
     <YardScreen

@@ -1,8 +1,8 @@
 import { SignInRequest } from '@rigyard/core';
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { ArrivalNotice } from '@/components/account/ArrivalNotice';
+import { HomeScreenHint } from '@/components/device/HomeScreenHint';
 import {
   useFieldValue,
   useRequestForm,
@@ -14,6 +14,7 @@ import {
 import { YardButton, YardLink, YardMachinePhoto, YardScreen, YardText } from '@/components/ui';
 import { signInWithPassword } from '@/hooks/sign-in';
 import { useHealth } from '@/hooks/use-session';
+import { router } from '@/lib/navigation';
 
 // On a shorter screen the pictures would push Sign up out of sight.
 const ROOMY_HEIGHT = 780;
@@ -63,6 +64,7 @@ export default function SignInScreen(): ReactElement {
           <YardText color="muted">New to Rigyard?</YardText>
           <YardLink label="Sign up" href="/sign-up" />
         </View>
+        <HomeScreenHint phonesOnly />
       </YardScreen>
     </YardForm>
   );

@@ -1,9 +1,9 @@
 import { ROLE_LABELS, type Business } from '@rigyard/core';
-import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { YardCard, YardConfirmSheet, YardRow, YardSection } from '@/components/ui';
 import { useCloseBusiness, useLeaveBusiness } from '@/hooks/businesses';
 import { useBusiness } from '@/hooks/use-session';
+import { router } from '@/lib/navigation';
 
 export function BusinessSection(): ReactElement {
   const { business, role, can } = useBusiness();

@@ -1,5 +1,4 @@
 import { formatDay, formatMoney, monthEnd, monthStart, type Dashboard } from '@rigyard/core';
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { InvoiceCard } from '@/components/invoices/InvoiceCard';
@@ -18,13 +17,13 @@ import {
 import { useDashboard } from '@/hooks/dashboard';
 import { useInvoices } from '@/hooks/invoices';
 import { useRentals } from '@/hooks/rentals';
-import { openSection } from '@/lib/navigation';
+import { openSection, router } from '@/lib/navigation';
 import { Bills, RentalsToRate } from './RenterLists';
 import { SHORT_LIST, ShortList } from './ShortList';
 import { MachineTiles, WorkTiles } from './Tiles';
 
 function Revenue({ today, currency, collectedThisMonth }: Dashboard): ReactElement {
-  const month = `from=${monthStart(today)}&to=${monthEnd(today)}`;
+  const month = `from=${monthStart(today)}&to=${monthEnd(today)}` as const;
   return (
     <YardCard onPress={() => openSection(`/payments?${month}`)}>
       <YardFigure

@@ -1,12 +1,11 @@
 import { formatDayRange } from '@rigyard/core';
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { InvoiceCard } from '@/components/invoices/InvoiceCard';
 import { RentalCard } from '@/components/rentals/RentalCard';
 import { YardEmpty, YardRow } from '@/components/ui';
 import { useInvoices } from '@/hooks/invoices';
 import { useRentals } from '@/hooks/rentals';
-import { openSection } from '@/lib/navigation';
+import { openSection, router } from '@/lib/navigation';
 import { SHORT_LIST, ShortList } from './ShortList';
 
 export function OwnRentals(): ReactElement {

@@ -1,7 +1,7 @@
 import { Fragment, type ReactElement, type ReactNode } from 'react';
 import { YardFailure, YardLoading, YardSection } from '@/components/ui';
 import type { PagedList } from '@/hooks/use-paged-list';
-import { openSection } from '@/lib/navigation';
+import { openSection, type Href } from '@/lib/navigation';
 
 export const SHORT_LIST = { limit: 5 };
 
@@ -9,7 +9,7 @@ interface Props<Item> {
   title: string;
   list: Pick<PagedList<Item>, 'items' | 'failure' | 'isLoading' | 'refresh'>;
   /** The whole list's address. */
-  all: string;
+  all: Href;
   renderItem: (item: Item) => ReactNode;
   /** Without it, the section shows only when it has rows. */
   empty?: ReactNode;

@@ -1,10 +1,9 @@
 import { MACHINE_STATUS_LABELS, MACHINE_STATUSES, type Dashboard } from '@rigyard/core';
-import { router } from 'expo-router';
 import { Children, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { MACHINE_STATUS_TONES } from '@/components/machines/MachineStatusChip';
 import { YardTile } from '@/components/ui';
-import { openSection } from '@/lib/navigation';
+import { openSection, router } from '@/lib/navigation';
 
 /** Columns by width would leave the fourth tile alone on many screens. */
 function TwoByTwo({ children }: { children: ReactNode }): ReactElement {

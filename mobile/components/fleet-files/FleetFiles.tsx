@@ -1,7 +1,7 @@
-import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { YardButton, YardIconButton, YardSheet } from '@/components/ui';
 import { useFleetCsv, useLabels } from '@/hooks/fleet-files';
+import { router } from '@/lib/navigation';
 import { FileButton } from './FileButtons';
 
 /** The list's button for what goes in and out as a file. */

@@ -74,13 +74,6 @@ function ScreenGuard(): ReactElement {
   const [leave, setLeave] = useState<NavigationAction>();
   usePreventRemove(useHoldsInput(), ({ data }) => setLeave(data.action));
 
-  function close(): void {
-    setLeave(undefined);
-    // The browser's Back has changed the address already, so staying must change it back.
-    const cameByBrowser = Platform.OS === 'web' && leave?.type === 'RESET';
-    if (cameByBrowser && navigation.isFocused()) history.forward();
-  }
-
   return (
     <YardConfirmSheet
       danger
@@ -90,7 +83,7 @@ function ScreenGuard(): ReactElement {
       confirmLabel="Discard"
       cancelLabel="Keep editing"
       onConfirm={() => leave && navigation.dispatch(leave)}
-      onClose={close}
+      onClose={() => setLeave(undefined)}
     />
   );
 }

@@ -11,12 +11,12 @@ import {
   YardText,
 } from '@/components/ui';
 import { useAcceptLoss, type CheckedInvoice } from '@/hooks/invoices';
-import type { Sighting } from '@/lib/money/seen-seals';
+import type { SeenSeal } from '@/lib/money/seen-seals';
 
 const MISMATCH = 'History does not match';
 const MOST_PROBLEMS = 4;
 
-function describeSighting({ seal, number, balance, currency }: Sighting): string {
+function describeSeenSeal({ seal, number, balance, currency }: SeenSeal): string {
   const standing =
     currency &&
     balance !== undefined &&
@@ -54,7 +54,7 @@ export function HistoryVerified({ invoice, check, seen }: CheckedInvoice): React
           <YardNotice
             tone="amber"
             message={
-              `This device once saw ${describeSighting(seen.lost)}. You accepted a history ` +
+              `This device once saw ${describeSeenSeal(seen.lost)}. You accepted a history ` +
               `without it on ${formatInstant(seen.lost.acceptedAt, invoice.timeZone)}.`
             }
           />
@@ -66,7 +66,7 @@ export function HistoryVerified({ invoice, check, seen }: CheckedInvoice): React
 
 interface LossProps {
   id: string;
-  lastSeen: Sighting;
+  lastSeen: SeenSeal;
   /** Absent when the whole invoice is gone. */
   shown?: Invoice;
 }
@@ -84,7 +84,7 @@ export function HistoryLoss({ id, lastSeen, shown }: LossProps): ReactElement {
         tone="red"
         title={MISMATCH}
         message={
-          `${loss} This device last saw ${describeSighting(lastSeen)}.\n` +
+          `${loss} This device last saw ${describeSeenSeal(lastSeen)}.\n` +
           'Either the server was restored from an older backup, or the record was rewritten. ' +
           'Ask whoever runs the server.'
         }

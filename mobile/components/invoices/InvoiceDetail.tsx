@@ -1,5 +1,4 @@
 import { isOpenInvoice } from '@rigyard/core';
-import type { Href } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { CardAttempts, CardNotice } from '@/components/payments/CardAttempts';
 import { useCardOutcome } from '@/components/payments/use-card-outcome';
@@ -17,6 +16,7 @@ import type { LoadState } from '@/hooks/use-screen-query';
 import { useHealth } from '@/hooks/use-session';
 import { tokenizerFor } from '@/lib/money/card-tokens';
 import { appLink, shareLink } from '@/lib/device/share';
+import type { Href } from '@/lib/navigation';
 import { BalanceCard } from './BalanceCard';
 import { HistoryVerified, HistoryWarning } from './HistoryVerdict';
 import type { InvoiceTask } from './invoice-task';

@@ -6,7 +6,6 @@ import {
   type Invoice,
   type InvoiceLineKind,
 } from '@rigyard/core';
-import type { Href } from 'expo-router';
 import type { ReactElement } from 'react';
 import {
   useFieldValue,
@@ -21,6 +20,7 @@ import {
   type RequestForm,
 } from '@/components/form';
 import { YardScreen, YardSection, YardValueRow, type Option } from '@/components/ui';
+import type { Href } from '@/lib/navigation';
 import { CustomerFields } from './CustomerFields';
 
 const LINE_KINDS: Option<InvoiceLineKind>[] = [

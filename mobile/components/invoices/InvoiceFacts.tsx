@@ -1,9 +1,9 @@
 import { formatDay, type Invoice } from '@rigyard/core';
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { YardCard, YardSection, YardText } from '@/components/ui';
-import { useBooks } from '@/hooks/invoices';
+import { useLedgerScope } from '@/hooks/invoices';
+import { router } from '@/lib/navigation';
 
 function Fact({ label, text, more }: { label: string; text: string; more?: string }): ReactElement {
   return (
@@ -23,7 +23,7 @@ export function InvoiceFacts({ invoice }: { invoice: Invoice }): ReactElement {
   const { seller, issuedOn, dueDate, note } = invoice;
   const taxNumber = seller.taxNumber && `Tax number ${seller.taxNumber}`;
   // A statement is of the business chosen in the drawer.
-  const hasStatement = useBooks().businessId === invoice.businessId && !!issuedOn;
+  const hasStatement = useLedgerScope().businessId === invoice.businessId && !!issuedOn;
   const openStatement = (): void =>
     router.push({ pathname: '/statement', params: { customer: invoice.customerKey } });
   return (

@@ -1,22 +1,23 @@
 import type { Invoice } from '@rigyard/core';
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { YardDivider, YardRow } from '@/components/ui';
 import { useInvoiceRoles } from '@/hooks/invoices';
+import { router, type Href } from '@/lib/navigation';
 
 /** Where the invoice came from, and what took its place. */
 export function InvoiceLinks({ invoice }: { invoice: Invoice }): ReactElement | null {
   const { sourceType, sourceId, replaces, replacedBy } = invoice;
   const { manages } = useInvoiceRoles(invoice);
-  const links = [
+  const offered: ({ title: string; href: Href } | false | null | '')[] = [
     sourceId && sourceType === 'rental' && { title: 'Open rental', href: `/rentals/${sourceId}` },
     sourceId &&
       sourceType === 'work_order' &&
       manages && { title: 'Open work order', href: `/work-orders/${sourceId}` },
     replaces && { title: `Replaces ${replaces.number}`, href: `/invoices/${replaces.id}` },
     replacedBy && { title: `Replaced by ${replacedBy.number}`, href: `/invoices/${replacedBy.id}` },
-  ].filter((link) => !!link);
+  ];
+  const links = offered.filter((link) => !!link);
   if (links.length === 0) return null;
   return (
     <View className="-mt-3 gap-1 pb-1">

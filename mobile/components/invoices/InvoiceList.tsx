@@ -6,7 +6,6 @@ import {
   type InvoiceListQuery,
   type InvoiceTotals,
 } from '@rigyard/core';
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { ChoiceFilter, FilterRow } from '@/components/filters/Filter';
 import { CustomerFilter, PeriodFilter } from '@/components/ledger/Filters';
@@ -15,6 +14,7 @@ import { TotalsCard } from '@/components/ledger/TotalsCard';
 import { YardList, YardSearch, type EmptyProps } from '@/components/ui';
 import { useInvoices, useInvoiceTotals } from '@/hooks/invoices';
 import { useMoneyFilters, type MoneyFilters } from '@/hooks/use-money-filters';
+import { router } from '@/lib/navigation';
 import { InvoiceCard } from './InvoiceCard';
 
 const VIEWS: { value: string; label: string; query: InvoiceListQuery }[] = [

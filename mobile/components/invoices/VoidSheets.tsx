@@ -1,11 +1,11 @@
 import { formatMoney, voidEffect, VoidInvoiceRequest, whyNotVoid } from '@rigyard/core';
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useRequestForm, YardSubmit, YardTextField } from '@/components/form';
 import { EffectPreview } from '@/components/payments/EffectPreview';
 import { MoneySheet, useAsOpened, type MoneySheetProps } from '@/components/payments/MoneySheet';
 import { toast, YardConfirmSheet, YardText } from '@/components/ui';
 import { useReissueInvoice, useVoidInvoice } from '@/hooks/invoices';
+import { router } from '@/lib/navigation';
 
 export function VoidSheet({ invoice, onClose }: MoneySheetProps): ReactElement {
   const opened = useAsOpened(invoice);

@@ -5,7 +5,6 @@ import {
   whyNotReissue,
   type Invoice,
 } from '@rigyard/core';
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { WriteButton } from '@/components/actions/WriteButton';
@@ -13,6 +12,7 @@ import { YardButton, type ButtonProps } from '@/components/ui';
 import { useInvoiceRoles, useSendInvoice } from '@/hooks/invoices';
 import { useHealth } from '@/hooks/use-session';
 import { tokenizerFor } from '@/lib/money/card-tokens';
+import { router } from '@/lib/navigation';
 import type { InvoiceTask, StartTask } from './invoice-task';
 
 /** What this person can do with the invoice now, the next step first. */

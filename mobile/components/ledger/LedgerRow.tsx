@@ -1,10 +1,10 @@
 import { formatDay, TEST_CARD_NOTE, type LedgerEntry } from '@rigyard/core';
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { YardCard, YardChip, YardText } from '@/components/ui';
 import type { MoneySide } from '@/hooks/invoices';
 import { describeMovement, joined } from '@/lib/money-words';
+import { router } from '@/lib/navigation';
 import { NameAndAmount } from './NameAndAmount';
 
 interface Props {

@@ -8,7 +8,6 @@ import {
   type MoneySummary,
   type PeriodQuery,
 } from '@rigyard/core';
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { FilterRow } from '@/components/filters/Filter';
@@ -30,7 +29,7 @@ import { useAgeing, useMoneyChart, useMoneySummary } from '@/hooks/ledger';
 import { NO_FILTERS, useMoneyFilters } from '@/hooks/use-money-filters';
 import { useToday } from '@/hooks/use-session';
 import { joined } from '@/lib/money-words';
-import { openSection } from '@/lib/navigation';
+import { openSection, router } from '@/lib/navigation';
 import { monthOf } from '@/lib/periods';
 import { PeriodFilter } from './Filters';
 import { MonthsChart } from './MonthsChart';

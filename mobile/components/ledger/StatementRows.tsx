@@ -1,9 +1,9 @@
 import { formatDay, formatMoney, TEST_CARD_NOTE, type Statement } from '@rigyard/core';
-import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { YardCard, YardLink, YardPressable, YardText } from '@/components/ui';
 import { describeMovement, joined } from '@/lib/money-words';
+import { router } from '@/lib/navigation';
 import { NameAndAmount } from './NameAndAmount';
 
 const AT_A_TIME = 50;

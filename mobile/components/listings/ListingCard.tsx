@@ -1,8 +1,8 @@
 import { describeModel, formatMoney, MACHINE_CATEGORY_LABELS, type Listing } from '@rigyard/core';
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { YardCard, YardMachinePhoto, YardStars, YardText } from '@/components/ui';
+import { router } from '@/lib/navigation';
 
 export function ListingCard({ listing }: { listing: Listing }): ReactElement {
   const { id, name, category, thumbnail, businessName, locationText } = listing;

@@ -1,5 +1,4 @@
 import { formatMoney, type ListingDetail } from '@rigyard/core';
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { PhotoGallery } from '@/components/photos/PhotoGallery';
 import { MapCard } from '@/components/places/MapCard';
@@ -18,6 +17,7 @@ import {
   YardValueRow,
 } from '@/components/ui';
 import { useIsDesktop } from '@/hooks/use-is-desktop';
+import { router } from '@/lib/navigation';
 
 export function ListingOverview({ listing }: { listing: ListingDetail }): ReactElement {
   const { business, currency, bookedDates } = listing;

@@ -1,8 +1,8 @@
 import type { Machine } from '@rigyard/core';
-import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { toast, YardButton, YardConfirmSheet, YardNotice, YardSheet } from '@/components/ui';
 import { useArchiveMachine } from '@/hooks/machine-details';
+import { router } from '@/lib/navigation';
 import { toFailure } from '@/lib/server/failure';
 
 interface Props {

@@ -1,9 +1,8 @@
-import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { toast, YardButton, YardConfirmSheet, YardGrid, YardSection } from '@/components/ui';
 import { deleteMachine, type ShownMachine } from '@/hooks/machines';
+import { openSection, router } from '@/lib/navigation';
 import { toFailure } from '@/lib/server/failure';
-import { openSection } from '@/lib/navigation';
 import { ArchiveSheet } from './ArchiveSheet';
 
 export function MachineActions({ machine }: { machine: ShownMachine }): ReactElement {

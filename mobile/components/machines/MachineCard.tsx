@@ -9,7 +9,6 @@ import {
   thumbnailOf,
   type Day,
 } from '@rigyard/core';
-import { router } from 'expo-router';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { dueColor } from '@/components/maintenance/due-color';
@@ -24,6 +23,7 @@ import {
 } from '@/components/ui';
 import type { Color } from '@/constants/theme';
 import type { ShownMachine } from '@/hooks/machines';
+import { router } from '@/lib/navigation';
 import { MACHINE_STATUS_TONES, MachineStatusChip } from './MachineStatusChip';
 
 interface FactProps {

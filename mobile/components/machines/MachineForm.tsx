@@ -5,7 +5,6 @@ import {
   MachineFields,
   type Machine,
 } from '@rigyard/core';
-import type { Href } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import {
   useFieldValue,
@@ -23,6 +22,7 @@ import { LocationField } from '@/components/places/LocationField';
 import { YardGrid, YardScreen, YardSection } from '@/components/ui';
 import { useMachineHints } from '@/hooks/machine-details';
 import { useMeterQuestion } from '@/hooks/use-meter-question';
+import type { Href } from '@/lib/navigation';
 import { MeterField } from './MeterField';
 import { MeterQuestion } from './MeterQuestion';
 import { optionsOf } from './options';

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { WriteButton } from '@/components/actions/WriteButton';
@@ -6,6 +5,7 @@ import { YardButton } from '@/components/ui';
 import { TakeOutOfService } from '@/components/work-orders/TakeOutOfService';
 import { useRestoreMachine } from '@/hooks/machine-details';
 import type { ShownMachine } from '@/hooks/machines';
+import { router } from '@/lib/navigation';
 
 /** What can change the machine's status from here. */
 export function NextSteps({ machine }: { machine: ShownMachine }): ReactElement {

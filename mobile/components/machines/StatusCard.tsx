@@ -1,11 +1,11 @@
 import { describeStatusReason, formatHours, formatMoney, type StatusReason } from '@rigyard/core';
-import { router, type Href } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { UnsentChip } from '@/components/offline/UnsentChip';
 import { YardCard, YardDivider, YardIcon, YardRow, YardText } from '@/components/ui';
 import type { ShownMachine } from '@/hooks/machines';
 import { useBusiness, useToday } from '@/hooks/use-session';
+import { router, type Href } from '@/lib/navigation';
 import { FigureRow } from './FigureRow';
 import { MachineStatusChip } from './MachineStatusChip';
 

@@ -1,9 +1,9 @@
 import { describeDue, describeNextDue, type DueItem } from '@rigyard/core';
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { YardCard, YardLink, YardText } from '@/components/ui';
 import { useBusiness } from '@/hooks/use-session';
+import { router } from '@/lib/navigation';
 import { dueColor } from './due-color';
 
 interface RowProps {

@@ -7,7 +7,6 @@ import {
   type MaintenanceRecord,
   type MaintenanceType,
 } from '@rigyard/core';
-import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import {
   useRequestForm,
@@ -32,7 +31,7 @@ import {
 import { createMaintenance, deleteMaintenance, updateMaintenance } from '@/hooks/maintenance';
 import { useMeterQuestion } from '@/hooks/use-meter-question';
 import { useToday } from '@/hooks/use-session';
-import { goBack } from '@/lib/navigation';
+import { goBack, router } from '@/lib/navigation';
 import { NextDueFields } from './NextDueFields';
 
 function fieldsOf(record: MaintenanceRecord): MaintenanceFields {

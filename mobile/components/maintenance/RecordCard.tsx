@@ -5,12 +5,12 @@ import {
   formatMoney,
   MAINTENANCE_TYPE_LABELS,
 } from '@rigyard/core';
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { UnsentChip } from '@/components/offline/UnsentChip';
 import { YardCard, YardText } from '@/components/ui';
 import type { ShownRecord } from '@/hooks/maintenance';
+import { router } from '@/lib/navigation';
 
 interface Props {
   record: ShownRecord;

@@ -1,18 +1,17 @@
 import { countOf } from '@rigyard/core';
-import { router, usePathname } from 'expo-router';
 import { memo, useCallback } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { YardIcon, YardPressable, YardText } from '@/components/ui';
 import { useBusiness, useHealth } from '@/hooks/use-session';
 import { useUnsentCount } from '@/hooks/use-unsent-count';
-import { openSection } from '@/lib/navigation';
+import { openSection, router, usePathname, type Href } from '@/lib/navigation';
 import { BusinessSwitcher } from './BusinessSwitcher';
 import { isWithin, sectionsFor, type Section } from './sections';
 
 interface ItemProps extends Pick<Section, 'title' | 'icon' | 'href'> {
   isCurrent: boolean;
-  onOpen: (href: string) => void;
+  onOpen: (href: Href) => void;
 }
 
 const MenuItem = memo(function MenuItem({ title, icon, href, isCurrent, onOpen }: ItemProps) {
@@ -39,7 +38,7 @@ export const Menu = memo(function Menu({ onLeave }: { onLeave: () => void }) {
   const unsent = useUnsentCount();
   const isTrial = useHealth()?.mode === 'trial';
   const open = useCallback(
-    (href: string) => {
+    (href: Href) => {
       onLeave();
       openSection(href);
     },

@@ -1,7 +1,7 @@
-import type { Href } from 'expo-router';
 import type { ReactElement } from 'react';
 import { YardQuery, YardScreen } from '@/components/ui';
 import type { Loaded } from '@/hooks/use-record';
+import type { Href } from '@/lib/navigation';
 
 interface Props {
   title: string;

@@ -1,10 +1,11 @@
 import { can, type Permission, type Role } from '@rigyard/core';
 import type { IconName } from '@/components/ui';
+import type { Href } from '@/lib/navigation';
 
 export interface Section {
   title: string;
   icon: IconName;
-  href: string;
+  href: Href & string;
   /** Other addresses whose screens belong to it. */
   covers?: string[];
   /** What a member of a business needs to see it. */

@@ -1,10 +1,10 @@
 import { countOf } from '@rigyard/core';
-import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { YardButton, YardConfirmSheet, YardError } from '@/components/ui';
 import { confirmReading, discardItem, resolveClash, retryItem } from '@/hooks/waiting';
 import type { Waiting } from '@/hooks/waiting';
+import { router, type Href } from '@/lib/navigation';
 import { ClashChoice } from './ClashChoice';
 
 /** The ways forward from a refusal: choose a side, confirm, fix, try again or discard. */
@@ -13,7 +13,7 @@ export function RefusalActions({ item, dependents }: Waiting): ReactElement {
   const [error, setError] = useState<unknown>(null);
   const code = item.refusal?.code;
   const canFix = 'fields' in item && (code === 'invalid' || code === 'meter_doubtful');
-  const form =
+  const form: Href =
     'recordId' in item ? `/maintenance/${item.recordId}` : `/machines/${item.machineId}/edit`;
 
   const action = (label: string, onPress: () => unknown): ReactElement => (

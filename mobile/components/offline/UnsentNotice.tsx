@@ -1,8 +1,8 @@
 import { countOf } from '@rigyard/core';
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { YardNotice } from '@/components/ui';
 import { useWaiting } from '@/hooks/waiting';
+import { router } from '@/lib/navigation';
 
 /** Says on a machine's own screen that the server refused a change to it. */
 export function UnsentNotice({ machineId }: { machineId: string }): ReactElement | null {

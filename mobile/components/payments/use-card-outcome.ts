@@ -1,8 +1,8 @@
 import { formatMoney, TEST_CARD_NOTE, type Invoice, type Payment } from '@rigyard/core';
-import { router } from 'expo-router';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { toast } from '@/components/ui';
 import { awaitsRating } from '@/hooks/payments';
+import { router } from '@/lib/navigation';
 
 /** Follows a card payment made on this screen to its end, and opens Rate if it completed a rental. */
 export function useCardOutcome(invoice: Invoice): (payment: Payment) => void {

@@ -6,7 +6,6 @@ import {
   ReplyRequest,
   type Rating,
 } from '@rigyard/core';
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useRequestForm, YardForm, YardSubmit, YardTextField } from '@/components/form';
@@ -14,6 +13,7 @@ import { SheetButton } from '@/components/actions/SheetButton';
 import { YardButton, YardCard, YardIcon, YardText } from '@/components/ui';
 import { useReply } from '@/hooks/ratings';
 import { useRoleIn } from '@/hooks/use-session';
+import { router } from '@/lib/navigation';
 import { StarRow } from './Stars';
 
 function Rater({ rating }: { rating: Rating }): ReactElement {

@@ -1,9 +1,9 @@
 import { countOf, formatAverage } from '@rigyard/core';
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { YardTile } from '@/components/ui';
 import { useRatingTrend } from '@/hooks/ratings';
 import { joined } from '@/lib/money-words';
+import { router } from '@/lib/navigation';
 
 export function RatingsTile(): ReactElement {
   const { data } = useRatingTrend();

@@ -1,8 +1,8 @@
 import { countOf, formatAverage, formatDay } from '@rigyard/core';
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { YardBarChart, YardCard, YardList, YardRow, YardSection, YardStars } from '@/components/ui';
 import { useRatedMachines, useRatingTrend } from '@/hooks/ratings';
+import { router } from '@/lib/navigation';
 
 /** The average by month, then each machine's, best first. */
 export function RatingsTrend({ businessId }: { businessId: string }): ReactElement {

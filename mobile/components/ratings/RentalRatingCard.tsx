@@ -1,9 +1,9 @@
 import type { Rental } from '@rigyard/core';
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { YardButton, YardCard, YardNotice, YardSection, YardText } from '@/components/ui';
 import { useRatingOf } from '@/hooks/ratings';
 import { useRoleIn } from '@/hooks/use-session';
+import { router } from '@/lib/navigation';
 import { RatingCard } from './RatingCard';
 import { whyNotRate } from './why-not-rate';
 

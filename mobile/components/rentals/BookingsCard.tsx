@@ -5,7 +5,6 @@ import {
   type Booking,
   type BookingCalendar,
 } from '@rigyard/core';
-import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useRequestForm, YardForm, YardSubmit, YardTextField } from '@/components/form';
 import {
@@ -17,6 +16,7 @@ import {
   YardRow,
 } from '@/components/ui';
 import { useBlockDates, useUnblockDates } from '@/hooks/rentals';
+import { router } from '@/lib/navigation';
 import { clashProblems, DateRangeField } from './DateRangeField';
 import { SheetButton } from '@/components/actions/SheetButton';
 

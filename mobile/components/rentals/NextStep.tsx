@@ -1,8 +1,8 @@
 import { sideThatMay, type Rental } from '@rigyard/core';
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { YardButton, YardError, YardGrid } from '@/components/ui';
 import { useInvoiceRental, useRentalStep } from '@/hooks/rentals';
+import { router } from '@/lib/navigation';
 import { CallOffButton } from './CallOffButton';
 import { HandOverForm } from './HandOverForm';
 import { SheetButton } from '@/components/actions/SheetButton';

@@ -1,8 +1,8 @@
 import { formatDayRange, formatMoney, type Rental } from '@rigyard/core';
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { YardCard, YardMachinePhoto, YardText } from '@/components/ui';
+import { router } from '@/lib/navigation';
 import { RentalChips } from './RentalChips';
 
 interface Props {

@@ -5,10 +5,10 @@ import {
   type RentalSide,
   type RentalView,
 } from '@rigyard/core';
-import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { YardFilterChips, YardList, type EmptyProps } from '@/components/ui';
 import { useRentals } from '@/hooks/rentals';
+import { router, useParams } from '@/lib/navigation';
 import { RentalCard } from './RentalCard';
 
 interface Filter {
@@ -45,7 +45,7 @@ const FILTERS: Record<RentalSide, Filter[]> = {
 const choose = ({ state, view }: Filter['query']): void => router.setParams({ state, view });
 
 export function RentalList({ side, empty }: { side: RentalSide; empty: EmptyProps }): ReactElement {
-  const params = useLocalSearchParams<{ state?: string; view?: string }>();
+  const params = useParams<'/rentals/incoming' | '/rentals/outgoing'>();
   const filters = FILTERS[side];
   const filter = filters.find(({ value }) => value === (params.view ?? params.state)) ?? ALL;
   const list = useRentals(side, filter.query);

@@ -1,5 +1,4 @@
 import { countOf, formatDayRange, type Rental } from '@rigyard/core';
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { RentalRatingCard } from '@/components/ratings/RentalRatingCard';
 import {
@@ -14,6 +13,7 @@ import {
   YardText,
   YardTimeline,
 } from '@/components/ui';
+import { router } from '@/lib/navigation';
 import { PriceCard } from './PriceCard';
 import { noticeOf, timelineOf } from './rental-words';
 import { RentalChips } from './RentalChips';

@@ -7,7 +7,6 @@ import {
   type Money,
   type RentalTerms,
 } from '@rigyard/core';
-import type { Href } from 'expo-router';
 import type { ReactElement } from 'react';
 import {
   useFieldValue,
@@ -17,6 +16,7 @@ import {
   YardTextField,
 } from '@/components/form';
 import { YardMoneyRow, YardScreen } from '@/components/ui';
+import type { Href } from '@/lib/navigation';
 import { clashProblems, DateRangeField } from './DateRangeField';
 import { PriceCard } from './PriceCard';
 

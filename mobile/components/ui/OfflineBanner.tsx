@@ -1,9 +1,9 @@
 import { countOf } from '@rigyard/core';
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useOffline } from '@/hooks/use-offline';
 import { useUnsentCount } from '@/hooks/use-unsent-count';
+import { router } from '@/lib/navigation';
 import { YardLink } from './YardButton';
 import { washOf } from './YardChip';
 import { YardIcon } from './YardIcon';

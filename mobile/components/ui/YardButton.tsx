@@ -1,7 +1,7 @@
-import { router, type Href } from 'expo-router';
 import type { ReactElement } from 'react';
 import { ActivityIndicator } from 'react-native';
 import { COLORS } from '@/constants/theme';
+import { router, type Href } from '@/lib/navigation';
 import { YardIcon, type IconName } from './YardIcon';
 import { YardPressable } from './YardPressable';
 import { YardText } from './YardText';

@@ -1,12 +1,12 @@
-import type { Href } from 'expo-router';
 import { createContext, useContext, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { LAYOUT } from '@/constants/theme';
 import { useIsDesktop } from '@/hooks/use-is-desktop';
-import { goBack } from '@/lib/navigation';
+import { goBack, type Href } from '@/lib/navigation';
 import { AboveKeyboard } from './AboveKeyboard';
 import { OfflineBanner } from './OfflineBanner';
+import { UpgradeOffer } from './UpgradeOffer';
 import { useKeptFocus } from './use-kept-focus';
 import { YardIconButton } from './YardButton';
 import { ContentWidthContext, YardInset, YardScroll, type Refreshable } from './YardScroll';
@@ -94,6 +94,7 @@ export function YardScreen({
           }}
         >
           <OfflineBanner />
+          <UpgradeOffer />
           {leading && (
             <YardInset className="flex-row items-center justify-between pb-2 pt-3">
               {leading}

@@ -23,7 +23,6 @@ export * from './YardSheet';
 export * from './YardStars';
 export * from './YardStates';
 export * from './YardSwitch';
-export * from './YardTabs';
 export * from './YardText';
 export * from './YardTimeline';
 export * from './YardToast';

@@ -4,11 +4,11 @@ import {
   type WorkOrder,
   type WorkOrderState,
 } from '@rigyard/core';
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { YardCard, YardChip, YardText } from '@/components/ui';
 import type { Tone } from '@/constants/theme';
+import { router } from '@/lib/navigation';
 
 const TONES: Record<WorkOrderState, Tone> = {
   open: 'blue',

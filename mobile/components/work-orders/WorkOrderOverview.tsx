@@ -6,7 +6,6 @@ import {
   type Role,
   type WorkOrder,
 } from '@rigyard/core';
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import {
   YardButton,
@@ -18,6 +17,7 @@ import {
   YardText,
   YardValueRow,
 } from '@/components/ui';
+import { router } from '@/lib/navigation';
 import { WorkLinesCard } from './WorkLinesCard';
 import { WorkOrderChips } from './WorkOrderCard';
 import { WorkOrderOptions } from './WorkOrderOptions';

@@ -1,10 +1,10 @@
 import { NEEDS_A_LINE, workOrderAllows, type Role, type WorkOrder } from '@rigyard/core';
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { SheetButton } from '@/components/actions/SheetButton';
 import { WriteButton } from '@/components/actions/WriteButton';
 import { YardButton, YardText } from '@/components/ui';
 import { useInvoiceWorkOrder, useWorkOrderStep } from '@/hooks/work-orders';
+import { router } from '@/lib/navigation';
 import { CompleteForm } from './CompleteForm';
 
 const openInvoice = (id: string): void => router.push(`/invoices/${id}`);

@@ -27,6 +27,6 @@ export async function printDocument({ source }: Markup): Promise<void> {
 export async function savePdf({ source }: Markup, fileName: string): Promise<void> {
   const { uri } = await printToFileAsync({ html: source, ...page() });
   const named = cacheFile(fileName.replace(/(\.pdf)?$/, '.pdf'));
-  new File(uri).move(named);
+  await new File(uri).move(named);
   await shareFile(named, 'application/pdf');
 }

@@ -2,22 +2,22 @@ import type { Instant, Invoice, Money } from '@rigyard/core';
 import { readStored, writeDurably } from '../storage/stored';
 
 /** Where an invoice stood when this device last verified it. */
-export interface Sighting extends Partial<Pick<Invoice, 'number' | 'currency'>> {
+export interface SeenSeal extends Partial<Pick<Invoice, 'number' | 'currency'>> {
   seal: string;
   balance?: Money;
 }
 
 export interface Seen {
-  last?: Sighting;
+  last?: SeenSeal;
   /** One that the server no longer has, and when the person accepted that. */
-  lost?: Sighting & { acceptedAt: Instant };
+  lost?: SeenSeal & { acceptedAt: Instant };
 }
 
 // Apart from the cache, which is dropped to make room and on signing out.
 const slotOf = (userId: string, invoiceId: string): string =>
   `rigyard/seals/${userId}/${invoiceId.toLowerCase()}`;
 
-export const sightingOf = ({ seal, number, balance, currency }: Invoice): Sighting | undefined =>
+export const seenSealOf = ({ seal, number, balance, currency }: Invoice): SeenSeal | undefined =>
   seal === null ? undefined : { seal, number, balance, currency };
 
 export async function readSeen(userId: string, invoiceId: string): Promise<Seen> {
@@ -37,7 +37,7 @@ export async function acceptLoss(
 ): Promise<void> {
   const { last, lost } = await readSeen(userId, invoiceId);
   await writeSeen(userId, invoiceId, {
-    last: shown && sightingOf(shown),
+    last: shown && seenSealOf(shown),
     lost: last ? { ...last, acceptedAt: new Date().toISOString() } : lost,
   });
 }

@@ -8,7 +8,7 @@ const fileOf = (userId: string, name: string): File => new File(folderOf(userId)
 
 export async function keepPhoto(userId: string, name: string, uri: string): Promise<void> {
   folderOf(userId).create({ intermediates: true, idempotent: true });
-  new File(uri).copy(fileOf(userId, name));
+  await new File(uri).copy(fileOf(userId, name));
 }
 
 /** An address to show or upload the photo from. It holds for this run of the app only. */

@@ -28,10 +28,10 @@ const checked = (invoice: Invoice, entries: HistoryEntry[]) => ({
   check: checkHistory(invoice, entries),
 });
 
-type Books = ReturnType<typeof checked>;
+type LedgerScope = ReturnType<typeof checked>;
 
 /** Adds a sealed entry, as the server would. */
-export function after({ invoice, entries }: Books, movement: Movement, details = {}) {
+export function after({ invoice, entries }: LedgerScope, movement: Movement, details = {}) {
   const standing = figuresAfter(invoice, movement);
   const content = {
     ...movement,
@@ -117,7 +117,7 @@ export const paymentOf = (amount: number, fields: Partial<Payment> = {}): Paymen
   ...fields,
 });
 
-export function paid({ invoice, entries }: Books, payment: Payment) {
+export function paid({ invoice, entries }: LedgerScope, payment: Payment) {
   const { id: paymentId, amount, method, testCard, reference } = payment;
   return after(
     checked({ ...invoice, payments: [payment, ...invoice.payments] }, entries),

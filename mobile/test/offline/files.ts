@@ -18,7 +18,7 @@ class Entry {
 
   create() {}
 
-  copy(to: Entry) {
+  async copy(to: Entry) {
     if (!this.exists) throw new Error('No such file');
     files.add(to.uri);
   }

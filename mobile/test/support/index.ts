@@ -1,13 +1,19 @@
 import type { Business, Me, Role, User } from '@rigyard/core';
-import { act, cleanup, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
-import { Dimensions } from 'react-native';
+import { act, cleanup, fireEvent, render, screen } from '@testing-library/react-native';
+import { getLinkingURL } from 'expo-linking';
+import { createElement } from 'react';
+import { Dimensions, Linking } from 'react-native';
+import RootLayout from '@/app/_layout';
+import { SCREENS } from '@/app/routes';
+import { loadScreen } from '@/components/navigation/on-demand';
+import { addressOf, container, pathnameOf } from '@/lib/navigation/router';
 import { signOut, startSession } from '@/store/account';
 import { returnAddress } from '@/store/return-address';
 import { useSessionStore } from '@/store/session';
 import { cannedApi, type Answers } from './canned-api';
 import clock from './clock.json';
 
-export { act, fireEvent, screen, waitFor, within } from 'expo-router/testing-library';
+export { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 export * from './canned-api';
 
 export const { NOW } = clock;
@@ -77,7 +83,15 @@ export async function openApp(
   returnAddress.href = null;
   useSessionStore.setState({ status: 'signedOut' });
   if (as !== 'nobody') await startSession({ token: 'token', user: USER });
-  renderRouter('./app', { initialUrl: path });
+  if (path) {
+    // iOS and Android, in turn.
+    jest.mocked(getLinkingURL).mockReturnValue(`rigyard:/${path}`);
+    jest.mocked(Linking.getInitialURL).mockResolvedValue(`rigyard:/${path}`);
+  }
+  await Promise.all(Object.values(SCREENS).map(({ load }) => loadScreen(load)));
+  render(createElement(RootLayout));
+  // The first link is read before any screen is shown.
+  await settle(0);
   await settle();
 }
 
@@ -93,6 +107,13 @@ export async function type(label: string | RegExp, text: string) {
   fireEvent.changeText(await screen.findByLabelText(label), text);
   await settle();
 }
+
+const toBeAt = (partOf: (address: string) => string) => (_screen: unknown, expected: string) => {
+  const shown = partOf(addressOf(container.getRootState()));
+  return { pass: shown === expected, message: () => `At ${shown}, compared with ${expected}` };
+};
+
+expect.extend({ toHavePathname: toBeAt(pathnameOf), toHavePathnameWithParams: toBeAt(String) });
 
 afterEach(async () => {
   cleanup();

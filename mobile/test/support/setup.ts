@@ -5,6 +5,22 @@ import { cannedAdapter } from './canned-api';
 axios.defaults.adapter = cannedAdapter;
 
 jest.mock('react-native-worklets', () => require('react-native-worklets/lib/module/mock'));
+jest.mock('react-native-reanimated', () => require('react-native-reanimated/mock'));
+jest.mock('react-native-safe-area-context', () => ({
+  ...jest.requireActual('react-native-safe-area-context'),
+  initialWindowMetrics: {
+    frame: { x: 0, y: 0, width: 390, height: 844 },
+    insets: { top: 0, right: 0, bottom: 0, left: 0 },
+  },
+}));
+// The drawer reads it as it loads, and React Native then warns that it is deprecated.
+Object.defineProperty(require('react-native'), 'InteractionManager', { value: undefined });
+jest.mock('expo-linking', () => ({
+  ...jest.requireActual('expo-linking'),
+  getLinkingURL: jest.fn(),
+  openSettings: jest.fn(),
+  addEventListener: () => ({ remove() {} }),
+}));
 jest.mock('@react-native-community/netinfo', () =>
   require('@react-native-community/netinfo/jest/netinfo-mock'),
 );

@@ -1,5 +1,4 @@
-import { Redirect } from 'expo-router';
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { CrewDashboard } from '@/components/dashboard/CrewDashboard';
 import { OfficeDashboard } from '@/components/dashboard/OfficeDashboard';
 import { Bills, OwnRentals, RentalsToRate } from '@/components/dashboard/RenterLists';
@@ -7,8 +6,9 @@ import { NotificationBell } from '@/components/notifications/NotificationBell';
 import { YardChip, YardScreen } from '@/components/ui';
 import { useRefreshAll } from '@/hooks/dashboard';
 import { useBusiness, useHealth, useSession, useUser } from '@/hooks/use-session';
+import { Redirect } from '@/lib/navigation';
 
-function DashboardScreen(): ReactElement {
+export default function DashboardScreen(): ReactElement {
   const { business, can } = useBusiness();
   const user = useUser();
   const refresh = useRefreshAll();
@@ -39,6 +39,3 @@ function DashboardScreen(): ReactElement {
     </YardScreen>
   );
 }
-
-// The router would render it whole on each return.
-export default memo(DashboardScreen);

@@ -1,4 +1,3 @@
-import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { InvoiceList, invoiceQueryOf } from '@/components/invoices/InvoiceList';
 import { ExportButton } from '@/components/ledger/ExportButton';
@@ -9,9 +8,10 @@ import {
   YardScreen,
   YardSegments,
 } from '@/components/ui';
-import { useBooks } from '@/hooks/invoices';
+import { useLedgerScope } from '@/hooks/invoices';
 import { NO_FILTERS, useMoneyFilters } from '@/hooks/use-money-filters';
 import { useBusiness } from '@/hooks/use-session';
+import { router, useParams } from '@/lib/navigation';
 
 const SIDES = [
   { value: 'business', label: 'To customers' },
@@ -19,13 +19,13 @@ const SIDES = [
 ];
 
 export default function InvoicesScreen(): ReactElement {
-  const books = useBooks();
+  const scope = useLedgerScope();
   const { business } = useBusiness();
-  const { side } = useLocalSearchParams();
+  const { side } = useParams<'/invoices'>();
   const query = invoiceQueryOf(useMoneyFilters());
-  const businessId = side === 'mine' ? null : books.businessId;
+  const businessId = side === 'mine' ? null : scope.businessId;
 
-  if (!books.isPermitted) {
+  if (!scope.isPermitted) {
     return (
       <YardScreen eyebrow={business?.name} title="Invoices">
         <YardNotPermitted />
@@ -51,7 +51,7 @@ export default function InvoicesScreen(): ReactElement {
         )
       }
     >
-      {books.businessId && (
+      {scope.businessId && (
         <YardInset>
           <YardSegments
             label="Whose invoices"

@@ -5,7 +5,6 @@ import {
   MACHINE_STATUSES,
   type MachineFilter,
 } from '@rigyard/core';
-import { router, useLocalSearchParams } from 'expo-router';
 import { type ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { FleetFiles } from '@/components/fleet-files/FleetFiles';
@@ -24,6 +23,7 @@ import {
 import { LAYOUT } from '@/constants/theme';
 import { useKnownFleet, useMachines } from '@/hooks/machines';
 import { useBusiness, useToday } from '@/hooks/use-session';
+import { router, useParams } from '@/lib/navigation';
 
 const CARD_WIDTH = 300;
 
@@ -32,9 +32,9 @@ const changeFilter = (change: MachineFilter): void => router.setParams(change);
 
 /** The filter is kept in the address, so that a link or a Dashboard tile can set it. */
 function useFilter(): MachineFilter {
-  const { q, status, category, due, sort } = useLocalSearchParams();
+  const { q, status, category, due, sort } = useParams<'/machines'>();
   return {
-    q: (typeof q === 'string' && q) || undefined,
+    q: q || undefined,
     status: MACHINE_STATUSES.find((known) => known === status),
     category: MACHINE_CATEGORIES.find((known) => known === category),
     due: DUE_FILTERS.find((known) => known === due),

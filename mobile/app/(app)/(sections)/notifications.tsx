@@ -1,11 +1,11 @@
 import type { AppNotification } from '@rigyard/core';
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { unreadWords } from '@/components/notifications/kinds';
 import { NotificationRow } from '@/components/notifications/NotificationRow';
 import { toast, YardButton, YardList, YardScreen } from '@/components/ui';
 import { useMarkRead, useNotifications } from '@/hooks/notifications';
 import { chooseBusiness } from '@/hooks/use-session';
+import { addressIn, router } from '@/lib/navigation';
 import { toFailure } from '@/lib/server/failure';
 
 export default function NotificationsScreen(): ReactElement {
@@ -17,7 +17,7 @@ export default function NotificationsScreen(): ReactElement {
     // Offline it still opens, and stays new.
     if (!read) markRead.run({ id }).catch(() => {});
     if (businessId) chooseBusiness(businessId);
-    router.push(link);
+    router.push(addressIn(link));
   }
 
   return (

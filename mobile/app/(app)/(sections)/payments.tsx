@@ -1,13 +1,13 @@
-import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { CustomerList } from '@/components/ledger/CustomerList';
 import { ExportButton } from '@/components/ledger/ExportButton';
 import { Ledger, ledgerQueryOf } from '@/components/ledger/Ledger';
 import { MonthEnd } from '@/components/ledger/MonthEnd';
 import { YardInset, YardNotPermitted, YardScreen, YardSegments } from '@/components/ui';
-import { useBooks } from '@/hooks/invoices';
+import { useLedgerScope } from '@/hooks/invoices';
 import { NO_FILTERS, useMoneyFilters } from '@/hooks/use-money-filters';
 import { useBusiness } from '@/hooks/use-session';
+import { router, useParams } from '@/lib/navigation';
 
 const VIEWS = [
   { value: 'ledger', label: 'Ledger' },
@@ -17,9 +17,9 @@ const VIEWS = [
 ] as const;
 
 export default function PaymentsScreen(): ReactElement {
-  const { isPermitted } = useBooks();
+  const { isPermitted } = useLedgerScope();
   const { business } = useBusiness();
-  const params = useLocalSearchParams();
+  const params = useParams<'/payments'>();
   const filters = useMoneyFilters();
   const view = VIEWS.find(({ value }) => value === params.view)?.value ?? 'ledger';
 

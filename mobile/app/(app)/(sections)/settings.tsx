@@ -1,12 +1,13 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { LeavingSection } from '@/components/account/LeavingSection';
 import { ProfileSection } from '@/components/account/ProfileSection';
 import { BusinessSection } from '@/components/business/BusinessSection';
+import { HomeScreenHint } from '@/components/device/HomeScreenHint';
 import { NotificationToggles } from '@/components/notifications/NotificationToggles';
 import { YardColumns, YardScreen } from '@/components/ui';
 import { useUser } from '@/hooks/use-session';
 
-function SettingsScreen(): ReactElement | null {
+export default function SettingsScreen(): ReactElement | null {
   const user = useUser();
   if (!user) return null;
   return (
@@ -21,6 +22,7 @@ function SettingsScreen(): ReactElement | null {
         side={
           <>
             <NotificationToggles />
+            <HomeScreenHint />
             <LeavingSection user={user} />
           </>
         }
@@ -28,6 +30,3 @@ function SettingsScreen(): ReactElement | null {
     </YardScreen>
   );
 }
-
-// The router would render it whole on each return.
-export default memo(SettingsScreen);

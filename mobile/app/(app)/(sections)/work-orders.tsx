@@ -1,5 +1,4 @@
 import { WORK_ORDER_STATE_LABELS, WORK_ORDER_STATES, WORK_ORDER_VIEWS } from '@rigyard/core';
-import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { withPermission } from '@/components/navigation/withPermission';
 import {
@@ -13,6 +12,7 @@ import { AssigneeFilter } from '@/components/work-orders/AssigneeFilter';
 import { WorkOrderCard } from '@/components/work-orders/WorkOrderCard';
 import { useBusiness } from '@/hooks/use-session';
 import { useWorkOrders } from '@/hooks/work-orders';
+import { router, useParams } from '@/lib/navigation';
 
 const STATES = [
   { value: undefined, label: 'All' },
@@ -47,7 +47,7 @@ const NONE_ASSIGNED: EmptyProps = {
 function WorkOrdersScreen(): ReactElement {
   const { business, can } = useBusiness();
   const canManage = can('workOrders.manage');
-  const { state, assignee } = useLocalSearchParams<{ state?: string; assignee?: string }>();
+  const { state, assignee } = useParams<'/work-orders'>();
   const list = useWorkOrders({
     state: WORK_ORDER_STATES.find((known) => known === state),
     view: WORK_ORDER_VIEWS.find((known) => known === state),

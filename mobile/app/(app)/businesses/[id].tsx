@@ -1,10 +1,10 @@
-import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { ListingCard } from '@/components/listings/ListingCard';
 import { RatingsList } from '@/components/ratings/RatingsList';
 import { YardInset, YardList, YardScreen, YardSegments, YardStars } from '@/components/ui';
 import { useListings } from '@/hooks/listings';
 import { useRatings } from '@/hooks/ratings';
+import { useParams } from '@/lib/navigation';
 
 const VIEWS = [
   { value: 'ratings', label: 'Ratings' },
@@ -27,7 +27,7 @@ function Listings({ businessId }: { businessId: string }): ReactElement {
 }
 
 export default function BusinessScreen(): ReactElement {
-  const { id: businessId } = useLocalSearchParams<{ id: string }>();
+  const { id: businessId } = useParams<'/businesses/:id'>();
   const { first } = useRatings({ businessId }, {});
   const [view, setView] = useState('ratings');
   return (

@@ -1,9 +1,9 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { InvoiceEditor } from '@/components/invoices/InvoiceEditor';
 import { withPermission } from '@/components/navigation/withPermission';
 import { useCreateInvoice } from '@/hooks/invoices';
 import { useBusiness } from '@/hooks/use-session';
+import { router } from '@/lib/navigation';
 
 function NewInvoiceScreen(): ReactElement | null {
   const { business } = useBusiness();

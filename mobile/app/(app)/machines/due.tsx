@@ -1,10 +1,10 @@
 import { DUE_SOON_DAYS, DUE_SOON_HOURS, thumbnailOf, type MaintenanceDue } from '@rigyard/core';
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { DueRow } from '@/components/maintenance/DueCard';
 import { withPermission } from '@/components/navigation/withPermission';
 import { YardCard, YardList, YardMachinePhoto, YardRow, YardScreen } from '@/components/ui';
 import { useDueList } from '@/hooks/machines';
+import { router } from '@/lib/navigation';
 
 function DueMachine({ item }: { item: MaintenanceDue }): ReactElement {
   const { machineId, machineName, category, photo } = item;

@@ -1,4 +1,3 @@
-import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { BLANK_MACHINE, valuesLike } from '@/components/machines/form-values';
 import { MachineForm } from '@/components/machines/MachineForm';
@@ -6,9 +5,10 @@ import { withPermission } from '@/components/navigation/withPermission';
 import { PendingScreen } from '@/components/navigation/PendingScreen';
 import { createMachine, useMachine } from '@/hooks/machines';
 import { useBusiness } from '@/hooks/use-session';
+import { router, useParams } from '@/lib/navigation';
 
 function NewMachineScreen(): ReactElement | null {
-  const { like } = useLocalSearchParams<{ like?: string }>();
+  const { like } = useParams<'/machines/new'>();
   const original = useMachine(like);
   const { business } = useBusiness();
   if (!business) return null;

@@ -1,13 +1,13 @@
-import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { MaintenanceForm } from '@/components/maintenance/MaintenanceForm';
 import { withPermission } from '@/components/navigation/withPermission';
 import { PendingScreen } from '@/components/navigation/PendingScreen';
 import { useMachine } from '@/hooks/machines';
 import { useMaintenanceRecord } from '@/hooks/maintenance';
+import { useParams } from '@/lib/navigation';
 
 function EditRecordScreen(): ReactElement {
-  const record = useMaintenanceRecord(useLocalSearchParams<{ id: string }>().id);
+  const record = useMaintenanceRecord(useParams<'/maintenance/:id'>().id);
   const machine = useMachine(record.data?.machineId);
   if (!record.data) return <PendingScreen back="/machines" title="Edit record" query={record} />;
   if (!machine.data) return <PendingScreen back="/machines" title="Edit record" query={machine} />;

@@ -1,13 +1,13 @@
 import { MAINTENANCE_TYPES } from '@rigyard/core';
-import { Redirect, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { MaintenanceForm } from '@/components/maintenance/MaintenanceForm';
 import { withPermission } from '@/components/navigation/withPermission';
 import { PendingScreen } from '@/components/navigation/PendingScreen';
 import { useMachine } from '@/hooks/machines';
+import { Redirect, useParams } from '@/lib/navigation';
 
 function NewRecordScreen(): ReactElement {
-  const { machineId, type } = useLocalSearchParams<{ machineId?: string; type?: string }>();
+  const { machineId, type } = useParams<'/maintenance/new'>();
   const machine = useMachine(machineId);
   if (!machineId) return <Redirect href="/machines" />;
   if (!machine.data) return <PendingScreen back="/machines" title="New record" query={machine} />;

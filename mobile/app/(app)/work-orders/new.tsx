@@ -1,5 +1,4 @@
 import { CreateWorkOrderRequest } from '@rigyard/core';
-import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useRequestForm, YardForm, YardSubmit } from '@/components/form';
 import { withPermission } from '@/components/navigation/withPermission';
@@ -8,9 +7,10 @@ import { MachineField } from '@/components/work-orders/MachineField';
 import { JobFields, WorkLinesField } from '@/components/work-orders/WorkOrderFields';
 import { useBusiness } from '@/hooks/use-session';
 import { useCreateWorkOrder } from '@/hooks/work-orders';
+import { router, useParams } from '@/lib/navigation';
 
 function NewWorkOrderScreen(): ReactElement {
-  const { machineId } = useLocalSearchParams<{ machineId?: string }>();
+  const { machineId } = useParams<'/work-orders/new'>();
   const { business } = useBusiness();
   const create = useCreateWorkOrder(business?.id ?? '');
   const form = useRequestForm({

@@ -1,15 +1,11 @@
 import type { ReactElement } from 'react';
-import { YardScreen, YardTabs } from '@/components/ui';
+import { YardScreen } from '@/components/ui';
+import type { LayoutProps } from '@/lib/navigation';
 
-const TABS = [
-  { name: 'incoming', title: 'Incoming' },
-  { name: 'outgoing', title: 'Outgoing' },
-];
-
-export default function RentalsLayout(): ReactElement {
+export default function RentalsLayout({ children }: LayoutProps): ReactElement {
   return (
     <YardScreen title="Rentals" eyebrow="Requests and bookings" scroll={false}>
-      <YardTabs tabs={TABS} />
+      {children}
     </YardScreen>
   );
 }

@@ -1,9 +1,8 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { RentalList } from '@/components/rentals/RentalList';
 import { YardEmpty, YardNotPermitted, YardScroll } from '@/components/ui';
 import { useBusiness } from '@/hooks/use-session';
-import { openSection } from '@/lib/navigation';
+import { openSection, router } from '@/lib/navigation';
 
 export default function IncomingRentals(): ReactElement {
   const { business, can } = useBusiness();

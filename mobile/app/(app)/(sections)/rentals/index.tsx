@@ -1,6 +1,6 @@
-import { Redirect } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useBusiness } from '@/hooks/use-session';
+import { Redirect } from '@/lib/navigation';
 
 export default function RentalsIndex(): ReactElement {
   return (

@@ -1,11 +1,10 @@
 import { whyNotEditInvoice, type Invoice } from '@rigyard/core';
-import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { InvoiceEditor } from '@/components/invoices/InvoiceEditor';
 import { useAsOpened } from '@/components/payments/MoneySheet';
 import { YardEmpty, YardQuery, YardScreen } from '@/components/ui';
 import { useInvoice, useUpdateInvoice } from '@/hooks/invoices';
-import { goBack } from '@/lib/navigation';
+import { goBack, useParams } from '@/lib/navigation';
 
 function DraftEditor({ draft }: { draft: Invoice }): ReactElement {
   const { id, businessId, currency, taxRatePct } = draft;
@@ -23,7 +22,7 @@ function DraftEditor({ draft }: { draft: Invoice }): ReactElement {
 }
 
 export default function EditInvoiceScreen(): ReactElement {
-  const { id } = useLocalSearchParams<{ id: string }>();
+  const { id } = useParams<'/invoices/:id/edit'>();
   const query = useInvoice(id);
   const invoice = query.data?.invoice;
   const refusal = invoice && whyNotEditInvoice(invoice);

@@ -1,15 +1,15 @@
-import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { HistoryLoss } from '@/components/invoices/HistoryVerdict';
 import { InvoiceDetail } from '@/components/invoices/InvoiceDetail';
 import { YardQuery, YardScreen } from '@/components/ui';
-import { lastSeenIn, useBooks, useInvoice } from '@/hooks/invoices';
+import { lastSeenIn, useLedgerScope, useInvoice } from '@/hooks/invoices';
+import { useParams } from '@/lib/navigation';
 
 export default function InvoiceScreen(): ReactElement {
-  const { id } = useLocalSearchParams<{ id: string }>();
+  const { id } = useParams<'/invoices/:id'>();
   const query = useInvoice(id);
   const lastSeen = lastSeenIn(query.failure);
-  const back = useBooks().isPermitted ? '/invoices' : '/';
+  const back = useLedgerScope().isPermitted ? '/invoices' : '/';
 
   if (query.data) return <InvoiceDetail key={id} record={query.data} load={query} back={back} />;
   return (

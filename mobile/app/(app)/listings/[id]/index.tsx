@@ -1,13 +1,13 @@
 import { describeModel, MACHINE_CATEGORY_LABELS } from '@rigyard/core';
-import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { ListingOverview } from '@/components/listings/ListingOverview';
 import { PendingScreen } from '@/components/navigation/PendingScreen';
 import { YardButton, YardNotice, YardScreen } from '@/components/ui';
 import { useListing } from '@/hooks/listings';
+import { router, useParams } from '@/lib/navigation';
 
 export default function ListingScreen(): ReactElement {
-  const { id } = useLocalSearchParams<{ id: string }>();
+  const { id } = useParams<'/listings/:id'>();
   const query = useListing(id);
   const listing = query.data;
   if (!listing) return <PendingScreen title="Listing" back="/marketplace" query={query} />;

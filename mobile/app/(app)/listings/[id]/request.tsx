@@ -1,12 +1,12 @@
-import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { PendingScreen } from '@/components/navigation/PendingScreen';
 import { RequestForm } from '@/components/rentals/RequestForm';
 import { useListing } from '@/hooks/listings';
 import { useRequestRental } from '@/hooks/rentals';
+import { router, useParams } from '@/lib/navigation';
 
 export default function RequestRentalScreen(): ReactElement {
-  const { id } = useLocalSearchParams<{ id: string }>();
+  const { id } = useParams<'/listings/:id/request'>();
   const query = useListing(id);
   const requestRental = useRequestRental();
   const listing = query.data;

@@ -1,14 +1,13 @@
-import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { valuesOf } from '@/components/machines/form-values';
 import { MachineForm } from '@/components/machines/MachineForm';
 import { withPermission } from '@/components/navigation/withPermission';
 import { PendingScreen } from '@/components/navigation/PendingScreen';
 import { updateMachine, useMachine } from '@/hooks/machines';
-import { goBack } from '@/lib/navigation';
+import { goBack, useParams } from '@/lib/navigation';
 
 function EditMachineScreen(): ReactElement {
-  const machine = useMachine(useLocalSearchParams<{ id: string }>().id);
+  const machine = useMachine(useParams<'/machines/:id/edit'>().id);
   // Edits are told from the machine as the form opened on it, whatever arrives later.
   const [seen, setSeen] = useState(machine.data);
   if (!seen && machine.data) setSeen(machine.data);

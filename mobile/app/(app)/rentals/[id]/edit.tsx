@@ -1,14 +1,13 @@
 import { dayIn } from '@rigyard/core';
-import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { PendingScreen } from '@/components/navigation/PendingScreen';
 import { RequestForm } from '@/components/rentals/RequestForm';
 import { useListing } from '@/hooks/listings';
 import { useRental, useUpdateRental } from '@/hooks/rentals';
-import { goBack } from '@/lib/navigation';
+import { goBack, useParams } from '@/lib/navigation';
 
 export default function EditRequestScreen(): ReactElement {
-  const { id } = useLocalSearchParams<{ id: string }>();
+  const { id } = useParams<'/rentals/:id/edit'>();
   const query = useRental(id);
   const rental = query.data;
   // A machine taken off the marketplace has no listing, and its requests can still be changed.

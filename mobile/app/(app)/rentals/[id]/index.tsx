@@ -1,13 +1,13 @@
-import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { nextStepOf } from '@/components/rentals/NextStep';
 import { PendingScreen } from '@/components/navigation/PendingScreen';
 import { RentalOverview } from '@/components/rentals/RentalOverview';
 import { YardScreen } from '@/components/ui';
 import { useRental } from '@/hooks/rentals';
+import { useParams } from '@/lib/navigation';
 
 export default function RentalScreen(): ReactElement {
-  const { id } = useLocalSearchParams<{ id: string }>();
+  const { id } = useParams<'/rentals/:id'>();
   const query = useRental(id);
   const rental = query.data;
   if (!rental) return <PendingScreen title="Rental" back="/rentals" query={query} />;

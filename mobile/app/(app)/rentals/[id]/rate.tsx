@@ -1,5 +1,4 @@
 import { formatDayRange } from '@rigyard/core';
-import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { YardSubmit } from '@/components/form';
 import { PendingScreen } from '@/components/navigation/PendingScreen';
@@ -9,15 +8,15 @@ import { whyNotRate } from '@/components/ratings/why-not-rate';
 import { YardButton, YardMachinePhoto, YardNotice, YardRow, YardScreen } from '@/components/ui';
 import { useRental } from '@/hooks/rentals';
 import { useRoleIn } from '@/hooks/use-session';
-import { goBack } from '@/lib/navigation';
+import { goBack, useParams } from '@/lib/navigation';
 
 export default function RateScreen(): ReactElement {
-  const { id } = useLocalSearchParams<{ id: string }>();
+  const { id } = useParams<'/rentals/:id/rate'>();
   const query = useRental(id);
   const rental = query.data;
   const role = useRoleIn(rental?.ownerBusinessId);
   const [isJustSent, setIsJustSent] = useState(false);
-  const back = `/rentals/${id}`;
+  const back = `/rentals/${id}` as const;
   if (!rental) return <PendingScreen title="Rate" back={back} query={query} />;
 
   const screen = (content: ReactElement, footer: ReactElement): ReactElement => (

@@ -1,14 +1,14 @@
 import { can } from '@rigyard/core';
-import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { PendingScreen } from '@/components/navigation/PendingScreen';
 import { withPermission } from '@/components/navigation/withPermission';
 import { EditWorkOrderForm } from '@/components/work-orders/EditWorkOrderForm';
 import { useRoleIn } from '@/hooks/use-session';
 import { useWorkOrder } from '@/hooks/work-orders';
+import { useParams } from '@/lib/navigation';
 
 function EditWorkOrderScreen(): ReactElement {
-  const { id, only } = useLocalSearchParams<{ id: string; only?: string }>();
+  const { id, only } = useParams<'/work-orders/:id/edit'>();
   const query = useWorkOrder(id);
   const order = query.data;
   const canManage = can(useRoleIn(order?.businessId), 'workOrders.manage');

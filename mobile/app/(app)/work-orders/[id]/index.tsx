@@ -1,5 +1,4 @@
 import { workOrderAllows } from '@rigyard/core';
-import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { PendingScreen } from '@/components/navigation/PendingScreen';
 import { YardButton, YardScreen } from '@/components/ui';
@@ -7,9 +6,10 @@ import { WorkOrderOverview } from '@/components/work-orders/WorkOrderOverview';
 import { workOrderStepOf } from '@/components/work-orders/WorkOrderStep';
 import { useRoleIn } from '@/hooks/use-session';
 import { useWorkOrder } from '@/hooks/work-orders';
+import { router, useParams } from '@/lib/navigation';
 
 export default function WorkOrderScreen(): ReactElement {
-  const { id } = useLocalSearchParams<{ id: string }>();
+  const { id } = useParams<'/work-orders/:id'>();
   const query = useWorkOrder(id);
   const order = query.data;
   const role = useRoleIn(order?.businessId);

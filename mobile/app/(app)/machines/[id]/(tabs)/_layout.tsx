@@ -1,21 +1,14 @@
 import { describeModel, MACHINE_CATEGORY_LABELS } from '@rigyard/core';
-import { router, useLocalSearchParams } from 'expo-router';
 import { useEffect, useEffectEvent, type ReactElement } from 'react';
 import { ShownMachineContext } from '@/components/machines/shown-machine';
 import { PendingScreen } from '@/components/navigation/PendingScreen';
-import { YardButton, YardScreen, YardTabs } from '@/components/ui';
+import { YardButton, YardScreen } from '@/components/ui';
 import { useMachine } from '@/hooks/machines';
 import { chooseBusiness, useBusiness } from '@/hooks/use-session';
+import { router, useParams, type LayoutProps } from '@/lib/navigation';
 
-const TABS = [
-  { name: 'index', title: 'Info' },
-  { name: 'maintenance', title: 'Maintenance' },
-  { name: 'rentals', title: 'Rentals' },
-  { name: 'ratings', title: 'Ratings' },
-];
-
-export default function MachineDetailLayout(): ReactElement {
-  const query = useMachine(useLocalSearchParams<{ id: string }>().id);
+export default function MachineLayout({ children }: LayoutProps): ReactElement {
+  const query = useMachine(useParams<'/machines/:id'>().id);
   const machine = query.data;
   const { business, can } = useBusiness();
   const canEdit = can('machines.manage');
@@ -42,7 +35,7 @@ export default function MachineDetailLayout(): ReactElement {
           )
         }
       >
-        <YardTabs tabs={TABS} />
+        {children}
       </YardScreen>
     </ShownMachineContext>
   );

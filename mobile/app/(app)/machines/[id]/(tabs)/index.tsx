@@ -1,5 +1,5 @@
 import { dueOf } from '@rigyard/core';
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { PrintLabelButton } from '@/components/fleet-files/FileButtons';
 import { EarningsCard } from '@/components/machines/EarningsCard';
 import { MachineActions } from '@/components/machines/MachineActions';
@@ -18,7 +18,7 @@ import { useMachine } from '@/hooks/machines';
 import { useIsDesktop } from '@/hooks/use-is-desktop';
 import { useBusiness, useToday } from '@/hooks/use-session';
 
-function InfoTab(): ReactElement {
+export default function InfoTab(): ReactElement {
   const machine = useShownMachine();
   const { refresh, isRefreshing } = useMachine(machine.id);
   const { can } = useBusiness();
@@ -67,6 +67,3 @@ function InfoTab(): ReactElement {
     </YardScroll>
   );
 }
-
-// The router would render it whole on each return.
-export default memo(InfoTab);

@@ -1,5 +1,4 @@
 import { upcomingOf } from '@rigyard/core';
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { ServiceHistoryButton } from '@/components/fleet-files/FileButtons';
 import { useShownMachine } from '@/components/machines/shown-machine';
@@ -10,6 +9,7 @@ import { UnsentNotice } from '@/components/offline/UnsentNotice';
 import { YardButton, YardColumns, YardList, YardNotice, type EmptyProps } from '@/components/ui';
 import { useMaintenanceList } from '@/hooks/maintenance';
 import { useBusiness, useToday } from '@/hooks/use-session';
+import { router } from '@/lib/navigation';
 
 const NO_RECORDS: EmptyProps = {
   icon: 'build-outline',

@@ -1,0 +1,121 @@
+import type { NavigatorEntry, ScreenEntry } from '@/lib/navigation/table';
+import RentalsLayout from './(app)/(sections)/rentals/_layout';
+import SignedInLayout from './(app)/_layout';
+import MachineLayout from './(app)/machines/[id]/(tabs)/_layout';
+import SignedOutLayout from './(auth)/_layout';
+
+export const NAVIGATORS = {
+  signedIn: { in: 'root', kind: 'stack', layout: SignedInLayout },
+  signedOut: { in: 'root', kind: 'stack', layout: SignedOutLayout },
+  sections: { kind: 'sections' },
+  rentals: { in: 'sections', kind: 'tabs', layout: RentalsLayout },
+  machine: { kind: 'tabs', layout: MachineLayout, path: '/machines/:id' },
+} as const satisfies Record<string, NavigatorEntry>;
+
+const MONEY_FILTERS = ['q', 'state', 'method', 'customer', 'customerName', 'from', 'to'] as const;
+
+/** Every address of the app. Navigators, links and the types of both come from this table. */
+export const SCREENS = {
+  '/sign-in': { in: 'signedOut', load: () => import('./(auth)/sign-in') },
+  '/sign-up': { in: 'signedOut', load: () => import('./(auth)/sign-up') },
+  '/phone': { in: 'signedOut', load: () => import('./(auth)/phone') },
+  '/reset-password': {
+    in: 'signedOut',
+    query: ['email'],
+    load: () => import('./(auth)/reset-password'),
+  },
+
+  '/': { in: 'sections', load: () => import('./(app)/(sections)/index') },
+  '/notifications': { in: 'sections', load: () => import('./(app)/(sections)/notifications') },
+  '/ratings': { load: () => import('./(app)/ratings') },
+  '/waiting': { load: () => import('./(app)/waiting') },
+
+  '/machines': {
+    in: 'sections',
+    query: ['q', 'status', 'category', 'due', 'sort'],
+    load: () => import('./(app)/(sections)/machines'),
+  },
+  '/machines/new': { query: ['like'], load: () => import('./(app)/machines/new') },
+  '/machines/due': { load: () => import('./(app)/machines/due') },
+  '/machines/import': { load: () => import('./(app)/machines/import') },
+  '/machines/:id': {
+    in: 'machine',
+    tab: 'Info',
+    load: () => import('./(app)/machines/[id]/(tabs)/index'),
+  },
+  '/machines/:id/maintenance': {
+    in: 'machine',
+    tab: 'Maintenance',
+    load: () => import('./(app)/machines/[id]/(tabs)/maintenance'),
+  },
+  '/machines/:id/rentals': {
+    in: 'machine',
+    tab: 'Rentals',
+    load: () => import('./(app)/machines/[id]/(tabs)/rentals'),
+  },
+  '/machines/:id/ratings': {
+    in: 'machine',
+    tab: 'Ratings',
+    load: () => import('./(app)/machines/[id]/(tabs)/ratings'),
+  },
+  '/machines/:id/edit': { load: () => import('./(app)/machines/[id]/edit') },
+  '/maintenance/new': {
+    query: ['machineId', 'type'],
+    load: () => import('./(app)/maintenance/new'),
+  },
+  '/maintenance/:id': { load: () => import('./(app)/maintenance/[id]') },
+
+  '/marketplace': { in: 'sections', load: () => import('./(app)/(sections)/marketplace') },
+  '/businesses/:id': { load: () => import('./(app)/businesses/[id]') },
+  '/listings/:id': { load: () => import('./(app)/listings/[id]/index') },
+  '/listings/:id/request': { load: () => import('./(app)/listings/[id]/request') },
+
+  '/rentals/incoming': {
+    in: 'rentals',
+    tab: 'Incoming',
+    query: ['state', 'view'],
+    load: () => import('./(app)/(sections)/rentals/incoming'),
+  },
+  '/rentals/outgoing': {
+    in: 'rentals',
+    tab: 'Outgoing',
+    query: ['state', 'view'],
+    load: () => import('./(app)/(sections)/rentals/outgoing'),
+  },
+  '/rentals': { in: 'rentals', load: () => import('./(app)/(sections)/rentals/index') },
+  '/rentals/:id': { load: () => import('./(app)/rentals/[id]/index') },
+  '/rentals/:id/edit': { load: () => import('./(app)/rentals/[id]/edit') },
+  '/rentals/:id/rate': { load: () => import('./(app)/rentals/[id]/rate') },
+
+  '/work-orders': {
+    in: 'sections',
+    query: ['state', 'assignee'],
+    load: () => import('./(app)/(sections)/work-orders'),
+  },
+  '/work-orders/new': { query: ['machineId'], load: () => import('./(app)/work-orders/new') },
+  '/work-orders/:id': { load: () => import('./(app)/work-orders/[id]/index') },
+  '/work-orders/:id/edit': { query: ['only'], load: () => import('./(app)/work-orders/[id]/edit') },
+
+  '/invoices': {
+    in: 'sections',
+    query: ['side', ...MONEY_FILTERS],
+    load: () => import('./(app)/(sections)/invoices'),
+  },
+  '/invoices/new': { load: () => import('./(app)/invoices/new') },
+  '/invoices/:id': { load: () => import('./(app)/invoices/[id]/index') },
+  '/invoices/:id/edit': { load: () => import('./(app)/invoices/[id]/edit') },
+  '/payments': {
+    in: 'sections',
+    query: ['view', ...MONEY_FILTERS],
+    load: () => import('./(app)/(sections)/payments'),
+  },
+  '/statement': { query: ['customer', 'from', 'to'], load: () => import('./(app)/statement') },
+
+  '/team': { in: 'sections', load: () => import('./(app)/(sections)/team') },
+  '/join': { query: ['code'], load: () => import('./(app)/join') },
+  '/settings': { in: 'sections', load: () => import('./(app)/(sections)/settings') },
+  '/setup': { load: () => import('./(app)/setup') },
+  '/business-details': { load: () => import('./(app)/business-details') },
+
+  '*': { in: 'root', load: () => import('./+not-found') },
+} as const satisfies Record<string, ScreenEntry<keyof typeof NAVIGATORS | 'root'>>;
