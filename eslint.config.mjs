@@ -21,7 +21,7 @@ const mayNotImport = (files, group, message, ignores = []) => ({
 
 export default ts.config(
   {
-    ignores: ['**/dist', '**/.wireit', '**/.expo', '**/generated', 'data', '.peer', 'test-results'],
+    ignores: ['**/dist', '**/.wireit', '**/.expo', '**/generated', 'api/data', 'demo/data*', 'data', '.dev-data', '.peer', 'test-results'],
   },
   js.configs.recommended,
   ts.configs.recommended,
@@ -60,6 +60,15 @@ export default ts.config(
     files: ['api/src/**/*.ts'],
     languageOptions: { parserOptions: { projectService: true } },
     rules: { '@typescript-eslint/no-floating-promises': 'error' },
+  },
+  {
+    files: ['api/src/**'],
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        { name: '@nestjs/swagger', message: 'Only the build has it: see scripts/openapi.' },
+      ],
+    },
   },
   {
     files: ['mobile/**/*.{ts,tsx}'],

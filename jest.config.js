@@ -1,8 +1,18 @@
+const SWC = {
+  jsc: {
+    target: 'es2022',
+    parser: { syntax: 'typescript', decorators: true },
+    transform: { legacyDecorator: true, decoratorMetadata: true, useDefineForClassFields: false },
+  },
+  // `import()` stays as it is, to load packages that are only ES modules.
+  module: { ignoreDynamic: true },
+};
+
 const project = (name) => ({
   displayName: name,
   rootDir: name,
   roots: ['<rootDir>/test'],
-  transform: { '\\.ts$': `${__dirname}/scripts/jest-transform.js` },
+  transform: { '\\.ts$': ['@swc/jest', SWC] },
   transformIgnorePatterns: ['/node_modules/', '/dist/'],
 });
 

@@ -1,6 +1,6 @@
 import 'reflect-metadata';
 import { join } from 'node:path';
-import { ConsoleLogger, Logger } from '@nestjs/common';
+import { ConsoleLogger, Logger, type INestApplication } from '@nestjs/common';
 import { NestFactory } from '@nestjs/core';
 import type { NestExpressApplication } from '@nestjs/platform-express';
 import type { RequestHandler } from 'express';
@@ -33,6 +33,10 @@ const noStore: RequestHandler = (_request, response, next) => {
   next();
 };
 
+export function prefixRoutes(app: INestApplication): void {
+  app.setGlobalPrefix('api/v1');
+}
+
 /** The API and the web app, ready to listen. `front` runs before everything else. */
 export async function createApp(
   surroundings: Surroundings,
@@ -52,7 +56,7 @@ export async function createApp(
   app.set('etag', false).set('trust proxy', TRUSTED_PROXIES).disable('x-powered-by');
   if (front) app.use(front);
   app.use(securityHeaders, webApp(WEB_BUILD), noStore);
-  app.setGlobalPrefix('api/v1');
+  prefixRoutes(app);
   serveOpenApi(app);
   await app.init();
   // Only now, or Nest would list every route at each start.

@@ -14,6 +14,7 @@ export function useServer(env: Record<string, string> | (() => Record<string, st
   afterEach(() => {
     server.setClock(NOW);
     server.setSwitches();
+    server.checkAnswers();
   });
   afterAll(() => server.close());
   return server;

@@ -8,6 +8,6 @@ void startStandIn().then((standIn) => {
       process.send({ id, error: String(error) });
     }
   });
-  process.on('disconnect', () => standIn.close().finally(() => process.exit()));
+  process.on('disconnect', () => standIn.close().then(() => process.exit()));
   process.send({ url: standIn.url });
 });

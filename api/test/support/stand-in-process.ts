@@ -40,7 +40,8 @@ export async function spawnStandIn(): Promise<RemoteStandIn> {
     url,
     async close() {
       child.disconnect();
-      await exited;
+      const [code] = await exited;
+      if (code) throw new Error('The stand-in failed, and printed why');
     },
   } as RemoteStandIn;
 }

@@ -5,9 +5,11 @@ import { join } from 'node:path';
 import { createApp } from '../../src/app';
 import { Clock } from '../../src/common/clock';
 import { Jobs } from '../../src/common/jobs';
-import { readSettings } from '../../src/common/settings';
+import { readSettings, type Settings } from '../../src/common/settings';
+import type { Connection } from '../../src/database/connection';
 import { openDatabase } from '../../src/database/open';
 import { ROW_TYPES } from '../../src/database/row-types';
+import { AnswerCheck } from './answer-check';
 import { connectToThrowAway } from './databases';
 import { behindSwitches, type Switches } from './switches';
 
@@ -22,7 +24,7 @@ class SettableClock extends Clock {
 export type StandIn = Awaited<ReturnType<typeof startStandIn>>;
 
 /** The real API on a throw-away database, with a clock and a network that tests control. */
-export async function startStandIn(env: Record<string, string> = {}) {
+export async function startStandIn(env: Record<string, string> = {}, connect: (settings: Settings) => Promise<Connection> = connectToThrowAway) {
   const dataDir = mkdtempSync(join(tmpdir(), 'rigyard-test-'));
   const settings = readSettings({
     DATA_DIR: dataDir,
@@ -34,10 +36,15 @@ export async function startStandIn(env: Record<string, string> = {}) {
   const clock = new SettableClock();
   const printed: string[] = [];
   let switches: Switches = {};
-  const db = await openDatabase(await connectToThrowAway());
+  const network = behindSwitches(() => switches);
+  const answers = new AnswerCheck();
+  const db = await openDatabase(await connect(settings));
   const app = await createApp(
     { settings, db, clock, printer: { print: (line) => void printed.push(line) } },
-    behindSwitches(() => switches),
+    (request, response, next) => {
+ answers.watch(request, response);
+ network(request, response, next);
+},
   );
   await app.listen(0, '127.0.0.1');
 
@@ -53,6 +60,8 @@ export async function startStandIn(env: Record<string, string> = {}) {
     setSwitches(next: Switches = {}) {
       switches = { ...next };
     },
+    /** Throws if an answer since the last call did not fit the OpenAPI document. So does `close`. */
+    checkAnswers: () => answers.assertAllFit(),
     /** Runs every scheduled job now. */
     async runJobs() {
       await db.connection.pool.query('DELETE FROM scheduled_jobs');
@@ -72,6 +81,7 @@ export async function startStandIn(env: Record<string, string> = {}) {
       await app.close();
       await db.close();
       rmSync(dataDir, { recursive: true, force: true });
+      answers.assertAllFit();
     },
   };
 }

@@ -1,0 +1,1 @@
+globalThis.SwaggerUIBundle({ url: '/api/docs-json', dom_id: '#routes', deepLinking: true });
