@@ -1,7 +1,7 @@
 // Installs the packed tarball (or the given source, such as a git URL) elsewhere, and does the main job on it.
 import assert from 'node:assert/strict';
 import { execFileSync } from 'node:child_process';
-import { readdirSync, writeFileSync } from 'node:fs';
+import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import type { Invoice, Machine, Rental } from '@rigyard/core';
 import { Client, signUp, signUpOwner } from '../bench/support/client';
@@ -17,6 +17,13 @@ function pack(): string {
   return join(folder, readdirSync(folder)[0] ?? '');
 }
 
+function packagesWithInstallScripts(home: string): string[] {
+  const { packages } = JSON.parse(readFileSync(join(home, 'package-lock.json'), 'utf8')) as {
+    packages: Record<string, { hasInstallScript?: boolean }>;
+  };
+  return Object.keys(packages).filter((path) => packages[path]?.hasInstallScript);
+}
+
 runCommand(async () => {
   const home = scratchFolder();
   writeFileSync(join(home, 'package.json'), '{ "private": true }');
@@ -24,6 +31,8 @@ runCommand(async () => {
     cwd: home,
     stdio: 'inherit',
   });
+  // Such a script can report the install to someone. bcrypt's only picks its binary.
+  assert.deepEqual(packagesWithInstallScripts(home), ['node_modules/bcrypt']);
   const command = join(home, 'node_modules/.bin/rigyard');
   const run = (...args: string[]): string =>
     execFileSync(command, args, { cwd: home, env: { PATH: process.env.PATH }, encoding: 'utf8' });
@@ -65,5 +74,5 @@ runCommand(async () => {
   assert.match(run('verify'), /Checked 1 invoice\. Nothing is wrong/);
   assert.match(run('backup'), /^Wrote /);
   assert.equal(await server.stop(), 0);
-  console.log('The installed package serves the app and does the main job.');
+  console.log(`The installed package serves the app and does the main job on Node ${process.versions.node}.`);
 });

@@ -1,4 +1,4 @@
-// A throw-away PostgreSQL server from the system's own packages, for tests and benchmarks.
+// A throw-away PostgreSQL server for tests and benchmarks: the system's own, or that in POSTGRES_BIN.
 const { execFileSync, spawnSync } = require('node:child_process');
 const { once } = require('node:events');
 const { chmodSync, existsSync, mkdtempSync, readdirSync, rmSync } = require('node:fs');
@@ -18,7 +18,7 @@ async function freePort() {
 }
 
 function runProgram(name, args) {
-  const bin = existsSync(DEBIAN) ? join(DEBIAN, readdirSync(DEBIAN).at(-1), 'bin') : '';
+  const bin = process.env.POSTGRES_BIN ?? (existsSync(DEBIAN) ? join(DEBIAN, readdirSync(DEBIAN).at(-1), 'bin') : '');
   // PostgreSQL refuses to run as root.
   const asUser = process.getuid?.() === 0 ? ['runuser', '-u', 'postgres', '--'] : [];
   const [command, ...rest] = [...asUser, join(bin, name), ...args];
