@@ -21,7 +21,18 @@ const mayNotImport = (files, group, message, ignores = []) => ({
 
 export default ts.config(
   {
-    ignores: ['**/dist', '**/.wireit', '**/.expo', '**/generated', 'api/data', 'demo/data*', 'data', '.dev-data', '.peer', 'test-results'],
+    ignores: [
+      '**/dist',
+      '**/.wireit',
+      '**/.expo',
+      '**/generated',
+      'api/data',
+      'demo/data*',
+      'data',
+      '.dev-data',
+      '.peer',
+      'test-results',
+    ],
   },
   js.configs.recommended,
   ts.configs.recommended,

@@ -74,5 +74,7 @@ runCommand(async () => {
   assert.match(run('verify'), /Checked 1 invoice\. Nothing is wrong/);
   assert.match(run('backup'), /^Wrote /);
   assert.equal(await server.stop(), 0);
-  console.log(`The installed package serves the app and does the main job on Node ${process.versions.node}.`);
+  console.log(
+    `The installed package serves the app and does the main job on Node ${process.versions.node}.`,
+  );
 });

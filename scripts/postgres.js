@@ -18,7 +18,9 @@ async function freePort() {
 }
 
 function runProgram(name, args) {
-  const bin = process.env.POSTGRES_BIN ?? (existsSync(DEBIAN) ? join(DEBIAN, readdirSync(DEBIAN).at(-1), 'bin') : '');
+  const bin =
+    process.env.POSTGRES_BIN ??
+    (existsSync(DEBIAN) ? join(DEBIAN, readdirSync(DEBIAN).at(-1), 'bin') : '');
   // PostgreSQL refuses to run as root.
   const asUser = process.getuid?.() === 0 ? ['runuser', '-u', 'postgres', '--'] : [];
   const [command, ...rest] = [...asUser, join(bin, name), ...args];

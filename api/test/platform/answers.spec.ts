@@ -58,7 +58,9 @@ it.each([
 ])('fails the test in which an answer has %p', async (change, problem) => {
   const account = await signUp(server);
   const [town] = (await ok(account.get('/places?q=Oslo'))).items;
-  jest.spyOn(server.app.get(TownsService), 'suggest').mockResolvedValueOnce([{ ...town, ...change }]);
+  jest
+    .spyOn(server.app.get(TownsService), 'suggest')
+    .mockResolvedValueOnce([{ ...town, ...change }]);
   await ok(account.get('/places?q=Oslo'));
   expect(server.checkAnswers).toThrow(problem);
 });
@@ -68,9 +70,9 @@ it('gives openapi-typescript a client that compiles and records a payment', asyn
   mkdirSync(join(MODULES, '.cache'), { recursive: true });
   const cwd = mkdtempSync(join(MODULES, '.cache/client-'));
   const run = (tool, words) =>
-    promisify(execFile)(process.execPath, [join(MODULES, tool), ...words.split(' ')], { cwd }).catch(
-      ({ stdout, stderr }) => Promise.reject(new Error(stdout + stderr)),
-    );
+    promisify(execFile)(process.execPath, [join(MODULES, tool), ...words.split(' ')], {
+      cwd,
+    }).catch(({ stdout, stderr }) => Promise.reject(new Error(stdout + stderr)));
   try {
     writeFileSync(join(cwd, 'api.json'), (await request(server.url).get('/api/docs-json')).text);
     writeFileSync(join(cwd, 'client.ts'), PAYING_CLIENT);

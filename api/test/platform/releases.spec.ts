@@ -36,14 +36,18 @@ describe.each(STORED)('the %s of %s', (form, version) => {
     const { photos } = await ok(owner.get(`/machines/${ids.machines.excavator}`));
     expect(photos).toHaveLength(2);
     for (const photo of photos)
-      await request(server.url).get(photo).expect(200).expect('Content-Type', /^image/);
+      await request(server.url)
+        .get(photo)
+        .expect(200)
+        .expect('Content-Type', /^image/);
   });
 
   it('verifies', expectToVerify);
 
   it('bills a rental that was out at its agreed price, under the next number', async () => {
     const { owner, renter } = callers;
-    const { count } = (await ok(owner.get(`/businesses/${ids.business}/invoice-totals`))).byCurrency[0];
+    const { count } = (await ok(owner.get(`/businesses/${ids.business}/invoice-totals`)))
+      .byCurrency[0];
     const rental = `/rentals/${ids.rentals.active}`;
     const invoice = `/invoices/${(await ok(owner.post(`${rental}/return`))).invoiceId}`;
     expect(await ok(owner.post(`${invoice}/send`))).toMatchObject({

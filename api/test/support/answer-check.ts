@@ -35,7 +35,9 @@ function problemOf({ responses }, response, body) {
   const { schema } = declared.content[type];
   if (schema.format === 'binary' || ajv.validate(schema, JSON.parse(body))) return undefined;
   return ajv.errors
-    .map(({ instancePath, message, params }) => `${instancePath} ${message} ${JSON.stringify(params)}`)
+    .map(
+      ({ instancePath, message, params }) => `${instancePath} ${message} ${JSON.stringify(params)}`,
+    )
     .join(', or ');
 }
 

@@ -24,7 +24,10 @@ class SettableClock extends Clock {
 export type StandIn = Awaited<ReturnType<typeof startStandIn>>;
 
 /** The real API on a throw-away database, with a clock and a network that tests control. */
-export async function startStandIn(env: Record<string, string> = {}, connect: (settings: Settings) => Promise<Connection> = connectToThrowAway) {
+export async function startStandIn(
+  env: Record<string, string> = {},
+  connect: (settings: Settings) => Promise<Connection> = connectToThrowAway,
+) {
   const dataDir = mkdtempSync(join(tmpdir(), 'rigyard-test-'));
   const settings = readSettings({
     DATA_DIR: dataDir,
@@ -42,9 +45,9 @@ export async function startStandIn(env: Record<string, string> = {}, connect: (s
   const app = await createApp(
     { settings, db, clock, printer: { print: (line) => void printed.push(line) } },
     (request, response, next) => {
- answers.watch(request, response);
- network(request, response, next);
-},
+      answers.watch(request, response);
+      network(request, response, next);
+    },
   );
   await app.listen(0, '127.0.0.1');
 

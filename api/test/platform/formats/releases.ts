@@ -35,7 +35,10 @@ export function useRelease(version: string, form: keyof typeof OPENERS = 'backup
   const facts = JSON.parse(gunzipSync(readFileSync(join(folder, 'facts.json.gz'))).toString());
   const sample = { ...facts, server: {} as StandIn, callers: {} };
   beforeAll(async () => {
-    Object.assign(sample.server, await startStandIn({}, (settings) => OPENERS[form](folder, settings)));
+    Object.assign(
+      sample.server,
+      await startStandIn({}, (settings) => OPENERS[form](folder, settings)),
+    );
     sample.server.setClock(facts.at);
     for (const [name, account] of Object.entries(facts.accounts))
       sample.callers[name] = { ...account, ...clientOf(sample.server, account.token) };

@@ -44,25 +44,41 @@ export async function fillSampleYard(server, on: (day: string) => void) {
     machines[category] = (await post(`${yard}/machines`, { name, category, ...fields })).id;
   }
   const { excavator, loader, crane, truck, generator, other } = machines;
-  await ok(owner.patch(`/machines/${loader}`, { deposit: 0, pin: { latitude: 41, longitude: -93 } }));
+  await ok(
+    owner.patch(`/machines/${loader}`, { deposit: 0, pin: { latitude: 41, longitude: -93 } }),
+  );
   for (const background of ['orange', 'teal']) {
     const image = sharp({ create: { width: 32, height: 24, channels: 3, background } }).png();
-    await ok(owner.post(`/machines/${excavator}/photos`).attach('file', await image.toBuffer(), 'a.png'));
+    await ok(
+      owner.post(`/machines/${excavator}/photos`).attach('file', await image.toBuffer(), 'a.png'),
+    );
   }
   const service = { date: '2026-10-01', type: 'service', description: 'Oil', cost: 12000 };
-  await keyed('owner', `/machines/${excavator}/maintenance`, { ...service, hourMeter: 101, nextDueHours: 351 });
-  await post(`/machines/${crane}/maintenance`, { ...service, type: 'inspection', nextDueDate: '2026-12-01' });
+  await keyed('owner', `/machines/${excavator}/maintenance`, {
+    ...service,
+    hourMeter: 101,
+    nextDueHours: 351,
+  });
+  await post(`/machines/${crane}/maintenance`, {
+    ...service,
+    type: 'inspection',
+    nextDueDate: '2026-12-01',
+  });
 
   const rentals: Record<string, string> = {};
   const invoices: Record<string, string> = {};
   const step = (name, action, body?) => post(`/rentals/${rentals[name]}/${action}`, body);
   const bill = (name, action, body?) => post(`/invoices/${invoices[name]}/${action}`, body);
   async function ask(name, caller, machineId, startDate, endDate) {
-    rentals[name] = (await keyed(caller, '/rentals', { machineId, startDate, endDate, note: name })).id;
+    rentals[name] = (
+      await keyed(caller, '/rentals', { machineId, startDate, endDate, note: name })
+    ).id;
   }
   async function goOut(name, account, machineId, startDate, endDate) {
     on(startDate);
-    rentals[name] = (await ok(account.post('/rentals', { machineId, startDate, endDate, note: name }))).id;
+    rentals[name] = (
+      await ok(account.post('/rentals', { machineId, startDate, endDate, note: name }))
+    ).id;
     await step(name, 'approve');
     await step(name, 'check-out');
   }
@@ -136,7 +152,11 @@ export async function fillSampleYard(server, on: (day: string) => void) {
   async function draft(name, customer, ...lines) {
     invoices[name] = (await keyed('owner', `${yard}/invoices`, { ...customer, lines })).id;
   }
-  await draft('straightApostrophe', { customerName: "O'Dell Paving", customerDetails: '2 Mill Lane' }, line(10000));
+  await draft(
+    'straightApostrophe',
+    { customerName: "O'Dell Paving", customerDetails: '2 Mill Lane' },
+    line(10000),
+  );
   await draft('curlyApostrophe', { customerName: 'O’Dell paving' }, line(3333, 1.5));
   await draft('fullyCredited', { customerName: "o'dell  PAVING" }, line(4000));
   await draft('linkedByHand', { customerUserId: renter.id }, line(7000));
@@ -168,7 +188,11 @@ export async function fillSampleYard(server, on: (day: string) => void) {
   await ok(owner.delete(`/machines/${other}`));
   await ok(owner.patch(`/machines/${excavator}`, { dailyRate: 17500 }));
   await post(`/machines/${generator}/archive`);
-  await post(`/machines/${loader}/blocks`, { startDate: '2027-01-04', endDate: '2027-01-05', reason: 'Paint' });
+  await post(`/machines/${loader}/blocks`, {
+    startDate: '2027-01-04',
+    endDate: '2027-01-05',
+    reason: 'Paint',
+  });
 
   const workOrders: Record<string, string> = {};
   for (const [title, actions] of Object.entries({
