@@ -33,10 +33,19 @@ type HrefTo<At extends Path> =
 
 export type Href = { [At in Path]: HrefTo<At> }[Path];
 
-/** `Href` alone lets a parameter swallow slashes, and so would take `/invoices/1/misspelt`. */
-export type Known<Given> = {
-  [At in Path]: Given extends `${Filled<At>}/${string}` ? never : Extract<Given, HrefTo<At>>;
-}[Path];
+type Match<Given, At extends Path = Path> = At extends unknown
+  ? Exclude<Extract<Given, HrefTo<At>>, `${Filled<At>}/${string}`>
+  : never;
+
+/**
+ * `Href` alone lets a parameter swallow slashes, and so would take `/invoices/1/misspelt`.
+ * This is never a union: crossing two unions of addresses costs the compiler gigabytes.
+ */
+export type Known<Given> = Href extends Given
+  ? unknown
+  : [Match<Given>] extends [never]
+    ? never
+    : unknown;
 
 export function toAddress(href: Href): string {
   if (typeof href === 'string') return href;

@@ -11,6 +11,7 @@ import { addEventListener, getInitialURL, getLinkingURL } from 'expo-linking';
 import { Platform } from 'react-native';
 import { create } from 'zustand';
 import { addressIn, toAddress, type Href, type Known, type Query } from './addresses';
+import { claimResumption, takeInterruptedAddress } from './interruption';
 import { actionFor, changesHalf, type Move } from './moves';
 import { pathsIn, type RouteTable } from './table';
 
@@ -19,13 +20,21 @@ export const container = createNavigationContainerRef<ParamListBase>();
 /** Steps wait for the next render, by when the navigators and forms that they meet are up to date. */
 export const useWaitingSteps = create<{ steps: (() => void)[] }>(() => ({ steps: [] }));
 
-const enqueue = (step: () => void): void =>
+function enqueue(step: () => void): void {
+  // A photo that the resumed screen did not take up must not go to another machine.
+  claimResumption();
   useWaitingSteps.setState(({ steps }) => ({ steps: [...steps, step] }));
+}
 
 // The table imports the screens and they import this module, so it is handed in.
 let config: LinkingOptions<ParamListBase>['config'];
 
 export const addressOf = (state: NavigationState): string => getPathFromState(state, config);
+
+export function currentAddress(): string {
+  const shown = container.isReady() && container.getRootState();
+  return shown ? addressOf(shown) : '/';
+}
 
 export const pathnameOf = (address: string): string => address.replace(/\?.*/, '');
 
@@ -40,7 +49,7 @@ function show(move: Move, href: Href): void {
   container.dispatch(actionFor(way, wanted, shown));
 }
 
-type Go = <const To extends Href>(href: To & NoInfer<Known<To>>) => void;
+type Go = <const To extends Href>(href: To & Known<To>) => void;
 
 const goBy =
   (move: Move): Go =>
@@ -73,7 +82,7 @@ export function connectRoutes(table: RouteTable): LinkingOptions<ParamListBase> 
     async getInitialURL() {
       // Under the scene life cycle, iOS leaves the link out of React Native's launch options.
       const link = Platform.OS === 'ios' ? getLinkingURL() : await getInitialURL();
-      return toAddress(addressIn(link ?? '/'));
+      return toAddress(addressIn((await takeInterruptedAddress()) ?? link ?? '/'));
     },
     subscribe() {
       const links = addEventListener('url', ({ url }) => router.navigate(addressIn(url)));
