@@ -17,6 +17,8 @@ import { Installation } from './installation';
 import { Jobs } from './jobs';
 import { Printer } from './printer';
 import { Settings } from './settings';
+import { Turns } from './turns/turns';
+import { TurnsInterceptor } from './turns/turns.interceptor';
 import { Idempotency } from './writes/idempotency';
 import { WriteInterceptor } from './writes/write.interceptor';
 
@@ -48,6 +50,7 @@ export class PlatformModule {
       Events,
       Jobs,
       Metrics,
+      Turns,
     ];
     return {
       module: PlatformModule,
@@ -62,6 +65,7 @@ export class PlatformModule {
         Uploads,
         { provide: APP_GUARD, useClass: AccessGuard },
         { provide: APP_INTERCEPTOR, useClass: WriteInterceptor },
+        { provide: APP_INTERCEPTOR, useClass: TurnsInterceptor },
         { provide: APP_PIPE, useClass: ModelPipe },
         { provide: APP_FILTER, useClass: ErrorFilter },
       ],

@@ -8,14 +8,23 @@ import multer, { MulterError } from 'multer';
 import { invalid, type ApiError } from '../api-error';
 import { Jobs } from '../jobs';
 import { Settings } from '../settings';
+import { Allowance } from '../turns/fair-queue';
+import { dropIfCallerLeft, sharerOf } from '../turns/turns';
 import { tooLarge, type SizeLimit } from './body';
 
 export const UPLOAD = Symbol('upload');
 
-/** The route takes one multipart `file`. `@UploadedFile()` has its `path` until the handler ends. */
+/**
+ * The route takes one multipart `file`, and must be `@Staged()`. `@UploadedFile()` has its `path`
+ * until the handler ends. A business's uploads are handled one at a time.
+ */
 export const Upload = (limit: SizeLimit): MethodDecorator => SetMetadata(UPLOAD, limit);
 
 const MULTIPART_FRAMING_BYTES = 16 * 1024;
+
+const MB = 1024 * 1024;
+/** Of the files that are arriving or waiting. A small one counts for more, which bounds their number. */
+const WAITING_BYTES = { each: 256 * MB, all: 4096 * MB, leastAFile: 4 * MB };
 
 const noFile = (): ApiError =>
   invalid({ file: 'Send one file, in a multipart field named "file".' });
@@ -24,6 +33,8 @@ const noFile = (): ApiError =>
 @Injectable()
 export class Uploads implements OnModuleInit {
   private readonly folder: string;
+  private readonly room = new Allowance('uploads', WAITING_BYTES);
+  private readonly giveRoomBack = new WeakMap<Request, () => void>();
 
   constructor(
     settings: Settings,
@@ -38,9 +49,12 @@ export class Uploads implements OnModuleInit {
   }
 
   async receive(request: Request, response: Response, limit: SizeLimit): Promise<void> {
-    if (Number(request.headers['content-length']) > limit.maxBytes + MULTIPART_FRAMING_BYTES) {
-      throw tooLarge(limit);
-    }
+    const bytes = Number(request.headers['content-length'] ?? limit.maxBytes);
+    if (bytes > limit.maxBytes + MULTIPART_FRAMING_BYTES) throw tooLarge(limit);
+    // The parser would wait for ever on a request that has already been broken off.
+    dropIfCallerLeft(request);
+    const counted = Math.max(bytes, WAITING_BYTES.leastAFile);
+    this.giveRoomBack.set(request, this.room.take(sharerOf(request), counted));
     // The parser refuses a file that reaches its limit, and ours is the largest allowed.
     const limits = { fileSize: limit.maxBytes + 1, files: 1, fields: 0 };
     const parse = promisify(multer({ dest: this.folder, limits }).single('file'));
@@ -54,8 +68,9 @@ export class Uploads implements OnModuleInit {
     if (request.file.size > limit.maxBytes) throw tooLarge(limit);
   }
 
-  async discard({ file }: Request): Promise<void> {
-    if (file?.path) await rm(file.path, { force: true });
+  async discard(request: Request): Promise<void> {
+    this.giveRoomBack.get(request)?.();
+    if (request.file?.path) await rm(request.file.path, { force: true });
   }
 
   private async removeLeftByCrashes(): Promise<void> {

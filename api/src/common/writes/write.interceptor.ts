@@ -8,10 +8,10 @@ import { RouteParamtypes } from '@nestjs/common/enums/route-paramtypes.enum';
 import { ROUTE_ARGS_METADATA } from '@nestjs/common/constants';
 import type { Response } from 'express';
 import { from, lastValueFrom, type Observable } from 'rxjs';
-import { Database } from '../../database/database';
 import { invalid } from '../api-error';
 import { readJson, type SizeLimit } from '../http/body';
 import { UPLOAD, Uploads } from '../http/uploads';
+import { Turns } from '../turns/turns';
 import { Idempotency, isWrite, keyOf, type RequestKey, type StoredAnswer } from './idempotency';
 import { STAGED, type Commit, type StagedRequest } from './staged';
 
@@ -35,9 +35,9 @@ export class WriteInterceptor implements NestInterceptor {
   private readonly stagedByKey = new Map<string, Promise<unknown>>();
 
   constructor(
-    private readonly db: Database,
     private readonly idempotency: Idempotency,
     private readonly uploads: Uploads,
+    private readonly turns: Turns,
   ) {}
 
   intercept(context: ExecutionContext, next: CallHandler): Observable<unknown> {
@@ -55,7 +55,7 @@ export class WriteInterceptor implements NestInterceptor {
     const handle = (): Promise<unknown> => lastValueFrom(next.handle());
     let committed: { answer: unknown } | undefined;
     const commit: Commit = (work) =>
-      this.db.transaction(async () => {
+      this.turns.transaction(request, async () => {
         const answer = await work();
         if (key) await this.idempotency.store(key, toStored(response, answer));
         committed = { answer };

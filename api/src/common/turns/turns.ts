@@ -1,0 +1,59 @@
+import { Injectable } from '@nestjs/common';
+import { Database } from '../../database/database';
+import { Metrics } from '../../metrics/metrics';
+import type { ApiRequest, BusinessActor } from '../access/actor';
+import { ApiError } from '../api-error';
+import { FairQueue } from './fair-queue';
+
+/** Whose share a request uses: that of the business it is about, or else its caller's own. */
+export const sharerOf = ({ actor }: ApiRequest): string =>
+  (actor as Partial<BusinessActor> | undefined)?.business?.id ?? actor?.userId ?? '';
+
+export function dropIfCallerLeft({ socket }: ApiRequest): void {
+  if (socket.destroyed) throw new ApiError('unavailable', 'The caller has left.');
+}
+
+const eachBusiness = (noun: string, atOnce: number, places: number): FairQueue =>
+  new FairQueue(noun, {
+    atOnce: { each: atOnce, all: Infinity },
+    places: { each: places, all: Infinity },
+  });
+
+/** The queues that keep one business from holding up the others, in this process. */
+@Injectable()
+export class Turns {
+  readonly writes: FairQueue;
+  readonly reads: FairQueue;
+  /** `Uploads` bounds this queue, before a file is received. */
+  readonly uploads = eachBusiness('uploads', 1, Infinity);
+  readonly exports = new FairQueue('exports', {
+    atOnce: { each: 1, all: 16 },
+    places: { each: 32, all: 512 },
+  });
+  private readonly writing = new WeakSet<ApiRequest>();
+
+  constructor(private readonly db: Database, metrics: Metrics) {
+    const { embedded } = db.connection;
+    // Of PostgreSQL's 16 connections, a business whose work is stuck always leaves some to the rest.
+    // On the embedded database's one, a single line also keeps readers from seeing half an import.
+    this.writes = eachBusiness('requests', embedded ? 1 : 8, 2000);
+    this.reads = embedded ? this.writes : eachBusiness('requests', 6, 2000);
+    for (const name of ['writes', 'reads', 'uploads', 'exports'] as const) {
+      metrics.gauge(`${name}_queued`, `Running and waiting ${name}`, () => this[name].size);
+    }
+  }
+
+  /** A write's transaction, which takes no connection until it is its turn. */
+  transaction<Result>(request: ApiRequest, work: () => Promise<Result>): Promise<Result> {
+    return this.write(request, () => this.db.transaction(work));
+  }
+
+  /** Waits for a turn to write, unless the request has one already. */
+  write<Result>(request: ApiRequest, work: () => Promise<Result>): Promise<Result> {
+    if (this.writing.has(request)) return work();
+    return this.writes.run(sharerOf(request), () => {
+      this.writing.add(request);
+      return work().finally(() => this.writing.delete(request));
+    });
+  }
+}
