@@ -95,10 +95,3 @@ model MachineChange {
 
   @@map("machine_changes")
 }
-
-model LoosePhoto {
-  url   String   @id
-  since DateTime @db.Timestamptz
-
-  @@map("loose_photos")
-}

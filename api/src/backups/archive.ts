@@ -1,4 +1,5 @@
 import { join } from 'node:path';
+import { FOLDERS } from '../attachments/attachment';
 
 /**
  * A backup is a gzipped tar of this manifest, `tables/NAME.jsonl` and the stored files. Each line of
@@ -16,7 +17,7 @@ export const FORMAT = 1;
 export const MANIFEST = 'manifest.json';
 export const TABLES = 'tables';
 /** In a backup, as in DATA_DIR. */
-export const FILE_FOLDERS = ['photos'];
+export const FILE_FOLDERS = Object.values(FOLDERS);
 
 export const tableFile = (folder: string, table: string): string =>
   join(folder, TABLES, `${table}.jsonl`);

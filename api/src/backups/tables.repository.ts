@@ -41,6 +41,15 @@ export class TablesRepository {
   }
 
   async storedItems(): Promise<StoredItem[]> {
+    if (!(await this.names()).includes('attachments')) return this.photosBeforeAttachments();
+    const { rows } = await this.client.query<{ files: StoredItem }>(`
+      SELECT array_remove(ARRAY[path, thumbnail_path], NULL) AS files
+      FROM attachments WHERE loose_since IS NULL`);
+    return rows.map(({ files }) => files);
+  }
+
+  /** A backup taken ahead of an upgrade does not migrate what it saves. */
+  private async photosBeforeAttachments(): Promise<StoredItem[]> {
     const { rows } = await this.client.query<{ url: string }>(
       'SELECT unnest(photos) AS url FROM machines',
     );

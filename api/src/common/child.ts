@@ -3,30 +3,37 @@ import { promisify } from 'node:util';
 import pLimit from 'p-limit';
 import { ApiError } from './api-error';
 
-// One at a time, so that the memory they take does not add up.
+type Refusal = 'too large' | 'unreadable';
+
+const MOST_MEMORY = 170 * 1024 * 1024;
+const HEAP = ['--max-old-space-size=96', '--max-semi-space-size=2'];
+
+// One at a time, so that the memory they take does not add up. No business has two in this line.
 const inTurn = pLimit(1);
 
-/** A child that could not start, or was stopped along with the server, says nothing of its file. */
-const wasInterrupted = ({ syscall, killed, signal }: ExecFileException): boolean =>
-  !!syscall || (!killed && (signal === 'SIGINT' || signal === 'SIGTERM'));
+function refusalFor(error: ExecFileException): Refusal {
+  const { syscall, killed, signal, code, stderr } = error;
+  // A child that could not start, or was stopped along with the server, says nothing of its file.
+  if (syscall || (!killed && (signal === 'SIGINT' || signal === 'SIGTERM'))) {
+    throw new ApiError('unavailable', 'The file cannot be read just now. Try again shortly.');
+  }
+  const said = /(too large|unreadable)$/.exec(String(stderr))?.[0];
+  if (said) return said as Refusal;
+  const ranOut = killed || signal === 'SIGABRT' || code === 'ERR_CHILD_PROCESS_STDIO_MAXBUFFER';
+  if (ranOut) return 'too large';
+  if (signal) return 'unreadable';
+  throw error;
+}
 
 /**
- * Runs Node on an uploaded file, and gives its output. Unlike a thread, a process gives all its
- * memory back, and a file that crashes it leaves the server standing.
+ * Runs a script that calls `answerParent` on an uploaded file, and gives its output. Unlike a
+ * thread, a process gives all its memory back, and a file that crashes it leaves the server standing.
  */
-export const runChild = (args: (string | number)[], input?: Buffer): Promise<Buffer> =>
-  inTurn(async () => {
-    const running = promisify(execFile)(process.execPath, args.map(String), {
-      encoding: 'buffer',
-      maxBuffer: 32 * 1024 * 1024,
-      timeout: 30_000,
-    });
-    // A child that has ended breaks the pipe, and its exit code says why.
-    running.child.stdin?.on('error', () => undefined).end(input);
-    const { stdout } = await running.catch((error: ExecFileException) => {
-      throw wasInterrupted(error)
-        ? new ApiError('unavailable', 'The file cannot be read just now. Try again shortly.')
-        : error;
-    });
-    return stdout;
-  });
+export const runChild = (script: string, job: object): Promise<Buffer | Refusal> =>
+  inTurn(() =>
+    promisify(execFile)(
+      process.execPath,
+      [...HEAP, script, JSON.stringify(job), String(MOST_MEMORY)],
+      { encoding: 'buffer', maxBuffer: 24 * 1024 * 1024, timeout: 30_000 },
+    ).then(({ stdout }) => stdout, refusalFor),
+  );

@@ -32,6 +32,10 @@ export class Settings {
   @IsWhole({ min: 0, max: 1_000_000_000 })
   REQUESTS_PER_MINUTE: number = 1200;
 
+  /** For the photos and documents of each business. */
+  @IsWhole({ min: 1, max: 1_000_000_000 })
+  STORAGE_QUOTA_MB: number = 50_000;
+
   @IsAddress('https', 'http')
   PUBLIC_URL?: string;
 

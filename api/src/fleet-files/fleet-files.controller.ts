@@ -1,4 +1,3 @@
-import { readFile } from 'node:fs/promises';
 import {
   Controller,
   Get,
@@ -11,7 +10,6 @@ import {
 import {
   ImportQuery,
   LabelQuery,
-  LIMITS,
   type ImportResult,
   type MachineLabel,
   type Page,
@@ -19,8 +17,8 @@ import {
 import type { Request } from 'express';
 import { InBusiness } from '../common/access/access';
 import { Caller, type BusinessActor } from '../common/access/actor';
-import { Upload } from '../common/http/uploads';
-import { Committer, Staged, type Commit } from '../common/writes/staged';
+import { Committer, type Commit } from '../common/writes/staged';
+import { Import } from '../imports/import.interceptor';
 import { ExportService } from './export.service';
 import { ImportService } from './import.service';
 import { LabelsService } from './labels.service';
@@ -38,15 +36,14 @@ export class FleetFilesController {
 
   @Post('machines/import')
   @InBusiness('machines.manage')
-  @Upload({ noun: 'an import', maxBytes: LIMITS.importBytes })
-  @Staged()
-  async import(
+  @Import()
+  import(
     @Caller() actor: BusinessActor,
     @UploadedFile() file: Express.Multer.File,
     @Query() query: ImportQuery,
     @Committer() commit: Commit,
   ): Promise<ImportResult> {
-    return this.imports.import(actor, await readFile(file.path), query, commit);
+    return this.imports.import(actor, file.path, query, commit);
   }
 
   @Get('machines.csv')

@@ -1,4 +1,5 @@
 import { Module } from '@nestjs/common';
+import { ImportsModule } from '../imports/imports.module';
 import { MachinesModule } from '../machines/machines.module';
 import { ExportService } from './export.service';
 import { FleetFilesController } from './fleet-files.controller';
@@ -7,7 +8,7 @@ import { ImportService } from './import.service';
 import { LabelsService } from './labels.service';
 
 @Module({
-  imports: [MachinesModule],
+  imports: [ImportsModule, MachinesModule],
   controllers: [FleetFilesController],
   providers: [ExportService, ImportRepository, ImportService, LabelsService],
 })

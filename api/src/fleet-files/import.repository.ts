@@ -3,6 +3,8 @@ import { Database } from '../database/database';
 import { qb, sql } from '../database/sql';
 import type { Identity } from './match-fleet';
 
+const PAGE_ROWS = 1000;
+
 @Injectable()
 export class ImportRepository {
   constructor(private readonly db: Database) {}
@@ -14,13 +16,22 @@ export class ImportRepository {
     );
   }
 
-  identities(businessId: string): Promise<Identity[]> {
-    return this.db.rows(
-      qb
-        .selectFrom('machines')
-        .select(['name', 'make', 'model', 'serial'])
-        .where('business_id', '=', businessId),
-    );
+  /** A page at a time, so that other requests get in between. */
+  async identities(businessId: string): Promise<Identity[]> {
+    const fleet: (Identity & { seq: number })[] = [];
+    for (;;) {
+      const page = await this.db.rows(
+        qb
+          .selectFrom('machines')
+          .select(['seq', 'name', 'make', 'model', 'serial'])
+          .where('business_id', '=', businessId)
+          .where('seq', '>', fleet.at(-1)?.seq ?? 0)
+          .orderBy('seq')
+          .limit(PAGE_ROWS),
+      );
+      fleet.push(...page);
+      if (page.length < PAGE_ROWS) return fleet;
+    }
   }
 
   /** Tells the planner the new sizes, a table at a time so that other requests get in between. */

@@ -1,16 +1,15 @@
-import { setImmediate } from 'node:timers/promises';
 import { Injectable } from '@nestjs/common';
-import type { ImportQuery, ImportResult, Machine } from '@rigyard/core';
+import type { ImportQuery, ImportResult } from '@rigyard/core';
 import type { BusinessActor } from '../common/access/actor';
 import { wrongState } from '../common/api-error';
 import { Clock } from '../common/clock';
 import type { Commit } from '../common/writes/staged';
+import { ImportWriter } from '../imports/import-writer';
 import { MachinesService } from '../machines/machines.service';
 import { ImportRepository } from './import.repository';
 import { matchFleet, type Matched } from './match-fleet';
 import { readFleet, type FleetSheet } from './read-fleet';
 
-const ROWS_A_STATEMENT = 500;
 const BULK_ROWS = 100;
 
 function toResult(
@@ -41,18 +40,19 @@ function toResult(
 export class ImportService {
   constructor(
     private readonly imports: ImportRepository,
+    private readonly writer: ImportWriter,
     private readonly machines: MachinesService,
     private readonly clock: Clock,
   ) {}
 
   async import(
     actor: BusinessActor,
-    file: Buffer,
+    path: string,
     { preview, show }: ImportQuery,
     commit: Commit,
   ): Promise<ImportResult> {
     const { business } = actor;
-    const sheet = await readFleet(file, {
+    const sheet = await readFleet(path, {
       business,
       today: this.clock.today(business.timeZone),
       now: this.clock.now(),
@@ -61,22 +61,20 @@ export class ImportService {
       matchFleet(sheet.machines, await this.imports.identities(business.id));
     if (preview || sheet.problems.length > 0) return toResult(sheet, await match(), false, show);
 
-    return commit(async () => {
+    const result = await commit(async () => {
       const { currency } = await this.imports.lockBusiness(business.id);
       if (currency !== business.currency)
         throw wrongState('The currency has just changed. Import the file again.');
       const matched = await match();
-      await this.save(matched.fresh, actor.userId);
+      // Deleting a machine takes its first reading and its history with it.
+      await this.writer.inSlices(
+        { businessId: business.id, touched: { machines: 'id' } },
+        matched.fresh,
+        (slice) => this.machines.addImported(slice, actor.userId),
+      );
       return toResult(sheet, matched, true, show);
     });
-  }
-
-  private async save(machines: Machine[], actorUserId: string): Promise<void> {
-    for (let from = 0; from < machines.length; from += ROWS_A_STATEMENT) {
-      await this.machines.addImported(machines.slice(from, from + ROWS_A_STATEMENT), actorUserId);
-      // The embedded database runs on this thread.
-      await setImmediate();
-    }
-    if (machines.length >= BULK_ROWS) this.imports.analyzeAfterCommit();
+    if (result.counts.machines >= BULK_ROWS) this.imports.analyzeAfterCommit();
+    return result;
   }
 }

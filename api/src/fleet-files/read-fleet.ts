@@ -1,30 +1,26 @@
+import { stat } from 'node:fs/promises';
 import { setImmediate } from 'node:timers/promises';
 import { LIMITS, type DecimalMark, type ImportColumn } from '@rigyard/core';
-import pLimit from 'p-limit';
 import type { Arrival } from '../machines/new-machine';
 import { decimalMarkShownBy, NUMBER_FIELDS, quoted, signsOf, textOf } from './cells';
 import { findHeadings, type Headings } from './headings';
 import { readCsv } from './read-csv';
 import { RowReader, type Line, type ReadRows } from './row-reader';
 import { isBlankRow, tooManyRows, unreadable, type Cell, type Table } from './table';
-import { unpackText, unpackWorkbook } from './unpack';
+import { unpack } from './unpack';
 
 export interface FleetSheet extends ReadRows {
   columns: ImportColumn[];
 }
 
-const ZIP_SIGNATURE = 'PK\u0003\u0004';
 const ROWS_BETWEEN_PAUSES = 100;
 const ROWS_FOR_EXAMPLES = 200;
 const MOST_COLUMNS_SHOWN = 100;
 
-// Each reading may take a good deal of memory.
-const inTurn = pLimit(2);
-
-const readTables = async (file: Buffer): Promise<Table[]> =>
-  file.toString('latin1', 0, 4) === ZIP_SIGNATURE
-    ? unpackWorkbook(file)
-    : [await readCsv(await unpackText(file))];
+async function readTables(path: string): Promise<Table[]> {
+  const content = await unpack(path);
+  return typeof content === 'string' ? [await readCsv(content)] : content;
+}
 
 /** A file that uses both marks settles nothing. */
 function decimalMarkOf(
@@ -61,9 +57,9 @@ function describeColumns(
     .filter(({ heading, example }) => heading || example);
 }
 
-async function readSheet(file: Buffer, arrival: Arrival): Promise<FleetSheet> {
-  if (file.length === 0) throw unreadable('This file is empty.');
-  const [best, ...others] = (await readTables(file))
+export async function readFleet(path: string, arrival: Arrival): Promise<FleetSheet> {
+  if ((await stat(path)).size === 0) throw unreadable('This file is empty.');
+  const [best, ...others] = (await readTables(path))
     .flatMap((table) => {
       const headings = findHeadings(table.rows);
       return headings ? [{ table, headings }] : [];
@@ -106,7 +102,3 @@ async function readSheet(file: Buffer, arrival: Arrival): Promise<FleetSheet> {
   }
   return { ...sheet, columns: describeColumns(headingCells, headings, lines) };
 }
-
-/** The machines of a CSV or xlsx file, and what is wrong with its other rows. */
-export const readFleet = (file: Buffer, arrival: Arrival): Promise<FleetSheet> =>
-  inTurn(() => readSheet(file, arrival));

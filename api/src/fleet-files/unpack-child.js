@@ -1,10 +1,6 @@
-// Turns an upload on standard input into text, or into a workbook's sheets as JSON. See `runChild`.
-const { buffer } = require('node:stream/consumers');
-
-const [kind, mostBytes, unreadableCode] = process.argv.slice(2);
-
-// Unpacked bytes lie outside the heap, where the heap's own limit does not see them.
-setInterval(() => process.memoryUsage.rss() > Number(mostBytes) && process.exit(1), 5).unref();
+// Turns an upload into text, or into a workbook's sheets as JSON. See `runChild`.
+const { readFileSync } = require('node:fs');
+const { allowanceOf, answerParent } = require('../common/child-side');
 
 // What spreadsheets save as, around the world.
 const includeEncodings = [
@@ -33,10 +29,10 @@ function toCell(value) {
 function withErrorsAsText(file) {
   const { unzipSync, zipSync } = require('fflate');
   // Each part is held several times over.
-  let room = Number(mostBytes) / 4;
+  const spend = allowanceOf(50 * 1024 * 1024);
   const parts = unzipSync(file, {
     filter: ({ name, originalSize }) =>
-      /\.(xml|rels)$/i.test(name) && ((room -= originalSize) >= 0 || process.exit(1)),
+      /\.(xml|rels)$/i.test(name) && spend(originalSize),
   });
   let isChanged = false;
   for (const [name, part] of Object.entries(parts)) {
@@ -61,7 +57,8 @@ async function toSheets(file) {
   );
 }
 
-buffer(process.stdin)
-  .then((file) => (kind === 'workbook' ? toSheets(file) : toText(file)))
-  .then((output) => process.stdout.write(output))
-  .catch(() => process.exit(Number(unreadableCode)));
+answerParent(({ path }) => {
+  const file = readFileSync(path);
+  const isWorkbook = file.toString('latin1', 0, 4) === 'PK\u0003\u0004';
+  return isWorkbook ? toSheets(file) : JSON.stringify(toText(file));
+});

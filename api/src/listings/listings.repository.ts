@@ -3,6 +3,7 @@ import type { ListingQuery } from '@rigyard/core';
 import { compileOnce, type Params } from '../database/compile-once';
 import { Database } from '../database/database';
 import { aliased, allOf, isTrue, lit, qb, type Condition, type RowOf } from '../database/sql';
+import { IDS_BEING_IMPORTED } from '../imports/unfinished.sql';
 import { RATING_SCORE, TALLY_COLUMNS } from '../ratings/tally.sql';
 
 const eb = aliased<{ m: 'machines'; b: 'businesses'; t: 'rating_tallies' }>();
@@ -30,7 +31,8 @@ const LISTINGS = qb
     ...TALLY_COLUMNS,
   ])
   .where('m.listed', '=', lit(true))
-  .where('m.status', '<>', lit('archived'));
+  .where('m.status', '<>', lit('archived'))
+  .where('m.id', 'not in', IDS_BEING_IMPORTED);
 
 type Filters = Pick<ListingQuery, 'category' | 'maxDailyRate' | 'currency' | 'businessId'>;
 

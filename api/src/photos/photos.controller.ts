@@ -1,14 +1,17 @@
 import { Body, Controller, Delete, Get, Param, Post, Put, Res, UploadedFile } from '@nestjs/common';
 import { LIMITS, OrderPhotosRequest, type Machine } from '@rigyard/core';
 import type { Response } from 'express';
+import { FOLDERS } from '../attachments/attachment';
+import { FileStore } from '../attachments/file-store';
 import { Public } from '../common/access/access';
 import { Caller, type BusinessActor } from '../common/access/actor';
 import { notFound } from '../common/api-error';
 import { Upload } from '../common/http/uploads';
 import { Committer, Staged, type Commit } from '../common/writes/staged';
 import { OnMachine } from '../machines/machine.access';
-import { isPhotoName, PhotoFolder } from './photo-folder';
 import { PhotosService } from './photos.service';
+
+const isPhotoName = (name: string): boolean => /^[0-9a-f]{32}(\.small)?\.jpg$/.test(name);
 
 // An address is never given to other content.
 const headers = {
@@ -20,7 +23,7 @@ const headers = {
 export class PhotosController {
   constructor(
     private readonly photos: PhotosService,
-    private readonly folder: PhotoFolder,
+    private readonly files: FileStore,
   ) {}
 
   @Post('machines/:id/photos')
@@ -59,7 +62,7 @@ export class PhotosController {
   @Get('photos/:name')
   @Public()
   async file(@Param('name') name: string, @Res() response: Response): Promise<void> {
-    const options = { root: this.folder.path, headers, acceptRanges: false };
+    const options = { root: this.files.locate(FOLDERS.public), headers, acceptRanges: false };
     const failure =
       !isPhotoName(name) ||
       (await new Promise<unknown>((resolve) => response.sendFile(name, options, resolve)));

@@ -1,13 +1,12 @@
 import { Module } from '@nestjs/common';
+import { AttachmentsModule } from '../attachments/attachments.module';
 import { MachinesModule } from '../machines/machines.module';
-import { LoosePhotosRepository } from './loose-photos.repository';
-import { PhotoFolder } from './photo-folder';
 import { PhotosController } from './photos.controller';
 import { PhotosService } from './photos.service';
 
 @Module({
-  imports: [MachinesModule],
+  imports: [AttachmentsModule, MachinesModule],
   controllers: [PhotosController],
-  providers: [LoosePhotosRepository, PhotoFolder, PhotosService],
+  providers: [PhotosService],
 })
 export class PhotosModule {}

@@ -204,7 +204,7 @@ describe('reading a file', () => {
   it.each([
     ['20,000 rows', `Name\n${'A\n'.repeat(20_001)}`],
     ['10 MB', 'x'.repeat(10 * 1024 * 1024 + 1)],
-    ['256 MB', workbook({ Fleet: '<row r="1000000"><c r="XFD1000000"><v>1</v></c></row>' })],
+    ['170 MB', workbook({ Fleet: '<row r="1000000"><c r="XFD1000000"><v>1</v></c></row>' })],
   ])('names the limit of %s', async (limit, file) => {
     const { status, body } = await upload(file);
     expect([status, body.message]).toEqual([413, expect.stringContaining(limit)]);

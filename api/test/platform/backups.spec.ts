@@ -1,3 +1,4 @@
+import { createHash } from 'node:crypto';
 import fs from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
@@ -10,6 +11,7 @@ import { TablesRepository } from '../../src/backups/tables.repository';
 import { VerifyService } from '../../src/billing/verify/verify.service';
 import { lastBackupAt } from '../../src/common/backup-lock';
 import { readSettings } from '../../src/common/settings';
+import { Jobs } from '../../src/common/jobs';
 import { connectToEngine, startEngine } from '../../src/database/embedded/engine';
 import { openDatabase, withClient } from '../../src/database/open';
 
@@ -87,6 +89,13 @@ it('opens a version 1 backup whole', async () => {
     { state: 'active', invoiceSent: false, rated: false },
   ]);
   expect(fs.readdirSync(photos)).toHaveLength(2);
+  await app.get(Jobs).runDue();
+  const [path, thumbnailPath] = fs.readdirSync(photos).map((name) => `photos/${name}`);
+  const [full, small] = [path, thumbnailPath].map((file) => fs.readFileSync(join(dataDir, file)));
+  const [{ bytes, ...photo }] = await db.prisma.attachment.findMany();
+  const sha256 = createHash('sha256').update(full).digest('hex');
+  expect(photo).toMatchObject({ path, thumbnailPath, sha256, looseSince: null });
+  expect(Number(bytes)).toBe(full.length + small.length);
   await app.close();
   await db.close();
 });

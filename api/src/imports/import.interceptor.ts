@@ -1,0 +1,49 @@
+import {
+  applyDecorators,
+  Injectable,
+  UseInterceptors,
+  type CallHandler,
+  type ExecutionContext,
+  type NestInterceptor,
+} from '@nestjs/common';
+import { LIMITS } from '@rigyard/core';
+import pLimit from 'p-limit';
+import { from, lastValueFrom, type Observable } from 'rxjs';
+import { Upload } from '../common/http/uploads';
+import { dropIfCallerLeft } from '../common/turns/turns';
+import { Staged, type Commit, type StagedRequest } from '../common/writes/staged';
+import { ImportWriter } from './import-writer';
+
+// An import holds all its rows in memory. No business has two in this line.
+const inTurn = pLimit(1);
+
+@Injectable()
+class ImportInterceptor implements NestInterceptor {
+  constructor(private readonly writer: ImportWriter) {}
+
+  intercept(context: ExecutionContext, next: CallHandler): Observable<unknown> {
+    const request = context.switchToHttp().getRequest<StagedRequest & { commit: Commit }>();
+    const { commit } = request;
+    request.commit = (work) => {
+      dropIfCallerLeft(request);
+      return this.writer.allOrNothing(request, commit, work);
+    };
+    return from(
+      inTurn(() => {
+        dropIfCallerLeft(request);
+        return lastValueFrom(next.handle());
+      }),
+    );
+  }
+}
+
+/**
+ * The route takes a spreadsheet, and its module imports `ImportsModule`. It is `@Staged()`, and
+ * within its commit it writes only through `ImportWriter.inSlices`.
+ */
+export const Import = (): MethodDecorator =>
+  applyDecorators(
+    Upload({ noun: 'an import', maxBytes: LIMITS.importBytes }),
+    Staged(),
+    UseInterceptors(ImportInterceptor),
+  );
