@@ -30,7 +30,10 @@ export class AttachmentsRepository {
   }
 
   async loosen(ids: string[], looseSince: Date): Promise<void> {
-    await this.db.prisma.attachment.updateMany({ where: { id: { in: ids } }, data: { looseSince } });
+    await this.db.prisma.attachment.updateMany({
+      where: { id: { in: ids } },
+      data: { looseSince },
+    });
   }
 
   async delete(id: string): Promise<void> {
@@ -38,7 +41,10 @@ export class AttachmentsRepository {
   }
 
   ofOwner({ kind, id: ownerId }: Owner): Promise<StoredFile[]> {
-    return this.db.prisma.attachment.findMany({ where: { ownerId, kind, looseSince: null }, select });
+    return this.db.prisma.attachment.findMany({
+      where: { ownerId, kind, looseSince: null },
+      select,
+    });
   }
 
   async bytesOf(businessId: string): Promise<number> {

@@ -6,7 +6,14 @@ import { pipeline } from 'node:stream/promises';
 import { Injectable } from '@nestjs/common';
 import { isBackupRunning } from '../common/backup-lock';
 import { Settings } from '../common/settings';
-import { EXTENSIONS, filesOf, FOLDERS, type Measures, type MediaType, type Paths } from './attachment';
+import {
+  EXTENSIONS,
+  filesOf,
+  FOLDERS,
+  type Measures,
+  type MediaType,
+  type Paths,
+} from './attachment';
 import type { Content } from './content';
 
 export function newPaths(mediaType: MediaType, isPublic: boolean): Paths {

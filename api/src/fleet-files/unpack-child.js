@@ -31,8 +31,7 @@ function withErrorsAsText(file) {
   // Each part is held several times over.
   const spend = allowanceOf(50 * 1024 * 1024);
   const parts = unzipSync(file, {
-    filter: ({ name, originalSize }) =>
-      /\.(xml|rels)$/i.test(name) && spend(originalSize),
+    filter: ({ name, originalSize }) => /\.(xml|rels)$/i.test(name) && spend(originalSize),
   });
   let isChanged = false;
   for (const [name, part] of Object.entries(parts)) {

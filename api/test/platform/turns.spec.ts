@@ -44,7 +44,8 @@ async function until(isSo: () => boolean) {
 it('takes businesses in turn, and bounds each line', async () => {
   const limits = { atOnce: { each: 1, all: 1 }, places: { each: 3, all: 5 } };
   const [queue, order] = [new FairQueue('jobs', limits), []];
-  const run = (business) => queue.run(business, () => setTimeout(1).then(() => order.push(business)));
+  const run = (business) =>
+    queue.run(business, () => setTimeout(1).then(() => order.push(business)));
   const results = await Promise.allSettled([...'aaaabbc'].map(run));
   expect(order.join('')).toBe('ababa');
   expect(results.flatMap(({ status }, at) => (status === 'rejected' ? at : []))).toEqual([3, 6]);
@@ -117,7 +118,10 @@ describe('an import', () => {
   });
 
   it('that was cut short has its changes undone at the next start', async () => {
-    const machine = await addMachine(owner, { hourMeter: 10, pin: { latitude: 0.1, longitude: 2 } });
+    const machine = await addMachine(owner, {
+      hourMeter: 10,
+      pin: { latitude: 0.1, longitude: 2 },
+    });
     const record = await addMaintenance(owner, machine, {
       date: '2027-03-01',
       nextDueDate: '2027-09-01',
@@ -132,7 +136,9 @@ describe('an import', () => {
     const stored = () =>
       Promise.all(
         Object.entries(touched).map(([table, column]) =>
-          server.sql(`SELECT t::text FROM ${table} t WHERE ${column} = $1 ORDER BY 1`, [machine.id]),
+          server.sql(`SELECT t::text FROM ${table} t WHERE ${column} = $1 ORDER BY 1`, [
+            machine.id,
+          ]),
         ),
       );
     const before = await stored();

@@ -32,7 +32,10 @@ export class Turns {
   });
   private readonly writing = new WeakSet<ApiRequest>();
 
-  constructor(private readonly db: Database, metrics: Metrics) {
+  constructor(
+    private readonly db: Database,
+    metrics: Metrics,
+  ) {
     const { embedded } = db.connection;
     // Of PostgreSQL's 16 connections, a business whose work is stuck always leaves some to the rest.
     // On the embedded database's one, a single line also keeps readers from seeing half an import.
