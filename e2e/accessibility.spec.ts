@@ -7,6 +7,7 @@ import { addMaintenance } from '../api/test/machines/fixtures';
 import { addListing, rentalIn } from '../api/test/rentals/fixtures';
 import { addWorkOrder } from '../api/test/work-orders/fixtures';
 import { button, expect, ok, signUp, signUpOwner, test } from './support';
+import { follow } from './support/tour';
 
 const WCAG_AA = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
 
@@ -20,14 +21,6 @@ const routeOf = (path: string) => path.split('?')[0].replace(/[\da-f-]{36}/, ':i
 
 /** An address, then the buttons there that open a sheet. */
 type Visit = [path: string, ...sheets: (string | RegExp)[]];
-
-/** Follows an address inside the running app, which is far quicker than loading it again. */
-async function follow(path: string) {
-  history.pushState(null, '', path);
-  dispatchEvent(new PopStateEvent('popstate'));
-  await new Promise(requestAnimationFrame);
-  await new Promise((settled) => requestIdleCallback(settled, { timeout: 200 }));
-}
 
 async function faultsOf(page: Page, visits: Visit[]) {
   const faults: string[] = [];
@@ -47,7 +40,7 @@ async function faultsOf(page: Page, visits: Visit[]) {
     faults.push(...found.map((fault) => `${place}: ${fault}`));
   }
   for (const [path, ...sheets] of visits) {
-    await page.evaluate(follow, path);
+    await follow(page, path);
     await expect(page.getByRole('heading', { level: 1 })).toBeVisible();
     await check(path);
     for (const name of sheets) {

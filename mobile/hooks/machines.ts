@@ -68,7 +68,7 @@ export function useMachines(filter: MachineFilter): PagedList<ShownMachine> {
     ...(isAnswered && SHOWN),
     items,
     first: list.first || isAnswered ? { items, nextCursor: null } : undefined,
-    hasMore: list.hasMore && !isFromCopy,
+    hasMore: list.hasMore && !(isFromCopy && copy.readAt > 0),
   };
 }
 
@@ -122,6 +122,10 @@ export function useMachine(id: string | undefined): Loaded<ShownMachine> {
   );
   return { ...record, ...(data && SHOWN), data };
 }
+
+/** A machine that is waiting to be deleted takes no changes. */
+export const useCanChange = (machine: ShownMachine | undefined): boolean =>
+  useBusiness().can('machines.manage') && machine?.unsent !== 'deleting';
 
 export interface PhotoUpload {
   /** From 0 to 1 while it is being sent, and null while it waits. */

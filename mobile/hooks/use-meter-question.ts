@@ -1,9 +1,11 @@
+import type { MeterAnswer } from '@rigyard/core';
 import { useState } from 'react';
-import { ApiFailure, toFailure } from '@/lib/server/failure';
+import { ApiFailure, toFailure, type FailureBody } from '@/lib/server/failure';
 
 export interface OpenQuestion {
-  message: string;
-  answer: (isRight: boolean) => void;
+  doubt: FailureBody;
+  /** With no answer, the reading goes back to be corrected. */
+  answer: (given?: MeterAnswer) => void;
 }
 
 export interface MeterCheck {
@@ -12,7 +14,7 @@ export interface MeterCheck {
    * Saves something that holds a meter reading. If the reading is doubted, it asks, and saves
    * again once that is confirmed. Otherwise it throws the doubt as the `hourMeter` field's error.
    */
-  send: <Saved>(save: (confirmMeter?: true) => Promise<Saved>) => Promise<Saved>;
+  send: <Saved>(save: (answer?: MeterAnswer) => Promise<Saved>) => Promise<Saved>;
 }
 
 export function useMeterQuestion(): MeterCheck {
@@ -23,11 +25,14 @@ export function useMeterQuestion(): MeterCheck {
       try {
         return await save();
       } catch (error) {
-        const { code, message } = toFailure(error);
-        if (code !== 'meter_doubtful') throw error;
-        const isRight = await new Promise<boolean>((answer) => setQuestion({ message, answer }));
+        const doubt = toFailure(error);
+        if (doubt.code !== 'meter_doubtful') throw error;
+        const given = await new Promise<MeterAnswer | undefined>((answer) =>
+          setQuestion({ doubt, answer }),
+        );
         setQuestion(null);
-        if (isRight) return save(true);
+        if (given) return save(given);
+        const { message } = doubt;
         throw new ApiFailure({ code: 'invalid', message, fields: { hourMeter: message } });
       }
     },

@@ -2,7 +2,10 @@ import { can, type SignedIn } from '@rigyard/core';
 import { matchQuery, replaceEqualDeep } from '@tanstack/react-query';
 import { forgetRequestKeys } from '@/api/request-keys';
 import { getMe, revokeToken } from '@/api/session';
+import { eraseLeftovers } from '@/lib/files/leftovers';
+import { blindSeals } from '@/lib/money/seen-seals';
 import { CACHE_PREFIX, removeUnder } from '@/lib/storage/stored';
+import { withAddedFields } from './added-fields';
 import { fleetKey, refreshFleet } from './fleet-copy';
 import { accountKey, queryClient, refetchVisible } from './query-client';
 import { closeQueue, eraseQueue, flushQueue, openQueue } from './queue/store';
@@ -24,7 +27,10 @@ let opened: { userId: string; cache: StoredCache } | undefined;
 /** What was fetched under an ended sign-in or a former role must not show from the cache. */
 function forgetLostAccess({ me }: SessionState, { me: before }: SessionState): void {
   if (!before || me === before) return;
-  if (!me) return queryClient.clear();
+  if (!me) {
+    void blindSeals(null);
+    return queryClient.clear();
+  }
   const isUnchanged = before.memberships.every((held) =>
     me.memberships.some(({ id, role }) => id === held.id && role === held.role),
   );
@@ -46,6 +52,7 @@ async function openAccount(userId: string | null): Promise<void> {
   await opened?.cache.close();
   opened = undefined;
   queryClient.clear();
+  await blindSeals(userId);
   if (userId === null) return;
   opened = { userId, cache: new StoredCache(queryClient, userId) };
   await Promise.all([opened.cache.open(), openQueue(userId)]);
@@ -53,7 +60,7 @@ async function openAccount(userId: string | null): Promise<void> {
 
 /** Sends what is waiting, then readies the fleet for the next time there is no signal. */
 export async function catchUp(): Promise<void> {
-  // Queued amounts must be sent in the currency that the business has now.
+  // Queued amounts are shown in the currency that the business has now.
   await refreshMe();
   await flushQueue();
   const membership = membershipOf(useSessionStore.getState());
@@ -66,7 +73,8 @@ export const saveCache = async (): Promise<void> => opened?.cache.flush();
 
 /** Takes up the stored session. It asks nothing of the server, so it works with no connection. */
 export async function restoreSession(): Promise<void> {
-  const session = await readSession();
+  const stored = await readSession();
+  const session = { ...stored, me: withAddedFields('me', stored.me) };
   await openAccount(userIdOf(session));
   useSessionStore.setState(replaceEqualDeep(useSessionStore.getState(), session));
 }
@@ -128,5 +136,7 @@ export async function signOut(): Promise<void> {
     removeUnder(CACHE_PREFIX),
     forgetRequestKeys(me.user.id),
     eraseQueue(me.user.id),
+    // The system may be emptying the same folder, which must not fail the sign-out.
+    eraseLeftovers().catch(() => {}),
   ]);
 }

@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { Query, QueryClient, QueryKey } from '@tanstack/react-query';
 import { CACHE_PREFIX, keysUnder } from '@/lib/storage/stored';
+import { withAddedFields } from './added-fields';
 
 /**
  * Android reads no row above 2 MB and holds 6 MB in all; a browser holds about 5 MB. The cache
@@ -12,7 +13,22 @@ const MAX_ENTRIES = 500;
 const MAX_AGE_MS = 60 * 24 * 3600 * 1000;
 const SAVE_DELAY_MS = 100;
 
-type Entry = [key: QueryKey, updatedAt: number, data: unknown];
+/** Rises when answers gain fields. An older entry is given their defaults; a newer one is dropped. */
+const CACHE_VERSION = 2;
+
+type Entry = [key: QueryKey, updatedAt: number, data: unknown, version?: number];
+
+function readEntry(text: string): Entry | undefined {
+  try {
+    const [key, updatedAt, data, version = 1] = JSON.parse(text) as Entry;
+    const isWhole = Array.isArray(key) && typeof updatedAt === 'number' && data !== undefined;
+    if (!isWhole || version > CACHE_VERSION) return undefined;
+    return [key, updatedAt, version < CACHE_VERSION ? withAddedFields(key[1], data) : data];
+  } catch {
+    // The app was closed between two rows of this entry.
+    return undefined;
+  }
+}
 
 interface Saved {
   updatedAt: number;
@@ -84,13 +100,8 @@ export class StoredCache {
     const rows: string[] = [];
     while (stored.has(`${name}/${rows.length}`)) rows.push(`${name}/${rows.length}`);
     const text = rows.map((row) => stored.get(row)).join('');
-    let entry: Entry;
-    try {
-      entry = JSON.parse(text) as Entry;
-    } catch {
-      // The app was closed between two rows of this entry.
-      return;
-    }
+    const entry = readEntry(text);
+    if (!entry) return;
     const [key, updatedAt, data] = entry;
     if (Date.now() - updatedAt > MAX_AGE_MS) return;
     this.client.setQueryData(key, data, { updatedAt });
@@ -133,7 +144,7 @@ export class StoredCache {
     if (before && before.data === data && before.updatedAt === updatedAt) {
       return { saved: before, rows: [] };
     }
-    const text = JSON.stringify([query.queryKey, updatedAt, data] satisfies Entry);
+    const text = JSON.stringify([query.queryKey, updatedAt, data, CACHE_VERSION] satisfies Entry);
     const rows = rowsOf(name, text);
     const bytes = bytesOf(text + name);
     return { saved: { updatedAt, data, rows: rows.map(([row]) => row), bytes }, rows };

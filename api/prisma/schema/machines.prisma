@@ -63,6 +63,8 @@ model MeterReading {
   source    String
   sourceId  String?  @map("source_id") @db.Uuid
 
+  meterReplaced Boolean @default(false) @map("meter_replaced")
+
   @@unique([sourceId, source])
   @@map("meter_readings")
 }

@@ -1,23 +1,21 @@
 import { Injectable } from '@nestjs/common';
-import {
-  deriveStatus,
-  plannedEntries,
-  scheduleOf,
-  toTenths,
-  type Day,
-  type Machine,
-} from '@rigyard/core';
-import { notFound } from '../common/api-error';
+import { deriveStatus, type Day, type Machine } from '@rigyard/core';
+import { notFound, wrongState } from '../common/api-error';
 import { Clock } from '../common/clock';
 import { MachineHistoryService } from './history/machine-history.service';
 import { toMachine } from './machine.mapper';
 import { MachinesRepository } from './machines.repository';
+import { meterAndScheduleOf } from './schedule/meter-and-schedule';
 import { ScheduleRepository } from './schedule/schedule.repository';
 
 /** A machine as it was when locked, with its business's day. */
 export interface LockedMachine extends Machine {
   today: Day;
   timeZone: string;
+}
+
+export function refuseArchived({ status }: Machine): void {
+  if (status === 'archived') throw wrongState('This machine is archived. Restore it first.');
 }
 
 /** Keeps what is derived (status, meter and schedule) in step with the records behind it. */
@@ -43,6 +41,11 @@ export class MachineStateService {
     await this.settleStatus(machine, machine.status === 'archived', actorUserId);
   }
 
+  /** After a change to something that deleting the machine would take with it. */
+  touch(machineId: string): Promise<void> {
+    return this.machines.touch(machineId, this.clock.now());
+  }
+
   async setArchived(machine: LockedMachine, archived: boolean, actorUserId: string): Promise<void> {
     await this.settleStatus(machine, archived, actorUserId);
     await this.refreshMeterAndSchedule(machine);
@@ -50,17 +53,8 @@ export class MachineStateService {
 
   /** After a reading or maintenance record has changed. */
   async refreshMeterAndSchedule({ id }: LockedMachine): Promise<void> {
-    const { status, readOn, records, ...latest } = await this.schedules.facts(id);
-    const tenths = latest.tenths ?? 0;
-    const schedule = scheduleOf(records);
-    const plans = plannedEntries({ schedule, status }).map(
-      ({ type, nextDueDate, nextDueHours }) => ({
-        type,
-        nextDueDate,
-        tenthsLeft: nextDueHours === null ? null : toTenths(nextDueHours) - tenths,
-      }),
-    );
-    await this.schedules.save(id, { tenths, readOn, schedule, plans }, this.clock.now());
+    const facts = await this.schedules.facts(id);
+    await this.schedules.save(id, meterAndScheduleOf(facts), this.clock.now());
   }
 
   private async settleStatus(

@@ -1,6 +1,7 @@
 import { Body, Controller, Delete, Get, Param, Patch, Post, Query } from '@nestjs/common';
 import {
   ArchiveMachineRequest,
+  DeleteQuery,
   PageQuery,
   UpdateMachineRequest,
   type Machine,
@@ -40,8 +41,12 @@ export class MachinesController {
 
   @Delete()
   @OnMachine('machines.manage')
-  delete(@Caller() actor: BusinessActor, @Param('id') id: string): Promise<void> {
-    return this.machines.delete(actor, id);
+  delete(
+    @Caller() actor: BusinessActor,
+    @Param('id') id: string,
+    @Query() query: DeleteQuery,
+  ): Promise<void> {
+    return this.machines.delete(actor, id, query);
   }
 
   @Post('archive')

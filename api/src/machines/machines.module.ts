@@ -8,6 +8,8 @@ import { MachineHistoryRepository } from './history/machine-history.repository';
 import { MachineHistoryService } from './history/machine-history.service';
 import { MachineListRepository } from './fleet/machine-list.repository';
 import { MachineListService } from './fleet/machine-list.service';
+import { LateEditsRepository } from './late-edits/late-edits.repository';
+import { LateEditsService } from './late-edits/late-edits.service';
 import { MachineStateService } from './machine-state.service';
 import { MachinesController } from './machines.controller';
 import { MachinesRepository } from './machines.repository';
@@ -24,6 +26,8 @@ import { ScheduleRepository } from './schedule/schedule.repository';
     FiguresRepository,
     FiguresService,
     FleetSummaryService,
+    LateEditsRepository,
+    LateEditsService,
     MachineHistoryRepository,
     MachineHistoryService,
     MachineListRepository,
@@ -37,6 +41,7 @@ import { ScheduleRepository } from './schedule/schedule.repository';
   ],
   exports: [
     FleetSummaryService,
+    LateEditsService,
     MachineListService,
     MachinesService,
     MachineStateService,

@@ -101,6 +101,10 @@ export class MachinesRepository {
     return this.update(id, { photos, updated_at: now });
   }
 
+  touch(id: string, now: Date): Promise<void> {
+    return this.update(id, { updated_at: now });
+  }
+
   async delete(id: string): Promise<void> {
     await this.db.prisma.machine.delete({ where: { id }, select: { id: true } });
   }

@@ -2,6 +2,7 @@ import { Injectable } from '@nestjs/common';
 import {
   MACHINE_FIELD_LABELS,
   type CreateMachineRequest,
+  type DeleteQuery,
   type Machine,
   type MachineFields,
   type UpdateMachineRequest,
@@ -11,11 +12,12 @@ import { ApiError, invalid, notFound, wrongState } from '../common/api-error';
 import { Clock } from '../common/clock';
 import { Events } from '../common/events';
 import { MachineHistoryService } from './history/machine-history.service';
+import { LateEditsService } from './late-edits/late-edits.service';
+import { refuseIfEditedMeanwhile } from './late-edits/merge-edit';
 import { MachineStateService } from './machine-state.service';
 import { MachineArchiving, MachineDeleting } from './machine.events';
 import { toMachine } from './machine.mapper';
 import { MachinesRepository } from './machines.repository';
-import { refuseIfEditedMeanwhile } from './merge-edit';
 import { MeterService } from './meter/meter.service';
 import { machineProblems, newMachine } from './new-machine';
 
@@ -26,6 +28,7 @@ export class MachinesService {
     private readonly state: MachineStateService,
     private readonly meter: MeterService,
     private readonly history: MachineHistoryService,
+    private readonly lateEdits: LateEditsService,
     private readonly events: Events,
     private readonly clock: Clock,
   ) {}
@@ -36,10 +39,8 @@ export class MachinesService {
     return toMachine(row, business.currency);
   }
 
-  async create(
-    { business, userId }: BusinessActor,
-    request: CreateMachineRequest,
-  ): Promise<Machine> {
+  async create({ business, userId }: BusinessActor, sent: CreateMachineRequest): Promise<Machine> {
+    const request = await this.lateEdits.inOwnCurrency(business.id, sent);
     const today = this.clock.today(business.timeZone);
     const problems = machineProblems(request, today);
     if (problems) throw invalid(problems);
@@ -54,7 +55,8 @@ export class MachinesService {
   }
 
   async update(actor: BusinessActor, id: string, request: UpdateMachineRequest): Promise<Machine> {
-    const { base, readOn, confirmMeter, ...changes } = request;
+    const { base, readOn, confirmMeter, meterReplaced, ...changes } =
+      await this.lateEdits.inOwnCurrency(actor.business.id, request);
     const before = await this.state.lock(id);
     const edited = { ...before, ...changes, updatedAt: this.clock.now().toISOString() };
     const problems = machineProblems({ ...edited, readOn }, before.today);
@@ -71,6 +73,7 @@ export class MachinesService {
         hourMeter,
         readOn,
         confirmMeter,
+        meterReplaced,
       });
     }
     const after = await this.get(actor, id);
@@ -99,8 +102,8 @@ export class MachinesService {
     return this.get(actor, id);
   }
 
-  async delete({ userId }: BusinessActor, id: string): Promise<void> {
-    await this.state.lock(id);
+  async delete({ userId }: BusinessActor, id: string, query: DeleteQuery): Promise<void> {
+    const machine = await this.state.lock(id);
     const invoice = await this.machines.invoiceReferringTo(id);
     if (invoice) {
       throw new ApiError(
@@ -109,6 +112,7 @@ export class MachinesService {
       );
     }
     await this.events.publish(new MachineDeleting(id, userId));
+    await this.lateEdits.refuseUnseenDeletion(machine, query);
     await this.machines.delete(id);
   }
 }

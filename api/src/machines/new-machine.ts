@@ -33,6 +33,7 @@ export function newMachine(
     id = randomUUID(),
     readOn = today,
     confirmMeter: _firstIsNeverDoubted,
+    meterReplaced: _firstIsNeverNew,
     ...fields
   } = request;
   return {

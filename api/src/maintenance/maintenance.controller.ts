@@ -1,12 +1,14 @@
 import { Body, Controller, Delete, Get, Param, Patch, Post, Query } from '@nestjs/common';
 import {
   CreateMaintenanceRequest,
+  DeleteQuery,
   PageQuery,
   UpdateMaintenanceRequest,
   type MaintenanceRecord,
   type Page,
 } from '@rigyard/core';
 import { OnRecord } from '../common/access/access';
+import { Caller, type BusinessActor } from '../common/access/actor';
 import { OnMachine } from '../machines/machine.access';
 import { MAINTENANCE_RECORD } from './maintenance.access';
 import { MaintenanceService } from './maintenance.service';
@@ -24,10 +26,11 @@ export class MaintenanceController {
   @Post('machines/:id/maintenance')
   @OnMachine('machines.manage')
   create(
+    @Caller() actor: BusinessActor,
     @Param('id') id: string,
     @Body() request: CreateMaintenanceRequest,
   ): Promise<MaintenanceRecord> {
-    return this.maintenance.create(id, request);
+    return this.maintenance.create(actor, id, request);
   }
 
   @Get('maintenance/:id')
@@ -39,15 +42,16 @@ export class MaintenanceController {
   @Patch('maintenance/:id')
   @OnRecord(MAINTENANCE_RECORD, { permission: 'machines.manage' })
   update(
+    @Caller() actor: BusinessActor,
     @Param('id') id: string,
     @Body() request: UpdateMaintenanceRequest,
   ): Promise<MaintenanceRecord> {
-    return this.maintenance.update(id, request);
+    return this.maintenance.update(actor, id, request);
   }
 
   @Delete('maintenance/:id')
   @OnRecord(MAINTENANCE_RECORD, { permission: 'machines.manage' })
-  delete(@Param('id') id: string): Promise<void> {
-    return this.maintenance.delete(id);
+  delete(@Param('id') id: string, @Query() query: DeleteQuery): Promise<void> {
+    return this.maintenance.delete(id, query);
   }
 }

@@ -1,21 +1,26 @@
 import { randomUUID } from 'node:crypto';
 import { Injectable } from '@nestjs/common';
 import {
+  formatMoney,
   MAINTENANCE_DEFAULTS,
   MAINTENANCE_FIELD_LABELS,
   type CreateMaintenanceRequest,
   type Day,
+  type DeleteQuery,
   type MaintenanceFields,
   type MaintenanceRecord,
+  type MeterAnswer,
   type Page,
   type PageQuery,
   type UpdateMaintenanceRequest,
 } from '@rigyard/core';
+import type { BusinessActor } from '../common/access/actor';
 import { notFound } from '../common/api-error';
 import { Clock } from '../common/clock';
 import { pageOf, windowOf } from '../common/paging';
+import { LateEditsService } from '../machines/late-edits/late-edits.service';
+import { refuseIfChangedSince, refuseIfEditedMeanwhile } from '../machines/late-edits/merge-edit';
 import { MachineStateService, type LockedMachine } from '../machines/machine-state.service';
-import { refuseIfEditedMeanwhile } from '../machines/merge-edit';
 import { MeterService, refuseFutureDay } from '../machines/meter/meter.service';
 import { MaintenanceRepository } from './maintenance.repository';
 
@@ -36,6 +41,7 @@ export class MaintenanceService {
     private readonly records: MaintenanceRepository,
     private readonly state: MachineStateService,
     private readonly meter: MeterService,
+    private readonly lateEdits: LateEditsService,
     private readonly clock: Clock,
   ) {}
 
@@ -56,7 +62,12 @@ export class MaintenanceService {
     );
   }
 
-  async create(machineId: string, request: CreateMaintenanceRequest): Promise<MaintenanceRecord> {
+  async create(
+    { business }: BusinessActor,
+    machineId: string,
+    sent: CreateMaintenanceRequest,
+  ): Promise<MaintenanceRecord> {
+    const request = await this.lateEdits.inOwnCurrency(business.id, sent);
     const machine = await this.state.lock(machineId);
     refuseFutureDay('date', request.date, machine.today);
     return this.add(machine, request);
@@ -72,8 +83,15 @@ export class MaintenanceService {
     return this.add(machine, { ...work, type, date: readOn }, order);
   }
 
-  async update(id: string, request: UpdateMaintenanceRequest): Promise<MaintenanceRecord> {
-    const { base, confirmMeter, ...changes } = request;
+  async update(
+    { business }: BusinessActor,
+    id: string,
+    request: UpdateMaintenanceRequest,
+  ): Promise<MaintenanceRecord> {
+    const { base, confirmMeter, meterReplaced, ...changes } = await this.lateEdits.inOwnCurrency(
+      business.id,
+      request,
+    );
     const { machine, record: before } = await this.lock(id);
     refuseFutureDay('date', changes.date, machine.today);
     refuseIfEditedMeanwhile<MaintenanceFields>(MAINTENANCE_FIELD_LABELS, before, changes, base);
@@ -83,17 +101,17 @@ export class MaintenanceService {
     if (after.hourMeter === before.hourMeter && after.date === before.date) {
       await this.state.refreshMeterAndSchedule(machine);
     } else {
-      await this.meter.dropReadingOf(id);
-      await this.carryToMachine(machine, after, confirmMeter);
+      await this.carryToMachine(machine, after, { confirmMeter, meterReplaced });
     }
     return after;
   }
 
-  async delete(id: string): Promise<void> {
-    const { machine } = await this.lock(id);
+  async delete(id: string, query: DeleteQuery): Promise<void> {
+    const { machine, record } = await this.lock(id);
+    const now = `${record.description} (${formatMoney(record.cost, machine.currency)})`;
+    refuseIfChangedSince(record, query, `This record has changed since you saw it, to: ${now}`);
     await this.records.delete(id);
-    await this.meter.dropReadingOf(id);
-    await this.state.refreshMeterAndSchedule(machine);
+    await this.meter.dropReadingOf(machine, record.id);
   }
 
   /** The machine's lock covers its records, so the record is read again once that is held. */
@@ -122,23 +140,24 @@ export class MaintenanceService {
       updatedAt: this.clock.now().toISOString(),
     };
     await this.records.insert(machine.businessId, record);
-    await this.carryToMachine(machine, record, request.confirmMeter);
+    await this.carryToMachine(machine, record, request);
     return record;
   }
 
   private carryToMachine(
     machine: LockedMachine,
     { id, date, hourMeter }: MaintenanceRecord,
-    confirmMeter?: boolean,
+    { confirmMeter, meterReplaced }: MeterAnswer,
   ): Promise<void> {
     return hourMeter === null
-      ? this.state.refreshMeterAndSchedule(machine)
+      ? this.meter.dropReadingOf(machine, id)
       : this.meter.record(machine, {
           source: 'maintenance',
           sourceId: id,
           hourMeter,
           readOn: date,
           confirmMeter,
+          meterReplaced,
         });
   }
 }

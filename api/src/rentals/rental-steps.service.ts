@@ -136,9 +136,16 @@ export class RentalStepsService {
     machine: LockedMachine,
     source: 'check_out' | 'return',
     sourceId: string,
-    { hourMeter, readOn, confirmMeter }: CheckOutRequest,
+    { hourMeter, readOn, confirmMeter, meterReplaced }: CheckOutRequest,
   ): Promise<void> {
     if (hourMeter === undefined) return;
-    await this.meter.record(machine, { source, sourceId, hourMeter, readOn, confirmMeter });
+    await this.meter.record(machine, {
+      source,
+      sourceId,
+      hourMeter,
+      readOn,
+      confirmMeter,
+      meterReplaced,
+    });
   }
 }

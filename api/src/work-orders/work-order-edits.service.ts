@@ -11,13 +11,13 @@ import {
   type WorkOrder,
 } from '@rigyard/core';
 import type { BusinessActor } from '../common/access/actor';
-import { ApiError, invalid, notPermitted, wrongState } from '../common/api-error';
+import { ApiError, invalid, notPermitted } from '../common/api-error';
 import { Clock } from '../common/clock';
 import { Counters } from '../common/counters';
 import { Events } from '../common/events';
 import { Notice } from '../common/notice';
 import { dayToDate } from '../database/sql';
-import { MachineStateService } from '../machines/machine-state.service';
+import { MachineStateService, refuseArchived } from '../machines/machine-state.service';
 import { WorkOrdersRepository } from './work-orders.repository';
 import { WorkOrdersService } from './work-orders.service';
 
@@ -41,7 +41,8 @@ export class WorkOrderEditsService {
   async create(actor: BusinessActor, request: CreateWorkOrderRequest): Promise<WorkOrder> {
     const businessId = actor.business.id;
     await this.check(businessId, request);
-    await this.requireInFleet(request.machineId);
+    refuseArchived(await this.machines.lock(request.machineId));
+    await this.machines.touch(request.machineId);
     const { number } = await this.counters.next(businessId, 'WO');
     const id = await this.repository.create({
       ...toColumns(request),
@@ -73,6 +74,7 @@ export class WorkOrderEditsService {
       throw new ApiError('edit_conflict', 'Someone else has changed the lines meanwhile.');
     }
     await this.repository.update(id, toColumns(request));
+    await this.machines.touch(order.machineId);
     const updated = await this.orders.get(actor, id);
     return updated.assigneeUserId === order.assigneeUserId
       ? updated
@@ -92,11 +94,6 @@ export class WorkOrderEditsService {
     if (assigneeUserId && !(await this.repository.holdMember(businessId, assigneeUserId))) {
       throw invalid({ assigneeUserId: 'Choose a member of the team.' });
     }
-  }
-
-  private async requireInFleet(machineId: string): Promise<void> {
-    const { status } = await this.machines.lock(machineId);
-    if (status === 'archived') throw wrongState('This machine is archived. Restore it first.');
   }
 
   private async tellAssignee({ userId }: BusinessActor, order: WorkOrder): Promise<WorkOrder> {

@@ -11,7 +11,7 @@ import {
 import { InvoiceDraftsService } from '../billing/invoices/invoice-drafts.service';
 import type { BusinessActor } from '../common/access/actor';
 import { wrongState } from '../common/api-error';
-import { MachineStateService } from '../machines/machine-state.service';
+import { MachineStateService, refuseArchived } from '../machines/machine-state.service';
 import { MaintenanceService } from '../maintenance/maintenance.service';
 import { WorkOrderEditsService } from './work-order-edits.service';
 import { WorkOrdersRepository, type WorkOrderRow } from './work-orders.repository';
@@ -41,7 +41,8 @@ export class WorkOrderStepsService {
   }
 
   async start(actor: BusinessActor, id: string): Promise<WorkOrder> {
-    const { order } = await this.orders.begin(id, 'start');
+    const { order, machine } = await this.orders.begin(id, 'start');
+    refuseArchived(machine);
     return this.moveTo(actor, order, 'in_progress');
   }
 

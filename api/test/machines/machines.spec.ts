@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { describeMachineChange, filterMachines, MACHINE_SORTS } from '@rigyard/core';
 import { ok, refusal, signUp, signUpOwner, useServer } from '../support';
+import { addWorkOrder } from '../work-orders/fixtures';
 import { addMachine, addMaintenance, allPages } from './fixtures';
 
 const server = useServer();
@@ -19,6 +20,7 @@ const record = (machine, fields) =>
     description: 'Oil',
     ...fields,
   });
+const figuresOf = (machine) => ok(owner.get(`/machines/${machine.id}/figures`));
 const due = (query = {}) => allPages(owner, `${owner.yard}/maintenance-due`, query);
 
 describe('the form', () => {
@@ -212,6 +214,52 @@ describe('the hour meter', () => {
     expect((await reread(machine)).hourMeter).toBe(148);
   });
 
+  it('counts hours from the last reading of the first day', async () => {
+    const machine = await addMachine(owner, { hourMeter: 120, readOn: '2027-03-09' });
+    await ok(edit(machine, { hourMeter: 1200, readOn: '2027-03-09', confirmMeter: true }));
+    await ok(record(machine, { date: TODAY, hourMeter: 1210, cost: 10000 }));
+    expect(await figuresOf(machine)).toMatchObject({ hoursRun: 10, costPerHour: 1000 });
+  });
+
+  it("keeps a corrected service behind that day's later reading", async () => {
+    const machine = await addMachine(owner);
+    const service = `/maintenance/${(await ok(record(machine, { date: TODAY, hourMeter: 500 }))).id}`;
+    await ok(edit(machine, { hourMeter: 508 }));
+    await ok(owner.patch(service, { hourMeter: 501 }));
+    expect((await reread(machine)).hourMeter).toBe(508);
+    expect(await refusal(owner.patch(service, { hourMeter: 510 }))).toEqual([
+      409,
+      'meter_doubtful',
+    ]);
+  });
+
+  it('shows a deleted reading in the history, which then ends on the true one', async () => {
+    const machine = await addMachine(owner, { hourMeter: 100 });
+    await ok(edit(machine, { hourMeter: 110 }));
+    const [latest] = await allPages(owner, `/machines/${machine.id}/readings`);
+    await ok(owner.delete(`/readings/${latest.id}`));
+    const history = await allPages(owner, `/machines/${machine.id}/history`);
+    expect(history.slice(0, 2).map(describeMachineChange)).toEqual([
+      'Hour meter: 110 h → 100 h',
+      'Deleted the reading of 110 h on 10 Mar 2027',
+    ]);
+  });
+
+  it.each([
+    { hourMeter: 0, confirmMeter: true },
+    { hourMeter: 4, meterReplaced: true },
+  ])('carries the hours on to a new meter: %j', async (reading) => {
+    const machine = await addMachine(owner, { hourMeter: 5000, readOn: '2026-12-01' });
+    await ok(record(machine, { date: '2027-02-01', hourMeter: 5200, nextDueHours: 5450 }));
+    await ok(edit(machine, { ...reading, readOn: '2027-02-01' }));
+    await ok(edit(machine, { hourMeter: 240 }));
+    expect(await due()).toMatchObject([{ nextDueHours: 250, hoursLeft: 10 }]);
+
+    const [, first] = await allPages(owner, `/machines/${machine.id}/readings`);
+    await ok(owner.delete(`/readings/${first.id}`));
+    expect(await figuresOf(machine)).toMatchObject({ hoursRun: 440, hoursCarried: 5200 });
+  });
+
   it('gives the cost to date and for each hour run', async () => {
     const machine = await addMachine(owner, { hourMeter: 1000, readOn: '2026-01-01' });
     await ok(record(machine, { date: '2026-03-10', cost: 40000 }));
@@ -293,6 +341,14 @@ describe('what is due', () => {
     expect(await refusal(owner.get(`/machines/${machine.id}`))).toEqual([404, 'not_found']);
     expect(await due()).toEqual([]);
   });
+});
+
+it("does not start an archived machine's work order, which can still be cancelled", async () => {
+  const machine = await addMachine(owner);
+  const order = `/work-orders/${(await addWorkOrder(owner, machine)).id}`;
+  await ok(owner.post(`/machines/${machine.id}/archive`));
+  expect(await refusal(owner.post(`${order}/start`))).toEqual([409, 'wrong_state']);
+  await ok(owner.post(`${order}/cancel`));
 });
 
 describe('the list', () => {

@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import sharp from 'sharp';
-import { requestFor } from '../../../mobile/api/queued';
 import { createTransport } from '../../../mobile/api/transport';
 import { EditQueue } from '../../../mobile/store/queue/engine';
+import { requestFor } from '../../../mobile/store/queue/handlers';
+import { readItem } from '../../../mobile/store/queue/stored-items';
 
 /** A photo can be told from the others by its width, after the server has re-encoded it. */
 export const photoOf = (width: number) => `queued-${width}.jpg`;
@@ -20,7 +21,7 @@ async function formWith(photo: string) {
 /** The app's own queue and transport, on a disk that outlives restarts. */
 export function deviceOf(server: { url: string }, owner, disk = new Map<string, string>()) {
   const transport = createTransport(`${server.url}/api/v1`);
-  const stored = () => [...disk.values()].map((text) => JSON.parse(text));
+  const stored = () => [...disk.values()].map((text) => readItem(text));
 
   const device = {
     disk,

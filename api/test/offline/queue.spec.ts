@@ -2,8 +2,12 @@ import { randomUUID } from 'node:crypto';
 import fc from 'fast-check';
 import request from 'supertest';
 import sharp from 'sharp';
+import { readItem } from '../../../mobile/store/queue/stored-items';
+import { addMaintenance } from '../machines/fixtures';
 import { ok, signUpOwner, useServer } from '../support';
+import { addWorkOrder } from '../work-orders/fixtures';
 import { deviceOf, photoOf } from './device';
+import released from './formats/device-1.1.0.json';
 
 const server = useServer();
 const TODAY = '2027-03-10';
@@ -189,6 +193,163 @@ test('two tabs that send at the same moment lose nothing and double nothing', as
   expect(first.items()).toEqual([]);
   expect(await recordsOf(id)).toHaveLength(2);
   expect((await machineOf(id)).photos).toHaveLength(1);
+});
+
+describe('a clash', () => {
+  const theirs = (phone) => phone.items()[0].refusal.details.theirs;
+
+  test.each([
+    ['with its pin', { pin: null }],
+    ['without one', {}],
+  ])('over a location sent %s never joins my words to their pin', async (_, pin) => {
+    const { id } = await addMachine();
+    const phone = await startPhone();
+    const edit = await phone.edit(
+      id,
+      change({ locationText: 'North yard', ...pin }, { locationText: '', ...pin }),
+    );
+    const leeds = { locationText: 'Leeds', pin: { latitude: 53.8, longitude: -1.5 } };
+    await ok(owner.patch(`/machines/${id}`, leeds));
+    await phone.queue.flush();
+    await phone.queue.resolve(edit, []);
+    await phone.queue.flush();
+    expect(await machineOf(id)).toMatchObject({ locationText: 'North yard', pin: null });
+  });
+
+  test('sets my last value against their latest, and is asked once', async () => {
+    const { id } = await addMachine();
+    const phone = await startPhone();
+    const edit = await phone.edit(id, change({ name: 'Mine 1' }, { name: 'Digger' }));
+    await phone.edit(id, change({ name: 'Mine 2', make: 'JCB' }, { name: 'Mine 1', make: '' }));
+    await ok(owner.patch(`/machines/${id}`, { name: 'Theirs 1' }));
+    await phone.queue.flush();
+    expect(phone.items()).toMatchObject([
+      { fields: { name: 'Mine 2' }, refusal: { message: 'The name changed elsewhere meanwhile.' } },
+    ]);
+
+    await ok(owner.patch(`/machines/${id}`, { name: 'Theirs 2' }));
+    await phone.queue.recheck();
+    expect(theirs(phone)).toEqual({ name: 'Theirs 2' });
+
+    await phone.queue.resolve(edit, ['name']);
+    await phone.queue.flush();
+    expect(phone.items()).toEqual([]);
+    expect(await machineOf(id)).toMatchObject({ name: 'Theirs 2', make: 'JCB' });
+  });
+});
+
+describe('a deletion', () => {
+  const deletion = ({ updatedAt }) => ({ kind: 'deleteMachine', unchangedSince: updatedAt });
+  const later = () => server.setClock('2027-03-10T18:00:00Z');
+
+  test('clashes with work logged meanwhile, and goes ahead only when told to', async () => {
+    const machine = await addMachine();
+    const phone = await startPhone();
+    const edit = await phone.edit(machine.id, deletion(machine));
+    later();
+    await addMaintenance(owner, machine, { date: TODAY, cost: 420000 });
+    await phone.queue.flush();
+    expect(phone.items()[0].refusal.message).toMatch('1 maintenance record ($4,200.00)');
+    expect(await recordsOf(machine.id)).toHaveLength(1);
+
+    await phone.queue.resolve(edit, []);
+    await phone.queue.flush();
+    await owner.get(`/machines/${machine.id}`).expect(404);
+  });
+
+  test('clashes with a new work order, and with an edit of the record', async () => {
+    const [x, y] = [await addMachine(), await addMachine()];
+    const seen = await addMaintenance(owner, y, SERVICE);
+    const phone = await startPhone();
+    await phone.edit(x.id, deletion(x));
+    await phone.edit(y.id, { ...deletion(seen), kind: 'deleteRecord', recordId: seen.id, seen });
+    later();
+    await addWorkOrder(owner, x);
+    await ok(owner.patch(`/maintenance/${seen.id}`, { cost: 500 }));
+    await phone.queue.flush();
+    expect(refusals(phone)).toEqual(['edit_conflict', 'edit_conflict']);
+  });
+
+  test("does not clash with the device's own edits, which are sent if it is undone", async () => {
+    const [kept, gone] = [await addMachine(), await addMachine()];
+    const phone = await startPhone();
+    const deletions = [];
+    for (const machine of [kept, gone]) {
+      await phone.edit(machine.id, newRecord());
+      deletions.push(await phone.edit(machine.id, deletion(machine)));
+    }
+    later();
+    expect(await phone.queue.undo(deletions[0])).toBe(true);
+    await phone.queue.flush();
+    expect(await phone.queue.undo(deletions[1])).toBe(false);
+
+    expect(phone.items()).toEqual([]);
+    expect(await recordsOf(kept.id)).toHaveLength(1);
+    await owner.get(`/machines/${gone.id}`).expect(404);
+  });
+});
+
+test('amounts keep their face value if the currency changed without the device knowing', async () => {
+  const { id } = await addMachine({ dailyRate: 10000 });
+  const phone = await startPhone();
+  await phone.edit(id, change({ dailyRate: 15000 }, { dailyRate: 10000 }));
+  await phone.edit(id, newRecord({ cost: 15000 }));
+  await ok(owner.patch(owner.yard, { currency: 'JPY' }));
+  await phone.queue.flush();
+  const amounts = [(await machineOf(id)).dailyRate, (await recordsOf(id))[0].cost];
+  await ok(owner.patch(owner.yard, { currency: 'USD' }));
+  expect(amounts).toEqual([150, 150]);
+});
+
+describe('a stored queue', () => {
+  const texts = Object.entries(released.storage)
+    .filter(([key]) => key.startsWith('rigyard/queue/'))
+    .map(([, text]) => text);
+  const old = Object.fromEntries(texts.map((text) => [JSON.parse(text).kind, JSON.parse(text)]));
+
+  test('of 1.1.0 is sent whole, and what it had already sent is not doubled', async () => {
+    server.setClock(new Date(old.createMachine.place).toISOString());
+    const digger = await addMachine({
+      id: old.updateMachine.machineId,
+      ...old.updateMachine.base,
+    });
+    await addMachine({ id: old.deleteMachine.machineId });
+    for (const { seen } of [old.updateRecord, old.deleteRecord]) {
+      await addMaintenance(owner, digger, { id: seen.id, date: seen.date, cost: seen.cost });
+    }
+    const { fields, recordId, key } = old.createRecord;
+    await ok(
+      owner
+        .post(`/machines/${digger.id}/maintenance`, { ...fields, id: recordId })
+        .set('Idempotency-Key', key),
+    );
+    const here = (text) =>
+      text
+        .replaceAll(old.addPhoto.businessId, owner.business.id)
+        .replaceAll(old.addPhoto.photo, photoOf(10));
+    const phone = await startPhone(new Map(texts.map((text) => [JSON.parse(text).id, here(text)])));
+    expect(new Set(phone.items().map(({ kind }) => kind)).size).toBe(9);
+    await phone.queue.flush();
+
+    expect(phone.items()).toEqual([]);
+    expect(await machineOf(old.createMachine.machineId)).toMatchObject({ dailyRate: 90000 });
+    expect(await machineOf(digger.id)).toMatchObject({
+      dailyRate: 16000,
+      hourMeter: 1208,
+      photos: [expect.any(String)],
+    });
+    expect(await recordsOf(digger.id)).toMatchObject([{ cost: 420000 }, { cost: 33000 }]);
+    await owner.get(`/machines/${old.deleteMachine.machineId}`).expect(404);
+  });
+
+  test.each([
+    ['from a newer app', JSON.stringify({ ...old.createRecord, version: 99 })],
+    ['of an unknown kind', JSON.stringify({ ...old.createRecord, kind: 'toString' })],
+    ['with a part missing', JSON.stringify({ ...old.createRecord, fields: null })],
+    ['cut short', texts[0].slice(0, 40)],
+  ])('yields no item %s', (_, text) => {
+    expect(readItem(text)).toBeUndefined();
+  });
 });
 
 describe('under random drops, lost replies and restarts', () => {

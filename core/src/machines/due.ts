@@ -1,7 +1,19 @@
 import { daysBetween, formatDay, type Day } from '../common/days';
+import type { FieldProblems } from '../common/errors';
 import { countOf } from '../common/text';
-import { MAINTENANCE_TYPE_LABELS, type MaintenanceType } from './maintenance';
-import { formatHours, fromTenths, toTenths } from './meter';
+import {
+  MAINTENANCE_TYPE_LABELS,
+  type MaintenanceFields,
+  type MaintenanceType,
+} from './maintenance';
+import {
+  addHours,
+  formatHours,
+  fromTenths,
+  toTenths,
+  type LatestReading,
+  type Meter,
+} from './meter';
 import type { MachineStatus } from './status';
 
 export const DUE_SOON_DAYS = 14;
@@ -67,6 +79,36 @@ export function scheduleOf(records: readonly ScheduleSource[]): ScheduleEntry[] 
   return [...latest.values()];
 }
 
+/** The same records, with their next due hours as today's meter will show them. */
+export const scheduleOn = <Entry extends ScheduleEntry & { id?: string }>(
+  meter: Meter,
+  records: readonly Entry[],
+): Entry[] =>
+  records.map((record) =>
+    record.nextDueHours === null || meter.hoursCarried === 0
+      ? record
+      : { ...record, nextDueHours: meter.onPresentMeter(record.nextDueHours, record) },
+  );
+
+/** What would be overdue before the work was even done. */
+export function nextDueProblems(
+  { date, nextDueDate, nextDueHours, ...work }: Omit<MaintenanceFields, 'type' | 'description'>,
+  latest?: LatestReading,
+): FieldProblems {
+  const known = latest?.meterReadOn && latest.meterReadOn <= date ? latest.hourMeter : null;
+  const hourMeter = work.hourMeter ?? known;
+  const problems: FieldProblems = {};
+  if (nextDueDate && nextDueDate < date) {
+    problems.nextDueDate = `Choose a day after the work was done, on ${formatDay(date)}.`;
+  }
+  if (hourMeter != null && nextDueHours != null && nextDueHours <= hourMeter) {
+    problems.nextDueHours =
+      `The meter is already at ${formatHours(hourMeter)}. For ${formatHours(nextDueHours)} ` +
+      `from then, enter ${addHours(hourMeter, nextDueHours)}.`;
+  }
+  return problems;
+}
+
 /** How near one entry is. The entry must set a next date or next hours. */
 export function dueItemOf(entry: ScheduleEntry, hourMeter: number, today: Day): DueItem {
   const { type, nextDueDate, nextDueHours } = entry;
@@ -126,6 +168,6 @@ export function describeNextDue({
   nextDueHours,
 }: Pick<DueItem, 'nextDueDate' | 'nextDueHours'>): string {
   const date = nextDueDate === null ? [] : [formatDay(nextDueDate)];
-  const hours = nextDueHours === null ? [] : [formatHours(nextDueHours)];
+  const hours = nextDueHours === null ? [] : [formatHours(Math.max(0, nextDueHours))];
   return [...date, ...hours].join(' or ');
 }

@@ -7,8 +7,10 @@ export interface MachineFigures {
   currency: string;
   /** Of all maintenance records. */
   costToDate: Money;
-  /** From the first reading to the latest. */
+  /** From the first day's reading to the latest. */
   hoursRun: number;
+  /** Run on meters that have since been replaced. */
+  hoursCarried: number;
   costPerHour: Money | null;
   /** Only for those who may see what the business earns. */
   last12Months?: {

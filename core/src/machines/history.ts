@@ -1,5 +1,6 @@
-import type { Instant } from '../common/days';
+import { formatDay, type Instant } from '../common/days';
 import { formatMoney } from '../numbers/money';
+import { isAmount } from './edits';
 import { MACHINE_CATEGORY_LABELS, MACHINE_FIELD_LABELS } from './machine';
 import type { MachineCategory, MachineFields } from './machine';
 import { formatHours } from './meter';
@@ -11,7 +12,8 @@ export type MachineValue = string | number | boolean | Pin | null;
 /** One line of a machine's history. */
 export interface MachineChange {
   id: string;
-  field: keyof MachineFields | 'status' | 'created' | 'imported';
+  /** A deleted reading has its hours in `from`, and its day in `to`. */
+  field: keyof MachineFields | 'status' | 'created' | 'imported' | 'readingDeleted';
   from: MachineValue;
   to: MachineValue;
   /** The business's currency at the time. */
@@ -29,7 +31,7 @@ export function describeMachineValue(
   if (value === null || value === undefined || value === '') return 'None';
   if (typeof value === 'boolean') return value ? 'Yes' : 'No';
   if (typeof value === 'object') return formatPin(value);
-  if (field === 'dailyRate' || field === 'deposit') return formatMoney(Number(value), currency);
+  if (isAmount(field)) return formatMoney(Number(value), currency);
   if (field === 'hourMeter') return formatHours(Number(value));
   if (field === 'category') return MACHINE_CATEGORY_LABELS[value as MachineCategory];
   return field === 'status' ? MACHINE_STATUS_LABELS[value as MachineStatus] : String(value);
@@ -39,6 +41,9 @@ export function describeMachineValue(
 export function describeMachineChange({ field, from, to, currency }: MachineChange): string {
   if (field === 'created') return 'Added to the fleet';
   if (field === 'imported') return 'Imported from a spreadsheet';
+  if (field === 'readingDeleted') {
+    return `Deleted the reading of ${formatHours(Number(from))} on ${formatDay(String(to))}`;
+  }
   if (field === 'listed') return to ? 'Listed on the marketplace' : 'Taken off the marketplace';
   const label = field === 'status' ? 'Status' : MACHINE_FIELD_LABELS[field];
   const [before, after] = [from, to].map((value) => describeMachineValue(field, value, currency));

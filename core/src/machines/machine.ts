@@ -1,6 +1,7 @@
 import type { Day, Instant } from '../common/days';
 import type { FieldProblems } from '../common/errors';
 import {
+  IsCurrency,
   IsDay,
   IsFlag,
   IsId,
@@ -117,6 +118,13 @@ export class CreateMachineRequest extends MachineFields {
 
   @IsFlag({ optional: true })
   confirmMeter?: boolean;
+
+  @IsFlag({ optional: true })
+  meterReplaced?: boolean;
+
+  /** Of the amounts sent. If the business now has another, they keep their face value. */
+  @IsCurrency({ optional: true })
+  currency?: string;
 }
 
 export class MachineChanges extends PartialOf(MachineFields) {}

@@ -1,5 +1,15 @@
 import type { Day, Instant } from '../common/days';
-import { IsDay, IsFlag, IsId, IsMoney, IsNested, IsOneOf, IsText, PartialOf } from '../models';
+import {
+  IsCurrency,
+  IsDay,
+  IsFlag,
+  IsId,
+  IsMoney,
+  IsNested,
+  IsOneOf,
+  IsText,
+  PartialOf,
+} from '../models';
 import type { Money } from '../numbers/money';
 import { IsHourMeter } from './meter';
 
@@ -58,6 +68,13 @@ export class CreateMaintenanceRequest extends MaintenanceFields {
 
   @IsFlag({ optional: true })
   confirmMeter?: boolean;
+
+  @IsFlag({ optional: true })
+  meterReplaced?: boolean;
+
+  /** Of the amounts sent. If the business now has another, they keep their face value. */
+  @IsCurrency({ optional: true })
+  currency?: string;
 }
 
 export class MaintenanceChanges extends PartialOf(MaintenanceFields) {}

@@ -1,4 +1,5 @@
 import { daysBetween, formatDay, type Day } from '../common/days';
+import type { ErrorBody } from '../common/errors';
 import { IsDecimal, type FieldOptions } from '../models';
 import { fromScaled, groupThousands, METER_DECIMALS, toScaled } from '../numbers/decimals';
 
@@ -8,12 +9,23 @@ export const IsHourMeter = (options: FieldOptions = {}): PropertyDecorator =>
 export const toTenths = (hours: number): number => toScaled(hours, METER_DECIMALS);
 export const fromTenths = (tenths: number): number => fromScaled(tenths, METER_DECIMALS);
 
+export const addHours = (hours: number, more: number): number =>
+  fromTenths(toTenths(hours) + toTenths(more));
+
 /** "1,250.5 h". */
 export const formatHours = (hours: number): string => `${groupThousands(hours)} h`;
 
 export interface DatedHours {
   readOn: Day;
   hourMeter: number;
+  /** The first reading of a new meter. */
+  meterReplaced?: boolean;
+}
+
+/** What a person says of a reading that was doubted. */
+export interface MeterAnswer {
+  confirmMeter?: boolean;
+  meterReplaced?: boolean;
 }
 
 export type ReadingSource = 'machine' | 'maintenance' | 'check_out' | 'return';
@@ -28,31 +40,21 @@ export const READING_SOURCE_LABELS: Record<ReadingSource, string> = {
 export interface MeterReading extends DatedHours {
   id: string;
   machineId: string;
+  meterReplaced: boolean;
   source: ReadingSource;
   /** The maintenance record or the rental. */
   sourceId: string | null;
 }
 
+/** Oldest day first. The sort is stable, so each day's readings stay in the order entered. */
+export const inSequence = <Entry extends DatedHours>(inOrderEntered: readonly Entry[]): Entry[] =>
+  [...inOrderEntered].sort((a, b) => Number(a.readOn > b.readOn) - Number(a.readOn < b.readOn));
+
 /** The readings that count: the last entered of each day, oldest day first. */
-export function dailyReadings<Entry extends DatedHours>(inOrderEntered: readonly Entry[]): Entry[] {
-  const byDay = new Map(inOrderEntered.map((reading) => [reading.readOn, reading]));
-  return [...byDay.values()].sort((a, b) => (a.readOn < b.readOn ? -1 : 1));
-}
-
-interface Meter {
-  hourMeter: number;
-  meterReadOn: Day | null;
-}
-
-/** The one reading that a machine's row carries, as a list for `meterDoubt`. */
-export const knownReadings = ({ hourMeter, meterReadOn }: Meter): DatedHours[] =>
-  meterReadOn ? [{ readOn: meterReadOn, hourMeter }] : [];
-
-/** The meter after one more reading. A backdated one leaves it alone. */
-export const meterAfter = ({ hourMeter, meterReadOn }: Meter, reading: DatedHours): Meter =>
-  meterReadOn && meterReadOn > reading.readOn
-    ? { hourMeter, meterReadOn }
-    : { hourMeter: reading.hourMeter, meterReadOn: reading.readOn };
+export const dailyReadings = <Entry extends DatedHours>(
+  inOrderEntered: readonly Entry[],
+): Entry[] =>
+  inSequence([...new Map(inOrderEntered.map((reading) => [reading.readOn, reading])).values()]);
 
 function stepBetween(earlier: DatedHours, later: DatedHours): 'falls' | 'leaps' | undefined {
   const rise = toTenths(later.hourMeter) - toTenths(earlier.hourMeter);
@@ -61,30 +63,122 @@ function stepBetween(earlier: DatedHours, later: DatedHours): 'falls' | 'leaps' 
   return rise > mostPossible ? 'leaps' : undefined;
 }
 
+/** A new meter started at zero, unless it shows more than the machine can have run since. */
+function hoursLeftBehind(old: DatedHours | undefined, reading: DatedHours): number {
+  if (!old || !reading.meterReplaced || reading.hourMeter >= old.hourMeter) return 0;
+  const isSecondHand = stepBetween({ ...old, hourMeter: 0 }, reading) === 'leaps';
+  return isSecondHand ? addHours(old.hourMeter, -reading.hourMeter) : old.hourMeter;
+}
+
+export interface LatestReading {
+  /** What the meter shows, which is 0 until it is first read. */
+  hourMeter: number;
+  meterReadOn: Day | null;
+}
+
+export interface Meter extends LatestReading {
+  /** From the first day's reading to the latest, across replaced meters. */
+  hoursRun: number;
+  /** Run on earlier meters, and so not shown on this one. */
+  hoursCarried: number;
+  /** A record's next due hours as today's meter will show them. Below zero if passed before it. */
+  onPresentMeter: (hours: number, record: { id?: string; date: Day }) => number;
+}
+
+/** All that follows from a machine's readings. */
+export function meterOf(
+  inOrderEntered: readonly (DatedHours & { sourceId?: string | null })[],
+): Meter {
+  let hoursCarried = 0;
+  const readings = inSequence(inOrderEntered).map((reading, index, all) => {
+    hoursCarried = addHours(hoursCarried, hoursLeftBehind(all[index - 1], reading));
+    return { ...reading, carried: hoursCarried, total: addHours(hoursCarried, reading.hourMeter) };
+  });
+  const [first] = dailyReadings(readings);
+  const latest = readings.at(-1);
+
+  function carriedAt(hours: number, { id, date }: { id?: string; date: Day }): number {
+    const own = id && readings.find(({ sourceId }) => sourceId === id);
+    if (own) return own.carried;
+    // On the day of a change, hours that the old meter had passed can only mean the new one.
+    const changes = readings.filter(
+      ({ readOn, meterReplaced }, index) =>
+        meterReplaced &&
+        (readOn === date ? hours < (readings[index - 1]?.hourMeter ?? 0) : readOn < date),
+    );
+    return changes.at(-1)?.carried ?? 0;
+  }
+
+  return {
+    hourMeter: latest?.hourMeter ?? 0,
+    meterReadOn: latest?.readOn ?? null,
+    hoursRun: first && latest ? Math.max(0, addHours(latest.total, -first.total)) : 0,
+    hoursCarried,
+    onPresentMeter: (hours, record) =>
+      addHours(addHours(hours, carriedAt(hours, record)), -hoursCarried),
+  };
+}
+
+/** The one reading that a machine's row carries, as a list. */
+export const knownReadings = ({ hourMeter, meterReadOn }: LatestReading): DatedHours[] =>
+  meterReadOn ? [{ readOn: meterReadOn, hourMeter }] : [];
+
+export interface Neighbours {
+  before?: DatedHours;
+  after?: DatedHours;
+}
+
+/** What a reading must fit between. A corrected one keeps its `place` in the order entered. */
+export function neighboursOf(
+  reading: DatedHours,
+  others: readonly DatedHours[],
+  place = others.length,
+): Neighbours {
+  const all = inSequence([...others.slice(0, place), reading, ...others.slice(place)]);
+  const at = all.indexOf(reading);
+  const later = all.slice(at + 1);
+  const change = later.findIndex(({ meterReplaced }) => meterReplaced);
+  const [after] = dailyReadings(change < 0 ? later : later.slice(0, change));
+  return { before: all[at - 1], after };
+}
+
+/** Unless the person says otherwise, a meter that is confirmed to be back at zero is a new one. */
+export const isNewMeter = (
+  { hourMeter, confirmMeter = false, meterReplaced }: MeterAnswer & { hourMeter: number },
+  { before }: Neighbours,
+): boolean =>
+  hourMeter < (before?.hourMeter ?? 0) && (meterReplaced ?? (confirmMeter && hourMeter === 0));
+
 const quote = ({ hourMeter, readOn }: DatedHours): string =>
   `${formatHours(hourMeter)} read on ${formatDay(readOn)}`;
 
-/** Why a reading needs confirming, given the machine's others in the order they were entered. */
-export function meterDoubt(reading: DatedHours, others: readonly DatedHours[]): string | undefined {
-  const days = dailyReadings(others);
-  const before = days.filter(({ readOn }) => readOn <= reading.readOn).pop();
-  const after = days.find(({ readOn }) => readOn > reading.readOn);
+const doubt = (message: string, mayBeReplaced = false): ErrorBody => ({
+  code: 'meter_doubtful',
+  message,
+  fields: { hourMeter: message },
+  details: { mayBeReplaced },
+});
+
+/** Why a reading needs confirming, as the refusal that says so. */
+export function meterDoubt(
+  reading: DatedHours,
+  { before, after }: Neighbours,
+): ErrorBody | undefined {
   const hours = formatHours(reading.hourMeter);
   const tooFar = 'than a machine can run in that time.';
 
   const fromBefore = before && stepBetween(before, reading);
-  if (before && fromBefore) {
-    return fromBefore === 'falls'
-      ? `${hours} is lower than the ${quote(before)}.`
-      : `${hours} is further above the ${quote(before)} ${tooFar}`;
+  if (before && fromBefore === 'leaps') {
+    return doubt(`${hours} is further above the ${quote(before)} ${tooFar}`);
+  }
+  if (before && fromBefore && !reading.meterReplaced) {
+    return doubt(`${hours} is lower than the ${quote(before)}.`, true);
   }
   const toAfter = after && stepBetween(reading, after);
-  if (after && toAfter) {
-    return toAfter === 'falls'
-      ? `${hours} is higher than the later ${quote(after)}.`
-      : `${hours} is further below the ${quote(after)} ${tooFar}`;
-  }
-  return undefined;
+  if (!after || !toAfter) return undefined;
+  return toAfter === 'falls'
+    ? doubt(`${hours} is higher than the later ${quote(after)}.`)
+    : doubt(`${hours} is further below the ${quote(after)} ${tooFar}`);
 }
 
 /** For the day of a reading or a maintenance record. */

@@ -48,6 +48,24 @@ export const townKey = (name: string): string =>
     .map((word) => (word === 'st' ? 'saint' : word))
     .join(' ');
 
+/** Whether two texts differ by at most one letter added, dropped or changed. */
+function isNearly(a: string, b: string): boolean {
+  let at = 0;
+  while (at < a.length && a[at] === b[at]) at += 1;
+  const tails = (text: string): string[] => [text.slice(at), text.slice(at + 1)];
+  return tails(a).some((tail) => tails(b).includes(tail));
+}
+
+/** Whether a pin still fits its words once they have been added to, or their spelling changed. */
+export function isSamePlace(pinned: string, typed: string): boolean {
+  if (readPin(pinned)) return false;
+  const [before, after] = [wordsOf(pinned), wordsOf(typed)];
+  return (
+    isNearly(before.join(''), after.join('')) ||
+    before.every((word) => after.some((other) => isNearly(word, other)))
+  );
+}
+
 const DECIMAL = String.raw`([+-]?\d{1,3}[.,]\d+)°?`;
 const SEXAGESIMAL = String.raw`(\d{1,3})°\s*(\d{1,2})['′’]\s*(?:(\d{1,2}(?:\.\d+)?)["″”])?`;
 const angle = (sides: string): string => String.raw`(?:${DECIMAL}|${SEXAGESIMAL})\s*([${sides}])?`;

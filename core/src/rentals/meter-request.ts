@@ -12,4 +12,7 @@ export class MeterRequest {
 
   @IsFlag({ optional: true })
   confirmMeter?: boolean;
+
+  @IsFlag({ optional: true })
+  meterReplaced?: boolean;
 }

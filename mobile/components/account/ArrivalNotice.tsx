@@ -1,7 +1,22 @@
 import type { ReactElement } from 'react';
 import { YardNotice } from '@/components/ui';
 import { useSession } from '@/hooks/use-session';
+import { useStrandedItems } from '@/hooks/waiting';
+import { changesWaiting, needsDecision } from '@/lib/server/outcome';
 import { isHeadingToJoin } from '@/store/return-address';
+
+function SignedOutNotice(): ReactElement {
+  const unsent = useStrandedItems();
+  const refused = unsent.filter(({ refusal }) => refusal).length;
+  const title = refused > 0 ? needsDecision(refused) : changesWaiting(unsent.length);
+  return (
+    <YardNotice
+      tone="amber"
+      title={unsent.length > 0 ? title : undefined}
+      message="You were signed out. Sign in again to carry on."
+    />
+  );
+}
 
 /** Says why someone who was heading elsewhere is asked to sign in. */
 export function ArrivalNotice(): ReactElement | null {
@@ -9,7 +24,5 @@ export function ArrivalNotice(): ReactElement | null {
   if (isHeadingToJoin()) {
     return <YardNotice tone="blue" message="Sign in or sign up to accept your invitation." />;
   }
-  return expired ? (
-    <YardNotice tone="amber" message="You were signed out. Sign in again to carry on." />
-  ) : null;
+  return expired ? <SignedOutNotice /> : null;
 }

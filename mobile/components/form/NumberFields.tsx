@@ -4,10 +4,12 @@ import {
   moneyToText,
   readDecimal,
   readMoney,
+  restateAmount,
   type DecimalMark,
   type Reading,
 } from '@rigyard/core';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { useFormContext } from 'react-hook-form';
 import { YardInput } from '@/components/ui';
 import { deviceDecimalMark } from '@/lib/device/locale';
 import { useSubmitOnEnter, type FieldProps } from './TextFields';
@@ -74,6 +76,16 @@ export function YardMoneyField({
   currency,
   ...field
 }: NumberProps & { currency: string }): ReactElement {
+  const { getValues, setValue } = useFormContext();
+  const typedIn = useRef(currency);
+  // The business may change its currency under an open form.
+  useEffect(() => {
+    const amount: unknown = getValues(field.name);
+    if (typedIn.current !== currency && typeof amount === 'number') {
+      setValue(field.name, restateAmount(amount, typedIn.current, currency));
+    }
+    typedIn.current = currency;
+  }, [currency, field.name, getValues, setValue]);
   return (
     <NumberField
       unit={currencySign(currency)}

@@ -1,7 +1,8 @@
-import type { Machine } from '@rigyard/core';
+import { countOf, type Machine } from '@rigyard/core';
 import { useState, type ReactElement } from 'react';
 import { toast, YardButton, YardConfirmSheet, YardNotice, YardSheet } from '@/components/ui';
 import { useArchiveMachine } from '@/hooks/machine-details';
+import { useWorkOrders } from '@/hooks/work-orders';
 import { router } from '@/lib/navigation';
 import { toFailure } from '@/lib/server/failure';
 
@@ -14,6 +15,7 @@ interface Props {
 
 export function ArchiveSheet({ machine, refusal, onClose }: Props): ReactElement {
   const archive = useArchiveMachine(machine.id);
+  const orders = useWorkOrders({ machineId: machine.id, view: 'unfinished' }).items;
   const [isCancelling, setIsCancelling] = useState(false);
 
   async function confirm(): Promise<void> {
@@ -54,6 +56,13 @@ export function ArchiveSheet({ machine, refusal, onClose }: Props): ReactElement
       onClose={onClose}
     >
       {!!refusal && !isCancelling && <YardNotice tone="amber" message={refusal} />}
+      {orders.length > 0 && (
+        <YardNotice
+          tone="amber"
+          title={`It has ${countOf(orders.length, 'unfinished work order')}`}
+          message={`${orders.map(({ number }) => number).join(', ')}. No work can be started while the machine is archived.`}
+        />
+      )}
     </YardConfirmSheet>
   );
 }

@@ -3,18 +3,20 @@ import { toast, YardButton, YardConfirmSheet, YardGrid, YardSection } from '@/co
 import { deleteMachine, type ShownMachine } from '@/hooks/machines';
 import { openSection, router } from '@/lib/navigation';
 import { toFailure } from '@/lib/server/failure';
+import { describeOutcome } from '@/lib/server/outcome';
 import { ArchiveSheet } from './ArchiveSheet';
 
 export function MachineActions({ machine }: { machine: ShownMachine }): ReactElement {
-  const [isDeleting, setIsDeleting] = useState(false);
+  // What is deleted is the machine as it was when the question was put.
+  const [deleting, setDeleting] = useState<ShownMachine>();
   const [archiving, setArchiving] = useState<{ refusal?: string }>();
   const isArchived = machine.status === 'archived';
 
   async function remove(): Promise<void> {
     try {
-      await deleteMachine(machine);
-      openSection('/machines');
-      toast('Machine deleted');
+      const outcome = await deleteMachine(deleting ?? machine);
+      if (outcome !== 'refused') openSection('/machines');
+      toast(describeOutcome(outcome, 'Machine deleted'));
     } catch (error) {
       const { code, message } = toFailure(error);
       if (code !== 'in_use' || isArchived) throw error;
@@ -46,17 +48,17 @@ export function MachineActions({ machine }: { machine: ShownMachine }): ReactEle
           variant="danger"
           icon="trash-outline"
           label="Delete"
-          onPress={() => (machine.status === 'rented' ? setArchiving({}) : setIsDeleting(true))}
+          onPress={() => (machine.status === 'rented' ? setArchiving({}) : setDeleting(machine))}
         />
       </YardGrid>
       <YardConfirmSheet
         danger
-        open={isDeleting}
+        open={deleting !== undefined}
         title="Delete this machine?"
         message={`${machine.name} is deleted for good, with its photos, maintenance records and work orders.`}
         confirmLabel="Delete machine"
         onConfirm={remove}
-        onClose={() => setIsDeleting(false)}
+        onClose={() => setDeleting(undefined)}
       />
       {archiving && (
         <ArchiveSheet machine={machine} {...archiving} onClose={() => setArchiving(undefined)} />

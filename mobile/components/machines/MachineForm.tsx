@@ -4,6 +4,7 @@ import {
   MACHINE_FIELD_LABELS as LABELS,
   MachineFields,
   type Machine,
+  type MeterAnswer,
 } from '@rigyard/core';
 import { useState, type ReactElement } from 'react';
 import {
@@ -31,6 +32,8 @@ import { SerialField } from './SerialField';
 /** The photos are no part of the request. The form holds them so that it guards them too. */
 export type MachineValues = MachineFields & { photos?: string[] };
 
+const EMPTY_METER = 'Enter what the meter shows. A wrong reading is deleted under Readings.';
+
 interface Props {
   title: string;
   eyebrow: string;
@@ -39,7 +42,7 @@ interface Props {
   values: Partial<MachineValues>;
   /** The machine being edited. */
   machine?: Machine;
-  onSave: (fields: MachineFields & { confirmMeter?: true }, photos: string[]) => Promise<void>;
+  onSave: (fields: MachineFields & MeterAnswer, photos: string[]) => Promise<void>;
 }
 
 export function MachineForm({ currency, values, machine, onSave, ...screen }: Props): ReactElement {
@@ -49,11 +52,12 @@ export function MachineForm({ currency, values, machine, onSave, ...screen }: Pr
   const form = useRequestForm<MachineValues>({
     model: MachineFields,
     values,
-    check: listingProblems,
+    check: (fields) => ({
+      ...listingProblems(fields),
+      ...(machine?.meterReadOn && fields.hourMeter === undefined && { hourMeter: EMPTY_METER }),
+    }),
     onSubmit: (fields): Promise<void> =>
-      meter.send((confirmMeter) =>
-        onSave({ ...fields, confirmMeter }, form.getValues('photos') ?? []),
-      ),
+      meter.send((answer) => onSave({ ...fields, ...answer }, form.getValues('photos') ?? [])),
   });
   const category = useFieldValue(form, 'category') ?? 'other';
 
@@ -82,7 +86,7 @@ export function MachineForm({ currency, values, machine, onSave, ...screen }: Pr
             <YardWholeField name="year" label={LABELS.year} />
           </YardGrid>
           <SerialField machineId={machine?.id} />
-          <MeterField machine={machine} />
+          <MeterField machine={machine} isRequired={Boolean(machine?.meterReadOn)} />
         </YardSection>
         <YardSection title="Where it is">
           <LocationField suggestions={hints?.locations} />

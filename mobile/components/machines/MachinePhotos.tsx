@@ -3,13 +3,12 @@ import type { ReactElement } from 'react';
 import { AddPhotos } from '@/components/photos/AddPhotos';
 import { PhotoGallery } from '@/components/photos/PhotoGallery';
 import { PhotoProgress } from '@/components/photos/PhotoProgress';
-import { setPhotos, type ShownMachine } from '@/hooks/machines';
-import { useBusiness } from '@/hooks/use-session';
+import { setPhotos, useCanChange, type ShownMachine } from '@/hooks/machines';
 
 /** A machine with no photo takes its first ones here, without a visit to the form. */
 export function MachinePhotos({ machine }: { machine: ShownMachine }): ReactElement {
   const { photos, category, name } = machine;
-  const canAdd = useBusiness().can('machines.manage') && photos.length === 0;
+  const canAdd = useCanChange(machine) && photos.length === 0;
   return (
     <>
       <PhotoGallery photos={photos} category={category} name={name} />

@@ -1,16 +1,23 @@
-import { dailyReadings, daysBetween, formatDay, formatHours, knownReadings } from '@rigyard/core';
+import {
+  addHours,
+  dailyReadings,
+  daysBetween,
+  formatDay,
+  formatHours,
+  knownReadings,
+} from '@rigyard/core';
 import { useState, type ReactElement } from 'react';
 import { SheetButton } from '@/components/actions/SheetButton';
 import { YardCard, YardLineChart, YardSection, YardSheet, YardValueRow } from '@/components/ui';
-import { useReadings } from '@/hooks/machine-details';
-import type { ShownMachine } from '@/hooks/machines';
-import { useBusiness } from '@/hooks/use-session';
+import { useMachineFigures, useReadings } from '@/hooks/machine-details';
+import { useCanChange, type ShownMachine } from '@/hooks/machines';
 import { ReadingForm } from './ReadingForm';
 import { Readings } from './Readings';
 
 export function MeterCard({ machine }: { machine: ShownMachine }): ReactElement | null {
   const readings = useReadings(machine);
-  const canRead = useBusiness().can('machines.manage') && machine.status !== 'archived';
+  const carried = useMachineFigures(machine).data?.hoursCarried ?? 0;
+  const canRead = useCanChange(machine) && machine.status !== 'archived';
   const [isOpen, setIsOpen] = useState(false);
   const { meterReadOn, hourMeter: latest } = machine;
   if (!meterReadOn && !canRead) return null;
@@ -34,6 +41,12 @@ export function MeterCard({ machine }: { machine: ShownMachine }): ReactElement 
             <YardLineChart label="Hour meter" points={points} />
           ) : (
             <YardValueRow label={formatDay(meterReadOn)} value={formatHours(latest)} />
+          )}
+          {carried > 0 && (
+            <YardValueRow
+              label="With earlier meters"
+              value={formatHours(addHours(carried, latest))}
+            />
           )}
         </YardCard>
       )}

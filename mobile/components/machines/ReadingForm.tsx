@@ -4,6 +4,7 @@ import { useRequestForm, YardForm, YardSubmit } from '@/components/form';
 import { toast } from '@/components/ui';
 import { readMeter } from '@/hooks/machines';
 import { useMeterQuestion } from '@/hooks/use-meter-question';
+import { describeOutcome } from '@/lib/server/outcome';
 import { MeterField } from './MeterField';
 import { MeterQuestion } from './MeterQuestion';
 
@@ -20,8 +21,8 @@ export function ReadingForm({ machine, onDone }: Props): ReactElement {
     check: ({ hourMeter }) =>
       hourMeter === undefined ? { hourMeter: 'Enter what the meter shows.' } : undefined,
     async onSubmit({ hourMeter = 0 }) {
-      await meter.send((confirmMeter) => readMeter(machine, hourMeter, confirmMeter));
-      toast('Reading saved');
+      const outcome = await meter.send((answer) => readMeter(machine, hourMeter, answer));
+      toast(describeOutcome(outcome, 'Reading saved'));
       onDone();
     },
   });

@@ -21,7 +21,7 @@ function Reading({
     <View className="gap-2">
       <YardRow
         plain
-        title={hours}
+        title={reading.meterReplaced ? `${hours}, on a new meter` : hours}
         subtitle={`${formatDay(reading.readOn)} · ${READING_SOURCE_LABELS[reading.source]}`}
         right={
           canDelete && (

@@ -1,8 +1,10 @@
 import {
+  isSameValue,
   MAINTENANCE_DEFAULTS,
   MAINTENANCE_FIELD_LABELS as LABELS,
   MAINTENANCE_TYPE_LABELS,
   MaintenanceFields,
+  nextDueProblems,
   type Machine,
   type MaintenanceRecord,
   type MaintenanceType,
@@ -32,6 +34,7 @@ import { createMaintenance, deleteMaintenance, updateMaintenance } from '@/hooks
 import { useMeterQuestion } from '@/hooks/use-meter-question';
 import { useToday } from '@/hooks/use-session';
 import { goBack, router } from '@/lib/navigation';
+import { describeOutcome } from '@/lib/server/outcome';
 import { NextDueFields } from './NextDueFields';
 
 function fieldsOf(record: MaintenanceRecord): MaintenanceFields {
@@ -58,22 +61,26 @@ export function MaintenanceForm({ machine, record, type = 'service' }: Props): R
   const form = useRequestForm({
     model: MaintenanceFields,
     values: seen ? fieldsOf(seen) : { ...MAINTENANCE_DEFAULTS, date: today, type, description: '' },
+    // The meter may have been read since an earlier record was made, even on the same day.
+    check: (fields) => nextDueProblems(fields, seen ? undefined : machine),
     async onSubmit(fields) {
-      await meter.send<unknown>((confirmMeter) =>
+      const outcome = await meter.send((answer) =>
         seen
-          ? updateMaintenance(machine, seen, { ...fields, confirmMeter })
-          : createMaintenance(machine, { ...fields, confirmMeter }),
+          ? updateMaintenance(machine, seen, { ...fields, ...answer })
+          : createMaintenance(machine, { ...fields, ...answer }),
       );
       goBack(back);
-      toast('Record saved');
+      if (outcome) toast(describeOutcome(outcome, 'Record saved'));
     },
   });
 
   async function remove(doomed: MaintenanceRecord): Promise<void> {
     form.reset();
-    await deleteMaintenance(machine, doomed);
+    // The device's own edit may have reached the server since the form opened.
+    const isAsShown = record && isSameValue(fieldsOf(record), fieldsOf(doomed));
+    const outcome = await deleteMaintenance(machine, isAsShown ? record : doomed);
     goBack(back);
-    toast('Record deleted');
+    toast(describeOutcome(outcome, 'Record deleted'));
   }
 
   return (

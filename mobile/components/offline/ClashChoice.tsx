@@ -1,3 +1,4 @@
+import { chosenWith } from '@rigyard/core';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { YardButton, YardText } from '@/components/ui';
@@ -40,12 +41,19 @@ export function ClashChoice({ item, onChosen }: Props): ReactElement {
   const [isTheirs, setTheirs] = useState<Record<string, boolean>>({});
   const theirs = theirsOf(item);
   const mine: Record<string, unknown> = { ...('fields' in item && item.fields) };
-  const fields = Object.keys(theirs);
+  const together = (field: string): string[] => chosenWith(field).filter((each) => each in theirs);
+  const fields = Object.keys(theirs).filter((field) => together(field)[0] === field);
+  const shown = (field: string, values: Record<string, unknown>): string =>
+    together(field)
+      .filter((each) => each === field || values[each])
+      .map((each) => fieldValue(item, each, values[each]))
+      .join('\n');
 
   function choose(field: string, keepsTheirs: boolean): void {
     const chosen = { ...isTheirs, [field]: keepsTheirs };
     setTheirs(chosen);
-    if (fields.every((name) => name in chosen)) onChosen(fields.filter((name) => chosen[name]));
+    if (fields.every((name) => name in chosen))
+      onChosen(fields.filter((name) => chosen[name]).flatMap(chosenWith));
   }
 
   return (
@@ -56,13 +64,13 @@ export function ClashChoice({ item, onChosen }: Props): ReactElement {
           <View className="flex-row gap-3">
             <Side
               side="Mine"
-              value={fieldValue(item, field, mine[field])}
+              value={shown(field, mine)}
               isChosen={isTheirs[field] === false}
               onChoose={() => choose(field, false)}
             />
             <Side
               side="Theirs"
-              value={fieldValue(item, field, theirs[field])}
+              value={shown(field, theirs)}
               isChosen={isTheirs[field] === true}
               onChoose={() => choose(field, true)}
             />

@@ -1,15 +1,18 @@
 import { countOf } from '@rigyard/core';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
+import { MeterAnswers } from '@/components/machines/MeterQuestion';
 import { YardButton, YardConfirmSheet, YardError } from '@/components/ui';
 import { confirmReading, discardItem, resolveClash, retryItem } from '@/hooks/waiting';
 import type { Waiting } from '@/hooks/waiting';
 import { router, type Href } from '@/lib/navigation';
+import { isDeletion } from '@/store/queue/handlers';
+import { isClash } from '@/store/queue/items';
 import { ClashChoice } from './ClashChoice';
 
 /** The ways forward from a refusal: choose a side, confirm, fix, try again or discard. */
 export function RefusalActions({ item, dependents }: Waiting): ReactElement {
-  const [isDiscarding, setDiscarding] = useState(false);
+  const [isAsking, setAsking] = useState(false);
   const [error, setError] = useState<unknown>(null);
   const code = item.refusal?.code;
   const canFix = 'fields' in item && (code === 'invalid' || code === 'meter_doubtful');
@@ -20,7 +23,32 @@ export function RefusalActions({ item, dependents }: Waiting): ReactElement {
     <YardButton small variant="outline" label={label} onPress={onPress} />
   );
 
-  if (code === 'edit_conflict') {
+  if (isClash(item) && isDeletion(item)) {
+    return (
+      <>
+        <View className="flex-row flex-wrap gap-2">
+          {action('Keep it', () => discardItem(item).catch(setError))}
+          <YardButton
+            small
+            variant="danger"
+            label="Delete anyway"
+            onPress={() => setAsking(true)}
+          />
+        </View>
+        <YardError error={error} />
+        <YardConfirmSheet
+          danger
+          open={isAsking}
+          title="Delete it for good?"
+          message={item.refusal?.message ?? ''}
+          confirmLabel="Delete for good"
+          onConfirm={() => resolveClash(item, [])}
+          onClose={() => setAsking(false)}
+        />
+      </>
+    );
+  }
+  if (isClash(item)) {
     return (
       <>
         <ClashChoice
@@ -35,15 +63,19 @@ export function RefusalActions({ item, dependents }: Waiting): ReactElement {
     <>
       <View className="flex-row flex-wrap gap-2">
         {canFix && action('Fix', () => router.push(form))}
-        {code === 'meter_doubtful' &&
-          action('Confirm reading', () => confirmReading(item).catch(setError))}
+        {item.refusal?.code === 'meter_doubtful' && (
+          <MeterAnswers
+            doubt={item.refusal}
+            onAnswer={(answer) => confirmReading(item, answer).catch(setError)}
+          />
+        )}
         {!canFix && action('Try again', () => retryItem(item).catch(setError))}
-        <YardButton small variant="danger" label="Discard" onPress={() => setDiscarding(true)} />
+        <YardButton small variant="danger" label="Discard" onPress={() => setAsking(true)} />
       </View>
       <YardError error={error} />
       <YardConfirmSheet
         danger
-        open={isDiscarding}
+        open={isAsking}
         title="Discard this change?"
         message={
           dependents > 0
@@ -53,7 +85,7 @@ export function RefusalActions({ item, dependents }: Waiting): ReactElement {
         confirmLabel="Discard change"
         cancelLabel="Keep it"
         onConfirm={() => discardItem(item)}
-        onClose={() => setDiscarding(false)}
+        onClose={() => setAsking(false)}
       />
     </>
   );

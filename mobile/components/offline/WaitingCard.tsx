@@ -1,18 +1,29 @@
 import { formatInstant } from '@rigyard/core';
+import { setStringAsync } from 'expo-clipboard';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { YardCard, YardMachinePhoto, YardText } from '@/components/ui';
+import { toast, YardCard, YardLink, YardMachinePhoto, YardText } from '@/components/ui';
 import type { Waiting } from '@/hooks/waiting';
 import { deviceTimeZone } from '@/lib/device/locale';
+import { handlerOf, isDeletion } from '@/store/queue/handlers';
 import { theirsOf } from '@/store/queue/rules';
-import { EDIT_TITLES, editLines } from './describe';
+import { editLines } from './describe';
 import { RefusalActions } from './RefusalActions';
+import { UndoDelete } from './UndoDelete';
 import { UnsentChip } from './UnsentChip';
 
 export function WaitingCard({ waiting }: { waiting: Waiting }): ReactElement {
   const { item, isHeld, photoUri } = waiting;
   const { refusal } = item;
   const reasons = Object.values(refusal?.fields ?? {});
+  const { title } = handlerOf(item);
+  const words = editLines(item, []);
+
+  async function copy(): Promise<void> {
+    const isCopied = await setStringAsync([item.machineName, title, ...words].join('\n'));
+    toast(isCopied ? 'Copied' : 'Select the text to copy it');
+  }
+
   return (
     <YardCard className="gap-3">
       <View className="flex-row items-start gap-3">
@@ -23,12 +34,12 @@ export function WaitingCard({ waiting }: { waiting: Waiting }): ReactElement {
           <YardText variant="strong" numberOfLines={2}>
             {item.machineName}
           </YardText>
-          <YardText variant="caption">{EDIT_TITLES[item.kind]}</YardText>
+          <YardText variant="caption">{title}</YardText>
         </View>
         <UnsentChip unsent={refusal ? 'refused' : 'pending'} />
       </View>
       {editLines(item, Object.keys(theirsOf(item))).map((line) => (
-        <YardText key={line} numberOfLines={3}>
+        <YardText key={line} selectable>
           {line}
         </YardText>
       ))}
@@ -41,9 +52,13 @@ export function WaitingCard({ waiting }: { waiting: Waiting }): ReactElement {
           <YardText color="red">
             {reasons.length > 0 ? reasons.join(' ') : refusal.message}
           </YardText>
-          <RefusalActions key={item.key} {...waiting} />
+          <RefusalActions key={item.key + JSON.stringify(refusal)} {...waiting} />
+          {words.length > 0 && (
+            <YardLink label="Copy the details" className="-mb-2 self-start" onPress={copy} />
+          )}
         </>
       )}
+      {!refusal && isDeletion(item) && <UndoDelete key={item.id} item={item} />}
     </YardCard>
   );
 }

@@ -3,6 +3,7 @@ import {
   formatDay,
   formatHours,
   formatMoney,
+  isAmount,
   MACHINE_FIELD_LABELS,
   MAINTENANCE_FIELD_LABELS,
   MAINTENANCE_TYPE_LABELS,
@@ -12,18 +13,6 @@ import {
   type MaintenanceType,
 } from '@rigyard/core';
 import type { QueueItem } from '@/store/queue/items';
-
-export const EDIT_TITLES: Record<QueueItem['kind'], string> = {
-  createMachine: 'New machine',
-  updateMachine: 'Machine edit',
-  deleteMachine: 'Delete machine',
-  createRecord: 'New maintenance record',
-  updateRecord: 'Maintenance edit',
-  deleteRecord: 'Delete maintenance record',
-  addPhoto: 'New photo',
-  removePhoto: 'Remove photo',
-  orderPhotos: 'Photo order',
-};
 
 export const fieldLabel = (item: QueueItem, field: string): string =>
   'recordId' in item
@@ -35,7 +24,7 @@ export function fieldValue(item: QueueItem, field: string, value: unknown): stri
     return describeMachineValue(field as keyof MachineFields, value as MachineValue, item.currency);
   }
   if (typeof value === 'number') {
-    return field === 'cost' ? formatMoney(value, item.currency) : formatHours(value);
+    return isAmount(field) ? formatMoney(value, item.currency) : formatHours(value);
   }
   if (field === 'type') return MAINTENANCE_TYPE_LABELS[value as MaintenanceType];
   return field === 'description' ? String(value) : formatDay(String(value));
@@ -44,11 +33,15 @@ export function fieldValue(item: QueueItem, field: string, value: unknown): stri
 const recordLine = ({ type, date, description }: MaintenanceFields): string =>
   `${MAINTENANCE_TYPE_LABELS[type]}, ${formatDay(date)}: ${description}`;
 
+const isBlank = (field: string, value: unknown): boolean =>
+  value === 0 ? isAmount(field) : !value;
+
 /** What an edit holds, a line each, less the fields that are shown elsewhere. */
 export function editLines(item: QueueItem, except: readonly string[]): string[] {
-  if (item.kind === 'createRecord') return [recordLine(item.fields)];
-  const changes = Object.entries('base' in item ? item.fields : {})
-    .filter(([field]) => !except.includes(field))
+  const changes = Object.entries('fields' in item ? item.fields : {})
+    .filter(
+      ([field, value]) => !except.includes(field) && ('base' in item || !isBlank(field, value)),
+    )
     .map(([field, value]) => `${fieldLabel(item, field)}: ${fieldValue(item, field, value)}`);
   return 'seen' in item ? [recordLine(item.seen), ...changes] : changes;
 }

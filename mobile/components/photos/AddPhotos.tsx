@@ -28,6 +28,11 @@ export function AddPhotos({ room, onAdd, onBusyChange }: Props): ReactElement | 
   const [busy, setBusy] = useState<PhotoSource | null>(null);
   const [denied, setDenied] = useState<PhotoSource | null>(null);
   const [problems, setProblems] = useState<string[]>([]);
+  const [lastRoom, setLastRoom] = useState(room);
+  if (room !== lastRoom) {
+    setLastRoom(room);
+    if (room > lastRoom) setProblems([]);
+  }
 
   async function add(source: PhotoSource): Promise<void> {
     setBusy(source);
@@ -70,7 +75,13 @@ export function AddPhotos({ room, onAdd, onBusyChange }: Props): ReactElement | 
           action={{ label: 'Open Settings', onPress: () => void openSettings() }}
         />
       )}
-      {problems.length > 0 && <YardNotice tone="red" message={problems.join('\n')} />}
+      {problems.length > 0 && (
+        <YardNotice
+          tone="red"
+          message={problems.join('\n')}
+          action={{ label: 'Dismiss', onPress: () => setProblems([]) }}
+        />
+      )}
     </View>
   );
 }

@@ -19,9 +19,23 @@ export function PhotoGallery({ photos, category, name }: Props): ReactElement {
   }
   return (
     <View className="aspect-[3/2] w-full overflow-hidden rounded-card bg-raised">
-      <PhotoPager photos={photos} name={name} fit="cover" onOpen={setOpened} />
+      {/* A new cover starts it afresh. Left alone, it stays with the photo that it was showing. */}
+      <PhotoPager
+        key={photos[0]}
+        photos={photos}
+        name={name}
+        category={category}
+        fit="cover"
+        onOpen={setOpened}
+      />
       {opened !== null && (
-        <PhotoViewer photos={photos} name={name} start={opened} onClose={() => setOpened(null)} />
+        <PhotoViewer
+          photos={photos}
+          name={name}
+          category={category}
+          start={opened}
+          onClose={() => setOpened(null)}
+        />
       )}
     </View>
   );

@@ -1,9 +1,7 @@
-import { thumbnailOf } from '@rigyard/core';
-import { Image } from 'expo-image';
+import { thumbnailOf, type MachineCategory } from '@rigyard/core';
 import { useRef, useState, type ReactElement } from 'react';
 import { Platform, Pressable, ScrollView, View, type LayoutRectangle } from 'react-native';
-import { YardIconButton, YardText } from '@/components/ui';
-import { absoluteUrl } from '@/lib/server/server-url';
+import { YardIconButton, YardMachinePhoto, YardText } from '@/components/ui';
 
 /** A mouse cannot swipe, so a browser gets arrows too. */
 const HAS_MOUSE = Platform.OS === 'web';
@@ -11,13 +9,21 @@ const HAS_MOUSE = Platform.OS === 'web';
 interface Props {
   photos: readonly string[];
   name: string;
+  category: MachineCategory;
   fit: 'cover' | 'contain';
   start?: number;
   onOpen?: (index: number) => void;
 }
 
 /** Fills its parent with photos to swipe through. */
-export function PhotoPager({ photos, name, fit, start = 0, onOpen }: Props): ReactElement {
+export function PhotoPager({
+  photos,
+  name,
+  category,
+  fit,
+  start = 0,
+  onOpen,
+}: Props): ReactElement {
   const scroller = useRef<ScrollView>(null);
   const [frame, setFrame] = useState<LayoutRectangle>();
   const [reached, setReached] = useState(start);
@@ -43,17 +49,17 @@ export function PhotoPager({ photos, name, fit, start = 0, onOpen }: Props): Rea
           {photos.map((photo, page) => {
             const label = `${name}, photo ${page + 1} of ${photos.length}`;
             const image = (
-              <Image
-                key={photo}
-                // The small copy is often on the device already, from the list.
-                placeholder={absoluteUrl(thumbnailOf(photo))}
-                placeholderContentFit={fit}
-                source={absoluteUrl(Math.abs(page - index) > 1 ? thumbnailOf(photo) : photo)}
-                contentFit={fit}
-                cachePolicy="memory-disk"
-                accessibilityLabel={label}
-                style={{ width: frame.width, height: frame.height }}
-              />
+              <View key={photo} style={{ width: frame.width, height: frame.height }}>
+                <YardMachinePhoto
+                  uri={Math.abs(page - index) > 1 ? thumbnailOf(photo) : photo}
+                  // The small copy is often on the device already, from the list.
+                  preview={thumbnailOf(photo)}
+                  category={category}
+                  fit={fit}
+                  label={label}
+                  className="flex-1"
+                />
+              </View>
             );
             if (!onOpen) return image;
             return (

@@ -1,3 +1,4 @@
+import type { MachineCategory } from '@rigyard/core';
 import type { ReactElement } from 'react';
 import { Modal, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -7,11 +8,12 @@ import { PhotoPager } from './PhotoPager';
 interface Props {
   photos: readonly string[];
   name: string;
+  category: MachineCategory;
   start: number;
   onClose: () => void;
 }
 
-export function PhotoViewer({ photos, name, start, onClose }: Props): ReactElement {
+export function PhotoViewer({ photos, name, category, start, onClose }: Props): ReactElement {
   const { top, bottom, left, right } = useSafeAreaInsets();
   return (
     <Modal
@@ -32,7 +34,7 @@ export function PhotoViewer({ photos, name, start, onClose }: Props): ReactEleme
           </YardText>
           <YardIconButton icon="close" label="Close photos" onPress={onClose} />
         </View>
-        <PhotoPager photos={photos} name={name} fit="contain" start={start} />
+        <PhotoPager photos={photos} name={name} category={category} fit="contain" start={start} />
       </View>
     </Modal>
   );

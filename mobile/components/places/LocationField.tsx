@@ -1,6 +1,7 @@
 import {
   foldText,
   formatPin,
+  isSamePlace,
   MACHINE_FIELD_LABELS,
   readPin,
   townKey,
@@ -11,7 +12,14 @@ import {
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useField } from '@/components/form';
-import { YardCard, YardIconButton, YardInput, YardReveal, YardRow } from '@/components/ui';
+import {
+  YardCard,
+  YardIconButton,
+  YardInput,
+  YardNotice,
+  YardReveal,
+  YardRow,
+} from '@/components/ui';
 import { useTowns } from '@/hooks/places';
 
 const MOST_USED_SHOWN = 3;
@@ -25,6 +33,8 @@ export function LocationField({ suggestions = [] }: { suggestions?: Location[] }
   const [isChoosing, setIsChoosing] = useState(false);
   const text: string = field.value ?? '';
   const pin: Pin | null = pinField.value ?? null;
+  // The pin and its words as they were before any typing.
+  const [pinned, setPinned] = useState<Location>({ locationText: text, pin });
   const towns = useTowns(isChoosing && !readPin(text) ? text : '');
 
   function set(location: Location): void {
@@ -34,13 +44,13 @@ export function LocationField({ suggestions = [] }: { suggestions?: Location[] }
 
   function choose(location: Location): void {
     set(location);
+    setPinned(location);
     setIsChoosing(false);
   }
 
   function type(locationText: string): void {
-    // Adding "Gate 2" to a pinned place keeps its pin. Other words may name another place.
-    const isSamePlace = text !== '' && !readPin(text) && locationText.includes(text);
-    set({ locationText, pin: readPin(locationText) ?? (isSamePlace ? pin : null) });
+    const kept = isSamePlace(pinned.locationText, locationText) ? pinned.pin : null;
+    set({ locationText, pin: readPin(locationText) ?? kept });
     setIsChoosing(true);
   }
 
@@ -90,6 +100,15 @@ export function LocationField({ suggestions = [] }: { suggestions?: Location[] }
           </YardCard>
         </YardReveal>
       )}
+      {!pin && pinned.pin && text !== '' && (
+        <YardNotice
+          message={`The pin was for “${pinned.locationText}”, so it has been taken off.`}
+          action={{
+            label: 'Keep the pin',
+            onPress: () => choose({ ...pinned, locationText: text }),
+          }}
+        />
+      )}
       {pin && (
         <YardRow
           plain
@@ -100,7 +119,7 @@ export function LocationField({ suggestions = [] }: { suggestions?: Location[] }
             <YardIconButton
               icon="close"
               label="Remove pin"
-              onPress={() => pinField.onChange(null)}
+              onPress={() => choose({ locationText: text, pin: null })}
             />
           }
         />

@@ -37,7 +37,7 @@ export function HandOverForm({ rental, step, onDone }: Props): ReactElement {
   const form = useRequestForm({
     model: ReturnRequest,
     async onSubmit(request) {
-      await meter.send((confirmMeter) => handOver.run({ ...request, confirmMeter }));
+      await meter.send((answer) => handOver.run({ ...request, ...answer }));
       onDone();
     },
   });

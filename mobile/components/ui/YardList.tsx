@@ -9,10 +9,11 @@ import {
   type ReactElement,
   type ReactNode,
 } from 'react';
-import { ActivityIndicator, useWindowDimensions, View } from 'react-native';
-import { COLORS, LAYOUT } from '@/constants/theme';
+import { useWindowDimensions, View } from 'react-native';
+import { LAYOUT } from '@/constants/theme';
 import type { PagedList } from '@/hooks/use-paged-list';
 import { afterPaint } from '@/lib/device/after-paint';
+import { ListEnd } from './ListEnd';
 import { ListCell, ListRow } from './ListRow';
 import { orderRows } from './order-rows';
 import { ContentWidthContext, refreshControlFor } from './YardScroll';
@@ -79,11 +80,7 @@ function Rows<Item>({
         CellRendererComponent={ListCell}
         ListHeaderComponent={header ? <View className="gap-3 px-1.5 pb-4">{header}</View> : null}
         ListEmptyComponent={<View className="px-1.5">{whenEmpty}</View>}
-        ListFooterComponent={
-          list.isLoadingMore ? (
-            <ActivityIndicator aria-label="Loading more" color={COLORS.muted} />
-          ) : null
-        }
+        ListFooterComponent={<ListEnd {...list} />}
         drawDistance={drawDistance}
         onCommitLayoutEffect={() => orderRows(frame.current)}
         onLoad={() => afterPaint(() => setDrawDistance(DRAWN_BEYOND_VIEW))}

@@ -1,9 +1,10 @@
 import type { MachineCategory } from '@rigyard/core';
 import { Image } from 'expo-image';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { COLORS } from '@/constants/theme';
+import { usePhotoSource } from '@/hooks/use-photo-source';
 import { absoluteUrl } from '@/lib/server/server-url';
 
 const wheel = (x: number, y: number, r: number): string =>
@@ -30,20 +31,33 @@ interface Props {
   /** Gives it its size and corners. */
   className: string;
   label?: string;
+  /** A small copy, shown while the photo loads, or if it cannot. */
+  preview?: string;
+  fit?: 'cover' | 'contain';
 }
 
 /** The category's drawing stands in where there is no photo, or it cannot be loaded. */
-export function YardMachinePhoto({ uri, category, className, label }: Props): ReactElement {
-  const [failedUri, setFailedUri] = useState<string>();
+export function YardMachinePhoto({
+  uri,
+  category,
+  className,
+  label,
+  preview,
+  fit = 'cover',
+}: Props): ReactElement {
+  const [source, onError] = usePhotoSource(uri, preview);
+  const ground = fit === 'cover' ? 'bg-raised' : '';
   return (
-    <View className={`items-center justify-center overflow-hidden bg-raised ${className}`}>
-      {uri && uri !== failedUri ? (
+    <View className={`items-center justify-center overflow-hidden ${ground} ${className}`}>
+      {source ? (
         <Image
-          source={{ uri: absoluteUrl(uri) }}
+          source={{ uri: absoluteUrl(source) }}
+          placeholder={preview && absoluteUrl(preview)}
+          placeholderContentFit={fit}
           recyclingKey={uri}
           accessibilityLabel={label ?? ''}
-          contentFit="cover"
-          onError={() => setFailedUri(uri)}
+          contentFit={fit}
+          onError={onError}
           style={StyleSheet.absoluteFill}
         />
       ) : (

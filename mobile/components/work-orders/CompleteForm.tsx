@@ -4,6 +4,7 @@ import {
   MAINTENANCE_FIELD_LABELS as LABELS,
   MAINTENANCE_TYPE_LABELS,
   METER_DECIMALS,
+  nextDueProblems,
   type WorkOrder,
 } from '@rigyard/core';
 import type { ReactElement } from 'react';
@@ -38,8 +39,9 @@ export function CompleteForm({
   const form = useRequestForm({
     model: CompleteWorkOrderRequest,
     values: { type: 'repair' },
+    check: (work) => nextDueProblems({ ...work, date: today }, order.machine),
     async onSubmit(request) {
-      await meter.send((confirmMeter) => complete.run({ ...request, confirmMeter }));
+      await meter.send((answer) => complete.run({ ...request, ...answer }));
       onDone();
     },
   });

@@ -5,6 +5,7 @@ import {
   knownReadings,
   listingProblems,
   meterDoubt,
+  neighboursOf,
   type DatedHours,
   type Day,
   type FieldProblems,
@@ -14,21 +15,26 @@ import {
   type MaintenanceChanges,
   type MaintenanceFields,
   type MaintenanceRecord,
+  type MeterAnswer,
 } from '@rigyard/core';
 import { ApiFailure } from '@/lib/server/failure';
 import { newId } from '@/lib/device/new-id';
+import type { Outcome } from '@/lib/server/outcome';
 import { accountKey } from '../query-client';
 import { businessOf, membershipOf, useSessionStore } from '../session';
-import type { Edit, Subject } from './items';
-import { recordsWith, setsTheMeter } from './overlay';
+import { isCreation } from './handlers';
+import { setsTheMeter } from './handlers/records';
+import type { Draft, Subject } from './items';
+import { recordsWith } from './overlay';
 import { savePhotos } from './photo-edits';
+import { isSameRecord } from './rules';
 import { cachedRecords, KEYS } from './settle';
 import { openedQueue, useQueueStore } from './store';
 import { DELETE_WAIT_MS, submit } from './submit';
 
 // Each edit is checked here as the server will check it, while the person is still at the machine.
 
-type Confirmable<Fields> = Fields & { confirmMeter?: boolean };
+type Confirmable<Fields> = Fields & MeterAnswer;
 
 const NOT_PERMITTED = new ApiFailure({ code: 'not_permitted', message: 'Not permitted' });
 
@@ -56,22 +62,22 @@ function refuseProblems(fields: FieldProblems | undefined): void {
 /** Judges a reading by those that the device knows of, less the record that it replaces. */
 function refuseDoubtful(machine: Machine, reading: DatedHours, replaces?: MaintenanceRecord): void {
   const items = useQueueStore.getState().items.filter(({ machineId }) => machineId === machine.id);
-  const records = cachedRecords(accountKey(openedQueue().userId, KEYS.records(machine.id)));
-  const earlier = recordsWith(records, items)
+  const cached = cachedRecords(accountKey(openedQueue().userId, KEYS.records(machine.id)));
+  const records = recordsWith(cached, items)
     .reverse()
     .flatMap(({ id, date, hourMeter, unsent }) =>
-      hourMeter === null || id === replaces?.id || unsent === 'deleting'
-        ? []
-        : { readOn: date, hourMeter },
+      hourMeter === null || unsent === 'deleting' ? [] : { id, readOn: date, hourMeter },
     );
+  const place = records.findIndex(({ id }) => id === replaces?.id);
   const latest = replaces && setsTheMeter(replaces, machine) ? [] : knownReadings(machine);
-  const message = meterDoubt(reading, [...earlier, ...latest]);
-  if (message) throw new ApiFailure({ code: 'meter_doubtful', message });
+  const others = [...records.filter((_, index) => index !== place), ...latest];
+  const doubt = meterDoubt(reading, neighboursOf(reading, others, place < 0 ? undefined : place));
+  if (doubt) throw new ApiFailure(doubt);
 }
 
 /** Adds a machine to the current business, and gives its id. */
 export async function createMachine(
-  { confirmMeter, ...values }: Confirmable<MachineFields>,
+  { confirmMeter, meterReplaced: _firstIsNeverNew, ...values }: Confirmable<MachineFields>,
   photos: readonly string[] = [],
 ): Promise<string> {
   const business = membershipOf(useSessionStore.getState())?.business;
@@ -90,10 +96,11 @@ export async function createMachine(
 /** `seen` is the machine as the form opened on it. Only what differs from it is sent. */
 export async function updateMachine(
   seen: Machine,
-  { confirmMeter, ...values }: Confirmable<MachineChanges>,
+  { confirmMeter, meterReplaced, ...values }: Confirmable<MachineChanges>,
   photos: readonly string[] = seen.photos,
 ): Promise<void> {
-  const { changes: fields, base } = diffEdit<MachineFields>(seen, values);
+  const { changes: fields, base: before } = diffEdit<MachineFields>(seen, values);
+  const { hourMeter: _readingsNeverClash, ...base } = before;
   const edited = { ...seen, ...fields };
   refuseProblems(listingProblems(edited));
   const readOn = todayAt(seen.businessId);
@@ -102,7 +109,8 @@ export async function updateMachine(
   const subject = subjectOf(edited);
   await savePhotos(subject, seen.photos, photos, async () => {
     if (Object.keys(fields).length === 0) return;
-    await submit({ ...subject, kind: 'updateMachine', fields, base, readOn, confirmMeter });
+    const edit = { fields, base, readOn, confirmMeter, meterReplaced };
+    await submit({ ...subject, kind: 'updateMachine', ...edit });
   });
 }
 
@@ -110,12 +118,12 @@ export async function updateMachine(
 export async function readMeter(
   machine: Machine,
   hourMeter: number,
-  confirmMeter?: boolean,
-): Promise<void> {
+  answer?: MeterAnswer,
+): Promise<Outcome> {
   const readOn = todayAt(machine.businessId);
-  if (!confirmMeter) refuseDoubtful(machine, { readOn, hourMeter });
-  const edit = { fields: { hourMeter }, base: {}, readOn, confirmMeter };
-  await submit({ ...subjectOf(machine), kind: 'updateMachine', ...edit });
+  if (!answer?.confirmMeter) refuseDoubtful(machine, { readOn, hourMeter });
+  const edit = { fields: { hourMeter }, base: {}, readOn, ...answer };
+  return submit({ ...subjectOf(machine), kind: 'updateMachine', ...edit });
 }
 
 /** `photos` is the wanted list, in order: those to keep, and the addresses of newly picked files. */
@@ -123,21 +131,22 @@ export const setPhotos = (seen: Machine, photos: readonly string[]): Promise<voi
   savePhotos(subjectOf(seen), seen.photos, photos);
 
 /** What the server refused to create is deleted by forgetting it. */
-async function remove(machine: Machine, edit: Edit, recordId?: string): Promise<void> {
-  const unborn = useQueueStore
+async function remove(
+  deletion: Extract<Draft, { kind: 'deleteMachine' | 'deleteRecord' }>,
+  { updatedAt }: Machine | MaintenanceRecord,
+  waitMs?: number,
+): Promise<Outcome> {
+  const creation = useQueueStore
     .getState()
-    .items.filter(({ refusal, machineId }) => refusal && machineId === machine.id)
-    .find((item) =>
-      item.kind === 'createRecord'
-        ? item.recordId === recordId
-        : item.kind === 'createMachine' && !recordId,
-    );
-  if (unborn) await openedQueue().queue.discard(unborn.id);
-  else await submit({ ...subjectOf(machine), ...edit }, recordId ? undefined : DELETE_WAIT_MS);
+    .items.find((item) => isCreation(item) && isSameRecord(item, deletion));
+  if (!creation) return submit({ ...deletion, unchangedSince: updatedAt }, waitMs);
+  if (!creation.refusal) return submit(deletion, waitMs);
+  await openedQueue().queue.discard(creation.id);
+  return 'saved';
 }
 
-export const deleteMachine = (machine: Machine): Promise<void> =>
-  remove(machine, { kind: 'deleteMachine' });
+export const deleteMachine = (machine: Machine): Promise<Outcome> =>
+  remove({ ...subjectOf(machine), kind: 'deleteMachine' }, machine, DELETE_WAIT_MS);
 
 function checkRecord(
   machine: Machine,
@@ -152,29 +161,28 @@ function checkRecord(
   }
 }
 
-/** Gives the new record's id. */
 export async function createMaintenance(
   machine: Machine,
   values: Confirmable<MaintenanceFields>,
-): Promise<string> {
+): Promise<Outcome> {
   checkRecord(machine, values);
-  const { confirmMeter, ...fields } = given(values);
-  const recordId = newId();
-  await submit({ ...subjectOf(machine), kind: 'createRecord', recordId, fields, confirmMeter });
-  return recordId;
+  const { confirmMeter, meterReplaced, ...fields } = given(values);
+  const edit = { recordId: newId(), fields, confirmMeter, meterReplaced };
+  return submit({ ...subjectOf(machine), kind: 'createRecord', ...edit });
 }
 
+/** Gives no outcome if nothing was changed. */
 export async function updateMaintenance(
   machine: Machine,
   seen: MaintenanceRecord,
-  { confirmMeter, ...values }: Confirmable<MaintenanceChanges>,
-): Promise<void> {
+  { confirmMeter, meterReplaced, ...values }: Confirmable<MaintenanceChanges>,
+): Promise<Outcome | undefined> {
   const { changes: fields, base } = diffEdit<MaintenanceFields>(seen, values);
-  if (Object.keys(fields).length === 0) return;
+  if (Object.keys(fields).length === 0) return undefined;
   checkRecord(machine, { ...seen, ...fields, confirmMeter }, seen);
-  const edit = { recordId: seen.id, seen, fields, base, confirmMeter };
-  await submit({ ...subjectOf(machine), kind: 'updateRecord', ...edit });
+  const edit = { recordId: seen.id, seen, fields, base, confirmMeter, meterReplaced };
+  return submit({ ...subjectOf(machine), kind: 'updateRecord', ...edit });
 }
 
-export const deleteMaintenance = (machine: Machine, seen: MaintenanceRecord): Promise<void> =>
-  remove(machine, { kind: 'deleteRecord', recordId: seen.id, seen }, seen.id);
+export const deleteMaintenance = (machine: Machine, seen: MaintenanceRecord): Promise<Outcome> =>
+  remove({ ...subjectOf(machine), kind: 'deleteRecord', recordId: seen.id, seen }, seen);

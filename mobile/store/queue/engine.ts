@@ -1,6 +1,7 @@
-import type { Machine } from '@rigyard/core';
+import type { MeterAnswer } from '@rigyard/core';
 import { isRefusal, toFailure, type ApiFailure } from '../../lib/server/failure';
-import { isDeletion, QUEUE_VERSION, type Draft, type PhotoRef, type QueueItem } from './items';
+import { handlerOf, isDeletion, uploadOf } from './handlers';
+import { isClash, QUEUE_VERSION, type Draft, type PhotoRef, type QueueItem } from './items';
 import * as rules from './rules';
 
 /** All that the queue needs of the device and the server. */
@@ -20,12 +21,24 @@ export interface QueuePorts {
   onProgress: () => void;
 }
 
+/** An upload is answered with what it was added to, the new photo last. */
+interface WithPhotos {
+  photos: string[];
+}
+
 const FIRST_WAIT_MS = 1000;
 const LONGEST_WAIT_MS = 60_000;
 /** After this many server faults in a row an item steps aside, so that it cannot jam the rest. */
 const MOST_FAULTS = 5;
 /** Redrawing and storing a large fleet takes longer than sending an edit, so a backlog shares it. */
 const REPORT_EVERY_MS = 500;
+
+/** Whether a refusal only says that the server is already as the item would leave it. */
+function isAlreadyDone(item: QueueItem, { code }: ApiFailure): boolean {
+  // The key is this item's alone. It was taken before an upgrade or a new currency reworded it.
+  if (code === 'key_reused') return true;
+  return code === 'not_found' && ['deletes', 'removes'].includes(handlerOf(item).effect);
+}
 
 /** One account's unsent edits: stored first, then sent in order, each under its own key. */
 export class EditQueue {
@@ -39,6 +52,7 @@ export class EditQueue {
   private reportTimer?: ReturnType<typeof setTimeout>;
   private failures = 0;
   private faults = 0;
+  private rechecks: QueueItem[] = [];
   private isClosed = false;
 
   constructor(private readonly ports: QueuePorts) {}
@@ -57,20 +71,20 @@ export class EditQueue {
     return this.change(async () => {
       const [first, ...others] = rules.correctedBy(draft, this.items);
       if (first) {
-        await this.rewrite([...others, draft].reduce<QueueItem>(rules.folded, first));
-        await this.drop(others);
+        await this.fold(first, others, draft);
         return first.id;
       }
       const now = new Date();
       const id = this.ports.newId();
-      await this.put({
-        ...rules.withAddresses(draft, this.addresses),
+      const item: QueueItem = {
+        ...draft,
         version: QUEUE_VERSION,
         id,
         key: id,
         place: Math.max(now.getTime(), (this.items.at(-1)?.place ?? 0) + 1),
         queuedAt: now.toISOString(),
-      });
+      };
+      await this.put(rules.withAddresses(item, this.addresses));
       return id;
     });
   }
@@ -79,9 +93,9 @@ export class EditQueue {
     return this.changeRefused(id, (item) => this.put({ ...item, refusal: undefined }));
   }
 
-  confirmMeter(id: string): Promise<void> {
+  confirmMeter(id: string, answer: MeterAnswer = { confirmMeter: true }): Promise<void> {
     return this.changeRefused(id, async (item) => {
-      if ('fields' in item) await this.rewrite({ ...item, confirmMeter: true });
+      if ('fields' in item) await this.rewrite({ ...item, ...answer });
     });
   }
 
@@ -101,6 +115,22 @@ export class EditQueue {
       }
       await this.drop(rules.discardedWith(item, this.items));
     });
+  }
+
+  /** Takes back a deletion, once any attempt to send it has ended. False if that was too late. */
+  async undo(id: string): Promise<boolean> {
+    if (rules.nextToSend(this.items)?.id === id) await this.running;
+    return this.change(async () => {
+      const waiting = this.items.filter((item) => item.id === id && isDeletion(item));
+      await this.drop(waiting);
+      return waiting.length > 0;
+    });
+  }
+
+  /** Sends each clash again as it is, which shows the other side as it now stands. */
+  recheck(): Promise<void> {
+    this.rechecks = this.items.filter(isClash);
+    return this.flush();
   }
 
   /** Sends all that can be sent now. If something must wait, it tries again by itself, later. */
@@ -131,7 +161,10 @@ export class EditQueue {
     let hasProgressed = false;
     try {
       await this.load();
-      for (let item; !this.isClosed && (item = rules.nextToSend(this.items));) {
+      for (
+        let item;
+        !this.isClosed && (item = rules.nextToSend(this.items) ?? this.nextRecheck());
+      ) {
         await this.deliver(item);
         this.failures = this.faults = 0;
         hasProgressed = true;
@@ -141,23 +174,28 @@ export class EditQueue {
     }
   }
 
+  private nextRecheck(): QueueItem | undefined {
+    const asked = this.rechecks.shift();
+    return asked && (this.items.find(({ key }) => key === asked.key) ?? this.nextRecheck());
+  }
+
   private async deliver(item: QueueItem): Promise<void> {
     let answer: unknown;
     try {
       answer = await this.ports.send(item);
     } catch (error) {
       const failure = toFailure(error);
-      const isAlreadyGone =
-        failure.code === 'not_found' && (isDeletion(item) || item.kind === 'removePhoto');
-      if (!isAlreadyGone) return this.refuse(item, failure);
+      if (!isAlreadyDone(item, failure)) return this.refuse(item, failure);
     }
     await this.change(
       async () => {
-        if (item.kind === 'addPhoto') await this.nameByAddress(item.photo, answer as Machine);
+        const upload = uploadOf(item);
+        if (upload && answer) await this.nameByAddress(upload, answer as WithPhotos);
         this.unreported.push([item, answer]);
-        await this.drop(
-          isDeletion(item) ? this.items.filter((other) => rules.isPartOf(other, item)) : [item],
+        const needless = this.items.filter(
+          (other) => isDeletion(item) && other.id !== item.id && rules.isPartOf(other, item),
         );
+        await this.drop([item, ...needless]);
       },
       () => 'fields' in item && rules.nextToSend(this.items) !== undefined,
     );
@@ -168,12 +206,21 @@ export class EditQueue {
     if (!isRefusal(failure) && !isPoison) throw failure;
     const { code, message, fields, details } = failure;
     await this.change(async () => {
-      const isStillQueued = this.items.some(({ key }) => key === item.key);
-      if (isStillQueued) await this.put({ ...item, refusal: { code, message, fields, details } });
+      if (!this.items.some(({ key }) => key === item.key)) return;
+      const refused = { ...item, refusal: { code, message, fields, details } };
+      await this.put(refused);
+      // The person is asked once, about the last value that they gave.
+      const [first, ...later] = rules.clashChain(refused, this.items);
+      if (first && later.length > 0) await this.fold(first, later);
     });
   }
 
-  private async nameByAddress(photo: PhotoRef, { photos }: Machine): Promise<void> {
+  private async fold(first: QueueItem, later: QueueItem[], ...drafts: Draft[]): Promise<void> {
+    await this.rewrite([...later, ...drafts].reduce<QueueItem>(rules.folded, first));
+    await this.drop(later);
+  }
+
+  private async nameByAddress(photo: PhotoRef, { photos }: WithPhotos): Promise<void> {
     this.addresses.set(photo, photos.at(-1) ?? photo);
     for (const item of this.items) {
       const renamed = rules.withAddresses(item, this.addresses);

@@ -6,34 +6,37 @@ import type {
   MaintenanceChanges,
   MaintenanceFields,
   MaintenanceRecord,
+  MeterAnswer,
 } from '@rigyard/core';
 import type { FailureBody } from '../../lib/server/failure';
 
-/** Of the stored format. An item of another version is left alone, for the app that wrote it. */
-export const QUEUE_VERSION = 1;
+/** Of the stored format. A new one needs a migration in `stored-items.ts`. */
+export const QUEUE_VERSION = 2;
 
-interface Reading {
-  confirmMeter?: boolean;
+interface Deletion {
+  /** The `updatedAt` that was seen. What is not on the server yet has none. */
+  unchangedSince?: Instant;
 }
 
-interface MachineReading extends Reading {
+interface MachineReading extends MeterAnswer {
   /** The day the meter was read, which may be long before the change is sent. */
   readOn?: Day;
 }
 
+/** Each kind has its entry in `handlers`. */
 export type Edit =
   | ({ kind: 'createMachine'; fields: MachineFields } & MachineReading)
   | ({ kind: 'updateMachine'; fields: MachineChanges; base: MachineChanges } & MachineReading)
-  | { kind: 'deleteMachine' }
-  | ({ kind: 'createRecord'; recordId: string; fields: MaintenanceFields } & Reading)
+  | ({ kind: 'deleteMachine' } & Deletion)
+  | ({ kind: 'createRecord'; recordId: string; fields: MaintenanceFields } & MeterAnswer)
   | ({
       kind: 'updateRecord';
       recordId: string;
       fields: MaintenanceChanges;
       base: MaintenanceChanges;
       seen: MaintenanceRecord;
-    } & Reading)
-  | { kind: 'deleteRecord'; recordId: string; seen: MaintenanceRecord }
+    } & MeterAnswer)
+  | ({ kind: 'deleteRecord'; recordId: string; seen: MaintenanceRecord } & Deletion)
   | { kind: 'addPhoto'; photo: PhotoRef }
   | { kind: 'removePhoto'; photo: PhotoRef }
   | { kind: 'orderPhotos'; photos: PhotoRef[] };
@@ -73,8 +76,4 @@ export type ItemOf<Kind extends Edit['kind']> = Extract<QueueItem, { kind: Kind 
 export const recordIdOf = (edit: Edit): string | undefined =>
   'recordId' in edit ? edit.recordId : undefined;
 
-export const isDeletion = ({ kind }: Edit): boolean =>
-  kind === 'deleteMachine' || kind === 'deleteRecord';
-
-export const isCreation = ({ kind }: Edit): boolean =>
-  kind === 'createMachine' || kind === 'createRecord';
+export const isClash = ({ refusal }: QueueItem): boolean => refusal?.code === 'edit_conflict';

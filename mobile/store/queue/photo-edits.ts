@@ -2,6 +2,7 @@ import { MAX_PHOTOS, PHOTOS_PATH } from '@rigyard/core';
 import { ApiFailure } from '@/lib/server/failure';
 import { newId } from '@/lib/device/new-id';
 import { dropPhoto, keepPhoto } from '@/lib/photos/queued-photos';
+import { uploadOf } from './handlers';
 import { devicePhoto, type PhotoRef, type Subject } from './items';
 import { openedQueue, useQueueStore } from './store';
 import { enqueue, NO_ROOM } from './submit';
@@ -25,7 +26,7 @@ async function queuePhotoEdits(
   for (const photo of before.filter((ref) => !after.includes(ref))) {
     const refused = useQueueStore
       .getState()
-      .items.find((item) => item.kind === 'addPhoto' && item.photo === photo && item.refusal);
+      .items.find((item) => uploadOf(item) === photo && item.refusal);
     if (refused) await openedQueue().queue.discard(refused.id);
     else await enqueue({ ...subject, kind: 'removePhoto', photo });
   }
@@ -45,7 +46,7 @@ export async function savePhotos(
   subject: Subject,
   seen: readonly string[],
   wanted: readonly string[],
-  saveFields?: () => Promise<void>,
+  saveFields?: () => Promise<unknown>,
 ): Promise<void> {
   if (wanted.length > Math.max(MAX_PHOTOS, seen.length)) throw TOO_MANY;
   const { userId } = openedQueue();

@@ -1,4 +1,6 @@
-import { isCreation, recordIdOf, type Draft, type PhotoRef, type QueueItem } from './items';
+import { inCurrency } from './currency';
+import { isCreation, isDeletion, uploadOf } from './handlers';
+import { recordIdOf, type Draft, type PhotoRef, type QueueItem } from './items';
 
 // The server judges each of these pairs together.
 const JUDGED_WITH: Record<string, string> = { listed: 'dailyRate', date: 'hourMeter' };
@@ -6,7 +8,7 @@ const JUDGED_WITH: Record<string, string> = { listed: 'dailyRate', date: 'hourMe
 const topicsOf = (fields: object): string[] =>
   Object.keys(fields).map((field) => JUDGED_WITH[field] ?? field);
 
-const isSameRecord = (a: Draft, b: Draft): boolean =>
+export const isSameRecord = (a: Draft, b: Draft): boolean =>
   a.machineId === b.machineId && recordIdOf(a) === recordIdOf(b);
 
 /** Whether `item` is made to what `whole` creates or deletes. */
@@ -18,9 +20,10 @@ function photosOf(item: Draft): PhotoRef[] {
   return 'photos' in item ? item.photos : [];
 }
 
-function dependsOn(later: Draft, earlier: Draft): boolean {
+function dependsOn(later: Draft, earlier: QueueItem): boolean {
   if (isCreation(earlier)) return isPartOf(later, earlier);
-  if (earlier.kind === 'addPhoto') return photosOf(later).includes(earlier.photo);
+  const upload = uploadOf(earlier);
+  if (upload) return photosOf(later).includes(upload);
   if (!('base' in earlier && 'base' in later) || !isSameRecord(later, earlier)) return false;
   const topics = topicsOf(earlier.fields);
   return topicsOf(later.fields).some((topic) => topics.includes(topic));
@@ -35,9 +38,18 @@ export function blockedItems(items: readonly QueueItem[]): QueueItem[] {
   return blocked;
 }
 
+/** The deletion that is on its way for what this edit is made to. */
+export const pendingDeletionOf = (
+  draft: Draft,
+  items: readonly QueueItem[],
+): QueueItem | undefined =>
+  items.find((item) => isDeletion(item) && !item.refusal && isPartOf(draft, item));
+
+/** A deletion goes ahead of the edits that it makes needless, which would pass for someone else's. */
 export function nextToSend(items: readonly QueueItem[]): QueueItem | undefined {
   const blocked = new Set(blockedItems(items));
-  return items.find((item) => !blocked.has(item));
+  const free = items.filter((item) => !blocked.has(item));
+  return free[0] && (pendingDeletionOf(free[0], free) ?? free[0]);
 }
 
 /** What makes no sense once this item is discarded, the item included. */
@@ -46,7 +58,7 @@ export const discardedWith = (item: QueueItem, items: readonly QueueItem[]): Que
     (other) =>
       other.id === item.id ||
       (isCreation(item) && isPartOf(other, item)) ||
-      (item.kind === 'addPhoto' && other.kind === 'removePhoto' && other.photo === item.photo),
+      ('photo' in other && other.photo === uploadOf(item)),
   );
 
 /** The blocked edits that a new edit corrects. The server has taken none of them. */
@@ -61,8 +73,19 @@ export function correctedBy(draft: Draft, items: readonly QueueItem[]): QueueIte
     .reverse();
 }
 
+/** The edits from a clashing one up to the last that sets any of its clashing fields again. */
+export function clashChain(clash: QueueItem, items: readonly QueueItem[]): QueueItem[] {
+  const theirs = theirsOf(clash);
+  const last = items
+    .filter((item) => item.place > clash.place && isSameRecord(item, clash))
+    .filter((item) => 'base' in item && Object.keys(item.base).some((field) => field in theirs))
+    .at(-1);
+  return last ? [...correctedBy(last, items.slice(0, items.indexOf(last))), last] : [clash];
+}
+
 /** One edit with the effect of two. */
-export function folded(first: QueueItem, next: Draft): QueueItem {
+export function folded(earlier: QueueItem, next: Draft): QueueItem {
+  const first = inCurrency(earlier, next.currency);
   if (!('fields' in first && 'base' in next)) return first;
   const isNewReading = 'hourMeter' in next.fields || 'date' in next.fields;
   return {
@@ -70,7 +93,7 @@ export function folded(first: QueueItem, next: Draft): QueueItem {
     machineName: next.machineName,
     fields: { ...first.fields, ...next.fields },
     ...('base' in first && { base: { ...next.base, ...first.base } }),
-    ...(isNewReading && { confirmMeter: next.confirmMeter }),
+    ...(isNewReading && { confirmMeter: next.confirmMeter, meterReplaced: next.meterReplaced }),
     ...(isNewReading && 'readOn' in next && { readOn: next.readOn }),
   } as QueueItem;
 }
@@ -84,10 +107,15 @@ const without = (values: object, fields: readonly string[]): object =>
 
 /** A clashing edit once the person has chosen. The fields that did not clash are kept either way. */
 export function resolved(item: QueueItem, keepTheirs: readonly string[]): QueueItem {
+  if (isDeletion(item)) {
+    return { ...item, unchangedSince: item.refusal?.details?.updatedAt } as QueueItem;
+  }
   if (!('base' in item)) return item;
+  // Words that came with no pin must not take the other side's.
+  const mine = 'locationText' in theirsOf(item) ? { pin: null, ...item.fields } : item.fields;
   return {
     ...item,
-    fields: without(item.fields, keepTheirs),
+    fields: without(mine, keepTheirs),
     base: without({ ...item.base, ...theirsOf(item) }, keepTheirs),
   };
 }
@@ -108,12 +136,11 @@ export function rebased(discarded: QueueItem, items: readonly QueueItem[]): Queu
 }
 
 /** The same edit, naming photos by their address on the server where they now have one. */
-export function withAddresses<Item extends Draft>(
-  item: Item,
+export function withAddresses(
+  item: QueueItem,
   addresses: ReadonlyMap<PhotoRef, string>,
-): Item {
-  if (item.kind === 'addPhoto' || !photosOf(item).some((photo) => addresses.has(photo)))
-    return item;
+): QueueItem {
+  if (uploadOf(item) || !photosOf(item).some((photo) => addresses.has(photo))) return item;
   const photos = photosOf(item).map((photo) => addresses.get(photo) ?? photo);
-  return item.kind === 'orderPhotos' ? { ...item, photos } : { ...item, photo: photos[0] };
+  return ('photos' in item ? { ...item, photos } : { ...item, photo: photos[0] }) as QueueItem;
 }

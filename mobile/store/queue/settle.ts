@@ -1,9 +1,9 @@
 import type { Machine, MaintenanceRecord, Page } from '@rigyard/core';
 import type { InfiniteData, QueryKey } from '@tanstack/react-query';
-import { changeFleet, noteSent, withoutMachine, withRows } from '../fleet-copy';
+import { changeFleet, findInFleets, noteSent, withoutMachine, withRows } from '../fleet-copy';
 import { accountKey, queryClient } from '../query-client';
+import { isDeletion, machineAfter, recordAfter } from './handlers';
 import type { QueueItem } from './items';
-import { machineAfter } from './overlay';
 
 export const KEYS = {
   machineLists: (businessId?: string): QueryKey => ['machines', businessId],
@@ -50,26 +50,30 @@ export async function settle(userId: string, item: QueueItem, answer: unknown): 
     .find({ queryKey: own(KEYS.due(businessId)) })
     ?.reset();
 
+  // A change that the server had already taken has no answer, and settles as it was shown.
+  const predict = (): void =>
+    changeFleet(businessId, (machines) => {
+      const known = machines.find(({ id }) => id === machineId);
+      const after = machineAfter(known, item);
+      return after ? withRows([after], true)(machines) : machines;
+    });
+
   if ('recordId' in item) {
-    const record = (answer || undefined) as MaintenanceRecord | undefined;
-    setRow(records, item.recordId, record);
-    if (record) queryClient.setQueryData(own(KEYS.record(record.id)), record);
-    else queryClient.removeQueries({ queryKey: own(KEYS.record(item.recordId)) });
-    changeFleet(businessId, (machines) =>
-      machines.map(
-        (machine) => (machine.id === machineId && machineAfter(machine, item)) || machine,
-      ),
-    );
-  } else if (item.kind === 'deleteMachine') {
+    const key = own(KEYS.record(item.recordId));
+    const record = (answer as MaintenanceRecord | undefined) || recordAfter(undefined, item);
+    if (record || isDeletion(item)) setRow(records, item.recordId, record);
+    if (record) queryClient.setQueryData(key, record);
+    else queryClient.removeQueries({ queryKey: key });
+    predict();
+  } else if (isDeletion(item)) {
     setRow(lists, machineId);
     queryClient.removeQueries({ queryKey: own(KEYS.machine(machineId)) });
     changeFleet(businessId, withoutMachine(machineId));
-  } else if (answer) {
-    changeFleet(businessId, withRows([answer as Machine], true));
-  }
+  } else if (answer) changeFleet(businessId, withRows([answer as Machine], true));
+  else predict();
 
   if (item.kind === 'createMachine') {
-    setRow(lists, machineId, answer as Machine);
+    setRow(lists, machineId, findInFleets(machineId));
     queryClient.setQueryData<Pages<MaintenanceRecord>>(records, {
       pages: [{ items: [], nextCursor: null }],
       pageParams: [null],

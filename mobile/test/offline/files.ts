@@ -16,6 +16,14 @@ class Entry {
     return this.held.length > 0;
   }
 
+  get name() {
+    return this.uri.split('/').at(-1);
+  }
+
+  list() {
+    return this.held.map((uri) => new Entry(this, uri.slice(this.uri.length).split('/')[1]));
+  }
+
   create() {}
 
   async copy(to: Entry) {
@@ -28,5 +36,8 @@ class Entry {
   }
 }
 
-export const Paths = { document: new Entry('file:///documents') };
+export const Paths = {
+  document: new Entry('file:///documents'),
+  cache: new Entry('file:///cache'),
+};
 export { Entry as Directory, Entry as File };

@@ -13,6 +13,7 @@ import { createMaintenance, updateMaintenance, useMaintenanceList } from '@/hook
 import { useOffline } from '@/hooks/use-offline';
 import { useUnsentCount } from '@/hooks/use-unsent-count';
 import { useWrite } from '@/hooks/use-write';
+import { readSeen, writeSeen } from '@/lib/money/seen-seals';
 import { writeToken } from '@/lib/storage/token-storage';
 import { restoreSession, signOut, startSession } from '@/store/account';
 import { useQueueStore } from '@/store/queue/store';
@@ -29,6 +30,7 @@ import {
   USER,
   YARD,
 } from '../support';
+import { disconnect } from './connection';
 import { files } from './files';
 
 jest.mock('expo-file-system', () => require('./files'));
@@ -57,13 +59,6 @@ function connect(answers = {}) {
     },
     ...answers,
   };
-}
-
-function disconnect() {
-  cannedApi.answers = new Proxy(
-    {},
-    { has: () => true, get: () => () => Promise.reject(new Error()) },
-  );
 }
 
 const signIn = () => startSession({ token: 'token', user: USER });
@@ -264,13 +259,16 @@ test('a write that needs the server fails at once, and is not sent later', async
   expect(send).not.toHaveBeenCalled();
 });
 
-test('signing out with no connection removes the cache, the queue and its photos', async () => {
+test('signing out with no connection leaves nothing readable on the device', async () => {
   const unsent = await show(useUnsentCount);
   await save(() => createMachine({ name: 'Crane', category: 'crane' }, [PICKED]));
   expect(unsent.current).toBe(2);
+  await writeSeen(USER.id, 'bill', { last: { seal: 'abc', number: 'INV-00001', balance: 41500 } });
+  files.add('file:///cache/INV-00001.pdf').add('file:///cache/ImagePicker/site.jpg');
   await save(signOut);
 
   const left = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
-  expect(String(left)).not.toMatch(new RegExp(`Crane|Digger|${USER.id}`));
+  expect(String(left)).not.toMatch(new RegExp(`Crane|Digger|INV-|41500|${USER.id}`));
+  expect(await readSeen(USER.id, 'bill')).toEqual({ last: { seal: 'abc' } });
   expect([unsent.current, ...files]).toEqual([0, PICKED]);
 });

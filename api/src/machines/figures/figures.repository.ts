@@ -4,25 +4,6 @@ import { compileOnce, type Params } from '../../database/compile-once';
 import { Database } from '../../database/database';
 import { aliased, calc, lit, qb, sql, total, type RowOf } from '../../database/sql';
 
-const RUNNING = compileOnce(({ machineId }: Params<{ machineId: string }>) => {
-  const readings = qb.selectFrom('meter_readings').where('machine_id', '=', machineId);
-  const firstDay = readings.select(({ fn }) => fn.min('read_on').as('day'));
-  const first = readings
-    .select(({ fn }) => fn.min('tenths').as('tenths'))
-    .where('read_on', '=', firstDay);
-  const costs = qb
-    .selectFrom('maintenance_records')
-    .select(({ ref }) => total(ref('cost')).as('costToDate'))
-    .where('machine_id', '=', machineId);
-  return qb
-    .selectFrom(['machines as m', first.as('first'), costs.as('costs')])
-    .select(({ ref }) => [
-      'costToDate',
-      calc`greatest(0, ${ref('m.meter_tenths')} - ${ref('first.tenths')})`.as('tenthsRun'),
-    ])
-    .where('m.id', '=', machineId);
-});
-
 const eb = aliased<{ r: 'rentals'; i: 'invoices' }>();
 
 /** A credit that settles the deposit has a `deposit` of its own, and is no part of the hire. */
@@ -79,8 +60,13 @@ export type Earnings = RowOf<typeof EARNINGS>;
 export class FiguresRepository {
   constructor(private readonly db: Database) {}
 
-  running(machineId: string): Promise<{ costToDate: Money; tenthsRun: number } | undefined> {
-    return this.db.row(RUNNING({ machineId }));
+  costToDate(machineId: string): Promise<{ costToDate: Money }> {
+    return this.db.one(
+      qb
+        .selectFrom('maintenance_records')
+        .select(({ ref }) => total(ref('cost')).as('costToDate'))
+        .where('machine_id', '=', machineId),
+    );
   }
 
   earnings(machineId: string, from: Day, to: Day): Promise<Earnings> {

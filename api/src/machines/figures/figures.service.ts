@@ -1,15 +1,8 @@
 import { Injectable } from '@nestjs/common';
-import {
-  addDays,
-  addMonths,
-  can,
-  costPerHour,
-  fromTenths,
-  type MachineFigures,
-} from '@rigyard/core';
+import { addDays, addMonths, can, costPerHour, type MachineFigures } from '@rigyard/core';
 import type { BusinessActor } from '../../common/access/actor';
-import { notFound } from '../../common/api-error';
 import { Clock } from '../../common/clock';
+import { MeterService } from '../meter/meter.service';
 import { FiguresRepository } from './figures.repository';
 
 /** What a machine costs and earns. */
@@ -17,18 +10,18 @@ import { FiguresRepository } from './figures.repository';
 export class FiguresService {
   constructor(
     private readonly figures: FiguresRepository,
+    private readonly meter: MeterService,
     private readonly clock: Clock,
   ) {}
 
   async of({ business, role }: BusinessActor, machineId: string): Promise<MachineFigures> {
-    const running = await this.figures.running(machineId);
-    if (!running) throw notFound('machine');
-    const { costToDate } = running;
-    const hoursRun = fromTenths(running.tenthsRun);
+    const { costToDate } = await this.figures.costToDate(machineId);
+    const { hoursRun, hoursCarried } = await this.meter.of(machineId);
     const costs = {
       currency: business.currency,
       costToDate,
       hoursRun,
+      hoursCarried,
       costPerHour: costPerHour(costToDate, hoursRun),
     };
     if (!can(role, 'money.manage')) return costs;

@@ -2,15 +2,17 @@ import { Injectable } from '@nestjs/common';
 import {
   diffEdit,
   MACHINE_FIELD_LABELS,
+  type DatedHours,
   type Machine,
   type MachineChange,
   type MachineFields,
+  type Meter,
   type Page,
   type PageQuery,
 } from '@rigyard/core';
 import { Clock } from '../../common/clock';
 import { pageOf, windowOf } from '../../common/paging';
-import { MachineHistoryRepository } from './machine-history.repository';
+import { MachineHistoryRepository, type Change } from './machine-history.repository';
 
 const TRACKED = [
   ...(Object.keys(MACHINE_FIELD_LABELS) as (keyof MachineFields)[]),
@@ -32,6 +34,20 @@ export class MachineHistoryService {
       from: before[field],
       to: after[field],
     }));
+    return this.history.add(before, actorUserId, lines, this.clock.now());
+  }
+
+  recordDeletion(
+    before: Machine,
+    deleted: DatedHours,
+    left: Meter,
+    actorUserId: string,
+  ): Promise<void> {
+    const to = left.meterReadOn && left.hourMeter;
+    const lines: Change[] = [
+      { field: 'readingDeleted', from: deleted.hourMeter, to: deleted.readOn },
+    ];
+    if (to !== before.hourMeter) lines.push({ field: 'hourMeter', from: before.hourMeter, to });
     return this.history.add(before, actorUserId, lines, this.clock.now());
   }
 

@@ -1,6 +1,7 @@
 import { Controller, Delete, Get, Param, Query } from '@nestjs/common';
 import { PageQuery, type MeterReading, type Page } from '@rigyard/core';
 import { OnRecord } from '../../common/access/access';
+import { Caller, type BusinessActor } from '../../common/access/actor';
 import { OnMachine, READING } from '../machine.access';
 import { MeterService } from './meter.service';
 
@@ -16,7 +17,7 @@ export class MeterController {
 
   @Delete('readings/:id')
   @OnRecord(READING, { permission: 'machines.manage' })
-  delete(@Param('id') id: string): Promise<void> {
-    return this.meter.delete(id);
+  delete(@Caller() actor: BusinessActor, @Param('id') id: string): Promise<void> {
+    return this.meter.delete(id, actor.userId);
   }
 }

@@ -1,18 +1,19 @@
 import { Injectable } from '@nestjs/common';
-import { toTenths, type DatedHours, type Day, type MeterReading } from '@rigyard/core';
+import { toTenths, type Day, type MeterReading } from '@rigyard/core';
 import { Database } from '../../database/database';
-import { allOf, calc, dayToDate, lit, qb, unionAll } from '../../database/sql';
+import { allOf, calc, dayToDate, qb } from '../../database/sql';
 
-const DATED_HOURS = qb
+export const READINGS = qb
   .selectFrom('meter_readings')
-  .select(({ ref }) => ['read_on as readOn', calc`${ref('tenths')} / 10.0`.as('hourMeter')]);
-
-const READINGS = DATED_HOURS.select([
-  'id',
-  'machine_id as machineId',
-  'source',
-  'source_id as sourceId',
-]);
+  .select(({ ref }) => [
+    'id',
+    'machine_id as machineId',
+    'read_on as readOn',
+    calc`${ref('tenths')} / 10.0`.as('hourMeter'),
+    'meter_replaced as meterReplaced',
+    'source',
+    'source_id as sourceId',
+  ]);
 
 @Injectable()
 export class MeterRepository {
@@ -37,29 +38,22 @@ export class MeterRepository {
     );
   }
 
-  /** The reading that stands on that day, and the one that stands on the next day that has any. */
-  around(machineId: string, day: Day): Promise<DatedHours[]> {
-    const reading = DATED_HOURS.where('machine_id', '=', machineId).limit(lit(1));
-    const both = unionAll(
-      reading.where('read_on', '<=', day).orderBy('read_on', 'desc').orderBy('seq', 'desc'),
-      reading.where('read_on', '>', day).orderBy('read_on').orderBy('seq', 'desc'),
-    );
-    return this.db.rows(qb.selectFrom(both.as('around')).selectAll());
+  inOrderEntered(machineId: string): Promise<MeterReading[]> {
+    return this.db.rows(READINGS.where('machine_id', '=', machineId).orderBy('seq'));
   }
 
-  async insert({
-    machineId,
-    readOn,
-    hourMeter,
-    source,
-    sourceId,
-  }: Omit<MeterReading, 'id'>): Promise<void> {
-    await this.db.prisma.meterReading.createMany({
-      data: { machineId, readOn: dayToDate(readOn), tenths: toTenths(hourMeter), source, sourceId },
+  /** A reading that is saved again keeps its place in the order entered. */
+  async save({ readOn, hourMeter, ...rest }: MeterReading): Promise<void> {
+    const data = { ...rest, readOn: dayToDate(readOn), tenths: toTenths(hourMeter) };
+    await this.db.prisma.meterReading.upsert({
+      where: { id: data.id },
+      create: data,
+      update: data,
+      select: { id: true },
     });
   }
 
-  async delete(where: { id: string } | { source: 'maintenance'; sourceId: string }): Promise<void> {
-    await this.db.prisma.meterReading.deleteMany({ where });
+  async delete(id: string): Promise<void> {
+    await this.db.prisma.meterReading.deleteMany({ where: { id } });
   }
 }

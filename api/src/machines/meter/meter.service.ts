@@ -1,25 +1,32 @@
+import { randomUUID } from 'node:crypto';
 import { Injectable } from '@nestjs/common';
 import {
   futureDayProblem,
+  inSequence,
+  isNewMeter,
   meterDoubt,
+  meterOf,
+  neighboursOf,
   type Day,
+  type Meter,
+  type MeterAnswer,
   type MeterReading,
   type Page,
   type PageQuery,
   type ReadingSource,
 } from '@rigyard/core';
-import { invalid, notFound, refusalAt, wrongState } from '../../common/api-error';
+import { ApiError, invalid, notFound, wrongState } from '../../common/api-error';
 import { pageOf, windowOf } from '../../common/paging';
+import { MachineHistoryService } from '../history/machine-history.service';
 import { MachineStateService, type LockedMachine } from '../machine-state.service';
 import { MeterRepository } from './meter.repository';
 
-export interface NewReading {
+export interface NewReading extends MeterAnswer {
   source: ReadingSource;
   sourceId: string | null;
   hourMeter: number;
   /** Today, unless given. */
   readOn?: Day;
-  confirmMeter?: boolean;
 }
 
 export function refuseFutureDay(field: string, day: Day | undefined, today: Day): void {
@@ -32,36 +39,43 @@ export class MeterService {
   constructor(
     private readonly readings: MeterRepository,
     private readonly state: MachineStateService,
+    private readonly history: MachineHistoryService,
   ) {}
 
-  async record(machine: LockedMachine, reading: NewReading): Promise<void> {
-    const { source, sourceId, hourMeter, readOn = machine.today } = reading;
+  async of(machineId: string): Promise<Meter> {
+    return meterOf(await this.readings.inOrderEntered(machineId));
+  }
+
+  /** Adds a reading, or corrects the one that its source gave before. */
+  async record(machine: LockedMachine, given: NewReading): Promise<void> {
+    const { source, sourceId, hourMeter, confirmMeter, readOn = machine.today } = given;
     refuseFutureDay('readOn', readOn, machine.today);
-    if (!reading.confirmMeter) {
-      const doubt = meterDoubt(
-        { readOn, hourMeter },
-        await this.readings.around(machine.id, readOn),
-      );
-      if (doubt) throw refusalAt('meter_doubtful', 'hourMeter', doubt);
-    }
-    await this.readings.insert({ machineId: machine.id, readOn, hourMeter, source, sourceId });
+    const all = await this.readings.inOrderEntered(machine.id);
+    const own = all.find((old) => sourceId && old.sourceId === sourceId && old.source === source);
+    const others = all.filter((other) => other !== own);
+    const neighbours = neighboursOf({ readOn, hourMeter }, others, own && all.indexOf(own));
+    const said = { ...given, meterReplaced: given.meterReplaced ?? own?.meterReplaced };
+    const reading = { readOn, hourMeter, meterReplaced: isNewMeter(said, neighbours) };
+    const doubt = !confirmMeter && meterDoubt(reading, neighbours);
+    if (doubt) throw new ApiError(doubt.code, doubt.message, doubt);
+    const id = own?.id ?? randomUUID();
+    await this.readings.save({ ...reading, id, machineId: machine.id, source, sourceId });
     await this.state.refreshMeterAndSchedule(machine);
   }
 
-  /** The caller refreshes the machine, once it has put any new reading in this one's place. */
-  dropReadingOf(maintenanceId: string): Promise<void> {
-    return this.readings.delete({ source: 'maintenance', sourceId: maintenanceId });
+  async dropReadingOf(machine: LockedMachine, maintenanceId: string): Promise<void> {
+    await this.drop(machine, ({ sourceId }) => sourceId === maintenanceId);
   }
 
-  async delete(id: string): Promise<void> {
+  async delete(id: string, actorUserId: string): Promise<void> {
     const reading = await this.readings.byId(id);
     if (!reading) throw notFound('reading');
     if (reading.source === 'maintenance') {
       throw wrongState('This reading belongs to a maintenance record. Edit that record instead.');
     }
-    const machine = await this.state.lock(reading.machineId);
-    await this.readings.delete({ id });
-    await this.state.refreshMeterAndSchedule(machine);
+    const before = await this.state.lock(reading.machineId);
+    if (!(await this.drop(before, (other) => other.id === reading.id))) throw notFound('reading');
+    await this.history.recordDeletion(before, reading, await this.of(before.id), actorUserId);
   }
 
   async page(machineId: string, query: PageQuery): Promise<Page<MeterReading>> {
@@ -73,5 +87,19 @@ export class MeterService {
       ({ readOn, seq }): [Day, number] => [readOn, seq],
       ({ seq: _seq, ...reading }) => reading,
     );
+  }
+
+  /** A new meter stays new without its first reading: the next one takes that over. */
+  private async drop(
+    machine: LockedMachine,
+    isWanted: (reading: MeterReading) => boolean,
+  ): Promise<boolean> {
+    const all = inSequence(await this.readings.inOrderEntered(machine.id));
+    const at = all.findIndex(isWanted);
+    const [reading, next] = [all[at], all[at + 1]];
+    if (reading) await this.readings.delete(reading.id);
+    if (reading?.meterReplaced && next) await this.readings.save({ ...next, meterReplaced: true });
+    await this.state.refreshMeterAndSchedule(machine);
+    return reading !== undefined;
   }
 }

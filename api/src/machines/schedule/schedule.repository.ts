@@ -7,11 +7,12 @@ import {
   arrayOf,
   calc,
   json,
+  jsonArrayFrom,
   jsonBuildObject,
-  lit,
   qb,
   type RowOf,
 } from '../../database/sql';
+import { READINGS } from '../meter/meter.repository';
 
 export interface MeterAndSchedule {
   tenths: number;
@@ -22,18 +23,13 @@ export interface MeterAndSchedule {
 
 const eb = aliased<{ m: 'machines' }>();
 
-const LATEST_READING = eb
-  .selectFrom('meter_readings as r')
-  .select(['r.tenths', 'r.read_on'])
-  .whereRef('r.machine_id', '=', 'm.id')
-  .orderBy('r.read_on', 'desc')
-  .orderBy('r.seq', 'desc')
-  .limit(lit(1));
+const READINGS_AS_ENTERED = READINGS.where('machine_id', '=', eb.ref('m.id')).orderBy('seq');
 
 const RECORDS_AS_ENTERED = eb
   .selectFrom('maintenance_records as r')
   .select(({ ref }) =>
     jsonBuildObject({
+      id: ref('r.id'),
       type: ref('r.type'),
       date: ref('r.date'),
       nextDueDate: ref('r.next_due_date'),
@@ -47,11 +43,9 @@ const RECORDS_AS_ENTERED = eb
 /** What each machine's meter and schedule follow from. */
 export const SCHEDULE_FACTS = qb
   .selectFrom('machines as m')
-  .leftJoinLateral(LATEST_READING.as('latest'), (join) => join.onTrue())
   .select([
     'm.status',
-    'latest.tenths',
-    'latest.read_on as readOn',
+    jsonArrayFrom(READINGS_AS_ENTERED).as('readings'),
     arrayOf(RECORDS_AS_ENTERED).as('records'),
   ]);
 

@@ -4,11 +4,12 @@ import { MaintenanceForm } from '@/components/maintenance/MaintenanceForm';
 import { withPermission } from '@/components/navigation/withPermission';
 import { PendingScreen } from '@/components/navigation/PendingScreen';
 import { useMachine } from '@/hooks/machines';
+import { useKeptRecord } from '@/hooks/use-kept-record';
 import { Redirect, useParams } from '@/lib/navigation';
 
 function NewRecordScreen(): ReactElement {
   const { machineId, type } = useParams<'/maintenance/new'>();
-  const machine = useMachine(machineId);
+  const machine = useKeptRecord(useMachine(machineId));
   if (!machineId) return <Redirect href="/machines" />;
   if (!machine.data) return <PendingScreen back="/machines" title="New record" query={machine} />;
   return (

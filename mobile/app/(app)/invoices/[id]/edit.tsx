@@ -4,6 +4,7 @@ import { InvoiceEditor } from '@/components/invoices/InvoiceEditor';
 import { useAsOpened } from '@/components/payments/MoneySheet';
 import { YardEmpty, YardQuery, YardScreen } from '@/components/ui';
 import { useInvoice, useUpdateInvoice } from '@/hooks/invoices';
+import { useKeptRecord } from '@/hooks/use-kept-record';
 import { goBack, useParams } from '@/lib/navigation';
 
 function DraftEditor({ draft }: { draft: Invoice }): ReactElement {
@@ -23,7 +24,7 @@ function DraftEditor({ draft }: { draft: Invoice }): ReactElement {
 
 export default function EditInvoiceScreen(): ReactElement {
   const { id } = useParams<'/invoices/:id/edit'>();
-  const query = useInvoice(id);
+  const query = useKeptRecord(useInvoice(id));
   const invoice = query.data?.invoice;
   const refusal = invoice && whyNotEditInvoice(invoice);
 

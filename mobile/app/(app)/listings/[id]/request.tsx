@@ -3,11 +3,12 @@ import { PendingScreen } from '@/components/navigation/PendingScreen';
 import { RequestForm } from '@/components/rentals/RequestForm';
 import { useListing } from '@/hooks/listings';
 import { useRequestRental } from '@/hooks/rentals';
+import { useKeptRecord } from '@/hooks/use-kept-record';
 import { router, useParams } from '@/lib/navigation';
 
 export default function RequestRentalScreen(): ReactElement {
   const { id } = useParams<'/listings/:id/request'>();
-  const query = useListing(id);
+  const query = useKeptRecord(useListing(id));
   const requestRental = useRequestRental();
   const listing = query.data;
   if (!listing) return <PendingScreen title="Request rental" back="/marketplace" query={query} />;

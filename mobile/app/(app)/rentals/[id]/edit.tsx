@@ -4,11 +4,12 @@ import { PendingScreen } from '@/components/navigation/PendingScreen';
 import { RequestForm } from '@/components/rentals/RequestForm';
 import { useListing } from '@/hooks/listings';
 import { useRental, useUpdateRental } from '@/hooks/rentals';
+import { useKeptRecord } from '@/hooks/use-kept-record';
 import { goBack, useParams } from '@/lib/navigation';
 
 export default function EditRequestScreen(): ReactElement {
   const { id } = useParams<'/rentals/:id/edit'>();
-  const query = useRental(id);
+  const query = useKeptRecord(useRental(id));
   const rental = query.data;
   // A machine taken off the marketplace has no listing, and its requests can still be changed.
   const listing = useListing(rental?.machineId ?? null).data;

@@ -3,15 +3,15 @@ import { useEffect, useEffectEvent, type ReactElement } from 'react';
 import { ShownMachineContext } from '@/components/machines/shown-machine';
 import { PendingScreen } from '@/components/navigation/PendingScreen';
 import { YardButton, YardScreen } from '@/components/ui';
-import { useMachine } from '@/hooks/machines';
+import { useCanChange, useMachine } from '@/hooks/machines';
 import { chooseBusiness, useBusiness } from '@/hooks/use-session';
 import { router, useParams, type LayoutProps } from '@/lib/navigation';
 
 export default function MachineLayout({ children }: LayoutProps): ReactElement {
   const query = useMachine(useParams<'/machines/:id'>().id);
   const machine = query.data;
-  const { business, can } = useBusiness();
-  const canEdit = can('machines.manage');
+  const { business } = useBusiness();
+  const canEdit = useCanChange(machine);
 
   // A QR label may belong to another of this person's businesses, where their role is another.
   const businessId = machine?.businessId;

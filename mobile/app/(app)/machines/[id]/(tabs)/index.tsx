@@ -14,7 +14,7 @@ import { DueCard } from '@/components/maintenance/DueCard';
 import { UnsentNotice } from '@/components/offline/UnsentNotice';
 import { MapCard } from '@/components/places/MapCard';
 import { YardColumns, YardLater, YardScroll } from '@/components/ui';
-import { useMachine } from '@/hooks/machines';
+import { useCanChange, useMachine } from '@/hooks/machines';
 import { useIsDesktop } from '@/hooks/use-is-desktop';
 import { useBusiness, useToday } from '@/hooks/use-session';
 
@@ -24,7 +24,7 @@ export default function InfoTab(): ReactElement {
   const { can } = useBusiness();
   const today = useToday();
   const isDesktop = useIsDesktop();
-  const canManage = can('machines.manage');
+  const canManage = useCanChange(machine);
 
   const standing = (
     <>

@@ -7,8 +7,9 @@ import { DueCard } from '@/components/maintenance/DueCard';
 import { RecordCard } from '@/components/maintenance/RecordCard';
 import { UnsentNotice } from '@/components/offline/UnsentNotice';
 import { YardButton, YardColumns, YardList, YardNotice, type EmptyProps } from '@/components/ui';
+import { useCanChange } from '@/hooks/machines';
 import { useMaintenanceList } from '@/hooks/maintenance';
-import { useBusiness, useToday } from '@/hooks/use-session';
+import { useToday } from '@/hooks/use-session';
 import { router } from '@/lib/navigation';
 
 const NO_RECORDS: EmptyProps = {
@@ -26,7 +27,7 @@ const NOT_ON_DEVICE = {
 export default function MaintenanceTab(): ReactElement {
   const machine = useShownMachine();
   const records = useMaintenanceList(machine.id);
-  const canEdit = useBusiness().can('machines.manage');
+  const canEdit = useCanChange(machine);
   const today = useToday();
   const hasHistory = records.items.length > 0 || records.isLoading || records.lacksEarlier;
 

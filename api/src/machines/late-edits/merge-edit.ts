@@ -1,5 +1,5 @@
-import { editConflict } from '@rigyard/core';
-import { ApiError } from '../common/api-error';
+import { editConflict, type DeleteQuery, type Instant } from '@rigyard/core';
+import { ApiError } from '../../common/api-error';
 
 /** `labels` name the fields for a person. */
 export function refuseIfEditedMeanwhile<Fields extends object>(
@@ -15,9 +15,19 @@ export function refuseIfEditedMeanwhile<Fields extends object>(
   );
   throw new ApiError(
     'edit_conflict',
-    `Someone else has changed the ${new Intl.ListFormat('en-GB').format(names)} meanwhile.`,
+    `The ${new Intl.ListFormat('en-GB').format(names)} changed elsewhere meanwhile.`,
     {
       details: { ...conflict },
     },
   );
+}
+
+export function refuseIfChangedSince(
+  { updatedAt }: { updatedAt: Instant },
+  { unchangedSince }: DeleteQuery,
+  message: string,
+): void {
+  if (unchangedSince && updatedAt > unchangedSince) {
+    throw new ApiError('edit_conflict', message, { details: { updatedAt } });
+  }
 }

@@ -1,0 +1,32 @@
+import { Injectable } from '@nestjs/common';
+import type { Instant, Money } from '@rigyard/core';
+import { Database } from '../../database/database';
+import { countAll, qb, total } from '../../database/sql';
+
+@Injectable()
+export class LateEditsRepository {
+  constructor(private readonly db: Database) {}
+
+  /** The currency cannot change until the transaction ends. */
+  async holdCurrency(businessId: string): Promise<string> {
+    const business = qb.selectFrom('businesses').select('currency').where('id', '=', businessId);
+    return (await this.db.one(business.forShare())).currency;
+  }
+
+  workSince(
+    machineId: string,
+    since: Instant,
+  ): Promise<{ records: number; cost: Money; orders: number }> {
+    const records = qb
+      .selectFrom('maintenance_records')
+      .select(({ ref }) => [countAll().as('records'), total(ref('cost')).as('cost')])
+      .where('machine_id', '=', machineId)
+      .where('updated_at', '>', since);
+    const orders = qb
+      .selectFrom('work_orders')
+      .select(countAll().as('orders'))
+      .where('machine_id', '=', machineId)
+      .where('created_at', '>', since);
+    return this.db.one(qb.selectFrom([records.as('r'), orders.as('o')]).selectAll());
+  }
+}

@@ -1,0 +1,42 @@
+import type { MachineFigures, MeterReading } from '@rigyard/core';
+
+interface Addition {
+  /** The first word of a query's key, then the way down to the records. Lists are passed through. */
+  places: string[];
+  defaults: (old: never) => object;
+}
+
+const added = <Answer>(places: string[], defaults: (old: Answer) => Partial<Answer>): Addition => ({
+  places,
+  defaults,
+});
+
+/**
+ * What answers have gained since a released app stored them. Besides the queries, `me` is the
+ * stored session, and `queue.seen` the record that a queued edit was made to.
+ */
+const ADDED_FIELDS: Addition[] = [
+  added<MachineFigures>(['machine-figures'], () => ({ hoursCarried: 0 })),
+  added<MeterReading>(['readings.pages.items'], () => ({ meterReplaced: false })),
+];
+
+function filled(value: unknown, path: string[], defaults: Addition['defaults']): unknown {
+  if (Array.isArray(value)) return value.map((item) => filled(item, path, defaults));
+  if (typeof value !== 'object' || value === null) return value;
+  const [step, ...rest] = path;
+  if (step === undefined) return { ...defaults(value as never), ...value };
+  return step in value
+    ? { ...value, [step]: filled(Reflect.get(value, step), rest, defaults) }
+    : value;
+}
+
+/** An answer that an earlier release stored, with defaults in the fields that it lacks. */
+export function withAddedFields<Answer>(name: unknown, stored: Answer): Answer {
+  let answer: unknown = stored;
+  for (const { places, defaults } of ADDED_FIELDS) {
+    for (const [first, ...path] of places.map((place) => place.split('.'))) {
+      if (first === name) answer = filled(answer, path, defaults);
+    }
+  }
+  return answer as Answer;
+}
