@@ -8,6 +8,8 @@ model Notification {
   title      String
   body       String
   link       String
+  /// @type 'office' | 'member' | 'customer'
+  audience   String
   read       Boolean  @default(false)
   createdAt  DateTime @map("created_at") @db.Timestamptz
 

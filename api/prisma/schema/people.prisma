@@ -1,6 +1,7 @@
 model User {
   id           String       @id @default(uuid()) @db.Uuid
   email        String?      @unique
+  emailVerified Boolean     @default(false) @map("email_verified")
   phone        String?      @unique
   displayName  String       @map("display_name")
   passwordHash String?      @map("password_hash")

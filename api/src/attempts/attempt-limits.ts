@@ -12,6 +12,7 @@ export const ATTEMPT_LIMITS = {
   wrongPasswords: { max: 10, minutes: 15, of: 'wrong passwords in 15 minutes' },
   codesAnHour: { max: 5, minutes: 60, of: 'codes an hour' },
   codesADay: { max: 10, minutes: DAY, of: 'codes a day' },
+  verificationCodes: { max: 10, minutes: DAY, of: 'verification codes a day' },
   texts: { max: 60, minutes: 60, of: 'texts an hour from one address' },
   invitationMails: { max: 100, minutes: DAY, of: 'mailed invitations a day' },
 } as const satisfies Record<string, AttemptLimit>;

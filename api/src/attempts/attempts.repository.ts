@@ -57,6 +57,15 @@ export class AttemptsRepository {
     return row?.room ?? true;
   }
 
+  removeLast({ limit, subject = '', source = '' }: AttemptKey): Promise<void> {
+    return this.db.run(
+      qb
+        .updateTable('attempts')
+        .set({ made_at: sql`(${madeAt})[:cardinality(${madeAt}) - 1]` })
+        .where((eb) => eb.and({ limit_name: limit, subject, source })),
+    );
+  }
+
   removeAll(limit: AttemptKey['limit'], subject: string): Promise<void> {
     return this.db.run(
       qb.deleteFrom('attempts').where('limit_name', '=', limit).where('subject', '=', subject),

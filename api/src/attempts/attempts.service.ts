@@ -27,6 +27,11 @@ export class AttemptsService {
     if (!(await this.attempts.add(key, this.clock.now()))) throw overLimit(key);
   }
 
+  /** For an attempt that failed through no fault of whoever made it. */
+  takeBack(key: AttemptKey): Promise<void> {
+    return this.attempts.removeLast(key);
+  }
+
   async requireRoom(key: AttemptKey): Promise<void> {
     if (!(await this.attempts.hasRoom(key, this.clock.now()))) throw overLimit(key);
   }

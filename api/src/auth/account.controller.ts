@@ -1,10 +1,11 @@
-import { Body, Controller, Delete, Get, Ip, Patch, Post, Put } from '@nestjs/common';
+import { Body, Controller, Delete, Get, HttpCode, Ip, Patch, Post, Put } from '@nestjs/common';
 import {
   AttachPhoneRequest,
   ChangeEmailRequest,
   ChangePasswordRequest,
   DeleteAccountRequest,
   UpdateProfileRequest,
+  VerifyEmailRequest,
   type Me,
   type User,
 } from '@rigyard/core';
@@ -12,6 +13,7 @@ import { SignedIn } from '../common/access/access';
 import { Caller, type Actor } from '../common/access/actor';
 import { Committer, Staged, type Commit } from '../common/writes/staged';
 import { AccountService } from './account.service';
+import { EmailVerificationService } from './email-verification.service';
 import { PhoneService } from './phone.service';
 
 @Controller('me')
@@ -19,6 +21,7 @@ export class AccountController {
   constructor(
     private readonly account: AccountService,
     private readonly phones: PhoneService,
+    private readonly verification: EmailVerificationService,
   ) {}
 
   @Get()
@@ -55,6 +58,24 @@ export class AccountController {
     @Committer() commit: Commit,
   ): Promise<User> {
     return this.account.changeEmail({ ...actor, source }, request, commit);
+  }
+
+  @Post('email/request')
+  @SignedIn()
+  requestEmailCode(@Caller() actor: Actor): Promise<void> {
+    return this.verification.sendCode(actor);
+  }
+
+  @Post('email/verify')
+  @HttpCode(200)
+  @SignedIn()
+  @Staged()
+  verifyEmail(
+    @Caller() actor: Actor,
+    @Body() request: VerifyEmailRequest,
+    @Committer() commit: Commit,
+  ): Promise<User> {
+    return this.verification.verify(actor, request, commit);
   }
 
   @Put('phone')

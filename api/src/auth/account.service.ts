@@ -25,7 +25,7 @@ import { toUser } from './user.mapper';
 /** A signed-in caller and their network address, by which wrong passwords are counted. */
 export type ActorAt = Actor & { source: string };
 
-const EMPTIED = { email: null, phone: null, passwordHash: null, displayName: 'Deleted account' };
+const EMPTIED = { email: null, emailVerified: false, phone: null, passwordHash: null, displayName: 'Deleted account' };
 
 /** What people do to their own account. */
 @Injectable()
@@ -57,7 +57,8 @@ export class AccountService {
     const user = await this.confirm(actor, currentPassword, 'currentPassword');
     if (!user.email) throw wrongState('Add an email address first. A password goes with it.');
     const passwordHash = await hashPassword(password);
-    await commit(() => this.passwords.replace(user, passwordHash, actor.sessionId));
+    await commit(async () =>
+ this.passwords.replace(await this.lock(actor), passwordHash, actor.sessionId));
   }
 
   async changeEmail(
@@ -68,9 +69,11 @@ export class AccountService {
     const user = await this.confirm(actor, password);
     const passwordHash = user.passwordHash ? undefined : await hashPassword(password);
     return commit(async () => {
+      const before = await this.lock(actor);
       const holder = await this.accounts.byAddress({ email });
       if (holder && holder.id !== user.id) throw addressTaken('email');
-      return this.update(user.id, { email, passwordHash });
+      const emailVerified = before.emailVerified && email === before.email;
+      return this.update(user.id, { email, emailVerified, passwordHash });
     });
   }
 
@@ -85,6 +88,7 @@ export class AccountService {
           'You have an invoice to pay, or one on its way for a rental. Pay it first.',
         );
       }
+      await this.lock(actor);
       await this.update(id, { ...EMPTIED, deletedAt: this.clock.now() });
       await this.sessions.endAll(id);
       await this.accounts.forgetRequestsOf(id);
@@ -102,6 +106,13 @@ export class AccountService {
     if (!password) throw invalid({ [field]: 'Enter your password.' });
     if (await this.passwords.accountFor({ email: user.email, password, source })) return user;
     throw invalid({ [field]: 'That is not your password.' });
+  }
+
+  /** Refuses a request that was under way when a new password ended its sign-in. */
+  async lock({ userId, sessionId }: Actor): Promise<UserRow> {
+    const user = await this.accounts.lock(userId);
+    if (!(await this.sessions.stands(sessionId))) throw accountChanged();
+    return user;
   }
 
   async update(id: string, changes: Prisma.UserUpdateManyMutationInput): Promise<User> {

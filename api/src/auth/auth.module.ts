@@ -12,6 +12,7 @@ import { AuthRepository } from './auth.repository';
 import { AuthService } from './auth.service';
 import { CodesRepository } from './codes.repository';
 import { CodesService } from './codes.service';
+import { EmailVerificationService } from './email-verification.service';
 import { PasswordResetService } from './password-reset.service';
 import { PasswordsService } from './passwords.service';
 import { PhoneService } from './phone.service';
@@ -36,6 +37,7 @@ import { SessionsService } from './sessions.service';
     AuthService,
     CodesRepository,
     CodesService,
+    EmailVerificationService,
     PasswordResetService,
     PasswordsService,
     PhoneService,

@@ -16,6 +16,11 @@ export class AuthRepository {
     return this.db.prisma.user.findUniqueOrThrow({ where: { id } });
   }
 
+  async lock(id: string): Promise<User> {
+    await this.db.run(qb.selectFrom('users').select('id').where('id', '=', id).forNoKeyUpdate());
+    return this.byId(id);
+  }
+
   byAddress(where: { email: string } | { phone: string }): Promise<User | null> {
     return this.db.prisma.user.findUnique({ where });
   }

@@ -1,6 +1,7 @@
 import { createHmac, randomInt } from 'node:crypto';
 import { Injectable } from '@nestjs/common';
 import { CODE_DIGITS, CODE_MINUTES, HOUR_MS } from '@rigyard/core';
+import type { AttemptKey } from '../attempts/attempt-limits';
 import { AttemptsService } from '../attempts/attempts.service';
 import { ApiError, invalid } from '../common/api-error';
 import { Clock } from '../common/clock';
@@ -13,6 +14,11 @@ const MAX_TRIES = 5;
 
 const wrongCode = (): ApiError =>
   invalid({ code: 'That code is wrong or has expired. Check it, or ask for a new one.' });
+
+export const limitsOnCodesTo = (address: string): AttemptKey[] => [
+  { limit: 'codesADay', subject: address },
+  { limit: 'codesAnHour', subject: address },
+];
 
 /** Single-use codes that prove that someone holds an email address or a phone number. */
 @Injectable()
@@ -28,16 +34,19 @@ export class CodesService {
     jobs.every('sweep-codes', HOUR_MS, () => codes.removeExpired(clock.now()));
   }
 
-  /** Replaces the address's earlier code. */
-  async issue(address: string): Promise<string> {
-    const code = String(randomInt(10 ** CODE_DIGITS)).padStart(CODE_DIGITS, '0');
-    const expiresAt = new Date(this.clock.now().getTime() + CODE_MINUTES * 60_000);
+  /** A new code, counted under all of these limits or none. It works once it is kept. */
+  async draw(limits: AttemptKey[]): Promise<string> {
     await this.db.transaction(async () => {
-      await this.attempts.count({ limit: 'codesADay', subject: address });
-      await this.attempts.count({ limit: 'codesAnHour', subject: address });
-      await this.codes.replace(address, this.hashOf(address, code), expiresAt);
+      for (const limit of limits) await this.attempts.count(limit);
     });
-    return code;
+    return String(randomInt(10 ** CODE_DIGITS)).padStart(CODE_DIGITS, '0');
+  }
+
+  /** Replaces the address's earlier code. Gives the time at which this one expires. */
+  async keep(address: string, code: string): Promise<Date> {
+    const expiresAt = new Date(this.clock.now().getTime() + CODE_MINUTES * 60_000);
+    await this.codes.replace(address, this.hashOf(address, code), expiresAt);
+    return expiresAt;
   }
 
   /** Call it outside a transaction, or a refusal would undo the count of its try. */

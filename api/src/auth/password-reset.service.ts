@@ -12,9 +12,10 @@ import { OperatorError } from '../common/operator-error';
 import { Database } from '../database/database';
 import { Mailer } from '../messages/mailer';
 import { AuthRepository } from './auth.repository';
-import { CodesService } from './codes.service';
+import { CodesService, limitsOnCodesTo } from './codes.service';
 import { hashPassword, PasswordsService } from './passwords.service';
 
+/** A reset also removes the phone number: whoever had the old password may have added their own. */
 @Injectable()
 export class PasswordResetService {
   constructor(
@@ -28,14 +29,15 @@ export class PasswordResetService {
   /** An unknown address gets a code too, unsent, so that every later answer is the same as well. */
   async sendCode({ email }: ResetCodeRequest): Promise<void> {
     if (this.mailer.delivery === 'none') throw wrongState(CANNOT_SEND.mail);
-    const code = await this.codes.issue(email);
-    if (!(await this.accounts.byAddress({ email }))) return;
-    this.mailer.sendAfterCommit({
-      to: email,
-      subject: 'Reset your Rigyard password',
-      text:
+    await this.db.transaction(async () => {
+      const code = await this.codes.draw(limitsOnCodesTo(email));
+      const expiresAt = await this.codes.keep(email, code);
+      if (!(await this.accounts.byAddress({ email }))) return;
+      const text =
         `Enter code ${code} in the app. It works for ${CODE_MINUTES} minutes.\n\n` +
-        'If you did not ask for it, ignore this mail. Your password has not changed.',
+        'If you did not ask for it, ignore this mail. Your password has not changed.';
+      const subject = 'Reset your Rigyard password';
+      await this.mailer.queueCode('resetCode', { to: email, subject, text }, expiresAt);
     });
   }
 
@@ -45,7 +47,10 @@ export class PasswordResetService {
     await this.db.transaction(async () => {
       await this.codes.useUp(email, code);
       const user = await this.accounts.byAddress({ email });
-      if (user) await this.passwords.replace(user, passwordHash);
+      // Under the lock, or an address that was swapped in meanwhile would count as proved.
+      if (!user || (await this.accounts.lock(user.id)).email !== email) return;
+      await this.accounts.update(user.id, { phone: null, emailVerified: true });
+      await this.passwords.replace(user, passwordHash);
     });
   }
 
@@ -56,7 +61,10 @@ export class PasswordResetService {
     if (!user) throw new OperatorError(`No account has the email address ${email}.`);
     const password = randomBytes(12).toString('base64url');
     const passwordHash = await hashPassword(password);
-    await this.db.transaction(() => this.passwords.replace(user, passwordHash));
+    await this.db.transaction(async () => {
+      await this.accounts.update(user.id, { phone: null });
+      await this.passwords.replace(user, passwordHash);
+    });
     return password;
   }
 }

@@ -20,7 +20,7 @@ import { Texter } from '../messages/texter';
 import { AccountService, type ActorAt } from './account.service';
 import { addressTaken } from './auth.errors';
 import { AuthRepository } from './auth.repository';
-import { CodesService } from './codes.service';
+import { CodesService, limitsOnCodesTo } from './codes.service';
 import { SessionsService } from './sessions.service';
 
 /** One spelling for each number: +44 (0)20… and +44 20… are the same phone. */
@@ -29,6 +29,8 @@ function toE164(typed: string): string {
   if (!parsed?.isPossible()) throw invalid({ phone: PHONE_PROBLEM });
   return parsed.number;
 }
+
+const standInName = (phone: string): string => `Phone ending ${phone.slice(-4)}`;
 
 @Injectable()
 export class PhoneService {
@@ -46,10 +48,18 @@ export class PhoneService {
   async sendCode(request: PhoneCodeRequest, source: string): Promise<void> {
     const phone = toE164(request.phone);
     if (this.texter.delivery === 'none') throw wrongState(CANNOT_SEND.texts);
+    const limits = limitsOnCodesTo(phone);
     // Each text costs the operator money, and anyone can ask for one to any number.
-    if (this.texter.delivery === 'sent') await this.attempts.count({ limit: 'texts', source });
-    const code = await this.codes.issue(phone);
-    await this.texter.send(phone, `Rigyard code ${code}. It works for ${CODE_MINUTES} minutes.`);
+    if (this.texter.delivery === 'sent') limits.unshift({ limit: 'texts', source });
+    const code = await this.codes.draw(limits);
+    try {
+      await this.texter.send(phone, `Rigyard code ${code}. It works for ${CODE_MINUTES} minutes.`);
+    } catch (error) {
+      for (const limit of limits) await this.attempts.takeBack(limit);
+      throw error;
+    }
+    // Only now, so that a text that fails leaves the earlier code working.
+    await this.codes.keep(phone, code);
   }
 
   /** The first sign-in with a number makes its account. */
@@ -59,13 +69,13 @@ export class PhoneService {
     return this.db.transaction(async () => {
       await this.codes.useUp(phone, request.code);
       const known = await this.accounts.byAddress({ phone });
-      if (known) return { ...(await this.sessions.start(known)), isNew: false };
-
-      await this.attempts.count({ limit: 'signUps', source });
-      const displayName = request.displayName || `Phone ending ${phone.slice(-4)}`;
-      const made = await this.accounts.create({ phone, displayName, createdAt: this.clock.now() });
-      if (!made) throw addressTaken('phone');
-      return { ...(await this.sessions.start(made)), isNew: true };
+      if (!known) await this.attempts.count({ limit: 'signUps', source });
+      const displayName = request.displayName || standInName(phone);
+      const user =
+        known ?? (await this.accounts.create({ phone, displayName, createdAt: this.clock.now() }));
+      if (!user) throw addressTaken('phone');
+      const needsName = user.displayName === standInName(phone);
+      return { ...(await this.sessions.start(user)), isNew: !known, needsName };
     });
   }
 
@@ -79,6 +89,7 @@ export class PhoneService {
     await this.codes.check(phone, request.code);
     return commit(async () => {
       await this.codes.useUp(phone, request.code);
+      await this.account.lock(actor);
       const holder = await this.accounts.byAddress({ phone });
       if (holder && holder.id !== userId) throw addressTaken('phone');
       return this.account.update(userId, { phone });

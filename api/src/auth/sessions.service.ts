@@ -41,6 +41,10 @@ export class SessionsService {
     return this.sessions.hasStartedSince(sessionId, since);
   }
 
+  stands(sessionId: string): Promise<boolean> {
+    return this.sessions.hasStartedSince(sessionId, new Date(0));
+  }
+
   end(sessionId: string): Promise<void> {
     return this.sessions.remove(sessionId);
   }

@@ -26,5 +26,7 @@ export const toOwnMembership = (row: OwnMembershipRow, user: User): Me['membersh
   status: 'active',
   inviteEmail: row.inviteEmail,
   inviteExpiresAt: null,
+  inviteMail: null,
+  isOnlyOwner: row.isOnlyOwner,
   business: toBusiness(row),
 });

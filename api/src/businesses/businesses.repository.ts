@@ -24,6 +24,16 @@ const BUSINESSES = qb
 const OF_USER = compileOnce((p: Params<{ userId: string }>) =>
   BUSINESSES.innerJoin('memberships as m', 'm.business_id', 'b.id')
     .select(['m.id as membershipId', 'm.role', 'm.invite_email as inviteEmail'])
+    .select((eb) => {
+      const otherOwner = eb
+        .selectFrom('memberships as o')
+        .select('o.id')
+        .whereRef('o.business_id', '=', 'b.id')
+        .whereRef('o.id', '<>', 'm.id')
+        .where('o.role', '=', lit('owner'))
+        .where('o.status', '=', lit('active'));
+      return isTrue(eb('m.role', '=', lit('owner')).and(eb.not(eb.exists(otherOwner)))).as('isOnlyOwner');
+    })
     .where('m.user_id', '=', p.userId)
     .where('m.status', '=', lit('active'))
     .orderBy('m.seq'),

@@ -42,7 +42,7 @@ export class InvitationsService {
       throw refusalAt('already_exists', 'inviteEmail', 'This person is already on the team.');
     }
     const replaceable = rolesManagedBy(caller.role);
-    await this.memberships.withdrawInvitations(businessId, { inviteEmail }, replaceable);
+    await this.team.withdrawInvitations(businessId, { inviteEmail }, replaceable);
 
     const now = this.clock.now();
     const inviteCode = newInviteCode();
@@ -56,7 +56,7 @@ export class InvitationsService {
       invitedByUserId: actor.userId,
       createdAt: now,
     });
-    await this.mail(actor, { inviteEmail, role }, inviteCode);
+    await this.mail(actor, { id, inviteEmail, role }, inviteCode);
     return { ...(await this.team.get(id)), inviteCode };
   }
 
@@ -77,19 +77,20 @@ export class InvitationsService {
       throw refusalAt('already_exists', 'code', `You are already on the team of ${businessName}.`);
     }
     await this.memberships.update(id, { userId, status: 'active' });
+    await this.mailer.withdraw('invitation', [id], 'The invitation was accepted first.');
     return this.team.get(id);
   }
 
   private async mail(
     { userId, displayName, business }: BusinessActor,
-    { inviteEmail, role }: InviteRequest,
+    { id, inviteEmail, role }: InviteRequest & { id: string },
     inviteCode: string,
   ): Promise<void> {
     // Anyone can sign up, so without a limit anyone could send bulk mail through the server.
     if (this.mailer.delivery === 'sent') {
       await this.attempts.count({ limit: 'invitationMails', subject: userId });
     }
-    this.mailer.sendAfterCommit({
+    await this.mailer.queueInvitation({ businessId: business.id, userId }, id, {
       to: inviteEmail,
       subject: `Join ${business.name} on Rigyard`,
       text:

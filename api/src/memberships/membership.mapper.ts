@@ -1,7 +1,7 @@
-import type { Membership } from '@rigyard/core';
+import type { MailRecord, Membership } from '@rigyard/core';
 import type { MembershipRow } from './memberships.repository';
 
-export const toMembership = (row: MembershipRow): Membership => ({
+export const toMembership = (row: MembershipRow, mail?: MailRecord): Membership => ({
   id: row.id,
   businessId: row.businessId,
   userId: row.userId,
@@ -13,4 +13,5 @@ export const toMembership = (row: MembershipRow): Membership => ({
   status: row.status,
   inviteEmail: row.inviteEmail,
   inviteExpiresAt: row.status === 'invited' ? row.inviteExpiresAt : null,
+  inviteMail: mail ?? null,
 });

@@ -30,6 +30,12 @@ export interface MemberRow extends MembershipRow {
   userId: string;
 }
 
+export interface InvitationFilter {
+  id?: string;
+  inviteEmail?: string;
+  invitedByUserId?: string;
+}
+
 @Injectable()
 export class MembershipsRepository {
   constructor(private readonly db: Database) {}
@@ -88,15 +94,14 @@ export class MembershipsRepository {
     await this.db.prisma.membership.updateMany({ where: { id }, data });
   }
 
-  async withdrawInvitations(
-    businessId: string,
-    which: { inviteEmail: string } | { invitedByUserId: string },
-    roles: Role[],
-  ): Promise<void> {
-    await this.db.prisma.membership.updateMany({
+  /** Gives their ids. */
+  async withdrawInvitations(businessId: string, which: InvitationFilter, roles: Role[]): Promise<string[]> {
+    const withdrawn = await this.db.prisma.membership.updateManyAndReturn({
       where: { businessId, status: 'invited', role: { in: roles }, ...which },
       data: { status: 'removed' },
+      select: { id: true },
     });
+    return withdrawn.map(({ id }) => id);
   }
 
   async removeAll(businessId: string): Promise<void> {

@@ -4,6 +4,7 @@ import {
   ROLES,
   rolesManagedBy,
   type ChangeRoleRequest,
+  type MailRecord,
   type Membership,
   type MembershipQuery,
   type Page,
@@ -14,9 +15,10 @@ import type { BusinessActor } from '../common/access/actor';
 import { notPermitted, wrongState } from '../common/api-error';
 import { Events } from '../common/events';
 import { pageOf, windowOf } from '../common/paging';
+import { Mailer } from '../messages/mailer';
 import { MemberRemoved } from './membership.events';
 import { toMembership } from './membership.mapper';
-import { MembershipsRepository, type MemberRow } from './memberships.repository';
+import { MembershipsRepository, type InvitationFilter, type MemberRow, type MembershipRow } from './memberships.repository';
 
 /** A business's active members, read under its lock. */
 interface Team {
@@ -34,17 +36,20 @@ export class MembershipsService {
   constructor(
     private readonly memberships: MembershipsRepository,
     private readonly businesses: BusinessesService,
+    private readonly mailer: Mailer,
     private readonly events: Events,
   ) {}
 
   async list({ business }: BusinessActor, query: MembershipQuery): Promise<Page<Membership>> {
     const window = windowOf(query, 'whole');
     const rows = await this.memberships.page(business.id, query.status, window);
-    return pageOf(rows, window, ({ seq }): [number] => [seq], toMembership);
+    const mails = await this.invitationMails(rows);
+    return pageOf(rows, window, ({ seq }): [number] => [seq], (row) => toMembership(row, mails.get(row.id)));
   }
 
   async get(id: string): Promise<Membership> {
-    return toMembership(await this.memberships.byId(id));
+    const row = await this.memberships.byId(id);
+    return toMembership(row, (await this.invitationMails([row])).get(id));
   }
 
   /** The caller's role is read again, since it may have changed while the request waited. */
@@ -81,7 +86,7 @@ export class MembershipsService {
     requireManages(team.caller, (await this.memberships.byId(id)).role);
     const member = team.members.find((other) => other.id === id);
     if (member) await this.dismiss(team, member);
-    else await this.memberships.update(id, { status: 'removed' });
+    else await this.withdrawInvitations(actor.business.id, { id });
     return this.get(id);
   }
 
@@ -100,7 +105,19 @@ export class MembershipsService {
     const { caller } = await this.lockTeam(business.id, userId);
     if (!can(caller.role, 'business.close')) throw notPermitted();
     await this.businesses.requireWoundUp(business.id);
+    await this.withdrawInvitations(business.id, {});
     await this.memberships.removeAll(business.id);
+  }
+
+  /** Also stops their mail, if it is still waiting. */
+  async withdrawInvitations(businessId: string, which: InvitationFilter, roles: Role[] = [...ROLES]): Promise<void> {
+    const ids = await this.memberships.withdrawInvitations(businessId, which, roles);
+    await this.mailer.withdraw('invitation', ids, 'The invitation was withdrawn.');
+  }
+
+  private invitationMails(rows: MembershipRow[]): Promise<Map<string, MailRecord>> {
+    const open = rows.filter(({ status }) => status === 'invited').map(({ id }) => id);
+    return this.mailer.latestAbout('invitation', open);
   }
 
   private async dismiss(team: Team, member: MemberRow): Promise<void> {
@@ -123,6 +140,6 @@ export class MembershipsService {
     }
     // They have seen the codes of their invitations, and could come back in by one.
     const lost = ROLES.filter((role) => !rolesManagedBy(newRole).includes(role));
-    await this.memberships.withdrawInvitations(businessId, { invitedByUserId: userId }, lost);
+    await this.withdrawInvitations(businessId, { invitedByUserId: userId }, lost);
   }
 }

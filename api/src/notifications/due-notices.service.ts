@@ -56,7 +56,7 @@ export class DueNoticesService {
       await this.db.transaction(async () => {
         await this.plans.markAnnounced(due.map(({ plan }) => plan));
         await this.events.publish(
-          new Notice({ kind: 'maintenance', to: { businessId }, ...wordsFor(due) }),
+          new Notice({ kind: 'maintenance', businessId, to: { office: true }, ...wordsFor(due) }),
         );
       });
     }

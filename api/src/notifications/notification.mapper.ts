@@ -7,7 +7,8 @@ export const toNotification = (row: NotificationRow): AppNotification => ({
   title: row.title,
   body: row.body,
   link: row.link,
-  businessId: row.businessId,
+  businessId: row.audience === 'customer' ? null : row.businessId,
+  businessName: row.businessName,
   read: row.read,
   createdAt: row.createdAt,
 });

@@ -10,53 +10,77 @@ import type { PageWindow } from '../common/paging';
 import { insertSelect } from '../database/bulk';
 import { compileOnce, type Params } from '../database/compile-once';
 import { Database } from '../database/database';
-import { aliased, allOf, countAll, lit, oneOf, qb, type Value } from '../database/sql';
+import { allOf, cast, countAll, lit, oneOf, qb, unionAll, type Row, type Value } from '../database/sql';
 
-export type NotificationRow = AppNotification & { seq: number };
+type Reader = Row<'notifications'>['audience'];
 
-const IN_OFFICE = qb
-  .selectFrom('memberships')
-  .where('status', '=', lit('active'))
-  .where('role', 'in', oneOf(rolesThatCan('money.manage')));
+export type NotificationRow = AppNotification & { seq: number; audience: Reader };
 
-// Someone who has left the office must not keep its figures.
+export interface MailableReader {
+  email: string;
+  audience: Reader;
+  businessName: string;
+}
+
+const ON_TEAM = qb.selectFrom('memberships').where('status', '=', lit('active'));
+const IN_OFFICE = ON_TEAM.where('role', 'in', oneOf(rolesThatCan('money.manage')));
+
+// Someone who has left the office must not keep its figures, nor someone off the team its work.
 const shownTo = (userId: Value<string>) => {
-  const offices = IN_OFFICE.select('business_id').where('user_id', '=', userId);
+  const own = (team: typeof ON_TEAM) => team.select('business_id').where('user_id', '=', userId);
   return qb
     .selectFrom('notifications')
     .where('user_id', '=', userId)
-    .where((eb) => eb('business_id', 'is', null).or('business_id', 'in', offices));
+    .where((eb) =>
+      eb.or([
+        eb('audience', '=', lit('customer')),
+        eb('business_id', 'in', own(IN_OFFICE)),
+        eb('audience', '=', lit('member')).and('business_id', 'in', own(ON_TEAM)),
+      ]),
+    );
 };
 
-interface NewNotice extends Pick<NoticeContent, 'kind' | 'title' | 'body' | 'link'> {
-  /** Without it, the business's office is told. */
-  userId?: string;
-  businessId: string | null;
+interface NewNotice extends Pick<NoticeContent, 'kind' | 'businessId' | 'title' | 'body' | 'link'> {
+  /** The business's id, if its office is told. */
+  office: string | null;
+  member: string | null;
+  customer: string | null;
   byUserId: string | null;
   now: Date;
 }
 
 const ADD = compileOnce((p: Params<NewNotice>) => {
-  const eb = aliased<{ u: 'users' }>();
-  const office = IN_OFFICE.select('user_id').where('business_id', '=', p.businessId.$notNull());
-  const mute = eb
-    .selectFrom('notification_mutes')
-    .select('kind')
-    .whereRef('user_id', '=', 'u.id')
-    .where('kind', '=', p.kind);
+  const as = (reader: Reader) => lit(reader).as('audience');
+  const readers = unionAll(
+    IN_OFFICE.select(['user_id as id', as('office')]).where('business_id', '=', p.office.$notNull()),
+    qb.selectNoFrom([cast(p.member, 'uuid').as('id'), as('member')]),
+    qb.selectNoFrom([cast(p.customer, 'uuid').as('id'), as('customer')]),
+  );
   const told = qb
-    .selectFrom('users as u')
-    .select(['u.id', 'u.email'])
-    .where(p.userId ? eb('u.id', '=', p.userId) : eb('u.id', 'in', office))
+    .selectFrom(readers.as('r'))
+    .innerJoin('users as u', 'u.id', 'r.id')
+    .select(['u.id', 'u.email', 'u.email_verified', 'r.audience'])
     .where('u.deleted_at', 'is', null)
-    .where(p.byUserId, 'is distinct from', eb.ref('u.id'))
-    .where(eb.not(eb.exists(mute)));
+    .where((eb) => {
+      const mute = eb
+        .selectFrom('notification_mutes')
+        .select('kind')
+        .whereRef('user_id', '=', 'u.id')
+        .where('kind', '=', p.kind);
+      return eb(p.byUserId, 'is distinct from', eb.ref('u.id')).and(eb.not(eb.exists(mute)));
+    })
+    // Someone who is named twice is told once, as the audience that keeps it longest.
+    .distinctOn('u.id')
+    .orderBy('u.id')
+    .orderBy('r.audience');
+  const businessName = qb.selectFrom('businesses').select('name').where('id', '=', p.businessId);
   return qb
     .with('told', () => told)
     .with('added', (next) =>
       insertSelect(next.insertInto('notifications'), ({ selectFrom }) =>
         selectFrom('told').select([
           'id as user_id',
+          'audience',
           p.businessId.as('business_id'),
           p.kind.as('kind'),
           p.title.as('title'),
@@ -67,9 +91,9 @@ const ADD = compileOnce((p: Params<NewNotice>) => {
       ),
     )
     .selectFrom('told')
-    .select('email')
-    .where('email', 'is not', null)
-    .$narrowType<{ email: string }>();
+    .select(['email', 'audience', businessName.as('businessName')])
+    .where('email_verified', '=', lit(true))
+    .$narrowType<{ email: string; businessName: string }>();
 });
 
 const COUNT_UNREAD = compileOnce((p: Params<{ userId: string }>) => {
@@ -84,15 +108,11 @@ const COUNT_UNREAD = compileOnce((p: Params<{ userId: string }>) => {
 export class NotificationsRepository {
   constructor(private readonly db: Database) {}
 
-  /** One statement, since every payment pays for it. Gives the email addresses of those told. */
-  async add(notice: NoticeContent, now: Date): Promise<string[]> {
-    const { to, kind, title, body, link, byUserId = null } = notice;
-    const businessId = 'businessId' in to ? to.businessId : null;
-    const userId = 'userId' in to ? to.userId : undefined;
-    const told = await this.db.rows(
-      ADD({ userId, businessId, byUserId, kind, title, body, link, now }),
-    );
-    return told.map(({ email }) => email);
+  /** One statement, since every payment pays for it. Gives those told whose address is verified. */
+  add({ to, byUserId, ...content }: NoticeContent, now: Date): Promise<MailableReader[]> {
+    const { member = null, customer = null } = to;
+    const office = to.office ? content.businessId : null;
+    return this.db.rows(ADD({ ...content, office, member, customer, byUserId: byUserId ?? null, now }));
   }
 
   page(userId: string, { after, take }: PageWindow<[number]>): Promise<NotificationRow[]> {
@@ -107,7 +127,9 @@ export class NotificationsRepository {
           'body',
           'link',
           'read',
+          'audience',
           'created_at as createdAt',
+          (eb) => eb.selectFrom('businesses as b').select('b.name').whereRef('b.id', '=', 'business_id').as('businessName'),
         ])
         .where((eb) => allOf(after && eb('seq', '<', after[0])))
         .orderBy('seq', 'desc')

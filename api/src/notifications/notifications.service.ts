@@ -1,6 +1,7 @@
 import { Injectable } from '@nestjs/common';
 import {
   DAY_MS,
+  linkInBusiness,
   NOTIFICATION_KINDS,
   type MarkReadRequest,
   type NotificationPage,
@@ -67,12 +68,18 @@ export class NotificationsService {
   }
 
   private async tell(notice: NoticeContent): Promise<void> {
-    const emails = await this.notifications.add(notice, this.clock.now());
+    const { businessId, title, body, link } = notice;
+    const verified = await this.notifications.add(notice, this.clock.now());
     // On a trial server's console these would bury the sign-in codes.
-    if (this.mailer.delivery !== 'sent') return;
-    const text = `${notice.body}\n\nYou can turn these mails off in Rigyard, under Settings.`;
-    for (const to of emails) {
-      this.mailer.sendAfterCommit({ to, subject: notice.title, text, link: notice.link });
-    }
+    if (this.mailer.delivery !== 'sent' || verified.length === 0) return;
+    await this.mailer.queueNotices(
+      businessId,
+      verified.map(({ email, audience, businessName }) => ({
+        to: email,
+        subject: `${title} (${businessName})`,
+        text: `${body}\n\nYou can turn these mails off in Rigyard, under Settings.`,
+        link: linkInBusiness(link, audience === 'customer' ? null : businessId),
+      })),
+    );
   }
 }

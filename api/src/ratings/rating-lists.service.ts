@@ -1,6 +1,7 @@
 import { Injectable } from '@nestjs/common';
 import {
   averageOf,
+  can,
   sumOf,
   type Page,
   type PageQuery,
@@ -9,6 +10,7 @@ import {
   type RatingQuery,
   type RatingTrend,
 } from '@rigyard/core';
+import type { BusinessActor } from '../common/access/actor';
 import { notFound } from '../common/api-error';
 import { pageOf, windowOf } from '../common/paging';
 import { toRating } from './rating.mapper';
@@ -23,6 +25,14 @@ export class RatingListsService {
     private readonly ratings: RatingsRepository,
     private readonly tallies: TalliesRepository,
   ) {}
+
+  /** Its id is on its label, so outsiders learn nothing of a machine that the marketplace does not name. */
+  async ofMachine({ role }: BusinessActor, machineId: string, query: RatingQuery): Promise<RatingPage> {
+    if (!can(role, 'machines.view') && !(await this.tallies.isListedOrRated(machineId))) {
+      throw notFound('machine');
+    }
+    return this.page({ machineId }, query);
+  }
 
   async page(subject: Subject, query: RatingQuery): Promise<RatingPage> {
     const window = windowOf(query, 'whole', 'whole');

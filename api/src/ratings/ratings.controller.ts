@@ -65,8 +65,8 @@ export class RatingsController {
 
   @Get('machines/:id/ratings')
   @OnRecord(MACHINE, { anyone: true })
-  ofMachine(@Param('id') machineId: string, @Query() query: RatingQuery): Promise<RatingPage> {
-    return this.lists.page({ machineId }, query);
+  ofMachine(@Caller() actor: BusinessActor, @Param('id') machineId: string, @Query() query: RatingQuery): Promise<RatingPage> {
+    return this.lists.ofMachine(actor, machineId, query);
   }
 
   @Get('businesses/:businessId/ratings')

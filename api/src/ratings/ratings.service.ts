@@ -65,8 +65,8 @@ export class RatingsService {
     if (stars === before.stars && comment === before.comment) return before;
     await this.ratings.update(id, { stars, comment, editedAt: this.clock.now() });
     const rating = await this.recount(before);
-    // A reply written for five stars should not stand under one without the business knowing.
-    if (stars !== before.stars) await this.tellBusiness(rating, 'Rating changed');
+    // A reply should not stand under other stars or words without the business knowing.
+    await this.tellBusiness(rating, 'Rating changed');
     return rating;
   }
 
@@ -74,22 +74,22 @@ export class RatingsService {
     const before = present(await this.ratings.lock(id));
     await this.ratings.update(id, { comment: '', withdrawnAt: this.clock.now() });
     await this.tallies.add(before, -1);
+    await this.tellBusiness(before, 'Rating withdrawn', 'had given');
   }
 
   async reply(actor: Actor, id: string, reply: string): Promise<Rating> {
     const before = present(await this.ratings.lock(id));
     if (reply === before.reply) return before;
-    if (before.reply !== null) {
-      await this.ratings.update(id, { reply, replyEditedAt: this.clock.now() });
-      return this.get(id);
-    }
-    await this.ratings.update(id, { reply, repliedAt: this.clock.now() });
+    const isFirst = before.reply === null;
+    const now = this.clock.now();
+    await this.ratings.update(id, isFirst ? { reply, repliedAt: now } : { reply, replyEditedAt: now });
     await this.events.publish(
       new Notice({
         kind: 'rating',
-        to: { userId: before.raterUserId },
+        businessId: before.businessId,
+ to: { customer: before.raterUserId },
         byUserId: actor.userId,
-        title: 'Reply to your rating',
+        title: isFirst ? 'Reply to your rating' : 'Reply changed',
         body: `${before.businessName} replied to your rating of ${before.machineName}.`,
         link: `/rentals/${before.rentalId}/rate`,
       }),
@@ -97,14 +97,15 @@ export class RatingsService {
     return this.recount(before);
   }
 
-  private tellBusiness(rating: Rating, title: string): Promise<void> {
+  private tellBusiness(rating: Rating, title: string, gave = 'gave'): Promise<void> {
     return this.events.publish(
       new Notice({
         kind: 'rating',
-        to: { businessId: rating.businessId },
+        businessId: rating.businessId,
+ to: { office: true },
         byUserId: rating.raterUserId,
         title,
-        body: `${rating.raterName} gave ${rating.machineName} ${countOf(rating.stars, 'star')}.`,
+        body: `${rating.raterName} ${gave} ${rating.machineName} ${countOf(rating.stars, 'star')}.`,
         link: '/ratings',
       }),
     );

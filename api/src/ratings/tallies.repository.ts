@@ -97,6 +97,17 @@ export class TalliesRepository {
     );
   }
 
+  isListedOrRated(machineId: string): Promise<boolean> {
+    return this.db.any(
+      qb
+        .selectFrom('machines as m')
+        .leftJoin('rating_tallies as t', 't.subject_id', 'm.id')
+        .select('m.id')
+        .where('m.id', '=', machineId)
+        .where((eb) => eb('t.count', '>', 0).or(eb('m.listed', '=', true).and('m.status', '<>', 'archived'))),
+    );
+  }
+
   months(businessId: string): Promise<MonthRow[]> {
     return this.db.rows(
       qb

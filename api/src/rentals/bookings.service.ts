@@ -3,6 +3,7 @@ import {
   blockDateProblems,
   can,
   dateConflictMessage,
+  formatDayRange,
   type Block,
   type BookingCalendar,
   type CreateBlockRequest,
@@ -14,16 +15,21 @@ import {
 import type { BusinessActor } from '../common/access/actor';
 import { invalid, refusalAt } from '../common/api-error';
 import { Clock } from '../common/clock';
+import { Events } from '../common/events';
+import { Notice } from '../common/notice';
 import { pageOf, windowOf } from '../common/paging';
-import { MachineStateService } from '../machines/machine-state.service';
+import { MachineStateService, type LockedMachine } from '../machines/machine-state.service';
 import { toBlock, toBookedDates, toBooking } from './booking.mapper';
 import { BookingsRepository } from './bookings.repository';
+import { ClashesRepository } from './clashes.repository';
 
 @Injectable()
 export class BookingsService {
   constructor(
     private readonly bookings: BookingsRepository,
+    private readonly clashes: ClashesRepository,
     private readonly machines: MachineStateService,
+    private readonly events: Events,
     private readonly clock: Clock,
   ) {}
 
@@ -51,12 +57,30 @@ export class BookingsService {
     const machine = await this.machines.lock(machineId);
     const problems = blockDateProblems(request, machine.today);
     if (problems) throw invalid(problems);
-    await this.requireFree(machine, request);
+    await this.claim(machine, request);
     return toBlock(await this.bookings.add({ ...request, machineId, createdAt: this.clock.now() }));
   }
 
   unblock(id: string): Promise<void> {
     return this.bookings.remove({ id });
+  }
+
+  /** Comes before any booking of days: refuses taken ones, and tells whoever else has asked for them. */
+  async claim(machine: LockedMachine, dates: DayRange, forRentalId?: string): Promise<void> {
+    await this.requireFree(machine, dates);
+    for (const request of await this.clashes.openRequests(machine.id, machine.today, dates)) {
+      if (request.id === forRentalId) continue;
+      await this.events.publish(
+        new Notice({
+          kind: 'rental',
+          businessId: machine.businessId,
+          to: { customer: request.renterUserId },
+          title: 'Your dates have been taken',
+          body: `${machine.name} is no longer free for ${formatDayRange(request)}. Change your request’s dates, or cancel it.`,
+          link: `/rentals/${request.id}`,
+        }),
+      );
+    }
   }
 
   /** The machine must be locked, so that the dates stay free until the transaction ends. */

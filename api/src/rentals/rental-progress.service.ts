@@ -95,10 +95,8 @@ export class RentalProgressService {
     return this.events.publish(
       new Notice({
         kind: 'rental',
-        to:
-          side === 'owner'
-            ? { userId: rental.renterUserId }
-            : { businessId: rental.ownerBusinessId },
+        businessId: rental.ownerBusinessId,
+        to: side === 'owner' ? { customer: rental.renterUserId } : { office: true },
         byUserId: userId,
         title: `Rental ${done}`,
         body: `${what} ${remark}`.trim(),

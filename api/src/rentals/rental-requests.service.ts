@@ -96,9 +96,15 @@ export class RentalRequestsService {
       throw invalid({ machineId: 'A request cannot move to another machine. Make a new one.' });
     }
     const changed = { ...rental, ...dates };
-    if (changed.startDate !== rental.startDate || changed.endDate !== rental.endDate) {
+    const hasMoved = changed.startDate !== rental.startDate || changed.endDate !== rental.endDate;
+    if (hasMoved) {
       requireWithinLimits(changed, machine.today);
       await this.bookings.requireFree(machine, changed);
+    }
+    if (note !== undefined && note !== rental.note) {
+      const remark = note ? `The note is now: ${note}` : 'The note was removed.';
+      await this.progress.tellOtherSide(changed, mover, 'changed', remark);
+    } else if (hasMoved) {
       await this.progress.tellOtherSide(changed, mover, 'changed');
     }
     await this.repository.update(id, { ...dateColumns(changed), note });

@@ -52,7 +52,7 @@ export class RentalStepsService {
     if (await this.repository.isMember(rental.renterUserId, rental.ownerBusinessId)) {
       throw wrongState('The renter has joined your team, and members cannot rent its machines.');
     }
-    await this.calendar.requireFree(machine, rental);
+    await this.calendar.claim(machine, rental, id);
     await this.bookings.add({
       machineId: machine.id,
       rentalId: id,
@@ -122,13 +122,13 @@ export class RentalStepsService {
   private async bookThroughToday(rental: RentalRow, machine: LockedMachine): Promise<void> {
     const { today } = machine;
     if (today < rental.startDate) {
-      await this.calendar.requireFree(machine, {
+      await this.calendar.claim(machine, {
         startDate: today,
         endDate: addDays(rental.startDate, -1),
       });
       await this.bookings.moveStart(rental.id, today);
     } else if (today > rental.endDate) {
-      await this.calendar.requireFree(machine, { startDate: today, endDate: today });
+      await this.calendar.claim(machine, { startDate: today, endDate: today });
     }
   }
 

@@ -5,6 +5,7 @@ import { MachinesModule } from '../machines/machines.module';
 import { BookingsController } from './bookings.controller';
 import { BookingsRepository } from './bookings.repository';
 import { BookingsService } from './bookings.service';
+import { ClashesRepository } from './clashes.repository';
 import { RentalProgressService } from './rental-progress.service';
 import { RentalRequestsService } from './rental-requests.service';
 import { RentalStepsService } from './rental-steps.service';
@@ -26,6 +27,7 @@ import { RentalsService } from './rentals.service';
     RentalsRepository,
     BookingsService,
     BookingsRepository,
+    ClashesRepository,
   ],
   exports: [BookingsService],
 })

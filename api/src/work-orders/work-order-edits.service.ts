@@ -15,10 +15,10 @@ import { ApiError, invalid, notPermitted } from '../common/api-error';
 import { Clock } from '../common/clock';
 import { Counters } from '../common/counters';
 import { Events } from '../common/events';
-import { Notice } from '../common/notice';
 import { dayToDate } from '../database/sql';
 import { MachineStateService, refuseArchived } from '../machines/machine-state.service';
-import { WorkOrdersRepository } from './work-orders.repository';
+import { noticesOfEdit } from './notices';
+import { WorkOrdersRepository, type WorkOrderRow } from './work-orders.repository';
 import { WorkOrdersService } from './work-orders.service';
 
 const toColumns = ({ dueDate, lines, ...rest }: UpdateWorkOrderRequest) => ({
@@ -53,7 +53,7 @@ export class WorkOrderEditsService {
       state: 'open',
       createdAt: this.clock.now(),
     });
-    return this.tellAssignee(actor, await this.orders.get(actor, id));
+    return this.tellAssignees(actor, id);
   }
 
   async update(
@@ -75,10 +75,7 @@ export class WorkOrderEditsService {
     }
     await this.repository.update(id, toColumns(request));
     await this.machines.touch(order.machineId);
-    const updated = await this.orders.get(actor, id);
-    return updated.assigneeUserId === order.assigneeUserId
-      ? updated
-      : this.tellAssignee(actor, updated);
+    return this.tellAssignees(actor, id, order);
   }
 
   private async check(
@@ -96,18 +93,9 @@ export class WorkOrderEditsService {
     }
   }
 
-  private async tellAssignee({ userId }: BusinessActor, order: WorkOrder): Promise<WorkOrder> {
-    if (!order.assigneeUserId) return order;
-    await this.events.publish(
-      new Notice({
-        kind: 'workOrder',
-        to: { userId: order.assigneeUserId },
-        byUserId: userId,
-        title: `${order.number} is assigned to you`,
-        body: `${order.machine.name}: ${order.title}`,
-        link: `/work-orders/${order.id}`,
-      }),
-    );
+  private async tellAssignees(actor: BusinessActor, id: string, before?: WorkOrderRow): Promise<WorkOrder> {
+    const order = await this.orders.get(actor, id);
+    for (const notice of noticesOfEdit(order, actor.userId, before)) await this.events.publish(notice);
     return order;
   }
 }

@@ -11,8 +11,10 @@ import {
 import { InvoiceDraftsService } from '../billing/invoices/invoice-drafts.service';
 import type { BusinessActor } from '../common/access/actor';
 import { wrongState } from '../common/api-error';
+import { Events } from '../common/events';
 import { MachineStateService, refuseArchived } from '../machines/machine-state.service';
 import { MaintenanceService } from '../maintenance/maintenance.service';
+import { noticeOfEnd } from './notices';
 import { WorkOrderEditsService } from './work-order-edits.service';
 import { WorkOrdersRepository, type WorkOrderRow } from './work-orders.repository';
 import { WorkOrdersService } from './work-orders.service';
@@ -26,6 +28,7 @@ export class WorkOrderStepsService {
     private readonly machines: MachineStateService,
     private readonly maintenance: MaintenanceService,
     private readonly invoices: InvoiceDraftsService,
+    private readonly events: Events,
   ) {}
 
   async takeOutOfService(
@@ -86,6 +89,8 @@ export class WorkOrderStepsService {
   ): Promise<WorkOrder> {
     await this.repository.update(id, { state });
     await this.machines.refreshStatus(machineId, actor.userId);
-    return this.orders.get(actor, id);
+    const order = await this.orders.get(actor, id);
+    if (state !== 'in_progress') await this.events.publish(noticeOfEnd(order, actor.userId));
+    return order;
   }
 }

@@ -23,6 +23,8 @@ const BY_CALLERS: [string[], string][] = [
      GET,PATCH /me
      PUT /me/password
      PUT /me/email
+     POST /me/email/request
+     POST /me/email/verify
      PUT,DELETE /me/phone
      POST /me/delete
      POST /businesses

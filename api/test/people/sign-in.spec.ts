@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { JwtService } from '@nestjs/jwt';
+import { AccountService } from '../../src/auth/account.service';
 import { PasswordResetService } from '../../src/auth/password-reset.service';
 import { MIGRATIONS_DIR } from '../../src/database/migrate';
 import { clientOf, NOW, ok, PASSWORD, refusal, signUp, signUpOwner, useServer } from '../support';
@@ -26,7 +27,7 @@ describe('email and password', () => {
   it('ignores case and outer spaces in an address, and refuses it a second time', async () => {
     const account = { email: ' Ann@Example.COM ', password: PASSWORD, displayName: 'Ann' };
     const { user } = await ok(post('/auth/sign-up', account));
-    expect(Object.keys(user)).toEqual(['id', 'email', 'displayName', 'phone', 'createdAt']);
+    expect(Object.keys(user)).toEqual(['id', 'email', 'emailVerified', 'displayName', 'phone', 'createdAt']);
     expect(user.email).toBe('ann@example.com');
     expect((await ok(signIn('ANN@example.com', PASSWORD))).user).toEqual(user);
     expect(await refusal(post('/auth/sign-up', account))).toEqual([409, 'already_exists']);
@@ -136,6 +137,16 @@ describe('phone and code', () => {
     expect(again).toMatchObject({ isNew: false, user: first.user });
   });
 
+  it('asks for a name at each sign-in until one is given', async () => {
+    const phone = newPhone();
+    const signInByPhone = async () => ok(verify(phone, await textedCode(phone)));
+    await signInByPhone();
+    const again = await signInByPhone();
+    expect(again).toMatchObject({ isNew: false, needsName: true });
+    await ok(clientOf(server, again.token).patch('/me', { displayName: 'Di' }));
+    expect((await signInByPhone()).needsName).toBe(false);
+  });
+
   it.each(['2025550123', '+1202555', '+9991234567', 'call me', 12025550123])(
     'refuses the number %j',
     async (phone) => {
@@ -219,6 +230,39 @@ describe('phone and code', () => {
   });
 });
 
+describe('verifying an email address', () => {
+  async function mailedCode(account) {
+    await account.post('/me/email/request').expect(204);
+    return printedCode(server, account.email);
+  }
+  const moveTo = (account, email = `${randomUUID()}@example.com`) =>
+    ok(account.put('/me/email', { email, password: PASSWORD }));
+
+  it('takes its code, which resets no password, and lasts until the address changes', async () => {
+    const account = await signUp(server);
+    const { email, user } = account;
+    const code = await mailedCode(account);
+    expect(user.emailVerified).toBe(false);
+    await post('/auth/password/reset', { email, code, password: PASSWORD }).expect(400);
+    await account.post('/me/email/verify', { code: otherThan(code) }).expect(400);
+    expect((await ok(account.post('/me/email/verify', { code }))).emailVerified).toBe(true);
+    await account.post('/me/email/request').expect(409);
+    expect((await moveTo(account, email)).emailVerified).toBe(true);
+    expect((await moveTo(account)).emailVerified).toBe(false);
+  });
+
+  it('proves no other address, and mails 10 codes a day for one account', async () => {
+    const account = await signUp(server);
+    const code = await mailedCode(account);
+    await moveTo(account);
+    await account.post('/me/email/verify', { code }).expect(400);
+    const ask = () => account.post('/me/email/request');
+    expect(await statuses(6, ask)).toEqual([...times(5, 204), 429]);
+    await moveTo(account);
+    expect(await statuses(5, ask)).toEqual([...times(4, 204), 429]);
+  });
+});
+
 describe('a new password', () => {
   const password = 'a newer password';
 
@@ -233,6 +277,41 @@ describe('a new password', () => {
     await account.get('/me').expect(401);
     await signIn(email, PASSWORD).expect(401);
     await signIn(email, password).expect(200);
+  });
+
+  async function resetByCode(email) {
+    await post('/auth/password/request', { email }).expect(204);
+    const code = await printedCode(server, email);
+    await post('/auth/password/reset', { email, code, password }).expect(204);
+    return password;
+  }
+  const resetByOperator = (email) => server.app.get(PasswordResetService).resetByOperator(email);
+
+  it.each([
+    ['by code', resetByCode, true],
+    ['from the operator', resetByOperator, false],
+  ])('%s shuts out a phone that someone else added', async (_name, reset, emailVerified) => {
+    const [squatter, phone] = [await signUp(server), newPhone()];
+    await ok(squatter.put('/me/phone', { phone, code: await textedCode(phone) }));
+    const { user } = await ok(signIn(squatter.email, await reset(squatter.email)));
+    expect(user).toMatchObject({ id: squatter.id, phone: null, emailVerified });
+    const byPhone = await ok(post('/auth/phone/verify', { phone, code: await textedCode(phone) }));
+    expect(byPhone.user.id).not.toBe(squatter.id);
+  });
+
+  it.each(['phone', 'email', 'password'])('refuses a change of %s that was under way', async (part) => {
+    const [squatter, phone] = [await signUp(server), newPhone()];
+    const requests = {
+      phone: { phone, code: await textedCode(phone) },
+      email: { email: 'squatter@example.com' },
+      password: { currentPassword: PASSWORD },
+    };
+    const account = server.app.get(AccountService);
+    const confirm = account.confirm.bind(account);
+    jest.spyOn(account, 'confirm').mockImplementationOnce((...given) =>
+      confirm(...given).finally(() => resetByCode(squatter.email)));
+    await squatter.put(`/me/${part}`, { ...requests[part], password: PASSWORD }).expect(401);
+    expect((await ok(signIn(squatter.email, password))).user.phone).toBeNull();
   });
 
   it('is asked for and refused alike for an unknown address, to which nothing is sent', async () => {

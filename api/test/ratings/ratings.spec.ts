@@ -45,6 +45,16 @@ test('a completed rental is rated once, however many try at the same moment', as
   }
 });
 
+test('a stranger learns nothing of a machine that is neither listed nor rated', async () => {
+  const { owner, renter, machine } = await yard();
+  const ratings = `/machines/${machine.id}/ratings`;
+  expect((await ok(renter.get(ratings))).name).toBe(machine.name);
+  await ok(owner.patch(`/machines/${machine.id}`, { listed: false }));
+  const unknown = await renter.get(`/machines/${owner.id}/ratings`).expect(404);
+  await renter.get(ratings).expect(404, unknown.body);
+  expect((await ok(owner.get(ratings))).name).toBe(machine.name);
+});
+
 test('an unpaid rental and bad input are refused, and a comment is counted in code points', async () => {
   const { owner, renter, machine, complete, rate } = await yard();
   const unpaid = await rentalIn('returned', owner, renter, await addListing(owner));

@@ -6,6 +6,8 @@ import type { Membership } from './team';
 export interface User {
   id: string;
   email: string | null;
+  /** Proved by a code. Until then the address gets no notices. */
+  emailVerified: boolean;
   displayName: string;
   phone: string | null;
   createdAt: Instant;
@@ -19,12 +21,20 @@ export interface SignedIn {
 export interface SignedInByPhone extends SignedIn {
   /** The code made the account. */
   isNew: boolean;
+  /** The account has never been given a name. */
+  needsName: boolean;
+}
+
+export interface OwnMembership extends Membership {
+  business: Business;
+  /** Such an owner can neither leave nor step down. */
+  isOnlyOwner: boolean;
 }
 
 export interface Me {
   user: User;
   /** The active ones. */
-  memberships: (Membership & { business: Business })[];
+  memberships: OwnMembership[];
 }
 
 /** What to do instead, on a server that has nothing to send a code through. */
@@ -107,6 +117,11 @@ export class ChangeEmailRequest {
   /** The account's password. If it has none, this becomes it. */
   @IsPassword({ isNew: true })
   password!: string;
+}
+
+export class VerifyEmailRequest {
+  @IsCode()
+  code!: string;
 }
 
 export class DeleteAccountRequest {

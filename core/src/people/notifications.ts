@@ -19,11 +19,17 @@ export interface AppNotification {
   body: string;
   /** The screen that it opens. */
   link: string;
-  /** Set if it went to a business's owners and managers. */
+  /** Set if it came to the reader as one of that business's team. */
   businessId: string | null;
+  /** The business that it concerns, for a customer too. */
+  businessName: string | null;
   read: boolean;
   createdAt: Instant;
 }
+
+/** A link that opens in this business, whichever one its reader has open. */
+export const linkInBusiness = (link: string, businessId: string | null): string =>
+  businessId ? `${link}${link.includes('?') ? '&' : '?'}business=${businessId}` : link;
 
 export const MAX_UNREAD_COUNT = 99;
 

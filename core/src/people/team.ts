@@ -3,6 +3,7 @@ import { PageQuery } from '../common/paging';
 import { can, ROLES, type Role } from '../common/permissions';
 import { IsOneOf, IsText } from '../models';
 import { IsEmailAddress } from './fields';
+import type { MailRecord } from './mail';
 
 const MEMBERSHIP_STATUSES = ['invited', 'active', 'removed'] as const;
 export type MembershipStatus = (typeof MEMBERSHIP_STATUSES)[number];
@@ -28,6 +29,8 @@ export interface Membership {
   status: MembershipStatus;
   inviteEmail: string | null;
   inviteExpiresAt: Instant | null;
+  /** What became of an open invitation's mail. Null if none was made. */
+  inviteMail: MailRecord | null;
 }
 
 /** The answer to inviting someone, which is the only time that the code is shown. */
@@ -38,6 +41,16 @@ export interface Invitation extends Membership {
 /** The roles that this one may give, change and remove. */
 export const rolesManagedBy = (role: Role | null): Role[] =>
   ROLES.filter((other) => can(role, 'team.manage') && (other !== 'owner' || role === 'owner'));
+
+const nameKey = ({ displayName }: Membership): string | undefined =>
+  displayName?.toLowerCase().replace(/\s+/g, ' ');
+
+/** A member's name, with their address if someone else on the team has the same one. */
+export function distinctName(member: Membership, team: readonly Membership[]): string {
+  const name = member.displayName ?? '';
+  const isShared = team.some((other) => other !== member && nameKey(other) === nameKey(member));
+  return isShared ? `${name} (${member.email ?? member.phone})` : name;
+}
 
 export const joinPath = (inviteCode: string): string => `/join?code=${inviteCode}`;
 

@@ -15,8 +15,8 @@ type Words = Pick<NoticeContent, 'title' | 'body'>;
 const marked = (text: string, testCard: boolean): string =>
   testCard ? `${text} ${TEST_CARD_NOTE}.` : text;
 
-const about = (invoice: LockedInvoice, content: Omit<NoticeContent, 'link'>): Notice =>
-  new Notice({ ...content, link: `/invoices/${invoice.id}` });
+const about = (invoice: LockedInvoice, content: Omit<NoticeContent, 'businessId' | 'link'>): Notice =>
+  new Notice({ ...content, businessId: invoice.businessId, link: `/invoices/${invoice.id}` });
 
 function wordsFor(invoice: LockedInvoice, first: SealedEntry, refunds: SealedEntry[]): Words {
   const { number, businessName, currency } = invoice;
@@ -66,15 +66,15 @@ export function noticeOfEntries(
   actorUserId: string | null,
 ): Notice | undefined {
   const [first, ...refunds] = entries;
-  const { businessId, customerUserId } = invoice;
+  const { customerUserId } = invoice;
   if (!first || !customerUserId) return undefined;
   const { title, body } = wordsFor(invoice, first, refunds);
   return about(invoice, {
     kind: first.kind === 'sent' || first.kind === 'void' ? 'invoice' : 'payment',
     to:
       first.kind === 'payment' && first.method === 'card'
-        ? { businessId }
-        : { userId: customerUserId },
+        ? { office: true }
+        : { customer: customerUserId },
     byUserId: actorUserId ?? undefined,
     title,
     body: marked(
@@ -90,7 +90,7 @@ export function noticeOfLateCard(invoice: LockedInvoice, userId: string, payment
   const amount = formatMoney(payment.amount, payment.currency);
   return about(invoice, {
     kind: 'payment',
-    to: { userId },
+    to: { customer: userId },
     title: `Card payment ${result}`,
     body: marked(`Your payment of ${amount} on ${invoice.number} ${result}.`, payment.testCard),
   });
@@ -99,7 +99,7 @@ export function noticeOfLateCard(invoice: LockedInvoice, userId: string, payment
 export const noticeOfRefusedRefund = (invoice: LockedInvoice, amount: Money): Notice =>
   about(invoice, {
     kind: 'payment',
-    to: { businessId: invoice.businessId },
+    to: { office: true },
     title: `Card refund failed on ${invoice.number}`,
     body: `Pay ${formatMoney(amount, invoice.currency)} back to ${invoice.customerName} another way.`,
   });
