@@ -11,6 +11,7 @@ import { accountKey, queryClient, refetchVisible } from './query-client';
 import { closeQueue, eraseQueue, flushQueue, openQueue } from './queue/store';
 import { isHeadingToJoin, returnAddress } from './return-address';
 import {
+  membershipIn,
   membershipOf,
   NO_ACCOUNT,
   readSession,
@@ -76,7 +77,10 @@ export async function restoreSession(): Promise<void> {
   const stored = await readSession();
   const session = { ...stored, me: withAddedFields('me', stored.me) };
   await openAccount(userIdOf(session));
-  useSessionStore.setState(replaceEqualDeep(useSessionStore.getState(), session));
+  const shown = useSessionStore.getState();
+  // A switch in another tab must not change the business under this one's open sheet.
+  const { businessId } = shown.token && shown.token === session.token ? shown : session;
+  useSessionStore.setState(replaceEqualDeep(shown, { ...session, businessId }));
 }
 
 export async function startSession(
@@ -88,7 +92,10 @@ export async function startSession(
   if (opened && opened.userId !== me.user.id && !isHeadingToJoin()) returnAddress.href = null;
   await openAccount(me.user.id);
   const offerSetup = isNew && me.memberships.length === 0;
-  await replaceSession(token, { ...NO_ACCOUNT, me, offerSetup });
+  // A forced sign-out leaves the business that was open.
+  const businessId =
+    membershipIn({ me }, useSessionStore.getState().businessId)?.businessId ?? null;
+  await replaceSession(token, { ...NO_ACCOUNT, me, businessId, offerSetup });
 }
 
 // Answers may arrive out of order.
@@ -123,7 +130,11 @@ export async function refreshEverything(): Promise<void> {
 
 export const skipSetup = (): Promise<void> => updateAccount({ offerSetup: false });
 
-export const chooseBusiness = (businessId: string): Promise<void> => updateAccount({ businessId });
+export async function chooseBusiness(businessId: string): Promise<void> {
+  // One that was just made or joined must be known first, or another would be open in between.
+  if (!membershipIn(useSessionStore.getState(), businessId)) await refreshMe();
+  if (businessId !== useSessionStore.getState().businessId) await updateAccount({ businessId });
+}
 
 /** Removes all of the account from this device, unsent work included, with or without a connection. */
 export async function signOut(): Promise<void> {

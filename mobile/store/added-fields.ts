@@ -1,4 +1,11 @@
-import type { MachineFigures, MeterReading } from '@rigyard/core';
+import type {
+  AppNotification,
+  MachineFigures,
+  Membership,
+  MeterReading,
+  OwnMembership,
+  User,
+} from '@rigyard/core';
 
 interface Addition {
   /** The first word of a query's key, then the way down to the records. Lists are passed through. */
@@ -18,6 +25,10 @@ const added = <Answer>(places: string[], defaults: (old: Answer) => Partial<Answ
 const ADDED_FIELDS: Addition[] = [
   added<MachineFigures>(['machine-figures'], () => ({ hoursCarried: 0 })),
   added<MeterReading>(['readings.pages.items'], () => ({ meterReplaced: false })),
+  added<User>(['me.user'], () => ({ emailVerified: false })),
+  added<OwnMembership>(['me.memberships'], () => ({ isOnlyOwner: false })),
+  added<Membership>(['me.memberships', 'team.pages.items'], () => ({ inviteMail: null })),
+  added<AppNotification>(['notifications.pages.items'], () => ({ businessName: null })),
 ];
 
 function filled(value: unknown, path: string[], defaults: Addition['defaults']): unknown {

@@ -1,4 +1,4 @@
-import type { Business, Me } from '@rigyard/core';
+import type { Business, Me, OwnMembership } from '@rigyard/core';
 import { create } from 'zustand';
 import { readStored, writeDurably } from '@/lib/storage/stored';
 import { readToken, writeToken } from '@/lib/storage/token-storage';
@@ -35,17 +35,23 @@ export const useSessionStore = create<SessionState>(() => ({
 
 export const userIdOf = ({ me }: Pick<Account, 'me'>): string | null => me?.user.id ?? null;
 
-export const membershipOf = ({ me, businessId }: Account): Me['memberships'][number] | undefined =>
-  me?.memberships.find((membership) => membership.businessId === businessId) ?? me?.memberships[0];
+export const membershipIn = (
+  { me }: Pick<Account, 'me'>,
+  businessId: string | null | undefined,
+): OwnMembership | undefined => me?.memberships.find((own) => own.businessId === businessId);
+
+/** In the business that is open. */
+export const membershipOf = (account: Account): OwnMembership | undefined =>
+  membershipIn(account, account.businessId) ?? account.me?.memberships[0];
 
 export const businessOf = (businessId: string): Business | undefined =>
-  useSessionStore.getState().me?.memberships.find((own) => own.businessId === businessId)?.business;
+  membershipIn(useSessionStore.getState(), businessId)?.business;
 
 export async function readSession(): Promise<SessionState> {
   const [token, stored] = await Promise.all([readToken(), readStored<Account>(SESSION_KEY)]);
   return token && stored?.me
     ? { ...stored, token, status: 'signedIn' }
-    : { ...NO_ACCOUNT, expired: stored?.expired ?? false, token: null, status: 'signedOut' };
+    : { ...NO_ACCOUNT, ...stored, me: null, token: null, status: 'signedOut' };
 }
 
 export async function updateAccount(changes: Partial<Account>): Promise<void> {
@@ -64,5 +70,6 @@ export async function replaceSession(token: string | null, account: Account): Pr
 /** A late 401 for an earlier token must not end the session that replaced it. */
 export async function expireSession(token: string): Promise<void> {
   if (token !== useSessionStore.getState().token || token !== (await readToken())) return;
-  await replaceSession(null, { ...NO_ACCOUNT, expired: true });
+  const { businessId } = useSessionStore.getState();
+  await replaceSession(null, { ...NO_ACCOUNT, businessId, expired: true });
 }

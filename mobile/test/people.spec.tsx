@@ -34,6 +34,33 @@ it('signs in by phone as soon as the code is complete', async () => {
   expect(screen).toHavePathname('/');
 });
 
+it('asks a phone account for its name until it has one, and then offers Business Setup', async () => {
+  await openApp('/phone', {
+    as: 'nobody',
+    api: {
+      'POST /auth/phone/request': {},
+      'POST /auth/phone/verify': { token: 'token', user: USER, isNew: false, needsName: true },
+      'PATCH /me': USER,
+    },
+  });
+  await type('Phone number', '+12025550131');
+  await press('Send code');
+  await type('Code', '123456');
+  await type('Your name', 'Di');
+  await press('Continue');
+  await settle();
+  expect(screen).toHavePathname('/setup');
+});
+
+it.each([true, false])(
+  'offers Leave this team unless one is the only owner: %s',
+  async (isOnlyOwner) => {
+    const memberships = [{ ...meAs('owner').memberships[0], isOnlyOwner }];
+    await openApp('/settings', { api: { 'GET /me': { user: USER, memberships } } });
+    expect(screen.queryAllByText('Leave this team')).toHaveLength(isOnlyOwner ? 0 : 1);
+  },
+);
+
 it('carries the typed address to the password reset', async () => {
   await openApp('/sign-in', { as: 'nobody', api: { 'POST /auth/password/request': {} } });
   await type('Email', 'yard+office@example.com');

@@ -25,7 +25,13 @@ import { toUser } from './user.mapper';
 /** A signed-in caller and their network address, by which wrong passwords are counted. */
 export type ActorAt = Actor & { source: string };
 
-const EMPTIED = { email: null, emailVerified: false, phone: null, passwordHash: null, displayName: 'Deleted account' };
+const EMPTIED = {
+  email: null,
+  emailVerified: false,
+  phone: null,
+  passwordHash: null,
+  displayName: 'Deleted account',
+};
 
 /** What people do to their own account. */
 @Injectable()
@@ -58,7 +64,8 @@ export class AccountService {
     if (!user.email) throw wrongState('Add an email address first. A password goes with it.');
     const passwordHash = await hashPassword(password);
     await commit(async () =>
- this.passwords.replace(await this.lock(actor), passwordHash, actor.sessionId));
+      this.passwords.replace(await this.lock(actor), passwordHash, actor.sessionId),
+    );
   }
 
   async changeEmail(

@@ -32,7 +32,9 @@ const OF_USER = compileOnce((p: Params<{ userId: string }>) =>
         .whereRef('o.id', '<>', 'm.id')
         .where('o.role', '=', lit('owner'))
         .where('o.status', '=', lit('active'));
-      return isTrue(eb('m.role', '=', lit('owner')).and(eb.not(eb.exists(otherOwner)))).as('isOnlyOwner');
+      return isTrue(eb('m.role', '=', lit('owner')).and(eb.not(eb.exists(otherOwner)))).as(
+        'isOnlyOwner',
+      );
     })
     .where('m.user_id', '=', p.userId)
     .where('m.status', '=', lit('active'))

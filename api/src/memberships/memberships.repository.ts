@@ -95,7 +95,11 @@ export class MembershipsRepository {
   }
 
   /** Gives their ids. */
-  async withdrawInvitations(businessId: string, which: InvitationFilter, roles: Role[]): Promise<string[]> {
+  async withdrawInvitations(
+    businessId: string,
+    which: InvitationFilter,
+    roles: Role[],
+  ): Promise<string[]> {
     const withdrawn = await this.db.prisma.membership.updateManyAndReturn({
       where: { businessId, status: 'invited', role: { in: roles }, ...which },
       data: { status: 'removed' },

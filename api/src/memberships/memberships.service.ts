@@ -18,7 +18,12 @@ import { pageOf, windowOf } from '../common/paging';
 import { Mailer } from '../messages/mailer';
 import { MemberRemoved } from './membership.events';
 import { toMembership } from './membership.mapper';
-import { MembershipsRepository, type InvitationFilter, type MemberRow, type MembershipRow } from './memberships.repository';
+import {
+  MembershipsRepository,
+  type InvitationFilter,
+  type MemberRow,
+  type MembershipRow,
+} from './memberships.repository';
 
 /** A business's active members, read under its lock. */
 interface Team {
@@ -44,7 +49,12 @@ export class MembershipsService {
     const window = windowOf(query, 'whole');
     const rows = await this.memberships.page(business.id, query.status, window);
     const mails = await this.invitationMails(rows);
-    return pageOf(rows, window, ({ seq }): [number] => [seq], (row) => toMembership(row, mails.get(row.id)));
+    return pageOf(
+      rows,
+      window,
+      ({ seq }): [number] => [seq],
+      (row) => toMembership(row, mails.get(row.id)),
+    );
   }
 
   async get(id: string): Promise<Membership> {
@@ -110,7 +120,11 @@ export class MembershipsService {
   }
 
   /** Also stops their mail, if it is still waiting. */
-  async withdrawInvitations(businessId: string, which: InvitationFilter, roles: Role[] = [...ROLES]): Promise<void> {
+  async withdrawInvitations(
+    businessId: string,
+    which: InvitationFilter,
+    roles: Role[] = [...ROLES],
+  ): Promise<void> {
     const ids = await this.memberships.withdrawInvitations(businessId, which, roles);
     await this.mailer.withdraw('invitation', ids, 'The invitation was withdrawn.');
   }

@@ -71,7 +71,12 @@ export class Courier implements OnModuleDestroy {
 
   private async drain(lane: Lane): Promise<void> {
     while (this.isWorking) {
-      const mails = await this.queue.claim(lane, AT_ONCE[lane], this.clock.now(), this.fromNow(CLAIM_MS));
+      const mails = await this.queue.claim(
+        lane,
+        AT_ONCE[lane],
+        this.clock.now(),
+        this.fromNow(CLAIM_MS),
+      );
       if (mails.length === 0) return;
       await Promise.all(mails.map((mail) => this.deliver(mail)));
     }

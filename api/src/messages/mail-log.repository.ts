@@ -27,7 +27,9 @@ const counting = ({ kinds, sender }: Counted, since: Date) =>
     .where('kind', '=', anyOf(kinds))
     .where('created_at', '>', since.toISOString())
     .where((eb) =>
-      allOf(sender && eb('business_id', '=', sender.businessId).or('by_user_id', '=', sender.userId)),
+      allOf(
+        sender && eb('business_id', '=', sender.businessId).or('by_user_id', '=', sender.userId),
+      ),
     );
 
 /** What has been mailed: for limits, and for its senders to see. */
@@ -39,9 +41,16 @@ export class MailLogRepository {
     return (await this.db.one(counting(counted, since))).count;
   }
 
-  async countsTo(recipients: string[], counted: Counted, since: Date): Promise<Map<string, number>> {
+  async countsTo(
+    recipients: string[],
+    counted: Counted,
+    since: Date,
+  ): Promise<Map<string, number>> {
     const rows = await this.db.rows(
-      counting(counted, since).select('recipient').where('recipient', '=', anyOf(recipients)).groupBy('recipient'),
+      counting(counted, since)
+        .select('recipient')
+        .where('recipient', '=', anyOf(recipients))
+        .groupBy('recipient'),
     );
     return new Map(rows.map(({ recipient, count }) => [recipient, count]));
   }
@@ -72,7 +81,11 @@ export class MailLogRepository {
 
   hasVerifiedEmail(userId: string): Promise<boolean> {
     return this.db.any(
-      qb.selectFrom('users').select('id').where('id', '=', userId).where('email_verified', '=', true),
+      qb
+        .selectFrom('users')
+        .select('id')
+        .where('id', '=', userId)
+        .where('email_verified', '=', true),
     );
   }
 }

@@ -94,7 +94,9 @@ export class MailQueueRepository {
   }
 
   failAbout(kind: MailKind, recordIds: string[], problem: string): Promise<void> {
-    return this.db.run(failing(problem).where('kind', '=', kind).where('about', '&&', val(recordIds)));
+    return this.db.run(
+      failing(problem).where('kind', '=', kind).where('about', '&&', val(recordIds)),
+    );
   }
 
   removeWaiting(kind: MailKind, recipient: string): Promise<void> {

@@ -30,7 +30,14 @@ export interface BusinessMail<Kind = BusinessMailKind> extends Mail {
 const LAST_NOTICE =
   '\n\nThat is all the mail about this business for today. Further notices are in the app.';
 
-const toMailRecord = ({ id, kind, recipient, status, problem, createdAt }: MailRow): MailRecord => ({
+const toMailRecord = ({
+  id,
+  kind,
+  recipient,
+  status,
+  problem,
+  createdAt,
+}: MailRow): MailRecord => ({
   id,
   kind,
   to: recipient,

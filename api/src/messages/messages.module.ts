@@ -10,7 +10,17 @@ import { Texter } from './texter';
 import { TrialConsole } from './trial-console';
 
 @Module({
-  providers: [Courier, MailCipher, Mailer, MailLogRepository, MailQueueRepository, Outbox, Smtp, Texter, TrialConsole],
+  providers: [
+    Courier,
+    MailCipher,
+    Mailer,
+    MailLogRepository,
+    MailQueueRepository,
+    Outbox,
+    Smtp,
+    Texter,
+    TrialConsole,
+  ],
   exports: [Mailer, Texter],
 })
 export class MessagesModule {}

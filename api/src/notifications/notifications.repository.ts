@@ -10,7 +10,17 @@ import type { PageWindow } from '../common/paging';
 import { insertSelect } from '../database/bulk';
 import { compileOnce, type Params } from '../database/compile-once';
 import { Database } from '../database/database';
-import { allOf, cast, countAll, lit, oneOf, qb, unionAll, type Row, type Value } from '../database/sql';
+import {
+  allOf,
+  cast,
+  countAll,
+  lit,
+  oneOf,
+  qb,
+  unionAll,
+  type Row,
+  type Value,
+} from '../database/sql';
 
 type Reader = Row<'notifications'>['audience'];
 
@@ -52,7 +62,11 @@ interface NewNotice extends Pick<NoticeContent, 'kind' | 'businessId' | 'title' 
 const ADD = compileOnce((p: Params<NewNotice>) => {
   const as = (reader: Reader) => lit(reader).as('audience');
   const readers = unionAll(
-    IN_OFFICE.select(['user_id as id', as('office')]).where('business_id', '=', p.office.$notNull()),
+    IN_OFFICE.select(['user_id as id', as('office')]).where(
+      'business_id',
+      '=',
+      p.office.$notNull(),
+    ),
     qb.selectNoFrom([cast(p.member, 'uuid').as('id'), as('member')]),
     qb.selectNoFrom([cast(p.customer, 'uuid').as('id'), as('customer')]),
   );
@@ -112,7 +126,9 @@ export class NotificationsRepository {
   add({ to, byUserId, ...content }: NoticeContent, now: Date): Promise<MailableReader[]> {
     const { member = null, customer = null } = to;
     const office = to.office ? content.businessId : null;
-    return this.db.rows(ADD({ ...content, office, member, customer, byUserId: byUserId ?? null, now }));
+    return this.db.rows(
+      ADD({ ...content, office, member, customer, byUserId: byUserId ?? null, now }),
+    );
   }
 
   page(userId: string, { after, take }: PageWindow<[number]>): Promise<NotificationRow[]> {
@@ -129,7 +145,12 @@ export class NotificationsRepository {
           'read',
           'audience',
           'created_at as createdAt',
-          (eb) => eb.selectFrom('businesses as b').select('b.name').whereRef('b.id', '=', 'business_id').as('businessName'),
+          (eb) =>
+            eb
+              .selectFrom('businesses as b')
+              .select('b.name')
+              .whereRef('b.id', '=', 'business_id')
+              .as('businessName'),
         ])
         .where((eb) => allOf(after && eb('seq', '<', after[0])))
         .orderBy('seq', 'desc')

@@ -27,7 +27,11 @@ export class RatingListsService {
   ) {}
 
   /** Its id is on its label, so outsiders learn nothing of a machine that the marketplace does not name. */
-  async ofMachine({ role }: BusinessActor, machineId: string, query: RatingQuery): Promise<RatingPage> {
+  async ofMachine(
+    { role }: BusinessActor,
+    machineId: string,
+    query: RatingQuery,
+  ): Promise<RatingPage> {
     if (!can(role, 'machines.view') && !(await this.tallies.isListedOrRated(machineId))) {
       throw notFound('machine');
     }

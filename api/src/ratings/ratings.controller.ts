@@ -65,7 +65,11 @@ export class RatingsController {
 
   @Get('machines/:id/ratings')
   @OnRecord(MACHINE, { anyone: true })
-  ofMachine(@Caller() actor: BusinessActor, @Param('id') machineId: string, @Query() query: RatingQuery): Promise<RatingPage> {
+  ofMachine(
+    @Caller() actor: BusinessActor,
+    @Param('id') machineId: string,
+    @Query() query: RatingQuery,
+  ): Promise<RatingPage> {
     return this.lists.ofMachine(actor, machineId, query);
   }
 

@@ -82,12 +82,15 @@ export class RatingsService {
     if (reply === before.reply) return before;
     const isFirst = before.reply === null;
     const now = this.clock.now();
-    await this.ratings.update(id, isFirst ? { reply, repliedAt: now } : { reply, replyEditedAt: now });
+    await this.ratings.update(
+      id,
+      isFirst ? { reply, repliedAt: now } : { reply, replyEditedAt: now },
+    );
     await this.events.publish(
       new Notice({
         kind: 'rating',
         businessId: before.businessId,
- to: { customer: before.raterUserId },
+        to: { customer: before.raterUserId },
         byUserId: actor.userId,
         title: isFirst ? 'Reply to your rating' : 'Reply changed',
         body: `${before.businessName} replied to your rating of ${before.machineName}.`,
@@ -102,7 +105,7 @@ export class RatingsService {
       new Notice({
         kind: 'rating',
         businessId: rating.businessId,
- to: { office: true },
+        to: { office: true },
         byUserId: rating.raterUserId,
         title,
         body: `${rating.raterName} ${gave} ${rating.machineName} ${countOf(rating.stars, 'star')}.`,

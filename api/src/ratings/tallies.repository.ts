@@ -104,7 +104,9 @@ export class TalliesRepository {
         .leftJoin('rating_tallies as t', 't.subject_id', 'm.id')
         .select('m.id')
         .where('m.id', '=', machineId)
-        .where((eb) => eb('t.count', '>', 0).or(eb('m.listed', '=', true).and('m.status', '<>', 'archived'))),
+        .where((eb) =>
+          eb('t.count', '>', 0).or(eb('m.listed', '=', true).and('m.status', '<>', 'archived')),
+        ),
     );
   }
 

@@ -17,7 +17,12 @@ export class ClashesRepository {
     return this.db.rows(
       qb
         .selectFrom('rentals as r')
-        .select(['r.id', 'r.renter_user_id as renterUserId', 'r.start_date as startDate', 'r.end_date as endDate'])
+        .select([
+          'r.id',
+          'r.renter_user_id as renterUserId',
+          'r.start_date as startDate',
+          'r.end_date as endDate',
+        ])
         .where('r.machine_id', '=', machineId)
         .where('r.state', '=', lit('requested'))
         .where('r.start_date', '>=', today)

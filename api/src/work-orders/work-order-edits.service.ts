@@ -93,9 +93,14 @@ export class WorkOrderEditsService {
     }
   }
 
-  private async tellAssignees(actor: BusinessActor, id: string, before?: WorkOrderRow): Promise<WorkOrder> {
+  private async tellAssignees(
+    actor: BusinessActor,
+    id: string,
+    before?: WorkOrderRow,
+  ): Promise<WorkOrder> {
     const order = await this.orders.get(actor, id);
-    for (const notice of noticesOfEdit(order, actor.userId, before)) await this.events.publish(notice);
+    for (const notice of noticesOfEdit(order, actor.userId, before))
+      await this.events.publish(notice);
     return order;
   }
 }

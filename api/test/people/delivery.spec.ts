@@ -6,7 +6,7 @@ import { join } from 'node:path';
 import { gunzipSync } from 'node:zlib';
 import { NestFactory } from '@nestjs/core';
 import { AppModule } from '../../src/app.module';
-import { runTask } from '../../src/cli/tasks';
+import { backUp } from '../../src/backups/backup';
 import { Clock } from '../../src/common/clock';
 import { Settings } from '../../src/common/settings';
 import { Database } from '../../src/database/database';
@@ -26,7 +26,8 @@ const server = useServer(() => ({ PUBLIC_URL, LOG_LEVEL: 'error', ...outside.set
 const post = (path, body) => clientOf(server).post(path, body);
 const settled = async () => expect(await server.printed()).toEqual([]);
 const received = () => settled().then(() => outside.smtp.mails.map(({ raw }) => raw));
-const setSeconds = (seconds) => server.setClock(new Date(Date.parse(NOW) + seconds * 1000).toJSON());
+const setSeconds = (seconds) =>
+  server.setClock(new Date(Date.parse(NOW) + seconds * 1000).toJSON());
 const runAt = (seconds) => (setSeconds(seconds), server.runJobs());
 const invite = (owner, inviteEmail = `${randomUUID()}@example.com`) =>
   ok(owner.post(`${owner.yard}/memberships`, { inviteEmail, role: 'mechanic' }));
@@ -75,7 +76,10 @@ describe('the mail queue', () => {
     const owner = await signUpOwner(server);
     outside.smtp.reply = () => 550;
     const invitation = await invite(owner);
-    expect(await mailOf(owner, invitation)).toEqual(['failed', 'The mail server refused it (550).']);
+    expect(await mailOf(owner, invitation)).toEqual([
+      'failed',
+      'The mail server refused it (550).',
+    ]);
     await runAt(3600);
     expect(outside.smtp.tries).toBe(1);
     const { items } = await ok(owner.get(`${owner.yard}/memberships`));
@@ -87,7 +91,10 @@ describe('the mail queue', () => {
     const owner = await signUpOwner(server);
     outside.smtp.reply = () => 451;
     const invitation = await invite(owner);
-    expect(await mailOf(owner, invitation)).toEqual(['queued', 'The mail server put it off (451).']);
+    expect(await mailOf(owner, invitation)).toEqual([
+      'queued',
+      'The mail server put it off (451).',
+    ]);
     const tries = [];
     for (const seconds of [14, 15, 44, 45, 104, 105]) {
       await runAt(seconds);
@@ -119,7 +126,8 @@ describe('the mail queue', () => {
   it('sends only the newest of the codes that waited', async () => {
     const { email } = await signUp(server);
     outside.smtp.reply = () => 451;
-    for (const _ of 'ab') await post('/auth/password/request', { email }).then(settled);
+    for (let count = 0; count < 2; count++)
+      await post('/auth/password/request', { email }).then(settled);
     outside.smtp.reply = () => undefined;
     await runAt(60);
     const [mail, ...others] = await received();
@@ -147,10 +155,15 @@ describe('the mail queue', () => {
     const invitation = await invite(owner);
     await post('/auth/password/request', { email: owner.email }).then(settled);
     const [file, keyFile] = ['yard.backup', 'mail.key'].map((name) => join(server.dataDir, name));
-    await runTask(server.app, { name: 'backup', argument: file });
+    const connect = async () => ({ ...server.app.get(Database).connection, close: async () => {} });
+    await backUp(connect, server.dataDir, file);
     const backup = gunzipSync(readFileSync(file)).toString();
     expect(backup).toContain('resetCode');
-    for (const secret of [invitation.inviteCode, 'Enter code', readFileSync(keyFile, 'utf8').trim()]) {
+    for (const secret of [
+      invitation.inviteCode,
+      'Enter code',
+      readFileSync(keyFile, 'utf8').trim(),
+    ]) {
       expect(backup).not.toContain(secret);
       expect(backup).not.toContain(Buffer.from(secret).toString('hex'));
     }
@@ -200,7 +213,14 @@ describe('mail to customers', () => {
     server.app.get(Database).transaction(() =>
       mailer().queueToCustomers(
         { businessId: owner.business.id, userId: owner.id },
-        mails.map((mail) => ({ kind: 'invoice', about: [], to: 'site@example.com', subject: 'Invoice', text: 'Owed', ...mail })),
+        mails.map((mail) => ({
+          kind: 'invoice',
+          about: [],
+          to: 'site@example.com',
+          subject: 'Invoice',
+          text: 'Owed',
+          ...mail,
+        })),
       ),
     );
   const verifiedOwner = async () => markVerified(server, await signUpOwner(server));
@@ -219,8 +239,12 @@ describe('mail to customers', () => {
 
     outside.smtp.reply = () => 451;
     await queue(owner, { kind: 'reminder', about: [customerId] }).then(settled);
-    const shownOn = async (id) => (await mailer().listAbout(id, {})).items.map(({ status }) => status);
-    expect([await shownOn(invoiceId), await shownOn(customerId)]).toEqual([['sent'], ['queued', 'sent']]);
+    const shownOn = async (id) =>
+      (await mailer().listAbout(id, {})).items.map(({ status }) => status);
+    expect([await shownOn(invoiceId), await shownOn(customerId)]).toEqual([
+      ['sent'],
+      ['queued', 'sent'],
+    ]);
     const reminded = await mailer().latestAbout('reminder', [invoiceId, customerId]);
     expect([...reminded]).toEqual([[customerId, expect.objectContaining({ createdAt: NOW })]]);
   });
@@ -235,7 +259,10 @@ describe('mail to customers', () => {
     await expect(queue(owner, {}, {})).rejects.toThrow(/10,000 mails a day .* room for 1 mail\./);
     await queue(owner, {});
     const request = { inviteEmail: 'crew@example.com', role: 'mechanic' };
-    expect(await refusal(owner.post(`${owner.yard}/memberships`, request))).toEqual([429, 'too_many_requests']);
+    expect(await refusal(owner.post(`${owner.yard}/memberships`, request))).toEqual([
+      429,
+      'too_many_requests',
+    ]);
     await queue(await verifiedOwner(), {}).then(settled);
     setSeconds(DAY);
     await queue(owner, {});
@@ -260,11 +287,19 @@ describe('the connection', () => {
   const refused = (code) => ({ isFinal: true, problem: `The mail server refused it (${code}).` });
   const sendBy = (SMTP_URL) => {
     const smtp = new Smtp({ SMTP_URL });
-    return smtp.send('id', 'to@example.com', { subject: 'A', text: 'B' }).finally(() => smtp.close());
+    return smtp
+      .send('id', 'to@example.com', { subject: 'A', text: 'B' })
+      .finally(() => smtp.close());
   };
 
   it.each([
-    ['uses TLS from the start', { ...tls, secure: true }, `smtps://HOST?${trust}`, undefined, ['encrypted']],
+    [
+      'uses TLS from the start',
+      { ...tls, secure: true },
+      `smtps://HOST?${trust}`,
+      undefined,
+      ['encrypted'],
+    ],
     ['uses STARTTLS', tls, `smtp://HOST?${trust}`, undefined, ['encrypted']],
     ['distrusts a certificate', { ...tls, secure: true }, 'smtps://HOST', UNREACHED, []],
     ['distrusts it after STARTTLS', tls, 'smtp://HOST', UNREACHED, []],
@@ -296,7 +331,8 @@ describe('the connection', () => {
     const webhook = createServer(tls, taken).listen(0, '127.0.0.1');
     await once(webhook, 'listening');
     const SMS_WEBHOOK_URL = `https://127.0.0.1:${webhook.address().port}`;
-    const send = () => new Texter({ SMS_WEBHOOK_URL }, { deliveryBy: () => 'sent' }).send(newPhone(), 'A');
+    const send = () =>
+      new Texter({ SMS_WEBHOOK_URL }, { deliveryBy: () => 'sent' }).send(newPhone(), 'A');
     try {
       await expect(send()).rejects.toThrow('could not be sent');
       globalAgent.options.ca = tls.cert;

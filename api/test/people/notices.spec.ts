@@ -2,14 +2,7 @@ import { Events } from '../../src/common/events';
 import { Notice } from '../../src/common/notice';
 import { Database } from '../../src/database/database';
 import { addMachine, addMaintenance, allPages } from '../machines/fixtures';
-import {
-  clientOf,
-  ok,
-  signUp,
-  signUpMember,
-  signUpOwner,
-  useServer,
-} from '../support';
+import { clientOf, ok, signUp, signUpMember, signUpOwner, useServer } from '../support';
 import { codeIn, markVerified, newPhone } from './fixtures';
 import { useOutsideServers } from './outside-servers';
 
@@ -31,7 +24,14 @@ describe('a live server with mail and texts', () => {
     server.app
       .get(Events)
       .publish(
-        new Notice({ kind: 'payment', businessId, title: 'Paid', body: '$1.00', link: '/', ...content }),
+        new Notice({
+          kind: 'payment',
+          businessId,
+          title: 'Paid',
+          body: '$1.00',
+          link: '/',
+          ...content,
+        }),
       );
 
   it('tells each side of a rental, from request to reply, and the assignee of their work', async () => {
@@ -77,8 +77,14 @@ describe('a live server with mail and texts', () => {
       const { id } = await ok(renter.post('/rentals', { machineId, ...days(from, to) }));
       return { ...renter, rental: `/rentals/${id}` };
     };
-    const [first, rival, early, late] = [await request(14, 15), await request(15, 20), await request(11, 11), await request(20, 21)];
-    const clashes = async () => (await Promise.all([rival, late, early].map(titles))).map(({ length }) => length);
+    const [first, rival, early, late] = [
+      await request(14, 15),
+      await request(15, 20),
+      await request(11, 11),
+      await request(20, 21),
+    ];
+    const clashes = async () =>
+      (await Promise.all([rival, late, early].map(titles))).map(({ length }) => length);
     await ok(first.patch(first.rental, { note: 'With a trailer' }));
     expect((await inbox(owner)).items[0].body).toMatch(/changed the rental .* With a trailer/);
 
@@ -88,7 +94,10 @@ describe('a live server with mail and texts', () => {
     expect(await clashes()).toEqual([1, 1, 0]);
     await ok(owner.post(`${first.rental}/check-out`));
     expect(await clashes()).toEqual([1, 1, 1]);
-    expect([await titles(first), await titles(rival)]).toEqual([['Rental approved'], ['Your dates have been taken']]);
+    expect([await titles(first), await titles(rival)]).toEqual([
+      ['Rental approved'],
+      ['Your dates have been taken'],
+    ]);
   });
 
   it('tells the office and the assignee what becomes of an order, until they leave', async () => {
@@ -109,10 +118,22 @@ describe('a live server with mail and texts', () => {
     await ok(owner.post(`${moved}/cancel`));
     await ok(manager.post(`${await orderFor(mechanic)}/cancel`));
 
-    const news = async (account) => (await titles(account)).map((title) => title.slice(7)).reverse();
+    const news = async (account) =>
+      (await titles(account)).map((title) => title.slice(7)).reverse();
     expect(await news(owner)).toEqual(['1 is completed', '3 is cancelled']);
-    expect(await news(manager)).toEqual(['1 is completed', '2 is assigned to you', '2 is cancelled']);
-    expect(await news(mechanic)).toEqual(['1 is assigned to you', '1 has changed', '2 is assigned to you', '2 is no longer yours', '3 is assigned to you', '3 is cancelled']);
+    expect(await news(manager)).toEqual([
+      '1 is completed',
+      '2 is assigned to you',
+      '2 is cancelled',
+    ]);
+    expect(await news(mechanic)).toEqual([
+      '1 is assigned to you',
+      '1 has changed',
+      '2 is assigned to you',
+      '2 is no longer yours',
+      '3 is assigned to you',
+      '3 is cancelled',
+    ]);
     await ok(owner.delete(`/memberships/${mechanic.membership.id}`));
     expect(await inbox(mechanic)).toEqual({ items: [], nextCursor: null, unread: 0 });
   });
@@ -127,7 +148,8 @@ describe('a live server with mail and texts', () => {
 
     for (let count = 0; count < 52; count++) await notify({ to });
     await notify({ to, businessId: (await signUpOwner(server, { name: 'Other' })).business.id });
-    const countOf = async (words) => (await mailsTo(account)).filter((mail) => mail.includes(words)).length;
+    const countOf = async (words) =>
+      (await mailsTo(account)).filter((mail) => mail.includes(words)).length;
     expect(await countOf('Subject: Paid (Test Yard)')).toBe(50);
     expect(await countOf('Further notices are in the app')).toBe(1);
     expect(await countOf('Subject: Paid (Other)')).toBe(1);

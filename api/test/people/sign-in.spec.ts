@@ -27,7 +27,14 @@ describe('email and password', () => {
   it('ignores case and outer spaces in an address, and refuses it a second time', async () => {
     const account = { email: ' Ann@Example.COM ', password: PASSWORD, displayName: 'Ann' };
     const { user } = await ok(post('/auth/sign-up', account));
-    expect(Object.keys(user)).toEqual(['id', 'email', 'emailVerified', 'displayName', 'phone', 'createdAt']);
+    expect(Object.keys(user)).toEqual([
+      'id',
+      'email',
+      'emailVerified',
+      'displayName',
+      'phone',
+      'createdAt',
+    ]);
     expect(user.email).toBe('ann@example.com');
     expect((await ok(signIn('ANN@example.com', PASSWORD))).user).toEqual(user);
     expect(await refusal(post('/auth/sign-up', account))).toEqual([409, 'already_exists']);
@@ -299,20 +306,26 @@ describe('a new password', () => {
     expect(byPhone.user.id).not.toBe(squatter.id);
   });
 
-  it.each(['phone', 'email', 'password'])('refuses a change of %s that was under way', async (part) => {
-    const [squatter, phone] = [await signUp(server), newPhone()];
-    const requests = {
-      phone: { phone, code: await textedCode(phone) },
-      email: { email: 'squatter@example.com' },
-      password: { currentPassword: PASSWORD },
-    };
-    const account = server.app.get(AccountService);
-    const confirm = account.confirm.bind(account);
-    jest.spyOn(account, 'confirm').mockImplementationOnce((...given) =>
-      confirm(...given).finally(() => resetByCode(squatter.email)));
-    await squatter.put(`/me/${part}`, { ...requests[part], password: PASSWORD }).expect(401);
-    expect((await ok(signIn(squatter.email, password))).user.phone).toBeNull();
-  });
+  it.each(['phone', 'email', 'password'])(
+    'refuses a change of %s that was under way',
+    async (part) => {
+      const [squatter, phone] = [await signUp(server), newPhone()];
+      const requests = {
+        phone: { phone, code: await textedCode(phone) },
+        email: { email: 'squatter@example.com' },
+        password: { currentPassword: PASSWORD },
+      };
+      const account = server.app.get(AccountService);
+      const confirm = account.confirm.bind(account);
+      jest
+        .spyOn(account, 'confirm')
+        .mockImplementationOnce((...given) =>
+          confirm(...given).finally(() => resetByCode(squatter.email)),
+        );
+      await squatter.put(`/me/${part}`, { ...requests[part], password: PASSWORD }).expect(401);
+      expect((await ok(signIn(squatter.email, password))).user.phone).toBeNull();
+    },
+  );
 
   it('is asked for and refused alike for an unknown address, to which nothing is sent', async () => {
     const answersFor = async (email) => {

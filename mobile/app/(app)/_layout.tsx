@@ -1,6 +1,7 @@
 import { useNavigationState } from '@react-navigation/native';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { Shell } from '@/components/navigation/Shell';
+import { useBusinessNews } from '@/components/navigation/use-business-news';
 import { useSession } from '@/hooks/use-session';
 import { router, usePathname, type LayoutProps } from '@/lib/navigation';
 import { addressOf } from '@/lib/navigation/router';
@@ -20,6 +21,7 @@ function ToSignIn({ comesBack }: { comesBack: boolean }): null {
 export default function SignedInLayout({ children }: LayoutProps): ReactElement {
   const { status, expired } = useSession();
   const pathname = usePathname();
+  useBusinessNews();
   const arrivedSignedOut = useRef(status !== 'signedIn').current;
   // After signing out on purpose, the next person starts from the Dashboard.
   if (status !== 'signedIn') return <ToSignIn comesBack={arrivedSignedOut || expired} />;

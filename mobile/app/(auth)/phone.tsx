@@ -11,7 +11,7 @@ export default function PhoneScreen(): ReactElement {
 
   async function verify(proof: PhoneProofRequest): Promise<void> {
     const signedIn = await verifyPhone(proof);
-    if (signedIn.isNew) setNewcomer(signedIn);
+    if (signedIn.needsName) setNewcomer(signedIn);
     else await startSession(signedIn);
   }
 

@@ -46,7 +46,7 @@ function PasswordStep({ email, onBack }: ResetCodeRequest & { onBack: () => void
   return (
     <YardForm form={form}>
       <YardText color="muted">
-        {`If ${email} has an account, enter the code that it got. A new password signs out your other devices.`}
+        {`If ${email} has an account, enter the code that it got. A new password signs out your other devices and removes the account’s phone number, which you can add again in Settings.`}
       </YardText>
       <CodeInput onFilled={() => form.setFocus('password')} />
       <NewPasswordField />

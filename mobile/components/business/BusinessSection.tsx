@@ -6,7 +6,7 @@ import { useBusiness } from '@/hooks/use-session';
 import { router } from '@/lib/navigation';
 
 export function BusinessSection(): ReactElement {
-  const { business, role, can } = useBusiness();
+  const { business, role, isOnlyOwner, can } = useBusiness();
   // The question keeps its business, since leaving one switches to the next.
   const [asked, setAsked] = useState<{ to: 'leave' | 'close'; business: Business }>();
   const leave = useLeaveBusiness();
@@ -34,7 +34,7 @@ export function BusinessSection(): ReactElement {
           onPress={() => router.push('/setup')}
         />
         <YardRow plain title="Join a team" onPress={() => router.push('/join')} />
-        {business && (
+        {business && !isOnlyOwner && (
           <YardRow
             plain
             title="Leave this team"

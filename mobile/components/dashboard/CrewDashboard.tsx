@@ -4,7 +4,7 @@ import { WorkOrderCard } from '@/components/work-orders/WorkOrderCard';
 import { useBusiness } from '@/hooks/use-session';
 import { useWorkOrders } from '@/hooks/work-orders';
 import { openSection } from '@/lib/navigation';
-import { RentalsToRate } from './RenterLists';
+import { Bills, OwnMoney, RentalsToRate } from './RenterLists';
 import { ShortList } from './ShortList';
 
 const TO_MACHINES = { label: 'See the machines', onPress: () => openSection('/machines') };
@@ -28,7 +28,9 @@ export function CrewDashboard(): ReactElement {
           />
         }
       />
+      <Bills />
       <RentalsToRate />
+      <OwnMoney />
     </>
   );
 }

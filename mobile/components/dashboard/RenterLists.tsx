@@ -2,7 +2,7 @@ import { formatDayRange } from '@rigyard/core';
 import type { ReactElement } from 'react';
 import { InvoiceCard } from '@/components/invoices/InvoiceCard';
 import { RentalCard } from '@/components/rentals/RentalCard';
-import { YardEmpty, YardRow } from '@/components/ui';
+import { YardEmpty, YardRow, YardSection } from '@/components/ui';
 import { useInvoices } from '@/hooks/invoices';
 import { useRentals } from '@/hooks/rentals';
 import { openSection, router } from '@/lib/navigation';
@@ -35,6 +35,25 @@ export function Bills(): ReactElement {
       all="/invoices?side=mine&state=unpaid"
       renderItem={(invoice) => <InvoiceCard invoice={invoice} side="mine" />}
     />
+  );
+}
+
+/** For a role whose menu has neither Invoices nor Payments. */
+export function OwnMoney(): ReactElement | null {
+  if (useInvoices(null, { limit: 1 }).items.length === 0) return null;
+  return (
+    <YardSection title="As a customer">
+      <YardRow
+        icon="document-text-outline"
+        title="My bills"
+        onPress={() => openSection('/invoices?side=mine')}
+      />
+      <YardRow
+        icon="card-outline"
+        title="What I paid"
+        onPress={() => openSection('/payments?view=mine')}
+      />
+    </YardSection>
   );
 }
 

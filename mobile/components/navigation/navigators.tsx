@@ -5,6 +5,7 @@ import { Fragment, type ComponentType, type ReactElement, type ReactNode } from 
 import { Platform, View } from 'react-native';
 import { YardInset, YardSegments } from '@/components/ui';
 import { heldBy, ROOT, type NavigatorEntry, type RouteTable } from '@/lib/navigation/table';
+import { ScreenScope, SectionScope } from './BusinessScope';
 import { onDemand } from './on-demand';
 
 const Stack = createNativeStackNavigator();
@@ -66,18 +67,41 @@ function navigatorOf(kind: NavigatorEntry['kind'], members: Member[]): ReactElem
   );
 }
 
+function holdsSections({ navigators }: RouteTable, name: string): boolean {
+  const entry = navigators[name];
+  return entry?.kind === 'sections' || navigators[entry?.in ?? ROOT]?.kind === 'sections';
+}
+
+/** Gives every signed-in screen its business. A record's tabs share their layout's. */
+function inBusiness(
+  table: RouteTable,
+  holder: string,
+  path: string | undefined,
+  Screen: ComponentType,
+): ComponentType {
+  const Scope = holdsSections(table, holder) ? SectionScope : holder === 'signedIn' && ScreenScope;
+  if (!Scope || !path) return Screen;
+  return function Scoped() {
+    return (
+      <Scope path={path}>
+        <Screen />
+      </Scope>
+    );
+  };
+}
+
 /** One of the table's navigators in its layout, with all that it holds. */
 export function declareNavigator(table: RouteTable, navigator = ROOT): ComponentType {
   const { kind = 'stack', layout: Layout = Fragment } = table.navigators[navigator] ?? {};
   // One element for good, so that a change of address does not render every screen again.
   const screens = navigatorOf(kind, [
-    ...heldBy(navigator, table.navigators).map(([name]) => ({
+    ...heldBy(navigator, table.navigators).map(([name, { path }]) => ({
       name,
-      component: declareNavigator(table, name),
+      component: inBusiness(table, navigator, path, declareNavigator(table, name)),
     })),
     ...heldBy(navigator, table.screens).map(([name, { load, tab }]) => ({
       name,
-      component: onDemand(load),
+      component: inBusiness(table, navigator, name, onDemand(load)),
       options: { title: tab },
     })),
   ]);

@@ -11,7 +11,7 @@ interface Props {
 }
 
 export function NotificationRow({ notification, onPress }: Props): ReactElement {
-  const { kind, title, body, read, createdAt } = notification;
+  const { kind, title, body, businessName, read, createdAt } = notification;
   const color = read ? 'muted' : 'ink';
   return (
     <YardCard onPress={onPress} className="flex-row gap-3 p-4">
@@ -19,6 +19,11 @@ export function NotificationRow({ notification, onPress }: Props): ReactElement 
         <YardIcon name={KINDS[kind].icon} size={18} color={color} />
       </View>
       <View className="flex-1 gap-1">
+        {!!businessName && (
+          <YardText variant="label" color="faint" numberOfLines={1}>
+            {businessName}
+          </YardText>
+        )}
         <YardText variant="strong" color={color}>
           {title}
         </YardText>

@@ -10,7 +10,7 @@ export function NotificationToggles(): ReactElement {
   const settings = useNotificationSettings();
   const update = useUpdateNotificationSettings();
   const [saving, setSaving] = useState<Partial<Record<NotificationKind, boolean>>>({});
-  const isMailed = useHealth()?.mail === 'sent' && !!me?.user.email;
+  const isMailed = useHealth()?.mail === 'sent' && !!me?.user.emailVerified;
   const kinds = NOTIFICATION_KINDS.filter((kind) => {
     const { needs } = KINDS[kind];
     return !needs || me?.memberships.some(({ role }) => can(role, needs));

@@ -15,11 +15,11 @@ export const KINDS: Record<NotificationKind, Kind> = {
   payment: { label: 'Payments', hint: 'Money in and money back', icon: 'card-outline' },
   workOrder: {
     label: 'Work orders',
-    hint: 'Work assigned to you',
+    hint: 'Assigned, changed, completed or cancelled',
     icon: 'clipboard-outline',
     needs: 'workOrders.viewAssigned',
   },
-  rating: { label: 'Ratings', hint: 'New ratings and replies', icon: 'star-outline' },
+  rating: { label: 'Ratings', hint: 'Ratings and replies, new or changed', icon: 'star-outline' },
   maintenance: {
     label: 'Maintenance',
     hint: 'A machine comes due',

@@ -1,6 +1,7 @@
 import { dayIn, formatDay, ROLE_LABELS, type Membership } from '@rigyard/core';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { MailChip } from '@/components/notifications/MailStatus';
 import { YardCard, YardChip, YardIcon, YardText } from '@/components/ui';
 import { deviceTimeZone } from '@/lib/device/locale';
 
@@ -20,7 +21,7 @@ function InvitationChip({ expiresAt }: { expiresAt: string }): ReactElement {
 }
 
 export function MemberRow({ member, isMe, onPress }: Props): ReactElement {
-  const { displayName, email, phone, role, inviteExpiresAt } = member;
+  const { displayName, email, phone, role, inviteExpiresAt, inviteMail } = member;
   return (
     <YardCard onPress={onPress} className="grow flex-row items-center gap-3 p-4">
       <View aria-hidden className="h-11 w-11 items-center justify-center rounded-full bg-raised">
@@ -38,6 +39,7 @@ export function MemberRow({ member, isMe, onPress }: Props): ReactElement {
           {[ROLE_LABELS[role], email ?? phone].filter(Boolean).join(' · ')}
         </YardText>
         {!!inviteExpiresAt && <InvitationChip expiresAt={inviteExpiresAt} />}
+        {inviteMail && <MailChip mail={inviteMail} />}
       </View>
       {onPress && <YardIcon name="chevron-forward" size={18} color="faint" />}
     </YardCard>

@@ -1,3 +1,4 @@
+import { distinctName } from '@rigyard/core';
 import { useEffect } from 'react';
 import type { Option } from '@/components/ui';
 import { useMembers } from '@/hooks/team';
@@ -8,7 +9,7 @@ export function useAssignees(): Option[] {
   const loaded = items.length;
   // eslint-disable-next-line react-hooks/exhaustive-deps -- Once a page, so that a failing one is not asked for in a loop.
   useEffect(() => void (hasMore && loadMore()), [hasMore, loaded]);
-  return items.flatMap(({ userId, displayName }) =>
-    userId ? [{ value: userId, label: displayName ?? '' }] : [],
+  return items.flatMap((member) =>
+    member.userId ? [{ value: member.userId, label: distinctName(member, items) }] : [],
   );
 }

@@ -15,7 +15,10 @@ type Words = Pick<NoticeContent, 'title' | 'body'>;
 const marked = (text: string, testCard: boolean): string =>
   testCard ? `${text} ${TEST_CARD_NOTE}.` : text;
 
-const about = (invoice: LockedInvoice, content: Omit<NoticeContent, 'businessId' | 'link'>): Notice =>
+const about = (
+  invoice: LockedInvoice,
+  content: Omit<NoticeContent, 'businessId' | 'link'>,
+): Notice =>
   new Notice({ ...content, businessId: invoice.businessId, link: `/invoices/${invoice.id}` });
 
 function wordsFor(invoice: LockedInvoice, first: SealedEntry, refunds: SealedEntry[]): Words {

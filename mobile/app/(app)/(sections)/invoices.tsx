@@ -25,7 +25,7 @@ export default function InvoicesScreen(): ReactElement {
   const query = invoiceQueryOf(useMoneyFilters());
   const businessId = side === 'mine' ? null : scope.businessId;
 
-  if (!scope.isPermitted) {
+  if (!scope.isPermitted && side !== 'mine') {
     return (
       <YardScreen eyebrow={business?.name} title="Invoices">
         <YardNotPermitted />

@@ -1,10 +1,9 @@
-import type { AppNotification } from '@rigyard/core';
+import { linkInBusiness, type AppNotification } from '@rigyard/core';
 import type { ReactElement } from 'react';
 import { unreadWords } from '@/components/notifications/kinds';
 import { NotificationRow } from '@/components/notifications/NotificationRow';
 import { toast, YardButton, YardList, YardScreen } from '@/components/ui';
 import { useMarkRead, useNotifications } from '@/hooks/notifications';
-import { chooseBusiness } from '@/hooks/use-session';
 import { addressIn, router } from '@/lib/navigation';
 import { toFailure } from '@/lib/server/failure';
 
@@ -16,8 +15,7 @@ export default function NotificationsScreen(): ReactElement {
   function open({ id, link, businessId, read }: AppNotification): void {
     // Offline it still opens, and stays new.
     if (!read) markRead.run({ id }).catch(() => {});
-    if (businessId) chooseBusiness(businessId);
-    router.push(addressIn(link));
+    router.push(addressIn(linkInBusiness(link, businessId)));
   }
 
   return (

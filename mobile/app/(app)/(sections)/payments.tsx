@@ -17,16 +17,17 @@ const VIEWS = [
 ] as const;
 
 export default function PaymentsScreen(): ReactElement {
-  const { isPermitted } = useLedgerScope();
+  const scope = useLedgerScope();
   const { business } = useBusiness();
   const params = useParams<'/payments'>();
   const filters = useMoneyFilters();
   const view = VIEWS.find(({ value }) => value === params.view)?.value ?? 'ledger';
+  const isPermitted = scope.isPermitted || view === 'mine';
 
-  if (!isPermitted || !business) {
+  if (!scope.businessId || !business) {
     return (
       <YardScreen
-        eyebrow={business?.name ?? 'As a customer'}
+        eyebrow={isPermitted ? 'As a customer' : business?.name}
         title="Payments"
         scroll={!isPermitted}
       >

@@ -9,11 +9,11 @@ export default function InvoiceScreen(): ReactElement {
   const { id } = useParams<'/invoices/:id'>();
   const query = useInvoice(id);
   const lastSeen = lastSeenIn(query.failure);
-  const back = useLedgerScope().isPermitted ? '/invoices' : '/';
+  const back = useLedgerScope().businessId ? '/invoices' : '/invoices?side=mine';
 
   if (query.data) return <InvoiceDetail key={id} record={query.data} load={query} back={back} />;
   return (
-    <YardScreen back={back} title="Invoice">
+    <YardScreen back="/" title="Invoice">
       {lastSeen ? (
         <HistoryLoss id={id} lastSeen={lastSeen} />
       ) : (

@@ -1,24 +1,15 @@
 import { describeModel, MACHINE_CATEGORY_LABELS } from '@rigyard/core';
-import { useEffect, useEffectEvent, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { ShownMachineContext } from '@/components/machines/shown-machine';
 import { PendingScreen } from '@/components/navigation/PendingScreen';
 import { YardButton, YardScreen } from '@/components/ui';
 import { useCanChange, useMachine } from '@/hooks/machines';
-import { chooseBusiness, useBusiness } from '@/hooks/use-session';
 import { router, useParams, type LayoutProps } from '@/lib/navigation';
 
 export default function MachineLayout({ children }: LayoutProps): ReactElement {
   const query = useMachine(useParams<'/machines/:id'>().id);
   const machine = query.data;
-  const { business } = useBusiness();
   const canEdit = useCanChange(machine);
-
-  // A QR label may belong to another of this person's businesses, where their role is another.
-  const businessId = machine?.businessId;
-  const follow = useEffectEvent((id: string) => id === business?.id || void chooseBusiness(id));
-  useEffect(() => {
-    if (businessId) follow(businessId);
-  }, [businessId]);
 
   if (!machine) return <PendingScreen back="/machines" title="Machine" query={query} />;
   const edit = (): void => router.push(`/machines/${machine.id}/edit`);
