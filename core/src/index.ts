@@ -1,6 +1,7 @@
 export * from './billing';
 export * from './common';
 export * from './dashboard';
+export * from './documents';
 export * from './machines';
 export * from './models';
 export * from './numbers';

@@ -1,13 +1,10 @@
-import { checkHistory, type HistoryCheck, type HistoryEntry, type Invoice } from '@rigyard/core';
+import { checkHistory, ENTRY_KINDS, type HistoryEntry, type Invoice, type InvoiceWithHistory } from '@rigyard/core';
 import { ApiFailure, toFailure } from '@/lib/server/failure';
 import { readSeen, seenSealOf, writeSeen, type Seen } from '@/lib/money/seen-seals';
 import { getInvoice, getWholeHistory } from './invoices';
 
 /** Loaded and cached as one, so that an invoice is never judged by a history of another moment. */
-export interface CheckedInvoice {
-  invoice: Invoice;
-  entries: HistoryEntry[];
-  check: HistoryCheck;
+export interface CheckedInvoice extends InvoiceWithHistory {
   /** What this device remembered when it made the check. */
   seen?: Seen;
 }
@@ -34,7 +31,8 @@ export async function getCheckedInvoice(userId: string, id: string): Promise<Che
   }
   const isBehind = check.status === 'invoice_behind';
   const known = isBehind ? entries.slice(0, invoice.entryCount) : entries;
-  return { invoice, entries: known, check, seen };
+  const shown = known.filter(({ kind }) => ENTRY_KINDS.includes(kind));
+  return { invoice, entries: shown, check, seen };
 }
 
 /** For an invoice that this device verified, and that the server now says does not exist. */

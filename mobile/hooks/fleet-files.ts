@@ -1,11 +1,9 @@
-import type { Business, ImportResult, Page } from '@rigyard/core';
+import { machineLabelsDocument, serviceHistoryDocument, type Business, type ImportResult, type Page } from '@rigyard/core';
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { importFleet, listLabels } from '@/api/fleet-files';
 import { getMachine } from '@/api/machines';
 import { listMaintenance } from '@/api/maintenance';
-import { machineLabelsDocument } from '@/lib/documents/machine-labels';
-import { serviceHistoryDocument } from '@/lib/documents/service-history';
 import { ApiFailure } from '@/lib/server/failure';
 import { pickSpreadsheet } from '@/lib/files/pick-spreadsheet';
 import { printDocument, savePdf } from '@/lib/files/print';

@@ -1,8 +1,6 @@
 import {
   addDays,
   addMonths,
-  formatDay,
-  formatDayRange,
   isDay,
   monthEnd,
   monthStart,
@@ -43,12 +41,4 @@ export function presetsOn(today: Day): Preset[] {
 export function periodIn(params: { from?: unknown; to?: unknown }): PeriodQuery {
   const [from, to] = [params.from, params.to].map((day) => (isDay(day) ? day : undefined));
   return from && to && from > to ? { from: to, to: from } : { from, to };
-}
-
-export function describePeriod({ from, to }: PeriodQuery): string {
-  if (!from) return to ? `Up to ${formatDay(to)}` : 'All dates';
-  if (!to) return `From ${formatDay(from)}`;
-  return from === monthStart(from) && to === monthEnd(from)
-    ? formatDay(from, 'MMMM YYYY')
-    : formatDayRange({ startDate: from, endDate: to });
 }

@@ -1,3 +1,4 @@
+import { html, paper } from '@rigyard/core';
 import { getDocumentAsync } from 'expo-document-picker';
 import { disk } from 'expo-file-system';
 import { getLocales } from 'expo-localization';
@@ -7,9 +8,7 @@ import { Linking, Platform, Share } from 'react-native';
 import NativeFormData from 'react-native/Libraries/Network/FormData';
 import Networking from 'react-native/Libraries/Network/RCTNetworking';
 import NativeRequest from 'react-native/Libraries/Network/XMLHttpRequest';
-import { html } from '@/lib/html';
 import { openInMaps } from '@/lib/device/open-maps';
-import { paper } from '@/lib/paper';
 import { pickSpreadsheet } from '@/lib/files/pick-spreadsheet';
 import { printDocument, savePdf } from '@/lib/files/print';
 import { shareLink } from '@/lib/device/share';

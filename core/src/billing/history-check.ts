@@ -1,7 +1,7 @@
 import { sumOf, totalsOf } from '../numbers/totals';
 import type { Invoice } from './invoices';
 import type { Payment } from './payments';
-import { isNewerEntry, sealOfEntry, sealOfInvoice, sealVersionOf, type SealedEntry } from './seal';
+import { isNewerEntry, sealOfEntry, sealOfInvoice, sealVersionOf, type HistoryEntry, type SealedEntry } from './seal';
 import { balanceOf, draftFigures, figuresAfter } from './invoice-figures';
 
 export type HistoryCheck =
@@ -15,6 +15,13 @@ export type HistoryCheck =
   /** Sound in itself, but without the seal that this reader saw: restored, or rewritten whole. */
   | { status: 'replaced' }
   | { status: 'broken'; problems: string[] };
+
+/** An invoice, its history of the same moment, and what checking them showed. */
+export interface InvoiceWithHistory {
+  invoice: Invoice;
+  entries: HistoryEntry[];
+  check: HistoryCheck;
+}
 
 export const isHistoryInDoubt = ({ status }: HistoryCheck): boolean =>
   status === 'broken' || status === 'replaced';

@@ -61,8 +61,7 @@ export interface Movement {
   deposit: Money;
 }
 
-/** 0 for a kind from a later Rigyard, so that an older app can still show the invoice. */
-export const signIn = (sum: MovementSum, kind: EntryKind): Sign => MOVEMENTS[kind]?.signs[sum] ?? 0;
+export const signIn = (sum: MovementSum, kind: EntryKind): Sign => MOVEMENTS[kind].signs[sum] ?? 0;
 
 /** What a movement adds to a sum. */
 export const addedTo = (sum: MovementSum, movement: Movement): Money =>

@@ -1,4 +1,4 @@
-import { formatDay, formatMoney } from '@rigyard/core';
+import { formatDay, formatMoney, statementDocument, statementSums } from '@rigyard/core';
 import { useState, type ReactElement } from 'react';
 import { FilterRow } from '@/components/filters/Filter';
 import { DocumentSheet } from '@/components/ledger/DocumentSheet';
@@ -10,8 +10,6 @@ import { YardCard, YardFigure, YardIconButton, YardQuery, YardScreen } from '@/c
 import { useLedgerScope } from '@/hooks/invoices';
 import { useStatement } from '@/hooks/ledger';
 import { useMoneyFilters } from '@/hooks/use-money-filters';
-import { statementDocument } from '@/lib/documents/statement';
-import { statementSums } from '@/lib/money-words';
 import { Redirect } from '@/lib/navigation';
 
 const CUSTOMERS = '/payments?view=customers';

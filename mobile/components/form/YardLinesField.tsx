@@ -1,11 +1,4 @@
-import {
-  formatMoney,
-  LIMITS,
-  lineAmount,
-  QUANTITY_DECIMALS,
-  totalsOf,
-  type PricedLine,
-} from '@rigyard/core';
+import { describeLine, formatMoney, LIMITS, lineAmount, QUANTITY_DECIMALS, taxLabel, totalsOf, type PricedLine } from '@rigyard/core';
 import { memo, useState, type ReactElement, type ReactNode } from 'react';
 import {
   get,
@@ -27,7 +20,6 @@ import {
   YardSection,
   YardText,
 } from '@/components/ui';
-import { describeLine, taxLabel } from '@/lib/money-words';
 import { YardDecimalField, YardMoneyField } from './NumberFields';
 import { YardTextField } from './TextFields';
 import { useShownField } from './YardForm';

@@ -1,17 +1,8 @@
-import {
-  countOf,
-  daysBetween,
-  formatDay,
-  formatMoney,
-  isOpenInvoice,
-  type Day,
-  type Invoice,
-} from '@rigyard/core';
+import { countOf, daysBetween, formatDay, formatMoney, isOpenInvoice, joined, type Day, type Invoice } from '@rigyard/core';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { YardBar, YardCard, YardFigure } from '@/components/ui';
 import { useInvoiceRoles, useInvoiceToday } from '@/hooks/invoices';
-import { joined } from '@/lib/money-words';
 import { InvoiceChips } from './InvoiceChips';
 
 function captionOf({ state, dueDate, overdue, customerUserId }: Invoice, today: Day): string {

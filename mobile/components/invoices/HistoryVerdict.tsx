@@ -111,6 +111,11 @@ export function HistoryWarning({ invoice, check, seen }: CheckedInvoice): ReactE
   if (check.status === 'replaced' && seen?.last) {
     return <HistoryLoss id={invoice.id} lastSeen={seen.last} shown={invoice} />;
   }
+  if (check.status === 'needs_update') {
+    return (
+      <YardNotice tone="amber" title="Update the app" message="Part of this history was made by a newer Rigyard, so this app cannot check it or show all of it." />
+    );
+  }
   if (check.status !== 'broken') return null;
   const advice =
     'Do not rely on these figures until you have compared them with a printed copy. ' +

@@ -1,10 +1,9 @@
-import { formatDay, formatMoney, isOpenInvoice, type InvoiceSummary } from '@rigyard/core';
+import { formatDay, formatMoney, isOpenInvoice, joined, type InvoiceSummary } from '@rigyard/core';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { NameAndAmount } from '@/components/ledger/NameAndAmount';
 import { YardCard, YardText } from '@/components/ui';
 import type { MoneySide } from '@/hooks/invoices';
-import { joined } from '@/lib/money-words';
 import { router } from '@/lib/navigation';
 import { InvoiceChips } from './InvoiceChips';
 

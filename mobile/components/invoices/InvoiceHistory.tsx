@@ -1,25 +1,10 @@
-import {
-  CARD_REFUND_LABELS,
-  dayIn,
-  formatDay,
-  formatInstant,
-  formatMoney,
-  owedBy,
-  paymentStatusLabel,
-  shortSeal,
-  TEST_CARD_NOTE,
-  whyNotReverse,
-  type EntryKind,
-  type HistoryEntry,
-  type Invoice,
-} from '@rigyard/core';
+import { CARD_REFUND_LABELS, dayIn, describeMovement, formatDay, formatInstant, formatMoney, joined, owedBy, paymentStatusLabel, remarksOn, shortSeal, TEST_CARD_NOTE, whyNotReverse, type EntryKind, type HistoryEntry, type Invoice } from '@rigyard/core';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { NameAndAmount } from '@/components/ledger/NameAndAmount';
 import { YardButton, YardCard, YardChip, YardDot, YardSection, YardText } from '@/components/ui';
 import type { Tone } from '@/constants/theme';
 import { useInvoiceRoles } from '@/hooks/invoices';
-import { describeMovement, joined, remarksOn } from '@/lib/money-words';
 import type { StartTask } from './invoice-task';
 
 const TONES: Record<EntryKind, Tone> = {

@@ -1,4 +1,4 @@
-import type { Payment } from '@rigyard/core';
+import { creditNoteDocument, invoiceDocument, receiptDocument, type Payment } from '@rigyard/core';
 import type { ReactElement } from 'react';
 import { DocumentSheet } from '@/components/ledger/DocumentSheet';
 import { CardPaymentSheet } from '@/components/payments/CardPaymentSheet';
@@ -6,9 +6,6 @@ import { CreditSheet } from '@/components/payments/CreditSheet';
 import { RecordPaymentSheet } from '@/components/payments/RecordPaymentSheet';
 import { ReverseSheet } from '@/components/payments/ReverseSheet';
 import type { CheckedInvoice } from '@/hooks/invoices';
-import { creditNoteDocument } from '@/lib/documents/credit-note';
-import { invoiceDocument } from '@/lib/documents/invoice';
-import { receiptDocument } from '@/lib/documents/receipt';
 import { AddressSheet } from './AddressSheet';
 import type { InvoiceTask } from './invoice-task';
 import { ReissueSheet, VoidSheet } from './VoidSheets';

@@ -1,9 +1,8 @@
-import { formatMoney, type Invoice } from '@rigyard/core';
+import { formatMoney, invoiceSums, type Invoice } from '@rigyard/core';
 import { useState, type ReactElement } from 'react';
 import { LineRow } from '@/components/ledger/LineRow';
 import { Sums } from '@/components/ledger/Sums';
 import { YardCard, YardDivider, YardLink, YardSection, YardText } from '@/components/ui';
-import { invoiceSums } from '@/lib/money-words';
 import { InvoiceLinks } from './InvoiceLinks';
 
 const FIRST_LINES = 10;

@@ -1,9 +1,8 @@
-import { countOf, formatMoney, type Business } from '@rigyard/core';
+import { countOf, formatMoney, joined, type Business } from '@rigyard/core';
 import { useState, type ReactElement } from 'react';
 import { YardCard, YardList, YardSearch, YardText } from '@/components/ui';
 import { useCustomers } from '@/hooks/ledger';
 import { useMoneyFilters } from '@/hooks/use-money-filters';
-import { joined } from '@/lib/money-words';
 import { router } from '@/lib/navigation';
 import { NameAndAmount } from './NameAndAmount';
 

@@ -1,6 +1,6 @@
+import type { MoneyDocument } from '@rigyard/core';
 import { useState, type ReactElement } from 'react';
 import { YardButton, YardError, YardSheet } from '@/components/ui';
-import type { MoneyDocument } from '@/lib/documents/parts';
 import { printDocument, savePdf } from '@/lib/files/print';
 
 interface Props {

@@ -1,11 +1,11 @@
-import { type Customer, type PeriodQuery } from '@rigyard/core';
+import { describePeriod, type Customer, type PeriodQuery } from '@rigyard/core';
 import { useState, type ReactElement } from 'react';
 import { Filter } from '@/components/filters/Filter';
 import { YardButton, YardDateInput, YardGrid, YardSheet } from '@/components/ui';
 import { useCustomers } from '@/hooks/ledger';
 import type { MoneyFilters } from '@/hooks/use-money-filters';
 import { useToday } from '@/hooks/use-session';
-import { describePeriod, presetsOn, type Preset } from '@/lib/periods';
+import { presetsOn, type Preset } from '@/lib/periods';
 import { NameChoices } from './NameChoices';
 
 interface PeriodProps {

@@ -1,9 +1,8 @@
-import { formatDay, TEST_CARD_NOTE, type LedgerEntry } from '@rigyard/core';
+import { describeMovement, formatDay, joined, TEST_CARD_NOTE, type LedgerEntry } from '@rigyard/core';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { YardCard, YardChip, YardText } from '@/components/ui';
 import type { MoneySide } from '@/hooks/invoices';
-import { describeMovement, joined } from '@/lib/money-words';
 import { router } from '@/lib/navigation';
 import { NameAndAmount } from './NameAndAmount';
 

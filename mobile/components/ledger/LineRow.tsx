@@ -1,8 +1,7 @@
-import { formatMoney, lineAmount, type PricedLine } from '@rigyard/core';
+import { describeLine, formatMoney, joined, lineAmount, type PricedLine } from '@rigyard/core';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { YardText } from '@/components/ui';
-import { describeLine, joined } from '@/lib/money-words';
 
 interface Props {
   line: PricedLine & { description: string };

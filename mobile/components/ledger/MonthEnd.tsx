@@ -1,13 +1,4 @@
-import {
-  addMonths,
-  countOf,
-  formatDay,
-  formatMoney,
-  monthStart,
-  type Ageing,
-  type MoneySummary,
-  type PeriodQuery,
-} from '@rigyard/core';
+import { addMonths, countOf, formatDay, formatMoney, joined, monthStart, type Ageing, type MoneySummary, type PeriodQuery } from '@rigyard/core';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { FilterRow } from '@/components/filters/Filter';
@@ -28,7 +19,6 @@ import {
 import { useAgeing, useMoneyChart, useMoneySummary } from '@/hooks/ledger';
 import { NO_FILTERS, useMoneyFilters } from '@/hooks/use-money-filters';
 import { useToday } from '@/hooks/use-session';
-import { joined } from '@/lib/money-words';
 import { openSection, router } from '@/lib/navigation';
 import { monthOf } from '@/lib/periods';
 import { PeriodFilter } from './Filters';

@@ -1,8 +1,7 @@
-import { formatDay, formatMoney, TEST_CARD_NOTE, type Statement } from '@rigyard/core';
+import { describeMovement, formatDay, formatMoney, joined, TEST_CARD_NOTE, type Statement } from '@rigyard/core';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { YardCard, YardLink, YardPressable, YardText } from '@/components/ui';
-import { describeMovement, joined } from '@/lib/money-words';
 import { router } from '@/lib/navigation';
 import { NameAndAmount } from './NameAndAmount';
 

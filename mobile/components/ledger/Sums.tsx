@@ -1,7 +1,7 @@
+import type { SumRow } from '@rigyard/core';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { YardMoneyRow } from '@/components/ui';
-import type { SumRow } from '@/lib/money-words';
 
 export function Sums({ rows, currency }: { rows: SumRow[]; currency: string }): ReactElement {
   return (

@@ -1,8 +1,7 @@
-import { formatMoney, type Money } from '@rigyard/core';
+import { formatMoney, type Money, type SumRow } from '@rigyard/core';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { YardCard, YardFigure, YardText } from '@/components/ui';
-import type { SumRow } from '@/lib/money-words';
 
 interface Props {
   label: string;

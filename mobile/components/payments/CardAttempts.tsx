@@ -1,17 +1,8 @@
-import {
-  formatInstant,
-  formatMoney,
-  isOpenInvoice,
-  paymentStatusLabel,
-  TEST_CARD_NOTE,
-  type Invoice,
-  type Payment,
-} from '@rigyard/core';
+import { formatInstant, formatMoney, isOpenInvoice, joined, paymentStatusLabel, TEST_CARD_NOTE, type Invoice, type Payment } from '@rigyard/core';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { NameAndAmount } from '@/components/ledger/NameAndAmount';
 import { YardCard, YardNotice, YardSection, YardText } from '@/components/ui';
-import { joined } from '@/lib/money-words';
 
 export const describeFailure = ({ failureReason }: Payment): string =>
   `${failureReason ?? 'The payment failed.'} Nothing was charged.`;

@@ -1,12 +1,6 @@
-import {
-  PAYMENT_METHOD_LABELS,
-  TEST_CARD_NOTE,
-  type CreditEffect,
-  type Invoice,
-} from '@rigyard/core';
+import { joined, PAYMENT_METHOD_LABELS, taxLabel, TEST_CARD_NOTE, type CreditEffect, type Invoice } from '@rigyard/core';
 import type { ReactElement } from 'react';
 import { YardDivider, YardMoneyRow, YardText } from '@/components/ui';
-import { joined, taxLabel } from '@/lib/money-words';
 import { EffectPreview } from './EffectPreview';
 
 interface Props {

@@ -1,16 +1,8 @@
-import {
-  formatDay,
-  formatMoney,
-  PAYMENT_METHOD_LABELS,
-  reversalEffect,
-  ReversePaymentRequest,
-  type Payment,
-} from '@rigyard/core';
+import { formatDay, formatMoney, joined, PAYMENT_METHOD_LABELS, reversalEffect, ReversePaymentRequest, type Payment } from '@rigyard/core';
 import type { ReactElement } from 'react';
 import { useRequestForm, YardSubmit, YardTextField } from '@/components/form';
 import { toast, YardMoneyRow, YardText } from '@/components/ui';
 import { useReversePayment } from '@/hooks/payments';
-import { joined } from '@/lib/money-words';
 import { EffectPreview } from './EffectPreview';
 import { MoneySheet, useAsOpened, type MoneySheetProps } from './MoneySheet';
 

@@ -1,8 +1,7 @@
-import { countOf, formatAverage } from '@rigyard/core';
+import { countOf, formatAverage, joined } from '@rigyard/core';
 import type { ReactElement } from 'react';
 import { YardTile } from '@/components/ui';
 import { useRatingTrend } from '@/hooks/ratings';
-import { joined } from '@/lib/money-words';
 import { router } from '@/lib/navigation';
 
 export function RatingsTile(): ReactElement {

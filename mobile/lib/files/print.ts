@@ -1,7 +1,7 @@
+import type { Markup } from '@rigyard/core';
 import { File } from 'expo-file-system';
 import { printAsync, printToFileAsync, type FilePrintOptions } from 'expo-print';
 import { deviceRegion } from '../device/locale';
-import type { Markup } from '../html';
 import { cacheFile, shareFile } from './share-file';
 
 const LETTER_REGIONS = ['US', 'CA', 'MX', 'PH', 'PR', 'CL', 'CO', 'VE', 'CR', 'GT', 'PA', 'SV'];

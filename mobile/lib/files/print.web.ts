@@ -1,4 +1,4 @@
-import type { Markup } from '../html';
+import type { Markup } from '@rigyard/core';
 
 let frame: HTMLIFrameElement | undefined;
 

@@ -1,9 +1,5 @@
-import { cashMovement, shortSeal, type Statement } from '@rigyard/core';
-import { creditNoteDocument } from '@/lib/documents/credit-note';
-import { invoiceDocument } from '@/lib/documents/invoice';
-import { receiptDocument } from '@/lib/documents/receipt';
-import { statementDocument } from '@/lib/documents/statement';
-import { describePeriod, periodIn, presetsOn } from '@/lib/periods';
+import { cashMovement, creditNoteDocument, describePeriod, invoiceDocument, receiptDocument, shortSeal, statementDocument, type Statement } from '@rigyard/core';
+import { periodIn, presetsOn } from '@/lib/periods';
 import { after, line, paid, paymentOf, sent } from './records';
 
 const wordsOf = ({ markup }) =>

@@ -158,6 +158,15 @@ test('a seal stored by itself still counts, and a history that fails its seals c
   expect(screen.queryByText('It was a restored backup')).toBeNull();
 });
 
+test('a kind of entry from a newer server asks for an update, and raises no alarm', async () => {
+  const newer = paid(sent(), paymentOf(30000));
+  Object.assign(newer.entries[1], { kind: 'from_the_future' });
+  await openInvoice(newer, 'owner');
+  expect(await screen.findByText('Update the app')).toBeTruthy();
+  expect(screen.queryByText('History does not match')).toBeNull();
+  expect(screen.queryByText('History verified')).toBeNull();
+});
+
 test('an invoice left open on screen shows a payment made elsewhere', async () => {
   await openInvoice(bill(), 'owner');
   books = paid(books, cardPayment());

@@ -1,18 +1,13 @@
-import {
-  formatMoney,
-  groupThousands,
-  MOVEMENT_LABELS,
-  PAYMENT_METHOD_LABELS,
-  sumOf,
-  type EntryKind,
-  type HistoryEntry,
-  type Invoice,
-  type LedgerKind,
-  type Money,
-  type PaymentMethod,
-  type PricedLine,
-  type Statement,
-} from '@rigyard/core';
+import type { Invoice } from '../billing/invoices';
+import { MOVEMENT_LABELS, PAYMENT_METHOD_LABELS } from '../billing/labels';
+import type { EntryKind } from '../billing/movements';
+import type { PaymentMethod } from '../billing/payments';
+import type { PeriodQuery, LedgerKind, Statement } from '../billing/reports';
+import type { HistoryEntry } from '../billing/seal';
+import { formatDay, formatDayRange, monthEnd, monthStart } from '../common/days';
+import { groupThousands } from '../numbers/decimals';
+import { formatMoney, type Money } from '../numbers/money';
+import { sumOf, type PricedLine } from '../numbers/totals';
 
 // Wording that the screens and the printed documents share.
 
@@ -85,4 +80,12 @@ export function statementSums({ opening, closing, rows }: Statement): SumRow[] {
     { label: paidLabel(added('refund') > 0), amount: added('payment', 'reversal', 'refund') },
     { label: 'Closing balance', amount: closing, strong: true },
   ];
+}
+
+export function describePeriod({ from, to }: PeriodQuery): string {
+  if (!from) return to ? `Up to ${formatDay(to)}` : 'All dates';
+  if (!to) return `From ${formatDay(from)}`;
+  return from === monthStart(from) && to === monthEnd(from)
+    ? formatDay(from, 'MMMM YYYY')
+    : formatDayRange({ startDate: from, endDate: to });
 }

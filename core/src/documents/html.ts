@@ -19,5 +19,5 @@ function render(part: Part): string {
 export const html = (strings: TemplateStringsArray, ...parts: Part[]): Markup =>
   new Markup(strings.map((text, index) => text + render(parts[index])).join(''));
 
-/** For markup that the app generated, such as a QR code. Never for anything a person typed. */
+/** For markup that Rigyard generated, such as a QR code. Never for anything a person typed. */
 export const trustedMarkup = (source: string): Markup => new Markup(source);

@@ -1,19 +1,16 @@
-import {
-  CARD_REFUND_LABELS,
-  formatDay,
-  formatMoney,
-  sumOf,
-  TEST_CARD_NOTE,
-  type HistoryEntry,
-} from '@rigyard/core';
-import type { CheckedInvoice } from '@/api/checked-invoice';
-import { html } from '../html';
-import { describeMovement, joined, taxLabel } from '../money-words';
+import type { InvoiceWithHistory } from '../billing/history-check';
+import { CARD_REFUND_LABELS, TEST_CARD_NOTE } from '../billing/labels';
+import type { HistoryEntry } from '../billing/seal';
+import { formatDay } from '../common/days';
+import { formatMoney } from '../numbers/money';
+import { sumOf } from '../numbers/totals';
+import { html } from './html';
+import { describeMovement, joined, taxLabel } from './money-words';
 import { block, moneyDocument, sealBlock, sums, type MoneyDocument } from './parts';
 
 /** For a `credit` entry, with the refunds that it made. */
 export function creditNoteDocument(
-  { invoice, entries, check }: CheckedInvoice,
+  { invoice, entries, check }: InvoiceWithHistory,
   credit: HistoryEntry,
 ): MoneyDocument {
   const { currency } = invoice;

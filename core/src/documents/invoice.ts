@@ -1,18 +1,15 @@
-import {
-  formatDay,
-  formatMoney,
-  groupThousands,
-  INVOICE_STATE_LABELS,
-  isOpenInvoice,
-  lineAmount,
-  owedBy,
-  TEST_CARD_NOTE,
-  type HistoryEntry,
-  type Invoice,
-} from '@rigyard/core';
-import type { CheckedInvoice } from '@/api/checked-invoice';
-import { html, type Markup } from '../html';
-import { describeMovement, invoiceSums, joined, remarksOn } from '../money-words';
+import type { InvoiceWithHistory } from '../billing/history-check';
+import { isOpenInvoice } from '../billing/invoice-figures';
+import type { Invoice } from '../billing/invoices';
+import { INVOICE_STATE_LABELS, TEST_CARD_NOTE } from '../billing/labels';
+import { owedBy } from '../billing/movements';
+import type { HistoryEntry } from '../billing/seal';
+import { formatDay } from '../common/days';
+import { groupThousands } from '../numbers/decimals';
+import { formatMoney } from '../numbers/money';
+import { lineAmount } from '../numbers/totals';
+import { html, type Markup } from './html';
+import { describeMovement, invoiceSums, joined, remarksOn } from './money-words';
 import { block, moneyDocument, sealBlock, sums, type MoneyDocument } from './parts';
 
 function headlineOf({ state, balance, total, currency, dueDate }: Invoice): string {
@@ -75,7 +72,7 @@ const historyTable = (entries: HistoryEntry[], currency: string): Markup =>
     </tbody>
   </table>`;
 
-export function invoiceDocument({ invoice, entries, check }: CheckedInvoice): MoneyDocument {
+export function invoiceDocument({ invoice, entries, check }: InvoiceWithHistory): MoneyDocument {
   const { currency, state, depositToSettle } = invoice;
   const isOpen = isOpenInvoice(state);
   const restsOnTestCard = invoice.payments.some(

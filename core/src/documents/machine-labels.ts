@@ -1,6 +1,7 @@
-import { describeModel, type MachineLabel } from '@rigyard/core';
-import { html, trustedMarkup, type Markup } from '../html';
-import { paper } from '../paper';
+import type { MachineLabel } from '../machines/import';
+import { describeModel } from '../machines/machine';
+import { html, trustedMarkup, type Markup } from './html';
+import { paper } from './paper';
 
 const css = `
   .label { display: inline-flex; gap: 5mm; width: 48%; min-height: 44mm; margin: 0 1% 3mm 0; padding: 5mm;

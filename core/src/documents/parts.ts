@@ -1,13 +1,10 @@
-import {
-  formatMoney,
-  isHistoryInDoubt,
-  shortSeal,
-  type HistoryCheck,
-  type Seller,
-} from '@rigyard/core';
-import { html, type Markup } from '../html';
-import type { SumRow } from '../money-words';
-import { paper } from '../paper';
+import { isHistoryInDoubt, type HistoryCheck } from '../billing/history-check';
+import type { Seller } from '../billing/invoices';
+import { shortSeal } from '../billing/seal';
+import { formatMoney } from '../numbers/money';
+import { html, type Markup } from './html';
+import type { SumRow } from './money-words';
+import { paper } from './paper';
 
 export interface MoneyDocument {
   /** Also the name of its file. */

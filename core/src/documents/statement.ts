@@ -1,7 +1,10 @@
-import { formatDay, formatMoney, shortSeal, TEST_CARD_NOTE, type Statement } from '@rigyard/core';
-import { html } from '../html';
-import { describeMovement, joined, statementSums } from '../money-words';
-import { describePeriod } from '../periods';
+import { TEST_CARD_NOTE } from '../billing/labels';
+import type { Statement } from '../billing/reports';
+import { shortSeal } from '../billing/seal';
+import { formatDay } from '../common/days';
+import { formatMoney } from '../numbers/money';
+import { html } from './html';
+import { describeMovement, describePeriod, joined, statementSums } from './money-words';
 import { block, moneyDocument, sums, type MoneyDocument } from './parts';
 
 const NAME_IN_TITLE = 40;

@@ -1,19 +1,15 @@
-import {
-  formatDay,
-  formatMoney,
-  PAYMENT_METHOD_LABELS,
-  paymentStatusLabel,
-  TEST_CARD_NOTE,
-  type HistoryEntry,
-} from '@rigyard/core';
-import type { CheckedInvoice } from '@/api/checked-invoice';
-import { html } from '../html';
-import { describeMovement, joined } from '../money-words';
+import type { InvoiceWithHistory } from '../billing/history-check';
+import { PAYMENT_METHOD_LABELS, paymentStatusLabel, TEST_CARD_NOTE } from '../billing/labels';
+import type { HistoryEntry } from '../billing/seal';
+import { formatDay } from '../common/days';
+import { formatMoney } from '../numbers/money';
+import { html } from './html';
+import { describeMovement, joined } from './money-words';
 import { block, moneyDocument, sealBlock, sums, type MoneyDocument } from './parts';
 
 /** For a `payment` entry. What has since been reversed or refunded is printed too. */
 export function receiptDocument(
-  { invoice, entries, check }: CheckedInvoice,
+  { invoice, entries, check }: InvoiceWithHistory,
   received: HistoryEntry,
 ): MoneyDocument {
   const { currency } = invoice;

@@ -1,21 +1,12 @@
-import {
-  describeDue,
-  describeModel,
-  describeNextDue,
-  formatDay,
-  formatHours,
-  formatMoney,
-  MACHINE_CATEGORY_LABELS,
-  MAINTENANCE_TYPE_LABELS,
-  sumOf,
-  upcomingOf,
-  type Day,
-  type DueItem,
-  type Machine,
-  type MaintenanceRecord,
-} from '@rigyard/core';
-import { html, type Markup } from '../html';
-import { paper } from '../paper';
+import { formatDay, type Day } from '../common/days';
+import { describeDue, describeNextDue, upcomingOf, type DueItem } from '../machines/due';
+import { describeModel, MACHINE_CATEGORY_LABELS, type Machine } from '../machines/machine';
+import { MAINTENANCE_TYPE_LABELS, type MaintenanceRecord } from '../machines/maintenance';
+import { formatHours } from '../machines/meter';
+import { formatMoney } from '../numbers/money';
+import { sumOf } from '../numbers/totals';
+import { html, type Markup } from './html';
+import { paper } from './paper';
 
 interface History {
   machine: Machine;

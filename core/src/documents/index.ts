@@ -1,0 +1,10 @@
+export * from './credit-note';
+export * from './html';
+export * from './invoice';
+export * from './machine-labels';
+export * from './money-words';
+export * from './paper';
+export type { MoneyDocument } from './parts';
+export * from './receipt';
+export * from './service-history';
+export * from './statement';
