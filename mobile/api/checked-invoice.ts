@@ -1,4 +1,10 @@
-import { checkHistory, ENTRY_KINDS, type HistoryEntry, type Invoice, type InvoiceWithHistory } from '@rigyard/core';
+import {
+  checkHistory,
+  ENTRY_KINDS,
+  type HistoryEntry,
+  type Invoice,
+  type InvoiceWithHistory,
+} from '@rigyard/core';
 import { ApiFailure, toFailure } from '@/lib/server/failure';
 import { readSeen, seenSealOf, writeSeen, type Seen } from '@/lib/money/seen-seals';
 import { getInvoice, getWholeHistory } from './invoices';

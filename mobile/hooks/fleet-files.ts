@@ -1,4 +1,10 @@
-import { machineLabelsDocument, serviceHistoryDocument, type Business, type ImportResult, type Page } from '@rigyard/core';
+import {
+  machineLabelsDocument,
+  serviceHistoryDocument,
+  type Business,
+  type ImportResult,
+  type Page,
+} from '@rigyard/core';
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { importFleet, listLabels } from '@/api/fleet-files';

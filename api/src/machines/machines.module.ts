@@ -1,4 +1,6 @@
 import { Module } from '@nestjs/common';
+import { MachineChecksRepository } from './checks/machine-checks.repository';
+import { MachineChecksService } from './checks/machine-checks.service';
 import { DueRepository } from './schedule/due.repository';
 import { FiguresRepository } from './figures/figures.repository';
 import { FiguresService } from './figures/figures.service';
@@ -28,6 +30,8 @@ import { ScheduleRepository } from './schedule/schedule.repository';
     FleetSummaryService,
     LateEditsRepository,
     LateEditsService,
+    MachineChecksRepository,
+    MachineChecksService,
     MachineHistoryRepository,
     MachineHistoryService,
     MachineListRepository,

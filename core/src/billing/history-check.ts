@@ -1,7 +1,14 @@
 import { sumOf, totalsOf } from '../numbers/totals';
 import type { Invoice } from './invoices';
 import type { Payment } from './payments';
-import { isNewerEntry, sealOfEntry, sealOfInvoice, sealVersionOf, type HistoryEntry, type SealedEntry } from './seal';
+import {
+  isNewerEntry,
+  sealOfEntry,
+  sealOfInvoice,
+  sealVersionOf,
+  type HistoryEntry,
+  type SealedEntry,
+} from './seal';
 import { balanceOf, draftFigures, figuresAfter } from './invoice-figures';
 
 export type HistoryCheck =

@@ -1,4 +1,13 @@
-import { describeLine, formatMoney, LIMITS, lineAmount, QUANTITY_DECIMALS, taxLabel, totalsOf, type PricedLine } from '@rigyard/core';
+import {
+  describeLine,
+  formatMoney,
+  LIMITS,
+  lineAmount,
+  QUANTITY_DECIMALS,
+  taxLabel,
+  totalsOf,
+  type PricedLine,
+} from '@rigyard/core';
 import { memo, useState, type ReactElement, type ReactNode } from 'react';
 import {
   get,

@@ -1,4 +1,13 @@
-import { countOf, daysBetween, formatDay, formatMoney, isOpenInvoice, joined, type Day, type Invoice } from '@rigyard/core';
+import {
+  countOf,
+  daysBetween,
+  formatDay,
+  formatMoney,
+  isOpenInvoice,
+  joined,
+  type Day,
+  type Invoice,
+} from '@rigyard/core';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { YardBar, YardCard, YardFigure } from '@/components/ui';

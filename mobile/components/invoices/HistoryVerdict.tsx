@@ -113,7 +113,11 @@ export function HistoryWarning({ invoice, check, seen }: CheckedInvoice): ReactE
   }
   if (check.status === 'needs_update') {
     return (
-      <YardNotice tone="amber" title="Update the app" message="Part of this history was made by a newer Rigyard, so this app cannot check it or show all of it." />
+      <YardNotice
+        tone="amber"
+        title="Update the app"
+        message="Part of this history was made by a newer Rigyard, so this app cannot check it or show all of it."
+      />
     );
   }
   if (check.status !== 'broken') return null;

@@ -1,4 +1,21 @@
-import { CARD_REFUND_LABELS, dayIn, describeMovement, formatDay, formatInstant, formatMoney, joined, owedBy, paymentStatusLabel, remarksOn, shortSeal, TEST_CARD_NOTE, whyNotReverse, type EntryKind, type HistoryEntry, type Invoice } from '@rigyard/core';
+import {
+  CARD_REFUND_LABELS,
+  dayIn,
+  describeMovement,
+  formatDay,
+  formatInstant,
+  formatMoney,
+  joined,
+  owedBy,
+  paymentStatusLabel,
+  remarksOn,
+  shortSeal,
+  TEST_CARD_NOTE,
+  whyNotReverse,
+  type EntryKind,
+  type HistoryEntry,
+  type Invoice,
+} from '@rigyard/core';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { NameAndAmount } from '@/components/ledger/NameAndAmount';

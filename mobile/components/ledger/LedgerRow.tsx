@@ -1,4 +1,10 @@
-import { describeMovement, formatDay, joined, TEST_CARD_NOTE, type LedgerEntry } from '@rigyard/core';
+import {
+  describeMovement,
+  formatDay,
+  joined,
+  TEST_CARD_NOTE,
+  type LedgerEntry,
+} from '@rigyard/core';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { YardCard, YardChip, YardText } from '@/components/ui';

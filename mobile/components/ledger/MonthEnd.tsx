@@ -1,4 +1,14 @@
-import { addMonths, countOf, formatDay, formatMoney, joined, monthStart, type Ageing, type MoneySummary, type PeriodQuery } from '@rigyard/core';
+import {
+  addMonths,
+  countOf,
+  formatDay,
+  formatMoney,
+  joined,
+  monthStart,
+  type Ageing,
+  type MoneySummary,
+  type PeriodQuery,
+} from '@rigyard/core';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { FilterRow } from '@/components/filters/Filter';

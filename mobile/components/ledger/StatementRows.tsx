@@ -1,4 +1,11 @@
-import { describeMovement, formatDay, formatMoney, joined, TEST_CARD_NOTE, type Statement } from '@rigyard/core';
+import {
+  describeMovement,
+  formatDay,
+  formatMoney,
+  joined,
+  TEST_CARD_NOTE,
+  type Statement,
+} from '@rigyard/core';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { YardCard, YardLink, YardPressable, YardText } from '@/components/ui';

@@ -1,4 +1,13 @@
-import { formatInstant, formatMoney, isOpenInvoice, joined, paymentStatusLabel, TEST_CARD_NOTE, type Invoice, type Payment } from '@rigyard/core';
+import {
+  formatInstant,
+  formatMoney,
+  isOpenInvoice,
+  joined,
+  paymentStatusLabel,
+  TEST_CARD_NOTE,
+  type Invoice,
+  type Payment,
+} from '@rigyard/core';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { NameAndAmount } from '@/components/ledger/NameAndAmount';

@@ -1,4 +1,11 @@
-import { joined, PAYMENT_METHOD_LABELS, taxLabel, TEST_CARD_NOTE, type CreditEffect, type Invoice } from '@rigyard/core';
+import {
+  joined,
+  PAYMENT_METHOD_LABELS,
+  taxLabel,
+  TEST_CARD_NOTE,
+  type CreditEffect,
+  type Invoice,
+} from '@rigyard/core';
 import type { ReactElement } from 'react';
 import { YardDivider, YardMoneyRow, YardText } from '@/components/ui';
 import { EffectPreview } from './EffectPreview';

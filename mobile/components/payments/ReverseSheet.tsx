@@ -1,4 +1,12 @@
-import { formatDay, formatMoney, joined, PAYMENT_METHOD_LABELS, reversalEffect, ReversePaymentRequest, type Payment } from '@rigyard/core';
+import {
+  formatDay,
+  formatMoney,
+  joined,
+  PAYMENT_METHOD_LABELS,
+  reversalEffect,
+  ReversePaymentRequest,
+  type Payment,
+} from '@rigyard/core';
 import type { ReactElement } from 'react';
 import { useRequestForm, YardSubmit, YardTextField } from '@/components/form';
 import { toast, YardMoneyRow, YardText } from '@/components/ui';

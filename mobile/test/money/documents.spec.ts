@@ -1,4 +1,13 @@
-import { cashMovement, creditNoteDocument, describePeriod, invoiceDocument, receiptDocument, shortSeal, statementDocument, type Statement } from '@rigyard/core';
+import {
+  cashMovement,
+  creditNoteDocument,
+  describePeriod,
+  invoiceDocument,
+  receiptDocument,
+  shortSeal,
+  statementDocument,
+  type Statement,
+} from '@rigyard/core';
 import { periodIn, presetsOn } from '@/lib/periods';
 import { after, line, paid, paymentOf, sent } from './records';
 
