@@ -36,6 +36,7 @@ test('a rental is invoiced, mistyped, corrected, paid by card and its deposit re
   await test.step('the draft shows how 715.00 arises', async () => {
     await expect(text(yard, /^Subtotal\$650.00Tax \(10%\)\$65.00Total\$715.00/)).toBeVisible();
     await button(yard, 'Send').click();
+    await button(yard, 'Send invoice').click();
     await expect(text(yard, 'History verified')).toBeVisible();
   });
 
@@ -116,6 +117,7 @@ test('an invoice with a payment cannot be voided; once reversed it is voided and
   await expect(text(page, '$217.74')).toBeVisible();
   await button(page, 'Save draft').click();
   await button(page, 'Send').click();
+  await button(page, 'Send invoice').click();
   await recordCash(page, '100');
   await expect(sheet(page)).toBeHidden();
 
@@ -152,13 +154,14 @@ test('a payment keeps its input offline, counts once after a lost reply, and tam
   await expect(sheet(page)).toContainText('Connect to continue');
   await expect(field(page, 'Amount')).toHaveValue('415');
 
-  await server.setSwitches({ loseReplies: 99 });
+  await server.setSwitches();
   await expect(sheet(page)).toContainText('The connection is back');
+  await server.setSwitches({ loseReplies: 99 });
   await button(page, 'Record payment').click();
   await expect.poll(async () => (await reload(owner, invoice)).paid).toBe(41500);
-  await expect(button(page, 'Record payment')).toBeEnabled();
+  await expect(sheet(page)).toContainText('may or may not be saved');
+  await expect(button(page, 'Record payment')).toBeDisabled();
   await server.setSwitches();
-  await button(page, 'Record payment').click();
   await expect(sheet(page)).toBeHidden();
   await expect(shown(page, 'balance')).toContainText('$300.00');
   expect((await reload(owner, invoice)).payments).toHaveLength(1);

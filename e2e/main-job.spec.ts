@@ -59,6 +59,7 @@ test('a machine is listed, rented, invoiced, paid for and rated', async ({ serve
     await expect(figure(owner, 'Tax')).toContainText('$65.00');
     await expect(figure(owner, 'Total')).toContainText('$715.00');
     await button(owner, 'Send').click();
+    await button(owner, 'Send invoice').click();
   });
 
   await test.step('300.00 is paid in cash, and 500.00 more is refused', async () => {

@@ -14,40 +14,43 @@ import type {
   UpdateProfileRequest,
   User,
 } from '@rigyard/core';
-import { api, send } from './client';
+import { send, write, type WriteRequest } from './client';
 
 export const signUp = (request: SignUpRequest): Promise<SignedIn> =>
-  api.post('/auth/sign-up', request);
+  send(write.post('/auth/sign-up', request));
 
 export const signIn = (request: SignInRequest): Promise<SignedIn> =>
-  api.post('/auth/sign-in', request);
+  send(write.post('/auth/sign-in', request));
 
 export const requestPhoneCode = (request: PhoneCodeRequest): Promise<void> =>
-  api.post('/auth/phone/request', request);
+  send(write.post('/auth/phone/request', request));
 
 export const verifyPhone = (request: PhoneProofRequest): Promise<SignedInByPhone> =>
-  api.post('/auth/phone/verify', request);
+  send(write.post('/auth/phone/verify', request));
 
 export const requestResetCode = (request: ResetCodeRequest): Promise<void> =>
-  api.post('/auth/password/request', request);
+  send(write.post('/auth/password/request', request));
 
 export const resetPassword = (request: ResetPasswordRequest): Promise<void> =>
-  api.post('/auth/password/reset', request);
+  send(write.post('/auth/password/reset', request));
 
-/** `token` is for a new account whose session has not started yet. */
-export const updateProfile = (body: UpdateProfileRequest, token?: string): Promise<User> =>
-  send({ method: 'PATCH', path: '/me', body, token });
+export const updateProfile = (request: UpdateProfileRequest): WriteRequest<User> =>
+  write.patch('/me', request);
 
-export const changePassword = (request: ChangePasswordRequest): Promise<void> =>
-  api.put('/me/password', request);
+/** For a new account, whose session has not started yet. */
+export const nameAccount = (request: UpdateProfileRequest, token: string): Promise<User> =>
+  send({ ...updateProfile(request), token });
 
-export const changeEmail = (request: ChangeEmailRequest): Promise<User> =>
-  api.put('/me/email', request);
+export const changePassword = (request: ChangePasswordRequest): WriteRequest =>
+  write.put('/me/password', request);
 
-export const attachPhone = (request: AttachPhoneRequest): Promise<User> =>
-  api.put('/me/phone', request);
+export const changeEmail = (request: ChangeEmailRequest): WriteRequest<User> =>
+  write.put('/me/email', request);
 
-export const detachPhone = (): Promise<User> => api.delete('/me/phone');
+export const attachPhone = (request: AttachPhoneRequest): WriteRequest<User> =>
+  write.put('/me/phone', request);
+
+export const detachPhone = (): WriteRequest<User> => write.delete('/me/phone');
 
 export const deleteAccount = (request: DeleteAccountRequest): Promise<void> =>
-  api.post('/me/delete', request);
+  send(write.post('/me/delete', request));

@@ -1,5 +1,6 @@
 import type { CardDetails, Money, Payment } from '@rigyard/core';
 import type { CardTokenizer } from '@/lib/money/card-tokens';
+import type { WriteRequest } from './client';
 import { chargeCardToken } from './payments';
 
 /** The app's payments interface. The server sets a payment's final status. */
@@ -8,8 +9,14 @@ export interface CardPayments {
   createCardPayment(invoiceId: string, amount: Money): Promise<Payment>;
 }
 
+type Charge = (request: WriteRequest<Payment>) => Promise<Payment>;
+
 /** The card goes to the tokenizer and nowhere else. */
-export const payingWith = (card: CardDetails, tokenize: CardTokenizer): CardPayments => ({
+export const payingWith = (
+  card: CardDetails,
+  tokenize: CardTokenizer,
+  charge: Charge,
+): CardPayments => ({
   createCardPayment: async (invoiceId, amount) =>
-    chargeCardToken(invoiceId, { amount, cardToken: await tokenize(card) }),
+    charge(chargeCardToken(invoiceId, { amount, cardToken: await tokenize(card) })),
 });

@@ -3,13 +3,17 @@ import { API_URL } from '@/lib/server/server-url';
 import { uploadForm, type UploadFile } from '@/lib/server/upload-form';
 import { setReachable } from '@/store/connection';
 import { expireSession, useSessionStore } from '@/store/session';
-import { withRequestKey } from './request-keys';
 import { createTransport, type Request } from './transport';
 
 const transport = createTransport(API_URL);
 
+/** A write that has not been sent. `answer` is never set: it only carries the answer's type. */
+export interface WriteRequest<Answer = void> extends Request {
+  answer?: Answer;
+}
+
 /** Sends a request as the signed-in person, and notes what the outcome says of the connection. */
-export async function send<Answer>(request: Request): Promise<Answer> {
+export async function send<Answer>(request: WriteRequest<Answer>): Promise<Answer> {
   const { token = useSessionStore.getState().token } = request;
   try {
     const answer = await transport<Answer>({ ...request, token });
@@ -23,19 +27,6 @@ export async function send<Answer>(request: Request): Promise<Answer> {
   }
 }
 
-// A key is filed under a hash of its request, and a password could be guessed from its hash.
-const holdsPassword = (body: unknown): boolean =>
-  Object.keys(body ?? {}).some((field) => /password/i.test(field));
-
-function write<Answer>(request: Request, content = request.body): Promise<Answer> {
-  const { me, token } = useSessionStore.getState();
-  if (!me || !token || holdsPassword(request.body)) return send(request);
-  const { method, path, params } = request;
-  return withRequestKey(me.user.id, [method, path, params, content], (key) =>
-    send({ ...request, token, key }),
-  );
-}
-
 type UploadOptions = Pick<Request, 'params' | 'onProgress' | 'timeout'>;
 
 /** Paths are below `/api/v1`. Each call gives the answer's body, or throws an `ApiFailure`. */
@@ -45,22 +36,26 @@ export const api = {
 
   text: (path: string, params?: object): Promise<string> =>
     send({ method: 'GET', path, params, isDownload: true }),
+};
 
-  post: <Answer = void>(path: string, body?: object): Promise<Answer> =>
-    write({ method: 'POST', path, body }),
+const by =
+  (method: Request['method']) =>
+  <Answer = void>(path: string, body?: object): WriteRequest<Answer> => ({ method, path, body });
 
-  put: <Answer = void>(path: string, body?: object): Promise<Answer> =>
-    write({ method: 'PUT', path, body }),
-
-  patch: <Answer = void>(path: string, body?: object): Promise<Answer> =>
-    write({ method: 'PATCH', path, body }),
-
-  delete: <Answer = void>(path: string): Promise<Answer> => write({ method: 'DELETE', path }),
-
+/** These only describe a write. `useWrite` sends it, with its key and what was shown. */
+export const write = {
+  post: by('POST'),
+  put: by('PUT'),
+  patch: by('PATCH'),
+  delete: by('DELETE'),
   upload: async <Answer>(
     path: string,
     file: UploadFile,
     options?: UploadOptions,
-  ): Promise<Answer> =>
-    write({ method: 'POST', path, body: await uploadForm(file), ...options }, file.uri),
+  ): Promise<WriteRequest<Answer>> => ({
+    method: 'POST',
+    path,
+    body: await uploadForm(file),
+    ...options,
+  }),
 };

@@ -1,6 +1,6 @@
 import { LIMITS, type ImportResult, type MachineLabel, type Page } from '@rigyard/core';
 import type { UploadFile } from '@/lib/server/upload-form';
-import { api } from './client';
+import { api, write, type WriteRequest } from './client';
 
 const NOTES_SHOWN = 50;
 /** 10 MB over a poor connection, then 20,000 rows. */
@@ -11,8 +11,8 @@ export const importFleet = (
   file: UploadFile,
   preview: boolean,
   onProgress: (sent: number) => void,
-): Promise<ImportResult> =>
-  api.upload(`/businesses/${businessId}/machines/import`, file, {
+): Promise<WriteRequest<ImportResult>> =>
+  write.upload(`/businesses/${businessId}/machines/import`, file, {
     params: { preview, show: NOTES_SHOWN },
     timeout: IMPORT_TIMEOUT_MS,
     onProgress,

@@ -14,7 +14,7 @@ import {
   type UpdateInvoiceRequest,
   type VoidInvoiceRequest,
 } from '@rigyard/core';
-import { api } from './client';
+import { api, write, type WriteRequest } from './client';
 
 /** Whose records: a business's or, for null, the person's own as a customer. */
 export const ledgerPathOf = (businessId: string | null): string =>
@@ -56,22 +56,25 @@ export async function getWholeHistory(id: string): Promise<HistoryEntry[]> {
   return entries;
 }
 
-export const createInvoice = (businessId: string, draft: CreateInvoiceRequest): Promise<Invoice> =>
-  api.post(`${ledgerPathOf(businessId)}/invoices`, draft);
+export const createInvoice = (
+  businessId: string,
+  draft: CreateInvoiceRequest,
+): WriteRequest<Invoice> => write.post(`${ledgerPathOf(businessId)}/invoices`, draft);
 
-export const updateInvoice = (id: string, changes: UpdateInvoiceRequest): Promise<Invoice> =>
-  api.patch(invoicePath(id), changes);
+export const updateInvoice = (id: string, changes: UpdateInvoiceRequest): WriteRequest<Invoice> =>
+  write.patch(invoicePath(id), changes);
 
-export const sendInvoice = (id: string): Promise<Invoice> => api.post(`${invoicePath(id)}/send`);
+export const sendInvoice = (id: string): WriteRequest<Invoice> =>
+  write.post(`${invoicePath(id)}/send`);
 
-export const voidInvoice = (id: string, request: VoidInvoiceRequest): Promise<Invoice> =>
-  api.post(`${invoicePath(id)}/void`, request);
+export const voidInvoice = (id: string, request: VoidInvoiceRequest): WriteRequest<Invoice> =>
+  write.post(`${invoicePath(id)}/void`, request);
 
-export const reissueInvoice = (id: string): Promise<Invoice> =>
-  api.post(`${invoicePath(id)}/reissue`);
+export const reissueInvoice = (id: string): WriteRequest<Invoice> =>
+  write.post(`${invoicePath(id)}/reissue`);
 
-export const creditInvoice = (id: string, request: CreditRequest): Promise<Invoice> =>
-  api.post(`${invoicePath(id)}/credits`, request);
+export const creditInvoice = (id: string, request: CreditRequest): WriteRequest<Invoice> =>
+  write.post(`${invoicePath(id)}/credits`, request);
 
-export const settleDeposit = (id: string, request: SettleDepositRequest): Promise<Invoice> =>
-  api.post(`${invoicePath(id)}/settle-deposit`, request);
+export const settleDeposit = (id: string, request: SettleDepositRequest): WriteRequest<Invoice> =>
+  write.post(`${invoicePath(id)}/settle-deposit`, request);

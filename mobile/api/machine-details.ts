@@ -9,7 +9,7 @@ import type {
   MeterReading,
   Page,
 } from '@rigyard/core';
-import { api } from './client';
+import { api, write, type WriteRequest } from './client';
 
 export const getHints = (businessId: string, query: MachineHintsQuery): Promise<MachineHints> =>
   api.get(`/businesses/${businessId}/machine-hints`, query);
@@ -23,12 +23,13 @@ export const listChanges = (machineId: string, cursor?: string): Promise<Page<Ma
 export const listReadings = (machineId: string, cursor?: string): Promise<Page<MeterReading>> =>
   api.get(`/machines/${machineId}/readings`, { cursor });
 
-export const deleteReading = (id: string): Promise<void> => api.delete(`/readings/${id}`);
+export const deleteReading = (id: string): WriteRequest => write.delete(`/readings/${id}`);
 
 export const getFigures = (machineId: string): Promise<MachineFigures> =>
   api.get(`/machines/${machineId}/figures`);
 
-export const archiveMachine = (id: string, request: ArchiveMachineRequest): Promise<Machine> =>
-  api.post(`/machines/${id}/archive`, request);
+export const archiveMachine = (id: string, request: ArchiveMachineRequest): WriteRequest<Machine> =>
+  write.post(`/machines/${id}/archive`, request);
 
-export const restoreMachine = (id: string): Promise<Machine> => api.post(`/machines/${id}/restore`);
+export const restoreMachine = (id: string): WriteRequest<Machine> =>
+  write.post(`/machines/${id}/restore`);

@@ -10,7 +10,7 @@ import type {
   RatingTrend,
   ReplyRequest,
 } from '@rigyard/core';
-import { api } from './client';
+import { api, write, type WriteRequest } from './client';
 
 export type RatingSubject = { machineId: string } | { businessId: string };
 
@@ -30,13 +30,13 @@ export const fetchRatedMachines = (
   query: PageQuery,
 ): Promise<Page<RatedMachine>> => api.get(`/businesses/${businessId}/rated-machines`, query);
 
-export const rateRental = (rentalId: string, request: RateRequest): Promise<Rating> =>
-  api.post(`/rentals/${rentalId}/rating`, request);
+export const rateRental = (rentalId: string, request: RateRequest): WriteRequest<Rating> =>
+  write.post(`/rentals/${rentalId}/rating`, request);
 
-export const editRating = (id: string, request: EditRatingRequest): Promise<Rating> =>
-  api.patch(`/ratings/${id}`, request);
+export const editRating = (id: string, request: EditRatingRequest): WriteRequest<Rating> =>
+  write.patch(`/ratings/${id}`, request);
 
-export const withdrawRating = (id: string): Promise<void> => api.delete(`/ratings/${id}`);
+export const withdrawRating = (id: string): WriteRequest => write.delete(`/ratings/${id}`);
 
-export const replyToRating = (id: string, request: ReplyRequest): Promise<Rating> =>
-  api.put(`/ratings/${id}/reply`, request);
+export const replyToRating = (id: string, request: ReplyRequest): WriteRequest<Rating> =>
+  write.put(`/ratings/${id}/reply`, request);

@@ -13,7 +13,7 @@ import type {
   ReturnRequest,
   UpdateRentalRequest,
 } from '@rigyard/core';
-import { api } from './client';
+import { api, write, type WriteRequest } from './client';
 
 /** Each step that a rental can be asked to take, with its body. */
 export interface RentalSteps {
@@ -35,27 +35,27 @@ export const fetchRentals = (
 
 export const fetchRental = (id: string): Promise<Rental> => api.get(`/rentals/${id}`);
 
-export const createRental = (request: CreateRentalRequest): Promise<Rental> =>
-  api.post('/rentals', request);
+export const createRental = (request: CreateRentalRequest): WriteRequest<Rental> =>
+  write.post('/rentals', request);
 
-export const updateRental = (id: string, request: UpdateRentalRequest): Promise<Rental> =>
-  api.patch(`/rentals/${id}`, request);
+export const updateRental = (id: string, request: UpdateRentalRequest): WriteRequest<Rental> =>
+  write.patch(`/rentals/${id}`, request);
 
-export const deleteRental = (id: string): Promise<void> => api.delete(`/rentals/${id}`);
+export const deleteRental = (id: string): WriteRequest => write.delete(`/rentals/${id}`);
 
 export const stepRental = <Step extends keyof RentalSteps>(
   id: string,
   step: Step,
   request: RentalSteps[Step],
-): Promise<Rental> => api.post(`/rentals/${id}/${step}`, request ?? undefined);
+): WriteRequest<Rental> => write.post(`/rentals/${id}/${step}`, request ?? undefined);
 
-export const invoiceRental = (id: string): Promise<Invoice> =>
-  api.post(`/rentals/${id}/generate-invoice`);
+export const invoiceRental = (id: string): WriteRequest<Invoice> =>
+  write.post(`/rentals/${id}/generate-invoice`);
 
 export const fetchBookings = (machineId: string): Promise<BookingCalendar> =>
   api.get(`/machines/${machineId}/bookings`);
 
-export const createBlock = (machineId: string, request: CreateBlockRequest): Promise<Block> =>
-  api.post(`/machines/${machineId}/blocks`, request);
+export const createBlock = (machineId: string, request: CreateBlockRequest): WriteRequest<Block> =>
+  write.post(`/machines/${machineId}/blocks`, request);
 
-export const deleteBlock = (id: string): Promise<void> => api.delete(`/blocks/${id}`);
+export const deleteBlock = (id: string): WriteRequest => write.delete(`/blocks/${id}`);

@@ -1,4 +1,4 @@
-import type { Health, Me } from '@rigyard/core';
+import type { Health, Me, RequestOutcome } from '@rigyard/core';
 import { send } from './client';
 
 export const getHealth = (): Promise<Health> =>
@@ -8,3 +8,6 @@ export const getMe = (token: string): Promise<Me> => send({ method: 'GET', path:
 
 export const revokeToken = (token: string): Promise<void> =>
   send({ method: 'POST', path: '/auth/sign-out', token });
+
+export const getOutcome = (key: string, token: string): Promise<RequestOutcome> =>
+  send({ method: 'POST', path: '/request-outcomes', body: { key }, token });

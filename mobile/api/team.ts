@@ -7,20 +7,21 @@ import type {
   MembershipQuery,
   Page,
 } from '@rigyard/core';
-import { api } from './client';
+import { api, write, type WriteRequest } from './client';
 
 export const listMembers = (
   businessId: string,
   query: MembershipQuery,
 ): Promise<Page<Membership>> => api.get(`/businesses/${businessId}/memberships`, query);
 
-export const invite = (businessId: string, request: InviteRequest): Promise<Invitation> =>
-  api.post(`/businesses/${businessId}/memberships`, request);
+export const invite = (businessId: string, request: InviteRequest): WriteRequest<Invitation> =>
+  write.post(`/businesses/${businessId}/memberships`, request);
 
-export const acceptInvitation = (request: AcceptInvitationRequest): Promise<Membership> =>
-  api.post('/memberships/accept', request);
+export const acceptInvitation = (request: AcceptInvitationRequest): WriteRequest<Membership> =>
+  write.post('/memberships/accept', request);
 
-export const changeRole = (id: string, request: ChangeRoleRequest): Promise<Membership> =>
-  api.patch(`/memberships/${id}`, request);
+export const changeRole = (id: string, request: ChangeRoleRequest): WriteRequest<Membership> =>
+  write.patch(`/memberships/${id}`, request);
 
-export const removeMember = (id: string): Promise<Membership> => api.delete(`/memberships/${id}`);
+export const removeMember = (id: string): WriteRequest<Membership> =>
+  write.delete(`/memberships/${id}`);

@@ -1,4 +1,4 @@
-import { ERROR_STATUS, type ErrorBody, type ErrorCode } from '@rigyard/core';
+import { ERROR_STATUS, SHOWN_HEADER, type ErrorBody, type ErrorCode } from '@rigyard/core';
 import axios, { type AxiosRequestConfig, type AxiosResponse } from 'axios';
 import { ApiFailure, OFFLINE, UNEXPLAINED } from '../lib/server/failure';
 
@@ -14,6 +14,8 @@ export interface Request {
   token?: string | null;
   /** The Idempotency-Key. */
   key?: string;
+  /** What the person saw, as its header has it. */
+  shown?: string;
   /** The answer is a file. */
   isDownload?: boolean;
   timeout?: number;
@@ -75,7 +77,7 @@ export function createTransport(baseURL: string): Transport {
   const http = axios.create({ baseURL, validateStatus: null });
 
   return async <Answer>(request: Request): Promise<Answer> => {
-    const { method, path, params = {}, body, token, key, timeout = TIMEOUT_MS } = request;
+    const { method, path, params = {}, body, token, key, shown, timeout = TIMEOUT_MS } = request;
     const send = (timing: AxiosRequestConfig): Promise<AxiosResponse<Answer>> =>
       http.request({
         method,
@@ -85,6 +87,7 @@ export function createTransport(baseURL: string): Transport {
         headers: {
           ...(token && { Authorization: `Bearer ${token}` }),
           ...(key && { 'Idempotency-Key': key }),
+          ...(shown && { [SHOWN_HEADER]: shown }),
         },
         ...timing,
       });

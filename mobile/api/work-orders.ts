@@ -8,7 +8,7 @@ import type {
   WorkOrder,
   WorkOrderQuery,
 } from '@rigyard/core';
-import { api } from './client';
+import { api, write, type WriteRequest } from './client';
 
 export type WorkOrderStep = 'start' | 'cancel' | 'archive' | 'restore';
 
@@ -22,25 +22,27 @@ export const fetchWorkOrder = (id: string): Promise<WorkOrder> => api.get(`/work
 export const createWorkOrder = (
   businessId: string,
   request: CreateWorkOrderRequest,
-): Promise<WorkOrder> => api.post(`/businesses/${businessId}/work-orders`, request);
+): WriteRequest<WorkOrder> => write.post(`/businesses/${businessId}/work-orders`, request);
 
 export const takeOutOfService = (
   machineId: string,
   request: TakeOutOfServiceRequest,
-): Promise<WorkOrder> => api.post(`/machines/${machineId}/take-out-of-service`, request);
+): WriteRequest<WorkOrder> => write.post(`/machines/${machineId}/take-out-of-service`, request);
 
-export const updateWorkOrder = (id: string, request: UpdateWorkOrderRequest): Promise<WorkOrder> =>
-  api.patch(`/work-orders/${id}`, request);
+export const updateWorkOrder = (
+  id: string,
+  request: UpdateWorkOrderRequest,
+): WriteRequest<WorkOrder> => write.patch(`/work-orders/${id}`, request);
 
-export const deleteWorkOrder = (id: string): Promise<void> => api.delete(`/work-orders/${id}`);
+export const deleteWorkOrder = (id: string): WriteRequest => write.delete(`/work-orders/${id}`);
 
-export const stepWorkOrder = (id: string, step: WorkOrderStep): Promise<WorkOrder> =>
-  api.post(`/work-orders/${id}/${step}`);
+export const stepWorkOrder = (id: string, step: WorkOrderStep): WriteRequest<WorkOrder> =>
+  write.post(`/work-orders/${id}/${step}`);
 
 export const completeWorkOrder = (
   id: string,
   request: CompleteWorkOrderRequest,
-): Promise<WorkOrder> => api.post(`/work-orders/${id}/complete`, request);
+): WriteRequest<WorkOrder> => write.post(`/work-orders/${id}/complete`, request);
 
-export const invoiceWorkOrder = (id: string): Promise<Invoice> =>
-  api.post(`/work-orders/${id}/generate-invoice`);
+export const invoiceWorkOrder = (id: string): WriteRequest<Invoice> =>
+  write.post(`/work-orders/${id}/generate-invoice`);

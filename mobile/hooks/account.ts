@@ -11,16 +11,44 @@ import { signOut } from './use-session';
 import { useWrite, type Write } from './use-write';
 
 export const useUpdateProfile = (): Write<UpdateProfileRequest, User> =>
-  useWrite(account.updateProfile);
+  useWrite({
+    what: 'Changing your name',
+    request: account.updateProfile,
+    shown: null,
+    touches: ['me', 'team'],
+  });
 
 export const useChangePassword = (): Write<ChangePasswordRequest> =>
-  useWrite(account.changePassword);
+  useWrite({
+    what: 'Changing your password',
+    request: account.changePassword,
+    shown: null,
+    touches: [],
+  });
 
-export const useChangeEmail = (): Write<ChangeEmailRequest, User> => useWrite(account.changeEmail);
+export const useChangeEmail = (): Write<ChangeEmailRequest, User> =>
+  useWrite({
+    what: 'Changing your email',
+    request: account.changeEmail,
+    shown: null,
+    touches: ['me', 'team'],
+  });
 
-export const useAttachPhone = (): Write<AttachPhoneRequest, User> => useWrite(account.attachPhone);
+export const useAttachPhone = (): Write<AttachPhoneRequest, User> =>
+  useWrite({
+    what: 'Adding your phone number',
+    request: account.attachPhone,
+    shown: null,
+    touches: ['me', 'team'],
+  });
 
-export const useDetachPhone = (): Write<void, User> => useWrite(account.detachPhone);
+export const useDetachPhone = (): Write<void, User> =>
+  useWrite({
+    what: 'Removing your phone number',
+    request: account.detachPhone,
+    shown: null,
+    touches: ['me', 'team'],
+  });
 
 export async function deleteAccount(request: DeleteAccountRequest): Promise<void> {
   await account.deleteAccount(request);

@@ -1,5 +1,11 @@
-import type { BusinessDetails, CreateBusinessRequest, UpdateBusinessRequest } from '@rigyard/core';
+import type {
+  Business,
+  BusinessDetails,
+  CreateBusinessRequest,
+  UpdateBusinessRequest,
+} from '@rigyard/core';
 import * as businesses from '@/api/businesses';
+import { VIEWS_OF } from '@/store/query-keys';
 import { useRecord } from './use-record';
 import { chooseBusiness } from './use-session';
 import { useWrite, type Write } from './use-write';
@@ -8,12 +14,37 @@ export const useIsCurrencyLocked = (id: string): boolean =>
   useRecord(['business-details', id], () => businesses.getBusiness(id)).data?.currencyLocked ??
   false;
 
-export const useCreateBusiness = (): Write<CreateBusinessRequest> =>
-  useWrite(async (request) => chooseBusiness((await businesses.createBusiness(request)).id));
+export const useCreateBusiness = (): Write<CreateBusinessRequest, BusinessDetails> =>
+  useWrite({
+    what: 'Setting up the business',
+    request: businesses.createBusiness,
+    shown: null,
+    touches: ['me'],
+    onSaved: ({ id }) => chooseBusiness(id),
+  });
 
-export const useUpdateBusiness = (id: string): Write<UpdateBusinessRequest, BusinessDetails> =>
-  useWrite((request) => businesses.updateBusiness(id, request));
+export const useUpdateBusiness = (
+  business: Business,
+): Write<UpdateBusinessRequest, BusinessDetails> =>
+  useWrite({
+    what: `Saving the details of ${business.name}`,
+    request: (request) => businesses.updateBusiness(business.id, request),
+    shown: business,
+    touches: ['me', 'business-details', ...VIEWS_OF.machines],
+  });
 
-export const useLeaveBusiness = (): Write<string> => useWrite(businesses.leaveBusiness);
+export const useLeaveBusiness = (): Write<string> =>
+  useWrite({
+    what: 'Leaving the team',
+    request: businesses.leaveBusiness,
+    shown: null,
+    touches: ['me'],
+  });
 
-export const useCloseBusiness = (): Write<string> => useWrite(businesses.closeBusiness);
+export const useCloseBusiness = (): Write<string> =>
+  useWrite({
+    what: 'Closing the business',
+    request: businesses.closeBusiness,
+    shown: null,
+    touches: ['me'],
+  });

@@ -1,4 +1,5 @@
 import {
+  countOf,
   machineLabelsDocument,
   serviceHistoryDocument,
   type Business,
@@ -7,6 +8,7 @@ import {
 } from '@rigyard/core';
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
+import { send, type WriteRequest } from '@/api/client';
 import { importFleet, listLabels } from '@/api/fleet-files';
 import { getMachine } from '@/api/machines';
 import { listMaintenance } from '@/api/maintenance';
@@ -15,8 +17,9 @@ import { pickSpreadsheet } from '@/lib/files/pick-spreadsheet';
 import { printDocument, savePdf } from '@/lib/files/print';
 import { saveServerFile } from '@/lib/files/save-file';
 import type { UploadFile } from '@/lib/server/upload-form';
+import { VIEWS_OF } from '@/store/query-keys';
 import { useBusiness, useToday } from './use-session';
-import { useWrite } from './use-write';
+import { pick, useWrite, type Write } from './use-write';
 
 /** Something fetched and then saved or printed. */
 export interface FileTask {
@@ -77,7 +80,7 @@ export interface FleetImport {
   sent: number | undefined;
   error: unknown;
   pick: () => void;
-  save: () => void;
+  save: Write<UploadFile, ImportResult>;
 }
 
 export function useFleetImport(): FleetImport {
@@ -86,26 +89,46 @@ export function useFleetImport(): FleetImport {
   const [result, setResult] = useState<ImportResult>();
   const [sent, setSent] = useState(0);
   const [error, setError] = useState<unknown>();
-  const upload = useWrite(async ([picked, preview]: [UploadFile, boolean]) => {
-    setSent(0);
-    setError(undefined);
-    return importFleet(businessId, picked, preview, setSent);
+  const preview = useMutation({
+    networkMode: 'always',
+    mutationFn: async (picked: UploadFile) => send(await upload(picked, true)),
+  });
+  const save = useWrite({
+    what: `Importing ${countOf(result?.counts.machines ?? 0, 'machine')}`,
+    request: (picked: UploadFile) => upload(picked, false),
+    shown: result ? pick(result.counts, 'machines') : null,
+    touches: VIEWS_OF.machines,
+    onSaved: (saved) => setResult(saved),
   });
 
-  async function pick(): Promise<void> {
+  function upload(picked: UploadFile, isPreview: boolean): Promise<WriteRequest<ImportResult>> {
+    setSent(0);
+    setError(undefined);
+    return importFleet(businessId, picked, isPreview, setSent);
+  }
+
+  async function choose(): Promise<void> {
     const picked = await pickSpreadsheet();
     if (!picked) return;
     setFile(picked);
     setResult(undefined);
-    setResult(await upload.run([picked, true]));
+    save.reset();
+    setResult(await preview.mutateAsync(picked));
   }
 
   return {
     file,
     result,
     error,
-    sent: upload.isPending ? sent : undefined,
-    pick: () => void pick().catch(setError),
-    save: () => file && void upload.run([file, false]).then(setResult, setError),
+    sent: preview.isPending || save.isPending ? sent : undefined,
+    pick: () => void choose().catch(setError),
+    save: {
+      ...save,
+      run: (picked) =>
+        save.run(picked).catch(async (failure: ApiFailure) => {
+          if (failure.code === 'edit_conflict') setResult(await preview.mutateAsync(picked));
+          throw failure;
+        }),
+    },
   };
 }

@@ -3,6 +3,7 @@ import {
   dayIn,
   diffEdit,
   isOpenInvoice,
+  type Business,
   type ByCurrency,
   type CreateInvoiceRequest,
   type Day,
@@ -16,15 +17,17 @@ import {
   type VoidInvoiceRequest,
 } from '@rigyard/core';
 import { replaceEqualDeep } from '@tanstack/react-query';
+import { useState } from 'react';
 import { getCheckedInvoice, type CheckedInvoice } from '@/api/checked-invoice';
 import * as invoices from '@/api/invoices';
-import { alreadyDone } from '@/lib/money/already-done';
 import { acceptLoss } from '@/lib/money/seen-seals';
+import { refetchTouched } from '@/store/query-client';
+import { VIEWS_OF, type Touched } from '@/store/query-keys';
 import { useEachMinute } from './use-each-minute';
 import { usePagedList, type PagedList } from './use-paged-list';
 import { useRecord, type Loaded } from './use-record';
 import { useBusiness, useRoleIn, useUser } from './use-session';
-import { useWrite, type Write } from './use-write';
+import { pick, useWrite, type Write } from './use-write';
 
 export { lastSeenIn } from '@/api/checked-invoice';
 export type { CheckedInvoice };
@@ -58,10 +61,8 @@ export const useInvoiceTotals = (
   businessId: string | null,
   query: InvoiceListQuery,
 ): Loaded<ByCurrency<InvoiceTotals>> =>
-  useRecord(
-    ['invoice-totals', businessId, query],
-    () => invoices.getInvoiceTotals(businessId, query),
-    { keepPrevious: true },
+  useRecord(['invoice-totals', businessId, query], () =>
+    invoices.getInvoiceTotals(businessId, query),
   );
 
 export const useLinkableCustomers = (businessId: string, q: string): PagedList<LinkableCustomer> =>
@@ -89,10 +90,10 @@ export function useInvoice(id: string): Loaded<CheckedInvoice> {
   });
 }
 
-/** Takes the invoice as it is shown, or nothing when it is gone. */
-export function useAcceptLoss(id: string): Write<Invoice | undefined> {
+/** Takes the invoice as it is shown, or nothing when it is gone. It changes only this device. */
+export function useAcceptLoss(id: string): (shown?: Invoice) => Promise<void> {
   const userId = useUser()?.id ?? '';
-  return useWrite((shown) => acceptLoss(userId, id, shown));
+  return (shown) => acceptLoss(userId, id, shown).then(() => refetchTouched([['invoice', id]]));
 }
 
 export interface InvoiceRoles {
@@ -111,41 +112,89 @@ export function useInvoiceRoles(invoice: InvoiceSummary): InvoiceRoles {
 export const useInvoiceToday = ({ timeZone }: Invoice): Day =>
   useEachMinute((now) => dayIn(timeZone, now));
 
-export const useCreateInvoice = (businessId: string): Write<CreateInvoiceRequest, Invoice> =>
-  useWrite((draft) => invoices.createInvoice(businessId, draft));
+const SOURCES = ['rental', 'rentals', 'work-order'] as const;
+
+/** What a payment or correction is worked out from. Every movement of money adds an entry. */
+export const figuresOf = (invoice: Invoice): Partial<Invoice> =>
+  pick(invoice, 'state', 'total', 'balance', 'pending', 'entryCount');
+
+export const touchedByMoney = ({ id }: Pick<Invoice, 'id'>): Touched[] => [
+  ['invoice', id],
+  ...VIEWS_OF.invoices,
+  ...VIEWS_OF.money,
+  ...SOURCES,
+];
+
+export const useCreateInvoice = (business: Business | null): Write<CreateInvoiceRequest, Invoice> =>
+  useWrite({
+    what: 'Saving the new draft',
+    request: (draft) => invoices.createInvoice(business?.id ?? '', draft),
+    shown: business && pick(business, 'currency'),
+    touches: VIEWS_OF.invoices,
+  });
 
 /** Sends only what differs from the draft as it was opened, so a colleague's other edits stand. */
-export const useUpdateInvoice = (opened: Invoice): Write<CreateInvoiceRequest, Invoice> =>
-  useWrite((edited) => {
-    const lines = replaceEqualDeep(
-      opened.lines,
-      edited.lines.map((line) => ({ ...line })),
-    );
-    return invoices.updateInvoice(opened.id, diffEdit(opened, { ...edited, lines }).changes);
+export function useUpdateInvoice(draft: Invoice): Write<UpdateInvoiceRequest, Invoice> {
+  const [opened, setOpened] = useState(draft);
+  return useWrite({
+    what: `Saving ${draft.number}`,
+    request(edited) {
+      const lines = replaceEqualDeep(
+        opened.lines,
+        edited.lines?.map((line) => ({ ...line })),
+      );
+      return invoices.updateInvoice(draft.id, diffEdit(opened, { ...edited, lines }).changes);
+    },
+    shown: draft,
+    touches: [['invoice', draft.id], ...VIEWS_OF.invoices],
+    onSaved: (saved) => setOpened(saved),
+  });
+}
+
+/** With `needsCustomer` the same sheet names the customer, which is then no surprise. */
+export const useSendInvoice = (
+  draft: Invoice,
+  { needsCustomer }: { needsCustomer: boolean },
+): Write<void, Invoice> =>
+  useWrite({
+    what: `Sending ${draft.number}`,
+    request: () => invoices.sendInvoice(draft.id),
+    shown: {
+      ...pick(draft, 'total', 'lines', 'dueDate', 'note', 'customerDetails'),
+      ...(!needsCustomer && pick(draft, 'customerName', 'customerUserId')),
+    },
+    touches: touchedByMoney(draft),
   });
 
-export const useSendInvoice = (id: string): Write<void, Invoice> =>
-  useWrite(() => invoices.sendInvoice(id));
-
-/** For a draft that has no customer yet. */
-export const useAddressAndSend = (id: string): Write<UpdateInvoiceRequest, Invoice> =>
-  useWrite(async (customer) => {
-    await invoices.updateInvoice(id, customer);
-    return invoices.sendInvoice(id);
+export const useVoidInvoice = (invoice: Invoice): Write<VoidInvoiceRequest, Invoice> =>
+  useWrite({
+    what: `Voiding ${invoice.number}`,
+    request: (request) => invoices.voidInvoice(invoice.id, request),
+    shown: figuresOf(invoice),
+    touches: touchedByMoney(invoice),
   });
 
-export const useVoidInvoice = (id: string): Write<VoidInvoiceRequest, Invoice> =>
-  useWrite((request) => invoices.voidInvoice(id, request));
-
-export const useReissueInvoice = (id: string): Write<void, Invoice> =>
-  useWrite(() => invoices.reissueInvoice(id));
+export const useReissueInvoice = ({ id, number }: Invoice): Write<void, Invoice> =>
+  useWrite({
+    what: `Reissuing ${number}`,
+    request: () => invoices.reissueInvoice(id),
+    shown: null,
+    touches: [['invoice', id], ...VIEWS_OF.invoices, ...SOURCES],
+  });
 
 export type CreditKind = 'credit' | 'deposit';
 
-/** `opened` is the invoice as it was when the form opened. */
-export const useCreditInvoice = (opened: Invoice, kind: CreditKind): Write<SettleDepositRequest> =>
-  useWrite(async ({ amount, reason = '' }) => {
-    const send = kind === 'deposit' ? invoices.settleDeposit : invoices.creditInvoice;
-    const { entryCount } = await send(opened.id, { amount, reason });
-    if (entryCount <= opened.entryCount) throw alreadyDone('credit');
+export const useCreditInvoice = (
+  invoice: Invoice,
+  kind: CreditKind,
+): Write<SettleDepositRequest, Invoice> =>
+  useWrite({
+    what: `${kind === 'deposit' ? 'Settling the deposit' : 'Giving credit'} on ${invoice.number}`,
+    request: ({ amount, reason = '' }) =>
+      (kind === 'deposit' ? invoices.settleDeposit : invoices.creditInvoice)(invoice.id, {
+        amount,
+        reason,
+      }),
+    shown: figuresOf(invoice),
+    touches: touchedByMoney(invoice),
   });

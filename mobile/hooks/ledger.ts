@@ -25,11 +25,8 @@ export const useLedgerTotals = (
   businessId: string | null,
   query: LedgerQuery,
 ): Loaded<ByCurrency<LedgerTotals>> =>
-  useRecord(['ledger-totals', businessId, query], () => ledger.getLedgerTotals(businessId, query), {
-    keepPrevious: true,
-  });
+  useRecord(['ledger-totals', businessId, query], () => ledger.getLedgerTotals(businessId, query));
 
-// Here and in a statement the last answer is not kept: its figures would stand under new dates.
 export const useMoneySummary = (businessId: string, period: PeriodQuery): Loaded<MoneySummary> =>
   useRecord(['money-summary', businessId, period], () =>
     ledger.getMoneySummary(businessId, period),

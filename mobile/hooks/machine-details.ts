@@ -1,5 +1,4 @@
 import type {
-  ArchiveMachineRequest,
   Machine,
   MachineChange,
   MachineFigures,
@@ -16,6 +15,7 @@ import {
   listReadings,
   restoreMachine,
 } from '@/api/machine-details';
+import { VIEWS_OF } from '@/store/query-keys';
 import type { ShownMachine } from './machines';
 import { usePagedList, type PagedList } from './use-paged-list';
 import { useRecord, type Loaded } from './use-record';
@@ -38,10 +38,30 @@ export const useReadings = ({ id, isLocal }: ShownMachine): PagedList<MeterReadi
 export const useMachineFigures = ({ id, isLocal }: ShownMachine): Loaded<MachineFigures> =>
   useRecord(['machine-figures', id], () => getFigures(id), { enabled: !isLocal });
 
-export const useDeleteReading = (): Write<string> => useWrite(deleteReading);
+export const useDeleteReading = (): Write<string> =>
+  useWrite({
+    what: 'Deleting the reading',
+    request: deleteReading,
+    shown: null,
+    touches: VIEWS_OF.machines,
+  });
 
-export const useArchiveMachine = (id: string): Write<ArchiveMachineRequest, Machine> =>
-  useWrite((request: ArchiveMachineRequest) => archiveMachine(id, request));
+/** `approvedRentals` is how many the person has been told that it cancels. */
+export const useArchiveMachine = (
+  { id, name }: Machine,
+  approvedRentals?: number,
+): Write<void, Machine> =>
+  useWrite({
+    what: `Archiving ${name}`,
+    request: () => archiveMachine(id, approvedRentals ? { cancelApproved: true } : {}),
+    shown: approvedRentals ? { approvedRentals } : null,
+    touches: [...VIEWS_OF.machines, ...VIEWS_OF.rentals, 'bookings'],
+  });
 
 export const useRestoreMachine = (id: string): Write<void, Machine> =>
-  useWrite(() => restoreMachine(id));
+  useWrite({
+    what: 'Restoring the machine',
+    request: () => restoreMachine(id),
+    shown: null,
+    touches: VIEWS_OF.machines,
+  });

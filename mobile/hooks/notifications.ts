@@ -16,7 +16,13 @@ export const useUnreadCount = (): number =>
   useRecord(['unread'], async () => (await notifications.listNotifications({ limit: 1 })).unread)
     .data ?? 0;
 
-export const useMarkRead = (): Write<MarkReadRequest> => useWrite(notifications.markRead);
+export const useMarkRead = (): Write<MarkReadRequest> =>
+  useWrite({
+    what: null,
+    request: notifications.markRead,
+    shown: null,
+    touches: ['notifications', 'unread'],
+  });
 
 export const useNotificationSettings = (): Loaded<NotificationSettings> =>
   useRecord(['notification-settings'], notifications.getNotificationSettings);
@@ -24,4 +30,10 @@ export const useNotificationSettings = (): Loaded<NotificationSettings> =>
 export const useUpdateNotificationSettings = (): Write<
   Partial<NotificationSettings>,
   NotificationSettings
-> => useWrite(notifications.updateNotificationSettings);
+> =>
+  useWrite({
+    what: null,
+    request: notifications.updateNotificationSettings,
+    shown: null,
+    touches: ['notification-settings'],
+  });

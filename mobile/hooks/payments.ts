@@ -7,30 +7,38 @@ import type {
   ReversePaymentRequest,
 } from '@rigyard/core';
 import { payingWith } from '@/api/card-payments';
+import type { WriteRequest } from '@/api/client';
 import { recordPayment, reversePayment } from '@/api/payments';
 import { fetchRental } from '@/api/rentals';
-import { alreadyDone } from '@/lib/money/already-done';
 import { tokenizerFor } from '@/lib/money/card-tokens';
 import { ApiFailure } from '@/lib/server/failure';
+import { figuresOf, touchedByMoney } from './invoices';
 import { useWrite, type Write } from './use-write';
 
-function unlessSeenOn(opened: Invoice, payment: Payment): Payment {
-  const wasSeen = opened.payments.some(({ id }) => id === payment.id);
-  if (wasSeen && payment.status !== 'failed') throw alreadyDone('payment');
-  return payment;
-}
-
-/** `opened` is the invoice as it was when the form opened. */
-export const useRecordPayment = (opened: Invoice): Write<RecordPaymentRequest, Payment> =>
-  useWrite(async (request) => unlessSeenOn(opened, await recordPayment(opened.id, request)));
-
-export const useCardPayment = (opened: Invoice, health?: Health): Write<CardForm, Payment> =>
-  useWrite(async ({ amount, ...card }) => {
-    const tokenize = tokenizerFor(health);
-    if (!tokenize) throw new ApiFailure({ code: 'wrong_state', message: 'Cards are not taken.' });
-    const payments = payingWith(card, tokenize);
-    return unlessSeenOn(opened, await payments.createCardPayment(opened.id, amount));
+export const useRecordPayment = (invoice: Invoice): Write<RecordPaymentRequest, Payment> =>
+  useWrite({
+    what: `Recording the payment on ${invoice.number}`,
+    request: (request) => recordPayment(invoice.id, request),
+    shown: figuresOf(invoice),
+    touches: touchedByMoney(invoice),
   });
+
+export function useCardPayment(invoice: Invoice, health?: Health): Write<CardForm, Payment> {
+  const charge = useWrite({
+    what: `Sending the card details for ${invoice.number}`,
+    request: (tokenized: WriteRequest<Payment>) => tokenized,
+    shown: figuresOf(invoice),
+    touches: touchedByMoney(invoice),
+  });
+  return {
+    ...charge,
+    async run({ amount, ...card }) {
+      const tokenize = tokenizerFor(health);
+      if (!tokenize) throw new ApiFailure({ code: 'wrong_state', message: 'Cards are not taken.' });
+      return payingWith(card, tokenize, charge.run).createCardPayment(invoice.id, amount);
+    },
+  };
+}
 
 /** False too when it cannot be told, since the rental itself offers Rate as well. */
 export const awaitsRating = (rentalId: string): Promise<boolean> =>
@@ -40,5 +48,13 @@ export const awaitsRating = (rentalId: string): Promise<boolean> =>
     () => false,
   );
 
-export const useReversePayment = (id: string): Write<ReversePaymentRequest, Payment> =>
-  useWrite((request) => reversePayment(id, request));
+export const useReversePayment = (
+  invoice: Invoice,
+  paymentId: string,
+): Write<ReversePaymentRequest, Payment> =>
+  useWrite({
+    what: `Reversing the payment on ${invoice.number}`,
+    request: (request) => reversePayment(paymentId, request),
+    shown: figuresOf(invoice),
+    touches: touchedByMoney(invoice),
+  });

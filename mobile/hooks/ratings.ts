@@ -19,10 +19,11 @@ import {
   withdrawRating,
   type RatingSubject,
 } from '@/api/ratings';
+import { VIEWS_OF, type Touched } from '@/store/query-keys';
 import { usePagedList, type PagedList } from './use-paged-list';
 import { useRecord, type Loaded } from './use-record';
 import { useBusiness } from './use-session';
-import { useWrite, type Write } from './use-write';
+import { pick, useWrite, type Write } from './use-write';
 
 export type { RatingSubject };
 
@@ -51,13 +52,34 @@ export const useRatedMachines = (businessId: string): PagedList<RatedMachine> =>
     fetchRatedMachines(businessId, { cursor }),
   );
 
+const touchedByRating = (rentalId: string): Touched[] => [
+  ['rental', rentalId],
+  'rentals',
+  'rating',
+  ...VIEWS_OF.ratings,
+];
+
 /** Gives the rental its rating, or changes the one that is passed. */
 export const useSaveRating = (rentalId: string, given?: Rating): Write<RateRequest, Rating> =>
-  useWrite((request: RateRequest) =>
-    given ? editRating(given.id, request) : rateRental(rentalId, request),
-  );
+  useWrite({
+    what: 'Saving your rating',
+    request: (request) => (given ? editRating(given.id, request) : rateRental(rentalId, request)),
+    shown: given ?? null,
+    touches: touchedByRating(rentalId),
+  });
 
-export const useWithdrawRating = (id: string): Write => useWrite(() => withdrawRating(id));
+export const useWithdrawRating = (rating: Rating): Write =>
+  useWrite({
+    what: 'Withdrawing your rating',
+    request: () => withdrawRating(rating.id),
+    shown: pick(rating, 'stars', 'comment'),
+    touches: touchedByRating(rating.rentalId),
+  });
 
-export const useReply = (id: string): Write<ReplyRequest, Rating> =>
-  useWrite((request: ReplyRequest) => replyToRating(id, request));
+export const useReply = (rating: Rating): Write<ReplyRequest, Rating> =>
+  useWrite({
+    what: `Replying to ${rating.raterName}`,
+    request: (request) => replyToRating(rating.id, request),
+    shown: pick(rating, 'stars', 'comment', 'reply'),
+    touches: [['rating', rating.id], ...VIEWS_OF.ratings],
+  });

@@ -4,6 +4,7 @@ import type {
   CreateBlockRequest,
   CreateRentalRequest,
   Invoice,
+  Listing,
   Rental,
   RentalQuery,
   RentalSide,
@@ -22,10 +23,11 @@ import {
   updateRental,
   type RentalSteps,
 } from '@/api/rentals';
+import { VIEWS_OF, type Touched } from '@/store/query-keys';
 import { usePagedList, type PagedList } from './use-paged-list';
 import { useListRow, useRecord, type Loaded } from './use-record';
 import { useBusiness } from './use-session';
-import { useWrite, type Write } from './use-write';
+import { pick, useWrite, type Write } from './use-write';
 
 /** The owner's side is that of the current business. */
 export function useRentals(side: RentalSide, query: RentalQuery = {}): PagedList<Rental> {
@@ -43,26 +45,92 @@ export function useRental(id: string): Loaded<Rental> {
   return useRecord(['rental', id], () => fetchRental(id), { seed: () => listRow(['rentals'], id) });
 }
 
-export const useRequestRental = (): Write<CreateRentalRequest, Rental> => useWrite(createRental);
+interface StepDeclaration {
+  doing: string;
+  shown: (keyof Rental)[] | null;
+  touches: readonly Touched[];
+}
 
-export const useUpdateRental = (id: string): Write<UpdateRentalRequest, Rental> =>
-  useWrite((request: UpdateRentalRequest) => updateRental(id, request));
+const TERMS: (keyof Rental)[] = ['state', 'startDate', 'endDate', 'total'];
+const HANDOVER = [...VIEWS_OF.machines, ...VIEWS_OF.bookings];
+
+const STEPS: Record<keyof RentalSteps, StepDeclaration> = {
+  approve: { doing: 'Approving', shown: [...TERMS, 'note'], touches: VIEWS_OF.bookings },
+  decline: { doing: 'Declining', shown: TERMS, touches: [] },
+  cancel: { doing: 'Cancelling', shown: TERMS, touches: VIEWS_OF.bookings },
+  'check-out': { doing: 'Checking out', shown: TERMS, touches: HANDOVER },
+  return: {
+    doing: 'Returning',
+    shown: [...TERMS, 'extraDays'],
+    touches: [...HANDOVER, ...VIEWS_OF.invoices],
+  },
+  archive: { doing: 'Archiving', shown: null, touches: [] },
+  restore: { doing: 'Restoring', shown: null, touches: [] },
+};
+
+export const useRequestRental = (
+  listing: Listing | undefined,
+): Write<CreateRentalRequest, Rental> =>
+  useWrite({
+    what: `Requesting ${listing?.name}`,
+    request: createRental,
+    shown: listing ? pick(listing, 'dailyRate', 'deposit', 'taxRatePct', 'currency') : null,
+    touches: VIEWS_OF.rentals,
+  });
+
+export const useUpdateRental = (
+  id: string,
+  rental: Rental | undefined,
+): Write<UpdateRentalRequest, Rental> =>
+  useWrite({
+    what: `Changing the request for ${rental?.machineName}`,
+    request: (request) => updateRental(id, request),
+    shown: rental ?? null,
+    touches: [['rental', id], ...VIEWS_OF.rentals],
+  });
 
 export const useRentalStep = <Step extends keyof RentalSteps>(
-  id: string,
+  rental: Rental,
   step: Step,
 ): Write<RentalSteps[Step], Rental> =>
-  useWrite((request: RentalSteps[Step]) => stepRental(id, step, request));
+  useWrite({
+    what: `${STEPS[step].doing} the rental of ${rental.machineName}`,
+    request: (request) => stepRental(rental.id, step, request),
+    shown: STEPS[step].shown && pick(rental, ...STEPS[step].shown),
+    touches: [['rental', rental.id], ...VIEWS_OF.rentals, ...STEPS[step].touches],
+  });
 
-export const useDeleteRental = (id: string): Write => useWrite(() => deleteRental(id));
+export const useDeleteRental = ({ id, machineName }: Rental): Write =>
+  useWrite({
+    what: `Deleting the rental of ${machineName}`,
+    request: () => deleteRental(id),
+    shown: null,
+    touches: [['rental', id], ...VIEWS_OF.rentals],
+  });
 
-export const useInvoiceRental = (id: string): Write<void, Invoice> =>
-  useWrite(() => invoiceRental(id));
+export const useInvoiceRental = ({ id, machineName }: Rental): Write<void, Invoice> =>
+  useWrite({
+    what: `Drafting the invoice for ${machineName}`,
+    request: () => invoiceRental(id),
+    shown: null,
+    touches: [['rental', id], 'rentals', ...VIEWS_OF.invoices],
+  });
 
 export const useBookings = (machineId: string): Loaded<BookingCalendar> =>
   useRecord(['bookings', machineId], () => fetchBookings(machineId));
 
 export const useBlockDates = (machineId: string): Write<CreateBlockRequest, Block> =>
-  useWrite((request: CreateBlockRequest) => createBlock(machineId, request));
+  useWrite({
+    what: 'Blocking the dates',
+    request: (request) => createBlock(machineId, request),
+    shown: null,
+    touches: [...VIEWS_OF.bookings, 'rentals'],
+  });
 
-export const useUnblockDates = (): Write<string> => useWrite(deleteBlock);
+export const useUnblockDates = (): Write<string> =>
+  useWrite({
+    what: 'Unblocking the dates',
+    request: deleteBlock,
+    shown: null,
+    touches: [...VIEWS_OF.bookings, 'rentals'],
+  });

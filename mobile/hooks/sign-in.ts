@@ -5,7 +5,7 @@ import type {
   SignUpRequest,
   UpdateProfileRequest,
 } from '@rigyard/core';
-import { resetPassword, signIn, signUp, updateProfile } from '@/api/account';
+import { nameAccount, resetPassword, signIn, signUp } from '@/api/account';
 import { startSession } from './use-session';
 
 export { requestPhoneCode, requestResetCode, verifyPhone } from '@/api/account';
@@ -22,7 +22,7 @@ export async function startNamedSession(
   signedIn: SignedIn,
   profile: UpdateProfileRequest,
 ): Promise<void> {
-  await updateProfile(profile, signedIn.token);
+  await nameAccount(profile, signedIn.token);
   await startSession(signedIn, { isNew: true });
 }
 

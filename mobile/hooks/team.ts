@@ -8,9 +8,10 @@ import {
   type MembershipQuery,
 } from '@rigyard/core';
 import * as team from '@/api/team';
+import { VIEWS_OF } from '@/store/query-keys';
 import { usePagedList, type PagedList } from './use-paged-list';
 import { chooseBusiness, useBusiness } from './use-session';
-import { useWrite, type Write } from './use-write';
+import { pick, useWrite, type Write } from './use-write';
 
 /** Stays empty for a role that may not see the team. */
 export function useMembers(filter: Pick<MembershipQuery, 'status'> = {}): PagedList<Membership> {
@@ -25,13 +26,36 @@ export function useMembers(filter: Pick<MembershipQuery, 'status'> = {}): PagedL
 
 export function useInvite(): Write<InviteRequest, Invitation> {
   const id = useBusiness().business?.id ?? '';
-  return useWrite((request) => team.invite(id, request));
+  return useWrite({
+    what: 'Making the invitation',
+    request: (request) => team.invite(id, request),
+    shown: null,
+    touches: ['team'],
+  });
 }
 
-export const useJoinTeam = (): Write<AcceptInvitationRequest> =>
-  useWrite(async (request) => chooseBusiness((await team.acceptInvitation(request)).businessId));
+export const useJoinTeam = (): Write<AcceptInvitationRequest, Membership> =>
+  useWrite({
+    what: 'Joining the team',
+    request: team.acceptInvitation,
+    shown: null,
+    touches: ['me'],
+    onSaved: ({ businessId }) => chooseBusiness(businessId),
+  });
 
-export const useChangeRole = (id: string): Write<ChangeRoleRequest, Membership> =>
-  useWrite((request) => team.changeRole(id, request));
+export const useChangeRole = (member: Membership): Write<ChangeRoleRequest, Membership> =>
+  useWrite({
+    what: 'Changing the role',
+    request: (request) => team.changeRole(member.id, request),
+    shown: member,
+    touches: ['team', 'me'],
+  });
 
-export const useRemoveMember = (): Write<string, Membership> => useWrite(team.removeMember);
+export const useRemoveMember = (member: Membership): Write<void, Membership> =>
+  useWrite({
+    what:
+      member.status === 'invited' ? 'Withdrawing the invitation' : `Removing ${member.displayName}`,
+    request: () => team.removeMember(member.id),
+    shown: pick(member, 'role', 'status'),
+    touches: ['team', ...VIEWS_OF.workOrders],
+  });

@@ -2,6 +2,7 @@ import type { Page } from '@rigyard/core';
 import { hashKey, useInfiniteQuery, type InfiniteData, type QueryKey } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { hidesRecord, type ApiFailure } from '@/lib/server/failure';
+import type { AppQueryKey } from '@/store/query-keys';
 import { differInFilters, useLoadState, useScreenQuery, type LoadState } from './use-screen-query';
 
 export interface PagedList<Item, First = Page<Item>> extends LoadState {
@@ -10,6 +11,8 @@ export interface PagedList<Item, First = Page<Item>> extends LoadState {
   identity?: string;
   /** The first page, for what it carries beside its rows: totals, a summary. */
   first: First | undefined;
+  /** The rows still answer the filters that were set before. */
+  isOutdated?: boolean;
   hasMore: boolean;
   isLoadingMore: boolean;
   loadMore: () => void;
@@ -19,7 +22,7 @@ type Cursor = string | undefined;
 
 /** Filters go in one object at the end of the key. The rows then stay while the filters change. */
 export function usePagedList<Answer extends Page<unknown>>(
-  key: QueryKey,
+  key: AppQueryKey,
   fetchPage: (cursor: Cursor) => Promise<Answer>,
   { enabled }: { enabled?: boolean } = {},
 ): PagedList<Answer['items'][number], Answer> {
@@ -41,6 +44,7 @@ export function usePagedList<Answer extends Page<unknown>>(
     items,
     identity: hashKey(screen.queryKey),
     first: pages?.[0],
+    isOutdated: isPlaceholderData,
     hasMore: hasNextPage,
     isLoadingMore: isFetchingNextPage,
     loadMore() {

@@ -2,6 +2,7 @@ import type { Page } from '@rigyard/core';
 import { useQuery, type InfiniteData, type QueryKey } from '@tanstack/react-query';
 import { hidesRecord } from '@/lib/server/failure';
 import { accountKey, queryClient } from '@/store/query-client';
+import type { AppQueryKey } from '@/store/query-keys';
 import { userIdOf, useSessionStore } from '@/store/session';
 import { differInFilters, useLoadState, useScreenQuery, type LoadState } from './use-screen-query';
 
@@ -20,7 +21,7 @@ interface RecordOptions<Data> {
 
 /** One answer of the server, shown from the cache at once and fetched again behind it. */
 export function useRecord<Data>(
-  key: QueryKey,
+  key: AppQueryKey,
   fetch: () => Promise<Data>,
   { enabled, seed, pollMs, keepPrevious }: RecordOptions<Data> = {},
 ): Loaded<Data> {

@@ -1,4 +1,5 @@
 import type {
+  Business,
   CompleteWorkOrderRequest,
   CreateWorkOrderRequest,
   Invoice,
@@ -19,10 +20,11 @@ import {
   updateWorkOrder,
   type WorkOrderStep,
 } from '@/api/work-orders';
+import { VIEWS_OF, type Touched } from '@/store/query-keys';
 import { usePagedList, type PagedList } from './use-paged-list';
 import { useListRow, useRecord, type Loaded } from './use-record';
 import { useBusiness } from './use-session';
-import { useWrite, type Write } from './use-write';
+import { pick, useWrite, type Write } from './use-write';
 
 /** Those of the current business. A mechanic or operator gets only their own. */
 export function useWorkOrders(query: WorkOrderQuery = {}): PagedList<WorkOrder> {
@@ -41,22 +43,77 @@ export function useWorkOrder(id: string): Loaded<WorkOrder> {
   });
 }
 
-export const useCreateWorkOrder = (businessId: string): Write<CreateWorkOrderRequest, WorkOrder> =>
-  useWrite((request: CreateWorkOrderRequest) => createWorkOrder(businessId, request));
+const DOING: Record<WorkOrderStep, string> = {
+  start: 'Starting',
+  cancel: 'Cancelling',
+  archive: 'Archiving',
+  restore: 'Restoring',
+};
+
+const workOf = (order: WorkOrder): Partial<WorkOrder> => pick(order, 'state', 'lines', 'currency');
+
+const touchedBy = ({ id }: WorkOrder): Touched[] => [
+  ['work-order', id],
+  ...VIEWS_OF.workOrders,
+  ...VIEWS_OF.machines,
+];
+
+export const useCreateWorkOrder = (
+  business: Business | null,
+): Write<CreateWorkOrderRequest, WorkOrder> =>
+  useWrite({
+    what: 'Saving the new work order',
+    request: (request) => createWorkOrder(business?.id ?? '', request),
+    shown: business && pick(business, 'currency'),
+    touches: VIEWS_OF.workOrders,
+  });
 
 export const useTakeOutOfService = (machineId: string): Write<TakeOutOfServiceRequest, WorkOrder> =>
-  useWrite((request: TakeOutOfServiceRequest) => takeOutOfService(machineId, request));
+  useWrite({
+    what: 'Taking the machine out of service',
+    request: (request) => takeOutOfService(machineId, request),
+    shown: null,
+    touches: [...VIEWS_OF.workOrders, ...VIEWS_OF.machines],
+  });
 
-export const useUpdateWorkOrder = (id: string): Write<UpdateWorkOrderRequest, WorkOrder> =>
-  useWrite((request: UpdateWorkOrderRequest) => updateWorkOrder(id, request));
+export const useUpdateWorkOrder = (order: WorkOrder): Write<UpdateWorkOrderRequest, WorkOrder> =>
+  useWrite({
+    what: `Saving ${order.number}`,
+    request: (request) => updateWorkOrder(order.id, request),
+    shown: order,
+    touches: touchedBy(order),
+  });
 
-export const useWorkOrderStep = (id: string, step: WorkOrderStep): Write<void, WorkOrder> =>
-  useWrite(() => stepWorkOrder(id, step));
+export const useWorkOrderStep = (order: WorkOrder, step: WorkOrderStep): Write<void, WorkOrder> =>
+  useWrite({
+    what: `${DOING[step]} ${order.number}`,
+    request: () => stepWorkOrder(order.id, step),
+    shown: step === 'cancel' ? workOf(order) : null,
+    touches: touchedBy(order),
+  });
 
-export const useCompleteWorkOrder = (id: string): Write<CompleteWorkOrderRequest, WorkOrder> =>
-  useWrite((request: CompleteWorkOrderRequest) => completeWorkOrder(id, request));
+export const useCompleteWorkOrder = (
+  order: WorkOrder,
+): Write<CompleteWorkOrderRequest, WorkOrder> =>
+  useWrite({
+    what: `Completing ${order.number}`,
+    request: (request) => completeWorkOrder(order.id, request),
+    shown: workOf(order),
+    touches: touchedBy(order),
+  });
 
-export const useDeleteWorkOrder = (id: string): Write => useWrite(() => deleteWorkOrder(id));
+export const useDeleteWorkOrder = (order: WorkOrder): Write =>
+  useWrite({
+    what: `Deleting ${order.number}`,
+    request: () => deleteWorkOrder(order.id),
+    shown: workOf(order),
+    touches: touchedBy(order),
+  });
 
-export const useInvoiceWorkOrder = (id: string): Write<void, Invoice> =>
-  useWrite(() => invoiceWorkOrder(id));
+export const useInvoiceWorkOrder = ({ id, number }: WorkOrder): Write<void, Invoice> =>
+  useWrite({
+    what: `Drafting the invoice for ${number}`,
+    request: () => invoiceWorkOrder(id),
+    shown: null,
+    touches: [['work-order', id], ...VIEWS_OF.invoices],
+  });

@@ -1,12 +1,12 @@
 import { can, type SignedIn } from '@rigyard/core';
 import { matchQuery, replaceEqualDeep } from '@tanstack/react-query';
-import { forgetRequestKeys } from '@/api/request-keys';
 import { getMe, revokeToken } from '@/api/session';
 import { eraseLeftovers } from '@/lib/files/leftovers';
 import { blindSeals } from '@/lib/money/seen-seals';
 import { CACHE_PREFIX, removeUnder } from '@/lib/storage/stored';
 import { withAddedFields } from './added-fields';
 import { fleetKey, refreshFleet } from './fleet-copy';
+import { closeIntents, eraseIntents, openIntents } from './intents';
 import { accountKey, queryClient, refetchVisible } from './query-client';
 import { closeQueue, eraseQueue, flushQueue, openQueue } from './queue/store';
 import { isHeadingToJoin, returnAddress } from './return-address';
@@ -49,6 +49,7 @@ useSessionStore.subscribe(forgetLostAccess);
 /** Puts one account's cache and queue in memory, in place of any other's. */
 async function openAccount(userId: string | null): Promise<void> {
   if (opened?.userId === userId) return;
+  closeIntents();
   await closeQueue();
   await opened?.cache.close();
   opened = undefined;
@@ -56,7 +57,7 @@ async function openAccount(userId: string | null): Promise<void> {
   await blindSeals(userId);
   if (userId === null) return;
   opened = { userId, cache: new StoredCache(queryClient, userId) };
-  await Promise.all([opened.cache.open(), openQueue(userId)]);
+  await Promise.all([opened.cache.open(), openQueue(userId), openIntents(userId)]);
 }
 
 /** Sends what is waiting, then readies the fleet for the next time there is no signal. */
@@ -145,7 +146,7 @@ export async function signOut(): Promise<void> {
   await openAccount(null);
   await Promise.all([
     removeUnder(CACHE_PREFIX),
-    forgetRequestKeys(me.user.id),
+    eraseIntents(me.user.id),
     eraseQueue(me.user.id),
     // The system may be emptying the same folder, which must not fail the sign-out.
     eraseLeftovers().catch(() => {}),

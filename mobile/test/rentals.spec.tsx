@@ -1,4 +1,4 @@
-import type { ListingDetail, Rental, WorkOrder } from '@rigyard/core';
+import { shownHeaderOf, type ListingDetail, type Rental, type WorkOrder } from '@rigyard/core';
 import {
   BUSINESS,
   cannedApi,
@@ -113,8 +113,11 @@ test('a request cannot cross booked days, and names the price that was shown', a
   expect(screen.getByText(/^Date conflict/)).toBeTruthy();
   for (const name of [/ 10 March/, / 12 March/, 'Send request']) await press(name);
   expect(sentTo('POST /rentals').map(({ body }) => body)).toEqual([
-    { machineId: ID, startDate: '2027-03-10', endDate: '2027-03-12', expectedTotal: 71500 },
+    { machineId: ID, startDate: '2027-03-10', endDate: '2027-03-12' },
   ]);
+  expect(sentTo('POST /rentals')[0].headers['If-Shown']).toBe(
+    'dailyRate=15000, deposit=20000, taxRatePct=10, currency=USD',
+  );
   expect(screen.getByText('The price has changed.')).toBeTruthy();
 });
 
@@ -172,9 +175,9 @@ test("lines that someone else changed are shown, and replaced only on one's word
   cannedApi.answers[`PATCH ${route}`] = order;
   await press('Replace with mine');
   const lines = [{ ...order.lines[0], qty: 3 }];
-  expect(sentTo(`PATCH ${route}`).map(({ body }) => body)).toEqual([
-    { lines, expectedLines: order.lines },
-    { lines, expectedLines: theirs },
+  expect(sentTo(`PATCH ${route}`).map(({ body, headers }) => [body, headers['If-Shown']])).toEqual([
+    [{ lines }, shownHeaderOf({ lines: order.lines })],
+    [{ lines }, shownHeaderOf({ lines: theirs })],
   ]);
   expect(screen).toHavePathname(route);
 });

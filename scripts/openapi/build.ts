@@ -19,6 +19,8 @@ const ABOUT = new DocumentBuilder()
   .setDescription(
     'Money is a whole number of minor units. A list is { items, nextCursor }. ' +
       'An error is { code, message, fields? }. Any signed-in write takes an Idempotency-Key header. ' +
+      'A repeat gets the first answer with Idempotent-Replayed: true, or 204 once that answer is no longer kept. ' +
+      'An If-Shown header (total=71500, state=sent) has a write refused if its record has changed. ' +
       'A later release may add fields to an answer.',
   )
   .addBearerAuth()

@@ -42,6 +42,9 @@ model IdempotencyKey {
   answer          String?
   encryptedAnswer Bytes?  @map("encrypted_answer")
 
+  answerExpiresAt DateTime? @map("answer_expires_at") @db.Timestamptz
+  finalBy         DateTime? @map("final_by") @db.Timestamptz
+
   @@id([userId, key])
   @@map("idempotency_keys")
 }

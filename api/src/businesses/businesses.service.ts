@@ -13,6 +13,7 @@ import {
 import type { Actor, BusinessActor } from '../common/access/actor';
 import { ApiError, invalid, refusalAt } from '../common/api-error';
 import { Clock } from '../common/clock';
+import { requireAsShown } from '../common/writes/shown';
 import { toBusiness, toOwnMembership } from './business.mapper';
 import { BusinessesRepository } from './businesses.repository';
 import { PricesRepository } from './prices.repository';
@@ -45,6 +46,10 @@ export class BusinessesService {
   async update(actor: BusinessActor, request: UpdateBusinessRequest): Promise<BusinessDetails> {
     const { id } = actor.business;
     const from = await this.businesses.lock(id);
+    await requireAsShown(
+      () => this.get(id),
+      () => 'Someone else has changed these details.',
+    );
     const to = request.currency ?? from;
     if (to !== from && (await this.businesses.hasTraded(id))) {
       throw refusalAt('wrong_state', 'currency', CURRENCY_LOCKED);

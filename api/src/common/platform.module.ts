@@ -20,6 +20,8 @@ import { Settings } from './settings';
 import { Turns } from './turns/turns';
 import { TurnsInterceptor } from './turns/turns.interceptor';
 import { Idempotency } from './writes/idempotency';
+import { OutcomesController } from './writes/outcomes.controller';
+import { StoredAnswers } from './writes/stored-answers';
 import { WriteInterceptor } from './writes/write.interceptor';
 
 /** What the server takes from the world around it. */
@@ -56,11 +58,13 @@ export class PlatformModule {
       module: PlatformModule,
       global: true,
       imports: [DiscoveryModule],
+      controllers: [OutcomesController],
       providers: [
         ...shared,
         AccessRepository,
         Idempotency,
         RequestLimit,
+        StoredAnswers,
         TokenStrategy,
         Uploads,
         { provide: APP_GUARD, useClass: AccessGuard },

@@ -1,8 +1,9 @@
 import { Injectable } from '@nestjs/common';
-import type { ImportQuery, ImportResult } from '@rigyard/core';
+import { countOf, type ImportQuery, type ImportResult } from '@rigyard/core';
 import type { BusinessActor } from '../common/access/actor';
 import { wrongState } from '../common/api-error';
 import { Clock } from '../common/clock';
+import { requireAsShown } from '../common/writes/shown';
 import type { Commit } from '../common/writes/staged';
 import { ImportWriter } from '../imports/import-writer';
 import { MachinesService } from '../machines/machines.service';
@@ -66,6 +67,11 @@ export class ImportService {
       if (currency !== business.currency)
         throw wrongState('The currency has just changed. Import the file again.');
       const matched = await match();
+      await requireAsShown(
+        () => ({ machines: matched.fresh.length }),
+        ({ machines }) =>
+          `The fleet has changed. This file now adds ${countOf(machines, 'machine')}.`,
+      );
       // Deleting a machine takes its first reading and its history with it.
       await this.writer.inSlices(
         { businessId: business.id, touched: { machines: 'id' } },

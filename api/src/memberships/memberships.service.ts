@@ -1,6 +1,7 @@
 import { Injectable } from '@nestjs/common';
 import {
   can,
+  ROLE_LABELS,
   ROLES,
   rolesManagedBy,
   type ChangeRoleRequest,
@@ -15,6 +16,7 @@ import type { BusinessActor } from '../common/access/actor';
 import { notPermitted, wrongState } from '../common/api-error';
 import { Events } from '../common/events';
 import { pageOf, windowOf } from '../common/paging';
+import { requireAsShown } from '../common/writes/shown';
 import { Mailer } from '../messages/mailer';
 import { MemberRemoved } from './membership.events';
 import { toMembership } from './membership.mapper';
@@ -77,7 +79,7 @@ export class MembershipsService {
     { role }: ChangeRoleRequest,
   ): Promise<Membership> {
     const team = await this.lockTeam(actor.business.id, actor.userId);
-    const target = await this.memberships.byId(id);
+    const target = await this.asShown(id);
     requireManages(team.caller, target.role, role);
     if (target.status === 'removed') throw wrongState('This person is no longer on the team.');
     const member = team.members.find((other) => other.id === id);
@@ -93,7 +95,7 @@ export class MembershipsService {
   /** Removes a member, or withdraws an invitation. */
   async remove(actor: BusinessActor, id: string): Promise<Membership> {
     const team = await this.lockTeam(actor.business.id, actor.userId);
-    requireManages(team.caller, (await this.memberships.byId(id)).role);
+    requireManages(team.caller, (await this.asShown(id)).role);
     const member = team.members.find((other) => other.id === id);
     if (member) await this.dismiss(team, member);
     else await this.withdrawInvitations(actor.business.id, { id });
@@ -132,6 +134,16 @@ export class MembershipsService {
   private invitationMails(rows: MembershipRow[]): Promise<Map<string, MailRecord>> {
     const open = rows.filter(({ status }) => status === 'invited').map(({ id }) => id);
     return this.mailer.latestAbout('invitation', open);
+  }
+
+  /** Under the team's lock. */
+  private async asShown(id: string): Promise<Membership> {
+    const member = await this.get(id);
+    await requireAsShown(
+      () => member,
+      ({ role, status }) => `This member is ${status}, and their role is now ${ROLE_LABELS[role]}.`,
+    );
+    return member;
   }
 
   private async dismiss(team: Team, member: MemberRow): Promise<void> {

@@ -11,6 +11,7 @@ import { ApiError, notFound, wrongState } from '../common/api-error';
 import { Clock } from '../common/clock';
 import { Events } from '../common/events';
 import { Notice } from '../common/notice';
+import { requireAsShown } from '../common/writes/shown';
 import { toRating } from './rating.mapper';
 import { RatingsRepository, type RatingRow } from './ratings.repository';
 import { TalliesRepository } from './tallies.repository';
@@ -60,7 +61,7 @@ export class RatingsService {
   }
 
   async edit(id: string, request: EditRatingRequest): Promise<Rating> {
-    const before = present(await this.ratings.lock(id));
+    const before = await this.lock(id);
     const { stars = before.stars, comment = before.comment } = request;
     if (stars === before.stars && comment === before.comment) return before;
     await this.ratings.update(id, { stars, comment, editedAt: this.clock.now() });
@@ -71,14 +72,14 @@ export class RatingsService {
   }
 
   async withdraw(id: string): Promise<void> {
-    const before = present(await this.ratings.lock(id));
+    const before = await this.lock(id);
     await this.ratings.update(id, { comment: '', withdrawnAt: this.clock.now() });
     await this.tallies.add(before, -1);
     await this.tellBusiness(before, 'Rating withdrawn', 'had given');
   }
 
   async reply(actor: Actor, id: string, reply: string): Promise<Rating> {
-    const before = present(await this.ratings.lock(id));
+    const before = await this.lock(id);
     if (reply === before.reply) return before;
     const isFirst = before.reply === null;
     const now = this.clock.now();
@@ -98,6 +99,15 @@ export class RatingsService {
       }),
     );
     return this.recount(before);
+  }
+
+  private async lock(id: string): Promise<Rating> {
+    const rating = present(await this.ratings.lock(id));
+    await requireAsShown(
+      () => rating,
+      ({ stars }) => `This rating has changed. It now has ${countOf(stars, 'star')}.`,
+    );
+    return rating;
   }
 
   private tellBusiness(rating: Rating, title: string, gave = 'gave'): Promise<void> {

@@ -16,6 +16,7 @@ import {
 import type { Actor, BusinessActor } from '../common/access/actor';
 import { ApiError, invalid, notFound, notPermitted, wrongState } from '../common/api-error';
 import { Clock } from '../common/clock';
+import { requireAsShown } from '../common/writes/shown';
 import { dayToDate } from '../database/sql';
 import { MachineStateService } from '../machines/machine-state.service';
 import { BookingsService } from './bookings.service';
@@ -65,10 +66,10 @@ export class RentalRequestsService {
     }
     await this.bookings.requireFree(machine, terms);
     const { total } = rentalTotals(terms);
-    if (expectedTotal !== undefined && expectedTotal !== total) {
-      const message = `The price has changed: these dates now cost ${formatMoney(total, currency)}.`;
-      throw new ApiError('edit_conflict', message);
-    }
+    const newPrice = (): string =>
+      `The price has changed: these dates now cost ${formatMoney(total, currency)}.`;
+    if ((expectedTotal ?? total) !== total) throw new ApiError('edit_conflict', newPrice());
+    await requireAsShown(() => ({ ...terms, currency }), newPrice);
 
     const now = this.clock.now();
     const id = await this.repository.create({

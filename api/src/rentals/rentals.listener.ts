@@ -4,6 +4,7 @@ import { AccountDeleting } from '../auth/account.events';
 import { InvoicePaid } from '../billing/billing.events';
 import { ApiError, wrongState } from '../common/api-error';
 import { Events } from '../common/events';
+import { requireAsShown } from '../common/writes/shown';
 import { MachineArchiving, MachineDeleting } from '../machines/machine.events';
 import { RentalProgressService } from './rental-progress.service';
 import { RentalsRepository, type RentalRow } from './rentals.repository';
@@ -42,10 +43,14 @@ export class RentalsListener implements OnModuleInit {
       throw wrongState('This machine is out on a rental. Archive it once it has been returned.');
     }
     const approvedRentals = running.filter(({ state }) => state === 'approved').length;
+    const message = `Archiving this machine cancels ${countOf(approvedRentals, 'approved rental')}.`;
     if (approvedRentals > 0 && !cancelApproved) {
-      const message = `Archiving this machine cancels ${countOf(approvedRentals, 'approved rental')}.`;
       throw new ApiError('wrong_state', message, { details: { approvedRentals } });
     }
+    await requireAsShown(
+      () => ({ approvedRentals }),
+      () => message,
+    );
     await this.withdraw(running, actorUserId);
   }
 

@@ -15,6 +15,7 @@ import { ApiError, invalid, notPermitted } from '../common/api-error';
 import { Clock } from '../common/clock';
 import { Counters } from '../common/counters';
 import { Events } from '../common/events';
+import { requireCurrencyAsShown } from '../common/writes/shown';
 import { dayToDate } from '../database/sql';
 import { MachineStateService, refuseArchived } from '../machines/machine-state.service';
 import { noticesOfEdit } from './notices';
@@ -87,7 +88,7 @@ export class WorkOrderEditsService {
     }
     if (lines && totalsOf(lines, 0).subtotal > LIMITS.amount)
       throw invalid({ lines: OVER_AMOUNT_LIMIT });
-    await this.repository.lockBilling(businessId);
+    await requireCurrencyAsShown((await this.repository.lockBilling(businessId)).currency);
     if (assigneeUserId && !(await this.repository.holdMember(businessId, assigneeUserId))) {
       throw invalid({ assigneeUserId: 'Choose a member of the team.' });
     }

@@ -1,6 +1,8 @@
 import { Injectable } from '@nestjs/common';
 import {
   can,
+  formatMoney,
+  WORK_ORDER_STATE_LABELS,
   workOrderRefusal,
   type Page,
   type WorkOrder,
@@ -11,6 +13,7 @@ import type { BusinessActor } from '../common/access/actor';
 import { ApiError, notFound, wrongState } from '../common/api-error';
 import { Clock } from '../common/clock';
 import { pageOf, windowOf } from '../common/paging';
+import { requireAsShown } from '../common/writes/shown';
 import { MachineStateService, type LockedMachine } from '../machines/machine-state.service';
 import { toWorkOrder } from './work-order.mapper';
 import { WorkOrdersRepository, type WorkOrderRow } from './work-orders.repository';
@@ -18,6 +21,11 @@ import { WorkOrdersRepository, type WorkOrderRow } from './work-orders.repositor
 function present(row: WorkOrderRow | undefined): WorkOrderRow {
   if (!row) throw notFound('work order');
   return row;
+}
+
+function describeChange({ number, state, subtotal, currency }: WorkOrder): string {
+  const label = WORK_ORDER_STATE_LABELS[state].toLowerCase();
+  return `${number} has changed. It is now ${label}, and comes to ${formatMoney(subtotal, currency)}.`;
 }
 
 @Injectable()
@@ -53,7 +61,7 @@ export class WorkOrdersService {
     );
   }
 
-  /** Locks the machine and then the order, and refuses an action that the state forbids. */
+  /** Locks the machine and then the order, which must allow the action and be as it was shown. */
   async begin(
     id: string,
     action: WorkOrderAction,
@@ -62,6 +70,7 @@ export class WorkOrdersService {
     const order = present(await this.orders.lock(id));
     const refusal = workOrderRefusal(action, order.state);
     if (refusal) throw wrongState(refusal);
+    await requireAsShown(() => toWorkOrder(order, null, machine.today), describeChange);
     return { order, machine };
   }
 

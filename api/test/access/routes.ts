@@ -27,6 +27,7 @@ const BY_CALLERS: [string[], string][] = [
      POST /me/email/verify
      PUT,DELETE /me/phone
      POST /me/delete
+     POST /request-outcomes
      POST /businesses
      POST /memberships/accept
      GET /notifications

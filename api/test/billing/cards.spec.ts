@@ -1,3 +1,4 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import { createApp } from '../../src/app';
 import { CardGateways } from '../../src/billing/cards/card-gateways';
 import { EndTrialService } from '../../src/billing/cards/end-trial.service';
@@ -5,6 +6,7 @@ import { TrialGateway } from '../../src/billing/cards/trial-gateway';
 import { Clock } from '../../src/common/clock';
 import { Installation } from '../../src/common/installation';
 import { readSettings } from '../../src/common/settings';
+import { StoredAnswers } from '../../src/common/writes/stored-answers';
 import { Database } from '../../src/database/database';
 import { allPages } from '../machines/fixtures';
 import { clientOf, NOW, ok, refusal, useServer } from '../support';
@@ -53,6 +55,58 @@ describe('a card payment', () => {
     });
     expect(await refusal(reverse(owner, first))).toEqual(WRONG_STATE);
     expect(await server.sql('SELECT FROM payments WHERE card_token IS NOT NULL')).toEqual([]);
+  });
+
+  it('gives one answer for one key at two processes', async () => {
+    let answer;
+    const asked = new Promise<void>((resolve) => {
+      jest.spyOn(gateway(), 'charge').mockImplementation(() => {
+        resolve();
+        return new Promise((given) => (answer = given));
+      });
+    });
+    await withNextStart({}, async (other) => {
+      await other.listen(0, '127.0.0.1');
+      const there = clientOf({ url: await other.getUrl() }, customer.token);
+      const tap = (at) => ok(payByCard(at, invoice, 30000).set('Idempotency-Key', 'tap'));
+      const first = tap(customer);
+      await asked;
+      const lookUp = jest.spyOn(other.get(StoredAnswers), 'find');
+      const second = tap(there);
+      while (lookUp.mock.calls.length < 2) await sleep(10);
+      answer({ status: 'succeeded', processorRef: 'ref' });
+      expect(await first).toMatchObject({ status: 'succeeded' });
+      expect(await second).toEqual(await first);
+      other.getHttpServer().closeAllConnections();
+    });
+  });
+
+  it.each([
+    [{ status: 'succeeded', processorRef: 'ref' }, 71500],
+    [{ status: 'failed', reason: 'The bank said no.' }, 0],
+  ] as const)('takes the late answer %j once, and tells the payer', async (outcome, paid) => {
+    const charge = jest.spyOn(gateway(), 'charge').mockResolvedValue({ status: 'pending' });
+    const payment = await ok(payByCard(customer, invoice, 71500));
+    const told = async () => (await allPages(customer, '/notifications')).length;
+    const toldBefore = await told();
+    charge.mockResolvedValue(outcome);
+    await server.runJobs();
+    await server.runJobs();
+    expect(await reload(owner, invoice)).toMatchObject({
+      paid,
+      pending: 0,
+      payments: [{ id: payment.id, status: outcome.status }],
+    });
+    expect(await told()).toBe(toldBefore + 1);
+  });
+
+  it('counts if the gateway had charged it by the time that it was to be cancelled', async () => {
+    jest.spyOn(gateway(), 'charge').mockRejectedValue(new Error('Unreachable'));
+    jest.spyOn(gateway(), 'cancel').mockResolvedValue({ status: 'succeeded', processorRef: 'ref' });
+    await ok(payByCard(customer, invoice, 71500));
+    later(1800);
+    await server.runJobs();
+    expect(await reload(owner, invoice)).toMatchObject({ state: 'paid', pending: 0 });
   });
 
   it('is shown but not counted when it is declined', async () => {

@@ -27,6 +27,8 @@ const ajv = new Ajv({
 
 function problemOf({ responses }, response, body) {
   const { statusCode } = response;
+  // The document says of all writes at once that a replay may have lost its answer.
+  if (statusCode === 204 && response.getHeader('Idempotent-Replayed')) return undefined;
   const declared = responses[statusCode] ?? (statusCode >= 400 && responses.default);
   if (!declared) return 'the status is not declared';
   if (!declared.content) return undefined;

@@ -5,3 +5,4 @@ export * from './limits';
 export * from './paging';
 export * from './permissions';
 export * from './text';
+export * from './writes';

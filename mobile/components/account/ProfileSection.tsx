@@ -1,14 +1,7 @@
 import type { User } from '@rigyard/core';
 import { useState, type ReactElement } from 'react';
-import {
-  toast,
-  YardButton,
-  YardCard,
-  YardError,
-  YardRow,
-  YardSection,
-  YardSheet,
-} from '@/components/ui';
+import { WriteButton } from '@/components/actions/WriteButton';
+import { toast, YardCard, YardRow, YardSection, YardSheet } from '@/components/ui';
 import { useAttachPhone, useDetachPhone, useUpdateProfile } from '@/hooks/account';
 import { EmailForm, PasswordForm } from './AccountForms';
 import { NameForm } from './NameForm';
@@ -25,13 +18,12 @@ function PhoneForm({ user, onSaved }: { user: User; onSaved: () => void }): Reac
         asksPassword={!!user.email}
         onProof={(proof) => attach.run(proof).then(onSaved)}
       />
-      <YardError error={detach.failure} />
       {!!user.phone && !!user.email && (
-        <YardButton
+        <WriteButton
           variant="danger"
           label={`Remove ${user.phone}`}
-          busy={detach.isPending}
-          onPress={() => detach.run().then(onSaved, () => {})}
+          write={detach}
+          onDone={onSaved}
         />
       )}
     </>

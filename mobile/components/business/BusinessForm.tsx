@@ -1,5 +1,6 @@
 import { CreateBusinessRequest, type Business } from '@rigyard/core';
 import { useState, type ReactElement } from 'react';
+import { ConflictSheet } from '@/components/actions/ConflictSheet';
 import {
   useFieldValue,
   useRequestForm,
@@ -7,7 +8,7 @@ import {
   YardSubmit,
   YardTextField,
 } from '@/components/form';
-import { toast, YardInput, YardNotice, YardScreen, YardSection } from '@/components/ui';
+import { toast, YardInput, YardNotice, YardScreen, YardSection, YardText } from '@/components/ui';
 import { useIsCurrencyLocked, useUpdateBusiness } from '@/hooks/businesses';
 import { goBack } from '@/lib/navigation';
 import { CurrencyField, NameField, TaxRateField, TimeZoneField } from './BusinessFields';
@@ -15,7 +16,7 @@ import { CurrencyField, NameField, TaxRateField, TimeZoneField } from './Busines
 export function BusinessForm({ business }: { business: Business }): ReactElement {
   const [opened] = useState(business);
   const isLocked = useIsCurrencyLocked(business.id);
-  const update = useUpdateBusiness(business.id);
+  const update = useUpdateBusiness(business);
   const form = useRequestForm({
     model: CreateBusinessRequest,
     values: opened,
@@ -71,6 +72,9 @@ export function BusinessForm({ business }: { business: Business }): ReactElement
           />
         </YardSection>
       </YardScreen>
+      <ConflictSheet title="The details have changed" write={update}>
+        <YardText>{Object.values(update.failure?.details?.theirs ?? {}).join('\n')}</YardText>
+      </ConflictSheet>
     </YardForm>
   );
 }

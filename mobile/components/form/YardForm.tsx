@@ -17,11 +17,14 @@ import {
 import { Platform, View } from 'react-native';
 import {
   SheetInputContext,
+  useIsSeen,
   YardButton,
   YardConfirmSheet,
-  YardRefusal,
+  YardOnceSeen,
+  YardOutcome,
   type ButtonProps,
 } from '@/components/ui';
+import { useIsAwaitingOutcome } from '@/hooks/use-outcomes';
 import type { RequestForm, Submission } from './use-request-form';
 
 const SubmissionContext = createContext<Submission | null>(null);
@@ -49,7 +52,8 @@ export function useField(name: string): ControllerRenderProps & { error: string 
 
 function useHoldsInput(): boolean {
   const { isDirty, isSubmitting } = useFormState();
-  const holdsInput = isDirty && !isSubmitting;
+  const isAwaitingOutcome = useIsAwaitingOutcome();
+  const holdsInput = isDirty && (!isSubmitting || isAwaitingOutcome);
   useEffect(() => {
     if (!holdsInput || Platform.OS !== 'web') return;
     // The browser then asks before it reloads or closes the page.
@@ -113,14 +117,18 @@ export function YardForm<Request extends FieldValues>({
 
 export function YardSubmit(button: Omit<ButtonProps, 'onPress' | 'busy'>): ReactElement {
   const { submit, refusal, shownFields } = useSubmission();
-  const { isSubmitting, errors } = useFormState();
+  const { isDirty, isSubmitting, errors } = useFormState();
   // A marked field may be out of sight, unless it is the only one.
   const hasMarks = shownFields.size > 1 && Object.keys(errors).length > 0;
   const message = refusal ?? (hasMarks && 'Check the marked fields.');
+  // Someone who has filled the form in has seen it, though not yet what a refusal says.
+  const isSeen = useIsSeen(refusal) || (isDirty && !refusal);
   return (
     <View className="gap-3">
-      {message && <YardRefusal message={message} />}
-      <YardButton {...button} busy={isSubmitting} onPress={submit} />
+      <YardOutcome isSending={isSubmitting} refusal={message || undefined} />
+      <YardOnceSeen isSeen={isSeen}>
+        <YardButton {...button} busy={isSubmitting} onPress={submit} />
+      </YardOnceSeen>
     </View>
   );
 }

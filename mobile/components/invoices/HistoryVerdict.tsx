@@ -99,7 +99,7 @@ export function HistoryLoss({ id, lastSeen, shown }: LossProps): ReactElement {
           'your receipts, and see that whatever is missing is recorded again.'
         }
         confirmLabel="Accept"
-        onConfirm={() => accept.run(shown)}
+        onConfirm={() => accept(shown)}
         onClose={() => setIsAsking(false)}
       />
     </>

@@ -6,7 +6,7 @@ import {
   type Invoice,
   type InvoiceLineKind,
 } from '@rigyard/core';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import {
   useFieldValue,
   useRequestForm,
@@ -61,9 +61,10 @@ interface Props {
   /** Absent for a new invoice. */
   draft?: Invoice;
   onSave: (request: CreateInvoiceRequest) => Promise<void>;
+  children?: ReactNode;
 }
 
-export function InvoiceEditor({ business, draft, onSave }: Props): ReactElement {
+export function InvoiceEditor({ business, draft, onSave, children }: Props): ReactElement {
   const keepsCustomer = draft?.sourceType === 'rental';
   const { customerName, customerUserId, customerDetails, dueDate, note } = draft ?? {};
   const form = useRequestForm({
@@ -121,6 +122,7 @@ export function InvoiceEditor({ business, draft, onSave }: Props): ReactElement 
           <YardTextField multiline name="note" label="Note" placeholder="Printed on the invoice" />
         </YardSection>
       </YardScreen>
+      {children}
     </YardForm>
   );
 }

@@ -9,6 +9,7 @@ import {
 import type { ReactElement } from 'react';
 import { ChoiceFilter, FilterRow } from '@/components/filters/Filter';
 import { CustomerFilter, PeriodFilter } from '@/components/ledger/Filters';
+import { ListTotals } from '@/components/ledger/ListTotals';
 import { noMatch, withTotals } from '@/components/ledger/filtered-list';
 import { TotalsCard } from '@/components/ledger/TotalsCard';
 import { YardList, YardSearch, type EmptyProps } from '@/components/ui';
@@ -99,9 +100,9 @@ export function InvoiceList({ businessId }: { businessId: string | null }): Reac
         <PeriodFilter value={filters.period} onChange={filters.change} />
         {businessId && <CustomerFilter businessId={businessId} filters={filters} />}
       </FilterRow>
-      {totals.data?.byCurrency.map((row) => (
-        <Totals key={row.currency} totals={row} />
-      ))}
+      <ListTotals list={list} totals={totals}>
+        {(row) => <Totals totals={row} />}
+      </ListTotals>
     </>
   );
   return (

@@ -6,7 +6,7 @@ import { CreditSheet } from '@/components/payments/CreditSheet';
 import { RecordPaymentSheet } from '@/components/payments/RecordPaymentSheet';
 import { ReverseSheet } from '@/components/payments/ReverseSheet';
 import type { CheckedInvoice } from '@/hooks/invoices';
-import { AddressSheet } from './AddressSheet';
+import { SendSheet } from './SendSheet';
 import type { InvoiceTask } from './invoice-task';
 import { ReissueSheet, VoidSheet } from './VoidSheets';
 
@@ -20,14 +20,16 @@ interface Props {
 export function InvoiceSheets({ record, task, onClose, onCardTaken }: Props): ReactElement {
   const sheet = { invoice: record.invoice, onClose };
   switch (task.name) {
-    case 'address':
-      return <AddressSheet {...sheet} />;
+    case 'send':
+      return <SendSheet {...sheet} />;
     case 'record':
       return <RecordPaymentSheet {...sheet} />;
     case 'card':
       return <CardPaymentSheet {...sheet} onTaken={onCardTaken} />;
-    case 'reverse':
-      return <ReverseSheet {...sheet} payment={task.payment} />;
+    case 'reverse': {
+      const latest = record.invoice.payments.find(({ id }) => id === task.payment.id);
+      return <ReverseSheet {...sheet} payment={latest ?? task.payment} />;
+    }
     case 'credit':
     case 'deposit':
       return <CreditSheet {...sheet} kind={task.name} />;

@@ -2,14 +2,18 @@ import { formatMoney, voidEffect, VoidInvoiceRequest, whyNotVoid } from '@rigyar
 import type { ReactElement } from 'react';
 import { useRequestForm, YardSubmit, YardTextField } from '@/components/form';
 import { EffectPreview } from '@/components/payments/EffectPreview';
-import { MoneySheet, useAsOpened, type MoneySheetProps } from '@/components/payments/MoneySheet';
+import {
+  MoneySheet,
+  useSteadyInvoice,
+  type MoneySheetProps,
+} from '@/components/payments/MoneySheet';
 import { toast, YardConfirmSheet, YardText } from '@/components/ui';
 import { useReissueInvoice, useVoidInvoice } from '@/hooks/invoices';
 import { router } from '@/lib/navigation';
 
 export function VoidSheet({ invoice, onClose }: MoneySheetProps): ReactElement {
-  const opened = useAsOpened(invoice);
-  const write = useVoidInvoice(invoice.id);
+  const write = useVoidInvoice(invoice);
+  const shown = useSteadyInvoice(invoice, write);
   const form = useRequestForm({
     model: VoidInvoiceRequest,
     async onSubmit(request) {
@@ -22,23 +26,23 @@ export function VoidSheet({ invoice, onClose }: MoneySheetProps): ReactElement {
     <MoneySheet
       title={`Void ${invoice.number}`}
       form={form}
-      refusal={whyNotVoid(opened)}
+      refusal={whyNotVoid(shown)}
       onClose={onClose}
     >
       <YardText color="muted">
-        {opened.state === 'draft'
+        {shown.state === 'draft'
           ? 'The draft is discarded, and its number stays on record.'
           : 'It stays on record, marked void. You can then reissue it with corrections.'}
       </YardText>
       <YardTextField name="reason" label="Reason" placeholder="Optional" />
-      <EffectPreview invoice={opened} effect={voidEffect(opened)} />
+      <EffectPreview invoice={shown} effect={voidEffect(shown)} />
       <YardSubmit label="Void invoice" variant="danger" />
     </MoneySheet>
   );
 }
 
 export function ReissueSheet({ invoice, onClose }: MoneySheetProps): ReactElement {
-  const reissue = useReissueInvoice(invoice.id);
+  const reissue = useReissueInvoice(invoice);
 
   async function startCorrecting(): Promise<void> {
     const { id, state } = await reissue.run();

@@ -2,7 +2,7 @@ import type { HistoryEntry, Payment } from '@rigyard/core';
 
 /** What Invoice Detail has open in a sheet. */
 export type InvoiceTask =
-  | { name: 'address' | 'record' | 'card' | 'credit' | 'deposit' | 'void' | 'reissue' | 'print' }
+  | { name: 'send' | 'record' | 'card' | 'credit' | 'deposit' | 'void' | 'reissue' | 'print' }
   | { name: 'reverse'; payment: Payment }
   | { name: 'receipt' | 'creditNote'; entry: HistoryEntry };
 

@@ -7,9 +7,8 @@ import {
 } from '@rigyard/core';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { WriteButton } from '@/components/actions/WriteButton';
 import { YardButton, type ButtonProps } from '@/components/ui';
-import { useInvoiceRoles, useSendInvoice } from '@/hooks/invoices';
+import { useInvoiceRoles } from '@/hooks/invoices';
 import { useHealth } from '@/hooks/use-session';
 import { tokenizerFor } from '@/lib/money/card-tokens';
 import { router } from '@/lib/navigation';
@@ -19,15 +18,6 @@ import type { InvoiceTask, StartTask } from './invoice-task';
 export interface InvoiceActions {
   main: ReactElement | null;
   others: ReactElement | null;
-}
-
-function SendButton({ id }: Pick<Invoice, 'id'>): ReactElement {
-  const send = useSendInvoice(id);
-  return (
-    <View className="gap-3">
-      <WriteButton label="Send" write={send} />
-    </View>
-  );
 }
 
 export function useInvoiceActions(invoice: Invoice, onStart: StartTask): InvoiceActions {
@@ -41,7 +31,7 @@ export function useInvoiceActions(invoice: Invoice, onStart: StartTask): Invoice
   const isPayable = !whyNotPay(invoice);
 
   const steps = [
-    isDraft && !invoice.customerName && opens('Send', { name: 'address' }),
+    isDraft && opens('Send', { name: 'send' }),
     isCustomer && takesCards && isPayable && opens('Pay by card', { name: 'card' }),
     manages && isPayable && opens('Record cash payment', { name: 'record' }),
     manages && invoice.depositToSettle > 0 && opens('Settle deposit', { name: 'deposit' }),
@@ -62,12 +52,7 @@ export function useInvoiceActions(invoice: Invoice, onStart: StartTask): Invoice
   ].filter((action) => action !== false);
 
   return {
-    // An edit gives the button a fresh start, without its last refusal.
-    main: next ? (
-      <YardButton {...next} />
-    ) : isDraft ? (
-      <SendButton key={invoice.lines.length} id={invoice.id} />
-    ) : null,
+    main: next ? <YardButton {...next} /> : null,
     others:
       others.length === 0 ? null : (
         <View className="flex-row flex-wrap gap-2">

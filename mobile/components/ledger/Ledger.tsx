@@ -6,6 +6,7 @@ import { useLedger, useLedgerTotals } from '@/hooks/ledger';
 import { useMoneyFilters, type MoneyFilters } from '@/hooks/use-money-filters';
 import { openSection } from '@/lib/navigation';
 import { CustomerFilter, PeriodFilter } from './Filters';
+import { ListTotals } from './ListTotals';
 import { noMatch, withTotals } from './filtered-list';
 import { LedgerRow } from './LedgerRow';
 import { TotalsCard } from './TotalsCard';
@@ -45,19 +46,20 @@ export function Ledger({ businessId }: { businessId: string | null }): ReactElem
         />
         {businessId && <CustomerFilter businessId={businessId} filters={filters} />}
       </FilterRow>
-      {totals.data?.byCurrency.map(({ currency, collected, received, reversed, refunded }) => (
-        <TotalsCard
-          key={currency}
-          label={businessId ? 'Collected' : 'You paid'}
-          amount={collected}
-          currency={currency}
-          parts={[
-            { label: 'Payments', amount: received },
-            { label: 'Reversals', amount: -reversed },
-            { label: 'Refunds', amount: -refunded },
-          ]}
-        />
-      ))}
+      <ListTotals list={list} totals={totals}>
+        {({ currency, collected, received, reversed, refunded }) => (
+          <TotalsCard
+            label={businessId ? 'Collected' : 'You paid'}
+            amount={collected}
+            currency={currency}
+            parts={[
+              { label: 'Payments', amount: received },
+              { label: 'Reversals', amount: -reversed },
+              { label: 'Refunds', amount: -refunded },
+            ]}
+          />
+        )}
+      </ListTotals>
     </>
   );
   return (

@@ -14,17 +14,21 @@ interface Props {
 }
 
 export function ArchiveSheet({ machine, refusal, onClose }: Props): ReactElement {
-  const archive = useArchiveMachine(machine.id);
   const orders = useWorkOrders({ machineId: machine.id, view: 'unfinished' }).items;
-  const [isCancelling, setIsCancelling] = useState(false);
+  const [approvedRentals, setApprovedRentals] = useState(0);
+  const archive = useArchiveMachine(machine, approvedRentals);
+  const isCancelling = approvedRentals > 0;
 
   async function confirm(): Promise<void> {
     try {
-      await archive.run(isCancelling ? { cancelApproved: true } : {});
+      archive.markSeen();
+      await archive.run();
       toast('Machine archived');
     } catch (error) {
       // The refusal says how many rentals archiving would cancel, and the next tap agrees to it.
-      if (toFailure(error).details?.approvedRentals) setIsCancelling(true);
+      const { details } = toFailure(error);
+      const told = { ...details, ...(details?.theirs as typeof details) };
+      if (typeof told.approvedRentals === 'number') setApprovedRentals(told.approvedRentals);
       throw error;
     }
   }

@@ -20,7 +20,7 @@ import {
 import { toast } from '@/components/ui';
 import { useCreditInvoice, type CreditKind } from '@/hooks/invoices';
 import { CreditPreview } from './CreditPreview';
-import { besideField, MoneySheet, useAsOpened, type MoneySheetProps } from './MoneySheet';
+import { besideField, MoneySheet, useSteadyInvoice, type MoneySheetProps } from './MoneySheet';
 
 const KINDS = {
   credit: {
@@ -57,12 +57,11 @@ export function CreditSheet({
   onClose,
 }: MoneySheetProps & { kind: CreditKind }): ReactElement {
   const { model, mostOf, effectOf, whyNot, ...words } = KINDS[kind];
-  const opened = useAsOpened(invoice);
-  const credit = useCreditInvoice(opened, kind);
+  const credit = useCreditInvoice(invoice, kind);
   const form = useRequestForm<SettleDepositRequest>({
     model,
-    values: kind === 'deposit' ? { amount: mostOf(opened) } : {},
-    check: (request) => besideField(whyNot(opened, request)),
+    values: kind === 'deposit' ? { amount: mostOf(invoice) } : {},
+    check: (request) => besideField(whyNot(invoice, request)),
     async onSubmit(request) {
       await credit.run(request);
       toast(words.done);
@@ -70,12 +69,12 @@ export function CreditSheet({
     },
   });
   const amount = useFieldValue(form, 'amount');
-  const shown = credit.isPending ? opened : invoice;
+  const shown = useSteadyInvoice(invoice, credit);
   const least = kind === 'deposit' ? 0 : 1;
   const fits = amount !== undefined && amount >= least && amount <= mostOf(shown);
 
   return (
-    <MoneySheet title={words.title} form={form} refusal={whyNot(opened)} onClose={onClose}>
+    <MoneySheet title={words.title} form={form} refusal={whyNot(shown)} onClose={onClose}>
       <YardMoneyField
         name="amount"
         label={words.amountLabel}

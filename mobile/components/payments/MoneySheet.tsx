@@ -3,14 +3,22 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { YardForm, type RequestForm } from '@/components/form';
 import { YardButton, YardNotice, YardSheet } from '@/components/ui';
+import type { Write } from '@/hooks/use-write';
 
 export interface MoneySheetProps {
   invoice: Invoice;
   onClose: () => void;
 }
 
-/** The invoice as it was when the sheet opened. It may move on while the sheet is open. */
-export const useAsOpened = (invoice: Invoice): Invoice => useState(invoice)[0];
+/** The invoice as it is, but held still during a write, whose effect a preview would count twice. */
+export function useSteadyInvoice(
+  invoice: Invoice,
+  { isPending }: Pick<Write, 'isPending'>,
+): Invoice {
+  const [steady, setSteady] = useState(invoice);
+  if (!isPending && steady !== invoice) setSteady(invoice);
+  return isPending ? steady : invoice;
+}
 
 /** Puts a refusal beside its field. One about the invoice itself is left for the server to give. */
 export const besideField = (refusal: MoneyRefusal | undefined): FieldProblems | undefined =>

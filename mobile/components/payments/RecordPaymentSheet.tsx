@@ -21,23 +21,19 @@ import { toast, YardFilterChips } from '@/components/ui';
 import { useInvoiceToday } from '@/hooks/invoices';
 import { useRecordPayment } from '@/hooks/payments';
 import { EffectPreview } from './EffectPreview';
-import { besideField, MoneySheet, useAsOpened, type MoneySheetProps } from './MoneySheet';
-import { PaidMeanwhile, whyNotTryPaying } from './PaidMeanwhile';
+import { besideField, MoneySheet, useSteadyInvoice, type MoneySheetProps } from './MoneySheet';
 
 const METHODS = RECORDED_METHODS.map((value) => ({ value, label: PAYMENT_METHOD_LABELS[value] }));
 
 export function RecordPaymentSheet({ invoice, onClose }: MoneySheetProps): ReactElement {
-  const opened = useAsOpened(invoice);
   const today = useInvoiceToday(invoice);
-  const record = useRecordPayment(opened);
+  const record = useRecordPayment(invoice);
   const form = useRequestForm({
     model: RecordPaymentRequest,
     // Left out, the day is the server's today, which holds even if this device's clock is wrong.
     values: { amount: payableOn(invoice), method: 'cash' },
     check: ({ amount, receivedOn = today }) =>
-      besideField(
-        whyNotTryPaying({ opened, invoice }, amount) ?? whyNotReceivedOn(receivedOn, today),
-      ),
+      besideField(whyNotPay(invoice, amount) ?? whyNotReceivedOn(receivedOn, today)),
     async onSubmit(request) {
       const { amount, currency } = await record.run(request);
       toast(`${formatMoney(amount, currency)} recorded`);
@@ -46,7 +42,7 @@ export function RecordPaymentSheet({ invoice, onClose }: MoneySheetProps): React
   });
   const amount = useFieldValue(form, 'amount');
   const method = useFieldValue(form, 'method');
-  const shown = record.isPending ? opened : invoice;
+  const shown = useSteadyInvoice(invoice, record);
 
   return (
     <MoneySheet title="Money received" form={form} onClose={onClose}>
@@ -59,7 +55,6 @@ export function RecordPaymentSheet({ invoice, onClose }: MoneySheetProps): React
       <YardMoneyField name="amount" label="Amount" currency={invoice.currency} />
       <YardDateField name="receivedOn" label="Received on" placeholder="Today" max={today} />
       <YardTextField name="reference" label="Reference" placeholder="Optional" />
-      <PaidMeanwhile opened={opened} invoice={invoice} />
       {!!amount && !whyNotPay(shown, amount) && (
         <EffectPreview invoice={shown} effect={paymentEffect(shown, amount)} />
       )}

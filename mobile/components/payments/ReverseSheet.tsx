@@ -12,7 +12,7 @@ import { useRequestForm, YardSubmit, YardTextField } from '@/components/form';
 import { toast, YardMoneyRow, YardText } from '@/components/ui';
 import { useReversePayment } from '@/hooks/payments';
 import { EffectPreview } from './EffectPreview';
-import { MoneySheet, useAsOpened, type MoneySheetProps } from './MoneySheet';
+import { MoneySheet, useSteadyInvoice, type MoneySheetProps } from './MoneySheet';
 
 export function ReverseSheet({
   invoice,
@@ -20,8 +20,8 @@ export function ReverseSheet({
   onClose,
 }: MoneySheetProps & { payment: Payment }): ReactElement {
   const { amount, currency, method, receivedOn, refunded } = payment;
-  const opened = useAsOpened(invoice);
-  const reverse = useReversePayment(payment.id);
+  const reverse = useReversePayment(invoice, payment.id);
+  const shown = useSteadyInvoice(invoice, reverse);
   const form = useRequestForm({
     model: ReversePaymentRequest,
     async onSubmit(request) {
@@ -38,7 +38,7 @@ export function ReverseSheet({
         {refunded > 0 && ` The ${formatMoney(refunded, currency)} refunded from it stands.`}
       </YardText>
       <YardTextField name="reason" label="Reason" />
-      <EffectPreview invoice={opened} effect={reversalEffect(opened, payment)}>
+      <EffectPreview invoice={shown} effect={reversalEffect(shown, payment)}>
         <YardMoneyRow
           label={joined(PAYMENT_METHOD_LABELS[method], formatDay(receivedOn))}
           amount={-amount}

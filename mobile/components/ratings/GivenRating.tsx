@@ -1,25 +1,26 @@
 import type { Rating, Rental } from '@rigyard/core';
 import { useState, type ReactElement } from 'react';
 import { SheetButton } from '@/components/actions/SheetButton';
+import { WriteSheet } from '@/components/actions/WriteSheet';
 import { YardSubmit } from '@/components/form';
-import { YardButton, YardConfirmSheet, YardNotice, YardQuery } from '@/components/ui';
+import { YardButton, YardNotice, YardQuery } from '@/components/ui';
 import { useRatingOf, useWithdrawRating } from '@/hooks/ratings';
 import { RateFields, RateForm } from './RateForm';
 import { RatingCard } from './RatingCard';
 
 function WithdrawButton({ rating }: { rating: Rating }): ReactElement {
   const [open, setOpen] = useState(false);
-  const withdraw = useWithdrawRating(rating.id);
+  const withdraw = useWithdrawRating(rating);
   return (
     <>
       <YardButton variant="danger" label="Withdraw rating" onPress={() => setOpen(true)} />
-      <YardConfirmSheet
+      <WriteSheet
         danger
         open={open}
         title="Withdraw your rating?"
         message="It leaves the averages, and this rental cannot be rated again."
         confirmLabel="Withdraw"
-        onConfirm={() => withdraw.run()}
+        write={withdraw}
         onClose={() => setOpen(false)}
       />
     </>

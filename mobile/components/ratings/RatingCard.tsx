@@ -6,11 +6,11 @@ import {
   ReplyRequest,
   type Rating,
 } from '@rigyard/core';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useRequestForm, YardForm, YardSubmit, YardTextField } from '@/components/form';
 import { SheetButton } from '@/components/actions/SheetButton';
-import { YardButton, YardCard, YardIcon, YardText } from '@/components/ui';
+import { YardButton, YardCard, YardIcon, YardNotice, YardText } from '@/components/ui';
 import { useReply } from '@/hooks/ratings';
 import { useRoleIn } from '@/hooks/use-session';
 import { router } from '@/lib/navigation';
@@ -28,7 +28,8 @@ function Rater({ rating }: { rating: Rating }): ReactElement {
 }
 
 function ReplyForm({ rating, onSent }: { rating: Rating; onSent: () => void }): ReactElement {
-  const reply = useReply(rating.id);
+  const reply = useReply(rating);
+  const [openedWith] = useState(rating.reply);
   const form = useRequestForm({
     model: ReplyRequest,
     values: { text: rating.reply ?? '' },
@@ -41,6 +42,9 @@ function ReplyForm({ rating, onSent }: { rating: Rating; onSent: () => void }): 
         <YardText color="muted" numberOfLines={4}>
           {rating.comment}
         </YardText>
+      )}
+      {!!rating.reply && rating.reply !== openedWith && !reply.isPending && (
+        <YardNotice title="A reply sent meanwhile, which yours replaces" message={rating.reply} />
       )}
       <YardTextField
         multiline

@@ -10,7 +10,7 @@ interface Props {
 }
 
 function CallOffForm({ rental, step, onDone }: Props & { onDone: () => void }): ReactElement {
-  const callOff = useRentalStep(rental.id, step);
+  const callOff = useRentalStep(rental, step);
   const form = useRequestForm({
     model: RentalReasonRequest,
     onSubmit: (request) => callOff.run(request).then(onDone),

@@ -32,7 +32,7 @@ interface Props {
 export function HandOverForm({ rental, step, onDone }: Props): ReactElement {
   const { currency, extraDays } = rental;
   const machine = useMachine(rental.machineId ?? undefined).data;
-  const handOver = useRentalStep(rental.id, step);
+  const handOver = useRentalStep(rental, step);
   const meter = useMeterQuestion();
   const form = useRequestForm({
     model: ReturnRequest,

@@ -1,32 +1,24 @@
 import { sideThatMay, type Rental } from '@rigyard/core';
 import type { ReactElement } from 'react';
-import { YardButton, YardError, YardGrid } from '@/components/ui';
+import { YardButton, YardGrid } from '@/components/ui';
 import { useInvoiceRental, useRentalStep } from '@/hooks/rentals';
 import { router } from '@/lib/navigation';
 import { CallOffButton } from './CallOffButton';
 import { HandOverForm } from './HandOverForm';
 import { SheetButton } from '@/components/actions/SheetButton';
-import { WriteButton } from '@/components/actions/WriteButton';
+import { BareWriteButton, WriteButton, WriteOutcome } from '@/components/actions/WriteButton';
 
 const openInvoice = (id: string): void => router.push(`/invoices/${id}`);
 
 function Decision({ rental }: { rental: Rental }): ReactElement {
-  const approve = useRentalStep(rental.id, 'approve');
-  const { startDate, endDate, lapsed, clashing } = rental;
+  const approve = useRentalStep(rental, 'approve');
+  const { lapsed, clashing } = rental;
   return (
     <>
-      <YardError error={approve.failure} />
+      <WriteOutcome write={approve} />
       <YardGrid minWidth={120}>
         <CallOffButton rental={rental} step="decline" />
-        {!lapsed && !clashing && (
-          <YardButton
-            label="Approve"
-            busy={approve.isPending}
-            onPress={() =>
-              void approve.run({ expectedDates: { startDate, endDate } }).catch(() => undefined)
-            }
-          />
-        )}
+        {!lapsed && !clashing && <BareWriteButton label="Approve" write={approve} input={{}} />}
       </YardGrid>
     </>
   );
@@ -36,7 +28,7 @@ function GenerateInvoice({ rental }: { rental: Rental }): ReactElement {
   return (
     <WriteButton
       label="Generate invoice"
-      write={useInvoiceRental(rental.id)}
+      write={useInvoiceRental(rental)}
       onDone={({ id }) => openInvoice(id)}
     />
   );

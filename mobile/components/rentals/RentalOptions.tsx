@@ -9,8 +9,8 @@ import { WriteButton } from '@/components/actions/WriteButton';
 /** What can be done to a rental besides moving it on. */
 export function RentalOptions({ rental }: { rental: Rental }): ReactElement {
   const [isDeleting, setIsDeleting] = useState(false);
-  const archive = useRentalStep(rental.id, rental.archived ? 'restore' : 'archive');
-  const remove = useDeleteRental(rental.id);
+  const archive = useRentalStep(rental, rental.archived ? 'restore' : 'archive');
+  const remove = useDeleteRental(rental);
   return (
     <>
       {sideThatMay('cancel', rental) && <CallOffButton rental={rental} step="cancel" />}

@@ -4,7 +4,6 @@ import {
   rentalTotals,
   type Day,
   type DayRange,
-  type Money,
   type RentalTerms,
 } from '@rigyard/core';
 import type { ReactElement } from 'react';
@@ -29,8 +28,7 @@ interface Props {
   today: Day;
   booked: readonly DayRange[];
   values: Partial<Record<keyof CreateRentalRequest, unknown>>;
-  /** `total` is what the renter saw for these dates. */
-  onSubmit: (request: CreateRentalRequest, total: Money) => Promise<void>;
+  onSubmit: (request: CreateRentalRequest) => Promise<void>;
 }
 
 /** Asks for a machine, or changes the request, with the full price in view. */
@@ -49,7 +47,7 @@ export function RequestForm({
     model: CreateRentalRequest,
     values,
     check: (dates) => rentalDateProblems(dates, today) ?? clashProblems(dates, booked),
-    onSubmit: (request) => onSubmit(request, rentalTotals({ ...rates, ...request }).total),
+    onSubmit,
   });
   const startDate = useFieldValue(form, 'startDate');
   const endDate = useFieldValue(form, 'endDate');

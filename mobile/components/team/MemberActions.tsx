@@ -1,7 +1,8 @@
 import { ChangeRoleRequest, type Invitation, type Membership } from '@rigyard/core';
 import type { ReactElement } from 'react';
-import { useRequestForm, YardForm, YardSubmit } from '@/components/form';
-import { toast, YardButton, YardError, YardText } from '@/components/ui';
+import { WriteButton } from '@/components/actions/WriteButton';
+import { useFieldValue, useRequestForm, YardForm, YardSubmit } from '@/components/form';
+import { toast, YardButton, YardText } from '@/components/ui';
 import { useChangeRole, useInvite } from '@/hooks/team';
 import { RoleField } from './RoleField';
 
@@ -14,8 +15,8 @@ interface Props {
 }
 
 export function MemberActions({ member, onSaved, onRenewed, onRemove }: Props): ReactElement {
-  const { id, role, status, inviteEmail, email, phone } = member;
-  const changeRole = useChangeRole(id);
+  const { role, status, inviteEmail, email, phone } = member;
+  const changeRole = useChangeRole(member);
   const invite = useInvite();
   const form = useRequestForm({
     model: ChangeRoleRequest,
@@ -26,6 +27,7 @@ export function MemberActions({ member, onSaved, onRenewed, onRemove }: Props): 
       onSaved();
     },
   });
+  const chosen = useFieldValue(form, 'role') ?? role;
   return (
     <YardForm form={form}>
       {status === 'active' && (
@@ -35,15 +37,13 @@ export function MemberActions({ member, onSaved, onRenewed, onRemove }: Props): 
       )}
       <RoleField />
       <YardSubmit label="Save role" />
-      <YardError error={invite.failure} />
       {status === 'invited' && !!inviteEmail && (
-        <YardButton
+        <WriteButton
           variant="outline"
           label="Invite again with a new code"
-          busy={invite.isPending}
-          onPress={() =>
-            invite.run({ inviteEmail, role: form.getValues('role') }).then(onRenewed, () => {})
-          }
+          write={invite}
+          input={{ inviteEmail, role: chosen }}
+          onDone={onRenewed}
         />
       )}
       {onRemove && (

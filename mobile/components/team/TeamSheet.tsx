@@ -1,6 +1,7 @@
 import type { Invitation, Membership } from '@rigyard/core';
 import type { ReactElement } from 'react';
-import { YardConfirmSheet, YardSheet } from '@/components/ui';
+import { WriteSheet } from '@/components/actions/WriteSheet';
+import { YardSheet } from '@/components/ui';
 import { useRemoveMember } from '@/hooks/team';
 import { useUser } from '@/hooks/use-session';
 import { InvitationCode } from './InvitationCode';
@@ -18,9 +19,30 @@ interface Props {
   onNext: (task: TeamTask | undefined) => void;
 }
 
+function RemoveSheet({
+  member,
+  onClose,
+}: {
+  member: Membership;
+  onClose: () => void;
+}): ReactElement {
+  const words =
+    member.status === 'invited'
+      ? {
+          title: 'Withdraw the invitation?',
+          message: `The code for ${nameOf(member)} stops working.`,
+          confirmLabel: 'Withdraw',
+        }
+      : {
+          title: `Remove ${nameOf(member)}?`,
+          message: 'They lose access at once, and their open work orders become unassigned.',
+          confirmLabel: 'Remove',
+        };
+  return <WriteSheet {...words} open danger write={useRemoveMember(member)} onClose={onClose} />;
+}
+
 export function TeamSheet({ task, onNext }: Props): ReactElement {
   const user = useUser();
-  const remove = useRemoveMember();
   const sheet = { open: true, onClose: () => onNext(undefined) };
   const share = (invitation: Invitation): void => onNext({ step: 'share', invitation });
 
@@ -52,27 +74,7 @@ export function TeamSheet({ task, onNext }: Props): ReactElement {
           />
         </YardSheet>
       );
-    case 'remove': {
-      const words =
-        task.member.status === 'invited'
-          ? {
-              title: 'Withdraw the invitation?',
-              message: `The code for ${nameOf(task.member)} stops working.`,
-              confirmLabel: 'Withdraw',
-            }
-          : {
-              title: `Remove ${nameOf(task.member)}?`,
-              message: 'They lose access at once, and their open work orders become unassigned.',
-              confirmLabel: 'Remove',
-            };
-      return (
-        <YardConfirmSheet
-          {...sheet}
-          {...words}
-          danger
-          onConfirm={() => remove.run(task.member.id)}
-        />
-      );
-    }
+    case 'remove':
+      return <RemoveSheet member={task.member} onClose={sheet.onClose} />;
   }
 }

@@ -1,6 +1,8 @@
 import { useRef, useState, type ReactElement } from 'react';
+import { toFailure } from '@/lib/server/failure';
 import { YardButton } from './YardButton';
-import { YardError } from './YardNotice';
+import { useIsSeen, YardOnceSeen } from './YardOnceSeen';
+import { YardOutcome } from './YardOutcome';
 import { YardSheet, type SheetProps } from './YardSheet';
 import { YardText } from './YardText';
 
@@ -34,7 +36,10 @@ function Confirmation({
   onClose,
   children,
 }: Question): ReactElement {
-  const [{ busy, error }, setAttempt] = useState<{ busy?: boolean; error?: unknown }>({});
+  const [{ busy = false, refusal }, setAttempt] = useState<{ busy?: boolean; refusal?: string }>(
+    {},
+  );
+  const isSeen = useIsSeen(refusal);
   const isRunning = useRef(false);
 
   async function confirm(): Promise<void> {
@@ -46,7 +51,7 @@ function Confirmation({
       setAttempt({});
       onClose();
     } catch (thrown) {
-      setAttempt({ error: thrown });
+      setAttempt({ refusal: toFailure(thrown).message });
     } finally {
       isRunning.current = false;
     }
@@ -56,13 +61,15 @@ function Confirmation({
     <>
       <YardText color="muted">{message}</YardText>
       {children}
-      <YardError error={error} />
-      <YardButton
-        label={confirmLabel}
-        variant={danger ? 'danger' : 'primary'}
-        busy={busy}
-        onPress={confirm}
-      />
+      <YardOutcome isSending={busy} refusal={refusal} />
+      <YardOnceSeen isSeen={isSeen}>
+        <YardButton
+          label={confirmLabel}
+          variant={danger ? 'danger' : 'primary'}
+          busy={busy}
+          onPress={confirm}
+        />
+      </YardOnceSeen>
       <YardButton label={cancelLabel} variant="outline" onPress={onClose} />
     </>
   );

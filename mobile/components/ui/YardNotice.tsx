@@ -1,8 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import type { Tone } from '@/constants/theme';
-import { OFFLINE, toFailure } from '@/lib/server/failure';
-import { useConnectionStore } from '@/store/connection';
 import { YardLink, type Action } from './YardButton';
 import { washOf } from './YardChip';
 import { YardIcon, type IconName } from './YardIcon';
@@ -39,18 +37,4 @@ export function YardNotice({ tone = 'grey', title, message, action }: Props): Re
       </View>
     </View>
   );
-}
-
-/** Why a write failed. One that waited for a connection says when it can be tried again. */
-export function YardRefusal({ message }: { message: string }): ReactElement {
-  const isBack = useConnectionStore(({ isOffline }) => !isOffline && message === OFFLINE.message);
-  return isBack ? (
-    <YardNotice tone="amber" title={message} message="The connection is back. Try again." />
-  ) : (
-    <YardNotice tone="red" message={message} />
-  );
-}
-
-export function YardError({ error }: { error: unknown }): ReactElement | null {
-  return error ? <YardRefusal message={toFailure(error).message} /> : null;
 }

@@ -1,5 +1,6 @@
-import type { KeyboardEvent, ReactElement, Ref } from 'react';
+import { useContext, type KeyboardEvent, type ReactElement, type Ref } from 'react';
 import { Platform, Pressable, type PressableProps, type View } from 'react-native';
+import { UnseenContext } from './YardOnceSeen';
 
 interface Props extends Omit<PressableProps, 'onPress'> {
   onPress?: () => void;
@@ -28,9 +29,10 @@ export function YardPressable({
   className = '',
   ...rest
 }: Props): ReactElement {
+  const disabled = useContext(UnseenContext) || rest.disabled;
   // The web build leaves Enter on a link to the browser, and presses on Space for buttons only.
   const onKeyDown = (event: KeyboardEvent): void => {
-    if (role === 'button' || rest.disabled) return;
+    if (role === 'button' || disabled) return;
     if (role === 'tab' || role === 'radio') chooseByArrow(event);
     if (event.key !== (role === 'link' ? 'Enter' : ' ')) return;
     event.preventDefault();
@@ -46,6 +48,7 @@ export function YardPressable({
       className={`active:opacity-60 ${className}`}
       {...platformProps}
       {...rest}
+      disabled={disabled}
     />
   );
 }

@@ -6,6 +6,7 @@ import { useIsDesktop } from '@/hooks/use-is-desktop';
 import { goBack, type Href } from '@/lib/navigation';
 import { AboveKeyboard } from './AboveKeyboard';
 import { OfflineBanner } from './OfflineBanner';
+import { OutcomeBanner } from './OutcomeBanner';
 import { UpgradeOffer } from './UpgradeOffer';
 import { useKeptFocus } from './use-kept-focus';
 import { YardIconButton } from './YardButton';
@@ -95,6 +96,7 @@ export function YardScreen({
         >
           <OfflineBanner />
           <UpgradeOffer />
+          <OutcomeBanner />
           {leading && (
             <YardInset className="flex-row items-center justify-between pb-2 pt-3">
               {leading}

@@ -5,6 +5,7 @@ import { LAYOUT } from '@/constants/theme';
 import { useIsDesktop } from '@/hooks/use-is-desktop';
 import { AboveKeyboard } from './AboveKeyboard';
 import { YardButton, YardIconButton } from './YardButton';
+import { useIsSeen, YardOnceSeen } from './YardOnceSeen';
 import { YardText } from './YardText';
 
 export interface SheetProps {
@@ -17,7 +18,7 @@ export interface SheetProps {
 /** A form inside a sheet says here that it holds typed input, and the sheet then asks before closing. */
 export const SheetInputContext = createContext<((holdsInput: boolean) => void) | null>(null);
 
-/** Its content is mounted only while it is open. */
+/** Its content is mounted only while it is open, and takes no taps until it has been seen. */
 export function YardSheet({ open, ...sheet }: SheetProps): ReactElement | null {
   return open ? <OpenSheet {...sheet} /> : null;
 }
@@ -28,6 +29,7 @@ function OpenSheet({ title, onClose, children }: Omit<SheetProps, 'open'>): Reac
   const [holdsInput, setHoldsInput] = useState(false);
   const [isAsking, setIsAsking] = useState(false);
   const [rise] = useState(() => new Animated.Value(48));
+  const isSeen = useIsSeen(title);
   const dismiss = holdsInput ? () => setIsAsking(true) : onClose;
 
   // The modal's own animation would keep iOS from opening a second sheet as this one closes.
@@ -59,7 +61,7 @@ function OpenSheet({ title, onClose, children }: Omit<SheetProps, 'open'>): Reac
             aria-hidden
             className="absolute inset-0"
             onStartShouldSetResponder={() => true}
-            onResponderRelease={dismiss}
+            onResponderRelease={isSeen ? dismiss : undefined}
           />
           <Animated.View
             style={{
@@ -110,7 +112,9 @@ function OpenSheet({ title, onClose, children }: Omit<SheetProps, 'open'>): Reac
                 keyboardShouldPersistTaps="handled"
                 contentContainerStyle={{ gap: 14, padding: LAYOUT.margin, paddingTop: 8 }}
               >
-                <SheetInputContext value={setHoldsInput}>{children}</SheetInputContext>
+                <SheetInputContext value={setHoldsInput}>
+                  <YardOnceSeen isSeen={isSeen}>{children}</YardOnceSeen>
+                </SheetInputContext>
               </ScrollView>
             </View>
           </Animated.View>

@@ -14,6 +14,8 @@ export * from './YardLayout';
 export * from './YardList';
 export * from './YardMachinePhoto';
 export * from './YardNotice';
+export * from './YardOnceSeen';
+export * from './YardOutcome';
 export * from './YardPickers';
 export * from './YardPressable';
 export * from './YardScreen';

@@ -34,7 +34,7 @@ export function CompleteForm({
   onDone: () => void;
 }): ReactElement {
   const today = useToday();
-  const complete = useCompleteWorkOrder(order.id);
+  const complete = useCompleteWorkOrder(order);
   const meter = useMeterQuestion();
   const form = useRequestForm({
     model: CompleteWorkOrderRequest,

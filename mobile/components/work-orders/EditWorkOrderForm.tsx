@@ -1,7 +1,15 @@
-import { CreateWorkOrderRequest, diffEdit, sameWorkLines, type WorkOrder } from '@rigyard/core';
-import { useRef, useState, type ReactElement } from 'react';
+import {
+  CreateWorkOrderRequest,
+  diffEdit,
+  formatDay,
+  joined,
+  sameWorkLines,
+  type WorkOrder,
+} from '@rigyard/core';
+import { useState, type ReactElement } from 'react';
+import { ConflictSheet } from '@/components/actions/ConflictSheet';
 import { useRequestForm, YardForm, YardSubmit } from '@/components/form';
-import { YardConfirmSheet, YardScreen } from '@/components/ui';
+import { YardRow, YardScreen } from '@/components/ui';
 import { useUpdateWorkOrder } from '@/hooks/work-orders';
 import { goBack } from '@/lib/navigation';
 import { WorkLinesCard } from './WorkLinesCard';
@@ -13,11 +21,10 @@ interface Props {
 }
 
 export function EditWorkOrderForm({ order, onlyLines }: Props): ReactElement {
-  const { id, machineId, title, description, assigneeUserId, dueDate, lines } = order;
+  const { id, machineId, title, description, assigneeUserId, assigneeName, dueDate, lines } = order;
   const [seen] = useState({ machineId, title, description, assigneeUserId, dueDate, lines });
   const startsLines = onlyLines && seen.lines.length === 0;
-  const expectedLines = useRef(lines);
-  const update = useUpdateWorkOrder(id);
+  const update = useUpdateWorkOrder(order);
   const back = `/work-orders/${id}` as const;
   const form = useRequestForm({
     model: CreateWorkOrderRequest,
@@ -26,19 +33,11 @@ export function EditWorkOrderForm({ order, onlyLines }: Props): ReactElement {
     async onSubmit({ lines: edited = [], ...job }) {
       await update.run({
         ...diffEdit(seen, job).changes,
-        ...(!sameWorkLines(edited, seen.lines) && {
-          lines: edited,
-          expectedLines: expectedLines.current,
-        }),
+        ...(!sameWorkLines(edited, seen.lines) && { lines: edited }),
       });
       goBack(back);
     },
   });
-
-  function replaceTheirs(): void {
-    expectedLines.current = lines;
-    void form.submit();
-  }
 
   return (
     <YardForm form={form} guard>
@@ -52,18 +51,14 @@ export function EditWorkOrderForm({ order, onlyLines }: Props): ReactElement {
         {!onlyLines && <JobFields />}
         <WorkLinesField currency={order.currency} />
       </YardScreen>
-      <YardConfirmSheet
-        danger
-        open={update.failure?.code === 'edit_conflict'}
-        title="The lines have changed"
-        message="Someone else saved these while you were editing. Yours would take their place."
-        confirmLabel="Replace with mine"
-        cancelLabel="Keep editing"
-        onConfirm={replaceTheirs}
-        onClose={update.reset}
-      >
+      <ConflictSheet title="The work order has changed" write={update}>
+        <YardRow
+          plain
+          title={order.title}
+          subtitle={joined(assigneeName, dueDate && `Due ${formatDay(dueDate)}`, description)}
+        />
         <WorkLinesCard order={order} />
-      </YardConfirmSheet>
+      </ConflictSheet>
     </YardForm>
   );
 }

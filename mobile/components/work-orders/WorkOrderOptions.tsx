@@ -1,7 +1,8 @@
 import { workOrderAllows, type Role, type WorkOrder, type WorkOrderAction } from '@rigyard/core';
 import { useState, type ReactElement } from 'react';
 import { WriteButton } from '@/components/actions/WriteButton';
-import { YardButton, YardConfirmSheet } from '@/components/ui';
+import { WriteSheet } from '@/components/actions/WriteSheet';
+import { YardButton } from '@/components/ui';
 import { useDeleteWorkOrder, useWorkOrderStep } from '@/hooks/work-orders';
 import { goBack } from '@/lib/navigation';
 
@@ -13,12 +14,12 @@ export function WorkOrderOptions({
   order: WorkOrder;
   role: Role | undefined;
 }): ReactElement {
-  const { id, number, state, archived } = order;
+  const { number, state, archived } = order;
   const [asking, setAsking] = useState<'cancel' | 'delete'>();
   const close = (): void => setAsking(undefined);
-  const cancel = useWorkOrderStep(id, 'cancel');
-  const archive = useWorkOrderStep(id, archived ? 'restore' : 'archive');
-  const remove = useDeleteWorkOrder(id);
+  const cancel = useWorkOrderStep(order, 'cancel');
+  const archive = useWorkOrderStep(order, archived ? 'restore' : 'archive');
+  const remove = useDeleteWorkOrder(order);
   const allows = (action: WorkOrderAction): boolean => workOrderAllows(action, state, role);
   return (
     <>
@@ -42,22 +43,23 @@ export function WorkOrderOptions({
       {allows('delete') && !order.invoiced && (
         <YardButton small variant="danger" label="Delete" onPress={() => setAsking('delete')} />
       )}
-      <YardConfirmSheet
+      <WriteSheet
         danger
         open={asking === 'cancel'}
         title={`Cancel ${number}?`}
         message="It cannot be started again, and adds no maintenance record."
         confirmLabel="Confirm cancellation"
-        onConfirm={() => cancel.run()}
+        write={cancel}
         onClose={close}
       />
-      <YardConfirmSheet
+      <WriteSheet
         danger
         open={asking === 'delete'}
         title={`Delete ${number}?`}
         message={`This cannot be undone.${state === 'completed' ? ' Its maintenance record stays with the machine.' : ''}`}
         confirmLabel="Delete work order"
-        onConfirm={() => remove.run().then(() => goBack('/work-orders'))}
+        write={remove}
+        onDone={() => goBack('/work-orders')}
         onClose={close}
       />
     </>

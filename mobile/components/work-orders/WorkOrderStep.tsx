@@ -9,15 +9,15 @@ import { CompleteForm } from './CompleteForm';
 
 const openInvoice = (id: string): void => router.push(`/invoices/${id}`);
 
-function Start({ id }: { id: string }): ReactElement {
-  return <WriteButton label="Start" write={useWorkOrderStep(id, 'start')} />;
+function Start({ order }: { order: WorkOrder }): ReactElement {
+  return <WriteButton label="Start" write={useWorkOrderStep(order, 'start')} />;
 }
 
-function GenerateInvoice({ id }: { id: string }): ReactElement {
+function GenerateInvoice({ order }: { order: WorkOrder }): ReactElement {
   return (
     <WriteButton
       label="Generate invoice"
-      write={useInvoiceWorkOrder(id)}
+      write={useInvoiceWorkOrder(order)}
       onDone={(invoice) => openInvoice(invoice.id)}
     />
   );
@@ -25,8 +25,8 @@ function GenerateInvoice({ id }: { id: string }): ReactElement {
 
 /** The button that moves the order on, or null where this role has none. */
 export function workOrderStepOf(order: WorkOrder, role: Role | undefined): ReactElement | null {
-  const { id, state, lines, invoiceId } = order;
-  if (workOrderAllows('start', state, role)) return <Start id={id} />;
+  const { state, lines, invoiceId } = order;
+  if (workOrderAllows('start', state, role)) return <Start order={order} />;
   if (workOrderAllows('complete', state, role)) {
     return (
       <>
@@ -38,5 +38,5 @@ export function workOrderStepOf(order: WorkOrder, role: Role | undefined): React
     );
   }
   if (invoiceId) return <YardButton label="Open invoice" onPress={() => openInvoice(invoiceId)} />;
-  return workOrderAllows('generateInvoice', state, role) ? <GenerateInvoice id={id} /> : null;
+  return workOrderAllows('generateInvoice', state, role) ? <GenerateInvoice order={order} /> : null;
 }

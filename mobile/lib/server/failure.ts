@@ -23,6 +23,9 @@ export class ApiFailure extends Error {
 
 export const OFFLINE = new ApiFailure({ code: 'offline', message: 'Connect to continue' });
 
+/** No answer came, and the server has since said that it never saved the write. */
+export const NOT_SAVED = new ApiFailure({ code: 'offline', message: 'Nothing was saved.' });
+
 export const UNEXPLAINED = 'Something went wrong. Try again.';
 
 export const toFailure = (error: unknown): ApiFailure =>
@@ -38,6 +41,10 @@ const PASSING: readonly FailureCode[] = [
 
 /** The server judged the request itself, so sending it again unchanged would not help. */
 export const isRefusal = ({ code }: ApiFailure): boolean => !PASSING.includes(code);
+
+/** A write that fails so may have been saved all the same. */
+export const leavesOutcomeUnknown = ({ code }: ApiFailure): boolean =>
+  code === 'offline' || code === 'internal' || code === 'unavailable';
 
 /** The record is gone or no longer this person's to see, so a cached copy must not be shown. */
 export const hidesRecord = (failure: ApiFailure | null): boolean =>

@@ -6,11 +6,11 @@ import { isDeletion, machineAfter, recordAfter } from './handlers';
 import type { QueueItem } from './items';
 
 export const KEYS = {
-  machineLists: (businessId?: string): QueryKey => ['machines', businessId],
-  due: (businessId?: string): QueryKey => ['maintenance-due', businessId],
-  machine: (id?: string): QueryKey => ['machine', id],
-  records: (machineId: string): QueryKey => ['maintenance', machineId],
-  record: (id?: string): QueryKey => ['maintenance-record', id],
+  machineLists: (businessId?: string) => ['machines', businessId] as const,
+  due: (businessId?: string) => ['maintenance-due', businessId] as const,
+  machine: (id?: string) => ['machine', id] as const,
+  records: (machineId: string) => ['maintenance', machineId] as const,
+  record: (id?: string) => ['maintenance-record', id] as const,
 };
 
 type Pages<Row> = InfiniteData<Page<Row>>;

@@ -9,7 +9,8 @@ import { dropAllPhotos, dropPhoto, keptPhotoUri } from '@/lib/photos/queued-phot
 import { keysUnder, removeUnder, writeDurably } from '@/lib/storage/stored';
 import { uploadForm } from '@/lib/server/upload-form';
 import { useConnectionStore } from '../connection';
-import { refetchVisible } from '../query-client';
+import { refetchTouched } from '../query-client';
+import { VIEWS_OF } from '../query-keys';
 import { businessOf, userIdOf, useSessionStore } from '../session';
 import { inCurrency } from './currency';
 import { EditQueue } from './engine';
@@ -101,7 +102,7 @@ function createQueue(userId: string): EditQueue {
     inOneTab: (work) => inOneTab(prefix, work),
     onChange: (items) => show(userId, items),
     onSent: (item, answer) => settle(userId, item, answer),
-    onProgress: () => void refetchVisible(),
+    onProgress: () => void refetchTouched(VIEWS_OF.machines),
   });
 }
 
@@ -128,7 +129,9 @@ export async function openQueue(userId: string): Promise<void> {
     const before = useQueueStore.getState().items.length;
     await queue.load();
     // Fewer items: the other tab has sent some. More: it may be closed before it can.
-    await (useQueueStore.getState().items.length < before ? refetchVisible() : queue.flush());
+    await (useQueueStore.getState().items.length < before
+      ? refetchTouched(VIEWS_OF.machines)
+      : queue.flush());
   });
   opened = { userId, queue, stopWatching };
   await queue.load();

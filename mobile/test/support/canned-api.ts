@@ -5,6 +5,7 @@ export interface Sent {
   route: string;
   body?;
   params?;
+  headers?;
 }
 
 /** Keyed by route. A function is called for each request, and may throw to lose the connection. */
@@ -25,9 +26,9 @@ export const pageOf = (...items: unknown[]) => ({ items, nextCursor: null });
 export const sentTo = (route: string) => cannedApi.sent.filter((sent) => sent.route === route);
 
 export async function cannedAdapter(config) {
-  const { method, url, data, params } = config;
+  const { method, url, data, params, headers } = config;
   const route = `${method.toUpperCase()} ${url}`;
-  const sent = { route, params, body: typeof data === 'string' ? JSON.parse(data) : data };
+  const sent = { route, params, headers, body: typeof data === 'string' ? JSON.parse(data) : data };
   cannedApi.sent.push(sent);
   const canned = route in cannedApi.answers ? cannedApi.answers[route] : refuse('not_found');
   const answer = typeof canned === 'function' ? await canned(sent) : canned;

@@ -6,6 +6,7 @@ import { Dimensions, Linking } from 'react-native';
 import RootLayout from '@/app/_layout';
 import { SCREENS } from '@/app/routes';
 import { loadScreen } from '@/components/navigation/on-demand';
+import { SEEN_MS } from '@/components/ui';
 import { addressOf, container, pathnameOf } from '@/lib/navigation/router';
 import { signOut, startSession } from '@/store/account';
 import { returnAddress } from '@/store/return-address';
@@ -78,6 +79,7 @@ export async function openApp(
       texts: 'console',
     },
     'GET /me': meAs(as),
+    'POST /request-outcomes': { saved: false },
     ...api,
   };
   returnAddress.href = null;
@@ -98,8 +100,11 @@ export async function openApp(
 /** Lets answers arrive and timers run. */
 export const settle = (ms = 50) => act(() => jest.advanceTimersByTimeAsync(ms));
 
+/** Waits, as a person would, for a button that has only just appeared. */
 export async function press(name: string | RegExp, role = 'button') {
-  fireEvent.press(await screen.findByRole(role, { name }));
+  const { props } = await screen.findByRole(role, { name });
+  if (props.accessibilityState?.disabled) await settle(SEEN_MS);
+  fireEvent.press(screen.getByRole(role, { name }));
   await settle();
 }
 

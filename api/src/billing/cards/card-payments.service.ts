@@ -12,6 +12,7 @@ import { Database } from '../../database/database';
 import { InvoiceHistoryService } from '../history/invoice-history.service';
 import { InvoicesRepository } from '../invoices/invoices.repository';
 import { noticeOfLateCard } from '../history/notices';
+import { InvoicesService } from '../invoices/invoices.service';
 import { newPayment, PaymentsService } from '../payments/payments.service';
 import { refuseIf } from '../refuse';
 import type { ChargeOutcome } from './card-gateway';
@@ -37,6 +38,7 @@ export class CardPaymentsService implements OnApplicationBootstrap, OnModuleDest
     private readonly cards: CardsRepository,
     private readonly gateways: CardGateways,
     private readonly invoices: InvoicesRepository,
+    private readonly details: InvoicesService,
     private readonly payments: PaymentsService,
     private readonly history: InvoiceHistoryService,
     private readonly events: Events,
@@ -80,6 +82,7 @@ export class CardPaymentsService implements OnApplicationBootstrap, OnModuleDest
     const pending = await commit(async () => {
       const invoice = await this.invoices.lock(invoiceId);
       refuseIf(whyNotPay(invoice, amount));
+      await this.details.requireAsShown(invoiceId);
       const stamp = this.history.stamp(invoice, actor);
       const payment = newPayment(invoice, stamp, {
         amount,

@@ -15,6 +15,7 @@ import {
 import { invalid, wrongState } from '../../common/api-error';
 import { Clock } from '../../common/clock';
 import { Counters } from '../../common/counters';
+import { requireCurrencyAsShown } from '../../common/writes/shown';
 import { CustomersRepository } from '../customers/customers.repository';
 import { InvoicesRepository, type DraftContent, type DraftOrigin } from './invoices.repository';
 import { InvoicesService } from './invoices.service';
@@ -70,6 +71,7 @@ export class InvoiceDraftsService {
 
   async create(businessId: string, request: CreateInvoiceRequest): Promise<Invoice> {
     const { currency, taxRatePct } = await this.repository.holdTerms(businessId);
+    await requireCurrencyAsShown(currency);
     const linkedName = await this.linkedName(businessId, request.customerUserId);
     const draft = contentOf({
       taxRatePct,
@@ -125,6 +127,7 @@ export class InvoiceDraftsService {
       lines: changes.lines ? linesOf(changes.lines, before.lines) : before.lines,
     });
     refuseIf(whyNotEditInvoice(before));
+    await this.invoices.requireAsShown(id);
     await this.repository.updateDraft(id, draft);
     return this.invoices.get(id);
   }

@@ -4,6 +4,7 @@ import {
   can,
   DEFAULT_DAYS_TO_PAY,
   depositOn,
+  formatMoney,
   sealOfInvoice,
   voidMovement,
   whyNotSendInvoice,
@@ -13,10 +14,17 @@ import {
 } from '@rigyard/core';
 import type { Actor, BusinessActor } from '../../common/access/actor';
 import { Clock } from '../../common/clock';
+import { requireAsShown } from '../../common/writes/shown';
 import { InvoiceHistoryService } from '../history/invoice-history.service';
 import { toInvoice } from './invoice.mapper';
 import { InvoicesRepository } from './invoices.repository';
 import { refuseIf } from '../refuse';
+
+function describeChange(invoice: Invoice): string {
+  const figure = invoice.state === 'draft' ? 'total' : 'balance';
+  const amount = formatMoney(invoice[figure], invoice.currency);
+  return `${invoice.number} has changed. Its ${figure} is now ${amount}.`;
+}
 
 @Injectable()
 export class InvoicesService {
@@ -32,10 +40,16 @@ export class InvoicesService {
     return toInvoice(row, this.clock.today(row.timeZone), asCustomer);
   }
 
+  /** For every write to an invoice, once it holds the lock. */
+  requireAsShown(id: string): Promise<void> {
+    return requireAsShown(() => this.get(id), describeChange);
+  }
+
   async send(actor: Actor, id: string): Promise<Invoice> {
     await this.invoices.lock(id);
     const draft = await this.invoices.detail(id);
     refuseIf(whyNotSendInvoice(draft));
+    await this.requireAsShown(id);
     const stamp = this.history.stamp(draft, actor);
     const sent = {
       ...draft,
@@ -53,6 +67,7 @@ export class InvoicesService {
   async void(actor: Actor, id: string, { reason = '' }: VoidInvoiceRequest): Promise<Invoice> {
     const invoice = await this.invoices.lock(id);
     refuseIf(whyNotVoid(invoice));
+    await this.requireAsShown(id);
     const stamp = this.history.stamp(invoice, actor);
     await this.invoices.noteVoid(id, reason, stamp.createdAt);
     if (invoice.state !== 'draft') {

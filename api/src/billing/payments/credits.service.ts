@@ -34,12 +34,14 @@ export class CreditsService {
   async credit(actor: Actor, id: string, { amount, reason }: CreditRequest): Promise<Invoice> {
     const invoice = await this.lock(id);
     refuseIf(whyNotCredit(invoice, amount));
+    await this.invoices.requireAsShown(id);
     return this.apply(actor, invoice, creditEffect(invoice, amount), reason);
   }
 
   async settleDeposit(actor: Actor, id: string, request: SettleDepositRequest): Promise<Invoice> {
     const invoice = await this.lock(id);
     refuseIf(whyNotSettleDeposit(invoice, request));
+    await this.invoices.requireAsShown(id);
     const effect = depositEffect(invoice, request.amount);
     return this.apply(actor, invoice, effect, request.reason || 'Deposit returned');
   }

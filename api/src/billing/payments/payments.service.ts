@@ -14,6 +14,7 @@ import type { Actor } from '../../common/access/actor';
 import { pageOf, windowOf } from '../../common/paging';
 import { InvoiceHistoryService, type Author, type Stamp } from '../history/invoice-history.service';
 import { InvoicesRepository, type LockedInvoice } from '../invoices/invoices.repository';
+import { InvoicesService } from '../invoices/invoices.service';
 import { PaymentsRepository } from './payments.repository';
 import { refuseIf } from '../refuse';
 
@@ -44,6 +45,7 @@ export class PaymentsService {
   constructor(
     private readonly payments: PaymentsRepository,
     private readonly invoices: InvoicesRepository,
+    private readonly details: InvoicesService,
     private readonly history: InvoiceHistoryService,
   ) {}
 
@@ -68,6 +70,7 @@ export class PaymentsService {
     const now = this.history.stamp(invoice, actor);
     const stamp = { ...now, date: request.receivedOn ?? now.date };
     refuseIf(whyNotReceivedOn(stamp.date, now.date) ?? whyNotPay(invoice, amount));
+    await this.details.requireAsShown(invoiceId);
     const payment = newPayment(invoice, stamp, { amount, method, reference, status: 'succeeded' });
     await this.history.append(
       invoice,
@@ -81,6 +84,7 @@ export class PaymentsService {
   async reverse(actor: Actor, id: string, reason: string): Promise<Payment> {
     const { invoice, payment } = await this.lock(id);
     refuseIf(whyNotReverse(payment));
+    await this.details.requireAsShown(invoice.id);
     await this.takeBack(actor, invoice, payment, payment.amount, reason);
     return this.payments.get(id);
   }

@@ -52,7 +52,10 @@ export class ErrorFilter implements ExceptionFilter {
 
     try {
       const first = await this.idempotency.firstAnswer(request, response, refusal);
-      if (first) return void response.status(first.status).type('json').send(first.answer);
+      if (first) {
+        response.status(first.status).set('Idempotent-Replayed', 'true');
+        return void response.type('json').send(first.answer);
+      }
     } catch (lookupError) {
       refusal = toApiError(lookupError);
     }

@@ -1,36 +1,16 @@
 import { createHash } from 'node:crypto';
 import { createReadStream } from 'node:fs';
 import { Injectable } from '@nestjs/common';
+import { MAX_REQUEST_KEY_LENGTH, type RequestOutcome } from '@rigyard/core';
 import type { Response } from 'express';
 import { configure } from 'safe-stable-stringify';
-import { compileOnce, type Params } from '../../database/compile-once';
-import { Database } from '../../database/database';
-import { qb, type Row } from '../../database/sql';
 import type { ApiRequest } from '../access/actor';
 import { ApiError, invalid } from '../api-error';
 import { readJson } from '../http/body';
-import { decrypt, encrypt, idOfSecret } from '../secrets';
+import { StoredAnswers, type OwnKey, type RequestKey, type StoredAnswer } from './stored-answers';
 
-export interface StoredAnswer {
-  status: number;
-  answer: string | null;
-}
-
-export interface RequestKey {
-  userId: string;
-  key: string;
-  fingerprint: string;
-}
-
-const STORE = compileOnce((row: Params<Omit<Row<'idempotency_keys'>, 'answer'>>) =>
-  qb
-    .insertInto('idempotency_keys')
-    .values(row)
-    .onConflict((conflict) => conflict.doNothing())
-    .returning('status'),
-);
-
-const MAX_KEY_LENGTH = 255;
+/** Takes the place of a request that had not been saved when its outcome was asked for. */
+const CALLED_OFF = { fingerprint: '', status: 0, answer: null };
 
 // A repeat can be refused for what its first run changed, but never for lack of permission.
 const REFUSALS_OF_A_REPEAT = [400, 404, 409];
@@ -56,8 +36,8 @@ export const isWrite = ({ method }: ApiRequest): boolean => method !== 'GET' && 
 function givenKey(request: ApiRequest): Omit<RequestKey, 'fingerprint'> | undefined {
   const key = request.get('Idempotency-Key');
   if (!key || !request.actor || !isWrite(request)) return undefined;
-  if (key.length > MAX_KEY_LENGTH) {
-    throw invalid({ idempotencyKey: `Use at most ${MAX_KEY_LENGTH} characters.` });
+  if (key.length > MAX_REQUEST_KEY_LENGTH) {
+    throw invalid({ idempotencyKey: `Use at most ${MAX_REQUEST_KEY_LENGTH} characters.` });
   }
   return { userId: request.actor.userId, key };
 }
@@ -77,59 +57,40 @@ export async function keyOf(request: ApiRequest): Promise<RequestKey | undefined
 /**
  * A write runs first and stores its key last, in the same transaction, which costs a new request
  * one statement. A repeat is refused, by the rules or by its key, and then gets the first answer.
- * An answer may hold a secret, so it is encrypted under the key, of which only a hash is kept.
  */
 @Injectable()
 export class Idempotency {
-  constructor(private readonly db: Database) {}
+  constructor(private readonly answers: StoredAnswers) {}
 
-  async store(
-    { userId, key, fingerprint }: RequestKey,
-    { status, answer }: StoredAnswer,
-  ): Promise<void> {
-    const stored = await this.db.any(
-      STORE({
-        user_id: userId,
-        key: idOfSecret(key),
-        fingerprint,
-        status,
-        encrypted_answer: answer ? encrypt(answer, key) : null,
-      }),
-    );
-    if (!stored) throw keyReused();
+  async store(key: RequestKey, answer: StoredAnswer): Promise<void> {
+    if (!(await this.answers.add(key, answer))) throw keyReused();
   }
 
-  async amend({ userId, key }: RequestKey, { status, answer }: StoredAnswer): Promise<void> {
-    await this.db.run(
-      qb
-        .updateTable('idempotency_keys')
-        .set({ status, encrypted_answer: answer ? encrypt(answer, key) : null })
-        .where('user_id', '=', userId)
-        .where('key', '=', idOfSecret(key)),
-    );
-  }
-
-  /** The answer that this request had before, if it is a repeat. */
+  /** The answer that this request had before, if it is a repeat: 204 once that is no longer kept. */
   async firstAnswer(
     request: ApiRequest,
     response: Response,
     refusal: ApiError,
   ): Promise<StoredAnswer | undefined> {
     const given = REFUSALS_OF_A_REPEAT.includes(refusal.status) && givenKey(request);
-    if (!given) return undefined;
-    const first = await this.db.row(
-      qb
-        .selectFrom('idempotency_keys')
-        .select(['fingerprint', 'status', 'answer', 'encrypted_answer as encrypted'])
-        .where('user_id', '=', given.userId)
-        .where('key', '=', idOfSecret(given.key)),
-    );
+    const first = given && (await this.answers.find(given));
     if (!first) return undefined;
+    if (first.status === CALLED_OFF.status) {
+      throw new ApiError('key_reused', 'This request came too late, and was not saved. Try again.');
+    }
     // The guard refuses before the body is read: a deleted record's upload can only be refused.
     if (request.is('multipart') && !keys.has(request)) return undefined;
     if (request.body === undefined) await readJson(request, response);
     if (first.fingerprint !== (await keyOf(request))?.fingerprint) throw keyReused();
-    const { status, answer, encrypted } = first;
-    return { status, answer: encrypted ? decrypt(encrypted, given.key) : answer };
+    return first.answer === null ? { status: 204, answer: null } : first;
+  }
+
+  /** Takes the key if it is free, so that a request still on its way can never be saved. */
+  async outcomeOf(key: OwnKey): Promise<RequestOutcome> {
+    await this.answers.add({ ...key, ...CALLED_OFF }, CALLED_OFF);
+    const { status, answer } = (await this.answers.find(key)) ?? CALLED_OFF;
+    if (status === CALLED_OFF.status) return { saved: false };
+    if (answer === null && status !== 204) return { saved: true };
+    return { saved: true, answer: JSON.parse(answer ?? 'null') as RequestOutcome['answer'] };
   }
 }

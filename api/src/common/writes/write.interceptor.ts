@@ -12,8 +12,10 @@ import { invalid } from '../api-error';
 import { readJson, type SizeLimit } from '../http/body';
 import { UPLOAD, Uploads } from '../http/uploads';
 import { Turns } from '../turns/turns';
-import { Idempotency, isWrite, keyOf, type RequestKey, type StoredAnswer } from './idempotency';
+import { Idempotency, isWrite, keyOf } from './idempotency';
+import { heldToShown } from './shown';
 import { STAGED, type Commit, type StagedRequest } from './staged';
+import { StoredAnswers, type RequestKey, type StoredAnswer } from './stored-answers';
 
 function takesBody(context: ExecutionContext): boolean {
   const parameters = Reflect.getMetadata(
@@ -36,6 +38,7 @@ export class WriteInterceptor implements NestInterceptor {
 
   constructor(
     private readonly idempotency: Idempotency,
+    private readonly answers: StoredAnswers,
     private readonly uploads: Uploads,
     private readonly turns: Turns,
   ) {}
@@ -52,23 +55,26 @@ export class WriteInterceptor implements NestInterceptor {
     await this.readBody(context, request, response);
 
     const key = await keyOf(request);
+    const isStaged = Reflect.hasMetadata(STAGED, context.getHandler());
     const handle = (): Promise<unknown> => lastValueFrom(next.handle());
     let committed: { answer: unknown } | undefined;
     const commit: Commit = (work) =>
       this.turns.transaction(request, async () => {
-        const answer = await work();
+        const answer = await heldToShown(request, work);
         if (key) await this.idempotency.store(key, toStored(response, answer));
+        if (key && isStaged) await this.answers.holdOpen(key);
         committed = { answer };
         return answer;
       });
 
     let answer: unknown;
-    if (Reflect.hasMetadata(STAGED, context.getHandler())) {
+    if (isStaged) {
       request.commit = commit;
       answer = await this.inTurn(key, async () => {
         const final = await handle();
-        if (key && committed && committed.answer !== final) {
-          await this.idempotency.amend(key, toStored(response, final));
+        if (key && committed) {
+          const isAmended = committed.answer !== final;
+          await this.answers.finish(key, isAmended ? toStored(response, final) : undefined);
         }
         return final;
       });

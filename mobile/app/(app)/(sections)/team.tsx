@@ -1,4 +1,4 @@
-import { rolesManagedBy } from '@rigyard/core';
+import { rolesManagedBy, type Membership } from '@rigyard/core';
 import { useState, type ReactElement } from 'react';
 import { withPermission } from '@/components/navigation/withPermission';
 import { MemberRow } from '@/components/team/MemberRow';
@@ -6,6 +6,12 @@ import { TeamSheet, type TeamTask } from '@/components/team/TeamSheet';
 import { YardButton, YardList, YardScreen } from '@/components/ui';
 import { useMembers } from '@/hooks/team';
 import { useBusiness, useUser } from '@/hooks/use-session';
+
+/** An open sheet follows its member, whose role someone else may change. */
+function withLatest(task: TeamTask, members: Membership[]): TeamTask {
+  if (!('member' in task)) return task;
+  return { ...task, member: members.find(({ id }) => id === task.member.id) ?? task.member };
+}
 
 function TeamScreen(): ReactElement {
   const { business, role } = useBusiness();
@@ -37,7 +43,7 @@ function TeamScreen(): ReactElement {
           />
         )}
       />
-      {task && <TeamSheet task={task} onNext={setTask} />}
+      {task && <TeamSheet task={withLatest(task, members.items)} onNext={setTask} />}
     </YardScreen>
   );
 }

@@ -7,7 +7,7 @@ import { router } from '@/lib/navigation';
 
 function NewInvoiceScreen(): ReactElement | null {
   const { business } = useBusiness();
-  const create = useCreateInvoice(business?.id ?? '');
+  const create = useCreateInvoice(business);
   return (
     business && (
       <InvoiceEditor

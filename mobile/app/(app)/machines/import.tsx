@@ -1,6 +1,7 @@
 import { countOf, LIMITS, megabytes } from '@rigyard/core';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { WriteButton } from '@/components/actions/WriteButton';
 import { FileButton } from '@/components/fleet-files/FileButtons';
 import { ImportPreview } from '@/components/fleet-files/ImportPreview';
 import { withPermission } from '@/components/navigation/withPermission';
@@ -56,11 +57,11 @@ function ImportScreen(): ReactElement {
       {isBusy && (
         <Progress sent={sent} work={result ? `Saving ${machines}…` : 'Reading the file…'} />
       )}
-      <YardButton
-        label={canSave ? `Import ${machines}` : 'Choose a file'}
-        busy={isBusy}
-        onPress={canSave ? save : pick}
-      />
+      {canSave ? (
+        <WriteButton label={`Import ${machines}`} write={save} input={file} />
+      ) : (
+        <YardButton label="Choose a file" busy={isBusy} onPress={pick} />
+      )}
     </View>
   );
   return (

@@ -12,7 +12,7 @@ import { router, useParams } from '@/lib/navigation';
 function NewWorkOrderScreen(): ReactElement {
   const { machineId } = useParams<'/work-orders/new'>();
   const { business } = useBusiness();
-  const create = useCreateWorkOrder(business?.id ?? '');
+  const create = useCreateWorkOrder(business);
   const form = useRequestForm({
     model: CreateWorkOrderRequest,
     values: { machineId, lines: [] },

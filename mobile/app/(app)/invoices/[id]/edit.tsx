@@ -1,7 +1,9 @@
 import { whyNotEditInvoice, type Invoice } from '@rigyard/core';
 import type { ReactElement } from 'react';
+import { ConflictSheet } from '@/components/actions/ConflictSheet';
 import { InvoiceEditor } from '@/components/invoices/InvoiceEditor';
-import { useAsOpened } from '@/components/payments/MoneySheet';
+import { InvoiceFacts } from '@/components/invoices/InvoiceFacts';
+import { LinesCard } from '@/components/invoices/LinesCard';
 import { YardEmpty, YardQuery, YardScreen } from '@/components/ui';
 import { useInvoice, useUpdateInvoice } from '@/hooks/invoices';
 import { useKeptRecord } from '@/hooks/use-kept-record';
@@ -9,7 +11,7 @@ import { goBack, useParams } from '@/lib/navigation';
 
 function DraftEditor({ draft }: { draft: Invoice }): ReactElement {
   const { id, businessId, currency, taxRatePct } = draft;
-  const update = useUpdateInvoice(useAsOpened(draft));
+  const update = useUpdateInvoice(draft);
   return (
     <InvoiceEditor
       business={{ id: businessId, currency, taxRatePct }}
@@ -18,7 +20,12 @@ function DraftEditor({ draft }: { draft: Invoice }): ReactElement {
         await update.run(edited);
         goBack(`/invoices/${id}`);
       }}
-    />
+    >
+      <ConflictSheet title="The draft has changed" write={update}>
+        <LinesCard invoice={draft} />
+        <InvoiceFacts invoice={draft} />
+      </ConflictSheet>
+    </InvoiceEditor>
   );
 }
 

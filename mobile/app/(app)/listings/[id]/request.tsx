@@ -9,8 +9,8 @@ import { router, useParams } from '@/lib/navigation';
 export default function RequestRentalScreen(): ReactElement {
   const { id } = useParams<'/listings/:id/request'>();
   const query = useKeptRecord(useListing(id));
-  const requestRental = useRequestRental();
   const listing = query.data;
+  const requestRental = useRequestRental(listing);
   if (!listing) return <PendingScreen title="Request rental" back="/marketplace" query={query} />;
   return (
     <RequestForm
@@ -22,8 +22,8 @@ export default function RequestRentalScreen(): ReactElement {
       today={listing.today}
       booked={listing.bookedDates}
       values={{ machineId: id }}
-      onSubmit={async (request, expectedTotal) => {
-        const rental = await requestRental.run({ ...request, expectedTotal });
+      onSubmit={async (request) => {
+        const rental = await requestRental.run(request);
         router.replace(`/rentals/${rental.id}`);
       }}
     />

@@ -13,7 +13,7 @@ export default function EditRequestScreen(): ReactElement {
   const rental = query.data;
   // A machine taken off the marketplace has no listing, and its requests can still be changed.
   const listing = useListing(rental?.machineId ?? null).data;
-  const update = useUpdateRental(id);
+  const update = useUpdateRental(id, rental);
   const back = `/rentals/${id}` as const;
   if (!rental) return <PendingScreen title="Edit request" back={back} query={query} />;
   const { machineId, startDate, endDate, note } = rental;

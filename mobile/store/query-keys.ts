@@ -1,0 +1,85 @@
+type Id = string | null | undefined;
+
+/** Every query's name, and what follows it in its key. Filters come last, as one object. */
+interface QueryParts {
+  ageing: [businessId: Id];
+  bookings: [machineId: Id];
+  'business-details': [id: Id];
+  customers: [businessId: Id, filters: object];
+  dashboard: [businessId: Id];
+  fleet: [businessId: Id];
+  invoice: [id: Id];
+  'invoice-totals': [businessId: Id, filters: object];
+  invoices: [businessId: Id, filters: object];
+  ledger: [businessId: Id, filters: object];
+  'ledger-totals': [businessId: Id, filters: object];
+  'linkable-customers': [businessId: Id, filters: object];
+  listing: [machineId: Id];
+  listings: [filters: object];
+  machine: [id: Id];
+  'machine-figures': [id: Id];
+  'machine-hints': [businessId: Id, filters: object];
+  'machine-history': [id: Id];
+  machines: [businessId: Id, filters?: string];
+  maintenance: [machineId: Id];
+  'maintenance-due': [businessId: Id];
+  'maintenance-record': [id: Id];
+  map: [pin: object];
+  'money-chart': [businessId: Id];
+  'money-summary': [businessId: Id, period: object];
+  'notification-settings': [];
+  notifications: [];
+  'rated-machines': [businessId: Id];
+  rating: [id: Id];
+  'rating-trend': [businessId: Id];
+  ratings: [subject: object, filters: object];
+  readings: [machineId: Id];
+  rental: [id: Id];
+  rentals: [side: string, businessId: Id, machineId: Id, filters: object];
+  statement: [businessId: Id, filters: object];
+  team: [businessId: Id, filters: object];
+  towns: [filters: object];
+  unread: [];
+  'work-order': [id: Id];
+  'work-orders': [businessId: Id, filters: object];
+}
+
+export type QueryName = keyof QueryParts;
+
+export type AppQueryKey = { [Name in QueryName]: readonly [Name, ...QueryParts[Name]] }[QueryName];
+
+/** All queries of a name, those of one record or business, or the account and its memberships. */
+export type Touched = QueryName | readonly [name: QueryName, id: string] | 'me';
+
+/** The lists and sums that show each kind of record. A new one joins its group here. */
+export const VIEWS_OF = {
+  invoices: ['invoices', 'invoice-totals', 'dashboard'],
+  money: [
+    'ageing',
+    'customers',
+    'ledger',
+    'ledger-totals',
+    'machine-figures',
+    'money-chart',
+    'money-summary',
+    'statement',
+  ],
+  bookings: ['bookings', 'listing', 'listings'],
+  rentals: ['rentals', 'linkable-customers', 'dashboard'],
+  workOrders: ['work-orders', 'dashboard'],
+  machines: [
+    'dashboard',
+    'listing',
+    'listings',
+    'machine',
+    'machine-figures',
+    'machine-hints',
+    'machine-history',
+    'machines',
+    'maintenance',
+    'maintenance-due',
+    'maintenance-record',
+    'readings',
+  ],
+  ratings: ['ratings', 'rating-trend', 'rated-machines', 'listing', 'listings'],
+} as const satisfies Record<string, readonly QueryName[]>;
