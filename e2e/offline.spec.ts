@@ -5,6 +5,11 @@ import { button, expect, field, ok, signIn, signUpOwner, test, text } from './su
 
 const maintenanceTab = (page: Page) => page.getByRole('tab', { name: 'Maintenance' });
 
+async function smallPhoto() {
+  const create = { width: 60, height: 40, channels: 3, background: 'orange' } as const;
+  return { name: 'crane.png', mimeType: 'image/png', buffer: await sharp({ create }).png().toBuffer() };
+}
+
 const stored = (page: Page) => page.evaluate(() => JSON.stringify(localStorage));
 
 /** Waits until the app's files and a machine of the fleet are on the device. */
@@ -78,9 +83,7 @@ test('two tabs queue a machine, its photo and a record, which outlast a 401', as
   await button(first, 'Crane').click();
   const chooser = first.waitForEvent('filechooser');
   await button(first, 'Add photos').click();
-  const create = { width: 60, height: 40, channels: 3, background: 'orange' } as const;
-  const buffer = await sharp({ create }).png().toBuffer();
-  await (await chooser).setFiles({ name: 'crane.png', mimeType: 'image/png', buffer });
+  await (await chooser).setFiles(await smallPhoto());
   await expect(first.locator('img[src^="blob:"], img[src^="data:"]').first()).toBeVisible();
   await button(first, 'Save').click();
   await addRecord(first, 'Load test');
@@ -132,4 +135,33 @@ test('a clash shows both values and jams nothing, and signing out warns of unsen
   await button(phone, 'Erase and sign out').click();
   await expect(phone).toHaveURL(/sign-in/);
   await expect.poll(() => stored(phone)).not.toMatch(/Shared truck|Never sent/);
+});
+
+test('the gallery opens on a new cover, and the note of a photo left out goes with the need', async ({
+  server,
+  openApp,
+}) => {
+  const owner = await signUpOwner(server);
+  const { id } = await addMachine(owner);
+  const file = await smallPhoto();
+  for (let count = 0; count < 5; count++) {
+    await ok(owner.post(`/machines/${id}/photos`).attach('file', file.buffer, file.name));
+  }
+  const phone = await openApp(owner, `/machines/${id}`);
+  await button(phone, 'Next photo').click();
+  await expect(text(phone, '2 / 5')).toBeVisible();
+  await button(phone, 'Edit').click();
+  const chooser = phone.waitForEvent('filechooser');
+  await button(phone, 'Add photos').click();
+  await (await chooser).setFiles([file, file]);
+  await expect(text(phone, /1 photo left out/)).toBeVisible();
+  await button(phone, 'Photo 6').click();
+  await button(phone, 'Remove photo').click();
+  await expect(text(phone, /1 photo left out/)).toBeHidden();
+
+  await button(phone, 'Photo 4').click();
+  await button(phone, 'Make cover').click();
+  await button(phone, 'Save').click();
+  await expect(text(phone, '1 / 5')).toBeVisible();
+  await expect(button(phone, /photo 1 of 5/)).toBeInViewport({ ratio: 0.9 });
 });
