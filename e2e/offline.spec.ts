@@ -7,7 +7,11 @@ const maintenanceTab = (page: Page) => page.getByRole('tab', { name: 'Maintenanc
 
 async function smallPhoto() {
   const create = { width: 60, height: 40, channels: 3, background: 'orange' } as const;
-  return { name: 'crane.png', mimeType: 'image/png', buffer: await sharp({ create }).png().toBuffer() };
+  return {
+    name: 'crane.png',
+    mimeType: 'image/png',
+    buffer: await sharp({ create }).png().toBuffer(),
+  };
 }
 
 const stored = (page: Page) => page.evaluate(() => JSON.stringify(localStorage));
@@ -137,7 +141,7 @@ test('a clash shows both values and jams nothing, and signing out warns of unsen
   await expect.poll(() => stored(phone)).not.toMatch(/Shared truck|Never sent/);
 });
 
-test('the gallery opens on a new cover, and the note of a photo left out goes with the need', async ({
+test('a photo out of reach is drawn and then shown, and the gallery follows a new cover', async ({
   server,
   openApp,
 }) => {
@@ -147,7 +151,17 @@ test('the gallery opens on a new cover, and the note of a photo left out goes wi
   for (let count = 0; count < 5; count++) {
     await ok(owner.post(`/machines/${id}/photos`).attach('file', file.buffer, file.name));
   }
-  const phone = await openApp(owner, `/machines/${id}`);
+  await server.setSwitches({ offline: true, only: '/photos/' });
+  const phone = await openApp(owner, '/machines');
+  await readyForNoSignal(phone, 'Mini digger');
+  await server.setSwitches({ offline: true });
+  await button(phone, /Mini digger/).click();
+  await expect(text(phone, /^Offline$/)).toBeVisible();
+  const cover = button(phone, /photo 1 of 5/);
+  await expect(cover.locator('svg path')).toBeVisible();
+  await server.setSwitches();
+  await expect(cover.locator('img').last()).toHaveJSProperty('naturalWidth', 60);
+
   await button(phone, 'Next photo').click();
   await expect(text(phone, '2 / 5')).toBeVisible();
   await button(phone, 'Edit').click();
@@ -163,5 +177,5 @@ test('the gallery opens on a new cover, and the note of a photo left out goes wi
   await button(phone, 'Make cover').click();
   await button(phone, 'Save').click();
   await expect(text(phone, '1 / 5')).toBeVisible();
-  await expect(button(phone, /photo 1 of 5/)).toBeInViewport({ ratio: 0.9 });
+  await expect(cover).toBeInViewport({ ratio: 0.9 });
 });

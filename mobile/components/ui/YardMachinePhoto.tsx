@@ -52,9 +52,10 @@ export function YardMachinePhoto({
       {source ? (
         <Image
           source={{ uri: absoluteUrl(source) }}
-          placeholder={preview && absoluteUrl(preview)}
+          // On the web, a source that is also the placeholder never reports its failure.
+          placeholder={preview && preview !== source ? absoluteUrl(preview) : undefined}
           placeholderContentFit={fit}
-          recyclingKey={uri}
+          recyclingKey={source}
           accessibilityLabel={label ?? ''}
           contentFit={fit}
           onError={onError}
