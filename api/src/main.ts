@@ -4,14 +4,12 @@ import { resolve } from 'node:path';
 import { fieldsOf } from '@rigyard/core';
 import { program } from 'commander';
 import { DatabaseError } from 'pg';
+import { COMMANDS, isAct } from './cli/catalogue';
 import { backUpTo, perform, restoreFrom } from './cli/commands';
-import type { Task } from './cli/tasks';
 import { OperatorError } from './common/operator-error';
 import { readSettings, Settings } from './common/settings';
 
 const settings = (): Settings => readSettings(process.env);
-const run = (name: Task['name'], argument = ''): Promise<void> =>
-  perform(settings(), { name, argument });
 
 async function serve(): Promise<void> {
   const checked = settings();
@@ -39,18 +37,6 @@ program
 program.command('serve').description('serve the API and the web app (the default)').action(serve);
 
 program
-  .command('verify')
-  .description("check every invoice's history, figures and number, and all that is derived")
-  .action(() => run('verify'));
-
-program
-  .command('rebuild')
-  .description(
-    'work out totals, rating tallies, rental flags and machine status again, then verify',
-  )
-  .action(() => run('rebuild'));
-
-program
   .command('backup')
   .description('write the database and photos to one file, also while the server runs')
   .argument(
@@ -66,16 +52,20 @@ program
   .argument('<file>')
   .action((file: string) => restoreFrom(settings(), resolve(file)));
 
-program
-  .command('reset-password')
-  .description('give an account a new password, print it, and end its sign-ins')
-  .argument('<email>')
-  .action((email: string) => run('reset-password', email));
-
-program
-  .command('end-trial')
-  .description('reverse all test card payments, so that the database can start live')
-  .action(() => run('end-trial'));
+for (const [name, { description, argument }] of COMMANDS) {
+  const command = program.command(name).description(description);
+  if (argument) command.argument(argument);
+  if (isAct(name)) command.option('--reason <text>', 'recorded, and shown to whoever is suspended');
+  command.action(() => {
+    const { SUDO_USER, USER, USERNAME } = process.env;
+    return perform(settings(), {
+      name,
+      argument: command.args[0]?.trim() ?? '',
+      reason: command.opts<{ reason?: string }>().reason?.trim() ?? '',
+      by: SUDO_USER ?? USER ?? USERNAME ?? `#${process.getuid?.()}`,
+    });
+  });
+}
 
 // As commander's default command, `serve` would take a mistyped command for an argument of its own.
 const words = process.argv.slice(2);

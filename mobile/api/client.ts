@@ -20,9 +20,10 @@ export async function send<Answer>(request: WriteRequest<Answer>): Promise<Answe
     setReachable(true);
     return answer;
   } catch (error) {
-    const { code } = toFailure(error);
+    const { code, message, details } = toFailure(error);
     setReachable(code !== 'offline');
-    if (code === 'unauthenticated' && token) await expireSession(token);
+    if (code === 'unauthenticated' && token)
+      await expireSession(token, details?.suspended ? message : undefined);
     throw error;
   }
 }

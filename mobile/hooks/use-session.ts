@@ -18,9 +18,17 @@ import { useEachMinute } from './use-each-minute';
 
 export { chooseBusiness, signOut, skipSetup, startSession } from '@/store/account';
 
-export const useSession = (): Pick<SessionState, 'status' | 'expired' | 'offerSetup'> =>
+export const useSession = (): Pick<
+  SessionState,
+  'status' | 'expired' | 'suspension' | 'offerSetup'
+> =>
   useSessionStore(
-    useShallow(({ status, expired, offerSetup }) => ({ status, expired, offerSetup })),
+    useShallow(({ status, expired, suspension, offerSetup }) => ({
+      status,
+      expired,
+      suspension,
+      offerSetup,
+    })),
   );
 
 export const useMe = (): Me | null => useSessionStore(({ me }) => me);

@@ -18,6 +18,8 @@ interface Account {
 export interface SessionState extends Account {
   status: 'loading' | 'signedOut' | 'signedIn';
   token: string | null;
+  /** What the server said, if it ended the last sign-in because the account is suspended. */
+  suspension?: string;
 }
 
 export const NO_ACCOUNT: Account = {
@@ -68,8 +70,9 @@ export async function replaceSession(token: string | null, account: Account): Pr
 }
 
 /** A late 401 for an earlier token must not end the session that replaced it. */
-export async function expireSession(token: string): Promise<void> {
+export async function expireSession(token: string, suspension?: string): Promise<void> {
   if (token !== useSessionStore.getState().token || token !== (await readToken())) return;
+  useSessionStore.setState({ suspension });
   const { businessId } = useSessionStore.getState();
   await replaceSession(null, { ...NO_ACCOUNT, businessId, expired: true });
 }

@@ -14,6 +14,7 @@ model Machine {
   longitude    Float?
   dailyRate    BigInt    @default(0) @map("daily_rate")
   deposit      BigInt    @default(0)
+  takenDownFor String? @map("taken_down_for")
   listed       Boolean   @default(false)
   photos       String[]  @default([])
   meterTenths  Int       @default(0) @map("meter_tenths")

@@ -14,6 +14,7 @@ model Installation {
   id          Boolean @id @default(true)
   signingKey  String  @map("signing_key")
   hasBeenLive Boolean @default(false) @map("has_been_live")
+  signUpsOpen Boolean @default(true) @map("sign_ups_open")
 
   @@map("installation")
 }

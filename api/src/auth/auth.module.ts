@@ -5,6 +5,7 @@ import { BusinessesModule } from '../businesses/businesses.module';
 import { Installation } from '../common/installation';
 import { MembershipsModule } from '../memberships/memberships.module';
 import { MessagesModule } from '../messages/messages.module';
+import { OperatorModule } from '../operator/operator.module';
 import { AccountController } from './account.controller';
 import { AccountService } from './account.service';
 import { AuthController } from './auth.controller';
@@ -25,6 +26,7 @@ import { SessionsService } from './sessions.service';
     BusinessesModule,
     MembershipsModule,
     MessagesModule,
+    OperatorModule,
     JwtModule.registerAsync({
       inject: [Installation],
       useFactory: ({ signingKey }: Installation) => ({ secret: signingKey }),

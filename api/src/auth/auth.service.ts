@@ -3,6 +3,7 @@ import type { SignedIn, SignInRequest, SignUpRequest } from '@rigyard/core';
 import { AttemptsService } from '../attempts/attempts.service';
 import { ApiError } from '../common/api-error';
 import { Clock } from '../common/clock';
+import { SignUpsService } from '../operator/sign-ups.service';
 import { addressTaken } from './auth.errors';
 import { AuthRepository } from './auth.repository';
 import { hashPassword, PasswordsService } from './passwords.service';
@@ -16,11 +17,13 @@ export class AuthService {
     private readonly passwords: PasswordsService,
     private readonly sessions: SessionsService,
     private readonly attempts: AttemptsService,
+    private readonly signUps: SignUpsService,
     private readonly clock: Clock,
   ) {}
 
   async signUp({ email, password, displayName }: SignUpRequest, source: string): Promise<SignedIn> {
     await this.attempts.count({ limit: 'signUps', source });
+    await this.signUps.admit(email);
     const user = await this.accounts.create({
       email,
       displayName,

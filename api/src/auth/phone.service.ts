@@ -17,6 +17,7 @@ import { Clock } from '../common/clock';
 import type { Commit } from '../common/writes/staged';
 import { Database } from '../database/database';
 import { Texter } from '../messages/texter';
+import { SignUpsService } from '../operator/sign-ups.service';
 import { AccountService, type ActorAt } from './account.service';
 import { addressTaken } from './auth.errors';
 import { AuthRepository } from './auth.repository';
@@ -40,6 +41,7 @@ export class PhoneService {
     private readonly codes: CodesService,
     private readonly sessions: SessionsService,
     private readonly attempts: AttemptsService,
+    private readonly signUps: SignUpsService,
     private readonly texter: Texter,
     private readonly db: Database,
     private readonly clock: Clock,
@@ -69,7 +71,10 @@ export class PhoneService {
     return this.db.transaction(async () => {
       await this.codes.useUp(phone, request.code);
       const known = await this.accounts.byAddress({ phone });
-      if (!known) await this.attempts.count({ limit: 'signUps', source });
+      if (!known) {
+        await this.signUps.admit();
+        await this.attempts.count({ limit: 'signUps', source });
+      }
       const displayName = request.displayName || standInName(phone);
       const user =
         known ?? (await this.accounts.create({ phone, displayName, createdAt: this.clock.now() }));

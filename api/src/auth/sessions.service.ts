@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { Injectable } from '@nestjs/common';
 import { JwtService } from '@nestjs/jwt';
 import { DAY_MS, type SignedIn } from '@rigyard/core';
+import { refuseSuspendedAccount } from '../common/access/suspension';
 import type { TokenClaims } from '../common/access/token.strategy';
 import { Clock } from '../common/clock';
 import { Jobs } from '../common/jobs';
@@ -29,6 +30,7 @@ export class SessionsService {
   }
 
   async start(user: UserRow): Promise<SignedIn> {
+    refuseSuspendedAccount(user);
     const claims: TokenClaims = { sub: user.id, sid: randomUUID() };
     const isStarted = await this.sessions.add(idOfSecret(claims.sid), user, this.clock.now());
     if (!isStarted) throw accountChanged();

@@ -11,6 +11,7 @@ export const toBusiness = (row: BusinessRow): Business => ({
   address: row.address,
   taxNumber: row.taxNumber,
   howToPay: row.howToPay,
+  suspendedFor: row.suspendedFor ?? undefined,
   ratingAvg: averageOf(row.starSum, row.ratingCount),
   ratingCount: row.ratingCount,
 });

@@ -18,6 +18,7 @@ const BUSINESSES = qb
     'b.address',
     'b.tax_number as taxNumber',
     'b.how_to_pay as howToPay',
+    'b.suspended_for as suspendedFor',
     ...TALLY_COLUMNS,
   ]);
 

@@ -13,9 +13,9 @@ import { databaseFolder } from '../database/embedded/open-embedded';
 import { appliedMigrations } from '../database/migrate';
 import { connect, nameOfDatabase, withClient } from '../database/open';
 import { FOR_LONG_WORK } from '../database/timeouts';
+import type { Task } from './catalogue';
 import { sendTask } from './control-socket';
 import { prepareForRestore } from './data-dir';
-import type { Task } from './tasks';
 
 /** A mistyped setting must not give a clean report or a backup of nothing. */
 async function connectToExisting(settings: Settings): Promise<Connection> {
@@ -58,7 +58,9 @@ export async function perform(settings: Settings, task: Task): Promise<void> {
   const { ok, lines } = connection
     ? await (await import('./tasks.js')).runAlone(connection, settings, task)
     : await sendTask(settings.DATA_DIR, task);
-  (ok ? console.log : console.error)(lines.join('\n'));
+  // Names are users' text, which must not steer the terminal.
+  const text = lines.map((line) => line.replace(/[\p{Cc}\p{Bidi_Control}]/gu, ' ')).join('\n');
+  (ok ? console.log : console.error)(text);
   process.exitCode = ok ? 0 : 1;
 }
 

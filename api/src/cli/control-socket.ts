@@ -1,10 +1,11 @@
 import { once } from 'node:events';
-import { mkdirSync, rmSync } from 'node:fs';
+import { existsSync, mkdirSync, rmSync } from 'node:fs';
 import { createServer, request, type IncomingMessage } from 'node:http';
 import { join } from 'node:path';
 import { json } from 'node:stream/consumers';
+import { requireAccess } from '../common/file-permissions';
 import { OperatorError } from '../common/operator-error';
-import type { Outcome, Task } from './tasks';
+import type { Outcome, Task } from './catalogue';
 
 // The embedded database has room for one process, so commands reach a running server through this.
 // A socket's path may be only about 100 bytes long, so both sides move to its folder. They do not
@@ -43,6 +44,7 @@ export async function sendTask(dataDir: string, task: Task): Promise<Outcome> {
     const [answer] = (await once(sent, 'response')) as [IncomingMessage];
     return (await json(answer)) as Outcome;
   } catch {
+    if (existsSync(folderOf(dataDir))) requireAccess(folderOf(dataDir));
     throw new OperatorError(
       `The Rigyard process that is using ${dataDir} does not answer. Try again shortly.`,
     );

@@ -16,15 +16,22 @@ import { prepareDataDir } from './data-dir';
 import { closerOf, stopSignal } from './stopping';
 import { runTask } from './tasks';
 
-async function listen(app: INestApplication, { PORT, HOST }: Settings): Promise<void> {
-  const server = app.getHttpServer() as Server;
-  await once(server.listen(PORT, HOST), 'listening').catch((error: NodeJS.ErrnoException) => {
+/** `prefix` is that of the two settings' names. Gives the function that closes the server. */
+async function listen(
+  server: Server,
+  host: string,
+  port: number,
+  prefix = '',
+): Promise<() => Promise<unknown>> {
+  const close = closerOf(server);
+  await once(server.listen(port, host), 'listening').catch((error: NodeJS.ErrnoException) => {
     throw new OperatorError(
       error.code === 'EADDRINUSE'
-        ? `Port ${PORT} is already in use. Set PORT to another.`
-        : `Cannot listen on ${HOST}:${PORT} (${error.code}). Check HOST and PORT.`,
+        ? `Port ${port} is already in use. Set ${prefix}PORT to another.`
+        : `Cannot listen on ${host}:${port} (${error.code}). Check ${prefix}HOST and ${prefix}PORT.`,
     );
   });
+  return close;
 }
 
 function addressOf(app: INestApplication): string {
@@ -37,14 +44,17 @@ async function serveUntil(
   app: INestApplication,
   settings: Settings,
 ): Promise<void> {
-  const { DATABASE_URL, DATA_DIR } = settings;
+  const { DATABASE_URL, DATA_DIR, HOST, PORT, METRICS_HOST, METRICS_PORT } = settings;
   const installation = app.get(Installation);
   const databaseName = nameOfDatabase(settings);
   // However the books came to PostgreSQL, the copy that they left behind is not opened again.
   if (DATABASE_URL)
     await noteMove(DATA_DIR, installation.signingKey.export().toString('hex'), databaseName);
-  const closers = [closerOf(app.getHttpServer() as Server)];
-  await listen(app, settings);
+  const closers = [await listen(app.getHttpServer() as Server, HOST, PORT)];
+  if (METRICS_PORT) {
+    const { createMetricsServer } = await import('../metrics/metrics-server.js');
+    closers.push(await listen(createMetricsServer(app), METRICS_HOST, METRICS_PORT, 'METRICS_'));
+  }
   await installation.recordStart();
   app.get(Jobs).start();
   if (!DATABASE_URL) closers.push(acceptTasks(DATA_DIR, (task) => runTask(app, task)));

@@ -55,6 +55,12 @@ export class Settings {
   @IsAddress('https', 'http')
   SMS_WEBHOOK_URL?: string;
 
+  @IsWhole({ min: 1, max: 65535, optional: true })
+  METRICS_PORT?: number;
+
+  @IsText({ max: 255 })
+  METRICS_HOST: string = '127.0.0.1';
+
   @IsOneOf(LOG_LEVELS)
   LOG_LEVEL: (typeof LOG_LEVELS)[number] = 'log';
 }

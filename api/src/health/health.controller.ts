@@ -21,11 +21,12 @@ export class HealthController {
   @Get()
   @Public()
   async health(@Headers() headers: IncomingHttpHeaders): Promise<Health> {
-    await this.checks.requireDatabase();
+    const { signUps } = await this.checks.askDatabase();
     return {
       status: 'ok',
       mode: this.installation.mode,
       cards: this.cards.advertisedTo(headers),
+      signUps,
       mail: this.mailer.delivery,
       texts: this.texter.delivery,
     };

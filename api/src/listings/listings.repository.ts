@@ -4,6 +4,7 @@ import { compileOnce, type Params } from '../database/compile-once';
 import { Database } from '../database/database';
 import { aliased, allOf, isTrue, lit, qb, type Condition, type RowOf } from '../database/sql';
 import { IDS_BEING_IMPORTED } from '../imports/unfinished.sql';
+import { ON_MARKET } from '../machines/machine.sql';
 import { RATING_SCORE, TALLY_COLUMNS } from '../ratings/tally.sql';
 
 const eb = aliased<{ m: 'machines'; b: 'businesses'; t: 'rating_tallies' }>();
@@ -30,8 +31,7 @@ const LISTINGS = qb
     'b.tax_rate_pct as taxRatePct',
     ...TALLY_COLUMNS,
   ])
-  .where('m.listed', '=', lit(true))
-  .where('m.status', '<>', lit('archived'))
+  .where(ON_MARKET)
   .where('m.id', 'not in', IDS_BEING_IMPORTED);
 
 type Filters = Pick<ListingQuery, 'category' | 'maxDailyRate' | 'currency' | 'businessId'>;

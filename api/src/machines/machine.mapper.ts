@@ -22,6 +22,7 @@ type FormColumns = Omit<
   | 'schedule'
   | 'status'
   | 'status_reason'
+  | 'taken_down_for'
   | 'created_at'
 >;
 
@@ -46,6 +47,7 @@ export const toMachine = (row: MachineRow, currency: string): Machine => ({
   dailyRate: row.dailyRate,
   deposit: row.deposit,
   listed: row.listed,
+  takenDownFor: row.takenDownFor ?? undefined,
   status: row.status,
   statusReason: row.statusReason,
   schedule: row.schedule,

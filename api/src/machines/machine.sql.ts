@@ -1,4 +1,4 @@
-import { aliased, jsonBuildObject, lit, qb, sql } from '../database/sql';
+import { aliased, allOf, jsonBuildObject, lit, qb, sql } from '../database/sql';
 
 const eb = aliased<{ m: 'machines' }>();
 
@@ -22,6 +22,7 @@ export const MACHINE_COLUMNS = [
   'm.daily_rate as dailyRate',
   'm.deposit',
   'm.listed',
+  'm.taken_down_for as takenDownFor',
   'm.status',
   'm.status_reason as statusReason',
   'm.schedule',
@@ -56,3 +57,12 @@ export const STATUS_FACTS = [
     .limit(lit(1))
     .as('orderInProgress'),
 ] as const;
+
+const offer = aliased<{ m: 'machines'; b: 'businesses' }>();
+
+export const ON_MARKET = allOf(
+  offer('m.listed', '=', lit(true)),
+  offer('m.status', '<>', lit('archived')),
+  offer('m.taken_down_for', 'is', null),
+  offer('b.suspended_for', 'is', null),
+);

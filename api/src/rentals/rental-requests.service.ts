@@ -61,7 +61,8 @@ export class RentalRequestsService {
     const { dailyRate, deposit, currency, today } = machine;
     const terms = { startDate, endDate, dailyRate, deposit, taxRatePct: business.taxRatePct };
     requireWithinLimits(terms, today);
-    if (!machine.listed || machine.status === 'archived' || business.suspendedFor !== null) {
+    const isBarred = business.suspendedFor !== null || machine.takenDownFor !== undefined;
+    if (!machine.listed || machine.status === 'archived' || isBarred) {
       throw wrongState('This machine is not on the marketplace.');
     }
     await this.bookings.requireFree(machine, terms);

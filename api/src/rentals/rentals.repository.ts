@@ -18,7 +18,7 @@ import {
   type Subquery,
 } from '../database/sql';
 import type { Prisma } from '../database/generated/client';
-import { FIRST_PHOTO } from '../machines/machine.sql';
+import { FIRST_PHOTO, ON_MARKET } from '../machines/machine.sql';
 
 export type RentalChanges = Prisma.RentalUpdateManyMutationInput;
 
@@ -69,9 +69,7 @@ const detailsOf = (rentals: Subquery<Row<'rentals'>>) =>
       row.fn.coalesce('m.name', 'r.machine_name').as('machineName'),
       row.fn.coalesce('m.category', lit('other')).as('machineCategory'),
       FIRST_PHOTO.as('photo'),
-      isTrue(row('m.listed', 'is', true).and('m.status', '<>', lit('archived'))).as(
-        'machineListed',
-      ),
+      isTrue(ON_MARKET).as('machineListed'),
       'r.owner_business_id as ownerBusinessId',
       'b.name as businessName',
       'b.time_zone as timeZone',

@@ -1,4 +1,6 @@
+import { once } from 'node:events';
 import { mkdtempSync, readdirSync, readFileSync, rmSync, statSync, writeFileSync } from 'node:fs';
+import { request } from 'node:http';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { photo } from '../../../bench/support/files';
@@ -150,6 +152,27 @@ it('resets a password and ends the old sign-in', async () => {
   owner.token = (
     await ok(clientOf(server).post('/auth/sign-in', { email: owner.email, password }))
   ).token;
+});
+
+it('answers a request under way before SIGTERM stops it', async () => {
+  const headers = { Authorization: `Bearer ${owner.token}`, Expect: '100-continue' };
+  const slow = request(`${server.url}/api/v1${owner.yard}/invoices`, { method: 'POST', headers });
+  await once(slow, 'continue');
+  const exited = server.stop();
+  while (await fetch(server.url, { method: 'HEAD' }).then(Boolean, () => false));
+  const [answer] = await once(slow.end('{"lines":[]}'), 'response');
+  expect([answer.resume().statusCode, await exited]).toEqual([201, 0]);
+});
+
+it('names its database, and records who acted and why', async () => {
+  await rigyard({ ...target, SUDO_USER: 'admin' }, 'close-sign-ups', '--reason', 'Full');
+  expect(await rigyard(target, 'acts')).toMatch(/admin +close-sign-ups +Full$/);
+  expect(await failure(target, 'suspend-business', 'Nobody')).toEqual([
+    1,
+    expect.stringMatching(
+      /^Using (PostgreSQL at|the embedded database in) .+\nThere is no business/,
+    ),
+  ]);
 });
 
 it('goes live only after the trial is ended, and never goes back', async () => {

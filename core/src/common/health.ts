@@ -6,6 +6,8 @@ export interface Health {
   mode: ServerMode;
   /** `test`: a trial server, which takes the test cards. `gateway`: a real gateway is plugged in. */
   cards: 'test' | 'gateway' | 'none';
+  /** Present while only an invited email address can sign up. */
+  signUps?: 'closed';
   mail: Delivery;
   texts: Delivery;
 }

@@ -61,6 +61,8 @@ export interface Machine {
   dailyRate: Money;
   deposit: Money;
   listed: boolean;
+  /** Present while the operator keeps it off the marketplace: their reason, which may be empty. */
+  takenDownFor?: string;
   status: MachineStatus;
   statusReason: StatusReason | null;
   /** The latest record of each type. `dueOf` turns it into what is due. */

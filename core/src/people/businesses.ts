@@ -11,6 +11,8 @@ export interface Business {
   address: string;
   taxNumber: string;
   howToPay: string;
+  /** Present while it is suspended: the operator's reason, which may be empty. */
+  suspendedFor?: string;
   ratingAvg: number;
   ratingCount: number;
 }

@@ -57,7 +57,11 @@ function Card({ machine, today, isInGrid }: Props): ReactElement {
   const kind = [MACHINE_CATEGORY_LABELS[category], describeModel(machine)].filter(Boolean);
   const chips = [
     <MachineStatusChip status={status} />,
-    machine.listed && status !== 'archived' && <YardChip tone="grey" label="Listed" />,
+    machine.takenDownFor !== undefined ? (
+      <YardChip tone="amber" label="Taken down" />
+    ) : (
+      machine.listed && status !== 'archived' && <YardChip tone="grey" label="Listed" />
+    ),
     unsent && <UnsentChip unsent={unsent} />,
   ];
   return (

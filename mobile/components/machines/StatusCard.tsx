@@ -1,8 +1,14 @@
-import { describeStatusReason, formatHours, formatMoney, type StatusReason } from '@rigyard/core';
+import {
+  describeStatusReason,
+  formatHours,
+  formatMoney,
+  listingTakenDownWords,
+  type StatusReason,
+} from '@rigyard/core';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { UnsentChip } from '@/components/offline/UnsentChip';
-import { YardCard, YardDivider, YardIcon, YardRow, YardText } from '@/components/ui';
+import { YardCard, YardDivider, YardIcon, YardNotice, YardRow, YardText } from '@/components/ui';
 import type { ShownMachine } from '@/hooks/machines';
 import { useBusiness, useToday } from '@/hooks/use-session';
 import { router, type Href } from '@/lib/navigation';
@@ -12,8 +18,8 @@ import { MachineStatusChip } from './MachineStatusChip';
 const addressOf = ({ kind, id }: StatusReason): Href =>
   kind === 'rental' ? `/rentals/${id}` : `/work-orders/${id}`;
 
-function marketOf({ status, listed }: ShownMachine): string {
-  if (status === 'archived') return 'Off the marketplace';
+function marketOf({ status, listed, takenDownFor }: ShownMachine): string {
+  if (status === 'archived' || takenDownFor !== undefined) return 'Off the marketplace';
   return listed ? 'Listed on marketplace' : 'Not listed';
 }
 
@@ -34,6 +40,9 @@ export function StatusCard({ machine }: { machine: ShownMachine }): ReactElement
           {marketOf(machine)}
         </YardText>
       </View>
+      {machine.takenDownFor !== undefined && (
+        <YardNotice tone="amber" message={listingTakenDownWords(machine.takenDownFor)} />
+      )}
       <FigureRow figures={figures} />
       {(reason || !!locationText) && <YardDivider />}
       {reason && (

@@ -1,9 +1,10 @@
+import { businessSuspendedWords } from '@rigyard/core';
 import type { ReactElement } from 'react';
 import { CrewDashboard } from '@/components/dashboard/CrewDashboard';
 import { OfficeDashboard } from '@/components/dashboard/OfficeDashboard';
 import { Bills, OwnRentals, RentalsToRate } from '@/components/dashboard/RenterLists';
 import { NotificationBell } from '@/components/notifications/NotificationBell';
-import { YardChip, YardScreen } from '@/components/ui';
+import { YardChip, YardNotice, YardScreen } from '@/components/ui';
 import { useRefreshAll } from '@/hooks/dashboard';
 import { useBusiness, useHealth, useSession, useUser } from '@/hooks/use-session';
 import { Redirect } from '@/lib/navigation';
@@ -28,6 +29,9 @@ export default function DashboardScreen(): ReactElement {
         </>
       }
     >
+      {business?.suspendedFor !== undefined && (
+        <YardNotice tone="amber" message={businessSuspendedWords(business.suspendedFor)} />
+      )}
       {business && (isOffice ? <OfficeDashboard businessId={business.id} /> : <CrewDashboard />)}
       {!business && (
         <>
