@@ -1,6 +1,6 @@
-import { isObject } from 'class-validator';
+import { isObject, validateSync } from 'class-validator';
 import type { FieldProblems } from '../common/errors';
-import { fieldsOf, problemOf, type FieldRule, type Model } from './field';
+import { fieldsOf, type FieldRule, type Model } from './field';
 
 export type Checked<Shape> = { ok: true; value: Shape } | { ok: false; fields: FieldProblems };
 
@@ -26,11 +26,11 @@ function build(model: Model, input: unknown, prefix: string, problems: Problems)
     if (rule) instance[name] = rule.clean ? rule.clean(value) : value;
     else problems.set(prefix + name, 'This field is not known.');
   }
+  for (const { property, constraints } of validateSync(instance, { forbidUnknownValues: false })) {
+    problems.set(prefix + property, constraints?.field ?? 'This is not valid.');
+  }
   for (const [name, rule] of rules) {
-    const problem = problemOf(rule, instance[name]);
-    if (problem !== undefined) {
-      problems.set(prefix + name, problem);
-    } else if (name in instance) {
+    if (name in instance && !problems.has(prefix + name)) {
       instance[name] = buildNested(rule, instance[name], prefix + name, problems);
     }
   }

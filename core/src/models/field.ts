@@ -1,3 +1,5 @@
+import { getMetadataStorage, ValidateBy } from 'class-validator';
+
 export type Model<Shape extends object = object> = new () => Shape;
 
 export interface Presence {
@@ -8,8 +10,8 @@ export interface Presence {
 }
 
 /**
- * One declaration gives a field its tidying, its check, its message and its OpenAPI description.
- * class-validator's decorators give only the check, and search every model's rules on each call.
+ * A class-validator constraint. Its stock ones give only a check; this also gives the field its
+ * tidying, its message and its OpenAPI description.
  */
 export interface FieldRule extends Presence {
   schema: { type: string } & Record<string, unknown>;
@@ -23,27 +25,30 @@ export interface FieldRule extends Presence {
   model?: Model;
 }
 
-const rulesByModel = new WeakMap<object, Map<string, FieldRule>>();
-
 /** The fields of a model, inherited ones included. */
-export function fieldsOf(model: object): ReadonlyMap<string, FieldRule> {
-  const parent: unknown = Object.getPrototypeOf(model);
-  return rulesByModel.get(model) ?? (typeof parent === 'function' ? fieldsOf(parent) : new Map());
-}
+export const fieldsOf = (model: Model): ReadonlyMap<string, FieldRule> =>
+  new Map(
+    getMetadataStorage()
+      .getTargetValidationMetadatas(model, '', false, false)
+      .map(({ propertyName, constraints }) => [propertyName, constraints[0] as FieldRule]),
+  );
 
-export function problemOf(rule: FieldRule, value: unknown): string | undefined {
+function problemOf(rule: FieldRule, value: unknown): string | undefined {
   if (value === undefined && rule.optional) return undefined;
   if (value === null && rule.nullable) return undefined;
   if (value === undefined || value === null) return rule.whenMissing ?? 'This is required.';
   return rule.problem(value);
 }
 
-export const Field =
-  (rule: FieldRule): PropertyDecorator =>
-  (prototype, property) => {
-    const model = prototype.constructor;
-    rulesByModel.set(model, new Map(fieldsOf(model)).set(String(property), rule));
-  };
+export const Field = (rule: FieldRule): PropertyDecorator =>
+  ValidateBy({
+    name: 'field',
+    constraints: [rule],
+    validator: {
+      validate: (value) => problemOf(rule, value) === undefined,
+      defaultMessage: (args) => problemOf(rule, args?.value) ?? '',
+    },
+  });
 
 /** The same fields, each optional, less those named: the body of a PATCH. */
 export function PartialOf<Shape extends object, Left extends keyof Shape & string = never>(
