@@ -32,11 +32,13 @@ async function quit(code) {
 
 /** Gives a function that waits until the server is up, or has failed to start. */
 function keepServing(port) {
-  let server, timer;
+  let server;
+  let isQueued = false;
   let schemaChanged = false;
 
   async function restart() {
     await stop(server);
+    isQueued = false;
     if (schemaChanged) {
       schemaChanged = false;
       await once(run(['scripts/generate-client.js']), 'exit');
@@ -58,8 +60,9 @@ function keepServing(port) {
     ignored: /generated|\.d\.ts$|\.tsbuildinfo$/,
   }).on('all', (_event, path) => {
     schemaChanged ||= /\.(prisma|sql)$/.test(path);
-    clearTimeout(timer);
-    timer = setTimeout(() => (started = started.then(restart)), 50);
+    // However many files change during a start, one more start takes them all.
+    if (!isQueued) started = started.then(restart);
+    isQueued = true;
   });
   return () => started;
 }
