@@ -9,6 +9,7 @@ const { freePort } = require('./postgres');
 // Not ./data: a migration that is half written must never reach real books.
 const { PORT = '3000', DATA_DIR = '.dev-data' } = process.env;
 const children = new Set();
+let isQuitting = false;
 
 function run(args, env, options) {
   const child = spawn(process.execPath, args, {
@@ -26,6 +27,7 @@ async function stop(child) {
 }
 
 async function quit(code) {
+  isQuitting = true;
   await Promise.all([...children].map(stop));
   process.exit(code);
 }
@@ -43,6 +45,7 @@ function keepServing(port) {
       schemaChanged = false;
       await once(run(['scripts/generate-client.js']), 'exit');
     }
+    if (isQuitting) return;
     server = run(['-r', '@swc-node/register', 'scripts/dev-server.ts'], {
       DATA_DIR,
       PORT: port,

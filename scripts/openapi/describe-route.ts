@@ -35,9 +35,7 @@ function answersOf(controller: Type, name: string, types: ReturnTypes): ApiRespo
   const status = about<number>(HTTP_CODE_METADATA) ?? (verb === RequestMethod.POST ? 201 : 200);
 
   const isCsv = about<string>(PATH_METADATA)?.endsWith('.csv');
-  const fileTypes =
-    about<string[]>(PRODUCES) ??
-    (isCsv ? ['text/csv'] : about(PATH_METADATA) === 'photos/:name' ? ['image/jpeg'] : undefined);
+  const fileTypes = about<string[]>(PRODUCES) ?? (isCsv ? ['text/csv'] : undefined);
   if (fileTypes) {
     const content = Object.fromEntries(fileTypes.map((type) => [type, { schema: FILE }]));
     return [{ status, description: 'The file', content }];

@@ -6,6 +6,7 @@ import { FileStore } from '../attachments/file-store';
 import { Public } from '../common/access/access';
 import { Caller, type BusinessActor } from '../common/access/actor';
 import { notFound } from '../common/api-error';
+import { Produces } from '../common/http/openapi';
 import { Upload } from '../common/http/uploads';
 import { Committer, Staged, type Commit } from '../common/writes/staged';
 import { OnMachine } from '../machines/machine.access';
@@ -61,6 +62,7 @@ export class PhotosController {
 
   @Get('photos/:name')
   @Public()
+  @Produces('image/jpeg')
   async file(@Param('name') name: string, @Res() response: Response): Promise<void> {
     const options = { root: this.files.locate(FOLDERS.public), headers, acceptRanges: false };
     const failure =

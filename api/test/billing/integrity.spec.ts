@@ -174,6 +174,9 @@ describe('tampering', () => {
       problems: expect.arrayContaining([expect.stringContaining(finding)]),
     });
     expect(await problemsOf(owner)).toMatch(new RegExp(`INV-00001: .*${finding}`));
+    // The server passes on what was stored, so this one answer is not of its declared type.
+    if (statement.includes("lines = '7'"))
+      expect(server.checkAnswers).toThrow('/lines must be array');
   });
 
   it.each([
