@@ -13,6 +13,7 @@ import type {
   SignUpRequest,
   UpdateProfileRequest,
   User,
+  VerifyEmailRequest,
 } from '@rigyard/core';
 import { send, write, type WriteRequest } from './client';
 
@@ -46,6 +47,11 @@ export const changePassword = (request: ChangePasswordRequest): WriteRequest =>
 
 export const changeEmail = (request: ChangeEmailRequest): WriteRequest<User> =>
   write.put('/me/email', request);
+
+export const requestEmailCode = (): WriteRequest<void> => write.post('/me/email/request');
+
+export const verifyEmail = (request: VerifyEmailRequest): WriteRequest<User> =>
+  write.post('/me/email/verify', request);
 
 export const attachPhone = (request: AttachPhoneRequest): WriteRequest<User> =>
   write.put('/me/phone', request);

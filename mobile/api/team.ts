@@ -14,6 +14,8 @@ export const listMembers = (
   query: MembershipQuery,
 ): Promise<Page<Membership>> => api.get(`/businesses/${businessId}/memberships`, query);
 
+export const getMember = (id: string): Promise<Membership> => api.get(`/memberships/${id}`);
+
 export const invite = (businessId: string, request: InviteRequest): WriteRequest<Invitation> =>
   write.post(`/businesses/${businessId}/memberships`, request);
 

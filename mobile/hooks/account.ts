@@ -5,6 +5,7 @@ import type {
   DeleteAccountRequest,
   UpdateProfileRequest,
   User,
+  VerifyEmailRequest,
 } from '@rigyard/core';
 import * as account from '@/api/account';
 import { signOut } from './use-session';
@@ -32,6 +33,17 @@ export const useChangeEmail = (): Write<ChangeEmailRequest, User> =>
     request: account.changeEmail,
     shown: null,
     touches: ['me', 'team'],
+  });
+
+export const useRequestEmailCode = (): Write =>
+  useWrite({ what: null, request: account.requestEmailCode, shown: null, touches: [] });
+
+export const useVerifyEmail = (): Write<VerifyEmailRequest, User> =>
+  useWrite({
+    what: 'Verifying your email',
+    request: account.verifyEmail,
+    shown: null,
+    touches: ['me'],
   });
 
 export const useAttachPhone = (): Write<AttachPhoneRequest, User> =>

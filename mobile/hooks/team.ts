@@ -4,12 +4,16 @@ import {
   type ChangeRoleRequest,
   type Invitation,
   type InviteRequest,
+  type MailRecord,
   type Membership,
   type MembershipQuery,
 } from '@rigyard/core';
+import { useEffect } from 'react';
 import * as team from '@/api/team';
+import { refetchTouched } from '@/store/query-client';
 import { VIEWS_OF } from '@/store/query-keys';
 import { usePagedList, type PagedList } from './use-paged-list';
+import { useRecord } from './use-record';
 import { chooseBusiness, useBusiness } from './use-session';
 import { pick, useWrite, type Write } from './use-write';
 
@@ -32,6 +36,21 @@ export function useInvite(): Write<InviteRequest, Invitation> {
     shown: null,
     touches: ['team'],
   });
+}
+
+const MAIL_POLL_MS = 1500;
+
+/** Follows a new invitation's mail until it has gone or failed. */
+export function useInvitationMail({ id, inviteMail }: Membership): MailRecord | null {
+  const latest = useRecord(['member', id], () => team.getMember(id), {
+    enabled: inviteMail?.status === 'queued',
+    pollMs: (member) => (!member || member.inviteMail?.status === 'queued') && MAIL_POLL_MS,
+  }).data?.inviteMail;
+  const status = latest?.status;
+  useEffect(() => {
+    if (status && status !== 'queued') void refetchTouched(['team']);
+  }, [status]);
+  return latest ?? inviteMail;
 }
 
 export const useJoinTeam = (): Write<AcceptInvitationRequest, Membership> =>

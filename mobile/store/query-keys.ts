@@ -25,6 +25,7 @@ interface QueryParts {
   'maintenance-due': [businessId: Id];
   'maintenance-record': [id: Id];
   map: [pin: object];
+  member: [id: Id];
   'money-chart': [businessId: Id];
   'money-summary': [businessId: Id, period: object];
   'notification-settings': [];

@@ -101,6 +101,38 @@ it('lets a manager share an invitation, for any role but owner', async () => {
   expect(JSON.stringify(share.mock.calls)).toContain('/join?code=AAAA-BBBB-CCCC-DDDD');
 });
 
+it('follows an invitation’s mail, and says that it failed', async () => {
+  const inviteMail = { to: 'crew@example.com', status: 'queued', problem: null };
+  const invitation = { id: 'new', inviteCode: 'AAAA', role: 'mechanic', inviteMail };
+  await openApp('/team', {
+    api: { [`POST ${YARD}/memberships`]: invitation, 'GET /memberships/new': invitation },
+  });
+  await press('Invite');
+  await type('Email', 'crew@example.com');
+  await press('Create invitation');
+  expect(screen.getByText('Queued')).toBeTruthy();
+  cannedApi.answers['GET /memberships/new'] = {
+    inviteMail: { ...inviteMail, status: 'failed', problem: 'Refused (550).' },
+  };
+  await settle(2000);
+  expect(screen.getByText(/not mailed to crew@example.com. Refused \(550\)/)).toBeTruthy();
+});
+
+it('asks before a manager demotes themselves', async () => {
+  const change = 'PATCH /memberships/membership';
+  const team = pageOf({ ...meAs('manager').memberships[0], displayName: 'Me' });
+  await openApp('/team', {
+    as: 'manager',
+    api: { [`GET ${YARD}/memberships`]: team, [change]: {} },
+  });
+  await press('Me (you)');
+  await press('Operator', 'radio');
+  await press('Save role');
+  expect(sentTo(change)).toEqual([]);
+  await press('Step down');
+  expect(bodyOf(change)).toEqual({ role: 'operator' });
+});
+
 it('saves only the business details that changed', async () => {
   await openApp('/business-details', { api: { [`PATCH ${YARD}`]: {} } });
   await type('Tax rate', '8.875');

@@ -6,6 +6,7 @@ import { useAttachPhone, useDetachPhone, useUpdateProfile } from '@/hooks/accoun
 import { EmailForm, PasswordForm } from './AccountForms';
 import { NameForm } from './NameForm';
 import { PhoneProof } from './PhoneProof';
+import { VerifyEmailNotice } from './VerifyEmailNotice';
 
 type Part = 'Name' | 'Email' | 'Phone' | 'Password';
 
@@ -51,6 +52,7 @@ export function ProfileSection({ user }: { user: User }): ReactElement {
         {row('Phone', user.phone)}
         {!!user.email && row('Password', 'Change it')}
       </YardCard>
+      <VerifyEmailNotice />
       <YardSheet open={!!part} title={part ?? ''} onClose={close}>
         {part === 'Name' && (
           <NameForm

@@ -5,7 +5,7 @@ import { YardError, YardLink, YardNotice, type Action } from '@/components/ui';
 interface Props {
   send: () => Promise<void>;
   /** Goes back to correct the address. */
-  change: Action;
+  change?: Action;
 }
 
 export function ResendCode({ send, change }: Props): ReactElement {
@@ -19,7 +19,7 @@ export function ResendCode({ send, change }: Props): ReactElement {
     <>
       <View className="flex-row flex-wrap justify-between gap-x-4">
         <YardLink label="Send a new code" onPress={resend} />
-        <YardLink {...change} />
+        {change && <YardLink {...change} />}
       </View>
       <YardError error={error} />
       {isSent && <YardNotice tone="green" message="Use the new code. The old one has ended." />}

@@ -1,13 +1,14 @@
 import { INVITATION_DAYS, joinPath, ROLE_LABELS, type Invitation } from '@rigyard/core';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
+import { MailNotice } from '@/components/notifications/MailStatus';
 import { YardButton, YardNotice, YardText } from '@/components/ui';
-import { useHealth } from '@/hooks/use-session';
+import { useInvitationMail } from '@/hooks/team';
 import { appLink, shareLink } from '@/lib/device/share';
 
 export function InvitationCode({ invitation }: { invitation: Invitation }): ReactElement {
   const { inviteCode, inviteEmail, role } = invitation;
-  const isMailed = useHealth()?.mail === 'sent';
+  const mail = useInvitationMail(invitation);
   const [isCopied, setIsCopied] = useState(false);
 
   async function share(): Promise<void> {
@@ -17,11 +18,11 @@ export function InvitationCode({ invitation }: { invitation: Invitation }): Reac
 
   return (
     <>
-      <YardText color="muted">
-        {isMailed
-          ? `It is on its way to ${inviteEmail}. You can also pass it on yourself.`
-          : `This server sends no mail, so pass it on to ${inviteEmail} yourself.`}
-      </YardText>
+      {mail ? (
+        <MailNotice mail={mail} otherwise="You can pass it on yourself." />
+      ) : (
+        <YardText color="muted">{`This server sends no mail, so pass it on to ${inviteEmail} yourself.`}</YardText>
+      )}
       <View className="items-center gap-2 rounded-control bg-raised px-2 py-5">
         <YardText variant="label" color="muted">
           Invitation code

@@ -1,4 +1,4 @@
-import type { Invitation, Membership } from '@rigyard/core';
+import type { Invitation, Membership, Role } from '@rigyard/core';
 import type { ReactElement } from 'react';
 import { WriteSheet } from '@/components/actions/WriteSheet';
 import { YardSheet } from '@/components/ui';
@@ -8,10 +8,12 @@ import { InvitationCode } from './InvitationCode';
 import { InviteForm } from './InviteForm';
 import { MemberActions } from './MemberActions';
 import { nameOf } from './MemberRow';
+import { StepDownSheet } from './StepDownSheet';
 
 export type TeamTask =
   | { step: 'invite' }
   | { step: 'share'; invitation: Invitation }
+  | { step: 'stepDown'; member: Membership; role: Role }
   | { step: 'change' | 'remove'; member: Membership };
 
 interface Props {
@@ -66,14 +68,14 @@ export function TeamSheet({ task, onNext }: Props): ReactElement {
             member={task.member}
             onSaved={sheet.onClose}
             onRenewed={share}
-            onRemove={
-              task.member.userId === user?.id
-                ? undefined
-                : () => onNext({ ...task, step: 'remove' })
-            }
+            {...(task.member.userId === user?.id
+              ? { onStepDown: (role) => onNext({ ...task, step: 'stepDown', role }) }
+              : { onRemove: () => onNext({ ...task, step: 'remove' }) })}
           />
         </YardSheet>
       );
+    case 'stepDown':
+      return <StepDownSheet {...task} onClose={sheet.onClose} />;
     case 'remove':
       return <RemoveSheet member={task.member} onClose={sheet.onClose} />;
   }

@@ -1,5 +1,6 @@
 import { businessSuspendedWords } from '@rigyard/core';
 import type { ReactElement } from 'react';
+import { VerifyEmailNotice } from '@/components/account/VerifyEmailNotice';
 import { CrewDashboard } from '@/components/dashboard/CrewDashboard';
 import { OfficeDashboard } from '@/components/dashboard/OfficeDashboard';
 import { Bills, OwnRentals, RentalsToRate } from '@/components/dashboard/RenterLists';
@@ -14,7 +15,7 @@ export default function DashboardScreen(): ReactElement {
   const user = useUser();
   const refresh = useRefreshAll();
   const isOffice = can('money.manage');
-  const isTrial = useHealth()?.mode === 'trial';
+  const health = useHealth();
   if (useSession().offerSetup) return <Redirect href="/setup" />;
   return (
     <YardScreen
@@ -24,7 +25,7 @@ export default function DashboardScreen(): ReactElement {
       eyebrow={business?.name ?? user?.displayName}
       actions={
         <>
-          {isTrial && <YardChip tone="amber" label="Trial" />}
+          {health?.mode === 'trial' && <YardChip tone="amber" label="Trial" />}
           <NotificationBell />
         </>
       }
@@ -32,6 +33,7 @@ export default function DashboardScreen(): ReactElement {
       {business?.suspendedFor !== undefined && (
         <YardNotice tone="amber" message={businessSuspendedWords(business.suspendedFor)} />
       )}
+      {health?.mail === 'sent' && <VerifyEmailNotice />}
       {business && (isOffice ? <OfficeDashboard businessId={business.id} /> : <CrewDashboard />)}
       {!business && (
         <>
