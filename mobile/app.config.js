@@ -4,9 +4,15 @@ const ID = 'app.rigyard.mobile';
 const BLACK = '#000000';
 const MARK = './assets/mark.png';
 
+const CAMERA = {
+  cameraPermission: 'Rigyard uses the camera to photograph your machines and scan their labels.',
+  microphonePermission: false,
+};
+
 // The template and the libraries ask for these, and the app uses none of them.
 const UNUSED_PERMISSIONS = [
   'ACCESS_WIFI_STATE',
+  'READ_EXTERNAL_STORAGE',
   'RECORD_AUDIO',
   'SYSTEM_ALERT_WINDOW',
   'USE_BIOMETRIC',
@@ -50,13 +56,11 @@ module.exports = allowPlainHttpServer({
     ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     ['expo-secure-store', { faceIDPermission: false }],
     ['expo-splash-screen', { image: MARK, imageWidth: 200, backgroundColor: BLACK }],
+    ['expo-camera', { ...CAMERA, recordAudioAndroid: false }],
+    // The picker never asks for this, but the App Store wants the words from any app that links it.
     [
       'expo-image-picker',
-      {
-        photosPermission: 'Rigyard adds the photos you choose to your machines.',
-        cameraPermission: 'Rigyard uses the camera to photograph your machines.',
-        microphonePermission: false,
-      },
+      { ...CAMERA, photosPermission: 'Rigyard adds the photos you choose to your machines.' },
     ],
   ],
 });

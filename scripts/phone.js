@@ -1,32 +1,39 @@
-// Serves the same data on the local network, in trial mode, beside Expo's development server.
+// Opens a trial to the local network, and prints its address as a QR code.
 const { spawn } = require('node:child_process');
 const { networkInterfaces } = require('node:os');
+const { join } = require('node:path');
+const { fieldsOf } = require('@rigyard/core');
+const qrcode = require('qrcode');
+const { Settings } = require('../api/dist/common/settings');
 
+const FOLDER = '.phone-trial';
 const port = process.env.PORT || '3000';
-const run = (args, options, env) =>
-  spawn(process.execPath, args, { ...options, env: { ...process.env, ...env } });
 
-const api = run(
-  ['api/dist/main.js'],
-  { stdio: ['ignore', 'inherit', 'inherit'] },
-  { HOST: '0.0.0.0', PORT: port, TRIAL: '1' },
-);
-const expo = run(
-  [require.resolve('expo/bin/cli'), 'start'],
-  { cwd: 'mobile', stdio: 'inherit' },
-  { EXPO_PUBLIC_API_PORT: port, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
-);
+// Anyone on the network can use a trial, so no setting may lead it to real books or real mail.
+const inherited = Object.entries(process.env).filter(([name]) => !fieldsOf(Settings).has(name));
+const trial = { DATA_DIR: FOLDER, HOST: '0.0.0.0', PORT: port, TRIAL: '1' };
 
-for (const { family, internal, address } of Object.values(networkInterfaces()).flat()) {
-  if (family === 'IPv4' && !internal)
-    console.log(`On a second device, open http://${address}:${port}`);
+const server = spawn(process.execPath, [join(__dirname, '../api/dist/main.js')], {
+  stdio: ['ignore', 'pipe', 'inherit'],
+  env: { ...Object.fromEntries(inherited), ...trial },
+});
+
+async function printAddresses() {
+  const urls = Object.values(networkInterfaces())
+    .flat()
+    .filter(({ family, internal }) => family === 'IPv4' && !internal)
+    .map(({ address }) => `http://${address}:${port}`);
+  for (const url of urls) {
+    const code = await qrcode.toString(url, { type: 'terminal', small: true });
+    console.log(`\n${code}On a phone on this network, scan the code or open ${url}`);
+  }
+  if (urls.length === 0) console.log('This computer is on no network, so no phone can reach it.');
+  console.log(
+    `Anyone on the network can use this trial. Its records are kept apart, in ${FOLDER}.`,
+  );
 }
 
-const stop = () => [api, expo].forEach((child) => child.kill());
-for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, stop);
-for (const child of [api, expo]) {
-  child.on('exit', (code) => {
-    process.exitCode ||= code ?? 0;
-    stop();
-  });
-}
+server.stdout.pipe(process.stdout);
+server.stdout.once('data', printAddresses);
+server.on('exit', (code) => (process.exitCode = code ?? 0));
+for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => server.kill());

@@ -8,7 +8,7 @@ import helmet from 'helmet';
 import { AppModule } from './app.module';
 import { ExpressServer } from './common/http/express-server';
 import { serveOpenApi } from './common/http/openapi';
-import { webApp } from './common/http/web-app';
+import { markAsOurs, webApp } from './common/http/web-app';
 import type { Surroundings } from './common/platform.module';
 
 const WEB_BUILD = join(__dirname, '../../mobile/dist/web');
@@ -55,7 +55,7 @@ export async function createApp(
   );
   app.set('etag', false).set('trust proxy', TRUSTED_PROXIES).disable('x-powered-by');
   if (front) app.use(front);
-  app.use(securityHeaders, webApp(WEB_BUILD), noStore);
+  app.use(securityHeaders, markAsOurs, webApp(WEB_BUILD), noStore);
   prefixRoutes(app);
   serveOpenApi(app);
   await app.init();

@@ -1,4 +1,4 @@
-// Draws the icon, and the mark for the splash and Android's icons: `node mobile/assets/draw.js`.
+// Draws the icons, and the mark for the splash and Android's icons: `node mobile/assets/draw.js`.
 const path = require('node:path');
 const sharp = require('sharp');
 
@@ -15,15 +15,20 @@ const EXCAVATOR = `
     <path d="M728 494c14 62-22 98-84 88z" fill="#fff"/>
   </g>`;
 
-const draw = (name, viewBox) =>
+const FULL = '162 162 700 700';
+const PADDED = '0 0 1024 1024';
+
+const draw = (name, viewBox, size = 1024) =>
   sharp(
     Buffer.from(
-      `<svg xmlns="http://www.w3.org/2000/svg" width="1024" height="1024" viewBox="${viewBox}">${EXCAVATOR}</svg>`,
+      `<svg xmlns="http://www.w3.org/2000/svg" width="${size}" height="${size}" viewBox="${viewBox}">${EXCAVATOR}</svg>`,
     ),
   )
-    .flatten(name === 'icon' && { background: '#000' })
+    .flatten(name !== 'mark' && { background: '#000' })
     .png({ palette: true })
     .toFile(path.join(__dirname, `${name}.png`));
 
-draw('icon', '162 162 700 700');
-draw('mark', '0 0 1024 1024');
+draw('icon', FULL);
+draw('mark', PADDED);
+for (const size of [180, 192, 512]) draw(`../public/icons/${size}`, FULL, size);
+draw('../public/icons/maskable', PADDED, 512);

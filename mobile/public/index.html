@@ -4,6 +4,10 @@
     <meta charset="utf-8" />
     <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover" />
     <meta name="theme-color" content="#000000" />
+    <meta name="mobile-web-app-capable" content="yes" />
+    <meta name="apple-mobile-web-app-status-bar-style" content="black" />
+    <link rel="manifest" href="/manifest.webmanifest" />
+    <link rel="apple-touch-icon" href="/icons/180.png" />
     <title>Rigyard</title>
     <style>
       html,
@@ -39,6 +43,25 @@
       input:focus-visible,
       textarea:focus-visible {
         outline: none;
+      }
+      @media screen {
+        #paper {
+          display: none;
+        }
+      }
+      @media print {
+        @page {
+          margin: 16mm;
+        }
+        :is(html, body):has(#paper) {
+          height: auto;
+          overflow: visible;
+          background: #fff;
+          color-scheme: light;
+        }
+        #paper ~ * {
+          display: none !important;
+        }
       }
     </style>
   </head>

@@ -9,21 +9,37 @@ const PAGE_WAIT_MS = 3000;
 /** These names hold a hash of their content, so a kept copy is never out of date. */
 const APP_FILE = /^\/(?:_expo\/static|assets)\//;
 const NAMED_FILES = /(?<=")\/(?:_expo\/static|assets)\/[^"\\]+\.\w+(?=")/g;
+/** Lettering beyond the western alphabet is kept only once some text has needed it. */
+const RARE_FONT = /\/inter-(?!latin-\d)[^/]+$/;
+
+/** A Wi-Fi portal answers every address with a page of its own, which lacks the server's mark. */
+const isOurs = (response) => response.headers.has('X-Rigyard');
+
+async function appFile(url, cache) {
+  const kept = await cache.match(url, { ignoreVary: true });
+  if (kept) return kept;
+  const fetched = await fetch(url);
+  if (!fetched.ok || !isOurs(fetched)) throw new Error(`The server did not send ${url}`);
+  await cache.put(url, fetched.clone());
+  return fetched;
+}
 
 async function keepFilesNamedIn(text, cache, kept) {
-  for (const path of text.match(NAMED_FILES) ?? []) {
+  const keep = async (path) => {
     const url = new URL(path, self.location.origin).href;
-    if (kept.has(url)) continue;
+    if (kept.has(url)) return;
     kept.add(url);
-    if (!(await cache.match(url))) await cache.add(url);
-    if (path.endsWith('.js')) {
-      await keepFilesNamedIn(await (await cache.match(url)).text(), cache, kept);
-    }
-  }
+    if (RARE_FONT.test(path)) return;
+    const file = await appFile(url, cache);
+    if (path.endsWith('.js')) await keepFilesNamedIn(await file.text(), cache, kept);
+  };
+  await Promise.all((text.match(NAMED_FILES) ?? []).map(keep));
 }
 
 /** The page is replaced only once all that it needs is here. */
-async function keepApp(page) {
+async function keepApp() {
+  const page = await fetch(PAGE, { cache: 'no-cache' });
+  if (!page.ok || !isOurs(page)) throw new Error('The server did not send the app');
   const cache = await caches.open(CACHE);
   const html = await page.text();
   if (html === (await (await cache.match(PAGE))?.text())) return;
@@ -38,16 +54,14 @@ async function keepApp(page) {
   }
 }
 
-const isApp = (response) => response.ok && response.headers.get('Content-Type')?.includes('html');
-
 async function openPage(event) {
   const fetching = fetch(event.request);
-  event.waitUntil(fetching.then((page) => isApp(page) && keepApp(page.clone())).catch(() => {}));
+  event.waitUntil(fetching.then(keepApp).catch(() => {}));
   const kept = await caches.match(PAGE);
   if (!kept) return fetching;
   return Promise.race([
     fetching.then(
-      (page) => (page.status >= 500 ? kept : page),
+      (page) => (isOurs(page) && page.status < 500 ? page : kept),
       () => kept,
     ),
     new Promise((resolve) => setTimeout(resolve, PAGE_WAIT_MS, kept)),
@@ -56,7 +70,7 @@ async function openPage(event) {
 
 self.addEventListener('install', (event) => {
   self.skipWaiting();
-  event.waitUntil(fetch(PAGE).then((page) => isApp(page) && keepApp(page)));
+  event.waitUntil(keepApp());
 });
 
 self.addEventListener('activate', (event) => event.waitUntil(self.clients.claim()));
@@ -67,7 +81,11 @@ self.addEventListener('fetch', (event) => {
   if (origin !== self.location.origin || pathname.startsWith('/api/')) return;
   if (APP_FILE.test(pathname)) {
     event.respondWith(
-      caches.match(request, { ignoreVary: true }).then((kept) => kept ?? fetch(request)),
+      caches
+        .open(CACHE)
+        .then((cache) => appFile(request.url, cache))
+        // With storage full, the app must still load.
+        .catch(() => fetch(request)),
     );
   } else if (request.mode === 'navigate') {
     event.respondWith(openPage(event));

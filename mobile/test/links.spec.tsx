@@ -23,6 +23,8 @@ async function signIn() {
 test.each([
   ['renter', `rigyard:/${INVOICE}`, INVOICE],
   ['nobody', `rigyard:/${INVOICE}`, INVOICE],
+  ['renter', `exp://192.168.1.20:8081/--${INVOICE}`, INVOICE],
+  ['renter', 'exp://192.168.1.20:8081', '/'],
   ['nobody', null, '/'],
 ] as const)('started for %s by %s, the app comes to %s', async (as, url, pathname) => {
   // iOS and Android, in turn.
@@ -40,6 +42,24 @@ test('a link opens over the running app, and Back returns', async () => {
   await press('Back');
   expect(screen).toHavePathname('/notifications');
 });
+
+test('a link to another record opens over the one on show', async () => {
+  await openApp(INVOICE);
+  await follow('rigyard://invoices/other');
+  await follow('rigyard://invoices/other');
+  await press('Back');
+  expect(screen).toHavePathname(INVOICE);
+});
+
+test.each(['owner', 'nobody'] as const)(
+  'an unknown link tells %s that nothing is there',
+  async (as) => {
+    await openApp('/', { as });
+    await follow('rigyard://no/such/screen');
+    await press('Go to Dashboard');
+    expect(screen).toHavePathname(as === 'owner' ? '/' : '/sign-in');
+  },
+);
 
 test.each([INVOICE, '/join?code=ABCD2345'])('a link to %s waits for signing in', async (href) => {
   await openApp('/', { as: 'nobody', api });

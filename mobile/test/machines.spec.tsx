@@ -1,11 +1,7 @@
 import { MACHINE_DEFAULTS } from '@rigyard/core';
 import { getDocumentAsync } from 'expo-document-picker';
-import { ImageManipulator } from 'expo-image-manipulator';
-import * as picker from 'expo-image-picker';
-import { openSettings } from 'expo-linking';
 import { printAsync } from 'expo-print';
 import { handOverCsv } from '@/lib/files/hand-over';
-import { pickPhotos } from '@/lib/photos/pick-photos';
 import {
   BUSINESS,
   NOW,
@@ -23,11 +19,6 @@ import {
 jest.mock('@/lib/files/hand-over');
 jest.mock('expo-document-picker');
 jest.mock('expo-print', () => ({ printAsync: jest.fn() }));
-jest.mock('expo-image-picker');
-jest.mock('expo-image-manipulator', () => ({
-  SaveFormat: { JPEG: 'jpeg' },
-  ImageManipulator: { manipulate: jest.fn() },
-}));
 
 const DIGGER = {
   ...MACHINE_DEFAULTS,
@@ -52,95 +43,7 @@ const DIGGER = {
 const PATH = `/machines/${DIGGER.id}`;
 const FLEET = { [`GET ${YARD}/machines`]: pageOf(DIGGER), [`GET ${PATH}`]: DIGGER };
 
-const resize = jest.fn();
-const release = jest.fn();
-const granted = (isGranted) => ({ granted: isGranted }) as never;
-const asset = (fileName, width, height) => ({
-  uri: `file:///${fileName}`,
-  fileName,
-  width,
-  height,
-});
-const chooseFromLibrary = (...assets) =>
-  jest.mocked(picker.launchImageLibraryAsync).mockResolvedValue({ canceled: false, assets });
-
-beforeEach(() => {
-  jest.clearAllMocks();
-  jest.mocked(picker.requestCameraPermissionsAsync).mockResolvedValue(granted(true));
-  jest.mocked(picker.requestMediaLibraryPermissionsAsync).mockResolvedValue(granted(true));
-  jest.mocked(ImageManipulator.manipulate).mockImplementation((uri) => {
-    async function renderAsync() {
-      if (String(uri).includes('broken')) throw new Error('Cannot decode');
-      return { release, saveAsync: async ({ format }) => ({ uri: `${uri}.${format}` }) };
-    }
-    return { resize, release, renderAsync } as never;
-  });
-});
-
-describe('picking photos', () => {
-  test('shrinks the long side to 1600, never enlarges, and frees the memory', async () => {
-    chooseFromLibrary(
-      asset('wide.heic', 4032, 3024),
-      asset('tall', 3024, 4032),
-      asset('small', 800, 600),
-    );
-    const { uris, problems } = await pickPhotos('library', 6);
-    expect(uris).toEqual(['file:///wide.heic.jpeg', 'file:///tall.jpeg', 'file:///small.jpeg']);
-    expect(problems).toEqual([]);
-    expect(resize.mock.calls).toEqual([[{ width: 1600 }], [{ height: 1600 }]]);
-    expect(release).toHaveBeenCalledTimes(6);
-  });
-
-  test('names those it cannot take, and keeps the others', async () => {
-    const good = ['a', 'b', 'c'].map((name) => asset(name, 10, 10));
-    chooseFromLibrary(asset('broken', 0, 0), asset('vast', 20_000, 5001), ...good);
-    expect(await pickPhotos('library', 2)).toEqual({
-      isDenied: false,
-      uris: ['file:///a.jpeg', 'file:///b.jpeg'],
-      problems: [
-        expect.stringMatching(/^broken could not be read/),
-        'vast is larger than 100 megapixels.',
-        '1 photo left out: a machine can have at most 6.',
-      ],
-    });
-  });
-
-  test('a closed camera adds nothing, and a missing one is explained', async () => {
-    const camera = jest.mocked(picker.launchCameraAsync);
-    camera.mockResolvedValueOnce({ canceled: true, assets: null });
-    expect(await pickPhotos('camera', 6)).toEqual({ isDenied: false, uris: [], problems: [] });
-    camera.mockRejectedValueOnce(new Error('No camera'));
-    expect((await pickPhotos('camera', 6)).problems).toEqual([
-      expect.stringMatching(/camera gave no photo/),
-    ]);
-  });
-});
-
-test.each([
-  ['Take photo', 'requestCameraPermissionsAsync', 'Camera access is off'],
-  ['Add photos', 'requestMediaLibraryPermissionsAsync', 'Photo access is off'],
-] as const)(
-  '%s with access denied leads to Settings, and the machine still saves',
-  async (button, ask, title) => {
-    jest.mocked(picker[ask]).mockResolvedValue(granted(false));
-    await openApp('/machines/new', {
-      api: { [`POST ${YARD}/machines`]: ({ body }) => ({ ...DIGGER, ...body }) },
-    });
-    await type('Name', 'Tower light');
-    await press(/^Category/);
-    await press('Generator');
-    await press(button);
-    expect(screen.getByText(title)).toBeOnTheScreen();
-    await press('Open Settings');
-    expect(openSettings).toHaveBeenCalledTimes(1);
-
-    await press('Save');
-    await settle(600);
-    expect(sentTo(`POST ${YARD}/machines`)).toMatchObject([
-      { body: { name: 'Tower light', category: 'generator' } },
-    ]);
-  },
-);
+beforeEach(() => jest.clearAllMocks());
 
 test('a doubtful reading is sent only once it is confirmed as it stands', async () => {
   await openApp(`${PATH}/edit`, { api: { ...FLEET, [`PATCH ${PATH}`]: DIGGER } });

@@ -1,21 +1,10 @@
-import { openSettings } from 'expo-linking';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
+import { CameraOff } from '@/components/device/CameraOff';
 import { YardButton, YardNotice } from '@/components/ui';
+import { claimResumption } from '@/lib/navigation/interruption';
 import { toFailure } from '@/lib/server/failure';
 import { pickPhotos, type PhotoSource } from '@/lib/photos/pick-photos';
-
-const WHY: Record<PhotoSource, { title: string; reason: string }> = {
-  camera: {
-    title: 'Camera access is off',
-    reason: 'Rigyard uses the camera only to photograph this machine for your team and renters.',
-  },
-  library: {
-    title: 'Photo access is off',
-    reason:
-      'Rigyard uses only the photos you choose, to show this machine to your team and renters.',
-  },
-};
 
 interface Props {
   /** How many more the machine can take. */
@@ -26,7 +15,7 @@ interface Props {
 
 export function AddPhotos({ room, onAdd, onBusyChange }: Props): ReactElement | null {
   const [busy, setBusy] = useState<PhotoSource | null>(null);
-  const [denied, setDenied] = useState<PhotoSource | null>(null);
+  const [isDenied, setIsDenied] = useState(false);
   const [problems, setProblems] = useState<string[]>([]);
   const [lastRoom, setLastRoom] = useState(room);
   if (room !== lastRoom) {
@@ -38,7 +27,7 @@ export function AddPhotos({ room, onAdd, onBusyChange }: Props): ReactElement | 
     setBusy(source);
     onBusyChange?.(true);
     const picked = await pickPhotos(source, room);
-    setDenied(picked.isDenied ? source : null);
+    setIsDenied(picked.isDenied);
     setProblems(picked.problems);
     try {
       if (picked.uris.length > 0) await onAdd(picked.uris);
@@ -48,6 +37,9 @@ export function AddPhotos({ room, onAdd, onBusyChange }: Props): ReactElement | 
     setBusy(null);
     onBusyChange?.(false);
   }
+
+  const resume = useEffectEvent(() => room > 0 && claimResumption() && add('interrupted'));
+  useEffect(() => void resume(), []);
 
   const button = (source: PhotoSource) => ({
     small: true,
@@ -67,12 +59,10 @@ export function AddPhotos({ room, onAdd, onBusyChange }: Props): ReactElement | 
           <YardButton {...button('library')} icon="images-outline" label="Add photos" />
         </View>
       )}
-      {denied && (
-        <YardNotice
-          tone="amber"
-          title={WHY[denied].title}
-          message={`${WHY[denied].reason} Allow it in Settings, or save the machine without photos.`}
-          action={{ label: 'Open Settings', onPress: () => void openSettings() }}
+      {isDenied && (
+        <CameraOff
+          purpose="photograph this machine for your team and renters"
+          otherwise="save the machine without photos"
         />
       )}
       {problems.length > 0 && (

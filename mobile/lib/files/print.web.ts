@@ -2,6 +2,17 @@ import type { Markup } from '@rigyard/core';
 
 let frame: HTMLIFrameElement | undefined;
 
+/** Chrome on Android prints the page around a frame, so until the next touch that is the document too. */
+function printInPlaceOfApp({ documentElement }: Document): void {
+  const copy = Object.assign(document.createElement('div'), { id: 'paper' });
+  copy.attachShadow({ mode: 'closed' }).append(documentElement.cloneNode(true));
+  document.getElementById('paper')?.remove();
+  document.body.prepend(copy);
+  for (const event of ['pointerdown', 'keydown']) {
+    addEventListener(event, () => copy.remove(), { once: true, capture: true });
+  }
+}
+
 /** On the web expo-print prints the page itself, so the document gets a frame of its own. */
 export function printDocument({ source }: Markup): Promise<void> {
   frame?.remove();
@@ -12,6 +23,7 @@ export function printDocument({ source }: Markup): Promise<void> {
   next.srcdoc = source;
   return new Promise((resolve) => {
     next.onload = () => {
+      printInPlaceOfApp(next.contentDocument!);
       next.contentWindow?.print();
       resolve();
     };

@@ -1,15 +1,19 @@
 import { countOf, LIMITS, MAX_PHOTOS, PHOTO_SIZE } from '@rigyard/core';
-import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import {
+  getPendingResultAsync,
   launchCameraAsync,
   launchImageLibraryAsync,
   requestCameraPermissionsAsync,
-  requestMediaLibraryPermissionsAsync,
+  UIImagePickerPreferredAssetRepresentationMode,
   type ImagePickerAsset,
   type ImagePickerResult,
 } from 'expo-image-picker';
+import { comingBackTo } from '../navigation/interruption';
+import { currentAddress } from '../navigation/router';
+import { toJpeg } from './to-jpeg';
 
-export type PhotoSource = 'camera' | 'library';
+/** `interrupted`: what was taken or chosen while Android had ended the app. */
+export type PhotoSource = 'camera' | 'library' | 'interrupted';
 
 export interface PickedPhotos {
   /** JPEG files on the device, no larger than the server keeps them. */
@@ -19,59 +23,57 @@ export interface PickedPhotos {
   isDenied: boolean;
 }
 
-const JPEG_QUALITY = 0.85;
+const JPEG = { size: PHOTO_SIZE, quality: 0.85 };
 const USABLE = 'Choose a JPEG, PNG or WebP photo.';
+/** Before Android 10 the camera also asks for storage, and this is its refusal. */
+const DENIED = 'ERR_USER_REJECTED_PERMISSIONS';
 
 interface Picker {
-  ask: () => Promise<{ granted: boolean }>;
-  open: (room: number) => Promise<ImagePickerResult>;
+  open: (room: number) => Promise<ImagePickerResult | null>;
   failure: string;
 }
 
 const PICKERS: Record<PhotoSource, Picker> = {
   camera: {
-    ask: () => requestCameraPermissionsAsync(),
-    open: () => launchCameraAsync({ mediaTypes: 'images' }),
+    async open() {
+      if (!(await requestCameraPermissionsAsync()).granted) throw { code: DENIED };
+      return launchCameraAsync({ mediaTypes: 'images' });
+    },
     failure: 'The camera gave no photo. Try again, or choose one from the library.',
   },
   library: {
-    ask: () => requestMediaLibraryPermissionsAsync(),
+    // The system's picker hands over only what is chosen, so it needs no permission.
     open: (room) =>
       launchImageLibraryAsync({
         mediaTypes: 'images',
         allowsMultipleSelection: true,
         orderedSelection: true,
         selectionLimit: room,
+        // iOS then converts a 10-bit HEIC, on which the picker itself fails.
+        preferredAssetRepresentationMode: UIImagePickerPreferredAssetRepresentationMode.Compatible,
       }),
     failure: `What you chose could not be opened as a photo. ${USABLE}`,
   },
+  interrupted: {
+    async open() {
+      const pending = await getPendingResultAsync();
+      if (pending && 'code' in pending) throw pending;
+      return pending;
+    },
+    failure: 'The phone closed Rigyard meanwhile, and the photo was lost. Add it again.',
+  },
 };
-
-/** The picker gives the sides as the photo stands upright, which is how it is resized too. */
-async function toJpeg({ uri, width, height }: ImagePickerAsset): Promise<string> {
-  const context = ImageManipulator.manipulate(uri);
-  try {
-    if (Math.max(width, height) > PHOTO_SIZE) {
-      context.resize(width > height ? { width: PHOTO_SIZE } : { height: PHOTO_SIZE });
-    }
-    const image = await context.renderAsync();
-    const saved = image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
-    return (await saved.finally(() => image.release())).uri;
-  } finally {
-    context.release();
-  }
-}
 
 /** Takes or chooses at most `room` photos. One that fails does not cost the others. */
 export async function pickPhotos(source: PhotoSource, room: number): Promise<PickedPhotos> {
-  const { ask, open, failure } = PICKERS[source];
+  const { open, failure } = PICKERS[source];
   const picked: PickedPhotos = { uris: [], problems: [], isDenied: false };
   let assets: ImagePickerAsset[];
   try {
-    if (!(await ask()).granted) return { ...picked, isDenied: true };
-    assets = (await open(room)).assets ?? [];
-  } catch {
-    return { ...picked, problems: [failure] };
+    assets = (await comingBackTo(currentAddress(), () => open(room)))?.assets ?? [];
+  } catch (error) {
+    const isDenied = (error as { code?: string }).code === DENIED;
+    return { ...picked, isDenied, problems: isDenied ? [] : [failure] };
   }
 
   // One at a time: a few full-size photos in memory together can end the app on a small phone.
@@ -87,7 +89,7 @@ export async function pickPhotos(source: PhotoSource, room: number): Promise<Pic
       continue;
     }
     try {
-      picked.uris.push(await toJpeg(asset));
+      picked.uris.push(await toJpeg(asset, JPEG));
     } catch {
       picked.problems.push(
         `${name} could not be read. It is damaged, or in a format such as HEIC that cannot be opened here. ${USABLE}`,

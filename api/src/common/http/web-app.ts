@@ -1,9 +1,15 @@
 import { join } from 'node:path';
-import { Router } from 'express';
+import { Router, type RequestHandler } from 'express';
 import serveCompressed from 'express-static-gzip';
 
 // The bundler puts a hash of the content in these files' names.
 const HASHED = /[.-][0-9a-f]{32}[.@]/;
+
+/** The service worker takes any page or file without this for a Wi-Fi portal's. */
+export const markAsOurs: RequestHandler = (_request, response, next) => {
+  response.setHeader('X-Rigyard', '1');
+  next();
+};
 
 /** Serves the app's web build, with its page at every address that is not a file or the API. */
 export function webApp(root: string): Router {

@@ -2,8 +2,8 @@ import { html, paper } from '@rigyard/core';
 import { getDocumentAsync } from 'expo-document-picker';
 import { disk } from 'expo-file-system';
 import { getLocales } from 'expo-localization';
-import { printAsync, printToFileAsync } from 'expo-print';
-import { shareAsync } from 'expo-sharing';
+import printer from 'expo-print/build/ExponentPrint';
+import sharing from 'expo-sharing/build/SharingNativeModule';
 import { Linking, Platform, Share } from 'react-native';
 import NativeFormData from 'react-native/Libraries/Network/FormData';
 import Networking from 'react-native/Libraries/Network/RCTNetworking';
@@ -12,9 +12,13 @@ import { openInMaps } from '@/lib/device/open-maps';
 import { pickSpreadsheet } from '@/lib/files/pick-spreadsheet';
 import { printDocument, savePdf } from '@/lib/files/print';
 import { shareLink } from '@/lib/device/share';
+import { nativeError } from './native';
 
-jest.mock('expo-print', () => ({ printAsync: jest.fn(), printToFileAsync: jest.fn() }));
-jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
+jest.mock('expo-print/build/ExponentPrint', () => ({
+  print: jest.fn(),
+  printToFileAsync: jest.fn(),
+}));
+jest.mock('expo-sharing/build/SharingNativeModule', () => ({ shareAsync: jest.fn() }));
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 jest.mock('expo-localization', () => {
   const locales = [{ regionCode: 'US' }];
@@ -34,7 +38,7 @@ jest.mock('expo-file-system', () => {
       exists: disk.has(uri),
       create: () => put(uri, ''),
       write: (content) => disk.set(uri, content),
-      move: (to) => put(to.uri, disk.get(uri)),
+      move: (to) => Promise.resolve().then(() => put(to.uri, disk.get(uri))),
       delete: () => disk.delete(uri),
     };
   }
@@ -49,6 +53,8 @@ jest.mock('react-native/Libraries/Network/RCTNetworking', () => ({
   },
 }));
 
+const { print, printToFileAsync } = printer;
+const { shareAsync } = sharing;
 const isIos = Platform.OS === 'ios';
 const sheet = paper({
   title: '</title>',
@@ -71,11 +77,12 @@ describe('paper', () => {
   });
 
   test('closing the print dialog is no failure, but a failed print is', async () => {
-    printAsync
-      .mockRejectedValueOnce({ code: 'ERR_PRINT_INCOMPLETE' })
-      .mockRejectedValueOnce(new Error('No printer'));
+    // Android answers as soon as its dialog is open.
+    if (isIos) print.mockRejectedValueOnce(nativeError({ ios: 'ERR_PRINT_INCOMPLETE' }));
     await expect(printDocument(sheet)).resolves.toBeUndefined();
-    await expect(printDocument(sheet)).rejects.toThrow('No printer');
+    const failed = nativeError({ ios: 'ERR_PRINTING_JOB_FAILED', android: 'ERR_UNEXPECTED_PRINT' });
+    print.mockRejectedValueOnce(failed);
+    await expect(printDocument(sheet)).rejects.toBe(failed);
   });
 
   test.each([
@@ -89,12 +96,25 @@ describe('paper', () => {
     expect(disk.get(uri)).toBe(page);
   });
 
-  test('only Android is waited for, since the share sheet of iOS may never answer', async () => {
-    shareAsync.mockReturnValueOnce(new Promise(() => {}));
-    const waiting = new Promise((resolve) => setTimeout(resolve, 0, 'waiting'));
-    const saved = savePdf(sheet, 'INV-00001.pdf').then(() => 'done');
-    expect(await Promise.race([saved, waiting])).toBe(isIos ? 'done' : 'waiting');
+  test('the file is in place before the share sheet opens, and closing that is no failure', async () => {
+    let shared;
+    shareAsync.mockImplementationOnce(async (uri) => void (shared = disk.get(uri)));
+    await savePdf(sheet, 'INV-00001.pdf');
+    expect(shared).toMatch(/wide/);
   });
+
+  test.each([
+    ['made', printToFileAsync, { ios: 'ERR_PDF_NOT_RENDERED', android: 'ERR_PDF_WRITE' }],
+    ['shared', shareAsync, { ios: 'ERR_FILE_PERMISSION', android: 'ERR_SHARING_IN_PROGRESS' }],
+  ])(
+    'a PDF that cannot be %s is a failure, and can be tried again',
+    async (_step, native, codes) => {
+      const failed = nativeError(codes);
+      native.mockRejectedValueOnce(failed);
+      await expect(savePdf(sheet, 'INV-00001')).rejects.toBe(failed);
+      await expect(savePdf(sheet, 'INV-00001')).resolves.toBeUndefined();
+    },
+  );
 });
 
 describe('other apps', () => {
