@@ -3,6 +3,7 @@ import { PlatformModule, type Surroundings } from './common/platform.module';
 import { AuthModule } from './auth/auth.module';
 import { BillingModule } from './billing/billing.module';
 import { BusinessesModule } from './businesses/businesses.module';
+import { CustomersModule } from './customers/customers.module';
 import { DashboardModule } from './dashboard/dashboard.module';
 import { FleetFilesModule } from './fleet-files/fleet-files.module';
 import { HealthModule } from './health/health.module';
@@ -23,6 +24,7 @@ import { WorkOrdersModule } from './work-orders/work-orders.module';
     AuthModule,
     BillingModule,
     BusinessesModule,
+    CustomersModule,
     DashboardModule,
     FleetFilesModule,
     HealthModule,

@@ -1,5 +1,6 @@
 export * from './billing';
 export * from './common';
+export * from './customers';
 export * from './dashboard';
 export * from './documents';
 export * from './machines';

@@ -105,7 +105,7 @@ export interface InvoiceRoles {
 export function useInvoiceRoles(invoice: InvoiceSummary): InvoiceRoles {
   return {
     manages: can(useRoleIn(invoice.businessId), 'money.manage'),
-    isCustomer: invoice.customerUserId === useUser()?.id,
+    isCustomer: invoice.accountUserId === useUser()?.id,
   };
 }
 
@@ -161,7 +161,7 @@ export const useSendInvoice = (
     request: () => invoices.sendInvoice(draft.id),
     shown: {
       ...pick(draft, 'total', 'lines', 'dueDate', 'note', 'customerDetails'),
-      ...(!needsCustomer && pick(draft, 'customerName', 'customerUserId')),
+      ...(!needsCustomer && pick(draft, 'customerName', 'accountUserId')),
     },
     touches: touchedByMoney(draft),
   });

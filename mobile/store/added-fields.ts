@@ -1,5 +1,8 @@
 import type {
   AppNotification,
+  Business,
+  Invoice,
+  InvoiceSummary,
   MachineFigures,
   Membership,
   MeterReading,
@@ -25,6 +28,16 @@ const added = <Answer>(places: string[], defaults: (old: Answer) => Partial<Answ
 const ADDED_FIELDS: Addition[] = [
   added<MachineFigures>(['machine-figures'], () => ({ hoursCarried: 0 })),
   added<MeterReading>(['readings.pages.items'], () => ({ meterReplaced: false })),
+  added<Business>(['me.memberships.business', 'business'], () => ({
+    phone: '',
+    terms: '',
+    logoUrl: null,
+  })),
+  added<InvoiceSummary>(['invoice', 'invoices.pages.items'], (old) => ({
+    customerId: null,
+    accountUserId: old.customerUserId,
+  })),
+  added<Invoice>(['invoice'], () => ({ daysToPay: null })),
   added<User>(['me.user'], () => ({ emailVerified: false })),
   added<OwnMembership>(['me.memberships'], () => ({ isOnlyOwner: false })),
   added<Membership>(['me.memberships', 'team.pages.items'], () => ({ inviteMail: null })),

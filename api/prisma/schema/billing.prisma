@@ -11,6 +11,8 @@ model Invoice {
   customerName     String    @map("customer_name")
   customerDetails  String    @default("") @map("customer_details")
   customerKey      String    @map("customer_key")
+  customerId       String?   @map("customer_id") @db.Uuid
+  accountUserId    String?   @map("account_user_id") @db.Uuid
   /// @type core.Seller
   seller           Json?
   currency         String
@@ -72,7 +74,7 @@ model InvoiceEntry {
   seq            BigInt   @default(autoincrement())
   businessId     String   @map("business_id") @db.Uuid
   customerUserId String?  @map("customer_user_id") @db.Uuid
-  customerKey    String   @map("customer_key")
+  customerId     String   @map("customer_id") @db.Uuid
   /// @type core.EntryKind
   kind           String
   date           DateTime @db.Date
@@ -135,16 +137,4 @@ model InvoiceSum {
   lastSeq    BigInt    @map("last_seq")
 
   @@map("invoice_sums")
-}
-
-model Customer {
-  businessId   String  @map("business_id") @db.Uuid
-  key          String
-  userId       String? @map("user_id") @db.Uuid
-  name         String
-  lastSeq      BigInt  @map("last_seq")
-  invoiceCount BigInt  @map("invoice_count")
-
-  @@id([businessId, key])
-  @@map("customers")
 }

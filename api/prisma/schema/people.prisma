@@ -34,6 +34,9 @@ model Business {
   address     String       @default("")
   taxNumber   String       @default("") @map("tax_number")
   howToPay    String       @default("") @map("how_to_pay")
+  phone String @default("")
+  terms String @default("")
+  logoUrl String? @map("logo_url")
   suspendedFor String? @map("suspended_for")
   createdAt   DateTime     @map("created_at") @db.Timestamptz
   memberships Membership[]

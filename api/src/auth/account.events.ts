@@ -2,3 +2,5 @@
 export class AccountDeleting {
   constructor(readonly userId: string) {}
 }
+
+export const DELETED_ACCOUNT_NAME = 'Deleted account';

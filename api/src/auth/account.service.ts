@@ -15,7 +15,7 @@ import { Events } from '../common/events';
 import type { Commit } from '../common/writes/staged';
 import type { Prisma, User as UserRow } from '../database/generated/client';
 import { MembershipsService } from '../memberships/memberships.service';
-import { AccountDeleting } from './account.events';
+import { AccountDeleting, DELETED_ACCOUNT_NAME } from './account.events';
 import { accountChanged, addressTaken } from './auth.errors';
 import { AuthRepository } from './auth.repository';
 import { hashPassword, PasswordsService } from './passwords.service';
@@ -30,7 +30,7 @@ const EMPTIED = {
   emailVerified: false,
   phone: null,
   passwordHash: null,
-  displayName: 'Deleted account',
+  displayName: DELETED_ACCOUNT_NAME,
 };
 
 /** What people do to their own account. */

@@ -37,7 +37,7 @@ export class AuthRepository {
       qb
         .selectFrom('invoices')
         .select('id')
-        .where('customer_user_id', '=', userId)
+        .where('account_user_id', '=', userId)
         .where((eb) =>
           eb.or([
             eb('state', 'in', oneOf(['sent', 'partially_paid'])),

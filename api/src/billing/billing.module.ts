@@ -1,12 +1,12 @@
 import { Module } from '@nestjs/common';
+import { CustomersModule } from '../customers/customers.module';
 import { CardGateways } from './cards/card-gateways';
 import { CardPaymentsService } from './cards/card-payments.service';
 import { CardRefundsService } from './cards/card-refunds.service';
 import { CardsRepository } from './cards/cards.repository';
 import { TrialGateway } from './cards/trial-gateway';
 import { CreditsService } from './payments/credits.service';
-import { CustomersRepository } from './customers/customers.repository';
-import { CustomersService } from './customers/customers.service';
+import { InvoiceCustomersService } from './invoices/invoice-customers.service';
 import { EndTrialService } from './cards/end-trial.service';
 import { InvoiceHistoryRepository } from './history/invoice-history.repository';
 import { InvoiceHistoryService } from './history/invoice-history.service';
@@ -23,6 +23,7 @@ import { PaymentsService } from './payments/payments.service';
 import { VerifyService } from './verify/verify.service';
 
 @Module({
+  imports: [CustomersModule],
   controllers: [InvoiceListController, InvoicesController, PaymentsController],
   providers: [
     CardGateways,
@@ -30,9 +31,8 @@ import { VerifyService } from './verify/verify.service';
     CardRefundsService,
     CardsRepository,
     CreditsService,
-    CustomersRepository,
-    CustomersService,
     EndTrialService,
+    InvoiceCustomersService,
     InvoiceHistoryRepository,
     InvoiceHistoryService,
     InvoiceDraftsService,

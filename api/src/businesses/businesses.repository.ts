@@ -18,6 +18,9 @@ const BUSINESSES = qb
     'b.address',
     'b.tax_number as taxNumber',
     'b.how_to_pay as howToPay',
+    'b.phone',
+    'b.terms',
+    'b.logo_url as logoUrl',
     'b.suspended_for as suspendedFor',
     ...TALLY_COLUMNS,
   ]);

@@ -18,6 +18,7 @@ import { ApiError, invalid, notFound, notPermitted, wrongState } from '../common
 import { Clock } from '../common/clock';
 import { requireAsShown } from '../common/writes/shown';
 import { dayToDate } from '../database/sql';
+import { CustomerRecords } from '../customers/customer-records.service';
 import { MachineStateService } from '../machines/machine-state.service';
 import { BookingsService } from './bookings.service';
 import { RentalProgressService } from './rental-progress.service';
@@ -46,6 +47,7 @@ export class RentalRequestsService {
     private readonly progress: RentalProgressService,
     private readonly bookings: BookingsService,
     private readonly machines: MachineStateService,
+    private readonly customers: CustomerRecords,
     private readonly clock: Clock,
   ) {}
 
@@ -53,6 +55,7 @@ export class RentalRequestsService {
     const { machineId, startDate, endDate, note, expectedTotal } = request;
     const business = await this.repository.lockBusinessOf(machineId);
     if (!business) throw notFound('machine');
+    await this.customers.lockOfAccount(business.id, userId);
     const machine = await this.machines.lock(machineId);
     if (await this.repository.isMember(userId, machine.businessId)) {
       throw notPermitted('You cannot rent a machine from your own business.');

@@ -12,6 +12,7 @@ import type { BusinessActor } from '../common/access/actor';
 import { ApiError, wrongState } from '../common/api-error';
 import { Clock } from '../common/clock';
 import { dayToDate } from '../database/sql';
+import { CustomerRecords } from '../customers/customer-records.service';
 import { MachineStateService, type LockedMachine } from '../machines/machine-state.service';
 import { MeterService } from '../machines/meter/meter.service';
 import { BookingsRepository } from './bookings.repository';
@@ -32,10 +33,13 @@ export class RentalStepsService {
     private readonly calendar: BookingsService,
     private readonly machines: MachineStateService,
     private readonly meter: MeterService,
+    private readonly customers: CustomerRecords,
     private readonly clock: Clock,
   ) {}
 
   async approve(actor: BusinessActor, id: string, request: ApproveRentalRequest): Promise<Rental> {
+    const { renterUserId } = await this.rentals.row(id);
+    await this.customers.list(await this.customers.lockOfAccount(actor.business.id, renterUserId));
     const { rental, machine, mover } = await this.progress.begin(actor, id, 'approve');
     const { startDate, endDate } = request.expectedDates ?? rental;
     if (startDate !== rental.startDate || endDate !== rental.endDate) {

@@ -1,6 +1,7 @@
 import { Module } from '@nestjs/common';
 import { Checks } from '../common/checks';
 import { BillingModule } from '../billing/billing.module';
+import { CustomersModule } from '../customers/customers.module';
 import { MachinesModule } from '../machines/machines.module';
 import { BookingsController } from './bookings.controller';
 import { BookingsRepository } from './bookings.repository';
@@ -16,7 +17,7 @@ import { RentalsRepository } from './rentals.repository';
 import { RentalsService } from './rentals.service';
 
 @Module({
-  imports: [MachinesModule, BillingModule],
+  imports: [CustomersModule, MachinesModule, BillingModule],
   controllers: [RentalsController, BookingsController],
   providers: [
     RentalsService,

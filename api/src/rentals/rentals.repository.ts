@@ -179,12 +179,12 @@ export class RentalsRepository {
   /** Holds the business's row, so that its currency cannot change while a request copies it. */
   lockBusinessOf(
     machineId: string,
-  ): Promise<{ taxRatePct: number; suspendedFor: string | null } | undefined> {
+  ): Promise<{ id: string; taxRatePct: number; suspendedFor: string | null } | undefined> {
     return this.db.row(
       qb
         .selectFrom('businesses as b')
         .innerJoin('machines as m', 'm.business_id', 'b.id')
-        .select(['b.tax_rate_pct as taxRatePct', 'b.suspended_for as suspendedFor'])
+        .select(['b.id', 'b.tax_rate_pct as taxRatePct', 'b.suspended_for as suspendedFor'])
         .where('m.id', '=', machineId)
         .forShare('b'),
     );

@@ -84,8 +84,7 @@ export class RentalsService {
       currency: rental.currency,
       taxRatePct: rental.taxRatePct,
       lines: rentalLines(rental, rental.machineName, chargedDaysOf(rental)),
-      customerUserId: rental.renterUserId,
-      customerName: rental.renterName,
+      customerId: rental.renterUserId,
     });
   }
 }

@@ -2,7 +2,7 @@ import { Injectable } from '@nestjs/common';
 import type { Day, LedgerEntry, LedgerQuery, LedgerTotals } from '@rigyard/core';
 import { entryAdds } from '../billing/history/entry.sql';
 import { SELLER_NAME } from '../billing/invoices/invoice.sql';
-import { inScope, inPeriod, type LedgerScope } from '../billing/ledger-scope';
+import { inScope, inPeriod, ofCustomer, type LedgerScope } from '../billing/ledger-scope';
 import type { PageWindow } from '../common/paging';
 import { compileOnce, type Params } from '../database/compile-once';
 import { Database } from '../database/database';
@@ -54,7 +54,7 @@ const entries = (p: Params<Filters>) =>
         inScope('e', p),
         inPeriod(eb.ref('e.date'), p),
         p.method && eb('e.method', '=', p.method),
-        p.customer && eb('e.customer_key', '=', p.customer),
+        p.customer && ofCustomer('e', p, p.customer),
       ),
     );
 
@@ -83,9 +83,9 @@ const newestEntries = (p: Params<PageValues>) =>
     .orderBy('e.seq', 'desc')
     .limit(p.take);
 
-const PAYER = eb
+const PAID_INVOICE = eb
   .selectFrom('invoices as i')
-  .select('i.customer_key')
+  .select('i.id')
   .whereRef('i.id', '=', 'p.invoice_id');
 
 const newestAttempts = (p: Params<PageValues>) =>
@@ -112,7 +112,7 @@ const newestAttempts = (p: Params<PageValues>) =>
         inScope('p', p),
         inPeriod(eb.ref('p.received_on'), p),
         p.method && eb('p.method', '=', p.method),
-        p.customer && eb(PAYER, '=', p.customer),
+        p.customer && eb.exists(PAID_INVOICE.where(ofCustomer('i', p, p.customer))),
         isOlder(eb.ref('p.received_on'), eb.ref('p.seq'), p),
       ),
     )

@@ -1,10 +1,17 @@
 import { Injectable } from '@nestjs/common';
-import type { Day, Money, Statement, StatementRow } from '@rigyard/core';
+import {
+  printedDetailsOf,
+  type Day,
+  type Money,
+  type Statement,
+  type StatementRow,
+} from '@rigyard/core';
 import { entryAdds } from '../billing/history/entry.sql';
 import { SELLER_TODAY } from '../billing/invoices/invoice.sql';
 import { inPeriod, type Period } from '../billing/ledger-scope';
+import { customerOf } from '../customers/customer.sql';
 import { Database } from '../database/database';
-import { calc, qb, total } from '../database/sql';
+import { calc, lit, qb, total } from '../database/sql';
 
 type Parties = Pick<Statement, 'seller' | 'customerName' | 'customerDetails'>;
 
@@ -13,30 +20,36 @@ const ENTRY_OWED = calc`${entryAdds('invoiced')} - ${entryAdds('credited')} - ${
 const entriesOf = (businessId: string, customerKey: string) =>
   qb
     .selectFrom('invoice_entries as e')
-    .where('e.business_id', '=', businessId)
-    .where('e.customer_key', '=', customerKey);
+    .where('e.customer_id', '=', customerOf(businessId, customerKey));
 
 @Injectable()
 export class StatementsRepository {
   constructor(private readonly db: Database) {}
 
-  /** The business as it is now, and the customer as on their latest sent invoice. */
-  parties(businessId: string, customerKey: string): Promise<Parties | undefined> {
-    return this.db.row(
+  /** Both as they are now. A customer with no address has the one on their latest invoice. */
+  async parties(businessId: string, customerKey: string): Promise<Parties | undefined> {
+    const row = await this.db.row(
       qb
         .selectFrom('customers as c')
         .innerJoin('businesses as b', 'b.id', 'c.business_id')
-        .innerJoin('invoices as i', (join) =>
-          join.onRef('i.business_id', '=', 'c.business_id').onRef('i.seq', '=', 'c.last_seq'),
-        )
-        .select([
+        .select(({ selectFrom }) => [
           SELLER_TODAY.as('seller'),
-          'i.customer_name as customerName',
-          'i.customer_details as customerDetails',
+          'c.name',
+          'c.address',
+          'c.tax_number as taxNumber',
+          selectFrom('invoices as i')
+            .select('i.customer_details')
+            .whereRef('i.customer_id', '=', 'c.id')
+            .where('i.issued_at', 'is not', null)
+            .orderBy('i.seq', 'desc')
+            .limit(lit(1))
+            .as('lastPrinted'),
         ])
-        .where('c.business_id', '=', businessId)
-        .where('c.key', '=', customerKey),
+        .where('c.id', '=', customerOf(businessId, customerKey)),
     );
+    if (!row) return undefined;
+    const customerDetails = printedDetailsOf(row) || (row.lastPrinted ?? '');
+    return { seller: row.seller, customerName: row.name, customerDetails };
   }
 
   async owedBefore(businessId: string, customerKey: string, day: Day): Promise<Money> {

@@ -115,7 +115,10 @@ const BY_CALLERS: [string[], string][] = [
      GET,POST /businesses/:business/invoices
      GET /businesses/:business/invoices.csv
      GET /businesses/:business/invoice-totals
-     GET /businesses/:business/customers
+     GET,POST /businesses/:business/customers
+     GET /businesses/:business/similar-customers
+     GET,PATCH,DELETE /customers/:customerRecord
+     POST /customers/:customerRecord/merge
      GET /businesses/:business/linkable-customers
      GET /invoices/:draft
      GET /invoices/:draft/history

@@ -92,6 +92,7 @@ export async function buildYard(server) {
       reason: 'Paint',
     }),
     draft: await post(`${yard}/invoices`, { customerUserId: customer.id, lines: [] }),
+    customerRecord: (await first(`${yard}/customers`)).id,
     customerKey: encodeURIComponent((await first(`${yard}/customers`)).key),
   };
   return { callers, ids, openOrderFor: orderFor };

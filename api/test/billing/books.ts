@@ -3,14 +3,13 @@ import { VerifyService } from '../../src/billing/verify/verify.service';
 import { ok, signUp, signUpOwner } from '../support';
 import { sentInvoice } from './fixtures';
 
-/** A yard, and a customer who once rented from it and so can be linked to its invoices. */
+/** A yard, and a customer with an account. */
 export async function yardWithCustomer(server, details = {}) {
   const owner = await signUpOwner(server, details);
   const customer = await signUp(server);
   await server.sql(
-    `INSERT INTO rentals (machine_name, owner_business_id, renter_user_id, start_date, end_date, days,
-       daily_rate, deposit, tax_rate_pct, currency, state, created_at)
-     VALUES ('Digger', $1, $2, '2027-01-04', '2027-01-04', 1, 100, 0, 10, 'USD', 'completed', '2027-01-04')`,
+    `INSERT INTO customers (business_id, user_id, key, name, created_at)
+     SELECT $1, id, id, display_name, created_at FROM users WHERE id = $2`,
     [owner.business.id, customer.id],
   );
   const bill = (fields = {}) => sentInvoice(owner, { customerUserId: customer.id, ...fields });

@@ -196,13 +196,14 @@ describe('tampering', () => {
       'The invoice totals do not match',
     ],
     [
-      "UPDATE invoice_entries SET customer_key = 'x' WHERE invoice_id = $id",
+      'UPDATE invoice_entries SET customer_id = $id WHERE invoice_id = $id',
       'wrong business or customer',
     ],
     [
       'DELETE FROM customers WHERE business_id = (SELECT business_id FROM invoices WHERE id = $id)',
-      'The list of customers does not match',
+      'filed under the wrong customer',
     ],
+    ['UPDATE invoices SET account_user_id = $id WHERE id = $id', 'filed under the wrong customer'],
   ])('by %s is named by verify', async (statement, finding) => {
     const { owner, invoice } = await partlyPaid();
     await beneathTriggers(on(invoice, statement));

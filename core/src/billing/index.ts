@@ -1,5 +1,4 @@
 export * from './card-details';
-export * from './customers';
 export * from './effects';
 export * from './extend-history';
 export * from './history-check';

@@ -14,13 +14,13 @@ import {
   PartialOf,
 } from '../models';
 import type { Money } from '../numbers/money';
-import { IsCustomerKey } from './customers';
+import { IsCustomerKey } from '../customers';
 import type { Payment } from './payments';
 
 export const INVOICE_STATES = ['draft', 'sent', 'partially_paid', 'paid', 'void'] as const;
 export type InvoiceState = (typeof INVOICE_STATES)[number];
 
-export type InvoiceSourceType = 'rental' | 'work_order' | 'manual';
+export type InvoiceSourceType = 'rental' | 'work_order' | 'manual' | 'opening_balance';
 
 const INVOICE_LINE_KINDS = ['charge', 'hire', 'labour', 'part', 'deposit'] as const;
 export type InvoiceLineKind = (typeof INVOICE_LINE_KINDS)[number];
@@ -53,7 +53,12 @@ export interface InvoiceSummary {
   businessId: string;
   businessName: string;
   number: string;
+  /** The record that it is filed under, which a merge changes. A draft may have none yet. */
+  customerId: string | null;
+  /** The account that it was sent to. */
   customerUserId: string | null;
+  /** The account that can open and pay it: the one it was sent to, or one that a merge brought. */
+  accountUserId: string | null;
   /** Blank on a draft that has no customer yet. */
   customerName: string;
   sourceType: InvoiceSourceType;
@@ -90,6 +95,8 @@ export interface Invoice extends InvoiceSummary {
   customerDetails: string;
   /** What the `customer` filters and statements take. */
   customerKey: string;
+  /** On a draft: the customer's own terms, which set the due date if it has none. */
+  daysToPay: number | null;
   seller: Seller;
   timeZone: string;
   /** Newest first, with pending and failed card attempts. */
@@ -137,13 +144,16 @@ export class InvoiceLineRequest {
 }
 
 export class CreateInvoiceRequest {
+  @IsId({ optional: true, nullable: true })
+  customerId?: string | null;
+
   @IsText({ max: 200, optional: true })
   customerName?: string;
 
   @IsId({ optional: true, nullable: true })
   customerUserId?: string | null;
 
-  @IsText({ max: 500, optional: true })
+  @IsText({ max: 600, optional: true })
   customerDetails?: string;
 
   @IsDay({ optional: true, nullable: true })

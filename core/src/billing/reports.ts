@@ -2,7 +2,7 @@ import type { Day, Instant } from '../common/days';
 import { PageQuery } from '../common/paging';
 import { IsDay, IsFlag, IsOneOf } from '../models';
 import type { Money } from '../numbers/money';
-import { IsCustomerKey } from './customers';
+import { IsCustomerKey } from '../customers';
 import type { Seller } from './invoices';
 import { PAYMENT_METHODS, type PaymentMethod } from './payments';
 import type { EntryKind } from './movements';

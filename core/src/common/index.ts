@@ -1,5 +1,6 @@
 export * from './days';
 export * from './errors';
+export * from './fold';
 export * from './health';
 export * from './limits';
 export * from './paging';

@@ -11,6 +11,8 @@ const ROLES_BY_PERMISSION = {
   'team.manage': OFFICE,
   'machines.view': [...OFFICE, 'operator'],
   'machines.manage': OFFICE,
+  'customers.view': OFFICE,
+  'customers.manage': OFFICE,
   'rentals.manage': OFFICE,
   'workOrders.manage': OFFICE,
   'workOrders.viewAssigned': ROLES,

@@ -1,5 +1,6 @@
 import { isTimeZone } from '../common/days';
 import { Field, IsCurrency, IsTaxRate, IsText, PartialOf } from '../models';
+import { IsContactPhone } from './fields';
 
 export interface Business {
   id: string;
@@ -11,6 +12,11 @@ export interface Business {
   address: string;
   taxNumber: string;
   howToPay: string;
+  phone: string;
+  /** The yard's terms of hire and sale, as printed on its documents. */
+  terms: string;
+  /** A path on the server, which needs no sign-in. */
+  logoUrl: string | null;
   /** Present while it is suspended: the operator's reason, which may be empty. */
   suspendedFor?: string;
   ratingAvg: number;
@@ -48,6 +54,12 @@ export class CreateBusinessRequest {
 
   @IsText({ max: 1000, optional: true })
   howToPay?: string;
+
+  @IsContactPhone()
+  phone?: string;
+
+  @IsText({ max: 5000, optional: true })
+  terms?: string;
 }
 
 export class UpdateBusinessRequest extends PartialOf(CreateBusinessRequest) {}

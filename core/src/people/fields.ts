@@ -1,7 +1,14 @@
 import { utf8ToBytes } from '@noble/hashes/utils';
 import { isEmail } from 'class-validator';
 import { characterCount } from '../common/text';
-import { Field, IsText, isStorableText, onText, type FieldOptions } from '../models';
+import {
+  Field,
+  IsText,
+  isStorableText,
+  onText,
+  type FieldOptions,
+  type FieldRule,
+} from '../models';
 
 export const MIN_PASSWORD_LENGTH = 8;
 export const CODE_DIGITS = 6;
@@ -16,16 +23,28 @@ const matching =
 export const IsDisplayName = (options: FieldOptions = {}): PropertyDecorator =>
   IsText({ max: 100, whenMissing: 'Enter your name.', ...options });
 
-export const IsEmailAddress = (): PropertyDecorator =>
+const EMAIL_ADDRESS: FieldRule = {
+  whenMissing: 'Enter an email address.',
+  schema: { type: 'string', format: 'email' },
+  clean: onText((text) => text.trim().toLowerCase()),
+  problem: (value) =>
+    typeof value === 'string' && isStorableText(value) && isEmail(value)
+      ? undefined
+      : 'Enter an email address, like name@example.com.',
+};
+
+export const IsEmailAddress = (): PropertyDecorator => Field(EMAIL_ADDRESS);
+
+/** It may be blank. */
+export const IsContactEmail = (): PropertyDecorator =>
   Field({
-    whenMissing: 'Enter an email address.',
-    schema: { type: 'string', format: 'email' },
-    clean: onText((text) => text.trim().toLowerCase()),
-    problem: (value) =>
-      typeof value === 'string' && isStorableText(value) && isEmail(value)
-        ? undefined
-        : 'Enter an email address, like name@example.com.',
+    ...EMAIL_ADDRESS,
+    optional: true,
+    problem: (value) => (value === '' ? undefined : EMAIL_ADDRESS.problem(value)),
   });
+
+/** A number for people to ring, kept as it was written. It may be blank. */
+export const IsContactPhone = (): PropertyDecorator => IsText({ max: 60, optional: true });
 
 /** bcrypt ignores everything past 72 bytes, so a longer password is refused. */
 export function IsPassword({

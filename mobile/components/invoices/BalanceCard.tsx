@@ -14,9 +14,9 @@ import { YardBar, YardCard, YardFigure } from '@/components/ui';
 import { useInvoiceRoles, useInvoiceToday } from '@/hooks/invoices';
 import { InvoiceChips } from './InvoiceChips';
 
-function captionOf({ state, dueDate, overdue, customerUserId }: Invoice, today: Day): string {
+function captionOf({ state, dueDate, overdue, accountUserId }: Invoice, today: Day): string {
   if (state === 'draft') {
-    return customerUserId
+    return accountUserId
       ? 'The customer cannot see it until you send it.'
       : 'It counts once you send it.';
   }

@@ -42,7 +42,7 @@ export function InvoiceDetail({ record, load, back }: Props): ReactElement {
   const health = useHealth();
   const paysElsewhere =
     isCustomer && isOpenInvoice(invoice.state) && !!health && !tokenizerFor(health);
-  const needsPaper = invoice.state === 'sent' && !invoice.customerUserId;
+  const needsPaper = invoice.state === 'sent' && !invoice.accountUserId;
 
   async function share(): Promise<void> {
     const outcome = await shareLink(appLink(`/invoices/${invoice.id}`), invoice.number);
@@ -100,7 +100,7 @@ export function InvoiceDetail({ record, load, back }: Props): ReactElement {
       footer={isDesktop ? null : main}
       actions={
         <>
-          {!!invoice.issuedAt && !!invoice.customerUserId && (
+          {!!invoice.issuedAt && !!invoice.accountUserId && (
             <YardIconButton icon="link-outline" label="Share link" onPress={share} />
           )}
           <YardIconButton

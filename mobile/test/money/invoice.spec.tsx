@@ -34,7 +34,7 @@ async function openInvoice(shown: typeof books, as: 'owner' | 'renter', api = {}
   });
 }
 
-const bill = (fields = {}) => sent({ customerUserId: USER.id, ...fields });
+const bill = (fields = {}) => sent({ customerUserId: USER.id, accountUserId: USER.id, ...fields });
 
 const cardPayment = (fields = {}) =>
   paymentOf(71500, { method: 'card', testCard: true, ...fields });

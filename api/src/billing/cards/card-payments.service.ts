@@ -110,7 +110,7 @@ export class CardPaymentsService implements OnApplicationBootstrap, OnModuleDest
       const { invoice: locked, payment: before } = await this.payments.lock(charge.key);
       if (before.status !== 'pending') return before;
       const invoice = { ...locked, pending: locked.pending - before.amount };
-      const { customerUserId: userId } = invoice;
+      const { accountUserId: userId } = invoice;
       const stamp = this.history.stamp(invoice, { userId, displayName: charge.payerName });
       const payment: Payment =
         outcome.status === 'succeeded'

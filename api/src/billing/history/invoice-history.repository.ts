@@ -115,7 +115,13 @@ const APPEND = compileOnce(
         entry_count: p.entryCount,
       })
       .where('id', '=', p.invoiceId)
-      .returning(['id as invoice_id', 'business_id', 'customer_user_id', 'customer_key']);
+      .returning([
+        'id as invoice_id',
+        'business_id',
+        'account_user_id as customer_user_id',
+        'customer_id',
+      ])
+      .$narrowType<{ customer_id: string }>();
     return insertSelect(
       qb
         .with('payment', () => payments)
@@ -128,7 +134,7 @@ const APPEND = compileOnce(
             'invoice.invoice_id',
             'invoice.business_id',
             'invoice.customer_user_id',
-            'invoice.customer_key',
+            'invoice.customer_id',
             ...SEALED_COLUMNS,
           ]),
     );

@@ -69,15 +69,15 @@ export function noticeOfEntries(
   actorUserId: string | null,
 ): Notice | undefined {
   const [first, ...refunds] = entries;
-  const { customerUserId } = invoice;
-  if (!first || !customerUserId) return undefined;
+  const { accountUserId } = invoice;
+  if (!first || !accountUserId) return undefined;
   const { title, body } = wordsFor(invoice, first, refunds);
   return about(invoice, {
     kind: first.kind === 'sent' || first.kind === 'void' ? 'invoice' : 'payment',
     to:
       first.kind === 'payment' && first.method === 'card'
         ? { office: true }
-        : { customer: customerUserId },
+        : { customer: accountUserId },
     byUserId: actorUserId ?? undefined,
     title,
     body: marked(

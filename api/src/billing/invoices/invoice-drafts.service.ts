@@ -1,6 +1,5 @@
 import { Injectable } from '@nestjs/common';
 import {
-  customerKeyOf,
   LIMITS,
   OVER_AMOUNT_LIMIT,
   totalsOf,
@@ -10,13 +9,14 @@ import {
   type Invoice,
   type InvoiceLine,
   type InvoiceLineRequest,
+  type Totals,
   type UpdateInvoiceRequest,
 } from '@rigyard/core';
-import { invalid, wrongState } from '../../common/api-error';
+import { invalid } from '../../common/api-error';
 import { Clock } from '../../common/clock';
 import { Counters } from '../../common/counters';
 import { requireCurrencyAsShown } from '../../common/writes/shown';
-import { CustomersRepository } from '../customers/customers.repository';
+import { InvoiceCustomersService, NOBODY } from './invoice-customers.service';
 import { InvoicesRepository, type DraftContent, type DraftOrigin } from './invoices.repository';
 import { InvoicesService } from './invoices.service';
 import { refuseIf } from '../refuse';
@@ -26,28 +26,15 @@ export interface InvoiceSource extends Pick<Invoice, 'businessId' | 'currency' |
   sourceType: 'rental' | 'work_order';
   sourceId: string;
   lines: InvoiceLine[];
-  customerUserId?: string | null;
-  customerName?: string;
+  /** Locked by the caller. Its name and details are applied, but the tax rate is the source's. */
+  customerId?: string | null;
   note?: string;
 }
 
-type DraftInput = Partial<Omit<DraftContent, 'lines'>> & Pick<DraftContent, 'lines' | 'taxRatePct'>;
-
-function contentOf(input: DraftInput): DraftContent {
-  const { customerUserId = null, customerName = '', taxRatePct, lines } = input;
-  const totals = totalsOf(lines, taxRatePct);
+function contentOf(input: Omit<DraftContent, keyof Totals>): DraftContent {
+  const totals = totalsOf(input.lines, input.taxRatePct);
   if (totals.total > LIMITS.amount) throw invalid({ lines: OVER_AMOUNT_LIMIT });
-  return {
-    ...totals,
-    customerUserId,
-    customerName,
-    customerKey: customerKeyOf(customerUserId, customerName),
-    customerDetails: input.customerDetails ?? '',
-    note: input.note ?? '',
-    dueDate: input.dueDate ?? null,
-    taxRatePct,
-    lines,
-  };
+  return { ...input, ...totals };
 }
 
 /** A line sent back without its kind keeps the one it had, so an edit cannot unmark a deposit. */
@@ -64,7 +51,7 @@ export class InvoiceDraftsService {
   constructor(
     private readonly repository: InvoicesRepository,
     private readonly invoices: InvoicesService,
-    private readonly customers: CustomersRepository,
+    private readonly customers: InvoiceCustomersService,
     private readonly counters: Counters,
     private readonly clock: Clock,
   ) {}
@@ -72,11 +59,12 @@ export class InvoiceDraftsService {
   async create(businessId: string, request: CreateInvoiceRequest): Promise<Invoice> {
     const { currency, taxRatePct } = await this.repository.holdTerms(businessId);
     await requireCurrencyAsShown(currency);
-    const linkedName = await this.linkedName(businessId, request.customerUserId);
+    const choice = await this.customers.lockChoice(businessId, request, NOBODY);
+    const business = { id: businessId, taxRatePct };
     const draft = contentOf({
-      taxRatePct,
-      ...request,
-      customerName: request.customerName || linkedName,
+      ...(await this.customers.termsAfter(business, { ...NOBODY, taxRatePct }, request, choice)),
+      note: request.note ?? '',
+      dueDate: request.dueDate ?? null,
       lines: linesOf(request.lines),
     });
     return this.insert(
@@ -89,15 +77,19 @@ export class InvoiceDraftsService {
   async generate(source: InvoiceSource): Promise<Invoice> {
     const last = await this.repository.lockSource(source.sourceId);
     if (last && last.state !== 'void') return this.invoices.get(last.id);
-    const { customerUserId } = source;
-    const customerName =
-      source.customerName ?? (customerUserId ? await this.customers.nameOf(customerUserId) : '');
-    const draft = contentOf({ ...source, customerName, lines: linesOf(source.lines) });
+    const draft = contentOf({
+      ...(await this.customers.addressee(source.businessId, source.customerId)),
+      taxRatePct: source.taxRatePct,
+      note: source.note ?? '',
+      dueDate: null,
+      lines: linesOf(source.lines),
+    });
     return this.insert({ ...source, replacesId: last?.id ?? null }, draft);
   }
 
   /** A new draft with a void invoice's content. Asking again gives the same one. */
   async reissue(id: string): Promise<Invoice> {
+    const filing = await this.customers.lockToReissue(await this.repository.detail(id));
     refuseIf(whyNotReissue(await this.repository.lock(id)));
     const old = await this.repository.detail(id);
     const last = old.sourceId
@@ -106,27 +98,24 @@ export class InvoiceDraftsService {
     if (last && last.state !== 'void') return this.invoices.get(last.id);
     return this.insert(
       { ...old, replacesId: last?.id ?? id },
-      contentOf({ ...old, dueDate: null }),
+      contentOf({ ...old, ...filing, dueDate: null }),
     );
   }
 
   async update(id: string, changes: UpdateInvoiceRequest): Promise<Invoice> {
+    const seen = await this.repository.detail(id);
+    const business = { id: seen.businessId, ...(await this.repository.holdTerms(seen.businessId)) };
+    const choice = await this.customers.lockChoice(business.id, changes, seen);
     await this.repository.lock(id);
     const before = await this.repository.detail(id);
-    const { customerUserId = before.customerUserId, customerName } = changes;
-    const relinked = customerUserId !== before.customerUserId;
-    const renamed = customerName !== undefined && customerName !== before.customerName;
-    if (before.sourceType === 'rental' && (relinked || renamed)) {
-      throw wrongState("A rental's invoice goes to its renter. The customer cannot be changed.");
-    }
-    const linkedName = relinked ? await this.linkedName(before.businessId, customerUserId) : '';
     const draft = contentOf({
       ...before,
       ...changes,
-      customerName: customerName || linkedName || (customerName ?? before.customerName),
+      ...(await this.customers.termsAfter(business, before, changes, choice)),
       lines: changes.lines ? linesOf(changes.lines, before.lines) : before.lines,
     });
     refuseIf(whyNotEditInvoice(before));
+    this.customers.requireAllowed(before, draft, choice);
     await this.invoices.requireAsShown(id);
     await this.repository.updateDraft(id, draft);
     return this.invoices.get(id);
@@ -142,12 +131,5 @@ export class InvoiceDraftsService {
   private async insert(origin: DraftOrigin, draft: DraftContent): Promise<Invoice> {
     const { number } = await this.counters.next(origin.businessId, 'INV');
     return this.invoices.get(await this.repository.insert(origin, number, draft, this.clock.now()));
-  }
-
-  private async linkedName(businessId: string, userId?: string | null): Promise<string> {
-    if (!userId) return '';
-    const renter = await this.customers.renter(businessId, userId);
-    if (renter) return renter.name;
-    throw invalid({ customerUserId: 'Choose someone who has rented from this business.' });
   }
 }

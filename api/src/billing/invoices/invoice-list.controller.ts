@@ -1,25 +1,18 @@
 import { Controller, Get, Query } from '@nestjs/common';
 import {
-  CustomerListQuery,
   InvoiceListQuery,
   type ByCurrency,
-  type Customer,
   type InvoiceSummary,
   type InvoiceTotals,
-  type LinkableCustomer,
   type Page,
 } from '@rigyard/core';
 import { InBusiness, SignedIn } from '../../common/access/access';
 import { Caller, type Actor, type BusinessActor } from '../../common/access/actor';
-import { CustomersService } from '../customers/customers.service';
 import { InvoiceListService } from './invoice-list.service';
 
 @Controller()
 export class InvoiceListController {
-  constructor(
-    private readonly invoices: InvoiceListService,
-    private readonly customers: CustomersService,
-  ) {}
+  constructor(private readonly invoices: InvoiceListService) {}
 
   @Get('businesses/:businessId/invoices')
   @InBusiness('money.manage')
@@ -52,23 +45,5 @@ export class InvoiceListController {
     @Query() query: InvoiceListQuery,
   ): Promise<ByCurrency<InvoiceTotals>> {
     return this.invoices.totals(actor, query);
-  }
-
-  @Get('businesses/:businessId/customers')
-  @InBusiness('money.manage')
-  invoicedCustomers(
-    @Caller() actor: BusinessActor,
-    @Query() query: CustomerListQuery,
-  ): Promise<Page<Customer>> {
-    return this.customers.invoiced(actor.business, query);
-  }
-
-  @Get('businesses/:businessId/linkable-customers')
-  @InBusiness('money.manage')
-  linkableCustomers(
-    @Caller() actor: BusinessActor,
-    @Query() query: CustomerListQuery,
-  ): Promise<Page<LinkableCustomer>> {
-    return this.customers.linkable(actor.business.id, query);
   }
 }

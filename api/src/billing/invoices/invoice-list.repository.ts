@@ -19,7 +19,7 @@ import {
   type RowOf,
   type Subquery,
 } from '../../database/sql';
-import { inScope, inPeriod, type LedgerScope } from '../ledger-scope';
+import { inScope, inPeriod, ofCustomer, type LedgerScope } from '../ledger-scope';
 import { BUSINESS_NAME, INVOICES, IS_OPEN, OWED } from './invoice.sql';
 import type { InvoiceRow } from './invoices.repository';
 
@@ -84,7 +84,7 @@ function matching(p: Params<Filters>, [unpaid, overdue, depositToSettle]: Flags)
     flagged(unpaid, IS_OPEN),
     flagged(overdue, isOverdue(p)),
     flagged(depositToSettle, eb('i.deposit_to_settle', '>', lit(0))),
-    p.customer && eb('i.customer_key', '=', p.customer),
+    p.customer && ofCustomer('i', p, p.customer),
     inPeriod(eb.ref('i.issued_on'), p),
   );
 }
@@ -166,7 +166,7 @@ export class InvoiceListRepository {
     const billing = qb
       .selectFrom('invoices')
       .select('business_id')
-      .where('customer_user_id', '=', customerUserId);
+      .where('account_user_id', '=', customerUserId);
     const rows = await this.db.rows(
       qb
         .selectFrom('businesses')

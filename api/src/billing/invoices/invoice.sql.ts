@@ -20,7 +20,7 @@ export const IS_OPEN = summed('i.state', 'in', oneOf(['sent', 'partially_paid'])
 export const OWED = calc`${summed.ref('i.total')} - ${summed.ref('i.credited')} - ${summed.ref('i.paid')}`;
 
 /** An invoice names its customer only once it is sent, so a draft stays hidden even when discarded. */
-export const SENT_TO = onlyIf(eb('i.issued_at', 'is not', null), eb.ref('i.customer_user_id'));
+export const SENT_TO = onlyIf(eb('i.issued_at', 'is not', null), eb.ref('i.account_user_id'));
 
 /** Null until the invoice is sent. */
 export const SELLER_NAME = eb.ref('i.seller', '->>').key('name');
@@ -44,7 +44,9 @@ export const INVOICES = qb
     BUSINESS_NAME.as('businessName'),
     'b.time_zone as timeZone',
     'i.number',
+    'i.customer_id as customerId',
     'i.customer_user_id as customerUserId',
+    'i.account_user_id as accountUserId',
     'i.customer_name as customerName',
     'i.source_type as sourceType',
     'i.source_id as sourceId',

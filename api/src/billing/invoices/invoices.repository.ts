@@ -16,29 +16,32 @@ import {
 } from '../../database/sql';
 import { INVOICES, PAYMENT_COLUMNS, SELLER_TODAY } from './invoice.sql';
 
+export type Filing = Pick<
+  Invoice,
+  'customerId' | 'customerUserId' | 'accountUserId' | 'customerKey'
+>;
+
 export type DraftContent = Totals &
-  Pick<
-    Invoice,
-    | 'customerUserId'
-    | 'customerName'
-    | 'customerDetails'
-    | 'customerKey'
-    | 'lines'
-    | 'note'
-    | 'taxRatePct'
-    | 'dueDate'
-  >;
+  Filing &
+  Pick<Invoice, 'customerName' | 'customerDetails' | 'lines' | 'note' | 'taxRatePct' | 'dueDate'>;
 
 export type DraftOrigin = Pick<Invoice, 'businessId' | 'sourceType' | 'sourceId' | 'currency'> & {
   replacesId: string | null;
 };
 
+const toFilingColumns = (filing: Filing) =>
+  ({
+    customer_id: filing.customerId,
+    customer_user_id: filing.customerUserId,
+    account_user_id: filing.accountUserId,
+    customer_key: filing.customerKey,
+  }) satisfies Changes<'invoices'>;
+
 const toContentColumns = (draft: DraftContent) =>
   ({
-    customer_user_id: draft.customerUserId,
+    ...toFilingColumns(draft),
     customer_name: draft.customerName,
     customer_details: draft.customerDetails,
-    customer_key: draft.customerKey,
     lines: json(draft.lines),
     note: draft.note,
     subtotal: draft.subtotal,
@@ -56,7 +59,7 @@ const LINKED = aliased<{ i: 'invoices' }>()
     jsonBuildObject({
       id: eb.ref('l.id'),
       number: eb.ref('l.number'),
-      sentTo: onlyIf(eb('l.issued_at', 'is not', null), eb.ref('l.customer_user_id')),
+      sentTo: onlyIf(eb('l.issued_at', 'is not', null), eb.ref('l.account_user_id')),
     }).as('link'),
   );
 
@@ -66,6 +69,12 @@ const DETAILS = WITH_CHAIN.select((eb) => [
   'i.note',
   'i.customer_details as customerDetails',
   'i.customer_key as customerKey',
+  eb
+    .selectFrom('customers as c')
+    .select('c.days_to_pay')
+    .whereRef('c.id', '=', 'i.customer_id')
+    .where('i.state', '=', lit('draft'))
+    .as('daysToPay'),
   'i.voided_at as voidedAt',
   'i.void_reason as voidReason',
   'i.created_at as createdAt',
@@ -165,6 +174,18 @@ export class InvoicesRepository {
 
   updateDraft(id: string, draft: DraftContent): Promise<void> {
     return this.update(id, toContentColumns(draft));
+  }
+
+  /** False if the draft no longer has that key. */
+  refile(id: string, key: string, filing: Filing): Promise<boolean> {
+    return this.db.any(
+      qb
+        .updateTable('invoices')
+        .set(toFilingColumns(filing))
+        .where('id', '=', id)
+        .where('customer_key', '=', key)
+        .returning('id'),
+    );
   }
 
   freeze(

@@ -16,6 +16,7 @@ import type { Actor, BusinessActor } from '../../common/access/actor';
 import { Clock } from '../../common/clock';
 import { requireAsShown } from '../../common/writes/shown';
 import { InvoiceHistoryService } from '../history/invoice-history.service';
+import { InvoiceCustomersService } from './invoice-customers.service';
 import { toInvoice } from './invoice.mapper';
 import { InvoicesRepository } from './invoices.repository';
 import { refuseIf } from '../refuse';
@@ -30,6 +31,7 @@ function describeChange(invoice: Invoice): string {
 export class InvoicesService {
   constructor(
     private readonly invoices: InvoicesRepository,
+    private readonly customers: InvoiceCustomersService,
     private readonly history: InvoiceHistoryService,
     private readonly clock: Clock,
   ) {}
@@ -46,7 +48,7 @@ export class InvoicesService {
   }
 
   async send(actor: Actor, id: string): Promise<Invoice> {
-    await this.invoices.lock(id);
+    const customer = await this.customers.lockToSend(id);
     const draft = await this.invoices.detail(id);
     refuseIf(whyNotSendInvoice(draft));
     await this.requireAsShown(id);
@@ -55,7 +57,7 @@ export class InvoicesService {
       ...draft,
       issuedAt: stamp.createdAt,
       issuedOn: stamp.date,
-      dueDate: draft.dueDate ?? addDays(stamp.date, DEFAULT_DAYS_TO_PAY),
+      dueDate: draft.dueDate ?? addDays(stamp.date, customer.daysToPay ?? DEFAULT_DAYS_TO_PAY),
     };
     await this.invoices.freeze(sent);
     await this.history.append({ ...sent, seal: sealOfInvoice(sent) }, stamp, [

@@ -36,7 +36,7 @@ export const toPaymentRow = (
   id: payment.id,
   invoice_id: invoice.id,
   business_id: invoice.businessId,
-  customer_user_id: invoice.customerUserId,
+  customer_user_id: invoice.accountUserId,
   amount: payment.amount,
   method: payment.method,
   status: payment.status,

@@ -1,4 +1,5 @@
 import { foundBy, type Check } from '../../common/checks';
+import { customerOf } from '../../customers/customer.sql';
 import { cast, lit, qb, sql, unionAll, type Expression, type Subquery } from '../../database/sql';
 
 /** Its text names only the columns of `numbers` and `counted`, which are checked. */
@@ -39,10 +40,10 @@ const FILING = ['invoice_id', 'business_id', 'customer_user_id'] as const;
 const RECORDS = unionAll(
   qb
     .selectFrom('payments')
-    .select([...FILING, cast(lit(null), 'text').as('customer_key'), lit('payment').as('noun')]),
+    .select([...FILING, cast(lit(null), 'uuid').as('customer_id'), lit('payment').as('noun')]),
   qb
     .selectFrom('invoice_entries')
-    .select([...FILING, 'customer_key', lit('history entry').as('noun')]),
+    .select([...FILING, 'customer_id', lit('history entry').as('noun')]),
 );
 
 const STRAY_RECORDS = qb
@@ -57,9 +58,29 @@ const STRAY_RECORDS = qb
   .where((eb) =>
     eb.or([
       eb('i.business_id', 'is distinct from', eb.ref('r.business_id')),
-      eb('i.customer_user_id', 'is distinct from', eb.ref('r.customer_user_id')),
-      eb('i.customer_key', '<>', eb.ref('r.customer_key')),
+      eb('i.account_user_id', 'is distinct from', eb.ref('r.customer_user_id')),
+      eb('i.customer_id', '<>', eb.ref('r.customer_id')),
     ]),
+  );
+
+/** An invoice's frozen key, and any account on it, lead to the customer that it is filed under. */
+const MISFILED_INVOICES = qb
+  .selectFrom('invoices as i')
+  .select(({ ref }) => [
+    'i.business_id',
+    sql<string>`${ref('i.number')} || ': It is filed under the wrong customer.'`.as('problem'),
+  ])
+  .where('i.issued_at', 'is not', null)
+  .where((eb) =>
+    eb.or(
+      (['i.customer_key', 'i.customer_user_id', 'i.account_user_id'] as const).map((key) =>
+        eb(key, 'is not', null).and(
+          'i.customer_id',
+          'is distinct from',
+          customerOf(eb.ref('i.business_id'), eb.ref(key).$notNull()),
+        ),
+      ),
+    ),
   );
 
 const UNCOUNTED_ENTRIES = qb
@@ -84,5 +105,6 @@ export const RECORD_CHECKS: Check[] = [
       .where('kind', '=', lit('credit')),
   ),
   { find: foundBy(STRAY_RECORDS) },
+  { find: foundBy(MISFILED_INVOICES) },
   { find: foundBy(UNCOUNTED_ENTRIES) },
 ];

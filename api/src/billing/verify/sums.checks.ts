@@ -1,6 +1,6 @@
 import { MOVEMENT_SUMS, type MovementSum } from '@rigyard/core';
-import { foundBy, mismatches, refill, type Check } from '../../common/checks';
-import { countAll, lit, qb, sql, total } from '../../database/sql';
+import { foundBy, mismatches, refill, rewrite, type Check } from '../../common/checks';
+import { aliased, countAll, lit, qb, sql, total } from '../../database/sql';
 import { entryAdds } from '../history/entry.sql';
 
 function moneyDays(): Check {
@@ -63,37 +63,22 @@ function invoiceSums(): Check {
 }
 
 function customers(): Check {
-  const stored = qb
-    .selectFrom('customers')
-    .select(['business_id', 'key', 'user_id', 'name', 'last_seq', 'invoice_count']);
-  const expected = qb
-    .selectFrom('invoices')
-    .distinctOn(['business_id', 'customer_key'])
-    .select(({ fn }) => [
-      'business_id',
-      'customer_key as key',
-      'customer_user_id as user_id',
-      'customer_name as name',
-      'seq as last_seq',
-      fn
-        .countAll<number>()
-        .over((all) => all.partitionBy(['business_id', 'customer_key']))
-        .as('invoice_count'),
-    ])
-    .where('issued_at', 'is not', null)
-    .orderBy('business_id')
-    .orderBy('customer_key')
-    .orderBy('seq', 'desc');
+  const sent = aliased<{ c: 'customers' }>()
+    .selectFrom('invoices as i')
+    .select(countAll().as('count'))
+    .whereRef('i.customer_id', '=', 'c.id')
+    .where('i.issued_at', 'is not', null);
   return {
     find: foundBy(
       qb
-        .selectFrom(mismatches(stored, expected).as('wrong'))
+        .selectFrom('customers as c')
         .select([
           'business_id',
           lit('The list of customers does not match the invoices.').as('problem'),
-        ]),
+        ])
+        .where('c.invoice_count', '<>', sent),
     ),
-    rebuild: refill('customers', expected),
+    rebuild: rewrite('customers', qb.updateTable('customers as c').set({ invoice_count: sent })),
   };
 }
 

@@ -1,5 +1,5 @@
 import { Injectable } from '@nestjs/common';
-import { checkHistory, customerKeyOf, type SealedEntry } from '@rigyard/core';
+import { checkHistory, type SealedEntry } from '@rigyard/core';
 import { Checks } from '../../common/checks';
 import { Clock } from '../../common/clock';
 import { InvoiceHistoryRepository } from '../history/invoice-history.repository';
@@ -62,9 +62,6 @@ export class VerifyService {
     const problems = check.status === 'broken' ? check.problems : [];
     if (check.status === 'needs_update') {
       problems.push('Its history has an entry that this version of Rigyard cannot check.');
-    }
-    if (row.customerKey !== customerKeyOf(row.customerUserId, row.customerName)) {
-      problems.push('It is filed under the wrong customer.');
     }
     return problems;
   }

@@ -1,0 +1,20 @@
+import { Module } from '@nestjs/common';
+import { CustomerListRepository } from './customer-list.repository';
+import { CustomerListService } from './customer-list.service';
+import { CustomerRecords } from './customer-records.service';
+import { CustomersController } from './customers.controller';
+import { CustomersRepository } from './customers.repository';
+import { CustomersService } from './customers.service';
+
+@Module({
+  controllers: [CustomersController],
+  providers: [
+    CustomerListRepository,
+    CustomerListService,
+    CustomerRecords,
+    CustomersRepository,
+    CustomersService,
+  ],
+  exports: [CustomerListService, CustomerRecords],
+})
+export class CustomersModule {}
