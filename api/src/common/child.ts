@@ -5,7 +5,7 @@ import { ApiError } from './api-error';
 
 type Refusal = 'too large' | 'unreadable';
 
-const MOST_MEMORY = 170 * 1024 * 1024;
+const MOST_MEMORY = 160 * 1024 * 1024;
 const HEAP = ['--max-old-space-size=96', '--max-semi-space-size=2'];
 
 // One at a time, so that the memory they take does not add up. No business has two in this line.

@@ -11,8 +11,7 @@ import {
   type MachineCategory,
   type Reading,
 } from '@rigyard/core';
-import { undoFormulaGuard } from '../common/csv';
-import type { Cell } from './table';
+import type { Cell } from '../sheets/table';
 import { CATEGORY_WORDS, NO, NOTHING, spellingKey, YES } from './vocabulary';
 
 export interface CellContext {
@@ -31,34 +30,17 @@ export interface CellResult {
 
 type CellReader = (text: string, context: CellContext) => CellResult;
 
-const LONGEST_CELL = 1000;
-
-/**
- * Without Excel's `="007"` wrapping, the export's formula guard, no-break spaces or the tail of a
- * binary fraction.
- */
-export const textOf = (cell: Cell | undefined = ''): string =>
-  typeof cell === 'number'
-    ? String(Number(cell.toPrecision(15)))
-    : undoFormulaGuard(
-        cell
-          .slice(0, LONGEST_CELL)
-          .trim()
-          .replace(/[\u00a0\u202f]/g, ' ')
-          .replace(/^="([^"]*)"$/, '$1'),
-      );
-
 export const MONEY_FIELDS: ImportField[] = ['dailyRate', 'deposit'];
 export const NUMBER_FIELDS: ImportField[] = ['hourMeter', ...MONEY_FIELDS];
 
-/** A narrow column is saved as "1.2505E+03". */
-export const numberIfScientific = (field: ImportField, text: string): number | undefined =>
-  NUMBER_FIELDS.includes(field) && /^\d([.,]\d+)?E[+-]\d\d?$/i.test(text)
-    ? Number(text.replace(',', '.'))
-    : undefined;
+/** These take a workbook's number as it is shown, such as 06791. The others take it plain. */
+const TEXT_FIELDS: ImportField[] = ['name', 'make', 'model', 'serial', 'locationText'];
 
-export const quoted = (text: string): string =>
-  `"${text.length > 40 ? `${[...text].slice(0, 40).join('')}…` : text}"`;
+/** A narrow column is saved as "1.2505E+03". */
+const plainIfScientific = (field: ImportField, text: string): string | undefined =>
+  NUMBER_FIELDS.includes(field) && /^\d([.,]\d+)?E[+-]\d\d?$/i.test(text)
+    ? String(Number(text.replace(',', '.')))
+    : undefined;
 
 const LETTER_SIGN = /(?<!\p{L})(kr|zł|kč|fr|rs)(?!\p{L})\.?/iu;
 const SIGNS_THAT_INTL_LACKS: Record<string, string> = { CHF: 'Fr', INR: 'Rs' };
@@ -181,7 +163,7 @@ const unlessNothing =
   (text, context) =>
     !/^[\d✓✔#]/.test(text) && NOTHING.includes(spellingKey(text)) ? {} : read(text, context);
 
-export const CELL_READERS: Record<ImportField, CellReader> = {
+const CELL_READERS: Record<ImportField, CellReader> = {
   name: asText,
   category: asCategory,
   make: asText,
@@ -198,3 +180,17 @@ export const CELL_READERS: Record<ImportField, CellReader> = {
   listed: unlessNothing(asFlag),
   archived: unlessNothing(asFlag),
 };
+
+/** `text` is what the cell shows. */
+export function readCell(
+  field: ImportField,
+  cell: Cell | undefined,
+  text: string,
+  context: CellContext,
+): CellResult {
+  const read = CELL_READERS[field];
+  const plain = typeof cell === 'object' ? cell.plain : plainIfScientific(field, text);
+  if (plain === undefined || TEXT_FIELDS.includes(field)) return read(text, context);
+  const problem = MONEY_FIELDS.includes(field) && currencyProblem(text, context);
+  return problem ? { problem } : read(plain, { ...context, decimalMark: '.' });
+}

@@ -1,6 +1,6 @@
 import { setImmediate } from 'node:timers/promises';
 import { foldText, serialKey, type Machine, type RowNote } from '@rigyard/core';
-import { quoted } from './cells';
+import { quoted } from '../sheets/table';
 import type { SheetMachine } from './row-reader';
 
 export type Identity = Pick<Machine, 'name' | 'make' | 'model' | 'serial'>;

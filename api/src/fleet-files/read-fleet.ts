@@ -1,33 +1,24 @@
-import { stat } from 'node:fs/promises';
 import { setImmediate } from 'node:timers/promises';
-import { LIMITS, type DecimalMark, type ImportColumn } from '@rigyard/core';
+import { LIMITS, type DecimalMark, type ImportColumn, type ImportField } from '@rigyard/core';
 import type { Arrival } from '../machines/new-machine';
-import { decimalMarkShownBy, NUMBER_FIELDS, quoted, signsOf, textOf } from './cells';
-import { findHeadings, type Headings } from './headings';
-import { readCsv } from './read-csv';
-import { RowReader, type Line, type ReadRows } from './row-reader';
-import { isBlankRow, tooManyRows, unreadable, type Cell, type Table } from './table';
-import { unpack } from './unpack';
+import { readSheet, type Sheet } from '../sheets/read-sheet';
+import { textOf } from '../sheets/table';
+import { decimalMarkShownBy, NUMBER_FIELDS, signsOf } from './cells';
+import { FLEET_LAYOUT } from './headings';
+import { RowReader, type ReadRows } from './row-reader';
 
 export interface FleetSheet extends ReadRows {
   columns: ImportColumn[];
 }
 
 const ROWS_BETWEEN_PAUSES = 100;
+/** A problem in every cell would make an answer several times the size of the file. */
+const MOST_PROBLEMS = LIMITS.importRows;
 const ROWS_FOR_EXAMPLES = 200;
 const MOST_COLUMNS_SHOWN = 100;
 
-async function readTables(path: string): Promise<Table[]> {
-  const content = await unpack(path);
-  return typeof content === 'string' ? [await readCsv(content)] : content;
-}
-
 /** A file that uses both marks settles nothing. */
-function decimalMarkOf(
-  table: Table,
-  { columns }: Headings,
-  lines: Line[],
-): DecimalMark | undefined {
+function decimalMarkOf({ columns, lines, decimalMark }: Sheet<ImportField>): DecimalMark | undefined {
   const places = NUMBER_FIELDS.flatMap((field) => columns.get(field) ?? []);
   const marks = new Set(
     lines.flatMap(({ cells }) =>
@@ -37,17 +28,13 @@ function decimalMarkOf(
       ),
     ),
   );
-  return marks.size > 1 ? undefined : ([...marks][0] ?? table.decimalMark);
+  return marks.size > 1 ? undefined : ([...marks][0] ?? decimalMark);
 }
 
-function describeColumns(
-  headingCells: Cell[],
-  { columns }: Headings,
-  lines: Line[],
-): ImportColumn[] {
+function describeColumns({ headings, columns, lines }: Sheet<ImportField>): ImportColumn[] {
   const fields = new Map([...columns].map(([field, place]) => [place, field]));
   const sample = lines.slice(0, ROWS_FOR_EXAMPLES);
-  return headingCells
+  return headings.cells
     .slice(0, MOST_COLUMNS_SHOWN)
     .map((cell, place) => ({
       heading: textOf(cell),
@@ -57,48 +44,26 @@ function describeColumns(
     .filter(({ heading, example }) => heading || example);
 }
 
+/** The machines of a CSV or xlsx file, and what is wrong with its other rows. */
 export async function readFleet(path: string, arrival: Arrival): Promise<FleetSheet> {
-  if ((await stat(path)).size === 0) throw unreadable('This file is empty.');
-  const [best, ...others] = (await readTables(path))
-    .flatMap((table) => {
-      const headings = findHeadings(table.rows);
-      return headings ? [{ table, headings }] : [];
-    })
-    .sort((a, b) => b.headings.columns.size - a.headings.columns.size);
-  if (!best) {
-    throw unreadable(
-      'No column names the machines. Give one the heading "Name", or start from the template.',
-    );
-  }
-
-  const { table, headings } = best;
-  const headingCells = table.rows[headings.index] ?? [];
-  const lines = table.rows.flatMap((cells, index) =>
-    index > headings.index && !isBlankRow(cells) ? [{ row: index + 1, cells }] : [],
-  );
-  if (lines.length > LIMITS.importRows) throw tooManyRows();
-
+  const sheet = await readSheet(path, FLEET_LAYOUT);
   const { currency } = arrival.business;
-  const context = {
-    currency,
-    signs: signsOf(currency),
-    decimalMark: decimalMarkOf(table, headings, lines),
-  };
-  const headingLine = { row: headings.index + 1, cells: headingCells };
-  const reader = new RowReader(headingLine, headings.columns, context, arrival);
-  const { sheet } = reader;
-  for (const { table: other } of others) {
-    const message = `Only the sheet ${quoted(table.name)} is read. Import ${quoted(other.name)} as a file of its own.`;
-    sheet.warnings.push({ row: headingLine.row, message });
-  }
-  for (const [index, line] of lines.entries()) {
+  const context = { currency, signs: signsOf(currency), decimalMark: decimalMarkOf(sheet) };
+  const reader = new RowReader(sheet.headings, sheet.columns, context, arrival);
+  for (const [index, line] of sheet.lines.entries()) {
     if (index % ROWS_BETWEEN_PAUSES === 0) await setImmediate();
-    // In CSV an unquoted comma makes one cell two, and moves all that follow it.
-    if (!table.name && !isBlankRow(line.cells.slice(headingCells.length))) {
-      const message =
-        'This row has more cells than there are headings. Put quotes around text that holds a comma.';
-      sheet.problems.push({ row: line.row, message });
-    } else reader.read(line);
+    if (reader.sheet.problems.length >= MOST_PROBLEMS) {
+      const message = 'With so many problems above, the rows from here on were not checked.';
+      reader.sheet.problems.push({ row: line.row, message });
+      break;
+    }
+    reader.read(line);
   }
-  return { ...sheet, columns: describeColumns(headingCells, headings, lines) };
+  const { machines, problems, warnings } = reader.sheet;
+  return {
+    machines,
+    problems: [...sheet.problems, ...problems].sort((a, b) => a.row - b.row),
+    warnings: [...sheet.warnings, ...warnings],
+    columns: describeColumns(sheet),
+  };
 }

@@ -7,23 +7,10 @@ import {
   type RowNote,
 } from '@rigyard/core';
 import { machineProblems, newMachine, type Arrival } from '../machines/new-machine';
-import {
-  CELL_READERS,
-  currencyProblem,
-  MONEY_FIELDS,
-  numberIfScientific,
-  quoted,
-  textOf,
-  type CellContext,
-} from './cells';
-import type { Headings } from './headings';
-import type { Cell } from './table';
+import type { Columns } from '../sheets/read-sheet';
+import { quoted, textOf, type Cell, type Line } from '../sheets/table';
+import { currencyProblem, MONEY_FIELDS, readCell, type CellContext } from './cells';
 import { spellingKey, TOTALS } from './vocabulary';
-
-export interface Line {
-  row: number;
-  cells: Cell[];
-}
 
 export interface SheetMachine {
   row: number;
@@ -63,7 +50,7 @@ export class RowReader {
 
   constructor(
     headingLine: Line,
-    private readonly columns: Headings['columns'],
+    private readonly columns: Columns<ImportField>,
     private readonly context: CellContext,
     private readonly arrival: Arrival,
   ) {
@@ -111,11 +98,7 @@ export class RowReader {
     for (const [field, place] of this.columns) {
       const text = texts.get(field);
       if (!text) continue;
-      const cell = numberIfScientific(field, text) ?? cells[place];
-      const { value, problem, warning } =
-        typeof cell === 'number'
-          ? CELL_READERS[field](textOf(cell), { ...this.context, decimalMark: '.' })
-          : CELL_READERS[field](text, this.context);
+      const { value, problem, warning } = readCell(field, cells[place], text, this.context);
       if (value !== undefined) values[field] = value;
       if (problem) this.sheet.problems.push(about(row, texts, field, problem));
       if (warning) this.sheet.warnings.push(about(row, texts, field, warning));

@@ -1,3 +1,5 @@
+import { readFileSync } from 'node:fs';
+import { join } from 'node:path';
 import fc from 'fast-check';
 import { encode } from 'iconv-lite';
 import { ok, refusal, signUpOwner, useServer } from '../support';
@@ -106,6 +108,8 @@ describe('reading a file', () => {
   });
 
   it.each([
+    ['windows-1252', 'Pelle à chenilles de Besançon'],
+    ['utf-8', 'The digger at the yard in Sète'],
     ['windows-1251', 'Экскаватор гусеничный'],
     ['windows-1250', 'Koparka gąsienicowa, Łódź'],
     ['shiftjis', '油圧ショベルの北ヤード'],
@@ -156,6 +160,43 @@ describe('reading a file', () => {
     ]);
   });
 
+  it('reads a workbook as it is shown, and says what is hidden', async () => {
+    const file = readFileSync(join(__dirname, 'saved-by-libreoffice.xlsx'));
+    const digger = { category: 'excavator', dailyRate: 125000, deposit: 0 };
+    expect(await preview(file)).toMatchObject({
+      machines: [
+        { ...digger, name: 'Digger 1', serial: '06791', meterReadOn: '2027-02-03' },
+        { ...digger, name: 'Digger 2', serial: '00042' },
+        { name: 'Pump & hose', serial: '123456789012', dailyRate: 16667 },
+      ],
+      problems: [],
+      warnings: [
+        { row: 2, message: 'The sheet "Old" is hidden, so it is left out.' },
+        { row: 2, message: 'Column E is hidden, so it is left out.' },
+        { row: 5, message: 'Rows 5 to 6 are hidden, so they are left out.' },
+      ],
+    });
+  });
+
+  it('takes no amount from a cell that shows something else', async () => {
+    const text = (words) => `<c t="inlineStr"><is><t>${words}</t></is></c>`;
+    const rows = [
+      text('Deposit'),
+      '<c s="1"><v>0.1</v></c>',
+      '<c s="2"><v>90</v></c>',
+      '<c><f>C4*2</f><v/></c>',
+      '<c s="3"><v>0</v></c><c><f>C4*2</f></c><c r="XFD5"><v>1</v></c>',
+    ].map((cells, at) => `<row>${text(at ? 'Roller' : 'Name')}${cells}</row>`);
+    const formats = ['0%', '#,##0.00 [$€-407]', '$* #,##0.00;$* (#,##0.00);$* "-"??'];
+    const { problems, machines } = await preview(workbook({ Fleet: rows.join('') }, formats));
+    expect(problems.map(({ row, message }) => `${row} ${message.slice(0, 41)}`)).toEqual([
+      '2 Deposit "10%": Enter a number.',
+      '3 Deposit "90,00 €": This business keeps it',
+      '4 A formula in this row has no saved result',
+    ]);
+    expect(machines).toMatchObject([{ deposit: 0 }]);
+  });
+
   it('names each problem by row, and saves nothing', async () => {
     const rows = [
       'Good;;10;',
@@ -204,7 +245,8 @@ describe('reading a file', () => {
   it.each([
     ['20,000 rows', `Name\n${'A\n'.repeat(20_001)}`],
     ['10 MB', 'x'.repeat(10 * 1024 * 1024 + 1)],
-    ['170 MB', workbook({ Fleet: '<row r="1000000"><c r="XFD1000000"><v>1</v></c></row>' })],
+    ['1,000,000 cells', workbook({ Fleet: '<row><c r="SF1"><v>1</v></c></row>'.repeat(2001) })],
+    ['1,000,000 cells', `Name\n${`${','.repeat(499)}A\n`.repeat(2001)}`],
   ])('names the limit of %s', async (limit, file) => {
     const { status, body } = await upload(file);
     expect([status, body.message]).toEqual([413, expect.stringContaining(limit)]);

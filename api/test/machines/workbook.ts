@@ -17,8 +17,8 @@ const rowsXml = (rows: unknown[][]) =>
     )
     .join('');
 
-/** An xlsx file. Each sheet is rows of cells, or the XML of its rows. */
-export function workbook(sheets: Record<string, unknown[][] | string>) {
+/** An xlsx file. Each sheet is rows of cells, or the XML of its rows. Style 1 is the first of `formats`. */
+export function workbook(sheets: Record<string, unknown[][] | string>, formats: string[] = []) {
   const names = Object.keys(sheets);
   const files = {
     'xl/workbook.xml': `<workbook xmlns:r="${OFFICE}"><sheets>${names
@@ -29,7 +29,12 @@ export function workbook(sheets: Record<string, unknown[][] | string>) {
         (_, at) =>
           `<Relationship Id="s${at}" Type="${OFFICE}/worksheet" Target="worksheets/${at}.xml"/>`,
       )
-      .join('')}</Relationships>`,
+      .join('')}<Relationship Id="f" Type="${OFFICE}/styles" Target="/xl/styles.xml"/></Relationships>`,
+    'xl/styles.xml': `<styleSheet><numFmts>${formats
+      .map((code, at) => `<numFmt numFmtId="${164 + at}" formatCode='${code}'/>`)
+      .join('')}</numFmts><cellXfs><xf numFmtId="0"/>${formats
+      .map((_, at) => `<xf numFmtId="${164 + at}"/>`)
+      .join('')}</cellXfs></styleSheet>`,
   };
   Object.values(sheets).forEach((rows, at) => {
     const xml = typeof rows === 'string' ? rows : rowsXml(rows);
