@@ -11,7 +11,7 @@ export interface Matched {
   warnings: RowNote[];
 }
 
-const BETWEEN_PAUSES = 2000;
+const BETWEEN_PAUSES = 1000;
 
 /** "N/A" and "none" identify nothing. */
 const realSerial = ({ serial }: Identity): string =>
@@ -46,10 +46,10 @@ async function pair(rows: SheetMachine[], fleet: Identity[]): Promise<Map<SheetM
   for (const { ofRow, ofKept = ofRow } of MATCHES) {
     if (unpaired.size === 0 || pairs.size === rows.length) break;
     const waiting = new Map<string, Identity[]>();
-    await eachPausing(unpaired, (kept) => {
-      const key = ofKept(kept);
-      if (key && !waiting.get(key)?.push(kept)) waiting.set(key, [kept]);
-    });
+    // Only the sheet's keys are held, since the fleet may be many times its size.
+    await eachPausing(rows, (row) => waiting.set(ofRow(row.machine), []));
+    waiting.delete('');
+    await eachPausing(unpaired, (kept) => waiting.get(ofKept(kept))?.push(kept));
     await eachPausing(rows, (row) => {
       const kept = !pairs.has(row) && waiting.get(ofRow(row.machine))?.pop();
       if (!kept) return;
