@@ -18,7 +18,11 @@ const ROWS_FOR_EXAMPLES = 200;
 const MOST_COLUMNS_SHOWN = 100;
 
 /** A file that uses both marks settles nothing. */
-function decimalMarkOf({ columns, lines, decimalMark }: Sheet<ImportField>): DecimalMark | undefined {
+function decimalMarkOf({
+  columns,
+  lines,
+  decimalMark,
+}: Sheet<ImportField>): DecimalMark | undefined {
   const places = NUMBER_FIELDS.flatMap((field) => columns.get(field) ?? []);
   const marks = new Set(
     lines.flatMap(({ cells }) =>

@@ -29,7 +29,9 @@ export function workbook(sheets: Record<string, unknown[][] | string>, formats: 
         (_, at) =>
           `<Relationship Id="s${at}" Type="${OFFICE}/worksheet" Target="worksheets/${at}.xml"/>`,
       )
-      .join('')}<Relationship Id="f" Type="${OFFICE}/styles" Target="/xl/styles.xml"/></Relationships>`,
+      .join(
+        '',
+      )}<Relationship Id="f" Type="${OFFICE}/styles" Target="/xl/styles.xml"/></Relationships>`,
     'xl/styles.xml': `<styleSheet><numFmts>${formats
       .map((code, at) => `<numFmt numFmtId="${164 + at}" formatCode='${code}'/>`)
       .join('')}</numFmts><cellXfs><xf numFmtId="0"/>${formats
