@@ -50,6 +50,7 @@ function sent({ paid = 0, lines = LINES, taxRatePct = 10, deposit = 20000 } = {}
   };
   const payment = {
     id: 'payment',
+    receiptId: null,
     amount: paid,
     method: 'cash',
     status: 'succeeded',
@@ -138,7 +139,7 @@ describe('the history check', () => {
     });
   });
 
-  it.each([{ seal: `v2.${'ab'.repeat(32)}` }, { kind: 'from_the_future' }])(
+  it.each([{ seal: `v3.${'ab'.repeat(32)}` }, { kind: 'from_the_future' }])(
     'asks for an update at %j, yet still catches a changed entry that it knows',
     (newer) => {
       const { invoice, entries } = sent({ paid: 100 });

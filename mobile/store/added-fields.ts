@@ -1,12 +1,15 @@
 import type {
   AppNotification,
   Business,
+  Customer,
+  HistoryEntry,
   Invoice,
   InvoiceSummary,
   MachineFigures,
   Membership,
   MeterReading,
   OwnMembership,
+  Payment,
   User,
 } from '@rigyard/core';
 
@@ -42,6 +45,11 @@ const ADDED_FIELDS: Addition[] = [
   added<OwnMembership>(['me.memberships'], () => ({ isOnlyOwner: false })),
   added<Membership>(['me.memberships', 'team.pages.items'], () => ({ inviteMail: null })),
   added<AppNotification>(['notifications.pages.items'], () => ({ businessName: null })),
+  added<Business>(['me.memberships.business', 'business-details'], () => ({ closedThrough: null })),
+  added<InvoiceSummary>(['invoice.invoice', 'invoices.pages.items'], () => ({ writtenOff: 0 })),
+  added<Payment>(['invoice.invoice.payments'], () => ({ receiptId: null })),
+  added<HistoryEntry>(['invoice.entries'], () => ({ receiptId: null, mistake: false })),
+  added<Customer>(['customers.pages.items'], () => ({ credit: 0, deposits: 0 })),
 ];
 
 function filled(value: unknown, path: string[], defaults: Addition['defaults']): unknown {

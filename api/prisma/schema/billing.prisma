@@ -30,6 +30,7 @@ model Invoice {
   state            String
   paid             BigInt    @default(0)
   credited         BigInt    @default(0)
+  writtenOff       BigInt    @default(0) @map("written_off")
   creditedSubtotal BigInt    @default(0) @map("credited_subtotal")
   pending          BigInt    @default(0)
   depositToSettle  BigInt    @default(0) @map("deposit_to_settle")
@@ -63,6 +64,7 @@ model Payment {
   /// @type core.PaymentStatus
   status         String
   refunded       BigInt    @default(0)
+  receiptId      String?   @map("receipt_id") @db.Uuid
   reversedAt     DateTime? @map("reversed_at") @db.Timestamptz
 
   @@map("payments")
@@ -87,6 +89,8 @@ model InvoiceEntry {
   method         String?
   testCard       Boolean  @map("test_card")
   reference      String
+  receiptId      String?  @map("receipt_id") @db.Uuid
+  mistake        Boolean  @default(false)
   creditNumber   String?  @map("credit_number")
   reason         String
   actorName      String   @map("actor_name")
@@ -114,6 +118,7 @@ model MoneyDay {
   slot       BigInt   @default(autoincrement())
   invoiced   BigInt
   credited   BigInt
+  writtenOff BigInt   @default(0) @map("written_off")
   tax        BigInt
   collected  BigInt
   deposits   BigInt

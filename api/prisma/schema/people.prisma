@@ -1,15 +1,15 @@
 model User {
-  id           String       @id @default(uuid()) @db.Uuid
-  email        String?      @unique
-  emailVerified Boolean     @default(false) @map("email_verified")
-  phone        String?      @unique
-  displayName  String       @map("display_name")
-  passwordHash String?      @map("password_hash")
-  suspendedFor String? @map("suspended_for")
-  createdAt    DateTime     @map("created_at") @db.Timestamptz
-  deletedAt    DateTime?    @map("deleted_at") @db.Timestamptz
-  sessions     Session[]
-  memberships  Membership[]
+  id            String       @id @default(uuid()) @db.Uuid
+  email         String?      @unique
+  emailVerified Boolean      @default(false) @map("email_verified")
+  phone         String?      @unique
+  displayName   String       @map("display_name")
+  passwordHash  String?      @map("password_hash")
+  suspendedFor  String?      @map("suspended_for")
+  createdAt     DateTime     @map("created_at") @db.Timestamptz
+  deletedAt     DateTime?    @map("deleted_at") @db.Timestamptz
+  sessions      Session[]
+  memberships   Membership[]
 
   @@map("users")
 }
@@ -25,21 +25,22 @@ model Session {
 }
 
 model Business {
-  id          String       @id @default(uuid()) @db.Uuid
-  ownerUserId String       @map("owner_user_id") @db.Uuid
-  name        String
-  currency    String
-  taxRatePct  Decimal      @map("tax_rate_pct") @db.Decimal(5, 3)
-  timeZone    String       @map("time_zone")
-  address     String       @default("")
-  taxNumber   String       @default("") @map("tax_number")
-  howToPay    String       @default("") @map("how_to_pay")
-  phone String @default("")
-  terms String @default("")
-  logoUrl String? @map("logo_url")
-  suspendedFor String? @map("suspended_for")
-  createdAt   DateTime     @map("created_at") @db.Timestamptz
-  memberships Membership[]
+  id            String       @id @default(uuid()) @db.Uuid
+  ownerUserId   String       @map("owner_user_id") @db.Uuid
+  name          String
+  currency      String
+  taxRatePct    Decimal      @map("tax_rate_pct") @db.Decimal(5, 3)
+  timeZone      String       @map("time_zone")
+  address       String       @default("")
+  taxNumber     String       @default("") @map("tax_number")
+  howToPay      String       @default("") @map("how_to_pay")
+  closedThrough DateTime?    @map("closed_through") @db.Date
+  phone         String       @default("")
+  terms         String       @default("")
+  logoUrl       String?      @map("logo_url")
+  suspendedFor  String?      @map("suspended_for")
+  createdAt     DateTime     @map("created_at") @db.Timestamptz
+  memberships   Membership[]
 
   @@map("businesses")
 }

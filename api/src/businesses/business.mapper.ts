@@ -15,6 +15,7 @@ export const toBusiness = (row: BusinessRow): Business => ({
   terms: row.terms,
   logoUrl: row.logoUrl,
   suspendedFor: row.suspendedFor ?? undefined,
+  closedThrough: row.closedThrough,
   ratingAvg: averageOf(row.starSum, row.ratingCount),
   ratingCount: row.ratingCount,
 });

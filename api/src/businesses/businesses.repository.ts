@@ -22,6 +22,7 @@ const BUSINESSES = qb
     'b.terms',
     'b.logo_url as logoUrl',
     'b.suspended_for as suspendedFor',
+    'b.closed_through as closedThrough',
     ...TALLY_COLUMNS,
   ]);
 
@@ -92,14 +93,15 @@ export class BusinessesRepository {
   hasTraded(id: string): Promise<boolean> {
     const invoices = qb.selectFrom('invoices').select('id').where('business_id', '=', id);
     const rentals = qb.selectFrom('rentals').select('id').where('owner_business_id', '=', id);
+    const held = qb.selectFrom('held_records').select('seq').where('business_id', '=', id);
     return this.db.any(
       qb
         .selectNoFrom(lit(true).as('traded'))
-        .where(({ exists }) => exists(invoices).or(exists(rentals))),
+        .where(({ exists }) => exists(invoices).or(exists(rentals)).or(exists(held))),
     );
   }
 
-  openWork(id: string): Promise<{ machines: boolean; invoices: boolean }> {
+  openWork(id: string): Promise<{ machines: boolean; invoices: boolean; held: boolean }> {
     const machines = qb
       .selectFrom('machines')
       .select('id')
@@ -115,10 +117,16 @@ export class BusinessesRepository {
           eb('deposit_to_settle', '>', lit(0)),
         ]),
       );
+    const held = qb
+      .selectFrom('held_balances')
+      .select('id')
+      .where('business_id', '=', id)
+      .where('amount', '>', lit(0));
     return this.db.one(
       qb.selectNoFrom(({ exists }) => [
         isTrue(exists(machines)).as('machines'),
         isTrue(exists(invoices)).as('invoices'),
+        isTrue(exists(held)).as('held'),
       ]),
     );
   }

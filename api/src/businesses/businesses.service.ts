@@ -3,6 +3,7 @@ import {
   LIMITS,
   OVER_AMOUNT_LIMIT,
   restateAmount,
+  whyNotCountOn,
   type BusinessDetails,
   type CreateBusinessRequest,
   type Me,
@@ -18,7 +19,7 @@ import { toBusiness, toOwnMembership } from './business.mapper';
 import { BusinessesRepository } from './businesses.repository';
 import { PricesRepository } from './prices.repository';
 
-const CURRENCY_LOCKED = 'The currency cannot change once a rental or an invoice exists.';
+const CURRENCY_LOCKED = 'The currency cannot change once a rental, an invoice or a receipt exists.';
 
 @Injectable()
 export class BusinessesService {
@@ -54,6 +55,7 @@ export class BusinessesService {
     if (to !== from && (await this.businesses.hasTraded(id))) {
       throw refusalAt('wrong_state', 'currency', CURRENCY_LOCKED);
     }
+    if (request.timeZone) await this.requireTodayOpenIn(request.timeZone, id);
     await this.businesses.update(id, { ...request });
     if (to !== from) await this.restatePrices(id, from, to);
     return this.get(id);
@@ -75,11 +77,23 @@ export class BusinessesService {
 
   /** A business closes only when nobody outside it is left waiting for it. */
   async requireWoundUp(id: string): Promise<void> {
-    const { machines, invoices } = await this.businesses.openWork(id);
+    const { machines, invoices, held } = await this.businesses.openWork(id);
     if (machines) throw new ApiError('in_use', 'Archive or delete every machine first.');
     if (invoices) {
       throw new ApiError('in_use', 'Settle or void every open invoice and deposit first.');
     }
+    if (held)
+      throw new ApiError('in_use', 'Hand back the credit and deposits that you hold first.');
+  }
+
+  private async requireTodayOpenIn(timeZone: string, id: string): Promise<void> {
+    const { closedThrough } = await this.businesses.byId(id);
+    if (!whyNotCountOn(this.clock.today(timeZone), closedThrough)) return;
+    throw refusalAt(
+      'period_closed',
+      'timeZone',
+      'It is still a closed day in that time zone. Try again tomorrow.',
+    );
   }
 
   private restatePrices(id: string, from: string, to: string): Promise<void> {

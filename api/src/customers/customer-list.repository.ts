@@ -1,5 +1,6 @@
 import { Injectable } from '@nestjs/common';
 import { fold, type CustomerListQuery, type Day } from '@rigyard/core';
+import { creditHeld, depositsHeld } from '../billing/held/held.sql';
 import { IS_OPEN, OWED } from '../billing/invoices/invoice.sql';
 import type { PageWindow } from '../common/paging';
 import { compileOnce, type Params } from '../database/compile-once';
@@ -38,6 +39,10 @@ const withBalances = (chosen: Subquery<Row<'customers'>>, today: Value<Day>) =>
       ]).as('owed'),
     )
     .select([...CUSTOMER_COLUMNS, 'c.folded_name as foldedName', 'owed.balance', 'owed.overdue'])
+    .select(({ ref }) => [
+      creditHeld(ref('c.id')).as('credit'),
+      depositsHeld(ref('c.id')).as('deposits'),
+    ])
     .select(({ selectFrom }) =>
       selectFrom('users as u')
         .select('u.display_name')

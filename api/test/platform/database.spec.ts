@@ -1,4 +1,5 @@
 import { addedTo, ENTRY_KINDS, MOVEMENT_SUMS, signIn, type MovementSum } from '@rigyard/core';
+import { dayColumnOf } from '../../src/billing/history/entry.sql';
 import { Jobs } from '../../src/common/jobs';
 import { compileOnce, type Params } from '../../src/database/compile-once';
 import { Database } from '../../src/database/database';
@@ -39,7 +40,11 @@ it("takes the kinds of entry in core's table, and its trigger sums them by that 
       Object.values(entry),
     );
     for (const sum of Object.keys(MOVEMENT_SUMS) as MovementSum[]) {
-      expect([kind, sum, Number(share[sum])]).toEqual([kind, sum, addedTo(sum, entry)]);
+      expect([kind, sum, Number(share[dayColumnOf(sum)])]).toEqual([
+        kind,
+        sum,
+        addedTo(sum, entry),
+      ]);
     }
   }
 });

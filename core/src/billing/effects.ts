@@ -4,7 +4,7 @@ import type { Invoice } from './invoices';
 import type { Payment } from './payments';
 import type { Creditable } from './refusals';
 import { balanceOf, figuresAfter, type InvoiceFigures } from './invoice-figures';
-import type { Movement } from './movements';
+import type { EntryKind, Movement } from './movements';
 
 /** How an invoice would stand after an action, to show before it is confirmed. */
 export interface Effect extends InvoiceFigures {
@@ -19,12 +19,15 @@ export interface CreditEffect extends Effect {
   refunded: Money;
 }
 
-export const cashMovement = (kind: 'payment' | 'reversal' | 'refund', amount: Money): Movement => ({
+const untaxed = (kind: EntryKind, amount: Money): Movement => ({
   kind,
   amount,
   tax: 0,
   deposit: 0,
 });
+
+export const cashMovement = (kind: 'payment' | 'reversal' | 'refund', amount: Money): Movement =>
+  untaxed(kind, amount);
 
 export const voidMovement = (
   invoice: Pick<Invoice, 'total' | 'tax' | 'depositToSettle'>,
@@ -35,7 +38,7 @@ export const voidMovement = (
   deposit: invoice.depositToSettle,
 });
 
-function effectOf(before: InvoiceFigures, ...movements: Movement[]): Effect {
+export function effectOf(before: InvoiceFigures, ...movements: Movement[]): Effect {
   const after = movements.reduce(figuresAfter, before);
   return { ...after, balance: balanceOf(after) };
 }
@@ -48,6 +51,12 @@ export const reversalEffect = (invoice: InvoiceFigures, payment: Pick<Payment, '
 
 export const voidEffect = (invoice: InvoiceFigures & Pick<Invoice, 'tax'>): Effect =>
   effectOf(invoice, voidMovement(invoice));
+
+export const writeOffMovement = (invoice: InvoiceFigures): Movement =>
+  untaxed('write_off', balanceOf(invoice));
+
+export const undoWriteOffMovement = (invoice: InvoiceFigures): Movement =>
+  untaxed('write_off_undone', invoice.writtenOff);
 
 type Refundable = Creditable & Pick<Invoice, 'payments'>;
 

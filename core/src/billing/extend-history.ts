@@ -10,6 +10,8 @@ export type EntryStamp = Pick<EntryContent, 'actorName' | 'createdAt' | 'date'>;
 export interface NewEntry extends Movement {
   /** The payment that it brings in, reverses or refunds. */
   payment?: Pick<Payment, 'id' | 'method' | 'testCard' | 'reference'>;
+  receiptId?: string | null;
+  mistake?: boolean;
   creditNumber?: string | null;
   reason?: string;
 }
@@ -39,6 +41,8 @@ export function extendHistory<Shape extends ChainEnd>(
       method: entry.payment?.method ?? null,
       testCard: entry.payment?.testCard ?? false,
       reference: entry.payment?.reference ?? '',
+      receiptId: entry.receiptId ?? null,
+      mistake: entry.mistake ?? false,
       creditNumber: entry.creditNumber ?? null,
       reason: entry.reason ?? '',
       actorName: stamp.actorName,

@@ -37,6 +37,7 @@ const FIGURES = {
   state: 'state',
   paid: 'paid amount',
   credited: 'credited amount',
+  writtenOff: 'amount written off',
   creditedSubtotal: 'credited amount before tax',
   depositToSettle: 'deposit to settle',
   balance: 'balance',
@@ -90,6 +91,7 @@ function paymentAgrees(payment: Payment, own: readonly SealedEntry[]): boolean {
   return (
     payment.amount === received.amount &&
     payment.method === received.method &&
+    payment.receiptId === received.receiptId &&
     payment.receivedOn === received.date &&
     payment.reference === received.reference &&
     payment.testCard === received.testCard &&

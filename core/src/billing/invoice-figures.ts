@@ -2,12 +2,12 @@ import type { Day } from '../common/days';
 import type { Money } from '../numbers/money';
 import { lineAmount, sumOf } from '../numbers/totals';
 import type { Invoice, InvoiceLine, InvoiceState } from './invoices';
-import { addedTo, signIn, type Movement } from './movements';
+import { addedTo, type Movement } from './movements';
 
 /** The figures of an invoice that money records move. */
 export type InvoiceFigures = Pick<
   Invoice,
-  'state' | 'total' | 'paid' | 'credited' | 'creditedSubtotal' | 'depositToSettle'
+  'state' | 'total' | 'paid' | 'credited' | 'writtenOff' | 'creditedSubtotal' | 'depositToSettle'
 >;
 
 export const balanceOf = ({
@@ -37,7 +37,8 @@ export function figuresAfter(before: InvoiceFigures, movement: Movement): Invoic
     total: before.total,
     paid: before.paid + addedTo('collected', movement),
     credited: before.credited + addedTo('credited', movement),
-    creditedSubtotal: before.creditedSubtotal + signIn('credited', kind) * (amount - tax),
+    writtenOff: before.writtenOff + addedTo('writtenOff', movement),
+    creditedSubtotal: before.creditedSubtotal + (kind === 'credit' ? amount - tax : 0),
     depositToSettle: before.depositToSettle + addedTo('deposits', movement),
   };
   if (kind === 'void') after.state = 'void';
@@ -51,6 +52,7 @@ export const draftFigures = (total: Money): InvoiceFigures => ({
   total,
   paid: 0,
   credited: 0,
+  writtenOff: 0,
   creditedSubtotal: 0,
   depositToSettle: 0,
 });

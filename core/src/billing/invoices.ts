@@ -71,9 +71,10 @@ export interface InvoiceSummary {
   total: Money;
   /** Payments less reversals and refunds. It can be below zero. */
   paid: Money;
-  /** Credit notes, with their tax. */
+  /** Credit notes, with their tax, and what is written off. */
   credited: Money;
-  /** The part of `credited` before tax. */
+  writtenOff: Money;
+  /** Credit notes before tax. */
   creditedSubtotal: Money;
   /** Reserved by card payments that are not final yet. */
   pending: Money;
@@ -84,7 +85,7 @@ export interface InvoiceSummary {
   dueDate: Day | null;
   overdue: boolean;
   issuedAt: Instant | null;
-  /** The business's day of sending. */
+  /** Its date: the business's day of sending, or an earlier one. */
   issuedOn: Day | null;
 }
 
@@ -139,7 +140,8 @@ export class InvoiceLineRequest {
   @IsQuantity({ whenMissing: 'Enter a quantity.' })
   qty!: number;
 
-  @IsMoney({ whenMissing: 'Enter a price.' })
+  /** Below zero for a discount. */
+  @IsMoney({ signed: true, whenMissing: 'Enter a price.' })
   unitPrice!: Money;
 }
 
@@ -170,6 +172,12 @@ export class CreateInvoiceRequest {
 }
 
 export class UpdateInvoiceRequest extends PartialOf(CreateInvoiceRequest) {}
+
+export class SendInvoiceRequest {
+  /** Dates the invoice in the past. */
+  @IsDay({ optional: true })
+  issuedOn?: Day;
+}
 
 export class VoidInvoiceRequest {
   @IsText({ max: 500, optional: true })

@@ -1,9 +1,11 @@
 import type { Day, Instant } from '../common/days';
-import { Field, IsDay, IsMoney, IsOneOf, IsText } from '../models';
+import { Field, IsDay, IsFlag, IsMoney, IsOneOf, IsText } from '../models';
 import type { Money } from '../numbers/money';
 
-export const RECORDED_METHODS = ['cash', 'bank_transfer'] as const;
-export const PAYMENT_METHODS = ['card', ...RECORDED_METHODS] as const;
+/** `card_terminal` is a card taken on the business's own reader. */
+export const RECORDED_METHODS = ['cash', 'bank_transfer', 'cheque', 'card_terminal'] as const;
+/** With `held` no money moves: it comes from, or goes to, what is held for the customer. */
+export const PAYMENT_METHODS = ['card', ...RECORDED_METHODS, 'held'] as const;
 export type RecordedMethod = (typeof RECORDED_METHODS)[number];
 export type PaymentMethod = (typeof PAYMENT_METHODS)[number];
 
@@ -19,6 +21,8 @@ export const TEST_CARD_TOKENS = {
 export interface Payment {
   id: string;
   invoiceId: string;
+  /** The receipt that it is a share of. */
+  receiptId: string | null;
   amount: Money;
   currency: string;
   method: PaymentMethod;
@@ -68,6 +72,15 @@ export class CardPaymentRequest {
 export class ReversePaymentRequest {
   @IsText({ max: 500, whenMissing: 'Say why this payment is reversed.' })
   reason!: string;
+
+  /** It never happened so, and is taken out of its own day. Otherwise it bounced, which counts today. */
+  @IsFlag({ optional: true })
+  mistake?: boolean;
+}
+
+export class WriteOffRequest {
+  @IsText({ max: 500, whenMissing: 'Give a reason.' })
+  reason!: string;
 }
 
 export class CreditRequest {
@@ -77,6 +90,10 @@ export class CreditRequest {
 
   @IsText({ max: 500, whenMissing: 'Say why you are giving this credit.' })
   reason!: string;
+
+  /** Any refund stays on account, as the customer's credit. */
+  @IsFlag({ optional: true })
+  toCredit?: boolean;
 }
 
 export class SettleDepositRequest {
@@ -86,4 +103,8 @@ export class SettleDepositRequest {
 
   @IsText({ max: 500, optional: true })
   reason?: string;
+
+  /** Any refund stays on account, as the customer's credit. */
+  @IsFlag({ optional: true })
+  toCredit?: boolean;
 }

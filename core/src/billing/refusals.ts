@@ -1,12 +1,15 @@
 import type { Day } from '../common/days';
+import { LIMITS } from '../common/limits';
+import { OVER_AMOUNT_LIMIT } from '../models';
 import { formatMoney, type Money } from '../numbers/money';
-import type { Invoice } from './invoices';
+import { totalsOf } from '../numbers/totals';
+import type { Invoice, InvoiceLine } from './invoices';
 import type { Payment, SettleDepositRequest } from './payments';
-import { balanceOf, type InvoiceFigures } from './invoice-figures';
+import { balanceOf, depositOn, type InvoiceFigures } from './invoice-figures';
 
 /** Why an action is not allowed. The server answers with it, and the app shows it beforehand. */
 export interface MoneyRefusal {
-  code: 'invalid' | 'wrong_state' | 'exceeds_balance';
+  code: 'invalid' | 'wrong_state' | 'exceeds_balance' | 'period_closed';
   message: string;
   /** The field that the message belongs beside. */
   field?: string;
@@ -24,6 +27,7 @@ const tooMuch = (message: string): MoneyRefusal => ({
 });
 
 const IS_VOID = wrongState('This invoice is void.');
+const IS_WRITTEN_OFF = wrongState('This invoice has been written off. Undo the write-off first.');
 const CARD_PENDING = wrongState('A card payment is pending. Wait until it succeeds or fails.');
 
 function whyNotLive({ state }: InvoiceFigures): MoneyRefusal | undefined {
@@ -41,6 +45,26 @@ export function whyNotEditInvoice({ state }: Pick<Invoice, 'state'>): MoneyRefus
   if (state === 'draft') return undefined;
   return state === 'void' ? IS_VOID : wrongState('Only a draft can be edited. This one is sent.');
 }
+
+export function whyNotLines(
+  lines: readonly InvoiceLine[],
+  taxRatePct: number,
+): MoneyRefusal | undefined {
+  const refusal = (message: string): MoneyRefusal => ({ code: 'invalid', field: 'lines', message });
+  const charges = lines.filter(({ unitPrice }) => unitPrice > 0);
+  if (totalsOf(charges, taxRatePct).total > LIMITS.amount) return refusal(OVER_AMOUNT_LIMIT);
+  const { subtotal } = totalsOf(lines, taxRatePct);
+  if (subtotal < 0) return refusal('The discounts come to more than the charges.');
+  const deposit = depositOn(lines);
+  return deposit < 0 || deposit > subtotal
+    ? refusal('A discount cannot come off the deposit. Lower the deposit line instead.')
+    : undefined;
+}
+
+export const whyNotIssuedOn = (day: Day, today: Day): MoneyRefusal | undefined =>
+  day > today
+    ? { code: 'invalid', field: 'issuedOn', message: 'An invoice cannot be dated in the future.' }
+    : undefined;
 
 export function whyNotSendInvoice(
   invoice: Pick<Invoice, 'state' | 'customerName' | 'lines'>,
@@ -74,16 +98,32 @@ export const whyNotReceivedOn = (day: Day, today: Day): MoneyRefusal | undefined
     : undefined;
 
 export function whyNotReverse(
-  payment: Pick<Payment, 'method' | 'reversedAt'>,
+  payment: Pick<Payment, 'method' | 'reversedAt' | 'receiptId'>,
 ): MoneyRefusal | undefined {
   if (payment.reversedAt) return wrongState('This payment has already been reversed.');
+  if (payment.receiptId)
+    return wrongState('This payment is part of a receipt. Reverse the whole receipt.');
   return payment.method === 'card'
     ? wrongState('A card payment cannot be reversed. Give a credit to refund it.')
     : undefined;
 }
 
-const whyNoCreditNow = (invoice: Payable): MoneyRefusal | undefined =>
-  whyNotLive(invoice) ?? (invoice.pending > 0 ? CARD_PENDING : undefined);
+function whyNoCreditNow(invoice: Payable): MoneyRefusal | undefined {
+  if (invoice.writtenOff > 0) return IS_WRITTEN_OFF;
+  return whyNotLive(invoice) ?? (invoice.pending > 0 ? CARD_PENDING : undefined);
+}
+
+export function whyNotWriteOff(invoice: Payable): MoneyRefusal | undefined {
+  if (invoice.pending > 0) return CARD_PENDING;
+  if (invoice.depositToSettle > 0)
+    return wrongState('Settle the deposit before you write this off.');
+  return invoice.state === 'paid'
+    ? wrongState('Nothing is owed on this invoice.')
+    : whyNotLive(invoice);
+}
+
+export const whyNotUndoWriteOff = ({ writtenOff }: InvoiceFigures): MoneyRefusal | undefined =>
+  writtenOff > 0 ? undefined : wrongState('Nothing is written off on this invoice.');
 
 /** Without an amount: whether anything can be credited. */
 export function whyNotCredit(invoice: Creditable, amount: Money = 1): MoneyRefusal | undefined {
@@ -118,6 +158,7 @@ export function whyNotSettleDeposit(
 
 export function whyNotVoid(invoice: Payable): MoneyRefusal | undefined {
   if (invoice.state === 'void') return wrongState('This invoice is already void.');
+  if (invoice.writtenOff > 0) return IS_WRITTEN_OFF;
   if (invoice.credited > 0) {
     return wrongState('An invoice with a credit note cannot be voided. Credit the rest instead.');
   }

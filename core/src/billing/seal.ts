@@ -19,6 +19,10 @@ export interface EntryContent extends Movement {
   method: PaymentMethod | null;
   testCard: boolean;
   reference: string;
+  /** On a receipt's payments and their reversals. Never on a refund, which is money of its own. */
+  receiptId: string | null;
+  /** On a reversal of a payment that never happened so. */
+  mistake: boolean;
   /** On a credit and its refunds. */
   creditNumber: string | null;
   reason: string;
@@ -68,28 +72,38 @@ interface SealForm {
   entry(entry: EntryContent): unknown[];
 }
 
+const FIRST_FORM: SealForm = {
+  invoice: ({ seller, ...invoice }) => [
+    [invoice.id, invoice.businessId, invoice.number, invoice.sourceType, invoice.sourceId],
+    [seller.name, seller.address, seller.taxNumber, seller.howToPay],
+    [invoice.customerUserId, invoice.customerName, invoice.customerDetails],
+    invoice.lines.map((line) => [line.kind, line.description, line.qty, line.unitPrice]),
+    [invoice.currency, invoice.subtotal, invoice.taxRatePct, invoice.tax, invoice.total],
+    [invoice.note, invoice.dueDate, invoice.issuedAt, invoice.issuedOn],
+  ],
+  entry: (entry) => [
+    [entry.position, entry.kind, entry.date],
+    [entry.amount, entry.tax, entry.deposit, entry.balance],
+    [entry.paymentId, entry.method, entry.testCard, entry.reference],
+    [entry.creditNumber, entry.reason, entry.actorName, entry.createdAt],
+  ],
+};
+
 // Changing a form breaks every seal made with it. To seal more, add a version.
 const FORMS: Record<number, SealForm> = {
-  1: {
-    invoice: ({ seller, ...invoice }) => [
-      [invoice.id, invoice.businessId, invoice.number, invoice.sourceType, invoice.sourceId],
-      [seller.name, seller.address, seller.taxNumber, seller.howToPay],
-      [invoice.customerUserId, invoice.customerName, invoice.customerDetails],
-      invoice.lines.map((line) => [line.kind, line.description, line.qty, line.unitPrice]),
-      [invoice.currency, invoice.subtotal, invoice.taxRatePct, invoice.tax, invoice.total],
-      [invoice.note, invoice.dueDate, invoice.issuedAt, invoice.issuedOn],
-    ],
-    entry: (entry) => [
-      [entry.position, entry.kind, entry.date],
-      [entry.amount, entry.tax, entry.deposit, entry.balance],
-      [entry.paymentId, entry.method, entry.testCard, entry.reference],
-      [entry.creditNumber, entry.reason, entry.actorName, entry.createdAt],
-    ],
+  1: FIRST_FORM,
+  2: {
+    invoice: (invoice) => FIRST_FORM.invoice(invoice),
+    entry: (entry) => [...FIRST_FORM.entry(entry), [entry.receiptId, entry.mistake]],
   },
 };
 
-/** Of the seals that are made now. One history may hold several versions. */
-export const SEAL_VERSION = 1;
+/** The newest that is known. One history may hold several versions. */
+export const SEAL_VERSION = 2;
+
+/** An entry takes the first version that covers it, so that older apps can verify all they know. */
+const versionCovering = ({ receiptId, mistake }: EntryContent): number =>
+  receiptId || mistake ? 2 : 1;
 
 // A seal of version 1 is its digest alone. A later one starts with its version: "v2.".
 const VERSION_MARK = /^v(\d+)\./;
@@ -100,22 +114,28 @@ export const sealVersionOf = (seal: string): number => Number(VERSION_MARK.exec(
 export const isNewerEntry = ({ seal, kind }: Pick<SealedEntry, 'seal' | 'kind'>): boolean =>
   sealVersionOf(seal) > SEAL_VERSION || !ENTRY_KINDS.includes(kind);
 
+export function sealOfValues(version: number, values: unknown[]): string {
+  const mark = version === 1 ? '' : `v${version}.`;
+  return mark + bytesToHex(sha256(utf8ToBytes(mark + JSON.stringify(values))));
+}
+
 function sealed(version: number, valuesIn: (form: SealForm) => unknown[]): string {
   const form = FORMS[version];
   if (!form) throw new RangeError(`There is no seal of version ${version}`);
-  const mark = version === 1 ? '' : `v${version}.`;
-  return mark + bytesToHex(sha256(utf8ToBytes(mark + JSON.stringify(valuesIn(form)))));
+  return sealOfValues(version, valuesIn(form));
 }
 
 /** The first entry's predecessor, which has that entry's version. */
-export const sealOfInvoice = (invoice: FrozenInvoice, version = SEAL_VERSION): string =>
+export const sealOfInvoice = (invoice: FrozenInvoice, version = 1): string =>
   sealed(version, (form) => form.invoice(invoice));
 
+/** `version` is raised to one that covers the entry, so no field can be slipped in beside an old seal. */
 export const sealOfEntry = (
   previousSeal: string,
   entry: EntryContent,
-  version = SEAL_VERSION,
-): string => sealed(version, (form) => [previousSeal, ...form.entry(entry)]);
+  version = sealVersionOf(previousSeal),
+): string =>
+  sealed(Math.max(version, versionCovering(entry)), (form) => [previousSeal, ...form.entry(entry)]);
 
 /** "3F9A 0C41 77BE D205": enough for two people to compare by eye. */
 export const shortSeal = (seal: string): string =>

@@ -18,6 +18,7 @@ const ROLES_BY_PERMISSION = {
   'workOrders.viewAssigned': ROLES,
   'workOrders.workAssigned': [...OFFICE, 'mechanic'],
   'money.manage': OFFICE,
+  'books.reopen': ['owner'],
   'ratings.reply': OFFICE,
 } as const satisfies Record<string, readonly Role[]>;
 

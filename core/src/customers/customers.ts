@@ -40,6 +40,9 @@ export interface Customer extends CustomerRecord {
   accountName: string | null;
   balance: Money;
   overdue: Money;
+  /** Money that is held for them, on account and on their contracts. */
+  credit: Money;
+  deposits: Money;
 }
 
 /** Someone who has rented from the business, and so may be linked to an invoice. */

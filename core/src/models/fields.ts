@@ -80,17 +80,22 @@ export const IsTaxRate = (options: FieldOptions = {}): PropertyDecorator =>
 
 export const OVER_AMOUNT_LIMIT = `The limit for an amount or total is ${groupThousands(LIMITS.amount)} minor units (such as cents).`;
 
-export const IsMoney = (options: FieldOptions & { positive?: boolean } = {}): PropertyDecorator =>
-  Field({
+export function IsMoney(
+  options: FieldOptions & { positive?: boolean; signed?: boolean } = {},
+): PropertyDecorator {
+  const { positive = false, signed } = options;
+  const minimum = signed ? -LIMITS.amount : Number(positive);
+  return Field({
     ...options,
-    schema: { type: 'integer', minimum: options.positive ? 1 : 0, maximum: LIMITS.amount },
+    schema: { type: 'integer', minimum, maximum: LIMITS.amount },
     problem(value) {
       if (!isWhole(value)) return 'Enter an amount in whole minor units (such as cents).';
-      if (options.positive && value <= 0) return 'Enter an amount above zero.';
-      if (value < 0) return 'Enter zero or more.';
-      return value > LIMITS.amount ? OVER_AMOUNT_LIMIT : undefined;
+      if (positive && value <= 0) return 'Enter an amount above zero.';
+      if (value < 0 && !signed) return 'Enter zero or more.';
+      return Math.abs(value) > LIMITS.amount ? OVER_AMOUNT_LIMIT : undefined;
     },
   });
+}
 
 export const IsCurrency = (options: FieldOptions = {}): PropertyDecorator =>
   Field({

@@ -7,9 +7,9 @@ export const toScaled = (value: number, decimals: number): number =>
 
 export const fromScaled = (scaled: number, decimals: number): number => scaled / 10 ** decimals;
 
-/** Divides a number that is not negative, rounding half up. */
+/** Rounds half away from zero. The divisor is above zero. */
 export const divideRounded = (dividend: bigint, divisor: bigint): bigint =>
-  (2n * dividend + divisor) / (2n * divisor);
+  (2n * dividend + (dividend < 0n ? -divisor : divisor)) / (2n * divisor);
 
 /** `scaledToText(-125050, 2)` is "-1250.50". It moves digits, so nothing is rounded. */
 export function scaledToText(scaled: number, decimals: number): string {

@@ -25,7 +25,7 @@ export const taxOn = (subtotal: Money, taxRatePct: number): Money =>
 export const sumOf = (amounts: readonly Money[]): Money =>
   amounts.reduce((sum, amount) => sum + amount, 0);
 
-/** Each line is rounded half up, then tax once on the subtotal. */
+/** Each line is rounded half away from zero, then tax once on the subtotal. */
 export function totalsOf(lines: readonly PricedLine[], taxRatePct: number): Totals {
   const subtotal = sumOf(lines.map(lineAmount));
   const tax = taxOn(subtotal, taxRatePct);

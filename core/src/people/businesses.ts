@@ -1,4 +1,4 @@
-import { isTimeZone } from '../common/days';
+import { isTimeZone, type Day } from '../common/days';
 import { Field, IsCurrency, IsTaxRate, IsText, PartialOf } from '../models';
 import { IsContactPhone } from './fields';
 
@@ -19,12 +19,14 @@ export interface Business {
   logoUrl: string | null;
   /** Present while it is suspended: the operator's reason, which may be empty. */
   suspendedFor?: string;
+  /** Nothing more can count on or before this day. */
+  closedThrough: Day | null;
   ratingAvg: number;
   ratingCount: number;
 }
 
 export interface BusinessDetails extends Business {
-  /** A rental or an invoice exists, so the currency can no longer change. */
+  /** A rental, an invoice or a record of held money exists, so the currency can no longer change. */
   currencyLocked: boolean;
 }
 

@@ -32,6 +32,8 @@ const TONES: Record<EntryKind, Tone> = {
   refund: 'amber',
   deposit_kept: 'grey',
   void: 'grey',
+  write_off: 'grey',
+  write_off_undone: 'blue',
 };
 
 interface Props {

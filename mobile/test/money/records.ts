@@ -42,6 +42,8 @@ export function after({ invoice, entries }: LedgerScope, movement: Movement, det
     method: null,
     testCard: false,
     reference: '',
+    receiptId: null,
+    mistake: false,
     creditNumber: null,
     reason: '',
     actorName: 'Test Owner',
@@ -105,6 +107,7 @@ export function sent(fields: Partial<Invoice> = {}) {
 export const paymentOf = (amount: number, fields: Partial<Payment> = {}): Payment => ({
   id: `payment-${amount}`,
   invoiceId: INVOICE_ID,
+  receiptId: null,
   amount,
   currency: 'USD',
   method: 'cash',

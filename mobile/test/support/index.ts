@@ -37,6 +37,7 @@ export const BUSINESS: Business = {
   address: '',
   taxNumber: '',
   howToPay: '',
+  closedThrough: null,
   ratingAvg: 0,
   ratingCount: 0,
 };

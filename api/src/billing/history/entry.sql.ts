@@ -3,6 +3,12 @@ import { aliased, calc, lit, sql, type RawBuilder } from '../../database/sql';
 
 const { ref } = aliased<{ e: 'invoice_entries' }>();
 
+/** Each sum's column in `money_days`. */
+export const dayColumnOf = (
+  sum: MovementSum,
+): Exclude<MovementSum, 'writtenOff'> | 'written_off' =>
+  sum === 'writtenOff' ? 'written_off' : sum;
+
 /** What the entry `e` adds to a sum, by core's table of movements. */
 export function entryAdds(sum: MovementSum): RawBuilder<Money> {
   const signs = ENTRY_KINDS.filter((kind) => signIn(sum, kind) !== 0).map(

@@ -21,12 +21,19 @@ const about = (
 ): Notice =>
   new Notice({ ...content, businessId: invoice.businessId, link: `/invoices/${invoice.id}` });
 
-function wordsFor(invoice: LockedInvoice, first: SealedEntry, refunds: SealedEntry[]): Words {
+function wordsFor(
+  invoice: LockedInvoice,
+  first: SealedEntry,
+  refunds: SealedEntry[],
+): Words | undefined {
   const { number, businessName, currency } = invoice;
   const money = (amount: Money): string => formatMoney(amount, currency);
   const amount = money(first.amount);
   const balance = `The balance is ${money(balanceOf(invoice))}.`;
-  const refunded = money(sumOf(refunds.map((refund) => refund.amount)));
+  const refunded = money(sumOf(refunds.map((entry) => entry.amount)));
+  const refund = refunds.every(({ method }) => method === 'held')
+    ? `left ${refunded} on your account`
+    : `refunded ${refunded}`;
   switch (first.kind) {
     case 'sent':
       return {
@@ -39,7 +46,7 @@ function wordsFor(invoice: LockedInvoice, first: SealedEntry, refunds: SealedEnt
         body:
           first.method === 'card'
             ? `${invoice.customerName} paid ${amount} by card. ${balance}`
-            : `${businessName} recorded your payment of ${amount}. ${balance}`,
+            : `${businessName} ${first.method === 'held' ? `applied ${amount} of your money on account` : `recorded your payment of ${amount}`}. ${balance}`,
       };
     case 'reversal':
       return { title: `Payment reversed on ${number}`, body: `${amount} was reversed. ${balance}` };
@@ -47,13 +54,18 @@ function wordsFor(invoice: LockedInvoice, first: SealedEntry, refunds: SealedEnt
     case 'refund':
       return {
         title: `${first.deposit > 0 ? 'Deposit settled' : 'Credit note'} on ${number}`,
-        body: `${businessName} credited ${amount}${refunds.length > 0 ? ` and refunded ${refunded}` : ''}. ${balance}`,
+        body: `${businessName} credited ${amount}${refunds.length > 0 ? ` and ${refund}` : ''}. ${balance}`,
       };
     case 'deposit_kept':
       return {
         title: `Deposit kept on ${number}`,
         body: `${businessName} kept the deposit: ${first.reason}`,
       };
+    // Nobody tells a debtor that they are no longer chased.
+    case 'write_off':
+      return undefined;
+    case 'write_off_undone':
+      return { title: `Invoice ${number} is open again`, body: balance };
     case 'void':
       return {
         title: `Invoice ${number} is void`,
@@ -71,7 +83,9 @@ export function noticeOfEntries(
   const [first, ...refunds] = entries;
   const { accountUserId } = invoice;
   if (!first || !accountUserId) return undefined;
-  const { title, body } = wordsFor(invoice, first, refunds);
+  const words = wordsFor(invoice, first, refunds);
+  if (!words) return undefined;
+  const { title, body } = words;
   return about(invoice, {
     kind: first.kind === 'sent' || first.kind === 'void' ? 'invoice' : 'payment',
     to:

@@ -27,6 +27,7 @@ export const toInvoiceSummary = (row: InvoiceRow, today: Day): InvoiceSummary =>
   total: row.total,
   paid: row.paid,
   credited: row.credited,
+  writtenOff: row.writtenOff,
   creditedSubtotal: row.creditedSubtotal,
   pending: row.pending,
   balance: balanceOf(row),

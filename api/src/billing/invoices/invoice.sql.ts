@@ -58,6 +58,7 @@ export const INVOICES = qb
     'i.total',
     'i.paid',
     'i.credited',
+    'i.written_off as writtenOff',
     'i.pending',
     'i.credited_subtotal as creditedSubtotal',
     'i.deposit_to_settle as depositToSettle',
@@ -73,6 +74,7 @@ const asInstant = <Moment extends Instant | null>(moment: Expression<Moment>): R
 export const PAYMENT_COLUMNS = [
   'p.id',
   'p.invoice_id as invoiceId',
+  'p.receipt_id as receiptId',
   'p.amount',
   'i.currency',
   'p.method',

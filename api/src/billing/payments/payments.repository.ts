@@ -14,6 +14,7 @@ export const PAYMENTS = qb
 export const NEW_PAYMENT_COLUMNS = [
   'id',
   'invoice_id',
+  'receipt_id',
   'business_id',
   'customer_user_id',
   'amount',
@@ -35,6 +36,7 @@ export const toPaymentRow = (
 ): NewPayment => ({
   id: payment.id,
   invoice_id: invoice.id,
+  receipt_id: payment.receiptId,
   business_id: invoice.businessId,
   customer_user_id: invoice.accountUserId,
   amount: payment.amount,

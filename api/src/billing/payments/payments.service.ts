@@ -22,10 +22,11 @@ export const newPayment = (
   invoice: Pick<LockedInvoice, 'id' | 'currency'>,
   stamp: Pick<Stamp, 'date' | 'createdAt'>,
   given: Pick<Payment, 'amount' | 'method' | 'status'> &
-    Partial<Pick<Payment, 'reference' | 'testCard'>>,
+    Partial<Pick<Payment, 'receiptId' | 'reference' | 'testCard'>>,
 ): Payment => ({
   id: randomUUID(),
   invoiceId: invoice.id,
+  receiptId: given.receiptId ?? null,
   amount: given.amount,
   currency: invoice.currency,
   method: given.method,

@@ -1,7 +1,7 @@
 import { MOVEMENT_SUMS, type MovementSum } from '@rigyard/core';
 import { foundBy, mismatches, refill, rewrite, type Check } from '../../common/checks';
 import { aliased, countAll, lit, qb, sql, total } from '../../database/sql';
-import { entryAdds } from '../history/entry.sql';
+import { dayColumnOf, entryAdds } from '../history/entry.sql';
 
 function moneyDays(): Check {
   const day = ['business_id', 'date'] as const;
@@ -9,12 +9,12 @@ function moneyDays(): Check {
   const stored = qb
     .selectFrom('money_days')
     .select(day)
-    .select(({ ref }) => sums.map((sum) => total(ref(sum)).as(sum)))
+    .select(({ ref }) => sums.map(dayColumnOf).map((sum) => total(ref(sum)).as(sum)))
     .groupBy(day);
   const expected = qb
     .selectFrom('invoice_entries as e')
     .select(day)
-    .select(sums.map((sum) => total(entryAdds(sum)).as(sum)))
+    .select(sums.map((sum) => total(entryAdds(sum)).as(dayColumnOf(sum))))
     .groupBy(day);
   return {
     find: foundBy(
