@@ -42,6 +42,19 @@ describe('what was shown', () => {
     expect(statuses.sort()).toEqual([201, 409, 409, 409, 409, 409]);
   });
 
+  it("holds each of several writes in one queue to its own sender's figures", async () => {
+    const invoices = [];
+    for (const price of [1000, 2000, 3000])
+      invoices.push(await sentInvoice(owner, { lines: [line(1, price)] }));
+    await Promise.all(
+      [...invoices, ...invoices].flatMap((invoice) => [
+        ok(payCash(owner, invoice, 1).set('If-Shown', `total=${invoice.total}`)),
+        ok(payCash(owner, invoices[0], 1)),
+      ]),
+    );
+    expect((await reload(owner, invoices[0])).paid).toBe(8);
+  });
+
   it('saves nothing if a field cannot be compared', async () => {
     const draft = await draftInvoice(owner);
     for (const shown of ['totl=71500', 'constructor=1', 'total', 'total=7 1']) {

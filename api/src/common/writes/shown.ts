@@ -3,7 +3,7 @@ import { markOf, parseShownHeader, SHOWN_HEADER, type ShownMark } from '@rigyard
 import type { Request } from 'express';
 import { ApiError, invalid } from '../api-error';
 
-const current = new AsyncLocalStorage<{ unchecked: ShownMark[] }>();
+const current = new AsyncLocalStorage<Shown>();
 
 /**
  * Refuses the write if its sender saw the record otherwise than it now is. Call it under the
@@ -37,18 +37,25 @@ export const requireCurrencyAsShown = (currency: string): Promise<void> =>
     () => `The currency has changed to ${currency}.`,
   );
 
-/** Runs a write, which fails unless every field that its sender saw has been compared. */
-export async function heldToShown<Answer>(
-  request: Request,
-  work: () => Promise<Answer>,
-): Promise<Answer> {
-  const header = request.get(SHOWN_HEADER);
-  if (!header) return work();
-  const unchecked = parseShownHeader(header);
-  if (!unchecked) throw invalid({ ifShown: 'Write it as field=value, field=value.' });
-  const shown = { unchecked };
-  const answer = await current.run(shown, work);
-  const [stray] = shown.unchecked;
-  if (stray) throw invalid({ ifShown: `This request cannot be held to "${stray[0]}".` });
-  return answer;
+/** What the sender of one write saw. */
+export class Shown {
+  unchecked: ShownMark[];
+
+  constructor(request: Request) {
+    const header = request.get(SHOWN_HEADER);
+    const marks = header ? parseShownHeader(header) : [];
+    if (!marks) throw invalid({ ifShown: 'Write it as field=value, field=value.' });
+    this.unchecked = marks;
+  }
+
+  /** Makes it known to `requireAsShown`. Needed again after a queue, which may change the context. */
+  during<Result>(work: () => Result): Result {
+    return current.run(this, work);
+  }
+
+  /** Before a commit, so that a route cannot seem to check a field that it ignores. */
+  requireAllCompared(): void {
+    const [stray] = this.unchecked;
+    if (stray) throw invalid({ ifShown: `This request cannot be held to "${stray[0]}".` });
+  }
 }

@@ -13,7 +13,7 @@ import { readJson, type SizeLimit } from '../http/body';
 import { UPLOAD, Uploads } from '../http/uploads';
 import { Turns } from '../turns/turns';
 import { Idempotency, isWrite, keyOf } from './idempotency';
-import { heldToShown } from './shown';
+import { Shown } from './shown';
 import { STAGED, type Commit, type StagedRequest } from './staged';
 import { StoredAnswers, type RequestKey, type StoredAnswer } from './stored-answers';
 
@@ -55,12 +55,14 @@ export class WriteInterceptor implements NestInterceptor {
     await this.readBody(context, request, response);
 
     const key = await keyOf(request);
+    const shown = new Shown(request);
     const isStaged = Reflect.hasMetadata(STAGED, context.getHandler());
-    const handle = (): Promise<unknown> => lastValueFrom(next.handle());
+    const handle = (): Promise<unknown> => shown.during(() => lastValueFrom(next.handle()));
     let committed: { answer: unknown } | undefined;
     const commit: Commit = (work) =>
       this.turns.transaction(request, async () => {
-        const answer = await heldToShown(request, work);
+        const answer = await shown.during(work);
+        shown.requireAllCompared();
         if (key) await this.idempotency.store(key, toStored(response, answer));
         if (key && isStaged) await this.answers.holdOpen(key);
         committed = { answer };
