@@ -5,6 +5,7 @@ import type {
   HistoryEntry,
   Invoice,
   InvoiceSummary,
+  Machine,
   MachineFigures,
   Membership,
   MeterReading,
@@ -29,6 +30,16 @@ const added = <Answer>(places: string[], defaults: (old: Answer) => Partial<Answ
  * stored session, and `queue.seen` the record that a queued edit was made to.
  */
 const ADDED_FIELDS: Addition[] = [
+  added<Machine>(['machine', 'machines.pages.items', 'fleet.machines'], () => ({
+    unitNumber: '',
+    typeName: '',
+    description: '',
+    notes: '',
+    purchasedOn: null,
+    purchasePrice: null,
+    weeklyRate: null,
+    monthlyRate: null,
+  })),
   added<MachineFigures>(['machine-figures'], () => ({ hoursCarried: 0 })),
   added<MeterReading>(['readings.pages.items'], () => ({ meterReplaced: false })),
   added<Business>(['me.memberships.business', 'business'], () => ({

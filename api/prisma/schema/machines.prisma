@@ -31,6 +31,16 @@ model Machine {
   createdAt    DateTime  @map("created_at") @db.Timestamptz
   updatedAt    DateTime  @map("updated_at") @db.Timestamptz
 
+  unitNumber    String    @default("") @map("unit_number")
+  unitKey       String    @default("") @map("unit_key")
+  typeName      String    @default("") @map("type_name")
+  description   String    @default("")
+  notes         String    @default("")
+  purchasedOn   DateTime? @map("purchased_on") @db.Date
+  purchasePrice BigInt?   @map("purchase_price")
+  weeklyRate    BigInt?   @map("weekly_rate")
+  monthlyRate   BigInt?   @map("monthly_rate")
+
   @@map("machines")
 }
 

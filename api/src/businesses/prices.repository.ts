@@ -29,7 +29,14 @@ const now: Rule<Instant> = (_, restating) => restating.now;
 
 /** Every column that holds money before a business's currency is fixed, in lock order. A null stays null. */
 const PRICED: PricedColumns = {
-  machines: { daily_rate: rate, deposit: amount, updated_at: now },
+  machines: {
+    daily_rate: rate,
+    weekly_rate: rate,
+    monthly_rate: rate,
+    deposit: amount,
+    purchase_price: amount,
+    updated_at: now,
+  },
   maintenance_records: { cost: amount, updated_at: now },
   work_orders: {
     lines(old, restating) {

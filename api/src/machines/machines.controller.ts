@@ -67,8 +67,12 @@ export class MachinesController {
 
   @Get('history')
   @OnMachine('machines.view')
-  changes(@Param('id') id: string, @Query() query: PageQuery): Promise<Page<MachineChange>> {
-    return this.history.page(id, query);
+  changes(
+    @Caller() actor: BusinessActor,
+    @Param('id') id: string,
+    @Query() query: PageQuery,
+  ): Promise<Page<MachineChange>> {
+    return this.history.page(id, actor.role, query);
   }
 
   @Get('figures')

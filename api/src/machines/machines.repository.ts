@@ -28,6 +28,20 @@ export class MachinesRepository {
     return this.db.row(LOCK({ id }));
   }
 
+  withUnitKey(
+    businessId: string,
+    key: string,
+  ): Promise<Pick<Machine, 'id' | 'name' | 'status'> | undefined> {
+    return this.db.row(
+      qb
+        .selectFrom('machines')
+        .select(['id', 'name', 'status'])
+        .where('business_id', '=', businessId)
+        .where('unit_key', '=', key)
+        .where('unit_key', '<>', lit('')),
+    );
+  }
+
   /** Each with its first reading and the first line of its history, in one statement. */
   async insert(
     machines: Machine[],

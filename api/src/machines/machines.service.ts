@@ -1,6 +1,8 @@
 import { Injectable } from '@nestjs/common';
 import {
   MACHINE_FIELD_LABELS,
+  machineSeenBy,
+  unitKey,
   type CreateMachineRequest,
   type DeleteQuery,
   type Machine,
@@ -8,7 +10,7 @@ import {
   type UpdateMachineRequest,
 } from '@rigyard/core';
 import type { BusinessActor } from '../common/access/actor';
-import { ApiError, invalid, notFound, wrongState } from '../common/api-error';
+import { ApiError, invalid, notFound, refusalAt, wrongState } from '../common/api-error';
 import { Clock } from '../common/clock';
 import { Events } from '../common/events';
 import { MachineHistoryService } from './history/machine-history.service';
@@ -33,10 +35,10 @@ export class MachinesService {
     private readonly clock: Clock,
   ) {}
 
-  async get({ business }: BusinessActor, id: string): Promise<Machine> {
+  async get({ business, role }: BusinessActor, id: string): Promise<Machine> {
     const row = await this.machines.byId(id);
     if (!row) throw notFound('machine');
-    return toMachine(row, business.currency);
+    return machineSeenBy(role, toMachine(row, business.currency));
   }
 
   async create({ business, userId }: BusinessActor, sent: CreateMachineRequest): Promise<Machine> {
@@ -45,6 +47,7 @@ export class MachinesService {
     const problems = machineProblems(request, today);
     if (problems) throw invalid(problems);
     const machine = newMachine(request, { business, today, now: this.clock.now() });
+    await this.refuseUnitInUse(machine);
     await this.machines.insert([machine], userId, 'created');
     return machine;
   }
@@ -63,6 +66,7 @@ export class MachinesService {
     if (problems) throw invalid(problems);
     refuseIfEditedMeanwhile<MachineFields>(MACHINE_FIELD_LABELS, before, changes, base);
 
+    if (edited.unitNumber !== before.unitNumber) await this.refuseUnitInUse(edited);
     await this.machines.saveForm(edited);
     const { hourMeter } = changes;
     // A form that sends the meter back untouched has not read it again.
@@ -114,5 +118,12 @@ export class MachinesService {
     await this.events.publish(new MachineDeleting(id, userId));
     await this.lateEdits.refuseUnseenDeletion(machine, query);
     await this.machines.delete(id);
+  }
+
+  private async refuseUnitInUse({ id, businessId, unitNumber }: Machine): Promise<void> {
+    const holder = unitNumber && (await this.machines.withUnitKey(businessId, unitKey(unitNumber)));
+    if (!holder || holder.id === id) return;
+    const name = holder.status === 'archived' ? `${holder.name} (archived)` : holder.name;
+    throw refusalAt('already_exists', 'unitNumber', `${name} already has this unit number.`);
   }
 }

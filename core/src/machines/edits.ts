@@ -62,7 +62,7 @@ export function editConflict<Shape extends object>(
   return clashing.length > 0 ? { theirs: valuesOf(current, clashing) } : undefined;
 }
 
-const AMOUNTS = ['dailyRate', 'deposit', 'cost'];
+const AMOUNTS = ['dailyRate', 'weeklyRate', 'monthlyRate', 'deposit', 'purchasePrice', 'cost'];
 
 /** Whether a field of a machine or a maintenance record holds money. */
 export const isAmount = (field: string): boolean => AMOUNTS.includes(field);

@@ -33,6 +33,7 @@ export function describeMachineValue(
   if (typeof value === 'object') return formatPin(value);
   if (isAmount(field)) return formatMoney(Number(value), currency);
   if (field === 'hourMeter') return formatHours(Number(value));
+  if (field === 'purchasedOn') return formatDay(String(value));
   if (field === 'category') return MACHINE_CATEGORY_LABELS[value as MachineCategory];
   return field === 'status' ? MACHINE_STATUS_LABELS[value as MachineStatus] : String(value);
 }
@@ -46,6 +47,7 @@ export function describeMachineChange({ field, from, to, currency }: MachineChan
   }
   if (field === 'listed') return to ? 'Listed on the marketplace' : 'Taken off the marketplace';
   const label = field === 'status' ? 'Status' : MACHINE_FIELD_LABELS[field];
+  if (field === 'description' || field === 'notes') return `${label} changed`;
   const [before, after] = [from, to].map((value) => describeMachineValue(field, value, currency));
   return `${label}: ${before} → ${after}`;
 }

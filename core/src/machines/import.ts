@@ -3,7 +3,18 @@ import { PageQuery } from '../common/paging';
 import { IsFlag, IsId, IsWhole } from '../models';
 import { MACHINE_FIELD_LABELS, type Machine } from './machine';
 
-const { pin: _pin, ...FORM_LABELS } = MACHINE_FIELD_LABELS;
+const {
+  pin: _pin,
+  unitNumber: _unit,
+  typeName: _type,
+  weeklyRate: _weekly,
+  monthlyRate: _monthly,
+  description: _description,
+  notes: _notes,
+  purchasedOn: _purchasedOn,
+  purchasePrice: _price,
+  ...FORM_LABELS
+} = MACHINE_FIELD_LABELS;
 
 /** What a column can be read as, with the heading that the export gives it. */
 export const IMPORT_FIELD_LABELS = {

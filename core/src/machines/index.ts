@@ -10,4 +10,5 @@ export * from './meter';
 export * from './photos';
 export * from './places';
 export * from './status';
+export * from './units';
 export * from './words';

@@ -1,5 +1,6 @@
 import type { Day, Instant } from '../common/days';
 import type { FieldProblems } from '../common/errors';
+import { can, type Role } from '../common/permissions';
 import {
   IsCurrency,
   IsDay,
@@ -44,7 +45,18 @@ export interface Machine {
   id: string;
   businessId: string;
   name: string;
+  /** The yard's own number for it, unique in the business. Empty when it has none. */
+  unitNumber: string;
   category: MachineCategory;
+  /** The yard's own word for its kind, such as "Skid steer". */
+  typeName: string;
+  /** Renters see it. */
+  description: string;
+  /** Only the team sees them. */
+  notes: string;
+  /** These two are left out for those who do not see money. */
+  purchasedOn?: Day | null;
+  purchasePrice?: Money | null;
   make: string;
   model: string;
   year: number | null;
@@ -59,6 +71,9 @@ export interface Machine {
   pin: Pin | null;
   currency: string;
   dailyRate: Money;
+  weeklyRate: Money | null;
+  /** For 4 weeks. */
+  monthlyRate: Money | null;
   deposit: Money;
   listed: boolean;
   /** Present while the operator keeps it off the marketplace: their reason, which may be empty. */
@@ -79,6 +94,12 @@ export class MachineFields {
 
   @IsOneOf(MACHINE_CATEGORIES, { whenMissing: 'Choose a category.' })
   category!: MachineCategory;
+
+  @IsText({ max: 40, optional: true })
+  unitNumber?: string;
+
+  @IsText({ max: 120, optional: true })
+  typeName?: string;
 
   @IsText({ max: 120, optional: true })
   make?: string;
@@ -104,11 +125,29 @@ export class MachineFields {
   @IsMoney({ optional: true })
   dailyRate?: Money;
 
+  @IsMoney({ optional: true, nullable: true })
+  weeklyRate?: Money | null;
+
+  @IsMoney({ optional: true, nullable: true })
+  monthlyRate?: Money | null;
+
   @IsMoney({ optional: true })
   deposit?: Money;
 
   @IsFlag({ optional: true })
   listed?: boolean;
+
+  @IsText({ max: 4000, optional: true })
+  description?: string;
+
+  @IsText({ max: 4000, optional: true })
+  notes?: string;
+
+  @IsDay({ optional: true, nullable: true })
+  purchasedOn?: Day | null;
+
+  @IsMoney({ optional: true, nullable: true })
+  purchasePrice?: Money | null;
 }
 
 export class CreateMachineRequest extends MachineFields {
@@ -145,6 +184,8 @@ export class ArchiveMachineRequest {
 export const MACHINE_FIELD_LABELS: Record<keyof MachineFields, string> = {
   name: 'Name',
   category: 'Category',
+  unitNumber: 'Unit number',
+  typeName: 'Type',
   make: 'Make',
   model: 'Model',
   year: 'Year',
@@ -153,12 +194,20 @@ export const MACHINE_FIELD_LABELS: Record<keyof MachineFields, string> = {
   locationText: 'Location',
   pin: 'Map pin',
   dailyRate: 'Daily rate',
+  weeklyRate: 'Weekly rate',
+  monthlyRate: '4-week rate',
   deposit: 'Deposit',
   listed: 'Listed',
+  description: 'Description',
+  notes: 'Private notes',
+  purchasedOn: 'Purchase date',
+  purchasePrice: 'Purchase price',
 };
 
 /** What a new machine has in the fields that were left out. */
 export const MACHINE_DEFAULTS: Required<Omit<MachineFields, 'name' | 'category'>> = {
+  unitNumber: '',
+  typeName: '',
   make: '',
   model: '',
   year: null,
@@ -167,9 +216,25 @@ export const MACHINE_DEFAULTS: Required<Omit<MachineFields, 'name' | 'category'>
   locationText: '',
   pin: null,
   dailyRate: 0,
+  weeklyRate: null,
+  monthlyRate: null,
   deposit: 0,
   listed: false,
+  description: '',
+  notes: '',
+  purchasedOn: null,
+  purchasePrice: null,
 };
+
+/** What a role is never given, on the machine or in its history. */
+export const fieldsHiddenFrom = (role: Role | null): ('purchasedOn' | 'purchasePrice')[] =>
+  can(role, 'money.manage') ? [] : ['purchasedOn', 'purchasePrice'];
+
+export function machineSeenBy(role: Role | null, machine: Machine): Machine {
+  const seen = { ...machine };
+  for (const field of fieldsHiddenFrom(role)) delete seen[field];
+  return seen;
+}
 
 export const listingProblems = ({
   listed,

@@ -1,4 +1,5 @@
 import { MACHINE_DEFAULTS, type Machine } from '@rigyard/core';
+import { pick } from '@/hooks/use-write';
 import type { MachineValues } from './MachineForm';
 
 type Values = Partial<MachineValues>;
@@ -12,15 +13,22 @@ export const BLANK_MACHINE: Values = {
   photos: [],
 };
 
-/** All that two machines of one kind share: not the serial, meter, photos or listing. */
-export function valuesLike(machine: Machine): Values {
-  const { name, category, make, model, year, locationText, pin, dailyRate, deposit } = machine;
-  const shared = { category, make, model, year, locationText, pin, dailyRate, deposit };
-  return { ...BLANK_MACHINE, ...shared, name: `${name} (copy)` };
-}
+/** All that two machines of one kind share. */
+const valuesOfKind = (machine: Machine): Values => ({
+  ...pick(machine, 'category', 'typeName', 'make', 'model', 'year', 'description'),
+  ...pick(machine, 'locationText', 'pin', 'dailyRate', 'weeklyRate', 'monthlyRate', 'deposit'),
+});
 
-export function valuesOf(machine: Machine): Values {
-  const { name, serial, listed, photos, meterReadOn } = machine;
-  const hourMeter = meterReadOn ? machine.hourMeter : undefined;
-  return { ...valuesLike(machine), name, serial, listed, photos, hourMeter };
-}
+/** Where unit numbers tell machines apart, they can share a name. */
+export const valuesLike = (machine: Machine): Values => ({
+  ...BLANK_MACHINE,
+  ...valuesOfKind(machine),
+  name: machine.unitNumber ? machine.name : `${machine.name} (copy)`,
+});
+
+export const valuesOf = (machine: Machine): Values => ({
+  ...valuesOfKind(machine),
+  ...pick(machine, 'name', 'unitNumber', 'serial', 'listed', 'photos', 'notes'),
+  ...pick(machine, 'purchasedOn', 'purchasePrice'),
+  hourMeter: machine.meterReadOn ? machine.hourMeter : undefined,
+});

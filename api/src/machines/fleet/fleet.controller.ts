@@ -3,6 +3,7 @@ import {
   CreateMachineRequest,
   MachineHintsQuery,
   MachineListQuery,
+  machineSeenBy,
   PageQuery,
   type Machine,
   type MachineHints,
@@ -25,8 +26,12 @@ export class FleetController {
 
   @Get('machines')
   @InBusiness('machines.view')
-  page(@Caller() actor: BusinessActor, @Query() query: MachineListQuery): Promise<Page<Machine>> {
-    return this.list.page(actor.business, query);
+  async page(
+    @Caller() actor: BusinessActor,
+    @Query() query: MachineListQuery,
+  ): Promise<Page<Machine>> {
+    const page = await this.list.page(actor.business, query);
+    return { ...page, items: page.items.map((machine) => machineSeenBy(actor.role, machine)) };
   }
 
   @Post('machines')

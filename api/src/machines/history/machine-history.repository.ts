@@ -2,7 +2,7 @@ import { Injectable } from '@nestjs/common';
 import type { Machine, MachineChange } from '@rigyard/core';
 import { insertMany } from '../../database/bulk';
 import { Database } from '../../database/database';
-import { allOf, qb } from '../../database/sql';
+import { allOf, anyOf, qb } from '../../database/sql';
 
 export type Change = Pick<MachineChange, 'field' | 'from' | 'to'>;
 
@@ -31,6 +31,7 @@ export class MachineHistoryRepository {
 
   page(
     machineId: string,
+    hidden: Change['field'][],
     before: number | undefined,
     take: number,
   ): Promise<(MachineChange & { seq: number })[]> {
@@ -49,6 +50,7 @@ export class MachineHistoryRepository {
           'c.created_at as createdAt',
         ])
         .where('c.machine_id', '=', machineId)
+        .where((eb) => eb.not(eb('c.field', '=', anyOf(hidden))))
         .where((eb) => allOf(before !== undefined && eb('c.seq', '<', before)))
         .orderBy('c.seq', 'desc')
         .limit(take),

@@ -1,6 +1,7 @@
 import { Injectable } from '@nestjs/common';
 import {
   diffEdit,
+  fieldsHiddenFrom,
   MACHINE_FIELD_LABELS,
   type DatedHours,
   type Machine,
@@ -9,6 +10,7 @@ import {
   type Meter,
   type Page,
   type PageQuery,
+  type Role,
 } from '@rigyard/core';
 import { Clock } from '../../common/clock';
 import { pageOf, windowOf } from '../../common/paging';
@@ -31,8 +33,8 @@ export class MachineHistoryService {
     const { changes } = diffEdit<Machine>(before, after);
     const lines = TRACKED.filter((field) => field in changes).map((field) => ({
       field,
-      from: before[field],
-      to: after[field],
+      from: before[field] ?? null,
+      to: after[field] ?? null,
     }));
     return this.history.add(before, actorUserId, lines, this.clock.now());
   }
@@ -51,9 +53,14 @@ export class MachineHistoryService {
     return this.history.add(before, actorUserId, lines, this.clock.now());
   }
 
-  async page(machineId: string, query: PageQuery): Promise<Page<MachineChange>> {
+  async page(machineId: string, role: Role | null, query: PageQuery): Promise<Page<MachineChange>> {
     const window = windowOf(query, 'whole');
-    const rows = await this.history.page(machineId, window.after?.[0], window.take);
+    const rows = await this.history.page(
+      machineId,
+      fieldsHiddenFrom(role),
+      window.after?.[0],
+      window.take,
+    );
     return pageOf(
       rows,
       window,

@@ -1,0 +1,47 @@
+import { ok, refusal, signUp, signUpMember, signUpOwner, useServer } from '../support';
+import { addMachine, allPages } from './fixtures';
+
+const server = useServer();
+
+describe('the record', () => {
+  it('keeps a unit number to one machine of a business, however it is typed', async () => {
+    const owner = await signUpOwner(server);
+    const first = await addMachine(owner, { unitNumber: 'EX-14' });
+    const second = await addMachine(owner, { unitNumber: '1-12' });
+    await addMachine(owner, { unitNumber: '11-2' });
+    await addMachine(await signUpOwner(server), { unitNumber: 'EX-14' });
+
+    const twin = { name: 'Twin', category: 'loader', unitNumber: 'ex 14' };
+    expect((await owner.post(`${owner.yard}/machines`, twin)).body).toMatchObject({
+      code: 'already_exists',
+      fields: { unitNumber: 'Mini digger already has this unit number.' },
+    });
+    const take = () => owner.patch(`/machines/${second.id}`, { unitNumber: 'EX14' });
+    expect(await refusal(take())).toEqual([409, 'already_exists']);
+    await ok(owner.patch(`/machines/${first.id}`, { unitNumber: 'Ex 14' }));
+    await ok(owner.patch(`/machines/${first.id}`, { unitNumber: '' }));
+    await ok(take());
+  });
+
+  it('gives the purchase only to those who see money, and notes only to the team', async () => {
+    const owner = await signUpOwner(server);
+    const { id } = await addMachine(owner, {
+      unitNumber: 'ZQ-9',
+      notes: 'Sticky door',
+      dailyRate: 100,
+      listed: true,
+    });
+    const purchase = { purchasedOn: '2024-05-06', purchasePrice: 4321987 };
+    expect(await ok(owner.patch(`/machines/${id}`, purchase))).toMatchObject(purchase);
+    expect(await allPages(owner, `/machines/${id}/history`)).toHaveLength(3);
+
+    const operator = await signUpMember(server, owner, 'operator');
+    for (const path of [`/machines/${id}`, `/machines/${id}/history`, `${owner.yard}/machines`]) {
+      expect(JSON.stringify(await ok(operator.get(path)))).not.toMatch(/purchase|4321987|2024-05/);
+    }
+    const renter = await signUp(server);
+    for (const path of [`/listings/${id}`, '/listings']) {
+      expect(JSON.stringify(await ok(renter.get(path)))).not.toMatch(/purchase|Sticky|ZQ-9/);
+    }
+  });
+});
