@@ -26,11 +26,11 @@ test('check 1: a new account sets up its business, and sees zeros and a call to 
 
 test('each tile opens its filtered list', async ({ server, openApp }) => {
   const owner = await signUpOwner(server);
-  await Promise.all(Array.from({ length: 6 }, () => addMachine(owner)));
+  await Promise.all(Array.from({ length: 16 }, () => addMachine(owner)));
   const page = await openApp(owner);
   for (const [tile, address] of [
     [/^Collected this month/i, /payments\?from=.*-01&to=/],
-    ['Available: 6', /machines\?status=available/],
+    ['Available: 16', /machines\?status=available/],
     ['Rented: 0', /machines\?status=rented/],
     ['Rental requests: 0', /rentals\/incoming\?state=requested/],
     ['Open work orders: 0', /work-orders\?state=unfinished/],
@@ -48,10 +48,10 @@ test('each tile opens its filtered list', async ({ server, openApp }) => {
       .first()
       .hover();
     await page.mouse.wheel(0, 900);
-    await expect(button(page, 'All')).not.toBeInViewport();
+    await expect(button(page, 'Filters')).not.toBeInViewport();
     await button(page, 'Open menu').click();
     await page.getByRole('link', { name: 'Dashboard' }).click();
-    await button(page, 'Available: 6').click();
-    await expect(button(page, 'Available')).toBeInViewport();
+    await button(page, 'Available: 16').click();
+    await expect(button(page, 'Status: Available')).toBeInViewport();
   });
 });

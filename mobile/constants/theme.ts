@@ -34,6 +34,8 @@ export const LAYOUT = {
   gap: 12,
   /** From this window width the drawer stays open. */
   desktop: 1024,
+  /** From this window width a table has room for all its columns. */
+  wide: 1280,
   drawer: 288,
   content: 1180,
   form: 640,

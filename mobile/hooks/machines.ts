@@ -1,4 +1,5 @@
 import {
+  arrangeMachines,
   byUrgency,
   dueRowsOf,
   filterMachines,
@@ -57,10 +58,10 @@ export function useMachines(filter: MachineFilter): PagedList<ShownMachine> {
     const rows = isFromCopy ? copy.machines : list.items.map((row) => latest.get(row.id) ?? row);
     return machinesWith(rows, queued, photoUris);
   }, [isDenied, isFromCopy, copy, list.items, queued, photoUris]);
-  const items = useMemo(
-    () => filterMachines(shown, (JSON.parse(filterKey) as [MachineFilter])[0], today),
-    [shown, filterKey, today],
-  );
+  const items = useMemo(() => {
+    const [wanted] = JSON.parse(filterKey) as [MachineFilter];
+    return (isFromCopy ? filterMachines : arrangeMachines)(shown, wanted, today);
+  }, [isFromCopy, shown, filterKey, today]);
 
   const isAnswered = items.length > 0 || (!isDenied && isOffline && Boolean(copy?.readAt));
   return {

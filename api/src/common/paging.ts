@@ -13,6 +13,7 @@ const IS_PART = {
   number: (part: unknown): part is number => Number.isFinite(part),
   text: (part: unknown): part is string => typeof part === 'string' && isStorableText(part),
   day: isDay,
+  dayOrNever: (part: unknown): part is string => part === 'infinity' || isDay(part),
   id: isId,
 };
 

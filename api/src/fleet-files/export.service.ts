@@ -48,7 +48,7 @@ export class ExportService {
     do {
       const page = await this.list.page(business, {
         status: 'all',
-        sort: 'oldest',
+        direction: 'asc',
         limit: ROWS_A_BATCH,
         cursor,
       });

@@ -1,5 +1,5 @@
 import { setImmediate } from 'node:timers/promises';
-import { foldText, serialKey, type Machine, type RowNote } from '@rigyard/core';
+import { plainLetters, serialKey, type Machine, type RowNote } from '@rigyard/core';
 import { quoted } from '../sheets/table';
 import type { SheetMachine } from './row-reader';
 
@@ -19,12 +19,12 @@ const realSerial = ({ serial }: Identity): string =>
 
 // Surest first. The later ones still know a machine that was renamed, or given its serial, in the app.
 const MATCHES: { ofRow: (row: Identity) => string; ofKept?: (kept: Identity) => string }[] = [
-  { ofRow: (row) => foldText(`${row.name}\n${row.make}\n${row.model}\n${realSerial(row)}`) },
-  { ofRow: (row) => realSerial(row) && foldText(`${realSerial(row)}\n${row.name}`) },
-  { ofRow: (row) => realSerial(row) && foldText(`${realSerial(row)}\n${row.make}`) },
+  { ofRow: (row) => plainLetters(`${row.name}\n${row.make}\n${row.model}\n${realSerial(row)}`) },
+  { ofRow: (row) => realSerial(row) && plainLetters(`${realSerial(row)}\n${row.name}`) },
+  { ofRow: (row) => realSerial(row) && plainLetters(`${realSerial(row)}\n${row.make}`) },
   {
-    ofRow: (row) => (realSerial(row) ? '' : foldText(`${row.name}\n${row.make}\n${row.model}`)),
-    ofKept: (kept) => foldText(`${kept.name}\n${kept.make}\n${kept.model}`),
+    ofRow: (row) => (realSerial(row) ? '' : plainLetters(`${row.name}\n${row.make}\n${row.model}`)),
+    ofKept: (kept) => plainLetters(`${kept.name}\n${kept.make}\n${kept.model}`),
   },
 ];
 

@@ -1,5 +1,11 @@
 import { randomUUID } from 'node:crypto';
-import { describeMachineChange, filterMachines, MACHINE_SORTS } from '@rigyard/core';
+import {
+  describeMachineChange,
+  DIRECTIONS,
+  filterMachines,
+  MACHINE_SORTS,
+  sortNames,
+} from '@rigyard/core';
 import { ok, refusal, signUp, signUpOwner, useServer } from '../support';
 import { addWorkOrder } from '../work-orders/fixtures';
 import { addMachine, addMaintenance, allPages } from './fixtures';
@@ -362,7 +368,9 @@ describe('the list', () => {
 
     const fleet = await list({ status: 'all' });
     const filters = [
-      ...MACHINE_SORTS.map((sort) => ({ sort, status: 'all' })),
+      ...sortNames(MACHINE_SORTS).flatMap((sort) =>
+        [undefined, ...DIRECTIONS].map((direction) => ({ sort, direction, status: 'all' })),
+      ),
       ...['kubota DIG', 'generateur', '%', '_', '\\', 'vl6088214'].map((q) => ({ q })),
       { status: 'archived' },
       { category: 'generator' },

@@ -15,11 +15,14 @@ const PLAIN: Record<string, string> = {
 
 /** Lower case, without accents. */
 export const plainLetters = (text: string): string =>
-  text
-    .normalize('NFKD')
-    .toLowerCase()
-    .replace(/[\u0300-\u036f]/g, '')
-    .replace(/[øłđðħıςßæœþ]/g, (letter) => PLAIN[letter] ?? letter);
+  // Nearly all text is ASCII, and an import or a search folds thousands of names.
+  /^[ -~\n]*$/.test(text)
+    ? text.toLowerCase()
+    : text
+        .normalize('NFKD')
+        .toLowerCase()
+        .replace(/[\u0300-\u036f]/g, '')
+        .replace(/[øłđðħıςßæœþ]/g, (letter) => PLAIN[letter] ?? letter);
 
 /**
  * What a search compares: the text without case, accents, spacing or punctuation. The database has

@@ -5,5 +5,7 @@ export * from './health';
 export * from './limits';
 export * from './paging';
 export * from './permissions';
+export * from './search';
+export * from './sorting';
 export * from './text';
 export * from './writes';

@@ -1,19 +1,21 @@
 import type { Day } from '../common/days';
-import { PageQuery } from '../common/paging';
+import { plainLetters } from '../common/fold';
+import type { PageQuery } from '../common/paging';
+import { searchAmong, searchText } from '../common/search';
+import { listOrderOf, NEWEST_FIRST, SortedQuery, sortNames, type Sorts } from '../common/sorting';
 import { IsId, IsOneOf, IsText } from '../models';
 import { dueOf, type DueItem } from './due';
 import { MACHINE_CATEGORIES, type Machine, type MachineCategory } from './machine';
 import { MACHINE_STATUSES, type MachineStatus } from './status';
-import { foldText } from './words';
 
-export const MACHINE_SORTS = ['newest', 'name', 'hours', 'rate'] as const;
-export type MachineSort = (typeof MACHINE_SORTS)[number];
+export type MachineSort = 'newest' | 'name' | 'hours' | 'rate' | 'status';
 
-export const MACHINE_SORT_LABELS: Record<MachineSort, string> = {
-  newest: 'Newest first',
-  name: 'Name, A to Z',
-  hours: 'Most hours',
-  rate: 'Highest rate',
+export const MACHINE_SORTS: Sorts<MachineSort> = {
+  newest: NEWEST_FIRST,
+  name: { direction: 'asc', label: 'Name, A to Z', reversed: 'Name, Z to A' },
+  hours: { direction: 'desc', label: 'Most hours', reversed: 'Fewest hours' },
+  rate: { direction: 'desc', label: 'Highest rate', reversed: 'Lowest rate' },
+  status: { direction: 'asc', label: 'By status' },
 };
 
 export const DUE_FILTERS = ['any', 'overdue'] as const;
@@ -24,8 +26,8 @@ export const DUE_FILTER_LABELS: Record<DueFilter, string> = {
   overdue: 'Overdue',
 };
 
-export class MachineListQuery extends PageQuery {
-  /** Every word must be in the name, make, model or serial number. */
+export class MachineListQuery extends SortedQuery {
+  /** Every word must be in the name, unit number, type, make, model or serial number. */
   @IsText({ max: 200, optional: true })
   q?: string;
 
@@ -39,25 +41,39 @@ export class MachineListQuery extends PageQuery {
   @IsOneOf(DUE_FILTERS, { optional: true })
   due?: DueFilter;
 
-  @IsOneOf(MACHINE_SORTS, { optional: true })
+  @IsOneOf(sortNames(MACHINE_SORTS), { optional: true })
   sort?: MachineSort;
 }
 
 export type MachineFilter = Omit<MachineListQuery, keyof PageQuery>;
 
-export const searchWords = (q = ''): string[] => foldText(q).split(/\s+/).filter(Boolean);
-
 /** "VL60-88214" and "vl60 88214" are one serial number. */
-export const serialKey = (serial: string): string => foldText(serial).replace(/[\s\-./]/g, '');
+export const serialKey = (serial: string): string => plainLetters(serial).replace(/[\s\-./]/g, '');
 
-type Named = Pick<Machine, 'name' | 'make' | 'model' | 'serial'>;
+type Named = Pick<Machine, 'name' | 'make' | 'model' | 'serial' | 'typeName' | 'unitNumber'>;
 
-export const machineSearchText = ({ name, make, model, serial }: Named): string =>
-  foldText(`${name} ${make} ${model} ${serial} ${serialKey(serial)}`);
+const searchedFields = ({
+  name,
+  make,
+  model,
+  serial,
+  typeName,
+  unitNumber,
+}: Named): [string, ...string[]] => [
+  name,
+  make,
+  model,
+  serial,
+  typeName,
+  unitNumber,
+  unitNumber && `Unit ${unitNumber}`,
+];
+
+export const machineSearchText = (machine: Named): string => searchText(...searchedFields(machine));
 
 /** Sorts "Digger 2" before "Digger 10". */
 export const nameSortKey = (name: string): string =>
-  foldText(name)
+  plainLetters(name)
     .replace(/\d+/g, (digits) => digits.padStart(8, '0'))
     .replace(/^(.{0,200}).*$/su, '$1');
 
@@ -72,9 +88,25 @@ function isShown(machine: Machine, { status, category, due }: MachineFilter, tod
 const SORT_KEYS: Record<MachineSort, (machine: Machine) => string | number> = {
   newest: () => 0,
   name: ({ name }) => nameSortKey(name),
-  hours: ({ hourMeter }) => -hourMeter,
-  rate: ({ dailyRate }) => -dailyRate,
+  hours: ({ hourMeter }) => hourMeter,
+  rate: ({ dailyRate }) => dailyRate,
+  status: ({ status }) => status,
 };
+
+/** Filters and sorts as the server does. Machines that tie keep their order. */
+export function arrangeMachines<Row extends Machine>(
+  machines: readonly Row[],
+  filter: MachineFilter,
+  today: Day,
+): Row[] {
+  const { sort, direction } = listOrderOf(MACHINE_SORTS, filter);
+  const sign = direction === 'asc' ? 1 : -1;
+  const shown = machines.filter((machine) => isShown(machine, filter, today));
+  return searchAmong(shown, filter, searchedFields)
+    .map((machine) => ({ machine, key: SORT_KEYS[sort](machine) }))
+    .sort((a, b) => sign * (Number(a.key > b.key) - Number(a.key < b.key)))
+    .map(({ machine }) => machine);
+}
 
 /** The server's list, from a cached fleet that is newest first. */
 export function filterMachines<Row extends Machine>(
@@ -82,17 +114,10 @@ export function filterMachines<Row extends Machine>(
   filter: MachineFilter,
   today: Day,
 ): Row[] {
-  const words = searchWords(filter.q);
-  const isFound = (machine: Row): boolean => {
-    const text = machineSearchText(machine);
-    return words.every((word) => text.includes(word));
-  };
-  const keyOf = SORT_KEYS[filter.sort ?? 'newest'];
-  return fleet
-    .filter((machine) => isShown(machine, filter, today) && (!words.length || isFound(machine)))
-    .map((machine) => ({ machine, key: keyOf(machine) }))
-    .sort((a, b) => Number(a.key > b.key) - Number(a.key < b.key))
-    .map(({ machine }) => machine);
+  const { sort, direction } = listOrderOf(MACHINE_SORTS, filter);
+  // Ties fall as they do in the server's indexes.
+  const isOldestFirst = direction === (sort === 'name' ? 'desc' : 'asc');
+  return arrangeMachines(isOldestFirst ? [...fleet].reverse() : fleet, filter, today);
 }
 
 /** A row of the due list. */

@@ -1,4 +1,4 @@
-import { characterCount } from '@rigyard/core';
+import { characterCount, searchAmong } from '@rigyard/core';
 import { useState, type ReactElement } from 'react';
 import { Platform, View, type TextInputProps } from 'react-native';
 import {
@@ -52,10 +52,9 @@ export function YardTextField({
   const submitOnEnter = useSubmitOnEnter();
   const [wasFocused, setWasFocused] = useState(false);
   const text: string = value ?? '';
-  const typed = text.trim().toLowerCase();
   const offered = suggestions.includes(text)
     ? []
-    : suggestions.filter((suggestion) => suggestion.toLowerCase().includes(typed));
+    : searchAmong(suggestions, { q: text }, (suggestion) => [suggestion]);
   const count = characterCount(text.trim());
 
   return (

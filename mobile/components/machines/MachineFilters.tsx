@@ -1,52 +1,61 @@
 import {
   DUE_FILTER_LABELS,
   MACHINE_CATEGORY_LABELS,
-  MACHINE_SORT_LABELS,
   MACHINE_STATUS_LABELS,
   type MachineFilter,
+  type MachineSort,
 } from '@rigyard/core';
 import type { ReactElement } from 'react';
-import { ChoiceFilter, FilterRow, SortFilter } from '@/components/filters/Filter';
-import { YardFilterChips } from '@/components/ui';
+import { ChoiceFilter } from '@/components/filters/Filter';
+import { FilterBar } from '@/components/filters/FilterBar';
+import { OrderFilter } from '@/components/filters/OrderFilter';
+import { YardSearch } from '@/components/ui';
+import type { Sorting } from '@/hooks/use-sorting';
 import { optionsOf } from './options';
-
-const STATUSES = [{ value: undefined, label: 'All' }, ...optionsOf(MACHINE_STATUS_LABELS)];
 
 interface Props {
   filter: MachineFilter;
+  sorting: Sorting<MachineSort>;
   onChange: (change: MachineFilter) => void;
 }
 
-export function MachineFilters({ filter, onChange }: Props): ReactElement {
+export function MachineFilters({
+  filter: { q = '', ...filter },
+  sorting,
+  onChange,
+}: Props): ReactElement {
+  const search = (
+    <YardSearch
+      label="Search machines"
+      value={q}
+      onChange={(typed) => onChange({ q: typed || undefined })}
+      pauseMs={120}
+    />
+  );
   return (
-    <>
-      <YardFilterChips<MachineFilter['status']>
-        label="Status"
-        options={STATUSES}
+    <FilterBar search={search} isSet={Object.values(filter).some(Boolean)}>
+      <ChoiceFilter
+        title="Status"
+        options={optionsOf(MACHINE_STATUS_LABELS)}
+        allLabel="All but archived"
         value={filter.status}
         onChange={(status) => onChange({ status })}
       />
-      <FilterRow>
-        <ChoiceFilter
-          title="Category"
-          options={optionsOf(MACHINE_CATEGORY_LABELS)}
-          allLabel="Any category"
-          value={filter.category}
-          onChange={(category) => onChange({ category })}
-        />
-        <ChoiceFilter
-          title="Service due"
-          options={optionsOf(DUE_FILTER_LABELS)}
-          allLabel="Due or not"
-          value={filter.due}
-          onChange={(due) => onChange({ due })}
-        />
-        <SortFilter
-          labels={MACHINE_SORT_LABELS}
-          value={filter.sort}
-          onChange={(sort) => onChange({ sort })}
-        />
-      </FilterRow>
-    </>
+      <ChoiceFilter
+        title="Category"
+        options={optionsOf(MACHINE_CATEGORY_LABELS)}
+        allLabel="Any category"
+        value={filter.category}
+        onChange={(category) => onChange({ category })}
+      />
+      <ChoiceFilter
+        title="Service due"
+        options={optionsOf(DUE_FILTER_LABELS)}
+        allLabel="Due or not"
+        value={filter.due}
+        onChange={(due) => onChange({ due })}
+      />
+      <OrderFilter sorting={sorting} />
+    </FilterBar>
   );
 }

@@ -1,5 +1,5 @@
 import {
-  foldText,
+  searchAmong,
   formatPin,
   isSamePlace,
   MACHINE_FIELD_LABELS,
@@ -54,13 +54,8 @@ export function LocationField({ suggestions = [] }: { suggestions?: Location[] }
     setIsChoosing(true);
   }
 
-  const used = suggestions
-    .filter(
-      ({ locationText }) =>
-        isChoosing &&
-        locationText !== text &&
-        foldText(locationText).includes(foldText(text.trim())),
-    )
+  const used = searchAmong(suggestions, { q: text }, ({ locationText }) => [locationText])
+    .filter(({ locationText }) => isChoosing && locationText !== text)
     .slice(0, MOST_USED_SHOWN);
 
   return (

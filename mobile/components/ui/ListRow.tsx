@@ -26,10 +26,14 @@ const isSameElement = (a: ReactNode, b: ReactNode): boolean =>
   a.key === b.key &&
   shallow(a.props, b.props);
 
+const GAPS = { cards: 'pb-3', rows: 'pb-1.5', table: 'pb-0' } as const;
+
+export type Spacing = keyof typeof GAPS;
+
 /** A screen renders far more often than its rows change, so a row with the same props is skipped. */
 export const ListRow = memo(
-  ({ children }: { children: ReactNode }) => (
-    <View className="list-row grow px-1.5 pb-3">{children}</View>
+  ({ spacing, children }: { spacing: Spacing; children: ReactNode }) => (
+    <View className={`list-row grow px-1.5 ${GAPS[spacing]}`}>{children}</View>
   ),
-  (before, now) => isSameElement(before.children, now.children),
+  (before, now) => before.spacing === now.spacing && isSameElement(before.children, now.children),
 );

@@ -1,3 +1,4 @@
+import { searchAmong } from '@rigyard/core';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { YardRow } from './YardCard';
@@ -38,10 +39,7 @@ export function YardChoiceSheet<Value>({
 
 function ChoiceRows<Value>({ options, value, onChoose }: Choices<Value>): ReactElement {
   const [search, setSearch] = useState('');
-  const wanted = search.trim().toLowerCase();
-  const matches = options.filter(({ label, detail = '' }) =>
-    `${label} ${detail}`.toLowerCase().includes(wanted),
-  );
+  const matches = searchAmong(options, { q: search }, ({ label, detail = '' }) => [label, detail]);
   return (
     <>
       {options.length >= SEARCH_FROM && (

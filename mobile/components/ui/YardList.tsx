@@ -14,7 +14,7 @@ import { LAYOUT } from '@/constants/theme';
 import type { PagedList } from '@/hooks/use-paged-list';
 import { afterPaint } from '@/lib/device/after-paint';
 import { ListEnd } from './ListEnd';
-import { ListCell, ListRow } from './ListRow';
+import { ListCell, ListRow, type Spacing } from './ListRow';
 import { orderRows } from './order-rows';
 import { ContentWidthContext, refreshControlFor } from './YardScroll';
 import { YardEmpty, YardFailure, YardLoading, type EmptyProps } from './YardStates';
@@ -22,7 +22,7 @@ import { YardEmpty, YardFailure, YardLoading, type EmptyProps } from './YardStat
 const HALF_GAP = LAYOUT.gap / 2;
 const DRAWN_BEYOND_VIEW = 250;
 
-interface Props<Item> {
+export interface ListProps<Item> {
   list: Omit<PagedList<Item>, 'first'>;
   /** Rows are recycled, so one that holds state of its own needs a key. */
   renderItem: (item: Item, index: number) => ReactNode;
@@ -32,6 +32,7 @@ interface Props<Item> {
   keyOf?: (item: Item) => string;
   /** Gives a wide window as many columns as fit. */
   minColumnWidth?: number;
+  spacing?: Spacing;
 }
 
 const idOf = (item: unknown): string => (item as { id: string }).id;
@@ -44,7 +45,8 @@ function Rows<Item>({
   header,
   keyOf = idOf,
   minColumnWidth = Infinity,
-}: Props<Item> & { isRefreshing: boolean }): ReactElement {
+  spacing = 'cards',
+}: ListProps<Item> & { isRefreshing: boolean }): ReactElement {
   const frame = useRef<View>(null);
   // The rows in view are painted before any beyond it are drawn.
   const [drawDistance, setDrawDistance] = useState(0);
@@ -65,6 +67,16 @@ function Rows<Item>({
   if (list.failure) whenEmpty = <YardFailure failure={list.failure} onRetry={list.refresh} />;
   else if (list.isLoading) whenEmpty = <YardLoading />;
 
+  let end = <ListEnd {...list} />;
+  // A table may hold nothing but rows.
+  if (spacing === 'table' && list.hasMore && list.items.length > 0) {
+    end = (
+      <View role="row">
+        <View role="cell">{end}</View>
+      </View>
+    );
+  }
+
   return (
     <View
       ref={frame}
@@ -76,11 +88,13 @@ function Rows<Item>({
         data={list.items}
         numColumns={columns}
         keyExtractor={keyOf}
-        renderItem={({ item, index }) => <ListRow>{renderItem(item, index)}</ListRow>}
+        renderItem={({ item, index }) => (
+          <ListRow spacing={spacing}>{renderItem(item, index)}</ListRow>
+        )}
         CellRendererComponent={ListCell}
         ListHeaderComponent={header ? <View className="gap-3 px-1.5 pb-4">{header}</View> : null}
         ListEmptyComponent={<View className="px-1.5">{whenEmpty}</View>}
-        ListFooterComponent={<ListEnd {...list} />}
+        ListFooterComponent={end}
         drawDistance={drawDistance}
         onCommitLayoutEffect={() => orderRows(frame.current)}
         onLoad={() => afterPaint(() => setDrawDistance(DRAWN_BEYOND_VIEW))}
@@ -92,7 +106,7 @@ function Rows<Item>({
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={{
           paddingHorizontal: LAYOUT.margin - HALF_GAP,
-          paddingTop: 4,
+          paddingTop: spacing === 'table' ? 0 : 4,
           paddingBottom: LAYOUT.margin,
         }}
       />
@@ -103,7 +117,7 @@ function Rows<Item>({
 const UnchangedRows = memo(Rows) as typeof Rows;
 
 /** While the items stay the same, the list follows its screen's render in the background. */
-export function YardList<Item>(props: Props<Item>): ReactElement {
+export function YardList<Item>(props: ListProps<Item>): ReactElement {
   const deferred = useDeferredValue(props);
   // FlashList takes in new items as it renders, so that render must not be one that React can drop.
   const shown = deferred.list.items === props.list.items ? deferred : props;

@@ -1,7 +1,9 @@
+export type { Column, Table } from './table';
 export * from './YardButton';
 export * from './YardCalendar';
 export * from './YardCard';
 export * from './YardCharts';
+export * from './YardCheckbox';
 export * from './YardChip';
 export * from './YardChoiceSheet';
 export * from './YardChoices';
@@ -25,6 +27,8 @@ export * from './YardSheet';
 export * from './YardStars';
 export * from './YardStates';
 export * from './YardSwitch';
+export * from './YardTable';
+export * from './YardTableRow';
 export * from './YardText';
 export * from './YardTimeline';
 export * from './YardToast';

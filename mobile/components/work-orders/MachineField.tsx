@@ -15,7 +15,7 @@ import { useMachine, useMachines } from '@/hooks/machines';
 
 function MachineChoices({ onChoose }: { onChoose: (id: string) => void }): ReactElement {
   const [q, setQ] = useState('');
-  const list = useMachines({ q, sort: 'name' });
+  const list = useMachines({ q, sort: q ? undefined : 'name' });
   const machines = list.items.filter(({ isLocal }) => !isLocal);
   return (
     <>

@@ -1,6 +1,6 @@
 import { Injectable } from '@nestjs/common';
 import {
-  searchWords,
+  MACHINE_SORTS,
   type Day,
   type MachineCategory,
   type MachineFilter,
@@ -8,79 +8,59 @@ import {
   type MachineSort,
   type MachineStatus,
 } from '@rigyard/core';
+import {
+  Keyset,
+  type KeyPart,
+  type KeysetValues,
+  type Order,
+  type Slice,
+} from '../../common/keyset';
+import { isFound, searchValues, type SearchValues } from '../../common/search';
 import { compileOnce, type Params } from '../../database/compile-once';
 import { Database } from '../../database/database';
 import {
   aliased,
   allOf,
   arrayOf,
-  containing,
   countAll,
   jsonBuildObject,
   lit,
   onlyIf,
   qb,
-  sql,
-  type Condition,
-  type Expression,
-  type RawBuilder,
+  type RowOf,
 } from '../../database/sql';
-import type { MachineRow } from '../machine.mapper';
 import { MACHINE_COLUMNS } from '../machine.sql';
 import { dueLimits, isDue, type DueLimits } from '../schedule/due.repository';
 
-/** The value that the list is sorted by, then `seq`. */
-export type ListKey = [string | number, number];
-
-interface Order {
-  by: Expression<unknown>;
-  after: (value: RawBuilder<ListKey[0]>, seq: Expression<number>) => Condition;
-}
-
 const eb = aliased<{ m: 'machines' }>();
-const SEQ = eb.ref('m.seq');
-const NAME = eb.ref('m.sort_name');
+const SEQ: KeyPart = [eb.ref('m.seq'), 'whole'];
 
-const highestFirst = (column: Expression<number>): Order => ({
-  by: sql`${column} DESC, ${SEQ} DESC`,
-  after: (value, seq) => sql`(${column}, ${SEQ}) < (${value}::bigint, ${seq})`,
+export const MACHINE_KEYS = new Keyset(MACHINE_SORTS, {
+  newest: [SEQ],
+  name: [
+    [eb.ref('m.sort_name'), 'text'],
+    [eb.ref('m.seq'), 'whole', 'opposed'],
+  ],
+  hours: [[eb.ref('m.meter_tenths'), 'whole'], SEQ],
+  rate: [[eb.ref('m.daily_rate'), 'whole'], SEQ],
+  status: [[eb.ref('m.status'), 'text'], SEQ],
 });
 
-const ORDERS: Record<MachineSort | 'oldest', Order> = {
-  newest: { by: sql`${SEQ} DESC`, after: (_, seq) => eb(SEQ, '<', seq) },
-  oldest: { by: SEQ, after: (_, seq) => eb(SEQ, '>', seq) },
-  name: {
-    by: sql`${NAME}, ${SEQ} DESC`,
-    after: (name, seq) => sql`${NAME} >= ${name} AND (${NAME} > ${name} OR ${SEQ} < ${seq})`,
-  },
-  hours: highestFirst(eb.ref('m.meter_tenths')),
-  rate: highestFirst(eb.ref('m.daily_rate')),
-};
-
-export interface ListRequest extends Omit<MachineFilter, 'sort'> {
+interface ListRequest extends MachineFilter {
   businessId: string;
   /** Asked for only by the due filter. */
   today: () => Day;
-  sort: keyof typeof ORDERS;
-  after: ListKey | undefined;
-  take: number;
 }
 
-interface PageValues extends Partial<DueLimits> {
+interface PageValues extends Partial<DueLimits>, SearchValues, KeysetValues {
   businessId: string;
   status?: MachineStatus;
   category?: MachineCategory;
-  longestWord?: string;
-  otherWords?: string[];
-  afterValue?: ListKey[0];
-  afterSeq?: number;
-  take: number;
 }
 
 const PAGE = compileOnce(
-  (p: Params<PageValues>, sort: ListRequest['sort'], hidesArchived: boolean) => {
+  (p: Params<PageValues>, order: Order<MachineSort>, hidesArchived: boolean) => {
     const { lastDay, mostTenths } = p;
-    const order = ORDERS[sort];
     const plans = qb
       .selectFrom('maintenance_plans as p')
       .select('p.machine_id')
@@ -90,24 +70,21 @@ const PAGE = compileOnce(
       hidesArchived && eb('m.status', '<>', lit('archived')),
       p.status && eb('m.status', '=', p.status),
       p.category && eb('m.category', '=', p.category),
-      // The trigram index serves a plain LIKE, but not LIKE ALL.
-      p.longestWord && eb('m.search_text', 'like', p.longestWord),
-      p.otherWords && eb('m.search_text', 'like', sql<string>`ALL(${p.otherWords})`),
+      isFound(eb.ref('m.search_text'), eb.ref('m.name'), p),
       lastDay && mostTenths && eb('m.id', 'in', plans.where(isDue({ lastDay, mostTenths }))),
-      p.afterValue && p.afterSeq && order.after(p.afterValue, p.afterSeq),
     );
-    const page = qb
-      .selectFrom('machines as m')
-      .selectAll()
-      .where(wanted)
-      .orderBy(order.by)
-      .limit(p.take);
+    const page = MACHINE_KEYS.cut(
+      qb.selectFrom('machines as m').selectAll().where(wanted),
+      order,
+      p,
+    );
     // The tally is joined after the limit, so that only the page's rows pay for it.
     return qb
       .selectFrom(page.as('m'))
       .leftJoin('rating_tallies as t', 't.subject_id', 'm.id')
       .select(MACHINE_COLUMNS)
-      .orderBy(order.by);
+      .select(MACHINE_KEYS.key(order))
+      .orderBy(MACHINE_KEYS.by(order));
   },
 );
 
@@ -154,23 +131,20 @@ const HINTS = compileOnce(
 export class MachineListRepository {
   constructor(private readonly db: Database) {}
 
-  page(request: ListRequest): Promise<MachineRow[]> {
-    const { businessId, q, status, category, due, today, sort, after, take } = request;
-    const [longestWord, ...otherWords] = searchWords(q)
-      .sort((a, b) => b.length - a.length)
-      .map((word) => containing(word));
+  page(
+    { businessId, q, status, category, due, today }: ListRequest,
+    { order, match, after, take }: Slice<MachineSort>,
+  ): Promise<RowOf<typeof PAGE>[]> {
     const values: PageValues = {
       businessId,
       status: status === 'all' ? undefined : status,
       category,
-      longestWord,
-      otherWords: otherWords.length > 0 ? otherWords : undefined,
-      afterValue: after?.[0],
-      afterSeq: after?.[1],
+      ...searchValues(q, match),
+      after,
       take,
       ...(due && dueLimits(today(), due)),
     };
-    return this.db.rows(PAGE(values, sort, !status), { isSearch: !!longestWord });
+    return this.db.rows(PAGE(values, order, !status), { isSearch: !!q });
   }
 
   statusCounts(businessId: string): Promise<{ status: MachineStatus; count: number }[]> {

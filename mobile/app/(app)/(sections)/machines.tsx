@@ -1,51 +1,47 @@
 import {
+  countOf,
   DUE_FILTERS,
+  filterMachines,
   MACHINE_CATEGORIES,
   MACHINE_SORTS,
   MACHINE_STATUSES,
   type MachineFilter,
 } from '@rigyard/core';
-import { type ReactElement } from 'react';
-import { useWindowDimensions } from 'react-native';
+import { useMemo, type ReactElement } from 'react';
 import { FleetFiles } from '@/components/fleet-files/FleetFiles';
-import { MachineCard } from '@/components/machines/MachineCard';
+import { machineTable } from '@/components/machines/machine-table';
 import { MachineFilters } from '@/components/machines/MachineFilters';
 import { withPermission } from '@/components/navigation/withPermission';
 import {
   YardButton,
   YardIconButton,
-  YardInset,
-  YardList,
   YardScreen,
-  YardSearch,
+  YardTable,
   type EmptyProps,
 } from '@/components/ui';
-import { LAYOUT } from '@/constants/theme';
 import { useKnownFleet, useMachines } from '@/hooks/machines';
 import { useBusiness, useToday } from '@/hooks/use-session';
+import { useSorting } from '@/hooks/use-sorting';
 import { router, useParams } from '@/lib/navigation';
-
-const CARD_WIDTH = 300;
 
 const addMachine = (): void => router.push('/machines/new');
 const changeFilter = (change: MachineFilter): void => router.setParams(change);
 
 /** The filter is kept in the address, so that a link or a Dashboard tile can set it. */
 function useFilter(): MachineFilter {
-  const { q, status, category, due, sort } = useParams<'/machines'>();
+  const { q, status, category, due } = useParams<'/machines'>();
   return {
     q: q || undefined,
     status: MACHINE_STATUSES.find((known) => known === status),
     category: MACHINE_CATEGORIES.find((known) => known === category),
     due: DUE_FILTERS.find((known) => known === due),
-    sort: MACHINE_SORTS.find((known) => known === sort),
   };
 }
 
 const NO_MATCH: EmptyProps = {
   icon: 'search-outline',
   title: 'No machines match',
-  message: 'Search looks in the name, make, model and serial number.',
+  message: 'Search looks in the name, unit number, type, make, model and serial number.',
   action: {
     label: 'Clear filters',
     variant: 'outline',
@@ -53,6 +49,17 @@ const NO_MATCH: EmptyProps = {
       changeFilter({ q: undefined, status: undefined, category: undefined, due: undefined }),
   },
 };
+
+const onlyArchived = (count: number, isFiltered: boolean): EmptyProps => ({
+  icon: 'archive-outline',
+  title: isFiltered ? 'Only archived machines match' : 'All your machines are archived',
+  message: 'An archived machine keeps its history, and can be restored.',
+  action: {
+    label: `Show ${countOf(count, 'archived machine')}`,
+    variant: 'outline',
+    onPress: () => changeFilter({ status: 'archived' }),
+  },
+});
 
 const NO_FLEET: EmptyProps = {
   icon: 'cube-outline',
@@ -76,15 +83,23 @@ const START_FLEET: EmptyProps = {
 function MachinesScreen(): ReactElement {
   const { business, can } = useBusiness();
   const today = useToday();
-  const filter = useFilter();
+  const sorting = useSorting(MACHINE_SORTS, useParams<'/machines'>());
+  const filter = { ...useFilter(), ...sorting.query };
   const machines = useMachines(filter);
   const fleet = useKnownFleet();
-  const isInGrid = useWindowDimensions().width >= 2 * (CARD_WIDTH + LAYOUT.margin);
+  const table = useMemo(() => machineTable(today), [today]);
 
   const canManage = can('machines.manage');
   const isFiltered = Boolean(filter.q ?? filter.status ?? filter.category ?? filter.due);
   const hasNoFleet = !isFiltered && machines.items.length === 0 && fleet.machines.length === 0;
-  const noFleet = canManage ? START_FLEET : NO_FLEET;
+  const archived =
+    machines.items.length === 0 && !filter.status
+      ? filterMachines(fleet.machines, { ...filter, status: 'archived' }, today).length
+      : 0;
+  let empty = canManage ? START_FLEET : NO_FLEET;
+  if (archived > 0) empty = onlyArchived(archived, isFiltered);
+  else if (isFiltered) empty = NO_MATCH;
+
   const actions = (
     <>
       <YardIconButton
@@ -98,7 +113,7 @@ function MachinesScreen(): ReactElement {
           <YardIconButton
             icon="add"
             label="Add machine"
-            primary={isFiltered || machines.items.length > 0}
+            primary={!hasNoFleet}
             onPress={addMachine}
           />
         </>
@@ -108,22 +123,16 @@ function MachinesScreen(): ReactElement {
 
   return (
     <YardScreen title="Machines" eyebrow={business?.name} actions={actions} scroll={false}>
-      <YardInset>
-        <YardSearch
-          label="Search machines"
-          value={filter.q ?? ''}
-          onChange={(q) => changeFilter({ q: q || undefined })}
-          pauseMs={120}
-        />
-      </YardInset>
-      <YardList
+      <YardTable
+        table={table}
         list={machines}
-        minColumnWidth={CARD_WIDTH}
-        header={!hasNoFleet && <MachineFilters filter={filter} onChange={changeFilter} />}
-        renderItem={(machine) => (
-          <MachineCard machine={machine} today={today} isInGrid={isInGrid} />
-        )}
-        empty={isFiltered ? NO_MATCH : noFleet}
+        sorting={sorting}
+        header={
+          !hasNoFleet && (
+            <MachineFilters filter={filter} sorting={sorting} onChange={changeFilter} />
+          )
+        }
+        empty={empty}
       />
     </YardScreen>
   );
