@@ -8,7 +8,6 @@ import {
   type InvoiceListQuery,
   type InvoiceSummary,
   type InvoiceTotals,
-  type LinkableCustomer,
   type Page,
   type SettleDepositRequest,
   type UpdateInvoiceRequest,
@@ -33,12 +32,6 @@ export const getInvoiceTotals = (
   query: InvoiceListQuery,
 ): Promise<ByCurrency<InvoiceTotals>> =>
   api.get(`${ledgerPathOf(businessId)}/invoice-totals`, query);
-
-export const listLinkableCustomers = (
-  businessId: string,
-  query: { q: string; cursor?: string },
-): Promise<Page<LinkableCustomer>> =>
-  api.get(`${ledgerPathOf(businessId)}/linkable-customers`, query);
 
 export const getInvoice = (id: string): Promise<Invoice> => api.get(invoicePath(id));
 

@@ -1,8 +1,6 @@
 import type {
   Ageing,
   ByCurrency,
-  Customer,
-  CustomerListQuery,
   LedgerEntry,
   LedgerQuery,
   LedgerTotals,
@@ -34,11 +32,6 @@ export const getMoneyChart = (businessId: string): Promise<MoneyChart> =>
 
 export const getAgeing = (businessId: string): Promise<Ageing> =>
   api.get(`${ledgerPathOf(businessId)}/ageing`);
-
-export const listCustomers = (
-  businessId: string,
-  query: CustomerListQuery,
-): Promise<Page<Customer>> => api.get(`${ledgerPathOf(businessId)}/customers`, query);
 
 export const getStatement = (businessId: string, query: StatementQuery): Promise<Statement> =>
   api.get(`${ledgerPathOf(businessId)}/statement`, query);

@@ -87,6 +87,15 @@ export const SCREENS = {
   '/rentals/:id/edit': { load: () => import('./(app)/rentals/[id]/edit') },
   '/rentals/:id/rate': { load: () => import('./(app)/rentals/[id]/rate') },
 
+  '/customers': {
+    in: 'sections',
+    query: ['q', 'view'],
+    load: () => import('./(app)/(sections)/customers'),
+  },
+  '/customers/new': { load: () => import('./(app)/customers/new') },
+  '/customers/:id': { load: () => import('./(app)/customers/[id]/index') },
+  '/customers/:id/edit': { load: () => import('./(app)/customers/[id]/edit') },
+
   '/work-orders': {
     in: 'sections',
     query: ['state', 'assignee'],
@@ -101,7 +110,7 @@ export const SCREENS = {
     query: ['side', ...MONEY_FILTERS],
     load: () => import('./(app)/(sections)/invoices'),
   },
-  '/invoices/new': { load: () => import('./(app)/invoices/new') },
+  '/invoices/new': { query: ['customerId'], load: () => import('./(app)/invoices/new') },
   '/invoices/:id': { load: () => import('./(app)/invoices/[id]/index') },
   '/invoices/:id/edit': { load: () => import('./(app)/invoices/[id]/edit') },
   '/payments': {

@@ -1,5 +1,6 @@
 import {
   can,
+  chosenCustomerOf,
   dayIn,
   diffEdit,
   isOpenInvoice,
@@ -11,7 +12,6 @@ import {
   type InvoiceListQuery,
   type InvoiceSummary,
   type InvoiceTotals,
-  type LinkableCustomer,
   type SettleDepositRequest,
   type UpdateInvoiceRequest,
   type VoidInvoiceRequest,
@@ -63,11 +63,6 @@ export const useInvoiceTotals = (
 ): Loaded<ByCurrency<InvoiceTotals>> =>
   useRecord(['invoice-totals', businessId, query], () =>
     invoices.getInvoiceTotals(businessId, query),
-  );
-
-export const useLinkableCustomers = (businessId: string, q: string): PagedList<LinkableCustomer> =>
-  usePagedList(['linkable-customers', businessId, { q }], (cursor) =>
-    invoices.listLinkableCustomers(businessId, { q, cursor }),
   );
 
 const CHANGING_POLL_MS = 1500;
@@ -143,7 +138,14 @@ export function useUpdateInvoice(draft: Invoice): Write<UpdateInvoiceRequest, In
         opened.lines,
         edited.lines?.map((line) => ({ ...line })),
       );
-      return invoices.updateInvoice(draft.id, diffEdit(opened, { ...edited, lines }).changes);
+      const before = { ...opened, customerId: chosenCustomerOf(opened) };
+      const { changes } = diffEdit(before, { ...edited, lines });
+      // With another customer the server fills in what is left out, which may not be what the form shows.
+      const shown = pick({ ...opened, ...edited }, 'customerName', 'customerDetails', 'taxRatePct');
+      return invoices.updateInvoice(
+        draft.id,
+        'customerId' in changes ? { ...changes, ...shown } : changes,
+      );
     },
     shown: draft,
     touches: [['invoice', draft.id], ...VIEWS_OF.invoices],
@@ -160,8 +162,9 @@ export const useSendInvoice = (
     what: `Sending ${draft.number}`,
     request: () => invoices.sendInvoice(draft.id),
     shown: {
-      ...pick(draft, 'total', 'lines', 'dueDate', 'note', 'customerDetails'),
-      ...(!needsCustomer && pick(draft, 'customerName', 'accountUserId')),
+      ...pick(draft, 'lines', 'dueDate', 'note'),
+      ...(!needsCustomer &&
+        pick(draft, 'total', 'customerName', 'customerDetails', 'accountUserId')),
     },
     touches: touchedByMoney(draft),
   });

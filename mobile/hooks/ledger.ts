@@ -1,7 +1,6 @@
 import type {
   Ageing,
   ByCurrency,
-  Customer,
   LedgerEntry,
   LedgerQuery,
   LedgerTotals,
@@ -40,8 +39,3 @@ export const useMoneyChart = (businessId: string): Loaded<MoneyChart> =>
 
 export const useAgeing = (businessId: string): Loaded<Ageing> =>
   useRecord(['ageing', businessId], () => ledger.getAgeing(businessId));
-
-export const useCustomers = (businessId: string, q: string): PagedList<Customer> =>
-  usePagedList(['customers', businessId, { q }], (cursor) =>
-    ledger.listCustomers(businessId, { q, cursor }),
-  );

@@ -1,4 +1,5 @@
 import type { Path } from '@/lib/navigation/addresses';
+import { useCustomer } from './customers';
 import { useInvoice } from './invoices';
 import { useMachine } from './machines';
 import { useMaintenanceRecord } from './maintenance';
@@ -29,6 +30,7 @@ function useMaintainedMachine(id: string): ReturnType<typeof useMachine> {
 /** A new kind of record does not compile until it is here. Null: it is public, and seen in no role. */
 const RECORDS: Record<RecordPath, UseBusinessId | null> = {
   '/businesses/:id': null,
+  '/customers/:id': by(useCustomer, ({ businessId }) => businessId),
   '/invoices/:id': by(useInvoice, ({ invoice }) => invoice.businessId),
   '/listings/:id': null,
   '/machines/:id': by(useMachine, ({ businessId }) => businessId),
@@ -38,7 +40,10 @@ const RECORDS: Record<RecordPath, UseBusinessId | null> = {
 };
 
 /** Names after the `?` by which the form for something new says what it is for. */
-const NAMED_RECORDS: Record<string, RecordPath> = { machineId: '/machines/:id' };
+const NAMED_RECORDS: Record<string, RecordPath> = {
+  customerId: '/customers/:id',
+  machineId: '/machines/:id',
+};
 
 export interface AddressedRecord {
   id: string;

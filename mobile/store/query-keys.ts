@@ -5,6 +5,7 @@ interface QueryParts {
   ageing: [businessId: Id];
   bookings: [machineId: Id];
   'business-details': [id: Id];
+  customer: [id: Id];
   customers: [businessId: Id, filters: object];
   dashboard: [businessId: Id];
   fleet: [businessId: Id];
@@ -13,7 +14,6 @@ interface QueryParts {
   invoices: [businessId: Id, filters: object];
   ledger: [businessId: Id, filters: object];
   'ledger-totals': [businessId: Id, filters: object];
-  'linkable-customers': [businessId: Id, filters: object];
   listing: [machineId: Id];
   listings: [filters: object];
   machine: [id: Id];
@@ -37,6 +37,7 @@ interface QueryParts {
   readings: [machineId: Id];
   rental: [id: Id];
   rentals: [side: string, businessId: Id, machineId: Id, filters: object];
+  'similar-customers': [businessId: Id, filters: object];
   statement: [businessId: Id, filters: object];
   team: [businessId: Id, filters: object];
   towns: [filters: object];
@@ -57,6 +58,7 @@ export const VIEWS_OF = {
   invoices: ['invoices', 'invoice-totals', 'dashboard'],
   money: [
     'ageing',
+    'customer',
     'customers',
     'ledger',
     'ledger-totals',
@@ -66,7 +68,7 @@ export const VIEWS_OF = {
     'statement',
   ],
   bookings: ['bookings', 'listing', 'listings'],
-  rentals: ['rentals', 'linkable-customers', 'dashboard'],
+  rentals: ['rentals', 'customers', 'dashboard'],
   workOrders: ['work-orders', 'dashboard'],
   machines: [
     'dashboard',

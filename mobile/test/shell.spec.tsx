@@ -20,7 +20,7 @@ import {
 
 describe('the shell', () => {
   test.each([
-    ['owner', 'Machines, Marketplace, Rentals, Work Orders, Invoices, Payments, Team'],
+    ['owner', 'Machines, Marketplace, Rentals, Work Orders, Customers, Invoices, Payments, Team'],
     ['mechanic', 'Marketplace, Rentals, Work Orders'],
     ['operator', 'Machines, Marketplace, Rentals, Work Orders'],
     ['renter', 'Marketplace, Rentals, Invoices, Payments'],

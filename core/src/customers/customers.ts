@@ -1,4 +1,5 @@
 import type { Instant } from '../common/days';
+import { fold } from '../common/fold';
 import { PageQuery } from '../common/paging';
 import { IsFlag, IsId, IsTaxRate, IsText, IsWhole, PartialOf, type FieldOptions } from '../models';
 import type { Money } from '../numbers/money';
@@ -124,6 +125,17 @@ export class CustomerListQuery extends CustomerSearchQuery {
   /** Those with an open invoice, archived or not. */
   @IsFlag({ optional: true })
   owing?: boolean;
+}
+
+/** What the server's list would say, for a device with no signal. */
+export function isInCustomerList(customer: Customer, query: CustomerListQuery): boolean {
+  const { name, contactName, email, phone, taxNumber } = customer;
+  const isInView = query.owing ? customer.balance > 0 : customer.archived === !!query.archived;
+  const words = fold(query.q ?? '');
+  return (
+    isInView &&
+    [name, contactName, email, phone, taxNumber].some((text) => fold(text).includes(words))
+  );
 }
 
 /** What has been typed so far for a new customer. */

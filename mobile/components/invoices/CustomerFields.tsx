@@ -1,88 +1,92 @@
-import type { LinkableCustomer, UpdateInvoiceRequest } from '@rigyard/core';
+import { printedDetailsOf, type Customer, type UpdateInvoiceRequest } from '@rigyard/core';
 import { useState, type ReactElement } from 'react';
-import { useFormContext, useWatch } from 'react-hook-form';
+import { useFormContext } from 'react-hook-form';
+import { CustomerSheet } from '@/components/customers/CustomerSheet';
+import {
+  CustomerChoices,
+  useTypedField,
+  type ChoosingProps,
+} from '@/components/customers/SimilarCustomers';
 import { useField, YardTextField } from '@/components/form';
-import { NameChoices } from '@/components/ledger/NameChoices';
-import { YardPickerBox, YardSheet } from '@/components/ui';
-import { useLinkableCustomers } from '@/hooks/invoices';
-import { useCustomers } from '@/hooks/ledger';
-import { useTypedText } from '@/hooks/use-typed-text';
+import { FieldNote, YardCard, YardIconButton } from '@/components/ui';
+import { useCustomer, useSimilarCustomers } from '@/hooks/customers';
+import { useBusiness } from '@/hooks/use-session';
 
-interface ChoicesProps {
-  businessId: string;
-  onChoose: (renter: LinkableCustomer | null) => void;
-}
+type Addressee = Pick<
+  UpdateInvoiceRequest,
+  'customerId' | 'customerName' | 'customerDetails' | 'taxRatePct'
+>;
 
-function Renters({ businessId, onChoose }: ChoicesProps): ReactElement {
-  const [q, setQ] = useState('');
+/** What choosing a customer fills in. */
+export const addressedTo = (customer: Customer): Addressee => ({
+  customerId: customer.id,
+  customerName: customer.name,
+  ...(printedDetailsOf(customer) && { customerDetails: printedDetailsOf(customer) }),
+  ...(customer.taxRatePct !== null && { taxRatePct: customer.taxRatePct }),
+});
+
+function Matches({ businessId, onChoose }: ChoosingProps): ReactElement | null {
+  const similar = useSimilarCustomers(businessId, { name: useTypedField('customerName') });
+  const offered = similar.filter(({ archived }) => !archived);
+  if (offered.length === 0) return null;
   return (
-    <NameChoices
-      list={useLinkableCustomers(businessId, q)}
-      search={q}
-      onSearch={setQ}
-      keyOf={({ userId }) => userId}
-      nobody="No account"
-      whenEmpty="Only someone who has rented from you can be linked."
-      onChoose={onChoose}
-    />
+    <YardCard className="px-4 py-2">
+      <CustomerChoices customers={offered} onChoose={onChoose} />
+    </YardCard>
   );
 }
 
-interface Props {
-  businessId: string;
-}
+const describeChoice = ({ accountName }: Customer): string =>
+  accountName
+    ? `The account of ${accountName} sees it once it is sent.`
+    : 'Chosen from your customers.';
 
-/** Whose account the invoice goes to. The name of that account is shown, whatever is printed. */
-function AccountField({ businessId }: Props): ReactElement {
-  const form = useFormContext<UpdateInvoiceRequest>();
-  const { value: userId, onChange, error } = useField('customerUserId');
+/** A name is enough. Typing another one lets go of a chosen customer, and of what came with them. */
+export function CustomerFields({ businessId }: Pick<ChoosingProps, 'businessId'>): ReactElement {
+  const { setValue, formState } = useFormContext();
+  const { value: customerId, error } = useField('customerId');
+  const chosen = useCustomer(customerId).data;
+  const usualRate = useBusiness().business?.taxRatePct;
   const [isOpen, setIsOpen] = useState(false);
-  const [chosen, setChosen] = useState<LinkableCustomer | null>(null);
-  const known = useLinkableCustomers(businessId, '').items;
-  const linked = chosen ?? known.find((renter) => renter.userId === userId);
 
-  function choose(renter: LinkableCustomer | null): void {
-    const name = form.getValues('customerName');
-    if (renter && (!name || name === linked?.name)) {
-      form.setValue('customerName', renter.name, {
-        shouldValidate: !!form.getFieldState('customerName').error,
-      });
+  function readdress(addressee: Addressee): void {
+    const dropped: Addressee | undefined = customerId && {
+      customerId: null,
+      customerDetails: '',
+      ...(typeof chosen?.taxRatePct === 'number' && { taxRatePct: usualRate }),
+    };
+    for (const [name, value] of Object.entries({ ...dropped, ...addressee })) {
+      setValue(name, value, { shouldDirty: true, shouldValidate: formState.isSubmitted });
     }
-    onChange(renter?.userId ?? null);
-    setChosen(renter);
-    setIsOpen(false);
   }
+  const choose = (customer: Customer): void => readdress(addressedTo(customer));
 
-  return (
-    <>
-      <YardPickerBox
-        label="Rigyard account"
-        placeholder="Not linked"
-        text={userId ? (linked?.name ?? 'Linked') : undefined}
-        hint="A linked customer sees the invoice in the app once it is sent."
-        error={error}
-        onPress={() => setIsOpen(true)}
-      />
-      <YardSheet open={isOpen} title="Rigyard account" onClose={() => setIsOpen(false)}>
-        <Renters businessId={businessId} onChoose={choose} />
-      </YardSheet>
-    </>
-  );
-}
-
-/** Without an account a customer is known by name, so earlier names are offered as they were spelt. */
-export function CustomerFields({ businessId }: Props): ReactElement {
-  const typed = useTypedText(useWatch({ name: 'customerName' }) ?? '');
-  const unlinked = useCustomers(businessId, typed).items.filter(({ userId }) => userId === null);
   return (
     <>
       <YardTextField
         name="customerName"
         label="Customer name"
         kind="name"
-        suggestions={unlinked.map(({ name }) => name)}
+        hint={chosen && describeChoice(chosen)}
+        onChangeText={(customerName) => readdress({ customerName })}
+        trailing={
+          <YardIconButton
+            plain
+            icon="id-card-outline"
+            label="Choose or add a customer"
+            onPress={() => setIsOpen(true)}
+          />
+        }
       />
-      <AccountField businessId={businessId} />
+      <FieldNote error={error} />
+      {!customerId && <Matches businessId={businessId} onChoose={choose} />}
+      <CustomerSheet
+        open={isOpen}
+        title="Customer"
+        businessId={businessId}
+        onChoose={choose}
+        onClose={() => setIsOpen(false)}
+      />
     </>
   );
 }

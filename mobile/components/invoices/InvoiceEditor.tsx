@@ -1,8 +1,11 @@
 import {
+  chosenCustomerOf,
+  countOf,
   CreateInvoiceRequest,
   DEFAULT_DAYS_TO_PAY,
   QUANTITY_DECIMALS,
   type Business,
+  type Customer,
   type Invoice,
   type InvoiceLineKind,
 } from '@rigyard/core';
@@ -20,8 +23,9 @@ import {
   type RequestForm,
 } from '@/components/form';
 import { YardScreen, YardSection, YardValueRow, type Option } from '@/components/ui';
+import { useCustomer } from '@/hooks/customers';
 import type { Href } from '@/lib/navigation';
-import { CustomerFields } from './CustomerFields';
+import { addressedTo, CustomerFields } from './CustomerFields';
 
 const LINE_KINDS: Option<InvoiceLineKind>[] = [
   { value: 'charge', label: 'Charge' },
@@ -60,27 +64,37 @@ interface Props {
   business: Pick<Business, 'id' | 'currency' | 'taxRatePct'>;
   /** Absent for a new invoice. */
   draft?: Invoice;
+  /** Whom a new invoice starts with. */
+  customer?: Customer;
   onSave: (request: CreateInvoiceRequest) => Promise<void>;
   children?: ReactNode;
 }
 
-export function InvoiceEditor({ business, draft, onSave, children }: Props): ReactElement {
+export function InvoiceEditor({
+  business,
+  draft,
+  customer,
+  onSave,
+  children,
+}: Props): ReactElement {
   const keepsCustomer = draft?.sourceType === 'rental';
-  const { customerName, customerUserId, customerDetails, dueDate, note } = draft ?? {};
+  const { customerName, customerDetails, dueDate, note } = draft ?? {};
   const form = useRequestForm({
     model: CreateInvoiceRequest,
     values: {
-      ...(!keepsCustomer && { customerName, customerUserId }),
+      ...(!keepsCustomer && { customerName, customerId: draft && chosenCustomerOf(draft) }),
       customerDetails,
       dueDate,
       note,
       taxRatePct: business.taxRatePct,
+      ...(customer && addressedTo(customer)),
       lines: draft?.lines ?? [{ ...NEW_LINE, description: '', qty: 1, unitPrice: null }],
     },
     check: ({ taxRatePct }) =>
       taxRatePct === undefined ? { taxRatePct: 'Enter a tax rate, or 0.' } : undefined,
     onSubmit: onSave,
   });
+  const daysToPay = useCustomer(useFieldValue(form, 'customerId')).data?.daysToPay;
   const back: Href = draft ? `/invoices/${draft.id}` : '/invoices';
 
   return (
@@ -117,7 +131,7 @@ export function InvoiceEditor({ business, draft, onSave, children }: Props): Rea
             clearable
             name="dueDate"
             label="Due date"
-            placeholder={`${DEFAULT_DAYS_TO_PAY} days after sending`}
+            placeholder={`${countOf(daysToPay ?? DEFAULT_DAYS_TO_PAY, 'day')} after sending`}
           />
           <YardTextField multiline name="note" label="Note" placeholder="Printed on the invoice" />
         </YardSection>

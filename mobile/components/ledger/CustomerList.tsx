@@ -1,7 +1,7 @@
 import { countOf, formatMoney, joined, type Business } from '@rigyard/core';
 import { useState, type ReactElement } from 'react';
 import { YardCard, YardList, YardSearch, YardText } from '@/components/ui';
-import { useCustomers } from '@/hooks/ledger';
+import { useCustomers } from '@/hooks/customers';
 import { useMoneyFilters } from '@/hooks/use-money-filters';
 import { router } from '@/lib/navigation';
 import { NameAndAmount } from './NameAndAmount';

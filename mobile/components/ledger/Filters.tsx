@@ -2,7 +2,7 @@ import { describePeriod, type Customer, type PeriodQuery } from '@rigyard/core';
 import { useState, type ReactElement } from 'react';
 import { Filter } from '@/components/filters/Filter';
 import { YardButton, YardDateInput, YardGrid, YardSheet } from '@/components/ui';
-import { useCustomers } from '@/hooks/ledger';
+import { useCustomers } from '@/hooks/customers';
 import type { MoneyFilters } from '@/hooks/use-money-filters';
 import { useToday } from '@/hooks/use-session';
 import { presetsOn, type Preset } from '@/lib/periods';

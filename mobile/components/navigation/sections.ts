@@ -36,6 +36,7 @@ const SECTIONS: readonly Section[] = [
     href: '/work-orders',
     needs: 'workOrders.viewAssigned',
   },
+  { title: 'Customers', icon: 'id-card-outline', href: '/customers', needs: 'customers.view' },
   {
     title: 'Invoices',
     icon: 'document-text-outline',

@@ -1,0 +1,57 @@
+import type { ReactElement } from 'react';
+import { ContactCard, TermsCard } from '@/components/customers/ContactCard';
+import { CustomerOptions } from '@/components/customers/CustomerOptions';
+import { OpenInvoices, OwedCard } from '@/components/customers/OwedCard';
+import { PendingScreen } from '@/components/navigation/PendingScreen';
+import { withPermission } from '@/components/navigation/withPermission';
+import { YardButton, YardColumns, YardScreen } from '@/components/ui';
+import { useCustomer } from '@/hooks/customers';
+import { useBusiness } from '@/hooks/use-session';
+import { router, useParams } from '@/lib/navigation';
+
+function CustomerScreen(): ReactElement {
+  const query = useCustomer(useParams<'/customers/:id'>().id);
+  const { business, can } = useBusiness();
+  const customer = query.data;
+  if (!customer || !business)
+    return <PendingScreen title="Customer" back="/customers" query={query} />;
+  const about = { customer, business };
+  return (
+    <YardScreen
+      title={customer.name}
+      eyebrow="Customer"
+      back="/customers"
+      onRefresh={query.refresh}
+      refreshing={query.isRefreshing}
+      actions={
+        can('customers.manage') && (
+          <YardButton
+            small
+            variant="outline"
+            icon="create-outline"
+            label="Edit"
+            onPress={() => router.push(`/customers/${customer.id}/edit`)}
+          />
+        )
+      }
+    >
+      <YardColumns
+        main={
+          <>
+            <OwedCard {...about} />
+            <OpenInvoices {...about} />
+          </>
+        }
+        side={
+          <>
+            <ContactCard {...about} />
+            <TermsCard {...about} />
+            {can('customers.manage') && <CustomerOptions {...about} />}
+          </>
+        }
+      />
+    </YardScreen>
+  );
+}
+
+export default withPermission('customers.view', CustomerScreen);
