@@ -36,7 +36,7 @@ export type { CheckedInvoice };
 export type MoneySide = 'business' | 'mine';
 
 export interface LedgerScope {
-  /** The business whose money this person manages. Null for someone who only rents. */
+  /** The business whose money this person reads. Null for someone who only rents. */
   businessId: string | null;
   /** False for a mechanic or operator, who opens a private bill from its rental. */
   isPermitted: boolean;
@@ -44,8 +44,8 @@ export interface LedgerScope {
 
 export function useLedgerScope(): LedgerScope {
   const { business, can: may } = useBusiness();
-  const managed = business && may('money.manage') ? business.id : null;
-  return { businessId: managed, isPermitted: !business || managed !== null };
+  const businessId = business && may('money.view') ? business.id : null;
+  return { businessId, isPermitted: !business || businessId !== null };
 }
 
 /** A null business gives the person's own bills. */
@@ -92,14 +92,18 @@ export function useAcceptLoss(id: string): (shown?: Invoice) => Promise<void> {
 }
 
 export interface InvoiceRoles {
+  /** Sees it from the business's side, as a bookkeeper does too. */
+  isSeller: boolean;
   manages: boolean;
   isCustomer: boolean;
 }
 
 /** By the invoice's own business, which need not be the one chosen in the drawer. */
 export function useInvoiceRoles(invoice: InvoiceSummary): InvoiceRoles {
+  const role = useRoleIn(invoice.businessId);
   return {
-    manages: can(useRoleIn(invoice.businessId), 'money.manage'),
+    isSeller: can(role, 'money.view'),
+    manages: can(role, 'money.manage'),
     isCustomer: invoice.accountUserId === useUser()?.id,
   };
 }

@@ -23,7 +23,8 @@ const PAYMENT: AccessTarget = {
 const ALLOWED = {
   office: { permission: 'money.manage' },
   customer: { party: true },
-  both: { permission: 'money.manage', party: true },
+  /** For reads alone, since it lets a bookkeeper in. */
+  both: { permission: 'money.view', party: true },
 } as const;
 
 type Side = keyof typeof ALLOWED;

@@ -9,7 +9,7 @@ export class DashboardController {
   constructor(private readonly dashboard: DashboardService) {}
 
   @Get()
-  @InBusiness('money.manage')
+  @InBusiness('money.view')
   get(@Caller() { business }: BusinessActor): Promise<Dashboard> {
     return this.dashboard.of(business);
   }

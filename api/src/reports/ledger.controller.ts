@@ -15,13 +15,13 @@ export class LedgerController {
   constructor(private readonly ledger: LedgerService) {}
 
   @Get('businesses/:businessId/ledger')
-  @InBusiness('money.manage')
+  @InBusiness('money.view')
   list(@Caller() actor: BusinessActor, @Query() query: LedgerQuery): Promise<Page<LedgerEntry>> {
     return this.ledger.page({ businessId: actor.business.id }, query);
   }
 
   @Get('businesses/:businessId/ledger-totals')
-  @InBusiness('money.manage')
+  @InBusiness('money.view')
   totals(
     @Caller() actor: BusinessActor,
     @Query() query: LedgerQuery,

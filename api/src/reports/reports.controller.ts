@@ -24,37 +24,37 @@ export class ReportsController {
   ) {}
 
   @Get('money-summary')
-  @InBusiness('money.manage')
+  @InBusiness('money.view')
   summary(@Caller() actor: BusinessActor, @Query() period: PeriodQuery): Promise<MoneySummary> {
     return this.summaries.summary(actor.business, period);
   }
 
   @Get('money-chart')
-  @InBusiness('money.manage')
+  @InBusiness('money.view')
   chart(@Caller() actor: BusinessActor): Promise<MoneyChart> {
     return this.summaries.chart(actor.business);
   }
 
   @Get('ageing')
-  @InBusiness('money.manage')
+  @InBusiness('money.view')
   ageing(@Caller() actor: BusinessActor): Promise<Ageing> {
     return this.summaries.ageing(actor.business);
   }
 
   @Get('statement')
-  @InBusiness('money.manage')
+  @InBusiness('money.view')
   statement(@Caller() actor: BusinessActor, @Query() query: StatementQuery): Promise<Statement> {
     return this.statements.statement(actor.business, query);
   }
 
   @Get('ledger.csv')
-  @InBusiness('money.manage')
+  @InBusiness('money.view')
   ledgerFile(@Caller() actor: BusinessActor, @Query() query: LedgerQuery): Promise<StreamableFile> {
     return this.files.ledger(actor.business.id, query);
   }
 
   @Get('invoices.csv')
-  @InBusiness('money.manage')
+  @InBusiness('money.view')
   invoicesFile(
     @Caller() actor: BusinessActor,
     @Query() query: InvoiceListQuery,

@@ -32,6 +32,14 @@ describe('the table of routes', () => {
     expect([...listed].sort()).toEqual(described.sort());
   });
 
+  it('lets a bookkeeper change nothing of the business’s', () => {
+    const writes = ROUTES.filter(
+      ({ method, allowed }) =>
+        method !== 'GET' && allowed.includes('bookkeeper') && !allowed.includes('rival'),
+    );
+    expect(writes.map(({ path }) => path)).toEqual(['/businesses/:business/leave']);
+  });
+
   it('finds no route that declares no access', () => {
     const handlers = server.app
       .get(DiscoveryService)

@@ -1,5 +1,6 @@
 const OFFICE = ['owner', 'manager'];
-const TEAM = [...OFFICE, 'mechanic', 'operator', 'unassigned'];
+const READERS = [...OFFICE, 'bookkeeper'];
+const TEAM = [...READERS, 'mechanic', 'operator', 'unassigned'];
 const SIGNED_IN = [...TEAM, 'customer', 'rival', 'removed'];
 
 /** `unassigned` is a mechanic with no work, `rival` owns another business, `removed` was a manager. */
@@ -53,6 +54,27 @@ const BY_CALLERS: [string[], string][] = [
      GET /businesses/:business/work-orders`,
   ],
   [
+    READERS,
+    `GET /businesses/:business/dashboard
+     GET /businesses/:business/invoices
+     GET /businesses/:business/invoices.csv
+     GET /businesses/:business/invoice-totals
+     GET /businesses/:business/customers
+     GET /businesses/:business/similar-customers
+     GET /businesses/:business/linkable-customers
+     GET /businesses/:business/ledger
+     GET /businesses/:business/ledger.csv
+     GET /businesses/:business/ledger-totals
+     GET /businesses/:business/money-summary
+     GET /businesses/:business/money-chart
+     GET /businesses/:business/ageing
+     GET /businesses/:business/statement?customer=:customerKey
+     GET /customers/:customerRecord
+     GET /invoices/:draft
+     GET /invoices/:draft/history
+     GET /invoices/:draft/payments`,
+  ],
+  [
     [...OFFICE, 'operator'],
     `GET /businesses/:business/machines
      GET /businesses/:business/machines.csv
@@ -79,7 +101,6 @@ const BY_CALLERS: [string[], string][] = [
   [
     OFFICE,
     `PATCH /businesses/:business
-     GET /businesses/:business/dashboard
      GET,POST /businesses/:business/memberships
      PATCH,DELETE /memberships/:mechanicsMembership
      POST /businesses/:business/machines
@@ -112,17 +133,10 @@ const BY_CALLERS: [string[], string][] = [
      POST /work-orders/:operatorsOrder/start
      POST /work-orders/:operatorsOrder/complete
      POST /work-orders/:operatorsOrder/cancel
-     GET,POST /businesses/:business/invoices
-     GET /businesses/:business/invoices.csv
-     GET /businesses/:business/invoice-totals
-     GET,POST /businesses/:business/customers
-     GET /businesses/:business/similar-customers
-     GET,PATCH,DELETE /customers/:customerRecord
+     POST /businesses/:business/invoices
+     POST /businesses/:business/customers
+     PATCH,DELETE /customers/:customerRecord
      POST /customers/:customerRecord/merge
-     GET /businesses/:business/linkable-customers
-     GET /invoices/:draft
-     GET /invoices/:draft/history
-     GET /invoices/:draft/payments
      PATCH /invoices/:invoice
      POST /invoices/:invoice/send
      POST /invoices/:invoice/void
@@ -131,13 +145,6 @@ const BY_CALLERS: [string[], string][] = [
      POST /invoices/:invoice/credits
      POST /invoices/:invoice/settle-deposit
      POST /payments/:payment/reverse
-     GET /businesses/:business/ledger
-     GET /businesses/:business/ledger.csv
-     GET /businesses/:business/ledger-totals
-     GET /businesses/:business/money-summary
-     GET /businesses/:business/money-chart
-     GET /businesses/:business/ageing
-     GET /businesses/:business/statement?customer=:customerKey
      GET /businesses/:business/rating-trend
      GET /businesses/:business/rated-machines
      PUT /ratings/:rating/reply`,
@@ -148,8 +155,11 @@ const BY_CALLERS: [string[], string][] = [
     `GET /rentals/:rental
      POST /rentals/:rental/cancel
      POST /rentals/:rental/archive
-     POST /rentals/:rental/restore
-     GET /invoices/:invoice
+     POST /rentals/:rental/restore`,
+  ],
+  [
+    [...READERS, 'customer'],
+    `GET /invoices/:invoice
      GET /invoices/:invoice/history
      GET /invoices/:invoice/payments
      GET /payments/:payment`,

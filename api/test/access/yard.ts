@@ -36,6 +36,7 @@ export async function buildYard(server) {
   const callers = {
     owner,
     manager: await signUpMember(server, owner, 'manager'),
+    bookkeeper: await signUpMember(server, owner, 'bookkeeper'),
     mechanic: await signUpMember(server, owner, 'mechanic'),
     // A manager until the money has come in, and so was told of it.
     operator: await signUpMember(server, owner, 'manager'),

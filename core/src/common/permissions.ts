@@ -1,7 +1,8 @@
-export const ROLES = ['owner', 'manager', 'mechanic', 'operator'] as const;
+export const ROLES = ['owner', 'manager', 'bookkeeper', 'mechanic', 'operator'] as const;
 export type Role = (typeof ROLES)[number];
 
 const OFFICE = ['owner', 'manager'] as const;
+const READERS = [...OFFICE, 'bookkeeper'] as const;
 
 /** The role table. The server enforces it, and the app draws its drawer and buttons from it. */
 const ROLES_BY_PERMISSION = {
@@ -11,12 +12,14 @@ const ROLES_BY_PERMISSION = {
   'team.manage': OFFICE,
   'machines.view': [...OFFICE, 'operator'],
   'machines.manage': OFFICE,
-  'customers.view': OFFICE,
+  'customers.view': READERS,
   'customers.manage': OFFICE,
+  'rentals.view': READERS,
   'rentals.manage': OFFICE,
   'workOrders.manage': OFFICE,
   'workOrders.viewAssigned': ROLES,
   'workOrders.workAssigned': [...OFFICE, 'mechanic'],
+  'money.view': READERS,
   'money.manage': OFFICE,
   'books.reopen': ['owner'],
   'ratings.reply': OFFICE,

@@ -13,6 +13,7 @@ export const INVITATION_DAYS = 7;
 export const ROLE_LABELS: Record<Role, string> = {
   owner: 'Owner',
   manager: 'Manager',
+  bookkeeper: 'Bookkeeper',
   mechanic: 'Mechanic',
   operator: 'Operator',
 };

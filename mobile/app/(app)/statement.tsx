@@ -67,4 +67,4 @@ function StatementScreen(): ReactElement {
   return customer ? <CustomerStatement customer={customer} /> : <Redirect href={CUSTOMERS} />;
 }
 
-export default withPermission('money.manage', StatementScreen);
+export default withPermission('money.view', StatementScreen);

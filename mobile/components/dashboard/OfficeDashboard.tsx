@@ -22,7 +22,7 @@ import { Bills, RentalsToRate } from './RenterLists';
 import { SHORT_LIST, ShortList } from './ShortList';
 import { MachineTiles, WorkTiles } from './Tiles';
 
-function Revenue({ today, currency, collectedThisMonth }: Dashboard): ReactElement {
+export function Revenue({ today, currency, collectedThisMonth }: Dashboard): ReactElement {
   const month = `from=${monthStart(today)}&to=${monthEnd(today)}` as const;
   return (
     <YardCard onPress={() => openSection(`/payments?${month}`)}>
@@ -45,7 +45,7 @@ function FirstMachine(): ReactElement {
   );
 }
 
-function Transactions({ recentTransactions }: Dashboard): ReactElement {
+export function Transactions({ recentTransactions }: Dashboard): ReactElement {
   const hasAny = recentTransactions.length > 0;
   return (
     <YardSection

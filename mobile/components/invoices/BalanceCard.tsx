@@ -32,7 +32,7 @@ interface Props {
 
 export function BalanceCard({ invoice, children }: Props): ReactElement {
   const { balance, total, currency, state } = invoice;
-  const { manages } = useInvoiceRoles(invoice);
+  const { isSeller } = useInvoiceRoles(invoice);
   const today = useInvoiceToday(invoice);
   return (
     <YardCard className="gap-4">
@@ -44,7 +44,7 @@ export function BalanceCard({ invoice, children }: Props): ReactElement {
         />
       </View>
       {state === 'partially_paid' && <YardBar share={1 - balance / total} color="green" />}
-      <InvoiceChips invoice={invoice} side={manages ? 'business' : 'mine'} />
+      <InvoiceChips invoice={invoice} side={isSeller ? 'business' : 'mine'} />
       {children}
     </YardCard>
   );

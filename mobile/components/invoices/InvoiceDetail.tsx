@@ -35,7 +35,7 @@ interface Props {
 export function InvoiceDetail({ record, load, back }: Props): ReactElement {
   const { invoice, entries } = record;
   const [task, setTask] = useState<InvoiceTask>();
-  const { manages, isCustomer } = useInvoiceRoles(invoice);
+  const { isSeller, isCustomer } = useInvoiceRoles(invoice);
   const { main, others } = useInvoiceActions(invoice, setTask);
   const followCard = useCardOutcome(invoice);
   const isDesktop = useIsDesktop();
@@ -94,7 +94,7 @@ export function InvoiceDetail({ record, load, back }: Props): ReactElement {
       back={back}
       eyebrow="Invoice"
       title={invoice.number}
-      subtitle={(manages ? invoice.customerName : invoice.seller.name) || undefined}
+      subtitle={(isSeller ? invoice.customerName : invoice.seller.name) || undefined}
       onRefresh={load.refresh}
       refreshing={load.isRefreshing}
       footer={isDesktop ? null : main}

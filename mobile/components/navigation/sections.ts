@@ -41,7 +41,7 @@ const SECTIONS: readonly Section[] = [
     title: 'Invoices',
     icon: 'document-text-outline',
     href: '/invoices',
-    needs: 'money.manage',
+    needs: 'money.view',
     forRenters: true,
   },
   {
@@ -49,7 +49,7 @@ const SECTIONS: readonly Section[] = [
     icon: 'card-outline',
     href: '/payments',
     covers: ['/statement'],
-    needs: 'money.manage',
+    needs: 'money.view',
     forRenters: true,
   },
   { title: 'Team', icon: 'people-outline', href: '/team', needs: 'team.manage' },

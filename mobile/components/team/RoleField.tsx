@@ -8,6 +8,7 @@ import { useBusiness } from '@/hooks/use-session';
 const DUTIES: Record<Role, string> = {
   owner: 'Everything, including making and removing owners.',
   manager: 'Machines, rentals, work orders, money and the team.',
+  bookkeeper: 'Reads and exports money, customers and hires. Changes nothing.',
   mechanic: 'Does the work orders assigned to them. Sees no invoices.',
   operator: 'Sees machines and their own work orders. Changes nothing.',
 };

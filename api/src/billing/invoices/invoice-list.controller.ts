@@ -15,7 +15,7 @@ export class InvoiceListController {
   constructor(private readonly invoices: InvoiceListService) {}
 
   @Get('businesses/:businessId/invoices')
-  @InBusiness('money.manage')
+  @InBusiness('money.view')
   list(
     @Caller() actor: BusinessActor,
     @Query() query: InvoiceListQuery,
@@ -24,7 +24,7 @@ export class InvoiceListController {
   }
 
   @Get('businesses/:businessId/invoice-totals')
-  @InBusiness('money.manage')
+  @InBusiness('money.view')
   totals(
     @Caller() actor: BusinessActor,
     @Query() query: InvoiceListQuery,

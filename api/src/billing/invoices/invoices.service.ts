@@ -38,7 +38,7 @@ export class InvoicesService {
 
   async get(id: string, reader?: BusinessActor): Promise<Invoice> {
     const row = await this.invoices.detail(id);
-    const asCustomer = reader && !can(reader.role, 'money.manage') ? reader.userId : undefined;
+    const asCustomer = reader && !can(reader.role, 'money.view') ? reader.userId : undefined;
     return toInvoice(row, this.clock.today(row.timeZone), asCustomer);
   }
 

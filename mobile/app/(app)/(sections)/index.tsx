@@ -1,6 +1,7 @@
 import { businessSuspendedWords } from '@rigyard/core';
 import type { ReactElement } from 'react';
 import { VerifyEmailNotice } from '@/components/account/VerifyEmailNotice';
+import { BookkeeperDashboard } from '@/components/dashboard/BookkeeperDashboard';
 import { CrewDashboard } from '@/components/dashboard/CrewDashboard';
 import { OfficeDashboard } from '@/components/dashboard/OfficeDashboard';
 import { Bills, OwnRentals, RentalsToRate } from '@/components/dashboard/RenterLists';
@@ -14,13 +15,14 @@ export default function DashboardScreen(): ReactElement {
   const { business, can } = useBusiness();
   const user = useUser();
   const refresh = useRefreshAll();
-  const isOffice = can('money.manage');
+  const seesMoney = can('money.view');
+  const Figures = can('money.manage') ? OfficeDashboard : BookkeeperDashboard;
   const health = useHealth();
   if (useSession().offerSetup) return <Redirect href="/setup" />;
   return (
     <YardScreen
       {...refresh}
-      narrow={!isOffice}
+      narrow={!seesMoney}
       title="Dashboard"
       eyebrow={business?.name ?? user?.displayName}
       actions={
@@ -34,7 +36,7 @@ export default function DashboardScreen(): ReactElement {
         <YardNotice tone="amber" message={businessSuspendedWords(business.suspendedFor)} />
       )}
       {health?.mail === 'sent' && <VerifyEmailNotice />}
-      {business && (isOffice ? <OfficeDashboard businessId={business.id} /> : <CrewDashboard />)}
+      {business && (seesMoney ? <Figures businessId={business.id} /> : <CrewDashboard />)}
       {!business && (
         <>
           <Bills />

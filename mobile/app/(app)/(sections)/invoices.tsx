@@ -20,7 +20,7 @@ const SIDES = [
 
 export default function InvoicesScreen(): ReactElement {
   const scope = useLedgerScope();
-  const { business } = useBusiness();
+  const { business, can } = useBusiness();
   const { side } = useParams<'/invoices'>();
   const query = invoiceQueryOf(useMoneyFilters());
   const businessId = side === 'mine' ? null : scope.businessId;
@@ -41,12 +41,14 @@ export default function InvoicesScreen(): ReactElement {
         businessId && (
           <>
             <ExportButton businessId={businessId} records="invoices" query={query} />
-            <YardIconButton
-              primary
-              icon="add"
-              label="New invoice"
-              onPress={() => router.push('/invoices/new')}
-            />
+            {can('money.manage') && (
+              <YardIconButton
+                primary
+                icon="add"
+                label="New invoice"
+                onPress={() => router.push('/invoices/new')}
+              />
+            )}
           </>
         )
       }

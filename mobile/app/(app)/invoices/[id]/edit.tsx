@@ -4,6 +4,7 @@ import { ConflictSheet } from '@/components/actions/ConflictSheet';
 import { InvoiceEditor } from '@/components/invoices/InvoiceEditor';
 import { InvoiceFacts } from '@/components/invoices/InvoiceFacts';
 import { LinesCard } from '@/components/invoices/LinesCard';
+import { withPermission } from '@/components/navigation/withPermission';
 import { YardEmpty, YardQuery, YardScreen } from '@/components/ui';
 import { useInvoice, useUpdateInvoice } from '@/hooks/invoices';
 import { useKeptRecord } from '@/hooks/use-kept-record';
@@ -29,7 +30,7 @@ function DraftEditor({ draft }: { draft: Invoice }): ReactElement {
   );
 }
 
-export default function EditInvoiceScreen(): ReactElement {
+function EditInvoiceScreen(): ReactElement {
   const { id } = useParams<'/invoices/:id/edit'>();
   const query = useKeptRecord(useInvoice(id));
   const invoice = query.data?.invoice;
@@ -50,3 +51,5 @@ export default function EditInvoiceScreen(): ReactElement {
     </YardScreen>
   );
 }
+
+export default withPermission('money.manage', EditInvoiceScreen);

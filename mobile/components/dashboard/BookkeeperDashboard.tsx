@@ -1,0 +1,41 @@
+import type { ReactElement } from 'react';
+import { YardColumns, YardQuery, YardRow, YardTile } from '@/components/ui';
+import { useDashboard } from '@/hooks/dashboard';
+import { openSection } from '@/lib/navigation';
+import { Revenue, Transactions } from './OfficeDashboard';
+import { Bills, RentalsToRate } from './RenterLists';
+
+export function BookkeeperDashboard({ businessId }: { businessId: string }): ReactElement {
+  return (
+    <YardQuery query={useDashboard(businessId)}>
+      {(figures) => (
+        <YardColumns
+          main={
+            <>
+              <Revenue {...figures} />
+              <YardTile
+                label="Overdue invoices"
+                value={figures.overdueInvoices}
+                tone={figures.overdueInvoices > 0 ? 'red' : undefined}
+                onPress={() => openSection('/invoices?state=overdue')}
+              />
+              <YardRow
+                icon="book-outline"
+                title="Month end"
+                subtitle="Ageing, cash book, tax and exports"
+                onPress={() => openSection('/payments?view=month')}
+              />
+            </>
+          }
+          side={
+            <>
+              <Bills />
+              <RentalsToRate />
+              <Transactions {...figures} />
+            </>
+          }
+        />
+      )}
+    </YardQuery>
+  );
+}
