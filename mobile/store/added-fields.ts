@@ -7,11 +7,14 @@ import type {
   InvoiceSummary,
   Machine,
   MachineFigures,
+  MaintenanceDue,
+  MaintenanceRecord,
   Membership,
   MeterReading,
   OwnMembership,
   Payment,
   User,
+  WorkOrder,
 } from '@rigyard/core';
 
 interface Addition {
@@ -37,9 +40,22 @@ const ADDED_FIELDS: Addition[] = [
     notes: '',
     purchasedOn: null,
     purchasePrice: null,
+    plans: [],
+    expiries: [],
+    hoursPerDay: null,
     weeklyRate: null,
     monthlyRate: null,
   })),
+  added<MaintenanceRecord>(['maintenance-record', 'maintenance.pages.items', 'queue.seen'], () => ({
+    planIds: [],
+    settlesReminder: null,
+    photos: [],
+  })),
+  added<MaintenanceDue>(
+    ['maintenance-due.pages.items', 'work-order.machine', 'work-orders.pages.items.machine'],
+    () => ({ unitNumber: '' }),
+  ),
+  added<WorkOrder>(['work-order', 'work-orders.pages.items'], () => ({ planned: [], topic: null })),
   added<MachineFigures>(['machine-figures'], () => ({ hoursCarried: 0 })),
   added<MeterReading>(['readings.pages.items'], () => ({ meterReplaced: false })),
   added<Business>(['me.memberships.business', 'business-details'], () => ({

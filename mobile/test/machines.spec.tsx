@@ -22,6 +22,8 @@ jest.mock('expo-print', () => ({ printAsync: jest.fn() }));
 
 const DIGGER = {
   ...MACHINE_DEFAULTS,
+  plans: [],
+  expiries: [],
   id: '00000000-0000-4000-8000-000000000003',
   businessId: BUSINESS.id,
   name: 'Mini digger',

@@ -14,7 +14,7 @@ import {
 import { fieldsOf, type Model } from '@rigyard/core';
 import { ACCESS, type AccessRule } from '../../api/src/common/access/access';
 import { PRODUCES } from '../../api/src/common/http/openapi';
-import { UPLOAD } from '../../api/src/common/http/uploads';
+import { UPLOAD, type UploadRules } from '../../api/src/common/http/uploads';
 import type { ReturnTypes } from './return-types';
 
 const FILE = { type: 'string', format: 'binary' };
@@ -62,9 +62,13 @@ export function describeRoute(controller: Type, name: string, types: ReturnTypes
     if (Reflect.getMetadata(METHOD_METADATA, method.value) !== RequestMethod.GET)
       add(ApiHeader({ name: 'Idempotency-Key', required: false }));
   }
-  if (Reflect.hasMetadata(UPLOAD, method.value)) {
+  const upload = Reflect.getMetadata(UPLOAD, method.value) as UploadRules | undefined;
+  if (upload) {
+    const fields = upload.fields ? [...fieldsOf(upload.fields)] : [];
+    const required = ['file', ...fields.flatMap(([field, rule]) => (rule.optional ? [] : field))];
+    const texts = Object.fromEntries(fields.map(([field, rule]) => [field, rule.schema]));
     add(ApiConsumes('multipart/form-data'));
-    add(ApiBody({ schema: { type: 'object', required: ['file'], properties: { file: FILE } } }));
+    add(ApiBody({ schema: { type: 'object', required, properties: { file: FILE, ...texts } } }));
   }
   // Nest would miss an id that only the guard reads.
   const path = [controller, method.value].map((part) => Reflect.getMetadata(PATH_METADATA, part));

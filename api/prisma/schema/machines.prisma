@@ -41,6 +41,12 @@ model Machine {
   weeklyRate    BigInt?   @map("weekly_rate")
   monthlyRate   BigInt?   @map("monthly_rate")
 
+  /// @type core.MachinePlan[]
+  plans       Json   @default("[]")
+  /// @type core.Expiry[]
+  expiries    Json   @default("[]")
+  hoursPerDay Float? @map("hours_per_day")
+
   @@map("machines")
 }
 
@@ -60,6 +66,10 @@ model MaintenanceRecord {
   workOrderId     String?   @unique @map("work_order_id") @db.Uuid
   workOrderNumber String?   @map("work_order_number")
   updatedAt       DateTime  @map("updated_at") @db.Timestamptz
+
+  planIds         String[] @default([]) @map("plan_ids")
+  settlesReminder Boolean? @map("settles_reminder")
+  photos          String[] @default([])
 
   @@map("maintenance_records")
 }
@@ -82,13 +92,13 @@ model MeterReading {
 
 model MaintenancePlan {
   machineId   String    @map("machine_id") @db.Uuid
-  /// @type core.MaintenanceType
-  type        String
+  topic       String
   businessId  String    @map("business_id") @db.Uuid
   nextDueDate DateTime? @map("next_due_date") @db.Date
   tenthsLeft  Int?      @map("tenths_left")
+  isDocument  Boolean   @default(false) @map("is_document")
 
-  @@id([machineId, type])
+  @@id([machineId, topic])
   @@map("maintenance_plans")
 }
 
@@ -105,6 +115,8 @@ model MachineChange {
   newValue    Json?    @map("new_value")
   currency    String
   createdAt   DateTime @map("created_at") @db.Timestamptz
+
+  day DateTime? @db.Date
 
   @@map("machine_changes")
 }

@@ -27,11 +27,10 @@ model NotificationMute {
 
 model MaintenanceNotice {
   machineId     String    @map("machine_id") @db.Uuid
-  /// @type core.MaintenanceType
-  type          String
+  topic         String
   nextDueDate   DateTime? @map("next_due_date") @db.Date
   nextDueTenths Int?      @map("next_due_tenths")
 
-  @@id([machineId, type])
+  @@id([machineId, topic])
   @@map("maintenance_notices")
 }

@@ -12,6 +12,7 @@ model WorkOrder {
   state          String
   /// @type core.WorkLine[]
   lines          Json      @default("[]")
+  topic          String?
   archived       Boolean   @default(false)
   createdAt      DateTime  @map("created_at") @db.Timestamptz
 

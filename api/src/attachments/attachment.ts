@@ -14,6 +14,7 @@ export interface KindRules {
 
 export const ATTACHMENT_KINDS = {
   machine_photo: { isPublic: true, takesPdf: false },
+  maintenance_photo: { isPublic: true, takesPdf: false },
   machine_document: { isPublic: false, takesPdf: true },
 } satisfies Record<string, KindRules>;
 
@@ -49,4 +50,5 @@ export const filesOf = ({ path, thumbnailPath }: Paths): string[] =>
   thumbnailPath ? [path, thumbnailPath] : [path];
 
 /** Of a public attachment. */
-export const publicUrlOf = ({ path }: Paths): string => `${PHOTOS_PATH}${photoName(path)}`;
+export const publicUrlOf = ({ path }: Pick<Paths, 'path'>): string =>
+  `${PHOTOS_PATH}${photoName(path)}`;

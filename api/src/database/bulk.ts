@@ -11,7 +11,9 @@ import {
   type OperationNode,
   type SelectQueryNode,
 } from 'kysely';
+import type { Statement } from './compile-once';
 import {
+  anyOf,
   json,
   qb,
   sql,
@@ -51,6 +53,23 @@ export function insertMany<Table extends keyof Tables, Shape extends NewRow<Tabl
     .insertInto(table)
     .columns(columns)
     .expression(sql`SELECT ${sql.join(columns.map((column) => sql.ref(column)))} FROM ${records}`);
+}
+
+/** Sets the given columns of the rows with those ids. Give at least one, all with the same columns. */
+export function updateMany<Table extends keyof Tables, Shape extends Partial<Row<Table>>>(
+  table: Table,
+  rows: (Shape & { id: string } & Record<Exclude<keyof Shape, keyof Tables[Table]>, never>)[],
+): Statement<never> {
+  const target = sql.table(table);
+  const changes = Object.keys(rows[0] ?? {})
+    .filter((column) => column !== 'id')
+    .map((column) => sql`${sql.ref(column)} = fresh.${sql.ref(column)}`);
+  // The list of ids keeps the planner, which cannot count the rows, from reading the whole table.
+  return sql`UPDATE ${target} SET ${sql.join(changes)}
+    FROM ${recordsOf(table, json(rows as object[]))} fresh
+    WHERE ${target}.id = fresh.id AND ${target}.id = ${anyOf(rows.map(({ id }) => id))}`.compile(
+    qb,
+  );
 }
 
 function nameOf(node: OperationNode): string {

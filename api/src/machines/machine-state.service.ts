@@ -8,6 +8,8 @@ import { MachinesRepository } from './machines.repository';
 import { meterAndScheduleOf } from './schedule/meter-and-schedule';
 import { ScheduleRepository } from './schedule/schedule.repository';
 
+const REFRESHED_AT_ONCE = 200;
+
 /** A machine as it was when locked, with its business's day. */
 export interface LockedMachine extends Machine {
   today: Day;
@@ -51,10 +53,17 @@ export class MachineStateService {
     await this.refreshMeterAndSchedule(machine);
   }
 
-  /** After a reading or maintenance record has changed. */
-  async refreshMeterAndSchedule({ id }: LockedMachine): Promise<void> {
-    const facts = await this.schedules.facts(id);
-    await this.schedules.save(id, meterAndScheduleOf(facts), this.clock.now());
+  /** After a reading, maintenance record or document has changed. */
+  refreshMeterAndSchedule({ id }: LockedMachine): Promise<void> {
+    return this.refreshSchedules([id]);
+  }
+
+  /** The machines must be locked. */
+  async refreshSchedules(machineIds: string[]): Promise<void> {
+    for (let at = 0; at < machineIds.length; at += REFRESHED_AT_ONCE) {
+      const facts = await this.schedules.facts(machineIds.slice(at, at + REFRESHED_AT_ONCE));
+      await this.schedules.save(facts.map(meterAndScheduleOf), this.clock.now());
+    }
   }
 
   private async settleStatus(

@@ -20,3 +20,15 @@ export const READING: AccessTarget = {
       .select(['m.business_id', NO_PARTY])
       .where('r.id', '=', id),
 };
+
+export const SERVICE_PLAN: AccessTarget = {
+  noun: 'service plan',
+  locate: (id) =>
+    qb.selectFrom('service_plans').select(['business_id', NO_PARTY]).where('id', '=', id),
+};
+
+export const DOCUMENT: AccessTarget = {
+  noun: 'document',
+  locate: (id) =>
+    qb.selectFrom('machine_documents').select(['business_id', NO_PARTY]).where('id', '=', id),
+};

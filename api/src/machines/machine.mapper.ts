@@ -6,6 +6,7 @@ import {
   serialKey,
   unitKey,
   type Machine,
+  type Scheduled,
 } from '@rigyard/core';
 import type { Row, RowOf } from '../database/sql';
 import type { MACHINES } from './machine.sql';
@@ -21,11 +22,26 @@ type FormColumns = Omit<
   | 'meter_tenths'
   | 'meter_read_on'
   | 'schedule'
+  | 'plans'
+  | 'expiries'
+  | 'hours_per_day'
   | 'status'
   | 'status_reason'
   | 'taken_down_for'
   | 'created_at'
 >;
+
+export const toScheduled = (
+  row: Omit<Scheduled, 'hourMeter'> & { meterTenths: number },
+): Scheduled => ({
+  status: row.status,
+  hourMeter: fromTenths(row.meterTenths),
+  meterReadOn: row.meterReadOn,
+  hoursPerDay: row.hoursPerDay,
+  schedule: row.schedule,
+  plans: row.plans,
+  expiries: row.expiries,
+});
 
 export const toMachine = (row: MachineRow, currency: string): Machine => ({
   id: row.id,
@@ -42,8 +58,6 @@ export const toMachine = (row: MachineRow, currency: string): Machine => ({
   model: row.model,
   year: row.year,
   serial: row.serial,
-  hourMeter: fromTenths(row.meterTenths),
-  meterReadOn: row.meterReadOn,
   photos: row.photos,
   locationText: row.locationText,
   pin:
@@ -57,12 +71,11 @@ export const toMachine = (row: MachineRow, currency: string): Machine => ({
   deposit: row.deposit,
   listed: row.listed,
   takenDownFor: row.takenDownFor ?? undefined,
-  status: row.status,
   statusReason: row.statusReason,
-  schedule: row.schedule,
   ratingAvg: averageOf(row.starSum ?? 0, row.ratingCount ?? 0),
   ratingCount: row.ratingCount ?? 0,
   updatedAt: row.updatedAt,
+  ...toScheduled(row),
 });
 
 /** The columns that the Machine Form decides, with the keys that searching and sorting use. */

@@ -2,6 +2,17 @@ import { aliased, allOf, jsonBuildObject, lit, qb, sql } from '../database/sql';
 
 const eb = aliased<{ m: 'machines' }>();
 
+/** All that tells what is due on the machine `m`. */
+export const SCHEDULE_COLUMNS = [
+  'm.status',
+  'm.meter_tenths as meterTenths',
+  'm.meter_read_on as meterReadOn',
+  'm.hours_per_day as hoursPerDay',
+  'm.schedule',
+  'm.plans',
+  'm.expiries',
+] as const;
+
 /** Of `machines as m`, with a left join of `rating_tallies as t`. */
 export const MACHINE_COLUMNS = [
   'm.id',
@@ -19,8 +30,6 @@ export const MACHINE_COLUMNS = [
   'm.model',
   'm.year',
   'm.serial',
-  'm.meter_tenths as meterTenths',
-  'm.meter_read_on as meterReadOn',
   'm.photos',
   'm.location_text as locationText',
   'm.latitude',
@@ -31,9 +40,8 @@ export const MACHINE_COLUMNS = [
   'm.deposit',
   'm.listed',
   'm.taken_down_for as takenDownFor',
-  'm.status',
   'm.status_reason as statusReason',
-  'm.schedule',
+  ...SCHEDULE_COLUMNS,
   'm.updated_at as updatedAt',
   't.count as ratingCount',
   't.star_sum as starSum',

@@ -2,7 +2,9 @@ import { Body, Controller, Delete, Get, Param, Patch, Post, Query } from '@nestj
 import {
   ArchiveMachineRequest,
   DeleteQuery,
+  DueQuery,
   PageQuery,
+  type DueItem,
   UpdateMachineRequest,
   type Machine,
   type MachineChange,
@@ -73,6 +75,16 @@ export class MachinesController {
     @Query() query: PageQuery,
   ): Promise<Page<MachineChange>> {
     return this.history.page(id, actor.role, query);
+  }
+
+  @Get('due')
+  @OnMachine('machines.view')
+  due(
+    @Caller() actor: BusinessActor,
+    @Param('id') id: string,
+    @Query() query: DueQuery,
+  ): Promise<Page<DueItem>> {
+    return this.machines.dueThrough(actor, id, query.through);
   }
 
   @Get('figures')

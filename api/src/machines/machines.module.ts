@@ -1,4 +1,12 @@
 import { Module } from '@nestjs/common';
+import { AttachmentsModule } from '../attachments/attachments.module';
+import { MachineDocumentsController } from './documents/documents.controller';
+import { DocumentsRepository } from './documents/documents.repository';
+import { DocumentsService } from './documents/documents.service';
+import { BulkService } from './fleet/bulk.service';
+import { PlansController } from './plans/plans.controller';
+import { PlansRepository } from './plans/plans.repository';
+import { PlansService } from './plans/plans.service';
 import { MachineChecksRepository } from './checks/machine-checks.repository';
 import { MachineChecksService } from './checks/machine-checks.service';
 import { DueRepository } from './schedule/due.repository';
@@ -22,8 +30,18 @@ import { MeterService } from './meter/meter.service';
 import { ScheduleRepository } from './schedule/schedule.repository';
 
 @Module({
-  controllers: [FleetController, MachinesController, MeterController],
+  imports: [AttachmentsModule],
+  controllers: [
+    FleetController,
+    MachineDocumentsController,
+    PlansController,
+    MachinesController,
+    MeterController,
+  ],
   providers: [
+    BulkService,
+    DocumentsRepository,
+    DocumentsService,
     DueRepository,
     FiguresRepository,
     FiguresService,
@@ -41,6 +59,8 @@ import { ScheduleRepository } from './schedule/schedule.repository';
     MachinesService,
     MeterRepository,
     MeterService,
+    PlansRepository,
+    PlansService,
     ScheduleRepository,
   ],
   exports: [
@@ -50,6 +70,7 @@ import { ScheduleRepository } from './schedule/schedule.repository';
     MachinesService,
     MachineStateService,
     MeterService,
+    PlansService,
   ],
 })
 export class MachinesModule {}

@@ -1,9 +1,19 @@
 import { Injectable } from '@nestjs/common';
 import { toTenths, type DerivedStatus, type Machine, type StatusFacts } from '@rigyard/core';
-import { insertMany, insertSelect } from '../database/bulk';
+import { insertMany, insertSelect, updateMany } from '../database/bulk';
 import { compileOnce, type Params } from '../database/compile-once';
 import { Database } from '../database/database';
-import { arrayOf, json, lit, qb, unionAll, val, type Changes, type RowOf } from '../database/sql';
+import {
+  anyOf,
+  arrayOf,
+  json,
+  lit,
+  qb,
+  unionAll,
+  val,
+  type Changes,
+  type RowOf,
+} from '../database/sql';
 import { toFormColumns, type MachineRow } from './machine.mapper';
 import { MACHINES, STATUS_FACTS } from './machine.sql';
 
@@ -26,6 +36,16 @@ export class MachinesRepository {
 
   lock(id: string): Promise<RowOf<typeof LOCK> | undefined> {
     return this.db.row(LOCK({ id }));
+  }
+
+  /** Those of them that the business has. In the order of their ids, so that two callers cannot deadlock. */
+  lockAll(businessId: string, ids: string[]): Promise<MachineRow[]> {
+    return this.db.rows(
+      MACHINES.where('m.business_id', '=', businessId)
+        .where('m.id', '=', anyOf(ids))
+        .orderBy('m.id')
+        .forNoKeyUpdate('m'),
+    );
   }
 
   withUnitKey(
@@ -101,6 +121,19 @@ export class MachinesRepository {
 
   saveForm(machine: Machine): Promise<void> {
     return this.update(machine.id, toFormColumns(machine));
+  }
+
+  saveOffers(machines: Machine[], now: Date): Promise<void> {
+    const rows = machines.map((machine) => ({
+      id: machine.id,
+      daily_rate: machine.dailyRate,
+      weekly_rate: machine.weeklyRate,
+      monthly_rate: machine.monthlyRate,
+      deposit: machine.deposit,
+      listed: machine.listed,
+      updated_at: now.toISOString(),
+    }));
+    return this.db.run(updateMany('machines', rows));
   }
 
   saveStatus(id: string, { status, statusReason }: DerivedStatus, now: Date): Promise<void> {

@@ -1,10 +1,14 @@
 import { Injectable } from '@nestjs/common';
 import {
+  dueThrough,
   MACHINE_FIELD_LABELS,
   machineSeenBy,
   unitKey,
   type CreateMachineRequest,
+  type Day,
   type DeleteQuery,
+  type DueItem,
+  type Page,
   type Machine,
   type MachineFields,
   type UpdateMachineRequest,
@@ -39,6 +43,11 @@ export class MachinesService {
     const row = await this.machines.byId(id);
     if (!row) throw notFound('machine');
     return machineSeenBy(role, toMachine(row, business.currency));
+  }
+
+  async dueThrough(actor: BusinessActor, id: string, lastDay: Day): Promise<Page<DueItem>> {
+    const today = this.clock.today(actor.business.timeZone);
+    return { items: dueThrough(await this.get(actor, id), lastDay, today), nextCursor: null };
   }
 
   async create({ business, userId }: BusinessActor, sent: CreateMachineRequest): Promise<Machine> {

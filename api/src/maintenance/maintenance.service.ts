@@ -14,6 +14,8 @@ import {
   type PageQuery,
   type UpdateMaintenanceRequest,
 } from '@rigyard/core';
+import { publicUrlOf, type Owner } from '../attachments/attachment';
+import { AttachmentsService } from '../attachments/attachments.service';
 import type { BusinessActor } from '../common/access/actor';
 import { notFound } from '../common/api-error';
 import { Clock } from '../common/clock';
@@ -22,6 +24,7 @@ import { LateEditsService } from '../machines/late-edits/late-edits.service';
 import { refuseIfChangedSince, refuseIfEditedMeanwhile } from '../machines/late-edits/merge-edit';
 import { MachineStateService, type LockedMachine } from '../machines/machine-state.service';
 import { MeterService, refuseFutureDay } from '../machines/meter/meter.service';
+import { PlansService } from '../machines/plans/plans.service';
 import { MaintenanceRepository } from './maintenance.repository';
 
 export interface WorkDone extends Partial<Omit<CreateMaintenanceRequest, 'id' | 'date'>> {
@@ -29,6 +32,12 @@ export interface WorkDone extends Partial<Omit<CreateMaintenanceRequest, 'id' | 
   /** The day of the meter reading, which then dates the record too. */
   readOn?: Day;
 }
+
+/** Filed under the machine, so that all of them can go with it. */
+export const workPhotosOf = (machineId: string): Owner => ({
+  kind: 'maintenance_photo',
+  id: machineId,
+});
 
 interface OrderLink {
   id: string;
@@ -42,6 +51,8 @@ export class MaintenanceService {
     private readonly state: MachineStateService,
     private readonly meter: MeterService,
     private readonly lateEdits: LateEditsService,
+    private readonly plans: PlansService,
+    private readonly attachments: AttachmentsService,
     private readonly clock: Clock,
   ) {}
 
@@ -95,6 +106,7 @@ export class MaintenanceService {
     const { machine, record: before } = await this.lock(id);
     refuseFutureDay('date', changes.date, machine.today);
     refuseIfEditedMeanwhile<MaintenanceFields>(MAINTENANCE_FIELD_LABELS, before, changes, base);
+    await this.plans.refuseForeign(business.id, changes.planIds);
 
     const after = { ...before, ...changes, updatedAt: this.clock.now().toISOString() };
     await this.records.save(after);
@@ -111,11 +123,14 @@ export class MaintenanceService {
     const now = `${record.description} (${formatMoney(record.cost, machine.currency)})`;
     refuseIfChangedSince(record, query, `This record has changed since you saw it, to: ${now}`);
     await this.records.delete(id);
+    await this.attachments.release(workPhotosOf(machine.id), (file) =>
+      record.photos.includes(publicUrlOf(file)),
+    );
     await this.meter.dropReadingOf(machine, record.id);
   }
 
   /** The machine's lock covers its records, so the record is read again once that is held. */
-  private async lock(id: string): Promise<{ machine: LockedMachine; record: MaintenanceRecord }> {
+  async lock(id: string): Promise<{ machine: LockedMachine; record: MaintenanceRecord }> {
     const machine = await this.state.lock((await this.get(id)).machineId);
     return { machine, record: await this.get(id) };
   }
@@ -125,6 +140,7 @@ export class MaintenanceService {
     request: CreateMaintenanceRequest,
     order?: OrderLink,
   ): Promise<MaintenanceRecord> {
+    await this.plans.refuseForeign(machine.businessId, request.planIds);
     const record: MaintenanceRecord = {
       id: request.id ?? randomUUID(),
       machineId: machine.id,
@@ -135,6 +151,9 @@ export class MaintenanceService {
       hourMeter: request.hourMeter ?? null,
       nextDueDate: request.nextDueDate ?? null,
       nextDueHours: request.nextDueHours ?? null,
+      planIds: request.planIds ?? [],
+      settlesReminder: request.settlesReminder ?? null,
+      photos: [],
       workOrderId: order?.id ?? null,
       workOrderNumber: order?.number ?? null,
       updatedAt: this.clock.now().toISOString(),

@@ -1,10 +1,11 @@
 import { Injectable } from '@nestjs/common';
-import { DUE_SOON_HOURS, toTenths, type Day } from '@rigyard/core';
+import type { Day } from '@rigyard/core';
 import { insertSelect, recordsOf } from '../database/bulk';
 import { compileOnce, type Params } from '../database/compile-once';
 import { Database } from '../database/database';
 import { aliased, calc, json, qb, type RowOf } from '../database/sql';
-import { isDue, type DueLimits } from '../machines/schedule/due.repository';
+import { SCHEDULE_COLUMNS } from '../machines/machine.sql';
+import { dueLimits, isDue, type DueLimits } from '../machines/schedule/due.repository';
 
 const eb = aliased<{ p: 'maintenance_plans'; m: 'machines' }>();
 
@@ -12,9 +13,9 @@ const NEXT_DUE_TENTHS = calc`${eb.ref('m.meter_tenths')} + ${eb.ref('p.tenths_le
 
 const ANNOUNCEMENT = eb
   .selectFrom('maintenance_notices as n')
-  .select('n.type')
+  .select('n.topic')
   .whereRef('n.machine_id', '=', 'p.machine_id')
-  .whereRef('n.type', '=', 'p.type')
+  .whereRef('n.topic', '=', 'p.topic')
   .whereRef('n.next_due_date', 'is not distinct from', 'p.next_due_date')
   .where('n.next_due_tenths', 'is not distinct from', NEXT_DUE_TENTHS);
 
@@ -27,10 +28,10 @@ const UNANNOUNCED = compileOnce((limits: Params<DueLimits>) =>
       'p.business_id as businessId',
       'b.time_zone as timeZone',
       'm.id as machineId',
-      'm.name as machineName',
-      'm.meter_tenths as meterTenths',
-      'm.schedule',
-      'p.type',
+      'm.name',
+      'm.unit_number as unitNumber',
+      ...SCHEDULE_COLUMNS,
+      'p.topic',
       'p.next_due_date as nextDueDate',
       NEXT_DUE_TENTHS.as('nextDueTenths'),
     ])
@@ -44,21 +45,21 @@ export type PlanRow = RowOf<typeof UNANNOUNCED>;
 export class DueNoticesRepository {
   constructor(private readonly db: Database) {}
 
-  /** Plans that are near by their hours, or due by that day, and have not been announced. */
-  unannounced(by: Day): Promise<PlanRow[]> {
-    return this.db.rows(UNANNOUNCED({ lastDay: by, mostTenths: toTenths(DUE_SOON_HOURS) }));
+  /** What is overdue or due soon on that day, and has not been announced. */
+  unannounced(day: Day): Promise<PlanRow[]> {
+    return this.db.rows(UNANNOUNCED(dueLimits(day, 'any')));
   }
 
   /** Leaves out a machine that has been deleted since it was read. */
   markAnnounced(plans: PlanRow[]): Promise<void> {
     const notices = plans.map((plan) => ({
       machine_id: plan.machineId,
-      type: plan.type,
+      topic: plan.topic,
       next_due_date: plan.nextDueDate,
       next_due_tenths: plan.nextDueTenths,
     }));
     const insert = qb.insertInto('maintenance_notices').onConflict((conflict) =>
-      conflict.columns(['machine_id', 'type']).doUpdateSet(({ ref }) => ({
+      conflict.columns(['machine_id', 'topic']).doUpdateSet(({ ref }) => ({
         next_due_date: ref('excluded.next_due_date'),
         next_due_tenths: ref('excluded.next_due_tenths'),
       })),
@@ -67,7 +68,7 @@ export class DueNoticesRepository {
       insertSelect(insert, ({ selectFrom }) =>
         selectFrom(recordsOf('maintenance_notices', json(notices)).as('n'))
           .innerJoin('machines as m', 'm.id', 'n.machine_id')
-          .select(['n.machine_id', 'n.type', 'n.next_due_date', 'n.next_due_tenths']),
+          .select(['n.machine_id', 'n.topic', 'n.next_due_date', 'n.next_due_tenths']),
       ),
     );
   }

@@ -3,10 +3,10 @@ import {
   addDays,
   dayIn,
   describeDue,
-  DUE_SOON_DAYS,
   dueOf,
-  fromTenths,
   HOUR_MS,
+  machineTitle,
+  topicOf,
   type DueItem,
 } from '@rigyard/core';
 import { Clock } from '../common/clock';
@@ -14,6 +14,7 @@ import { Events } from '../common/events';
 import { Jobs } from '../common/jobs';
 import { Notice, type NoticeContent } from '../common/notice';
 import { Database } from '../database/database';
+import { toScheduled } from '../machines/machine.mapper';
 import { DueNoticesRepository, type PlanRow } from './due-notices.repository';
 
 interface Due {
@@ -26,7 +27,7 @@ const MOST_NAMED = 5;
 function wordsFor(due: Due[]): Pick<NoticeContent, 'title' | 'body' | 'link'> {
   const lines = due
     .slice(0, MOST_NAMED)
-    .map(({ plan, item }) => `${plan.machineName}: ${describeDue(item)}`);
+    .map(({ plan, item }) => `${machineTitle(plan)}: ${describeDue(item)}`);
   if (due.length > MOST_NAMED) lines.push(`And ${due.length - MOST_NAMED} more`);
   const only = due.length === 1 ? due[0] : undefined;
   return {
@@ -65,14 +66,13 @@ export class DueNoticesService {
   private async newlyDue(): Promise<Map<string, Due[]>> {
     const now = this.clock.now();
     // Some time zones are a day ahead of UTC.
-    const horizon = addDays(dayIn('UTC', now), DUE_SOON_DAYS + 1);
+    const horizon = addDays(dayIn('UTC', now), 1);
     const byBusiness = new Map<string, Due[]>();
     for (const plan of await this.plans.unannounced(horizon)) {
-      const { schedule, meterTenths, timeZone, businessId } = plan;
-      const item = dueOf(
-        { schedule, hourMeter: fromTenths(meterTenths), status: 'available' },
-        dayIn(timeZone, now),
-      ).find(({ type }) => type === plan.type);
+      const { topic, timeZone, businessId } = plan;
+      const item = dueOf(toScheduled(plan), dayIn(timeZone, now)).find(
+        (due) => topicOf(due) === topic,
+      );
       if (!item) continue;
       const due = byBusiness.get(businessId) ?? [];
       due.push({ plan, item });

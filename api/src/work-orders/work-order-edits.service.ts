@@ -1,9 +1,13 @@
 import { Injectable } from '@nestjs/common';
 import {
   can,
+  describeNextDue,
   LIMITS,
   OVER_AMOUNT_LIMIT,
+  plannedName,
+  plannedOf,
   sameWorkLines,
+  topicOf,
   totalsOf,
   workOrderPermission,
   type CreateWorkOrderRequest,
@@ -11,11 +15,11 @@ import {
   type WorkOrder,
 } from '@rigyard/core';
 import type { BusinessActor } from '../common/access/actor';
-import { ApiError, invalid, notPermitted } from '../common/api-error';
+import { ApiError, invalid, notPermitted, wrongState } from '../common/api-error';
 import { Clock } from '../common/clock';
 import { Counters } from '../common/counters';
 import { Events } from '../common/events';
-import { requireCurrencyAsShown } from '../common/writes/shown';
+import { requireAsShown, requireCurrencyAsShown } from '../common/writes/shown';
 import { dayToDate } from '../database/sql';
 import { MachineStateService, refuseArchived } from '../machines/machine-state.service';
 import { noticesOfEdit } from './notices';
@@ -39,7 +43,11 @@ export class WorkOrderEditsService {
     private readonly clock: Clock,
   ) {}
 
-  async create(actor: BusinessActor, request: CreateWorkOrderRequest): Promise<WorkOrder> {
+  async create(
+    actor: BusinessActor,
+    request: CreateWorkOrderRequest,
+    topic?: string,
+  ): Promise<WorkOrder> {
     const businessId = actor.business.id;
     await this.check(businessId, request);
     refuseArchived(await this.machines.lock(request.machineId));
@@ -49,12 +57,28 @@ export class WorkOrderEditsService {
       ...toColumns(request),
       machineId: request.machineId,
       title: request.title,
+      topic,
       businessId,
       number,
       state: 'open',
       createdAt: this.clock.now(),
     });
     return this.tellAssignees(actor, id);
+  }
+
+  /** The order for something that is planned: the one that is under way, or else a new one. */
+  async forPlanned(actor: BusinessActor, machineId: string, topic: string): Promise<WorkOrder> {
+    await this.repository.lockBilling(actor.business.id);
+    const machine = await this.machines.lock(machineId);
+    const unfinished = await this.repository.unfinishedFor(machineId, topic);
+    if (unfinished) return this.orders.get(actor, unfinished.id);
+    const planned = plannedOf(machine).find((item) => topicOf(item) === topic);
+    if (!planned) throw wrongState('This is no longer planned for the machine.');
+    await requireAsShown(
+      () => planned,
+      () => `${plannedName(planned)} is now set for ${describeNextDue(planned)}.`,
+    );
+    return this.create(actor, { machineId, title: plannedName(planned) }, topic);
   }
 
   async update(

@@ -3,10 +3,12 @@ import {
   fromTenths,
   totalsOf,
   UNFINISHED_WORK_STATES,
+  upcomingOf,
   type Day,
   type Role,
   type WorkOrder,
 } from '@rigyard/core';
+import { toScheduled } from '../machines/machine.mapper';
 import type { WorkOrderRow } from './work-orders.repository';
 
 export const toWorkOrder = (row: WorkOrderRow, role: Role | null, today: Day): WorkOrder => ({
@@ -15,10 +17,13 @@ export const toWorkOrder = (row: WorkOrderRow, role: Role | null, today: Day): W
   machineId: row.machineId,
   machine: {
     name: row.machineName,
+    unitNumber: row.unitNumber,
     serial: row.serial,
     hourMeter: fromTenths(row.meterTenths),
     meterReadOn: row.meterReadOn,
   },
+  planned: UNFINISHED_WORK_STATES.includes(row.state) ? upcomingOf(toScheduled(row), today) : [],
+  topic: row.topic,
   number: row.number,
   title: row.title,
   description: row.description,

@@ -2,6 +2,7 @@ import { Body, Controller, Delete, Get, Param, Patch, Post, Query } from '@nestj
 import {
   CompleteWorkOrderRequest,
   CreateWorkOrderRequest,
+  DueWorkRequest,
   TakeOutOfServiceRequest,
   UpdateWorkOrderRequest,
   workOrderPermission,
@@ -44,6 +45,16 @@ export class WorkOrdersController {
     @Body() request: CreateWorkOrderRequest,
   ): Promise<WorkOrder> {
     return this.edits.create(actor, request);
+  }
+
+  @Post('machines/:id/planned-work')
+  @OnMachine('workOrders.manage')
+  forPlanned(
+    @Caller() actor: BusinessActor,
+    @Param('id') id: string,
+    @Body() request: DueWorkRequest,
+  ): Promise<WorkOrder> {
+    return this.edits.forPlanned(actor, id, request.topic);
   }
 
   @Post('machines/:id/take-out-of-service')

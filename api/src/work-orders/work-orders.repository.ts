@@ -15,6 +15,7 @@ import {
   type Subquery,
 } from '../database/sql';
 import type { Prisma } from '../database/generated/client';
+import { SCHEDULE_COLUMNS } from '../machines/machine.sql';
 
 const eb = aliased<{ w: 'work_orders' }>();
 
@@ -40,8 +41,9 @@ const detailsOf = (orders: Subquery<Row<'work_orders'>>) =>
       'w.machine_id as machineId',
       'm.name as machineName',
       'm.serial',
-      'm.meter_tenths as meterTenths',
-      'm.meter_read_on as meterReadOn',
+      'm.unit_number as unitNumber',
+      ...SCHEDULE_COLUMNS,
+      'w.topic',
       'w.number',
       'w.title',
       'w.description',
@@ -92,6 +94,12 @@ export class WorkOrdersRepository {
 
   lock(id: string): Promise<WorkOrderRow | undefined> {
     return this.db.row(DETAILS.where('w.id', '=', id).forNoKeyUpdate('w'));
+  }
+
+  unfinishedFor(machineId: string, topic: string): Promise<WorkOrderRow | undefined> {
+    return this.db.row(
+      DETAILS.where('w.machine_id', '=', machineId).where('w.topic', '=', topic).where(UNFINISHED),
+    );
   }
 
   page(

@@ -84,6 +84,11 @@ const BY_CALLERS: [string[], string][] = [
      GET /machines/:machine/history
      GET /machines/:machine/figures
      GET /machines/:machine/readings
+     GET /machines/:machine/due?through=2027-12-31
+     GET /machines/:machine/documents
+     GET /documents/:document/file
+     GET /businesses/:business/service-plans
+     GET /service-plans/:plan
      GET /machines/:machine/maintenance
      GET /machines/:machine/bookings
      GET /machines/:machine/blocks
@@ -115,6 +120,15 @@ const BY_CALLERS: [string[], string][] = [
      POST /machines/:machine/maintenance
      PATCH,DELETE /maintenance/:maintenance
      DELETE /readings/:reading
+     POST,PUT /maintenance/:maintenance/photos
+     DELETE /maintenance/:maintenance/photos/:photo
+     POST /businesses/:business/machines/bulk-change
+     POST /businesses/:business/service-plans
+     PATCH,DELETE /service-plans/:plan
+     POST /service-plans/:plan/machines
+     POST /machines/:machine/documents
+     PATCH,DELETE /documents/:document
+     POST /machines/:machine/planned-work
      POST /machines/:machine/blocks
      DELETE /blocks/:block
      GET /businesses/:business/rentals

@@ -1,6 +1,6 @@
 import { photoName } from '@rigyard/core';
 import sharp from 'sharp';
-import { addMachine, addMaintenance } from '../machines/fixtures';
+import { addMachine, addMaintenance, addPlan, sendDocument } from '../machines/fixtures';
 import { clientOf, ok, signUp, signUpMember, signUpOwner } from '../support';
 
 /** Figures that only invoices and payments hold: no rate, deposit or line of work equals one. */
@@ -86,6 +86,8 @@ export async function buildYard(server) {
     machine: machineId,
     photo: photoName(photos[0]),
     maintenance: (await addMaintenance(owner, machine, { date: '2027-03-01' })).id,
+    plan: (await addPlan(owner, [machine], { everyMonths: 6 })).id,
+    document: (await ok(sendDocument(owner, machine))).id,
     reading: (await first(`/machines/${machineId}/readings`)).id,
     block: await post(`/machines/${machineId}/blocks`, {
       startDate: '2027-05-01',

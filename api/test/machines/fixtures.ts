@@ -24,3 +24,23 @@ export async function allPages(account: Pick<Owner, 'get'>, path: string, query 
   }
   return items;
 }
+
+export const addPlan = (owner: Owner, machines: { id: string }[], fields: object) =>
+  ok(
+    owner.post(`${owner.yard}/service-plans`, {
+      name: 'Oil service',
+      type: 'service',
+      machineIds: machines.map(({ id }) => id),
+      ...fields,
+    }),
+  );
+
+export const PDF = Buffer.from(
+  '%PDF-1.4\n1 0 obj<</Type/Catalog>>endobj\ntrailer<</Root 1 0 R>>\n%%EOF\n',
+);
+
+export const sendDocument = (owner: Owner, machine: { id: string }, fields = {}, file = PDF) =>
+  owner
+    .post(`/machines/${machine.id}/documents`)
+    .field({ name: 'Lifting certificate', ...fields })
+    .attach('file', file, 'scan.pdf');

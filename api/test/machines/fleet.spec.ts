@@ -45,3 +45,32 @@ describe('the record', () => {
     }
   });
 });
+
+it('changes many machines, all or none, with a line in each history', async () => {
+  const owner = await signUpOwner(server);
+  const priced = await addMachine(owner, { dailyRate: 10010, weeklyRate: 30000 });
+  const unpriced = await addMachine(owner, { unitNumber: '7' });
+  const foreign = await addMachine(await signUpOwner(server));
+  const change = (fields, machines = [priced, unpriced]) =>
+    owner.post(`${owner.yard}/machines/bulk-change`, {
+      machineIds: machines.map(({ id }) => id),
+      ...fields,
+    });
+
+  expect((await change({ listed: true })).body.message).toContain('Unit 7 · Mini digger');
+  expect(await refusal(change({ deposit: 1 }, [priced, foreign]))).toEqual([400, 'invalid']);
+  expect(await ok(change({ ratesByPct: 5 }))).toEqual({ changed: 1 });
+  expect(await ok(owner.get(`/machines/${priced.id}`))).toMatchObject({
+    dailyRate: 10511,
+    weeklyRate: 31500,
+    monthlyRate: null,
+    deposit: 0,
+    listed: false,
+  });
+  expect(await ok(change({ dailyRate: 900, listed: true }))).toEqual({ changed: 2 });
+  expect(await allPages(owner, `/machines/${unpriced.id}/history`)).toMatchObject([
+    { field: 'listed', to: true },
+    { field: 'dailyRate', from: 0, to: 900 },
+    { field: 'created' },
+  ]);
+});

@@ -180,6 +180,7 @@ describe('the team', () => {
     const seen = await ok(mechanic.get(path(own)));
     expect(seen.machine).toEqual({
       name: machine.name,
+      unitNumber: '',
       serial: 'SN-1',
       hourMeter: 500,
       meterReadOn: '2027-03-10',

@@ -1,23 +1,16 @@
-import { daysBetween, formatDay, type Day } from '../common/days';
-import type { FieldProblems } from '../common/errors';
+import { addDays, daysBetween, formatDay, type Day } from '../common/days';
 import { countOf } from '../common/text';
-import {
-  MAINTENANCE_TYPE_LABELS,
-  type MaintenanceFields,
-  type MaintenanceType,
-} from './maintenance';
-import {
-  addHours,
-  formatHours,
-  fromTenths,
-  toTenths,
-  type LatestReading,
-  type Meter,
-} from './meter';
-import type { MachineStatus } from './status';
+import { IsDay, IsText } from '../models';
+import type { Machine } from './machine';
+import { MAINTENANCE_TYPE_LABELS, type MaintenanceType } from './maintenance';
+import { formatHours, fromTenths, toTenths } from './meter';
+import { setsNext } from './schedule';
 
 export const DUE_SOON_DAYS = 14;
 export const DUE_SOON_HOURS = 25;
+export const EXPIRES_SOON_DAYS = 30;
+
+const FURTHEST_ESTIMATE_DAYS = 3650;
 
 /**
  * Days and hours on one scale of whole numbers, on which the two "due soon" windows are equally
@@ -29,24 +22,28 @@ export const DUE_SCALE = {
   soon: DUE_SOON_DAYS * toTenths(DUE_SOON_HOURS),
 } as const;
 
-export interface ScheduleEntry {
+/** A service plan, a document's expiry, or the reminder that a record left. */
+export interface Planned {
+  /** A document counts as an inspection. */
   type: MaintenanceType;
-  /** When it was last done. */
-  date: Day;
+  planId?: string;
+  documentId?: string;
+  /** Of the plan or the document. */
+  name?: string;
+  required?: boolean;
   nextDueDate: Day | null;
   nextDueHours: number | null;
 }
 
-export interface DueItem {
-  type: MaintenanceType;
+export interface DueItem extends Planned {
   overdue: boolean;
-  /** Within 14 days or 25 hours, and not yet overdue. */
+  /** Within 14 days or 25 hours, or 30 days for a document, and not yet overdue. */
   dueSoon: boolean;
-  nextDueDate: Day | null;
-  nextDueHours: number | null;
   /** Negative once passed. */
   daysLeft: number | null;
   hoursLeft: number | null;
+  /** An estimate: when the hours left will be used up, if that is before its date. */
+  likelyDate?: Day;
   /** Which of the two comes first. */
   by: 'date' | 'hours';
   /** On `DUE_SCALE`: the lower, the more urgent. */
@@ -58,109 +55,123 @@ export interface DueCounts {
   dueSoon: number;
 }
 
-type ScheduleSource = ScheduleEntry & { workOrderNumber?: string | null };
-
-const setsNext = (entry: ScheduleEntry): boolean =>
-  entry.nextDueDate !== null || entry.nextDueHours !== null;
-
-/**
- * The latest record of each type, from records in the order they were entered. A work order's
- * record counts only if it says what comes next. `scheduleOf([...schedule, record])` adds one.
- */
-export function scheduleOf(records: readonly ScheduleSource[]): ScheduleEntry[] {
-  const latest = new Map<MaintenanceType, ScheduleEntry>();
-  for (const record of records) {
-    const { type, date, nextDueDate, nextDueHours } = record;
-    if (record.workOrderNumber && !setsNext(record)) continue;
-    if (date >= (latest.get(type)?.date ?? date)) {
-      latest.set(type, { type, date, nextDueDate, nextDueHours });
-    }
-  }
-  return [...latest.values()];
+export class DueQuery {
+  @IsDay()
+  through!: Day;
 }
 
-/** The same records, with their next due hours as today's meter will show them. */
-export const scheduleOn = <Entry extends ScheduleEntry & { id?: string }>(
-  meter: Meter,
-  records: readonly Entry[],
-): Entry[] =>
-  records.map((record) =>
-    record.nextDueHours === null || meter.hoursCarried === 0
-      ? record
-      : { ...record, nextDueHours: meter.onPresentMeter(record.nextDueHours, record) },
-  );
-
-/** What would be overdue before the work was even done. */
-export function nextDueProblems(
-  { date, nextDueDate, nextDueHours, ...work }: Omit<MaintenanceFields, 'type' | 'description'>,
-  latest?: LatestReading,
-): FieldProblems {
-  const known = latest?.meterReadOn && latest.meterReadOn <= date ? latest.hourMeter : null;
-  const hourMeter = work.hourMeter ?? known;
-  const problems: FieldProblems = {};
-  if (nextDueDate && nextDueDate < date) {
-    problems.nextDueDate = `Choose a day after the work was done, on ${formatDay(date)}.`;
-  }
-  if (hourMeter != null && nextDueHours != null && nextDueHours <= hourMeter) {
-    problems.nextDueHours =
-      `The meter is already at ${formatHours(hourMeter)}. For ${formatHours(nextDueHours)} ` +
-      `from then, enter ${addHours(hourMeter, nextDueHours)}.`;
-  }
-  return problems;
+export class DueWorkRequest {
+  /** A plan's or document's id, or a reminder's type. */
+  @IsText({ max: 36 })
+  topic!: string;
 }
 
-/** How near one entry is. The entry must set a next date or next hours. */
-export function dueItemOf(entry: ScheduleEntry, hourMeter: number, today: Day): DueItem {
-  const { type, nextDueDate, nextDueHours } = entry;
+export type Scheduled = Pick<
+  Machine,
+  'status' | 'schedule' | 'plans' | 'expiries' | 'hourMeter' | 'meterReadOn' | 'hoursPerDay'
+>;
+
+/** Tells one of a machine's items from the others. */
+export const topicOf = ({ planId, documentId, type }: Planned): string =>
+  planId ?? documentId ?? type;
+
+export const plannedName = ({ name, type }: Planned): string =>
+  name ?? MAINTENANCE_TYPE_LABELS[type];
+
+/** All that will fall due. Nothing does on an archived machine. */
+export function plannedOf({ status, schedule, plans, expiries }: Scheduled): Planned[] {
+  if (status === 'archived') return [];
+  return [
+    ...schedule.filter(setsNext).map(({ date: _date, ...reminder }) => reminder),
+    ...plans.map(({ id, name, type, required, nextDueDate, nextDueHours }) => ({
+      planId: id,
+      name,
+      type,
+      required,
+      nextDueDate,
+      nextDueHours,
+    })),
+    ...expiries.map(({ id, name, required, expiresOn }) => ({
+      documentId: id,
+      name,
+      type: 'inspection' as const,
+      required,
+      nextDueDate: expiresOn,
+      nextDueHours: null,
+    })),
+  ];
+}
+
+function likelyDateOf(
+  hoursLeft: number,
+  { hoursPerDay, meterReadOn }: Scheduled,
+  today: Day,
+): Day | undefined {
+  if (!hoursPerDay || !meterReadOn) return undefined;
+  const days = Math.ceil(hoursLeft / hoursPerDay);
+  if (days > FURTHEST_ESTIMATE_DAYS) return undefined;
+  const day = addDays(meterReadOn, days);
+  return day < today ? today : day;
+}
+
+export function dueItemOf(planned: Planned, machine: Scheduled, today: Day): DueItem {
+  const { nextDueDate, nextDueHours, documentId } = planned;
   const daysLeft = nextDueDate === null ? null : daysBetween(today, nextDueDate);
-  const tenthsLeft = nextDueHours === null ? null : toTenths(nextDueHours) - toTenths(hourMeter);
+  const tenthsLeft =
+    nextDueHours === null ? null : toTenths(nextDueHours) - toTenths(machine.hourMeter);
+  const hoursLeft = tenthsLeft === null ? null : fromTenths(tenthsLeft);
   const byDate = (daysLeft ?? Infinity) * DUE_SCALE.perDay;
   const byHours = (tenthsLeft ?? Infinity) * DUE_SCALE.perTenth;
   const slack = Math.min(byDate, byHours);
+  const soon = documentId ? EXPIRES_SOON_DAYS * DUE_SCALE.perDay : DUE_SCALE.soon;
+  const likelyDate = slack >= 0 && hoursLeft !== null && likelyDateOf(hoursLeft, machine, today);
   return {
-    type,
+    ...planned,
     overdue: slack < 0,
-    dueSoon: slack >= 0 && slack <= DUE_SCALE.soon,
-    nextDueDate,
-    nextDueHours,
+    dueSoon: slack >= 0 && slack <= soon,
     daysLeft,
-    hoursLeft: tenthsLeft === null ? null : fromTenths(tenthsLeft),
+    hoursLeft,
+    ...(likelyDate && (!nextDueDate || likelyDate < nextDueDate) && { likelyDate }),
     by: byDate <= byHours ? 'date' : 'hours',
     slack,
   };
 }
 
-interface Scheduled {
-  schedule: readonly ScheduleEntry[];
-  hourMeter: number;
-  status: MachineStatus;
-}
-
-/** The entries that will fall due. Nothing does on an archived machine. */
-export const plannedEntries = ({
-  schedule,
-  status,
-}: Omit<Scheduled, 'hourMeter'>): ScheduleEntry[] =>
-  status === 'archived' ? [] : schedule.filter(setsNext);
-
 /** All that is planned, however far off, most urgent first. */
 export const upcomingOf = (machine: Scheduled, today: Day): DueItem[] =>
-  plannedEntries(machine)
-    .map((entry) => dueItemOf(entry, machine.hourMeter, today))
+  plannedOf(machine)
+    .map((planned) => dueItemOf(planned, machine, today))
     .sort((a, b) => a.slack - b.slack);
 
 /** What is overdue or due soon, most urgent first. */
 export const dueOf = (machine: Scheduled, today: Day): DueItem[] =>
   upcomingOf(machine, today).filter(({ overdue, dueSoon }) => overdue || dueSoon);
 
-/** "Service overdue by 8 days", "Inspection due in 12.5 h". */
-export function describeDue({ type, by, daysLeft, hoursLeft, overdue }: DueItem): string {
-  const what = MAINTENANCE_TYPE_LABELS[type];
+/** What a booking that ends on that day should warn of. Any hire may use up the last few hours. */
+export const dueThrough = (machine: Scheduled, lastDay: Day, today: Day): DueItem[] =>
+  upcomingOf(machine, today).filter(({ overdue, likelyDate, nextDueDate, hoursLeft }) => {
+    const day = likelyDate ?? nextDueDate;
+    return overdue || (day !== null && day <= lastDay) || (hoursLeft ?? Infinity) <= DUE_SOON_HOURS;
+  });
+
+/** What stands in the way of check-out. */
+export const lapsedOf = (machine: Scheduled, today: Day): DueItem[] =>
+  upcomingOf(machine, today).filter(({ overdue, required }) => overdue && required);
+
+/** "Service overdue by 8 days", "Inspection due in 12.5 h", "Insurance expired 1 day ago". */
+export function describeDue(item: DueItem): string {
+  const { by, daysLeft, hoursLeft, overdue, documentId } = item;
+  const what = plannedName(item);
+  const due = documentId ? 'expires' : 'due';
   const left = Math.abs((by === 'date' ? daysLeft : hoursLeft) ?? 0);
-  if (left === 0) return `${what} due ${by === 'date' ? 'today' : 'now'}`;
+  if (left === 0) return `${what} ${due} ${by === 'date' ? 'today' : 'now'}`;
   const span = by === 'date' ? countOf(left, 'day') : formatHours(left);
-  return overdue ? `${what} overdue by ${span}` : `${what} due in ${span}`;
+  if (!overdue) return `${what} ${due} in ${span}`;
+  return documentId ? `${what} expired ${span} ago` : `${what} overdue by ${span}`;
 }
+
+export const describeEstimate = (likelyDate: Day): string =>
+  `about ${formatDay(likelyDate)}, estimated from recent use`;
 
 /** "1 Jun 2027 or 1,500 h". Empty when neither is set. */
 export function describeNextDue({

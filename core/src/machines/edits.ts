@@ -13,7 +13,7 @@ const isRecord = (value: unknown): value is Record<string, unknown> =>
 
 export function isSameValue(a: unknown, b: unknown): boolean {
   if (!isRecord(a) || !isRecord(b)) return a === b;
-  return Object.keys({ ...a, ...b }).every((key) => a[key] === b[key]);
+  return Object.keys({ ...a, ...b }).every((key) => isSameValue(a[key], b[key]));
 }
 
 const givenFields = <Shape extends object>(values: Partial<Shape>): (keyof Shape)[] =>

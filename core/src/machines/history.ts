@@ -12,8 +12,11 @@ export type MachineValue = string | number | boolean | Pin | null;
 /** One line of a machine's history. */
 export interface MachineChange {
   id: string;
-  /** A deleted reading has its hours in `from`, and its day in `to`. */
-  field: keyof MachineFields | 'status' | 'created' | 'imported' | 'readingDeleted';
+  /**
+   * A deleted reading has its hours in `from`, and its day in `to`. An override has what had lapsed
+   * in `from`, and the reason in `to`.
+   */
+  field: keyof MachineFields | 'status' | 'created' | 'imported' | 'readingDeleted' | 'override';
   from: MachineValue;
   to: MachineValue;
   /** The business's currency at the time. */
@@ -45,6 +48,7 @@ export function describeMachineChange({ field, from, to, currency }: MachineChan
   if (field === 'readingDeleted') {
     return `Deleted the reading of ${formatHours(Number(from))} on ${formatDay(String(to))}`;
   }
+  if (field === 'override') return `${String(from)}. Checked out anyway: ${String(to)}`;
   if (field === 'listed') return to ? 'Listed on the marketplace' : 'Taken off the marketplace';
   const label = field === 'status' ? 'Status' : MACHINE_FIELD_LABELS[field];
   if (field === 'description' || field === 'notes') return `${label} changed`;

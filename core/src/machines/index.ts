@@ -1,3 +1,5 @@
+export * from './bulk';
+export * from './documents';
 export * from './due';
 export * from './edits';
 export * from './figures';
@@ -9,6 +11,8 @@ export * from './maintenance';
 export * from './meter';
 export * from './photos';
 export * from './places';
+export * from './plans';
+export * from './schedule';
 export * from './status';
 export * from './units';
 export * from './words';

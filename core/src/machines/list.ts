@@ -4,7 +4,7 @@ import type { PageQuery } from '../common/paging';
 import { searchAmong, searchText } from '../common/search';
 import { listOrderOf, NEWEST_FIRST, SortedQuery, sortNames, type Sorts } from '../common/sorting';
 import { IsId, IsOneOf, IsText } from '../models';
-import { dueOf, type DueItem } from './due';
+import { dueOf, topicOf, type DueItem } from './due';
 import { MACHINE_CATEGORIES, type Machine, type MachineCategory } from './machine';
 import { MACHINE_STATUSES, type MachineStatus } from './status';
 
@@ -124,6 +124,7 @@ export function filterMachines<Row extends Machine>(
 export interface MaintenanceDue extends DueItem {
   machineId: string;
   machineName: string;
+  unitNumber: string;
   category: MachineCategory;
   photo: string | null;
 }
@@ -135,6 +136,7 @@ export const dueRowsOf = (fleet: readonly Machine[], today: Day): MaintenanceDue
       ...item,
       machineId: machine.id,
       machineName: machine.name,
+      unitNumber: machine.unitNumber,
       category: machine.category,
       photo: machine.photos[0] ?? null,
     })),
@@ -142,7 +144,7 @@ export const dueRowsOf = (fleet: readonly Machine[], today: Day): MaintenanceDue
 
 /** The due list's order. */
 export const byUrgency = (a: MaintenanceDue, b: MaintenanceDue): number =>
-  a.slack - b.slack || (a.machineId + a.type < b.machineId + b.type ? -1 : 1);
+  a.slack - b.slack || (a.machineId + topicOf(a) < b.machineId + topicOf(b) ? -1 : 1);
 
 export class MachineHintsQuery {
   @IsText({ max: 120, optional: true })

@@ -14,9 +14,11 @@ import {
   PartialOf,
 } from '../models';
 import type { Money } from '../numbers/money';
-import type { ScheduleEntry } from './due';
+import type { Expiry } from './documents';
 import { IsHourMeter } from './meter';
 import { Pin } from './places';
+import type { MachinePlan } from './plans';
+import type { ScheduleEntry } from './schedule';
 import type { MachineStatus, StatusReason } from './status';
 
 export const MACHINE_CATEGORIES = [
@@ -80,8 +82,12 @@ export interface Machine {
   takenDownFor?: string;
   status: MachineStatus;
   statusReason: StatusReason | null;
-  /** The latest record of each type. `dueOf` turns it into what is due. */
+  /** The latest record of each type. `dueOf` turns it, the plans and the expiries into what is due. */
   schedule: ScheduleEntry[];
+  plans: MachinePlan[];
+  expiries: Expiry[];
+  /** Its recent use, where the readings tell. */
+  hoursPerDay: number | null;
   ratingAvg: number;
   ratingCount: number;
   updatedAt: Instant;

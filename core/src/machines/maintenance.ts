@@ -4,6 +4,7 @@ import {
   IsDay,
   IsFlag,
   IsId,
+  IsIds,
   IsMoney,
   IsNested,
   IsOneOf,
@@ -22,6 +23,9 @@ export const MAINTENANCE_TYPE_LABELS: Record<MaintenanceType, string> = {
   inspection: 'Inspection',
 };
 
+/** Service plans in one business. */
+export const MAX_PLANS = 100;
+
 export interface MaintenanceRecord {
   id: string;
   machineId: string;
@@ -32,6 +36,11 @@ export interface MaintenanceRecord {
   hourMeter: number | null;
   nextDueDate: Day | null;
   nextDueHours: number | null;
+  /** The service plans that this work settles. */
+  planIds: string[];
+  /** Whether it settles the earlier reminder of its type. Null leaves that to `scheduleOf`. */
+  settlesReminder: boolean | null;
+  photos: string[];
   /** Set when completing a work order wrote this record. The number outlives the order. */
   workOrderId: string | null;
   workOrderNumber: string | null;
@@ -60,6 +69,12 @@ export class MaintenanceFields {
 
   @IsHourMeter({ optional: true, nullable: true })
   nextDueHours?: number | null;
+
+  @IsIds({ max: MAX_PLANS, noun: 'plan', optional: true })
+  planIds?: string[];
+
+  @IsFlag({ optional: true, nullable: true })
+  settlesReminder?: boolean | null;
 }
 
 export class CreateMaintenanceRequest extends MaintenanceFields {
@@ -93,9 +108,18 @@ export const MAINTENANCE_FIELD_LABELS: Record<keyof MaintenanceFields, string> =
   hourMeter: 'Hour meter',
   nextDueDate: 'Next due date',
   nextDueHours: 'Next due hours',
+  planIds: 'Service plans',
+  settlesReminder: 'Earlier reminder settled',
 };
 
 /** What a new record has in the fields that were left out. */
 export const MAINTENANCE_DEFAULTS: Required<
   Omit<MaintenanceFields, 'date' | 'type' | 'description'>
-> = { cost: 0, hourMeter: null, nextDueDate: null, nextDueHours: null };
+> = {
+  cost: 0,
+  hourMeter: null,
+  nextDueDate: null,
+  nextDueHours: null,
+  planIds: [],
+  settlesReminder: null,
+};

@@ -1,4 +1,4 @@
-import { daysBetween, formatDay, type Day } from '../common/days';
+import { addDays, daysBetween, formatDay, type Day } from '../common/days';
 import type { ErrorBody } from '../common/errors';
 import { IsDecimal, type FieldOptions } from '../models';
 import { fromScaled, groupThousands, METER_DECIMALS, toScaled } from '../numbers/decimals';
@@ -81,6 +81,9 @@ export interface Meter extends LatestReading {
   hoursRun: number;
   /** Run on earlier meters, and so not shown on this one. */
   hoursCarried: number;
+  /** The first reading, and each day's last, on the scale of today's meter. */
+  firstHours: number;
+  days: DatedHours[];
   /** A record's next due hours as today's meter will show them. Below zero if passed before it. */
   onPresentMeter: (hours: number, record: { id?: string; date: Day }) => number;
 }
@@ -94,7 +97,8 @@ export function meterOf(
     hoursCarried = addHours(hoursCarried, hoursLeftBehind(all[index - 1], reading));
     return { ...reading, carried: hoursCarried, total: addHours(hoursCarried, reading.hourMeter) };
   });
-  const [first] = dailyReadings(readings);
+  const daily = dailyReadings(readings);
+  const [first] = daily;
   const latest = readings.at(-1);
 
   function carriedAt(hours: number, { id, date }: { id?: string; date: Day }): number {
@@ -114,9 +118,26 @@ export function meterOf(
     meterReadOn: latest?.readOn ?? null,
     hoursRun: first && latest ? Math.max(0, addHours(latest.total, -first.total)) : 0,
     hoursCarried,
+    firstHours: addHours(readings[0]?.total ?? 0, -hoursCarried),
+    days: daily.map(({ readOn, total }) => ({ readOn, hourMeter: addHours(total, -hoursCarried) })),
     onPresentMeter: (hours, record) =>
       addHours(addHours(hours, carriedAt(hours, record)), -hoursCarried),
   };
+}
+
+const RECENT_USE_DAYS = { least: 7, most: 90 };
+
+/** The average over the 90 days up to the latest reading. Null without a week's use to go by. */
+export function hoursPerDayOf({ days }: Meter): number | null {
+  const latest = days.at(-1);
+  if (!latest) return null;
+  const recentFrom = addDays(latest.readOn, -RECENT_USE_DAYS.most);
+  const recentTo = addDays(latest.readOn, -RECENT_USE_DAYS.least);
+  const earlier = days.filter(({ readOn }) => readOn <= recentTo);
+  const start = earlier.find(({ readOn }) => readOn >= recentFrom) ?? earlier.at(-1);
+  if (!start) return null;
+  const perDay = (latest.hourMeter - start.hourMeter) / daysBetween(start.readOn, latest.readOn);
+  return perDay >= 0.01 ? Math.round(perDay * 100) / 100 : null;
 }
 
 /** The one reading that a machine's row carries, as a list. */

@@ -116,12 +116,29 @@ export const IsDay = (options: FieldOptions = {}): PropertyDecorator =>
 
 export const isId = (value: unknown): value is string => isUUID(value, 'loose');
 
+const isIdList = (value: unknown): value is string[] => Array.isArray(value) && value.every(isId);
+
+const tooMany = (
+  list: unknown[],
+  { max, noun }: { max: number; noun: string },
+): string | undefined => (list.length > max ? `The limit is ${countOf(max, noun)}.` : undefined);
+
 export const IsId = (options: FieldOptions = {}): PropertyDecorator =>
   Field({
     ...options,
     schema: { type: 'string', format: 'uuid' },
     clean: onText((text) => text.toLowerCase()),
     problem: (value) => (isId(value) ? undefined : 'This is not a valid id.'),
+  });
+
+/** A set: it is sorted and each id kept once, so that two lists of the same ids are equal. */
+export const IsIds = (options: FieldOptions & { max: number; noun: string }): PropertyDecorator =>
+  Field({
+    ...options,
+    schema: { type: 'array', items: { type: 'string', format: 'uuid' }, maxItems: options.max },
+    clean: (value) =>
+      isIdList(value) ? [...new Set(value.map((id) => id.toLowerCase()))].sort() : value,
+    problem: (value) => (isIdList(value) ? tooMany(value, options) : 'Send a list of ids.'),
   });
 
 export const IsFlag = (options: FieldOptions = {}): PropertyDecorator =>
@@ -160,10 +177,5 @@ export const IsListOf = (
     ...options,
     model,
     schema: { type: 'array', maxItems: options.max },
-    problem(value) {
-      if (!Array.isArray(value)) return 'Send a list.';
-      return value.length > options.max
-        ? `The limit is ${countOf(options.max, options.noun)}.`
-        : undefined;
-    },
+    problem: (value) => (Array.isArray(value) ? tooMany(value, options) : 'Send a list.'),
   });

@@ -1,8 +1,25 @@
 import type { Day, Instant } from '../common/days';
 import { LIMITS } from '../common/limits';
 import { PageQuery } from '../common/paging';
-import { IsHourMeter, MAINTENANCE_TYPES, type MaintenanceType } from '../machines';
-import { IsDay, IsId, IsListOf, IsMoney, IsOneOf, IsQuantity, IsText, PartialOf } from '../models';
+import {
+  IsHourMeter,
+  MAINTENANCE_TYPES,
+  MAX_PLANS,
+  type DueItem,
+  type MaintenanceType,
+} from '../machines';
+import {
+  IsDay,
+  IsFlag,
+  IsId,
+  IsIds,
+  IsListOf,
+  IsMoney,
+  IsOneOf,
+  IsQuantity,
+  IsText,
+  PartialOf,
+} from '../models';
 import type { Money } from '../numbers';
 import { MeterRequest } from '../rentals';
 import { WORK_ORDER_STATES, type WorkOrderState } from './states';
@@ -41,7 +58,17 @@ export interface WorkOrder {
   id: string;
   businessId: string;
   machineId: string;
-  machine: { name: string; serial: string; hourMeter: number; meterReadOn: Day | null };
+  machine: {
+    name: string;
+    unitNumber: string;
+    serial: string;
+    hourMeter: number;
+    meterReadOn: Day | null;
+  };
+  /** What is planned on the machine, for Complete to ask about. Empty once the order is over. */
+  planned: DueItem[];
+  /** Of what was due, if the order was made for that. */
+  topic: string | null;
   number: string;
   title: string;
   description: string;
@@ -99,6 +126,12 @@ export class CompleteWorkOrderRequest extends MeterRequest {
 
   @IsHourMeter({ optional: true, nullable: true })
   nextDueHours?: number | null;
+
+  @IsIds({ max: MAX_PLANS, noun: 'plan', optional: true })
+  planIds?: string[];
+
+  @IsFlag({ optional: true, nullable: true })
+  settlesReminder?: boolean | null;
 }
 
 /** `unfinished`: open or in progress. */

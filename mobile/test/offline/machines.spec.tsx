@@ -40,6 +40,8 @@ const PICKED = 'file:///cache/picked.jpg';
 
 const machine = (id, fields = {}) => ({
   ...MACHINE_DEFAULTS,
+  plans: [],
+  expiries: [],
   ...{ id, businessId: BUSINESS.id, name: `Digger ${id}`, category: 'excavator', currency: 'USD' },
   ...{ hourMeter: 1200, meterReadOn: '2027-03-09', status: 'available', photos: [], schedule: [] },
   ...fields,

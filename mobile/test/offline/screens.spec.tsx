@@ -29,6 +29,8 @@ jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }
 
 const DIGGER = {
   ...MACHINE_DEFAULTS,
+  plans: [],
+  expiries: [],
   ...{ id: 'digger', businessId: BUSINESS.id, name: 'Digger', category: 'excavator' },
   ...{ hourMeter: 1200, meterReadOn: '2027-03-09', status: 'available', currency: 'USD' },
   ...{ locationText: 'Nort yard, Leeds', pin: { latitude: 53.8, longitude: -1.5 } },

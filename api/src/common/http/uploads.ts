@@ -2,10 +2,11 @@ import { mkdir, readdir, rm, stat } from 'node:fs/promises';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
 import { Injectable, SetMetadata, type OnModuleInit } from '@nestjs/common';
-import { HOUR_MS } from '@rigyard/core';
+import { HOUR_MS, type Model } from '@rigyard/core';
 import type { Request, Response } from 'express';
 import multer, { MulterError } from 'multer';
 import { invalid, type ApiError } from '../api-error';
+import { fromText } from '../from-text';
 import { Jobs } from '../jobs';
 import { Settings } from '../settings';
 import { Allowance } from '../turns/fair-queue';
@@ -14,13 +15,19 @@ import { tooLarge, type SizeLimit } from './body';
 
 export const UPLOAD = Symbol('upload');
 
+export interface UploadRules extends SizeLimit {
+  /** The model of the text fields that come with the file, which `@Body()` then has. */
+  fields?: Model;
+}
+
 /**
  * The route takes one multipart `file`, and must be `@Staged()`. `@UploadedFile()` has its `path`
  * until the handler ends. A business's uploads are handled one at a time.
  */
-export const Upload = (limit: SizeLimit): MethodDecorator => SetMetadata(UPLOAD, limit);
+export const Upload = (rules: UploadRules): MethodDecorator => SetMetadata(UPLOAD, rules);
 
 const MULTIPART_FRAMING_BYTES = 16 * 1024;
+const TEXT_FIELDS = { fields: 20, fieldSize: 8 * 1024 };
 
 const MB = 1024 * 1024;
 /** Of the files that are arriving or waiting. A small one counts for more, which bounds their number. */
@@ -48,7 +55,7 @@ export class Uploads implements OnModuleInit {
     this.jobs.every('sweep-uploads', HOUR_MS, () => this.removeLeftByCrashes());
   }
 
-  async receive(request: Request, response: Response, limit: SizeLimit): Promise<void> {
+  async receive(request: Request, response: Response, limit: UploadRules): Promise<void> {
     const bytes = Number(request.headers['content-length'] ?? limit.maxBytes);
     if (bytes > limit.maxBytes + MULTIPART_FRAMING_BYTES) throw tooLarge(limit);
     // The parser would wait for ever on a request that has already been broken off.
@@ -56,7 +63,11 @@ export class Uploads implements OnModuleInit {
     const counted = Math.max(bytes, WAITING_BYTES.leastAFile);
     this.giveRoomBack.set(request, this.room.take(sharerOf(request), counted));
     // The parser refuses a file that reaches its limit, and ours is the largest allowed.
-    const limits = { fileSize: limit.maxBytes + 1, files: 1, fields: 0 };
+    const limits = {
+      fileSize: limit.maxBytes + 1,
+      files: 1,
+      ...(limit.fields ? TEXT_FIELDS : { fields: 0 }),
+    };
     const parse = promisify(multer({ dest: this.folder, limits }).single('file'));
     await parse(request, response).catch((error: NodeJS.ErrnoException) => {
       if (error.syscall) throw error;
@@ -66,6 +77,7 @@ export class Uploads implements OnModuleInit {
     });
     if (!request.file) throw noFile();
     if (request.file.size > limit.maxBytes) throw tooLarge(limit);
+    if (limit.fields) request.body = fromText(limit.fields, request.body as object);
   }
 
   async discard(request: Request): Promise<void> {

@@ -9,8 +9,8 @@ import { ROUTE_ARGS_METADATA } from '@nestjs/common/constants';
 import type { Response } from 'express';
 import { from, lastValueFrom, type Observable } from 'rxjs';
 import { invalid } from '../api-error';
-import { readJson, type SizeLimit } from '../http/body';
-import { UPLOAD, Uploads } from '../http/uploads';
+import { readJson } from '../http/body';
+import { UPLOAD, Uploads, type UploadRules } from '../http/uploads';
 import { Turns } from '../turns/turns';
 import { Idempotency, isWrite, keyOf } from './idempotency';
 import { Shown } from './shown';
@@ -92,7 +92,7 @@ export class WriteInterceptor implements NestInterceptor {
     request: StagedRequest,
     response: Response,
   ): Promise<void> {
-    const upload = Reflect.getMetadata(UPLOAD, context.getHandler()) as SizeLimit | undefined;
+    const upload = Reflect.getMetadata(UPLOAD, context.getHandler()) as UploadRules | undefined;
     if (upload) return this.uploads.receive(request, response, upload);
     await readJson(request, response);
     const [stray] = takesBody(context) ? [] : Object.keys(request.body as object);

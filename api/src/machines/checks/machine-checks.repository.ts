@@ -1,24 +1,17 @@
 import { Injectable } from '@nestjs/common';
 import { Database } from '../../database/database';
 import { allOf, jsonArrayFrom, type RowOf } from '../../database/sql';
-import { STATUS_FACTS } from '../machine.sql';
+import { SCHEDULE_COLUMNS, STATUS_FACTS } from '../machine.sql';
 import { SCHEDULE_FACTS } from '../schedule/schedule.repository';
 
 const STORED_AND_SOURCES = SCHEDULE_FACTS.select((eb) => [
-  'm.id',
-  'm.business_id as businessId',
   'm.name',
   'm.status_reason as statusReason',
-  'm.meter_tenths as meterTenths',
-  'm.meter_read_on as meterReadOn',
-  'm.schedule',
+  ...SCHEDULE_COLUMNS,
   ...STATUS_FACTS,
   jsonArrayFrom(
-    eb
-      .selectFrom('maintenance_plans as p')
-      .select(['p.type', 'p.next_due_date as nextDueDate', 'p.tenths_left as tenthsLeft'])
-      .whereRef('p.machine_id', '=', 'm.id'),
-  ).as('plans'),
+    eb.selectFrom('maintenance_plans as p').selectAll('p').whereRef('p.machine_id', '=', 'm.id'),
+  ).as('due'),
 ]);
 
 export type CheckedMachine = RowOf<typeof STORED_AND_SOURCES>;

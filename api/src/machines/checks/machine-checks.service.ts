@@ -1,5 +1,5 @@
 import { Injectable } from '@nestjs/common';
-import { deriveStatus } from '@rigyard/core';
+import { deriveStatus, toTenths } from '@rigyard/core';
 import { stringify } from 'safe-stable-stringify';
 import { Checks, type Check, type Finding } from '../../common/checks';
 import { Clock } from '../../common/clock';
@@ -13,7 +13,7 @@ const inAnyOrder = (items: object[]): string[] => items.map((item) => stringify(
 
 function wrongPartsOf(machine: CheckedMachine): string[] {
   const { status, statusReason } = machine;
-  const { tenths, readOn, schedule, plans } = meterAndScheduleOf(machine);
+  const { machine: derived, due } = meterAndScheduleOf(machine);
   const storedAndExpected = {
     status: [
       { status, statusReason },
@@ -21,11 +21,13 @@ function wrongPartsOf(machine: CheckedMachine): string[] {
     ],
     'hour meter': [
       [machine.meterTenths, machine.meterReadOn],
-      [tenths, readOn],
+      [toTenths(derived.hourMeter), derived.meterReadOn],
     ],
+    // A machine from before estimates has none until it next changes.
+    'recent use': [machine.hoursPerDay ?? derived.hoursPerDay, derived.hoursPerDay],
     'maintenance schedule': [
-      [machine.schedule, inAnyOrder(machine.plans)],
-      [schedule, inAnyOrder(plans)],
+      [machine.schedule, machine.plans, machine.expiries, inAnyOrder(machine.due)],
+      [derived.schedule, derived.plans, derived.expiries, inAnyOrder(due)],
     ],
   };
   return Object.entries(storedAndExpected)
@@ -71,6 +73,6 @@ export class MachineChecksService implements Check {
     const now = this.clock.now();
     const facts = { archived: machine.status === 'archived', ...(await this.machines.holders(id)) };
     await this.machines.saveStatus(id, deriveStatus(facts), now);
-    await this.schedules.save(id, meterAndScheduleOf(await this.schedules.facts(id)), now);
+    await this.schedules.save((await this.schedules.facts([id])).map(meterAndScheduleOf), now);
   }
 }

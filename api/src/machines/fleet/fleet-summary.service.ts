@@ -1,7 +1,8 @@
 import { Injectable } from '@nestjs/common';
 import {
   dueItemOf,
-  fromTenths,
+  plannedOf,
+  topicOf,
   type Day,
   type DueCounts,
   type MachineStatus,
@@ -12,21 +13,22 @@ import {
 import type { BusinessContext } from '../../common/access/actor';
 import { Clock } from '../../common/clock';
 import { pageOf, windowOf } from '../../common/paging';
+import { toScheduled } from '../machine.mapper';
 import { DueRepository, type DueKey, type DueRow } from '../schedule/due.repository';
 import { MachineListRepository } from './machine-list.repository';
 
-function toDue(
-  { machineId, machineName, category, photo, type, meterTenths, schedule }: DueRow,
-  today: Day,
-): MaintenanceDue {
-  const entry = schedule.find((candidate) => candidate.type === type);
-  if (!entry) throw new Error('A maintenance plan has no entry in the schedule of its machine');
+function toDue(row: DueRow, today: Day): MaintenanceDue {
+  const { machineId, machineName, unitNumber, category, photo } = row;
+  const machine = toScheduled(row);
+  const planned = plannedOf(machine).find((item) => topicOf(item) === row.topic);
+  if (!planned) throw new Error('A row of the due list is not planned on its machine');
   return {
     machineId,
     machineName,
+    unitNumber,
     category,
     photo,
-    ...dueItemOf(entry, fromTenths(meterTenths), today),
+    ...dueItemOf(planned, machine, today),
   };
 }
 
@@ -54,7 +56,7 @@ export class FleetSummaryService {
     const today = this.clock.today(business.timeZone);
     const window = windowOf(query, 'whole', 'id', 'text');
     const rows = await this.due.page(business.id, today, window.after, window.take);
-    const keyOf = ({ slack, machineId, type }: DueRow): DueKey => [slack, machineId, type];
+    const keyOf = ({ slack, machineId, topic }: DueRow): DueKey => [slack, machineId, topic];
     return pageOf(rows, window, keyOf, (row) => toDue(row, today));
   }
 }

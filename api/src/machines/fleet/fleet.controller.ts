@@ -1,6 +1,8 @@
 import { Body, Controller, Get, Post, Query } from '@nestjs/common';
 import {
+  BulkChangeRequest,
   CreateMachineRequest,
+  type BulkChangeResult,
   MachineHintsQuery,
   MachineListQuery,
   machineSeenBy,
@@ -12,6 +14,7 @@ import {
 } from '@rigyard/core';
 import { InBusiness } from '../../common/access/access';
 import { Caller, type BusinessActor } from '../../common/access/actor';
+import { BulkService } from './bulk.service';
 import { FleetSummaryService } from './fleet-summary.service';
 import { MachineListService } from './machine-list.service';
 import { MachinesService } from '../machines.service';
@@ -22,6 +25,7 @@ export class FleetController {
     private readonly machines: MachinesService,
     private readonly list: MachineListService,
     private readonly summary: FleetSummaryService,
+    private readonly bulk: BulkService,
   ) {}
 
   @Get('machines')
@@ -38,6 +42,15 @@ export class FleetController {
   @InBusiness('machines.manage')
   create(@Caller() actor: BusinessActor, @Body() request: CreateMachineRequest): Promise<Machine> {
     return this.machines.create(actor, request);
+  }
+
+  @Post('machines/bulk-change')
+  @InBusiness('machines.manage')
+  changeMany(
+    @Caller() actor: BusinessActor,
+    @Body() request: BulkChangeRequest,
+  ): Promise<BulkChangeResult> {
+    return this.bulk.change(actor, request);
   }
 
   @Get('machine-hints')

@@ -60,7 +60,8 @@ interface PageValues extends Partial<DueLimits>, SearchValues, KeysetValues {
 
 const PAGE = compileOnce(
   (p: Params<PageValues>, order: Order<MachineSort>, hidesArchived: boolean) => {
-    const { lastDay, mostTenths } = p;
+    const { lastDay, mostTenths, lastExpiry } = p;
+    const due = lastDay && mostTenths && lastExpiry && isDue({ lastDay, mostTenths, lastExpiry });
     const plans = qb
       .selectFrom('maintenance_plans as p')
       .select('p.machine_id')
@@ -71,7 +72,7 @@ const PAGE = compileOnce(
       p.status && eb('m.status', '=', p.status),
       p.category && eb('m.category', '=', p.category),
       isFound(eb.ref('m.search_text'), eb.ref('m.name'), p),
-      lastDay && mostTenths && eb('m.id', 'in', plans.where(isDue({ lastDay, mostTenths }))),
+      due && eb('m.id', 'in', plans.where(due)),
     );
     const page = MACHINE_KEYS.cut(
       qb.selectFrom('machines as m').selectAll().where(wanted),

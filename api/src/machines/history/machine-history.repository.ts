@@ -1,32 +1,36 @@
 import { Injectable } from '@nestjs/common';
-import type { Machine, MachineChange } from '@rigyard/core';
+import type { Day, Machine, MachineChange } from '@rigyard/core';
 import { insertMany } from '../../database/bulk';
 import { Database } from '../../database/database';
 import { allOf, anyOf, qb } from '../../database/sql';
 
 export type Change = Pick<MachineChange, 'field' | 'from' | 'to'>;
 
+export type MachineToday = Machine & { today: Day };
+
+interface Changed {
+  machine: MachineToday;
+  changes: Change[];
+}
+
 @Injectable()
 export class MachineHistoryRepository {
   constructor(private readonly db: Database) {}
 
-  async add(
-    { id, currency }: Machine,
-    actorUserId: string,
-    changes: Change[],
-    now: Date,
-  ): Promise<void> {
-    if (changes.length === 0) return;
-    const rows = changes.map(({ field, from, to }) => ({
-      machine_id: id,
-      actor_user_id: actorUserId,
-      field,
-      old_value: from,
-      new_value: to,
-      currency,
-      created_at: now.toISOString(),
-    }));
-    await this.db.run(insertMany('machine_changes', rows));
+  async add(changed: Changed[], actorUserId: string, now: Date): Promise<void> {
+    const rows = changed.flatMap(({ machine, changes }) =>
+      changes.map(({ field, from, to }) => ({
+        machine_id: machine.id,
+        actor_user_id: actorUserId,
+        field,
+        old_value: from,
+        new_value: to,
+        currency: machine.currency,
+        day: machine.today,
+        created_at: now.toISOString(),
+      })),
+    );
+    if (rows.length > 0) await this.db.run(insertMany('machine_changes', rows));
   }
 
   page(

@@ -14,12 +14,25 @@ import {
 } from '@rigyard/core';
 import { Clock } from '../../common/clock';
 import { pageOf, windowOf } from '../../common/paging';
-import { MachineHistoryRepository, type Change } from './machine-history.repository';
+import {
+  MachineHistoryRepository,
+  type Change,
+  type MachineToday,
+} from './machine-history.repository';
 
 const TRACKED = [
   ...(Object.keys(MACHINE_FIELD_LABELS) as (keyof MachineFields)[]),
   'status',
 ] as const;
+
+function changesBetween(before: Machine, after: Machine): Change[] {
+  const { changes } = diffEdit<Machine>(before, after);
+  return TRACKED.filter((field) => field in changes).map((field) => ({
+    field,
+    from: before[field] ?? null,
+    to: after[field] ?? null,
+  }));
+}
 
 /** Who changed what on a machine, and when. */
 @Injectable()
@@ -29,18 +42,24 @@ export class MachineHistoryService {
     private readonly clock: Clock,
   ) {}
 
-  record(before: Machine, after: Machine, actorUserId: string): Promise<void> {
-    const { changes } = diffEdit<Machine>(before, after);
-    const lines = TRACKED.filter((field) => field in changes).map((field) => ({
-      field,
-      from: before[field] ?? null,
-      to: after[field] ?? null,
+  record(before: MachineToday, after: Machine, actorUserId: string): Promise<void> {
+    return this.recordAll([{ before, after }], actorUserId);
+  }
+
+  recordAll(edits: { before: MachineToday; after: Machine }[], actorUserId: string): Promise<void> {
+    const changed = edits.map(({ before, after }) => ({
+      machine: before,
+      changes: changesBetween(before, after),
     }));
-    return this.history.add(before, actorUserId, lines, this.clock.now());
+    return this.history.add(changed, actorUserId, this.clock.now());
+  }
+
+  add(machine: MachineToday, changes: Change[], actorUserId: string): Promise<void> {
+    return this.history.add([{ machine, changes }], actorUserId, this.clock.now());
   }
 
   recordDeletion(
-    before: Machine,
+    before: MachineToday,
     deleted: DatedHours,
     left: Meter,
     actorUserId: string,
@@ -50,7 +69,7 @@ export class MachineHistoryService {
       { field: 'readingDeleted', from: deleted.hourMeter, to: deleted.readOn },
     ];
     if (to !== before.hourMeter) lines.push({ field: 'hourMeter', from: before.hourMeter, to });
-    return this.history.add(before, actorUserId, lines, this.clock.now());
+    return this.add(before, lines, actorUserId);
   }
 
   async page(machineId: string, role: Role | null, query: PageQuery): Promise<Page<MachineChange>> {

@@ -1,14 +1,35 @@
-import { meterOf, plannedEntries, scheduleOf, scheduleOn, toTenths } from '@rigyard/core';
+import {
+  hoursPerDayOf,
+  meterOf,
+  plannedOf,
+  plansOf,
+  scheduleOf,
+  scheduleOn,
+  topicOf,
+  toTenths,
+} from '@rigyard/core';
 import type { MeterAndSchedule, ScheduleFacts } from './schedule.repository';
 
-export function meterAndScheduleOf({ status, readings, records }: ScheduleFacts): MeterAndSchedule {
-  const meter = meterOf(readings);
-  const tenths = toTenths(meter.hourMeter);
-  const schedule = scheduleOf(scheduleOn(meter, records));
-  const plans = plannedEntries({ schedule, status }).map(({ type, nextDueDate, nextDueHours }) => ({
-    type,
-    nextDueDate,
-    tenthsLeft: nextDueHours === null ? null : toTenths(nextDueHours) - tenths,
+export function meterAndScheduleOf(facts: ScheduleFacts): MeterAndSchedule {
+  const { id, businessId, status, records } = facts;
+  const meter = meterOf(facts.readings);
+  const machine = {
+    status,
+    hourMeter: meter.hourMeter,
+    meterReadOn: meter.meterReadOn,
+    hoursPerDay: hoursPerDayOf(meter),
+    schedule: scheduleOf(scheduleOn(meter, records)),
+    plans: plansOf(facts.joined, records, meter),
+    expiries: facts.documents,
+  };
+  const due = plannedOf(machine).map((item) => ({
+    machine_id: id,
+    business_id: businessId,
+    topic: topicOf(item),
+    is_document: item.documentId !== undefined,
+    next_due_date: item.nextDueDate,
+    tenths_left:
+      item.nextDueHours === null ? null : toTenths(item.nextDueHours) - toTenths(meter.hourMeter),
   }));
-  return { tenths, readOn: meter.meterReadOn, schedule, plans };
+  return { id, machine, due };
 }

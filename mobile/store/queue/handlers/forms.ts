@@ -1,4 +1,4 @@
-import { isAmount, knownReadings, meterOf, scheduleOn } from '@rigyard/core';
+import { addHours, isAmount, knownReadings, meterOf, scheduleOn } from '@rigyard/core';
 import type { DatedHours, Machine } from '@rigyard/core';
 import type { QueueItem } from '../items';
 
@@ -18,5 +18,16 @@ export function formBody(item: Extract<QueueItem, { fields: object }>): object {
 export function withReading(machine: Machine, reading: DatedHours): Machine {
   const meter = meterOf([...knownReadings(machine), reading]);
   const { hourMeter, meterReadOn } = meter;
-  return { ...machine, hourMeter, meterReadOn, schedule: scheduleOn(meter, machine.schedule) };
+  const plans = machine.plans.map((plan) =>
+    plan.nextDueHours === null
+      ? plan
+      : { ...plan, nextDueHours: addHours(plan.nextDueHours, -meter.hoursCarried) },
+  );
+  return {
+    ...machine,
+    hourMeter,
+    meterReadOn,
+    plans,
+    schedule: scheduleOn(meter, machine.schedule),
+  };
 }

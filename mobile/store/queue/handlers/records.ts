@@ -1,4 +1,10 @@
-import { MAINTENANCE_DEFAULTS, scheduleOf } from '@rigyard/core';
+import {
+  knownReadings,
+  MAINTENANCE_DEFAULTS,
+  meterOf,
+  plansAfter,
+  scheduleOf,
+} from '@rigyard/core';
 import type { Machine, MaintenanceRecord, MeterAnswer } from '@rigyard/core';
 import type { ItemOf } from '../items';
 import { formBody, withReading } from './forms';
@@ -12,6 +18,7 @@ const newRecord = (item: ItemOf<'createRecord'>): MaintenanceRecord => ({
   ...item.fields,
   id: item.recordId,
   machineId: item.machineId,
+  photos: [],
   workOrderId: null,
   workOrderNumber: null,
   updatedAt: item.queuedAt,
@@ -32,7 +39,11 @@ function withRecord(
   const isReading = hourMeter !== null && (hourMeter !== seen?.hourMeter || readOn !== seen.date);
   const before = seen && setsTheMeter(seen, machine) ? { ...machine, meterReadOn: null } : machine;
   const read = isReading ? withReading(before, { readOn, hourMeter, meterReplaced }) : machine;
-  return { ...read, schedule: scheduleOf([...read.schedule, record]) };
+  return {
+    ...read,
+    schedule: scheduleOf([...read.schedule, record]),
+    plans: plansAfter(read.plans, record, meterOf(knownReadings(read))),
+  };
 }
 
 export const RECORD_HANDLERS: Handlers<'createRecord' | 'updateRecord' | 'deleteRecord'> = {
