@@ -12,6 +12,7 @@ export const NAVIGATORS = {
   machine: { kind: 'tabs', layout: MachineLayout, path: '/machines/:id' },
 } as const satisfies Record<string, NavigatorEntry>;
 
+const ORDER = ['sort', 'direction'] as const;
 const MONEY_FILTERS = ['q', 'state', 'method', 'customer', 'customerName', 'from', 'to'] as const;
 
 /** Every address of the app. Navigators, links and the types of both come from this table. */
@@ -32,7 +33,7 @@ export const SCREENS = {
 
   '/machines': {
     in: 'sections',
-    query: ['q', 'status', 'category', 'due', 'sort'],
+    query: ['q', 'status', 'category', 'due', ...ORDER],
     load: () => import('./(app)/(sections)/machines'),
   },
   '/machines/new': { query: ['like'], load: () => import('./(app)/machines/new') },
@@ -73,13 +74,13 @@ export const SCREENS = {
   '/rentals/incoming': {
     in: 'rentals',
     tab: 'Incoming',
-    query: ['state', 'view'],
+    query: ['state', 'view', ...ORDER],
     load: () => import('./(app)/(sections)/rentals/incoming'),
   },
   '/rentals/outgoing': {
     in: 'rentals',
     tab: 'Outgoing',
-    query: ['state', 'view'],
+    query: ['state', 'view', ...ORDER],
     load: () => import('./(app)/(sections)/rentals/outgoing'),
   },
   '/rentals': { in: 'rentals', load: () => import('./(app)/(sections)/rentals/index') },
@@ -98,7 +99,7 @@ export const SCREENS = {
 
   '/work-orders': {
     in: 'sections',
-    query: ['state', 'assignee'],
+    query: ['state', 'assignee', ...ORDER],
     load: () => import('./(app)/(sections)/work-orders'),
   },
   '/work-orders/new': { query: ['machineId'], load: () => import('./(app)/work-orders/new') },
@@ -107,7 +108,7 @@ export const SCREENS = {
 
   '/invoices': {
     in: 'sections',
-    query: ['side', ...MONEY_FILTERS],
+    query: ['side', ...MONEY_FILTERS, ...ORDER],
     load: () => import('./(app)/(sections)/invoices'),
   },
   '/invoices/new': { query: ['customerId'], load: () => import('./(app)/invoices/new') },
@@ -115,7 +116,7 @@ export const SCREENS = {
   '/invoices/:id/edit': { load: () => import('./(app)/invoices/[id]/edit') },
   '/payments': {
     in: 'sections',
-    query: ['view', ...MONEY_FILTERS],
+    query: ['view', ...MONEY_FILTERS, ...ORDER],
     load: () => import('./(app)/(sections)/payments'),
   },
   '/statement': { query: ['customer', 'from', 'to'], load: () => import('./(app)/statement') },

@@ -27,12 +27,12 @@ import { useBusiness } from './use-session';
 import { pick, useWrite, type Write } from './use-write';
 
 /** Those of the current business. A mechanic or operator gets only their own. */
-export function useWorkOrders(query: WorkOrderQuery = {}): PagedList<WorkOrder> {
+export function useWorkOrders(query: WorkOrderQuery = {}, enabled = true): PagedList<WorkOrder> {
   const businessId = useBusiness().business?.id ?? '';
   return usePagedList(
     ['work-orders', businessId, query],
     (cursor) => fetchWorkOrders(businessId, { ...query, cursor }),
-    { enabled: !!businessId },
+    { enabled: enabled && !!businessId },
   );
 }
 

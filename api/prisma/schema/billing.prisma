@@ -9,6 +9,7 @@ model Invoice {
   replacesId       String?   @map("replaces_id") @db.Uuid
   customerUserId   String?   @map("customer_user_id") @db.Uuid
   customerName     String    @map("customer_name")
+  searchText String @default("") @map("search_text")
   customerDetails  String    @default("") @map("customer_details")
   customerKey      String    @map("customer_key")
   customerId       String?   @map("customer_id") @db.Uuid

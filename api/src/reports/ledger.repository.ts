@@ -1,9 +1,15 @@
 import { Injectable } from '@nestjs/common';
-import type { Day, LedgerEntry, LedgerQuery, LedgerTotals } from '@rigyard/core';
+import {
+  LEDGER_SORTS,
+  type LedgerEntry,
+  type LedgerQuery,
+  type LedgerSort,
+  type LedgerTotals,
+} from '@rigyard/core';
 import { entryAdds } from '../billing/history/entry.sql';
 import { SELLER_NAME } from '../billing/invoices/invoice.sql';
 import { inScope, inPeriod, ofCustomer, type LedgerScope } from '../billing/ledger-scope';
-import type { PageWindow } from '../common/paging';
+import { Keyset, type KeyPart, type KeysetValues, type Order, type Slice } from '../common/keyset';
 import { compileOnce, type Params } from '../database/compile-once';
 import { Database } from '../database/database';
 import {
@@ -16,16 +22,13 @@ import {
   sql,
   total,
   unionAll,
-  type Condition,
-  type Expression,
   type Row,
+  type RowOf,
+  type Subquery,
 } from '../database/sql';
 
-export type LedgerRow = LedgerEntry & { seq: number };
-export type LedgerWindow = PageWindow<[string, number]>;
-
 type Filters = LedgerScope & Pick<LedgerQuery, 'from' | 'to' | 'method' | 'customer'>;
-type PageValues = Filters & { afterDay?: Day; afterSeq?: number; take: number };
+type PageValues = Filters & KeysetValues;
 
 const filtersOf = (scope: LedgerScope, { from, to, method, customer }: LedgerQuery): Filters => ({
   from,
@@ -37,12 +40,19 @@ const filtersOf = (scope: LedgerScope, { from, to, method, customer }: LedgerQue
 
 const eb = aliased<{ e: 'invoice_entries'; p: 'payments' }>();
 
-const isOlder = (
-  day: Expression<Day>,
-  seq: Expression<number>,
-  { afterDay, afterSeq }: Params<PageValues>,
-): Condition =>
-  allOf(afterDay && afterSeq && eb(eb.refTuple(day, seq), '<', eb.tuple(afterDay, afterSeq)));
+// Entries and card attempts are sorted alike, as `l`.
+const SEQ: KeyPart = [sql.ref('l.seq'), 'whole'];
+const DATE: KeyPart = [sql.ref('l.date'), 'day'];
+
+export const LEDGER_KEYS = new Keyset(LEDGER_SORTS, {
+  newest: [DATE, SEQ],
+  amount: [[sql.ref('l.signed'), 'whole'], SEQ],
+  method: [[sql.ref('l.method'), 'text'], DATE, SEQ],
+});
+
+/** As the index `invoice_entries_by_amount` has it. */
+const SIGNED = sql<number>`CASE ${eb.ref('e.kind')} WHEN 'payment' THEN ${eb.ref('e.amount')}
+  ELSE -${eb.ref('e.amount')} END`;
 
 /** Payments, reversals and refunds. */
 const entries = (p: Params<Filters>) =>
@@ -61,34 +71,30 @@ const entries = (p: Params<Filters>) =>
 const ENTRY_ID = sql<string>`${eb.ref('e.payment_id')} ||
   CASE WHEN ${eb('e.kind', '=', lit('payment'))} THEN '' ELSE '-' || ${eb.ref('e.position')} END`;
 
-const newestEntries = (p: Params<PageValues>) =>
-  entries(p)
-    .select([
-      'e.seq',
-      ENTRY_ID.as('id'),
-      'e.kind',
-      entryAdds('collected').as('amount'),
-      'e.date',
-      'e.invoice_id as invoiceId',
-      'e.payment_id as paymentId',
-      'e.method',
-      'e.test_card as testCard',
-      'e.reference',
-      'e.reason',
-      'e.actor_name as actorName',
-      'e.created_at as createdAt',
-    ])
-    .where(isOlder(eb.ref('e.date'), eb.ref('e.seq'), p))
-    .orderBy('e.date', 'desc')
-    .orderBy('e.seq', 'desc')
-    .limit(p.take);
+const entryRows = (p: Params<Filters>) =>
+  entries(p).select([
+    'e.seq',
+    ENTRY_ID.as('id'),
+    'e.kind',
+    entryAdds('collected').as('amount'),
+    SIGNED.as('signed'),
+    'e.date',
+    'e.invoice_id as invoiceId',
+    'e.payment_id as paymentId',
+    'e.method',
+    'e.test_card as testCard',
+    'e.reference',
+    'e.reason',
+    'e.actor_name as actorName',
+    'e.created_at as createdAt',
+  ]);
 
 const PAID_INVOICE = eb
   .selectFrom('invoices as i')
   .select('i.id')
   .whereRef('i.id', '=', 'p.invoice_id');
 
-const newestAttempts = (p: Params<PageValues>) =>
+const attemptRows = (p: Params<Filters>) =>
   qb
     .selectFrom('payments as p')
     .select([
@@ -96,6 +102,7 @@ const newestAttempts = (p: Params<PageValues>) =>
       cast(eb.ref('p.id'), 'text').as('id'),
       'p.status as kind',
       'p.amount',
+      'p.amount as signed',
       'p.received_on as date',
       'p.invoice_id as invoiceId',
       'p.id as paymentId',
@@ -113,30 +120,30 @@ const newestAttempts = (p: Params<PageValues>) =>
         inPeriod(eb.ref('p.received_on'), p),
         p.method && eb('p.method', '=', p.method),
         p.customer && eb.exists(PAID_INVOICE.where(ofCustomer('i', p, p.customer))),
-        isOlder(eb.ref('p.received_on'), eb.ref('p.seq'), p),
       ),
-    )
-    .orderBy('p.received_on', 'desc')
-    .orderBy('p.seq', 'desc')
-    .limit(p.take);
+    );
 
-const PAGE = compileOnce((p: Params<PageValues>, withAttempts?: boolean) => {
-  const rows = unionAll(newestEntries(p), ...(withAttempts ? [newestAttempts(p)] : []));
-  return qb
-    .selectFrom(rows.as('l'))
-    .innerJoin('invoices as i', 'i.id', 'l.invoiceId')
-    .selectAll('l')
-    .select([
-      'i.currency',
-      'i.number as invoiceNumber',
-      'i.customer_name as customerName',
-      SELLER_NAME.as('businessName'),
-    ])
-    .orderBy('l.date', 'desc')
-    .orderBy('l.seq', 'desc')
-    .limit(p.take)
-    .$narrowType<Pick<LedgerEntry, 'kind' | 'paymentId' | 'method' | 'businessName'>>();
-});
+const PAGE = compileOnce(
+  (p: Params<PageValues>, order: Order<LedgerSort>, withAttempts?: boolean) => {
+    const cut = <Shape>(rows: Subquery<Shape>): Subquery<Shape> =>
+      LEDGER_KEYS.cut(qb.selectFrom(sql`${rows}`.as('l')).selectAll(), order, p).$castTo<Shape>();
+    const rows = unionAll(cut(entryRows(p)), ...(withAttempts ? [cut(attemptRows(p))] : []));
+    return qb
+      .selectFrom(rows.as('l'))
+      .innerJoin('invoices as i', 'i.id', 'l.invoiceId')
+      .selectAll('l')
+      .select([
+        'i.currency',
+        'i.number as invoiceNumber',
+        'i.customer_name as customerName',
+        SELLER_NAME.as('businessName'),
+      ])
+      .select(LEDGER_KEYS.key(order))
+      .orderBy(LEDGER_KEYS.by(order))
+      .limit(p.take)
+      .$narrowType<Pick<LedgerEntry, 'kind' | 'paymentId' | 'method' | 'businessName'>>();
+  },
+);
 
 // A business's currency is fixed once it has an invoice, so the invoices need not be read.
 const TOTALS = compileOnce((p: Params<Filters>) => {
@@ -166,10 +173,9 @@ export class LedgerRepository {
   page(
     scope: LedgerScope,
     query: LedgerQuery,
-    { after, take }: LedgerWindow,
-  ): Promise<LedgerRow[]> {
-    const values = { afterDay: after?.[0], afterSeq: after?.[1], take, ...filtersOf(scope, query) };
-    return this.db.rows(PAGE(values, query.attempts));
+    { order, after, take }: Slice<LedgerSort>,
+  ): Promise<RowOf<typeof PAGE>[]> {
+    return this.db.rows(PAGE({ after, take, ...filtersOf(scope, query) }, order, query.attempts));
   }
 
   totals(scope: LedgerScope, query: LedgerQuery): Promise<LedgerTotals[]> {

@@ -1,8 +1,7 @@
 import { Injectable } from '@nestjs/common';
 import type { ByCurrency, LedgerEntry, LedgerQuery, LedgerTotals, Page } from '@rigyard/core';
 import { checkPeriod, type LedgerScope } from '../billing/ledger-scope';
-import { pageOf, windowOf } from '../common/paging';
-import { LedgerRepository } from './ledger.repository';
+import { LEDGER_KEYS, LedgerRepository } from './ledger.repository';
 
 @Injectable()
 export class LedgerService {
@@ -10,13 +9,10 @@ export class LedgerService {
 
   async page(scope: LedgerScope, query: LedgerQuery): Promise<Page<LedgerEntry>> {
     checkPeriod(query);
-    const window = windowOf(query, 'day', 'whole');
-    const rows = await this.ledger.page(scope, query, window);
-    return pageOf(
-      rows,
-      window,
-      ({ date, seq }): [string, number] => [date, seq],
-      ({ seq, ...entry }) => entry,
+    return LEDGER_KEYS.page(
+      query,
+      (slice) => this.ledger.page(scope, query, slice),
+      ({ seq, signed, ...entry }) => entry,
     );
   }
 

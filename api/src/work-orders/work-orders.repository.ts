@@ -1,6 +1,14 @@
 import { Injectable } from '@nestjs/common';
-import type { WorkOrderQuery } from '@rigyard/core';
-import type { PageWindow } from '../common/paging';
+import { WORK_ORDER_SORTS, type WorkOrderQuery, type WorkOrderSort } from '@rigyard/core';
+import {
+  alphabetical,
+  Keyset,
+  undatedLast,
+  type KeyPart,
+  type KeysetValues,
+  type Order,
+  type Slice,
+} from '../common/keyset';
 import { compileOnce, type Params } from '../database/compile-once';
 import { Database } from '../database/database';
 import {
@@ -65,24 +73,34 @@ export type WorkOrderRow = RowOf<typeof DETAILS>;
 
 const BY_ID = compileOnce((p: Params<{ id: string }>) => DETAILS.where('w.id', '=', p.id));
 
-interface PageValues extends Pick<WorkOrderQuery, 'state' | 'assigneeUserId' | 'machineId'> {
+const SEQ: KeyPart = [eb.ref('w.seq'), 'whole'];
+
+export const WORK_ORDER_KEYS = new Keyset(WORK_ORDER_SORTS, {
+  newest: [SEQ],
+  title: [alphabetical(eb.ref('w.title')), SEQ],
+  due: [undatedLast(eb.ref('w.due_date')), SEQ],
+  state: [[eb.ref('w.state'), 'text'], SEQ],
+});
+
+interface PageValues
+  extends KeysetValues, Pick<WorkOrderQuery, 'state' | 'assigneeUserId' | 'machineId'> {
   businessId: string;
-  before?: number;
-  take: number;
 }
 
-const PAGE = compileOnce((p: Params<PageValues>, view: WorkOrderQuery['view']) => {
-  const wanted = allOf(
-    eb('w.business_id', '=', p.businessId),
-    view === 'unfinished' ? UNFINISHED : eb('w.archived', '=', view === 'archived'),
-    p.state && eb('w.state', '=', p.state),
-    p.assigneeUserId && eb('w.assignee_user_id', '=', p.assigneeUserId),
-    p.machineId && eb('w.machine_id', '=', p.machineId),
-    p.before && eb('w.seq', '<', p.before),
-  );
-  const page = ORDERS.where(wanted).orderBy('w.seq', 'desc').limit(p.take);
-  return detailsOf(page).orderBy('w.seq', 'desc');
-});
+const PAGE = compileOnce(
+  (p: Params<PageValues>, order: Order<WorkOrderSort>, view: WorkOrderQuery['view']) => {
+    const wanted = allOf(
+      eb('w.business_id', '=', p.businessId),
+      view === 'unfinished' ? UNFINISHED : eb('w.archived', '=', view === 'archived'),
+      p.state && eb('w.state', '=', p.state),
+      p.assigneeUserId && eb('w.assignee_user_id', '=', p.assigneeUserId),
+      p.machineId && eb('w.machine_id', '=', p.machineId),
+    );
+    return detailsOf(WORK_ORDER_KEYS.cut(ORDERS.where(wanted), order, p))
+      .select(WORK_ORDER_KEYS.key(order))
+      .orderBy(WORK_ORDER_KEYS.by(order));
+  },
+);
 
 @Injectable()
 export class WorkOrdersRepository {
@@ -105,10 +123,10 @@ export class WorkOrdersRepository {
   page(
     businessId: string,
     { state, view, assigneeUserId, machineId }: WorkOrderQuery,
-    { after, take }: PageWindow<[number]>,
-  ): Promise<WorkOrderRow[]> {
-    const values = { businessId, state, assigneeUserId, machineId, before: after?.[0], take };
-    return this.db.rows(PAGE(values, view));
+    { order, after, take }: Slice<WorkOrderSort>,
+  ): Promise<RowOf<typeof PAGE>[]> {
+    const values = { businessId, state, assigneeUserId, machineId, after, take };
+    return this.db.rows(PAGE(values, order, view));
   }
 
   /** Holds the business's row, so that its currency cannot change under an order's prices. */

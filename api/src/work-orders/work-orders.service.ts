@@ -12,11 +12,10 @@ import {
 import type { BusinessActor } from '../common/access/actor';
 import { ApiError, notFound, wrongState } from '../common/api-error';
 import { Clock } from '../common/clock';
-import { pageOf, windowOf } from '../common/paging';
 import { requireAsShown } from '../common/writes/shown';
 import { MachineStateService, type LockedMachine } from '../machines/machine-state.service';
 import { toWorkOrder } from './work-order.mapper';
-import { WorkOrdersRepository, type WorkOrderRow } from './work-orders.repository';
+import { WORK_ORDER_KEYS, WorkOrdersRepository, type WorkOrderRow } from './work-orders.repository';
 
 function present(row: WorkOrderRow | undefined): WorkOrderRow {
   if (!row) throw notFound('work order');
@@ -44,19 +43,13 @@ export class WorkOrdersService {
     );
   }
 
-  async list(
-    { role, business, userId }: BusinessActor,
-    query: WorkOrderQuery,
-  ): Promise<Page<WorkOrder>> {
-    const window = windowOf(query, 'whole');
+  list({ role, business, userId }: BusinessActor, query: WorkOrderQuery): Promise<Page<WorkOrder>> {
     const visible = can(role, 'workOrders.manage') ? query : { ...query, assigneeUserId: userId };
     const asksForOthers = !!query.assigneeUserId && query.assigneeUserId !== visible.assigneeUserId;
-    const rows = asksForOthers ? [] : await this.orders.page(business.id, visible, window);
     const today = this.clock.today(business.timeZone);
-    return pageOf(
-      rows,
-      window,
-      ({ seq }): [number] => [seq],
+    return WORK_ORDER_KEYS.page(
+      query,
+      async (slice) => (asksForOthers ? [] : this.orders.page(business.id, visible, slice)),
       (row) => toWorkOrder(row, role, today),
     );
   }

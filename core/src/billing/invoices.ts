@@ -1,6 +1,6 @@
 import type { Day, Instant } from '../common/days';
 import { LIMITS } from '../common/limits';
-import { PageQuery } from '../common/paging';
+import { NEWEST_FIRST, SortedQuery, sortNames, type Sorts } from '../common/sorting';
 import {
   IsDay,
   IsFlag,
@@ -184,8 +184,22 @@ export class VoidInvoiceRequest {
   reason?: string;
 }
 
+/** `name` is the other party's. */
+export type InvoiceSort = 'newest' | 'name' | 'due' | 'total' | 'state';
+
+export const INVOICE_SORTS: Sorts<InvoiceSort> = {
+  newest: NEWEST_FIRST,
+  name: { direction: 'asc', label: 'Name, A to Z', reversed: 'Name, Z to A' },
+  due: { direction: 'asc', label: 'Due first', reversed: 'Due last' },
+  total: { direction: 'desc', label: 'Highest total', reversed: 'Lowest total' },
+  state: { direction: 'desc', label: 'By state' },
+};
+
 /** The list, its totals and its export take the same query; the last two ignore the paging. */
-export class InvoiceListQuery extends PageQuery {
+export class InvoiceListQuery extends SortedQuery {
+  @IsOneOf(sortNames(INVOICE_SORTS), { optional: true })
+  sort?: InvoiceSort;
+
   @IsOneOf(INVOICE_STATES, { optional: true })
   state?: InvoiceState;
 

@@ -1,5 +1,5 @@
 import type { Day, Instant } from '../common/days';
-import { PageQuery } from '../common/paging';
+import { NEWEST_FIRST, SortedQuery, sortNames, type Sorts } from '../common/sorting';
 import { IsDay, IsFlag, IsOneOf } from '../models';
 import type { Money } from '../numbers/money';
 import { IsCustomerKey } from '../customers';
@@ -41,8 +41,19 @@ export interface LedgerTotals {
   collected: Money;
 }
 
+export type LedgerSort = 'newest' | 'amount' | 'method';
+
+export const LEDGER_SORTS: Sorts<LedgerSort> = {
+  newest: NEWEST_FIRST,
+  amount: { direction: 'desc', label: 'Highest amount', reversed: 'Lowest amount' },
+  method: { direction: 'desc', label: 'By method' },
+};
+
 /** The ledger, its totals and its export take the same query; the last two use only the filters. */
-export class LedgerQuery extends PageQuery {
+export class LedgerQuery extends SortedQuery {
+  @IsOneOf(sortNames(LEDGER_SORTS), { optional: true })
+  sort?: LedgerSort;
+
   @IsDay({ optional: true })
   from?: Day;
 

@@ -1,6 +1,6 @@
 import type { Day, Instant } from '../common/days';
 import { LIMITS } from '../common/limits';
-import { PageQuery } from '../common/paging';
+import { NEWEST_FIRST, SortedQuery, sortNames, type Sorts } from '../common/sorting';
 import {
   IsHourMeter,
   MAINTENANCE_TYPES,
@@ -138,7 +138,19 @@ export class CompleteWorkOrderRequest extends MeterRequest {
 export const WORK_ORDER_VIEWS = ['unfinished', 'archived'] as const;
 export type WorkOrderView = (typeof WORK_ORDER_VIEWS)[number];
 
-export class WorkOrderQuery extends PageQuery {
+export type WorkOrderSort = 'newest' | 'title' | 'due' | 'state';
+
+export const WORK_ORDER_SORTS: Sorts<WorkOrderSort> = {
+  newest: NEWEST_FIRST,
+  title: { direction: 'asc', label: 'Title, A to Z', reversed: 'Title, Z to A' },
+  due: { direction: 'asc', label: 'Due first', reversed: 'Due last' },
+  state: { direction: 'desc', label: 'By status' },
+};
+
+export class WorkOrderQuery extends SortedQuery {
+  @IsOneOf(sortNames(WORK_ORDER_SORTS), { optional: true })
+  sort?: WorkOrderSort;
+
   @IsOneOf(WORK_ORDER_STATES, { optional: true })
   state?: WorkOrderState;
 

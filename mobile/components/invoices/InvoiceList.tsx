@@ -1,22 +1,26 @@
 import {
   countOf,
   formatMoney,
+  INVOICE_SORTS,
   INVOICE_STATE_LABELS,
   INVOICE_STATES,
   type InvoiceListQuery,
   type InvoiceTotals,
 } from '@rigyard/core';
 import type { ReactElement } from 'react';
-import { ChoiceFilter, FilterRow } from '@/components/filters/Filter';
+import { ChoiceFilter } from '@/components/filters/Filter';
+import { FilterBar } from '@/components/filters/FilterBar';
+import { OrderFilter } from '@/components/filters/OrderFilter';
 import { CustomerFilter, PeriodFilter } from '@/components/ledger/Filters';
 import { ListTotals } from '@/components/ledger/ListTotals';
 import { noMatch, withTotals } from '@/components/ledger/filtered-list';
 import { TotalsCard } from '@/components/ledger/TotalsCard';
-import { YardList, YardSearch, type EmptyProps } from '@/components/ui';
+import { YardSearch, YardTable, type EmptyProps } from '@/components/ui';
 import { useInvoices, useInvoiceTotals } from '@/hooks/invoices';
 import { useMoneyFilters, type MoneyFilters } from '@/hooks/use-money-filters';
-import { router } from '@/lib/navigation';
-import { InvoiceCard } from './InvoiceCard';
+import { useSorting } from '@/hooks/use-sorting';
+import { router, useParams } from '@/lib/navigation';
+import { INVOICE_TABLES } from './invoice-table';
 
 const VIEWS: { value: string; label: string; query: InvoiceListQuery }[] = [
   { value: 'unpaid', label: 'Unpaid', query: { unpaid: true } },
@@ -76,20 +80,25 @@ const NO_BILLS: EmptyProps = {
 export function InvoiceList({ businessId }: { businessId: string | null }): ReactElement {
   const filters = useMoneyFilters();
   const query = invoiceQueryOf(filters);
-  const list = useInvoices(businessId, query);
+  const sorting = useSorting(INVOICE_SORTS, useParams<'/invoices'>());
+  const list = useInvoices(businessId, { ...query, ...sorting.query });
   const totals = useInvoiceTotals(businessId, query);
   const isFiltered = Object.values(query).some(Boolean);
   const isUnused = !isFiltered && !list.isLoading && list.items.length === 0;
   const views = VIEWS.filter(({ value }) => businessId || value !== 'draft');
 
+  const isSet = Object.values({ ...query, ...sorting.query, q: undefined }).some(Boolean);
+
+  const search = (
+    <YardSearch
+      label="Search by number or name"
+      value={filters.q ?? ''}
+      onChange={(q) => filters.change({ q })}
+    />
+  );
   const header = (
     <>
-      <YardSearch
-        label="Search by number or name"
-        value={filters.q ?? ''}
-        onChange={(q) => filters.change({ q })}
-      />
-      <FilterRow>
+      <FilterBar search={search} isSet={isSet}>
         <ChoiceFilter
           title="State"
           allLabel="All states"
@@ -99,21 +108,20 @@ export function InvoiceList({ businessId }: { businessId: string | null }): Reac
         />
         <PeriodFilter value={filters.period} onChange={filters.change} />
         {businessId && <CustomerFilter businessId={businessId} filters={filters} />}
-      </FilterRow>
+        <OrderFilter sorting={sorting} />
+      </FilterBar>
       <ListTotals list={list} totals={totals}>
         {(row) => <Totals totals={row} />}
       </ListTotals>
     </>
   );
   return (
-    <YardList
+    <YardTable
+      table={INVOICE_TABLES[businessId ? 'business' : 'mine']}
+      sorting={sorting}
       list={withTotals(list, totals)}
       header={isUnused ? undefined : header}
-      minColumnWidth={380}
       empty={isFiltered ? noMatch('invoice', filters) : businessId ? NO_INVOICES : NO_BILLS}
-      renderItem={(invoice) => (
-        <InvoiceCard invoice={invoice} side={businessId ? 'business' : 'mine'} />
-      )}
     />
   );
 }

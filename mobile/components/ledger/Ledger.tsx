@@ -1,14 +1,21 @@
-import { PAYMENT_METHOD_LABELS, PAYMENT_METHODS, type LedgerQuery } from '@rigyard/core';
+import {
+  LEDGER_SORTS,
+  PAYMENT_METHOD_LABELS,
+  PAYMENT_METHODS,
+  type LedgerQuery,
+} from '@rigyard/core';
 import type { ReactElement } from 'react';
 import { ChoiceFilter, FilterRow } from '@/components/filters/Filter';
-import { YardList, type EmptyProps } from '@/components/ui';
+import { OrderFilter } from '@/components/filters/OrderFilter';
+import { YardTable, type EmptyProps } from '@/components/ui';
 import { useLedger, useLedgerTotals } from '@/hooks/ledger';
 import { useMoneyFilters, type MoneyFilters } from '@/hooks/use-money-filters';
-import { openSection } from '@/lib/navigation';
+import { useSorting } from '@/hooks/use-sorting';
+import { openSection, useParams } from '@/lib/navigation';
 import { CustomerFilter, PeriodFilter } from './Filters';
 import { ListTotals } from './ListTotals';
 import { noMatch, withTotals } from './filtered-list';
-import { LedgerRow } from './LedgerRow';
+import { LEDGER_TABLES } from './ledger-table';
 import { TotalsCard } from './TotalsCard';
 
 export const ledgerQueryOf = ({ period, method, customer }: MoneyFilters): LedgerQuery => ({
@@ -30,7 +37,8 @@ const NO_PAYMENTS: EmptyProps = {
 export function Ledger({ businessId }: { businessId: string | null }): ReactElement {
   const filters = useMoneyFilters();
   const query = ledgerQueryOf(filters);
-  const list = useLedger(businessId, query);
+  const sorting = useSorting(LEDGER_SORTS, useParams<'/payments'>());
+  const list = useLedger(businessId, { ...query, ...sorting.query });
   const totals = useLedgerTotals(businessId, query);
 
   const header = (
@@ -45,6 +53,7 @@ export function Ledger({ businessId }: { businessId: string | null }): ReactElem
           onChange={(method) => filters.change({ method })}
         />
         {businessId && <CustomerFilter businessId={businessId} filters={filters} />}
+        <OrderFilter sorting={sorting} />
       </FilterRow>
       <ListTotals list={list} totals={totals}>
         {({ currency, collected, received, reversed, refunded }) => (
@@ -63,11 +72,12 @@ export function Ledger({ businessId }: { businessId: string | null }): ReactElem
     </>
   );
   return (
-    <YardList
+    <YardTable
+      table={LEDGER_TABLES[businessId ? 'business' : 'mine']}
+      sorting={sorting}
       list={withTotals(list, totals)}
       header={header}
       empty={Object.values(query).some(Boolean) ? noMatch('payment', filters) : NO_PAYMENTS}
-      renderItem={(entry) => <LedgerRow entry={entry} side={businessId ? 'business' : 'mine'} />}
     />
   );
 }

@@ -32,7 +32,7 @@ export function ListTotals<Row extends { currency: string }>({
     return data.byCurrency.map((row) => <Fragment key={row.currency}>{children(row)}</Fragment>);
   }
   return (
-    <YardCard className="min-h-[140px] justify-center">
+    <YardCard className="min-h-[96px] justify-center">
       <ActivityIndicator accessible aria-label="Loading the totals" color={COLORS.muted} />
     </YardCard>
   );

@@ -1,7 +1,7 @@
 import { formatMoney, type Money, type SumRow } from '@rigyard/core';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { YardCard, YardFigure, YardText } from '@/components/ui';
+import { YardCard, YardText } from '@/components/ui';
 
 interface Props {
   label: string;
@@ -23,21 +23,25 @@ export function TotalsCard({
 }: Props): ReactElement {
   return (
     <View testID="totals">
-      <YardCard className="flex-row flex-wrap items-end justify-between gap-x-8 gap-y-3">
+      <YardCard
+        flush
+        className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-2 px-4 py-3"
+      >
         <View className="shrink">
-          <YardFigure label={label} value={formatMoney(amount, currency)} />
-          <View className="flex-row flex-wrap items-baseline gap-x-3">
-            {!!caption && <YardText variant="caption">{caption}</YardText>}
-            {!!warning && (
-              <YardText variant="tag" color="red" tabular>
-                {warning}
-              </YardText>
-            )}
-          </View>
+          <YardText variant="label">{label}</YardText>
+          <YardText fits variant="heading">
+            {formatMoney(amount, currency)}
+          </YardText>
+          {!!caption && <YardText variant="caption">{caption}</YardText>}
+          {!!warning && (
+            <YardText variant="tag" color="red">
+              {warning}
+            </YardText>
+          )}
         </View>
-        <View className="shrink flex-row flex-wrap gap-x-6 gap-y-2">
+        <View className="shrink">
           {parts.map((part) => (
-            <View key={part.label}>
+            <View key={part.label} className="flex-row flex-wrap justify-between gap-x-2">
               <YardText variant="caption">{part.label}</YardText>
               <YardText variant="tag" tabular>
                 {formatMoney(part.amount, currency)}

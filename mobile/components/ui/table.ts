@@ -16,7 +16,7 @@ export interface Column<Item, Sort extends string = string> {
   /** The words for a phone's row, which has no headings to explain `text`. */
   inRow?: Words<Item>;
   color?: (item: Item) => Color | undefined;
-  /** Aligned right, and never cut short. A figure always is. */
+  /** Aligned right, and never cut short. A figure is, unless it says otherwise. */
   numeric?: boolean;
   /** Its share of the table's width. The usual is 1. */
   share?: number;

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { ChoiceFilter, FilterRow } from '@/components/filters/Filter';
+import { ChoiceFilter } from '@/components/filters/Filter';
 import { useAssignees } from './use-assignees';
 
 interface Props {
@@ -8,9 +8,5 @@ interface Props {
 }
 
 export function AssigneeFilter(choice: Props): ReactElement {
-  return (
-    <FilterRow>
-      <ChoiceFilter title="Assignee" allLabel="Anyone" options={useAssignees()} {...choice} />
-    </FilterRow>
-  );
+  return <ChoiceFilter title="Assignee" allLabel="Anyone" options={useAssignees()} {...choice} />;
 }

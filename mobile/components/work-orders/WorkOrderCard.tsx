@@ -1,14 +1,16 @@
 import {
   formatDay,
+  formatMoney,
+  machineTitle,
   WORK_ORDER_STATE_LABELS,
   type WorkOrder,
+  type WorkOrderSort,
   type WorkOrderState,
 } from '@rigyard/core';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { YardCard, YardChip, YardText } from '@/components/ui';
+import { YardChip, YardTableRow, type Table } from '@/components/ui';
 import type { Tone } from '@/constants/theme';
-import { router } from '@/lib/navigation';
 
 const TONES: Record<WorkOrderState, Tone> = {
   open: 'blue',
@@ -28,20 +30,53 @@ export function WorkOrderChips({ order }: { order: WorkOrder }): ReactElement {
   );
 }
 
+const totalOf = ({ lines, subtotal, currency }: WorkOrder): string | false =>
+  lines.length > 0 && formatMoney(subtotal, currency);
+
+export const WORK_ORDER_TABLE: Table<WorkOrder, WorkOrderSort> = {
+  label: 'Work orders',
+  hrefOf: ({ id }) => `/work-orders/${id}`,
+  columns: [
+    {
+      title: 'Job',
+      place: 'title',
+      sort: 'title',
+      share: 2,
+      text: ({ title }) => title,
+      under: ({ machine }) => machineTitle(machine),
+    },
+    {
+      title: 'Number',
+      place: 'detail',
+      sort: 'newest',
+      text: ({ number }) => number,
+      inRow: ({ number, machine }) => `${number} · ${machineTitle(machine)}`,
+    },
+    {
+      title: 'Assignee',
+      place: 'detail',
+      share: 1.2,
+      text: ({ assigneeName }) => assigneeName ?? 'Unassigned',
+    },
+    {
+      title: 'Due',
+      place: 'figure',
+      numeric: false,
+      sort: 'due',
+      text: ({ dueDate }) => dueDate && formatDay(dueDate),
+      color: ({ overdue }) => (overdue ? 'red' : 'muted'),
+    },
+    {
+      title: 'Status',
+      place: 'status',
+      sort: 'state',
+      share: 1.6,
+      chips: (order) => <WorkOrderChips order={order} />,
+    },
+    { title: 'Before tax', numeric: true, optional: true, text: totalOf },
+  ],
+};
+
 export function WorkOrderCard({ order }: { order: WorkOrder }): ReactElement {
-  const { id, number, title, machine, assigneeName, dueDate } = order;
-  return (
-    <YardCard className="grow gap-1" onPress={() => router.push(`/work-orders/${id}`)}>
-      <YardText variant="label" numberOfLines={1}>{`${number} · ${machine.name}`}</YardText>
-      <YardText variant="strong" numberOfLines={2}>
-        {title}
-      </YardText>
-      <YardText variant="caption" numberOfLines={2} className="grow pb-2">
-        {[assigneeName ?? 'Unassigned', dueDate && `Due ${formatDay(dueDate)}`]
-          .filter(Boolean)
-          .join(' · ')}
-      </YardText>
-      <WorkOrderChips order={order} />
-    </YardCard>
-  );
+  return <YardTableRow table={WORK_ORDER_TABLE} item={order} />;
 }

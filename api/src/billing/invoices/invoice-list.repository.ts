@@ -1,12 +1,26 @@
 import { Injectable } from '@nestjs/common';
-import type { Day, InvoiceListQuery, InvoiceTotals } from '@rigyard/core';
-import type { PageWindow } from '../../common/paging';
+import {
+  INVOICE_SORTS,
+  type Day,
+  type InvoiceListQuery,
+  type InvoiceSort,
+  type InvoiceTotals,
+} from '@rigyard/core';
+import {
+  alphabetical,
+  Keyset,
+  undatedLast,
+  type KeyPart,
+  type KeysetValues,
+  type Order,
+  type Slice,
+} from '../../common/keyset';
+import { isFound, phraseValues, type Match, type SearchValues } from '../../common/search';
 import { compileOnce, type Params } from '../../database/compile-once';
 import { Database } from '../../database/database';
 import {
   aliased,
   allOf,
-  containing,
   json,
   lit,
   oneOf,
@@ -14,6 +28,7 @@ import {
   sql,
   total,
   type Condition,
+  type Expression,
   type JsonText,
   type Row,
   type RowOf,
@@ -21,7 +36,6 @@ import {
 } from '../../database/sql';
 import { inScope, inPeriod, ofCustomer, type LedgerScope } from '../ledger-scope';
 import { BUSINESS_NAME, INVOICES, IS_OPEN, OWED } from './invoice.sql';
-import type { InvoiceRow } from './invoices.repository';
 
 export interface InvoiceSearch {
   scope: LedgerScope;
@@ -31,8 +45,8 @@ export interface InvoiceSearch {
 }
 
 type Filters = LedgerScope &
+  SearchValues &
   Pick<InvoiceListQuery, 'state' | 'customer' | 'from' | 'to'> & {
-    pattern?: string;
     today?: Day;
     todayByZone?: JsonText<Record<string, Day>>;
   };
@@ -40,12 +54,12 @@ type Filters = LedgerScope &
 type Flag = boolean | undefined;
 type Flags = [unpaid: Flag, overdue: Flag, depositToSettle: Flag];
 
-const filtersOf = ({ scope, query, today }: InvoiceSearch): Filters => ({
+const filtersOf = ({ scope, query, today }: InvoiceSearch, match?: Match): Filters => ({
   state: query.state,
   customer: query.customer || undefined,
   from: query.from,
   to: query.to,
-  pattern: query.q ? containing(query.q) : undefined,
+  ...phraseValues(query.q, match),
   ...(typeof today === 'string' ? { today } : { todayByZone: json(today) }),
   ...scope,
 });
@@ -57,6 +71,23 @@ const flagsOf = ({ query }: InvoiceSearch): Flags => [
 ];
 
 const eb = aliased<{ i: 'invoices'; b: 'businesses' }>();
+
+const SEQ: KeyPart = [eb.ref('i.seq'), 'whole'];
+
+const keysWith = (otherParty: Expression<string>): Keyset<InvoiceSort> =>
+  new Keyset(INVOICE_SORTS, {
+    newest: [SEQ],
+    name: [alphabetical(otherParty), SEQ],
+    due: [undatedLast(eb.ref('i.due_date')), SEQ],
+    total: [[eb.ref('i.total'), 'whole'], SEQ],
+    state: [[eb.ref('i.state'), 'text'], SEQ],
+  });
+
+export const invoiceKeysOf = (scope: LedgerScope | Params<LedgerScope>): Keyset<InvoiceSort> =>
+  keysWith('businessId' in scope ? eb.ref('i.customer_name') : BUSINESS_NAME);
+
+/** A customer looks for the seller's name. One person has few bills, so it is not stored. */
+const BILL_TEXT = sql<string>`search_text(${eb.ref('i.number')}, unpadded(${eb.ref('i.number')}), ${BUSINESS_NAME})`;
 
 const isOverdue = ({ today, todayByZone }: Params<Filters>): Condition =>
   allOf(
@@ -75,12 +106,13 @@ const flagged = (wanted: Flag, condition: Condition): Condition | undefined => {
 
 function matching(p: Params<Filters>, [unpaid, overdue, depositToSettle]: Flags): Condition {
   const isOwn = 'businessId' in p;
-  const otherParty = isOwn ? eb.ref('i.customer_name') : BUSINESS_NAME;
   return allOf(
     inScope('i', p),
     !isOwn && eb('i.issued_at', 'is not', null),
     p.state && eb('i.state', '=', p.state),
-    p.pattern && eb('i.number', 'ilike', p.pattern).or(otherParty, 'ilike', p.pattern),
+    isOwn
+      ? isFound(eb.ref('i.search_text'), eb.ref('i.customer_name'), p)
+      : isFound(BILL_TEXT, BUSINESS_NAME, p),
     flagged(unpaid, IS_OPEN),
     flagged(overdue, isOverdue(p)),
     flagged(depositToSettle, eb('i.deposit_to_settle', '>', lit(0))),
@@ -93,21 +125,16 @@ function matching(p: Params<Filters>, [unpaid, overdue, depositToSettle]: Flags)
 const isSummed = ({ scope, query }: InvoiceSearch): boolean =>
   'businessId' in scope && !query.q && !query.customer && query.depositToSettle === undefined;
 
-const PAGE = compileOnce(
-  (
-    p: Params<Filters & { first?: number; last?: number; before?: number; take: number }>,
-    ...flags: Flags
-  ) =>
-    INVOICES.where(
-      allOf(
-        matching(p, flags),
-        p.first && p.last && eb.between('i.seq', p.first, p.last),
-        p.before && eb('i.seq', '<', p.before),
-      ),
-    )
-      .orderBy('i.seq', 'desc')
-      .limit(p.take),
-);
+type PageValues = Filters & KeysetValues & { first?: number; last?: number };
+
+const PAGE = compileOnce((p: Params<PageValues>, order: Order<InvoiceSort>, ...flags: Flags) => {
+  const keys = invoiceKeysOf(p);
+  const wanted = allOf(
+    matching(p, flags),
+    p.first && p.last && eb.between('i.seq', p.first, p.last),
+  );
+  return keys.cut(INVOICES.where(wanted), order, p).select(keys.key(order));
+});
 
 const TOTALS = compileOnce((p: Params<Filters>, summed: boolean, ...flags: Flags) => {
   const source: Subquery<Omit<Row<'invoice_sums'>, 'slot' | 'first_seq' | 'last_seq'>> = summed
@@ -151,10 +178,13 @@ const SPAN = compileOnce((p: Params<Filters>, ...flags: Flags) => {
 export class InvoiceListRepository {
   constructor(private readonly db: Database) {}
 
-  async page(search: InvoiceSearch, { after, take }: PageWindow<[number]>): Promise<InvoiceRow[]> {
+  async page(
+    search: InvoiceSearch,
+    { order, match, after, take }: Slice<InvoiceSort>,
+  ): Promise<RowOf<typeof PAGE>[]> {
     const span = await this.spanOfDates(search);
-    const values = { before: after?.[0], take, ...span, ...filtersOf(search) };
-    return this.db.rows(PAGE(values, ...flagsOf(search)), { isSearch: !!search.query.q });
+    const values = { after, take, ...span, ...filtersOf(search, match) };
+    return this.db.rows(PAGE(values, order, ...flagsOf(search)), { isSearch: !!search.query.q });
   }
 
   totals(search: InvoiceSearch): Promise<InvoiceTotals[]> {

@@ -9,9 +9,12 @@ import type {
 } from '@rigyard/core';
 import type { Actor, BusinessActor } from '../../common/access/actor';
 import { Clock } from '../../common/clock';
-import { pageOf, windowOf } from '../../common/paging';
 import { checkPeriod } from '../ledger-scope';
-import { InvoiceListRepository, type InvoiceSearch } from './invoice-list.repository';
+import {
+  invoiceKeysOf,
+  InvoiceListRepository,
+  type InvoiceSearch,
+} from './invoice-list.repository';
 import { toInvoiceSummary } from './invoice.mapper';
 
 /** A business's invoices for a caller in that business, and otherwise the caller's own bills. */
@@ -23,16 +26,14 @@ export class InvoiceListService {
   ) {}
 
   async page(actor: Actor | BusinessActor, query: InvoiceListQuery): Promise<Page<InvoiceSummary>> {
-    const window = windowOf(query, 'whole');
     const search = await this.searchOf(actor, query);
     const todayIn = (timeZone: string): Day =>
       typeof search.today === 'string'
         ? search.today
         : (search.today[timeZone] ?? this.clock.today(timeZone));
-    return pageOf(
-      await this.invoices.page(search, window),
-      window,
-      (row): [number] => [row.seq],
+    return invoiceKeysOf(search.scope).searchedPage(
+      query,
+      (slice) => this.invoices.page(search, slice),
       (row) => toInvoiceSummary(row, todayIn(row.timeZone)),
     );
   }

@@ -1,21 +1,23 @@
-import { WORK_ORDER_STATE_LABELS, WORK_ORDER_STATES, WORK_ORDER_VIEWS } from '@rigyard/core';
-import type { ReactElement } from 'react';
-import { withPermission } from '@/components/navigation/withPermission';
 import {
-  YardFilterChips,
-  YardIconButton,
-  YardList,
-  YardScreen,
-  type EmptyProps,
-} from '@/components/ui';
+  WORK_ORDER_SORTS,
+  WORK_ORDER_STATE_LABELS,
+  WORK_ORDER_STATES,
+  WORK_ORDER_VIEWS,
+} from '@rigyard/core';
+import type { ReactElement } from 'react';
+import { allArchived } from '@/components/filters/all-archived';
+import { ChoiceFilter, FilterRow } from '@/components/filters/Filter';
+import { OrderFilter } from '@/components/filters/OrderFilter';
+import { withPermission } from '@/components/navigation/withPermission';
+import { YardIconButton, YardScreen, YardTable, type EmptyProps } from '@/components/ui';
 import { AssigneeFilter } from '@/components/work-orders/AssigneeFilter';
-import { WorkOrderCard } from '@/components/work-orders/WorkOrderCard';
+import { WORK_ORDER_TABLE } from '@/components/work-orders/WorkOrderCard';
 import { useBusiness } from '@/hooks/use-session';
+import { useSorting } from '@/hooks/use-sorting';
 import { useWorkOrders } from '@/hooks/work-orders';
 import { router, useParams } from '@/lib/navigation';
 
 const STATES = [
-  { value: undefined, label: 'All' },
   { value: 'unfinished', label: 'Unfinished' },
   ...WORK_ORDER_STATES.map((value) => ({ value, label: WORK_ORDER_STATE_LABELS[value] })),
   { value: 'archived', label: 'Archived' },
@@ -39,6 +41,8 @@ const NONE_YET: EmptyProps = {
   action: { label: 'Create Work Order', variant: 'outline', onPress: create },
 };
 
+const ALL_ARCHIVED = allArchived('work orders', () => router.setParams({ state: 'archived' }));
+
 const NONE_ASSIGNED: EmptyProps = {
   title: 'Nothing is assigned to you',
   message: 'Work orders show here once a manager gives them to you.',
@@ -47,13 +51,17 @@ const NONE_ASSIGNED: EmptyProps = {
 function WorkOrdersScreen(): ReactElement {
   const { business, can } = useBusiness();
   const canManage = can('workOrders.manage');
-  const { state, assignee } = useParams<'/work-orders'>();
+  const { state, assignee, ...order } = useParams<'/work-orders'>();
+  const sorting = useSorting(WORK_ORDER_SORTS, order);
   const list = useWorkOrders({
     state: WORK_ORDER_STATES.find((known) => known === state),
     view: WORK_ORDER_VIEWS.find((known) => known === state),
     assigneeUserId: canManage ? assignee : undefined,
+    ...sorting.query,
   });
-  const unfiltered = canManage ? NONE_YET : NONE_ASSIGNED;
+  const archived = useWorkOrders({ view: 'archived' }, list.first?.items.length === 0);
+  const none = canManage ? NONE_YET : NONE_ASSIGNED;
+  const unfiltered = archived.items.length > 0 ? ALL_ARCHIVED : none;
 
   return (
     <YardScreen
@@ -64,13 +72,15 @@ function WorkOrdersScreen(): ReactElement {
         canManage && <YardIconButton primary icon="add" label="New work order" onPress={create} />
       }
     >
-      <YardList
+      <YardTable
+        table={WORK_ORDER_TABLE}
         list={list}
-        minColumnWidth={380}
+        sorting={sorting}
         header={
-          <>
-            <YardFilterChips
-              label="Status"
+          <FilterRow>
+            <ChoiceFilter
+              title="Status"
+              allLabel="All but archived"
               options={STATES}
               value={state}
               onChange={(chosen) => router.setParams({ state: chosen })}
@@ -81,9 +91,9 @@ function WorkOrdersScreen(): ReactElement {
                 onChange={(chosen) => router.setParams({ assignee: chosen })}
               />
             )}
-          </>
+            <OrderFilter sorting={sorting} />
+          </FilterRow>
         }
-        renderItem={(order) => <WorkOrderCard order={order} />}
         empty={{ icon: 'clipboard-outline', ...(state || assignee ? NO_MATCH : unfiltered) }}
       />
     </YardScreen>
