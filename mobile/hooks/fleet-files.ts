@@ -3,23 +3,21 @@ import {
   machineLabelsDocument,
   serviceHistoryDocument,
   type Business,
+  type FleetImportQuery,
   type ImportResult,
   type Page,
 } from '@rigyard/core';
 import { useMutation } from '@tanstack/react-query';
-import { useState } from 'react';
-import { send, type WriteRequest } from '@/api/client';
-import { importFleet, listLabels } from '@/api/fleet-files';
+import { listLabels } from '@/api/fleet-files';
 import { getMachine } from '@/api/machines';
 import { listMaintenance } from '@/api/maintenance';
 import { ApiFailure } from '@/lib/server/failure';
-import { pickSpreadsheet } from '@/lib/files/pick-spreadsheet';
 import { printDocument, savePdf } from '@/lib/files/print';
 import { saveServerFile } from '@/lib/files/save-file';
-import type { UploadFile } from '@/lib/server/upload-form';
 import { VIEWS_OF } from '@/store/query-keys';
+import { useImport, type SheetImport } from './use-import';
 import { useBusiness, useToday } from './use-session';
-import { pick, useWrite, type Write } from './use-write';
+import { pick, useWrite } from './use-write';
 
 /** Something fetched and then saved or printed. */
 export interface FileTask {
@@ -73,62 +71,19 @@ export function useServiceHistory(machineId: string): FileTask {
   });
 }
 
-export interface FleetImport {
-  file: UploadFile | undefined;
-  result: ImportResult | undefined;
-  /** While a file is with the server: the share of it that has been sent. */
-  sent: number | undefined;
-  error: unknown;
-  pick: () => void;
-  save: Write<UploadFile, ImportResult>;
-}
+export type FleetImport = SheetImport<ImportResult, FleetImportQuery>;
 
 export function useFleetImport(): FleetImport {
-  const businessId = useBusiness().business?.id ?? '';
-  const [file, setFile] = useState<UploadFile>();
-  const [result, setResult] = useState<ImportResult>();
-  const [sent, setSent] = useState(0);
-  const [error, setError] = useState<unknown>();
-  const preview = useMutation({
-    networkMode: 'always',
-    mutationFn: async (picked: UploadFile) => send(await upload(picked, true)),
-  });
-  const save = useWrite({
-    what: `Importing ${countOf(result?.counts.machines ?? 0, 'machine')}`,
-    request: (picked: UploadFile) => upload(picked, false),
-    shown: result ? pick(result.counts, 'machines') : null,
-    touches: VIEWS_OF.machines,
-    onSaved: (saved) => setResult(saved),
-  });
-
-  function upload(picked: UploadFile, isPreview: boolean): Promise<WriteRequest<ImportResult>> {
-    setSent(0);
-    setError(undefined);
-    return importFleet(businessId, picked, isPreview, setSent);
-  }
-
-  async function choose(): Promise<void> {
-    const picked = await pickSpreadsheet();
-    if (!picked) return;
-    setFile(picked);
-    setResult(undefined);
-    save.reset();
-    setResult(await preview.mutateAsync(picked));
-  }
-
-  return {
-    file,
-    result,
-    error,
-    sent: preview.isPending || save.isPending ? sent : undefined,
-    pick: () => void choose().catch(setError),
-    save: {
-      ...save,
-      run: (picked) =>
-        save.run(picked).catch(async (failure: ApiFailure) => {
-          if (failure.code === 'edit_conflict') setResult(await preview.mutateAsync(picked));
-          throw failure;
-        }),
-    },
-  };
+  const { result, options, saving, savedBy } = useImport<ImportResult, FleetImportQuery>(
+    `/businesses/${useBusiness().business?.id}/machines/import`,
+  );
+  const counted = options.update ? (['machines', 'differences'] as const) : (['machines'] as const);
+  return savedBy(
+    useWrite({
+      what: `Importing ${countOf(result?.counts.machines ?? 0, 'machine')}`,
+      shown: result ? pick(result.counts, ...counted) : null,
+      touches: VIEWS_OF.machines,
+      ...saving,
+    }),
+  );
 }

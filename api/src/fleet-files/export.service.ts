@@ -1,6 +1,13 @@
 import { Injectable, type StreamableFile } from '@nestjs/common';
-import { IMPORT_FIELD_LABELS, moneyToText, type ImportField, type Machine } from '@rigyard/core';
-import type { BusinessContext } from '../common/access/actor';
+import {
+  fieldsHiddenFrom,
+  IMPORT_FIELD_LABELS,
+  moneyToText,
+  type ImportField,
+  type Machine,
+  type Money,
+} from '@rigyard/core';
+import type { BusinessActor, BusinessContext } from '../common/access/actor';
 import { csvFile, Figure, type CsvRow } from '../common/csv';
 import { MachineListService } from '../machines/fleet/machine-list.service';
 
@@ -8,6 +15,10 @@ const ROWS_A_BATCH = 500;
 
 const yesOrNo = (flag: boolean): string => (flag ? 'yes' : 'no');
 
+const amount = (value: Money | null | undefined, currency: string): Figure | null =>
+  value == null ? null : new Figure(moneyToText(value, currency));
+
+// Programs may read columns by their place, so new ones go at the end.
 const CELLS: Record<ImportField, (machine: Machine) => CsvRow[number]> = {
   name: ({ name }) => name,
   category: ({ category }) => category,
@@ -17,33 +28,51 @@ const CELLS: Record<ImportField, (machine: Machine) => CsvRow[number]> = {
   serial: ({ serial }) => serial,
   hourMeter: ({ hourMeter, meterReadOn }) => meterReadOn && hourMeter,
   locationText: ({ locationText }) => locationText,
-  dailyRate: ({ dailyRate, currency }) => new Figure(moneyToText(dailyRate, currency)),
-  deposit: ({ deposit, currency }) => new Figure(moneyToText(deposit, currency)),
+  dailyRate: ({ dailyRate, currency }) => amount(dailyRate, currency),
+  deposit: ({ deposit, currency }) => amount(deposit, currency),
   listed: ({ listed }) => yesOrNo(listed),
   readOn: ({ meterReadOn }) => meterReadOn,
   latitude: ({ pin }) => pin && pin.latitude,
   longitude: ({ pin }) => pin && pin.longitude,
   archived: ({ status }) => yesOrNo(status === 'archived'),
+  unitNumber: ({ unitNumber }) => unitNumber,
+  typeName: ({ typeName }) => typeName,
+  weeklyRate: ({ weeklyRate, currency }) => amount(weeklyRate, currency),
+  monthlyRate: ({ monthlyRate, currency }) => amount(monthlyRate, currency),
+  description: ({ description }) => description,
+  notes: ({ notes }) => notes,
+  purchasedOn: ({ purchasedOn }) => purchasedOn ?? null,
+  purchasePrice: ({ purchasePrice, currency }) => amount(purchasePrice, currency),
 };
 
 const FIELDS = Object.keys(CELLS) as ImportField[];
-const HEADINGS = FIELDS.map((field) => IMPORT_FIELD_LABELS[field]);
+const NOT_ON_THE_FORM: ImportField[] = ['readOn', 'latitude', 'longitude', 'archived'];
+
+const fieldsBut = (leftOut: ImportField[]): ImportField[] =>
+  FIELDS.filter((field) => !leftOut.includes(field));
+
+const headingsOf = (fields: ImportField[]): string[] =>
+  fields.map((field) => IMPORT_FIELD_LABELS[field]);
 
 @Injectable()
 export class ExportService {
   constructor(private readonly list: MachineListService) {}
 
-  fleet(business: BusinessContext): StreamableFile {
-    return csvFile('machines.csv', HEADINGS, this.batches(business));
+  fleet({ business, role }: BusinessActor): StreamableFile {
+    const fields = fieldsBut(fieldsHiddenFrom(role));
+    return csvFile('machines.csv', headingsOf(fields), this.batches(business, fields));
   }
 
   /** The form's own fields, and no example row that could be imported by mistake. */
   template(): StreamableFile {
-    return csvFile('machines-template.csv', HEADINGS.slice(0, FIELDS.indexOf('readOn')), []);
+    return csvFile('machines-template.csv', headingsOf(fieldsBut(NOT_ON_THE_FORM)), []);
   }
 
   // Oldest first, so that importing the file gives the same order.
-  private async *batches(business: BusinessContext): AsyncGenerator<CsvRow[]> {
+  private async *batches(
+    business: BusinessContext,
+    fields: ImportField[],
+  ): AsyncGenerator<CsvRow[]> {
     let cursor: string | undefined;
     do {
       const page = await this.list.page(business, {
@@ -52,7 +81,7 @@ export class ExportService {
         limit: ROWS_A_BATCH,
         cursor,
       });
-      yield page.items.map((machine) => FIELDS.map((field) => CELLS[field](machine)));
+      yield page.items.map((machine) => fields.map((field) => CELLS[field](machine)));
       cursor = page.nextCursor ?? undefined;
     } while (cursor);
   }

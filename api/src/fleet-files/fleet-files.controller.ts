@@ -8,7 +8,7 @@ import {
   type StreamableFile,
 } from '@nestjs/common';
 import {
-  ImportQuery,
+  FleetImportQuery,
   LabelQuery,
   type ImportResult,
   type MachineLabel,
@@ -40,7 +40,7 @@ export class FleetFilesController {
   import(
     @Caller() actor: BusinessActor,
     @UploadedFile() file: Express.Multer.File,
-    @Query() query: ImportQuery,
+    @Query() query: FleetImportQuery,
     @Committer() commit: Commit,
   ): Promise<ImportResult> {
     return this.imports.import(actor, file.path, query, commit);
@@ -49,7 +49,7 @@ export class FleetFilesController {
   @Get('machines.csv')
   @InBusiness('machines.view')
   export(@Caller() actor: BusinessActor): StreamableFile {
-    return this.exports.fleet(actor.business);
+    return this.exports.fleet(actor);
   }
 
   @Get('machines-template.csv')

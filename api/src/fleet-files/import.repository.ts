@@ -1,6 +1,8 @@
 import { Injectable } from '@nestjs/common';
 import { Database } from '../database/database';
-import { qb, sql } from '../database/sql';
+import { anyOf, jsonArrayFrom, qb, sql } from '../database/sql';
+import type { MachineRow } from '../machines/machine.mapper';
+import { MACHINES } from '../machines/machine.sql';
 import type { Identity } from './match-fleet';
 
 const PAGE_ROWS = 1000;
@@ -23,7 +25,17 @@ export class ImportRepository {
       const page = await this.db.rows(
         qb
           .selectFrom('machines')
-          .select(['seq', 'name', 'make', 'model', 'serial'])
+          .select(['id', 'seq', 'name', 'make', 'model', 'serial', 'unit_number as unitNumber'])
+          .select((eb) =>
+            jsonArrayFrom(
+              eb
+                .selectFrom('machine_changes')
+                .select('old_value as name')
+                .whereRef('machine_id', '=', 'machines.id')
+                .where('field', '=', 'name')
+                .$narrowType<{ name: string }>(),
+            ).as('renamedFrom'),
+          )
           .where('business_id', '=', businessId)
           .where('seq', '>', fleet.at(-1)?.seq ?? 0)
           .orderBy('seq')
@@ -32,6 +44,10 @@ export class ImportRepository {
       fleet.push(...page);
       if (page.length < PAGE_ROWS) return fleet;
     }
+  }
+
+  machines(ids: string[]): Promise<MachineRow[]> {
+    return this.db.rows(MACHINES.where('m.id', '=', anyOf(ids)));
   }
 
   /** Tells the planner the new sizes, a table at a time so that other requests get in between. */

@@ -1,38 +1,75 @@
 import { Injectable } from '@nestjs/common';
-import { countOf, type ImportQuery, type ImportResult } from '@rigyard/core';
-import type { BusinessActor } from '../common/access/actor';
+import {
+  countOf,
+  type FleetImportQuery,
+  type ImportResult,
+  type Machine,
+  type RowNote,
+} from '@rigyard/core';
+import type { BusinessActor, BusinessContext } from '../common/access/actor';
 import { wrongState } from '../common/api-error';
 import { Clock } from '../common/clock';
 import { requireAsShown } from '../common/writes/shown';
 import type { Commit } from '../common/writes/staged';
 import { ImportWriter } from '../imports/import-writer';
+import { toMachine } from '../machines/machine.mapper';
 import { MachinesService } from '../machines/machines.service';
+import { compareRow, type Compared } from './compare-row';
 import { ImportRepository } from './import.repository';
-import { matchFleet, type Matched } from './match-fleet';
+import { matchFleet } from './match-fleet';
 import { readFleet, type FleetSheet } from './read-fleet';
 
-const BULK_ROWS = 100;
+/** What importing a sheet would do to the fleet as it is now. */
+interface Plan {
+  fresh: Machine[];
+  known: Compared[];
+  result: ImportResult;
+}
 
-function toResult(
+const BULK_ROWS = 100;
+const COMPARED_AT_ONCE = 500;
+/** An edit takes several statements, where a hundred new machines take one. */
+const EDITS_A_SLICE = 10;
+
+const WRITTEN_BY_AN_EDIT = {
+  machines: 'id',
+  meter_readings: 'machine_id',
+  machine_changes: 'machine_id',
+  maintenance_plans: 'machine_id',
+} as const;
+
+const byRow = (a: { row: number }, b: { row: number }): number => a.row - b.row;
+
+function resultOf(
   sheet: FleetSheet,
-  { fresh, skipped, ...matched }: Matched,
-  saved: boolean,
-  show?: number,
+  { fresh, known }: Omit<Plan, 'result'>,
+  { update, show }: FleetImportQuery,
 ): ImportResult {
-  const { problems, columns } = sheet;
-  const warnings = [...sheet.warnings, ...matched.warnings].sort((a, b) => a.row - b.row);
+  const notes = (messageOf: (each: Compared) => string | false | undefined): RowNote[] =>
+    known.flatMap((each) => {
+      const message = messageOf(each);
+      return message ? { row: each.row, message } : [];
+    });
+  const refused = notes(({ difference }) => update && difference?.problem);
+  const problems = [...sheet.problems, ...refused].sort(byRow);
+  const differences = notes(({ difference }) => difference?.inWords);
+  const skipped = notes(
+    ({ title, difference }) => !(update && difference) && `Already in the fleet as ${title}.`,
+  );
   return {
-    saved,
+    saved: false,
     machines: fresh.slice(0, show),
     problems: problems.slice(0, show),
     skipped: skipped.slice(0, show),
-    warnings: warnings.slice(0, show),
-    columns,
+    differences: differences.slice(0, show),
+    warnings: sheet.warnings.slice(0, show),
+    columns: sheet.columns,
     counts: {
       machines: fresh.length,
       problems: problems.length,
       skipped: skipped.length,
-      warnings: warnings.length,
+      differences: differences.length,
+      warnings: sheet.warnings.length,
     },
   };
 }
@@ -49,38 +86,74 @@ export class ImportService {
   async import(
     actor: BusinessActor,
     path: string,
-    { preview, show }: ImportQuery,
+    query: FleetImportQuery,
     commit: Commit,
   ): Promise<ImportResult> {
     const { business } = actor;
-    const sheet = await readFleet(path, {
+    const sheet = await readFleet(path, query.columns, {
       business,
       today: this.clock.today(business.timeZone),
       now: this.clock.now(),
     });
-    const match = async (): Promise<Matched> =>
-      matchFleet(sheet.machines, await this.imports.identities(business.id));
-    if (preview || sheet.problems.length > 0) return toResult(sheet, await match(), false, show);
+    if (query.preview || sheet.problems.length > 0) {
+      return (await this.plan(business, sheet, query)).result;
+    }
 
     const result = await commit(async () => {
       const { currency } = await this.imports.lockBusiness(business.id);
       if (currency !== business.currency)
         throw wrongState('The currency has just changed. Import the file again.');
-      const matched = await match();
+      const plan = await this.plan(business, sheet, query);
       await requireAsShown(
-        () => ({ machines: matched.fresh.length }),
-        ({ machines }) =>
-          `The fleet has changed. This file now adds ${countOf(machines, 'machine')}.`,
+        () => plan.result.counts,
+        ({ machines, differences }) =>
+          `The fleet has changed. This file now adds ${countOf(machines, 'machine')}` +
+          (query.update ? ` and changes ${differences}.` : '.'),
       );
-      // Deleting a machine takes its first reading and its history with it.
-      await this.writer.inSlices(
-        { businessId: business.id, touched: { machines: 'id' } },
-        matched.fresh,
-        (slice) => this.machines.addImported(slice, actor.userId),
-      );
-      return toResult(sheet, matched, true, show);
+      if (plan.result.counts.problems > 0) return plan.result;
+      await this.add(actor, plan.fresh);
+      if (query.update) await this.edit(actor, plan.known);
+      return { ...plan.result, saved: true };
     });
     if (result.counts.machines >= BULK_ROWS) this.imports.analyzeAfterCommit();
     return result;
+  }
+
+  private async plan(
+    business: BusinessContext,
+    sheet: FleetSheet,
+    query: FleetImportQuery,
+  ): Promise<Plan> {
+    const matched = await matchFleet(sheet.entries, await this.imports.identities(business.id));
+    const ids = [...matched.known.keys()];
+    const known: Compared[] = [];
+    while (ids.length > 0) {
+      for (const kept of await this.imports.machines(ids.splice(0, COMPARED_AT_ONCE))) {
+        const entry = matched.known.get(kept.id);
+        if (entry) known.push(compareRow(toMachine(kept, business.currency), entry));
+      }
+    }
+    const plan = { fresh: matched.fresh, known: known.sort(byRow) };
+    const warnings = [...sheet.warnings, ...matched.warnings].sort(byRow);
+    return { ...plan, result: resultOf({ ...sheet, warnings }, plan, query) };
+  }
+
+  /** Deleting a machine takes its first reading and its history with it. */
+  private add({ business, userId }: BusinessActor, fresh: Machine[]): Promise<void> {
+    return this.writer.inSlices(
+      { businessId: business.id, touched: { machines: 'id' } },
+      fresh,
+      (slice) => this.machines.addImported(slice, userId),
+    );
+  }
+
+  private edit(actor: BusinessActor, known: Compared[]): Promise<void> {
+    return this.writer.inSlices(
+      { businessId: actor.business.id, touched: WRITTEN_BY_AN_EDIT, size: EDITS_A_SLICE },
+      known.flatMap(({ id, difference }) => (difference ? { id, edit: difference.edit } : [])),
+      async (slice) => {
+        for (const { id, edit } of slice) await this.machines.update(actor, id, edit);
+      },
+    );
   }
 }

@@ -1,73 +1,69 @@
-import { setImmediate } from 'node:timers/promises';
-import { LIMITS, type DecimalMark, type ImportColumn, type ImportField } from '@rigyard/core';
-import type { Arrival } from '../machines/new-machine';
-import { readSheet, type Sheet } from '../sheets/read-sheet';
-import { textOf } from '../sheets/table';
-import { decimalMarkShownBy, NUMBER_FIELDS, signsOf } from './cells';
-import { FLEET_LAYOUT } from './headings';
-import { RowReader, type ReadRows } from './row-reader';
+import {
+  checkModel,
+  CreateMachineRequest,
+  describeUnit,
+  unitKey,
+  type ImportField,
+  type Machine,
+  type MachineFields,
+} from '@rigyard/core';
+import { machineProblems, newMachine, type Arrival } from '../machines/new-machine';
+import { readRows, type ReadRows, type Row } from '../sheets/read-rows';
+import { saysNothing, spellingKey } from '../sheets/words';
+import { categoryIn, FLEET_FORMAT } from './fleet-format';
 
-export interface FleetSheet extends ReadRows {
-  columns: ImportColumn[];
+export interface SheetMachine {
+  row: number;
+  machine: Machine;
+  /** The fields that the row itself fills. The others are defaults, or were worked out. */
+  given: (keyof MachineFields)[];
 }
 
-const ROWS_BETWEEN_PAUSES = 100;
-/** A problem in every cell would make an answer several times the size of the file. */
-const MOST_PROBLEMS = LIMITS.importRows;
-const ROWS_FOR_EXAMPLES = 200;
-const MOST_COLUMNS_SHOWN = 100;
+export type FleetSheet = ReadRows<ImportField, SheetMachine>;
 
-/** A file that uses both marks settles nothing. */
-function decimalMarkOf({
-  columns,
-  lines,
-  decimalMark,
-}: Sheet<ImportField>): DecimalMark | undefined {
-  const places = NUMBER_FIELDS.flatMap((field) => columns.get(field) ?? []);
-  const marks = new Set(
-    lines.flatMap(({ cells }) =>
-      places.flatMap(
-        (place) =>
-          (typeof cells[place] === 'string' && decimalMarkShownBy(textOf(cells[place]))) || [],
-      ),
-    ),
-  );
-  return marks.size > 1 ? undefined : ([...marks][0] ?? decimalMark);
+/** A category in the yard's own words is kept as the type, and a type tells the category. */
+function workedOut({ texts, values }: Row<ImportField>): Partial<MachineFields> {
+  const said = texts.get('category') ?? '';
+  const category = categoryIn(said) ?? categoryIn(texts.get('typeName')) ?? 'other';
+  const isOwnWords = !saysNothing(said) && spellingKey(said).replace(/s$/, '') !== category;
+  const typeName = texts.get('typeName') ?? (isOwnWords ? said : '');
+  const parts = [typeName || said, texts.get('make'), texts.get('model')];
+  const name =
+    texts.get('name') ??
+    (parts.filter((part) => part && !saysNothing(part)).join(' ') ||
+      describeUnit(String(values.unitNumber ?? '')));
+  return { name, category, typeName };
 }
 
-function describeColumns({ headings, columns, lines }: Sheet<ImportField>): ImportColumn[] {
-  const fields = new Map([...columns].map(([field, place]) => [place, field]));
-  const sample = lines.slice(0, ROWS_FOR_EXAMPLES);
-  return headings.cells
-    .slice(0, MOST_COLUMNS_SHOWN)
-    .map((cell, place) => ({
-      heading: textOf(cell),
-      field: fields.get(place) ?? null,
-      example: sample.map(({ cells }) => textOf(cells[place])).find(Boolean) ?? '',
-    }))
-    .filter(({ heading, example }) => heading || example);
-}
-
-/** The machines of a CSV or xlsx file, and what is wrong with its other rows. */
-export async function readFleet(path: string, arrival: Arrival): Promise<FleetSheet> {
-  const sheet = await readSheet(path, FLEET_LAYOUT);
-  const { currency } = arrival.business;
-  const context = { currency, signs: signsOf(currency), decimalMark: decimalMarkOf(sheet) };
-  const reader = new RowReader(sheet.headings, sheet.columns, context, arrival);
-  for (const [index, line] of sheet.lines.entries()) {
-    if (index % ROWS_BETWEEN_PAUSES === 0) await setImmediate();
-    if (reader.sheet.problems.length >= MOST_PROBLEMS) {
-      const message = 'With so many problems above, the rows from here on were not checked.';
-      reader.sheet.problems.push({ row: line.row, message });
-      break;
-    }
-    reader.read(line);
+function toSheetMachine(row: Row<ImportField>, arrival: Arrival): SheetMachine | undefined {
+  const { latitude, longitude, archived, readOn, ...cells } = row.values;
+  const fields =
+    (latitude ?? longitude) === undefined ? cells : { ...cells, pin: { latitude, longitude } };
+  const checked = checkModel(CreateMachineRequest, { ...fields, ...workedOut(row), readOn });
+  const faults = checked.ok
+    ? row.isSound && machineProblems(checked.value, arrival.today)
+    : checked.fields;
+  for (const [path, fault] of Object.entries(faults || {})) {
+    row.refuse(path.replace('pin.', '') as ImportField, fault);
   }
-  const { machines, problems, warnings } = reader.sheet;
-  return {
-    machines,
-    problems: [...sheet.problems, ...problems].sort((a, b) => a.row - b.row),
-    warnings: [...sheet.warnings, ...warnings],
-    columns: describeColumns(sheet),
-  };
+  if (!checked.ok) return undefined;
+  const machine = newMachine(checked.value, arrival);
+  if (archived) machine.status = 'archived';
+  return { row: row.row, machine, given: Object.keys(fields) as (keyof MachineFields)[] };
+}
+
+/** A file's machines, by the same rules as the Machine Form. */
+export function readFleet(
+  path: string,
+  columns: string | undefined,
+  arrival: Arrival,
+): Promise<FleetSheet> {
+  const rowByUnit = new Map<string, number>();
+  return readRows({ path, columns, currency: arrival.business.currency }, FLEET_FORMAT, (row) => {
+    const unit = unitKey(String(row.values.unitNumber ?? ''));
+    const earlier = rowByUnit.get(unit);
+    if (earlier) row.refuse('unitNumber', `Row ${earlier} has this unit number too.`);
+    else if (unit) rowByUnit.set(unit, row.row);
+    return toSheetMachine(row, arrival);
+  });
 }

@@ -7,6 +7,12 @@ import { UndoRepository, type Touched } from './undo.repository';
 
 const ROWS_A_SLICE = 100;
 
+interface Slicing {
+  businessId: string;
+  touched: Touched;
+  size?: number;
+}
+
 /**
  * On PostgreSQL an import is one transaction. That would hold the embedded database's only
  * connection, so there each slice commits by itself, with a note of how to undo it. The business's
@@ -47,12 +53,12 @@ export class ImportWriter implements OnModuleInit {
 
   /** `save` may add, change or delete only the rows that `touched` finds by its slice's ids. */
   async inSlices<Row extends { id: string }>(
-    { businessId, touched }: { businessId: string; touched: Touched },
+    { businessId, touched, size = ROWS_A_SLICE }: Slicing,
     rows: Row[],
     save: (slice: Row[]) => Promise<unknown>,
   ): Promise<void> {
-    for (let from = 0; from < rows.length; from += ROWS_A_SLICE) {
-      const slice = rows.slice(from, from + ROWS_A_SLICE);
+    for (let from = 0; from < rows.length; from += size) {
+      const slice = rows.slice(from, from + size);
       const ids = slice.map(({ id }) => id);
       await this.db.transaction(async () => {
         if (this.db.connection.embedded) await this.undo.note(businessId, touched, ids);

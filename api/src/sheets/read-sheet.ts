@@ -24,6 +24,8 @@ export interface Layout<Field> {
   columnsOf: (cells: Cell[]) => Columns<Field>;
   /** The refusal of a file in which no row could. */
   noHeadings: string;
+  /** Where a person says what the columns are, the first of the fullest rows will do instead. */
+  takesAnyHeadings?: boolean;
 }
 
 export interface Sheet<Field> {
@@ -39,10 +41,9 @@ export interface Sheet<Field> {
   warnings: RowNote[];
 }
 
-type Found<Field> = Pick<Sheet<Field>, 'headings' | 'columns'> & { table: Table };
+type Found<Field> = Pick<Sheet<Field>, 'headings' | 'columns'> & { table: Table; fit: number };
 
-const mostFieldsFirst = <Field>(a: Found<Field>, b: Found<Field>): number =>
-  b.columns.size - a.columns.size;
+const bestFirst = <Field>(a: Found<Field>, b: Found<Field>): number => b.fit - a.fit;
 
 function problemsOf<Field>({ table, headings, columns }: Found<Field>, lines: Line[]): RowNote[] {
   const places = new Set(columns.values());
@@ -65,22 +66,27 @@ export async function readSheet<Field>(path: string, layout: Layout<Field>): Pro
   if ((await stat(path)).size === 0) throw unreadable('This file is empty.');
   const columnsOf = (cells: Cell[]): Columns<Field> =>
     layout.columnsOf(cells.slice(0, MOST.columns));
+  const fitOf = (cells: Cell[]): number =>
+    columnsOf(cells).size ||
+    (layout.takesAnyHeadings ? 1 - 1 / (1 + cells.filter(isFilled).length) : 0);
   const content = await unpack(path);
-  const tables =
-    typeof content === 'string'
-      ? [await readCsv(content, (cells) => columnsOf(cells).size)]
-      : content;
+  const tables = typeof content === 'string' ? [await readCsv(content, fitOf)] : content;
 
   const found: Found<Field>[] = [];
   for (const table of tables) {
     const [best] = table.lines
       .filter(({ row }) => row <= HEADINGS_WITHIN_ROWS)
-      .map((headings) => ({ table, headings, columns: columnsOf(headings.cells) }))
-      .sort(mostFieldsFirst);
-    if (best?.columns.size) found.push(best);
+      .map((headings) => ({
+        table,
+        headings,
+        columns: columnsOf(headings.cells),
+        fit: fitOf(headings.cells),
+      }))
+      .sort(bestFirst);
+    if (best?.fit) found.push(best);
     await setImmediate();
   }
-  const [chosen, ...others] = found.sort(mostFieldsFirst);
+  const [chosen, ...others] = found.sort(bestFirst);
   if (!chosen) throw unreadable(layout.noHeadings);
 
   const { table, headings, columns } = chosen;

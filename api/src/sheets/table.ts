@@ -41,7 +41,8 @@ export const MOST = {
   unzippedBytes: 5 * LIMITS.importBytes,
 };
 
-const LONGEST_CELL = 1000;
+/** More than any field takes, so that a cell cut here is refused and never saved short. */
+const LONGEST_CELL = 10_000;
 
 /** What the cell shows, without Excel's `="007"` wrapping, the export's formula guard or no-break spaces. */
 export const textOf = (cell: Cell | undefined = ''): string =>

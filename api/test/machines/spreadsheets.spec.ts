@@ -28,7 +28,7 @@ Boom lift,other,JLG,,,,,75.00,0,no
 `;
 const EUROPEAN = `Parc 2027;;;;;;;;;;\r
 ;;;;;;;;;;\r
-Prix d'achat;MACHINE;Type;Marque;Année;N° de série;Heures;Lieu;Rate per day (USD);Caution;Listed\r
+Valeur;MACHINE;Catégorie;Marque;Année;N° de série;Heures;Lieu;Rate per day (USD);Caution;Listed\r
 84.000;Pelle à chenilles ;Pelles;Mécalac;2018;="000912";3.120,5 h;Dépôt, quai 4;1.180,50;2.500;VRAI\r
 ;;;;;;;;;;\r
 9.000;Boom lift;Nacelle;JLG;-;;n/a;;75;0;non\r
@@ -101,10 +101,16 @@ describe('reading a file', () => {
       }),
     ],
   ])('gives the same fleet from %s', async (_, file) => {
-    const { machines, problems } = await preview(file);
+    const { machines, problems, columns } = await preview(file);
     expect(problems).toEqual([]);
     plain ??= await preview(PLAIN);
-    expect(withoutIds(machines)).toEqual(withoutIds(plain.machines));
+    // The French sheets name categories in their own words, which are kept as types.
+    const types = columns.some(({ heading }) => heading === 'Catégorie')
+      ? ['Pelles', 'Nacelle']
+      : ['', ''];
+    expect(withoutIds(machines)).toEqual(
+      withoutIds(plain.machines).map((machine, at) => ({ ...machine, typeName: types[at] })),
+    );
   });
 
   it.each([
@@ -124,7 +130,12 @@ describe('reading a file', () => {
       'Unit #,Price,Purchase price,Rate (weekly),Rate/hr,Deposit %,Meter (hrs),Description\n7,1,2,3,4,5,6,Roller',
     );
     expect(columns.map(({ field }) => field)).toEqual([
-      ...Array(6).fill(null),
+      'unitNumber',
+      null,
+      'purchasePrice',
+      'weeklyRate',
+      null,
+      null,
       'hourMeter',
       'name',
     ]);
@@ -267,7 +278,170 @@ describe('reading a file', () => {
   });
 });
 
+describe("a yard's own sheet", () => {
+  const read = (...rows) => preview(rows.join('\n'));
+
+  it('gives unit numbers, types and all three rates', async () => {
+    const { machines } = await read(
+      'Fleet #,Description,Class,Day,Week,Month',
+      '0207,Tracked loader,Skid Steer,$260,$780,"$2,340"',
+      '0208,19 ft scissor,Aerial lift,$120,0,-',
+    );
+    expect(machines).toMatchObject([
+      {
+        unitNumber: '0207',
+        name: 'Tracked loader',
+        typeName: 'Skid Steer',
+        category: 'loader',
+        dailyRate: 26000,
+        weeklyRate: 78000,
+        monthlyRate: 234000,
+      },
+      { typeName: 'Aerial lift', category: 'other', weeklyRate: null, monthlyRate: null },
+    ]);
+  });
+
+  it.each([
+    'Unit',
+    'Unit No.',
+    'Asset Tag',
+    'ASSET',
+    'Fleet ID',
+    'Equip. #',
+    'Eq no',
+    'Equipment number',
+  ])('takes "%s" for the unit number, and makes a name', async (heading) => {
+    const { machines } = await read(`${heading},Type,Make,Model`, 'R-4,Roller,Bomag,BW120');
+    expect(machines).toMatchObject([{ unitNumber: 'R-4', name: 'Roller Bomag BW120' }]);
+  });
+
+  it('tells the machine from its holder, and a name from a number', async () => {
+    expect((await read('Name,Item Name', 'Night shift,Pump 2')).machines).toMatchObject([
+      { name: 'Pump 2' },
+    ]);
+    expect((await read('Unit,Make', 'Pump 2,Honda')).machines).toMatchObject([
+      { name: 'Pump 2', unitNumber: '' },
+    ]);
+  });
+
+  it('leaves out and names sections and totals, and nothing else', async () => {
+    const { machines, warnings } = await read(
+      'Name,Make,Day',
+      'COMPACTION',
+      'Roller,Bomag,90',
+      'Pallet forks',
+      'Total station,Leica,70',
+      'Wheel loaders',
+      'Loader 1,Volvo,300',
+      'Total units: 4',
+    );
+    expect(machines.map(({ name }) => name)).toEqual([
+      'Roller',
+      'Pallet forks',
+      'Total station',
+      'Loader 1',
+    ]);
+    expect(warnings).toEqual([
+      { row: 2, message: '"COMPACTION" heads a section, so it is left out.' },
+      { row: 6, message: '"Wheel loaders" heads a section, so it is left out.' },
+      { row: 8, message: '"Total units: 4" is a row of totals, so it is left out.' },
+    ]);
+  });
+
+  it("rounds a tracker's hours to the meter's tenths", async () => {
+    const { machines } = await read(
+      'Name,Hours',
+      'A,1937.23',
+      'B,230:30',
+      'C,1937.256',
+      'D,"1,250"',
+    );
+    expect(machines.map(({ hourMeter }) => hourMeter)).toEqual([1937.2, 230.5, 1937.3, 1250]);
+  });
+
+  it('reads dates in the order that the file shows, and guesses none', async () => {
+    const days = async (...dates) => {
+      const { machines, warnings } = await read(
+        'Name;Date purchased',
+        ...dates.map((date) => `A;${date}`),
+      );
+      return [warnings.length, ...machines.map(({ purchasedOn }) => purchasedOn)];
+    };
+    expect(await days('4/5/2020', '3-Mar-98')).toEqual([1, null, '1998-03-03']);
+    expect(await days('4/5/2020', '12/25/21')).toEqual([0, '2020-04-05', '2021-12-25']);
+    expect(await days('4/5/2020', '25/12/21')).toEqual([0, '2020-05-04', '2021-12-25']);
+  });
+
+  it('refuses one unit number on two rows', async () => {
+    expect((await read('Name,Unit #', 'A,EX-14', 'B,ex 14')).problems).toEqual([
+      { row: 3, message: 'Unit number "ex 14": Row 2 has this unit number too.' },
+    ]);
+  });
+
+  it('reads columns as the person chooses, also under headings that it does not know', async () => {
+    const choosing = (file, columns) => upload(file, { preview: true, columns });
+    expect(
+      await ok(choosing('Name,Price,Rate,Site\nPump,40,ask,North', '1:dailyRate,3:')),
+    ).toMatchObject({
+      machines: [{ dailyRate: 4000, locationText: '' }],
+      columns: [{ field: 'name' }, { field: 'dailyRate' }, { field: null }, { field: null }],
+    });
+    expect(
+      (await ok(choosing('Our gear\nWhat;Ours\nPump;7', '0:name,1:unitNumber'))).machines,
+    ).toMatchObject([{ name: 'Pump', unitNumber: '7' }]);
+    expect(await refusal(choosing(PLAIN, '0:constructor'))).toEqual([400, 'invalid']);
+  });
+});
+
 describe('importing again', () => {
+  it('knows a machine by its unit number, whatever shares its name', async () => {
+    await ok(upload('Name,Asset Tag\nPump,P-1\nPump,P-2'));
+    await ok(upload('Name,Asset Tag\nPump,P-3\nBig pump,p2'));
+    expect((await fleetOf()).map(({ unitNumber }) => unitNumber)).toEqual(['P-3', 'P-2', 'P-1']);
+  });
+
+  it('doubles none that was renamed, or given its serial on either side', async () => {
+    const { machines } = await ok(upload('Name,Make\nPump,Honda\nRoller,Bomag\nSaw,Stihl'));
+    await ok(owner.patch(`/machines/${machines[0].id}`, { name: 'Trash pump' }));
+    await ok(owner.patch(`/machines/${machines[1].id}`, { serial: 'R55' }));
+    const { counts } = await preview('Name,Make,Serial\nPump,Honda,\nRoller,Bomag,\nSaw,Stihl,S9');
+    expect(counts).toMatchObject({ machines: 0, skipped: 3 });
+  });
+
+  it('shows what differs, and applies it only when asked', async () => {
+    await ok(upload('Unit #,Name,Day,Hours,Site\n1,Pump,40,100,North\n2,Roller,90,500,North'));
+    const file = 'Unit #,Type,Day,Hours,Site\n1,,45,120,\n2,,90,480,\n3,Saw,20,,';
+    const differences = [
+      {
+        row: 2,
+        message:
+          '"Unit 1 · Pump": Hour meter from 100 h to 120 h; Daily rate from $40.00 to $45.00.',
+      },
+    ];
+    expect(await ok(upload(file))).toMatchObject({
+      differences,
+      counts: { machines: 1, skipped: 2 },
+    });
+    expect((await fleetOf()).at(-1)).toMatchObject({ dailyRate: 4000, hourMeter: 100 });
+
+    expect(await ok(upload(file, { update: true }))).toMatchObject({ saved: true, differences });
+    expect(await fleetOf()).toMatchObject([
+      { name: 'Saw' },
+      { name: 'Roller', hourMeter: 500 },
+      { name: 'Pump', dailyRate: 4500, hourMeter: 120, locationText: 'North' },
+    ]);
+  });
+
+  it('applies nothing if one difference cannot be', async () => {
+    await ok(upload('Unit #,Name,Day,Listed\n1,Pump,40,no\n2,Roller,90,yes'));
+    const before = await fleetOf();
+    expect(await ok(upload('Unit #,Day\n1,45\n2,0\n3,20', { update: true }))).toMatchObject({
+      saved: false,
+      problems: [{ row: 3, message: 'A listed machine needs a daily rate above zero.' }],
+    });
+    expect(await fleetOf()).toEqual(before);
+  });
+
   it('adds only what is new, also at the same moment and after a rename', async () => {
     const file = `${PLAIN}Boom lift,other,JLG,,,,,75.00,0,no\n`;
     const results = await Promise.all([ok(upload(file)), ok(upload(file))]);
@@ -300,6 +474,14 @@ describe('export', () => {
       dailyRate: 1250,
       listed: true,
       pin,
+      unitNumber: '0014',
+      typeName: 'Truck crane',
+      weeklyRate: 4000,
+      monthlyRate: 12000,
+      description: '+ two buckets',
+      notes: 'n'.repeat(4000),
+      purchasedOn: '2020-04-05',
+      purchasePrice: 4_200_000,
     });
     await addMachine(from, {
       name: 'Total',
@@ -330,7 +512,7 @@ describe('export', () => {
     const { columns } = await preview(
       (await owner.get(`${owner.yard}/machines-template.csv`)).text,
     );
-    expect(columns.filter(({ field }) => field)).toHaveLength(11);
+    expect(columns.filter(({ field }) => field)).toHaveLength(19);
   });
 
   it("labels the business's own machines only", async () => {

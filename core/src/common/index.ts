@@ -2,6 +2,7 @@ export * from './days';
 export * from './errors';
 export * from './fold';
 export * from './health';
+export * from './imports';
 export * from './limits';
 export * from './paging';
 export * from './permissions';

@@ -1,20 +1,9 @@
-import { LIMITS } from '../common/limits';
+import { ImportQuery, type ImportColumn, type RowNote } from '../common/imports';
 import { PageQuery } from '../common/paging';
-import { IsFlag, IsId, IsWhole } from '../models';
+import { IsFlag, IsId } from '../models';
 import { MACHINE_FIELD_LABELS, type Machine } from './machine';
 
-const {
-  pin: _pin,
-  unitNumber: _unit,
-  typeName: _type,
-  weeklyRate: _weekly,
-  monthlyRate: _monthly,
-  description: _description,
-  notes: _notes,
-  purchasedOn: _purchasedOn,
-  purchasePrice: _price,
-  ...FORM_LABELS
-} = MACHINE_FIELD_LABELS;
+const { pin: _pin, ...FORM_LABELS } = MACHINE_FIELD_LABELS;
 
 /** What a column can be read as, with the heading that the export gives it. */
 export const IMPORT_FIELD_LABELS = {
@@ -26,27 +15,10 @@ export const IMPORT_FIELD_LABELS = {
 };
 export type ImportField = keyof typeof IMPORT_FIELD_LABELS;
 
-export class ImportQuery {
+export class FleetImportQuery extends ImportQuery {
+  /** Applies what differs to the machines that the fleet already has. */
   @IsFlag({ optional: true })
-  preview?: boolean;
-
-  /** Cuts each list of the answer to this length. The counts stay whole. */
-  @IsWhole({ min: 1, max: LIMITS.importRows, optional: true })
-  show?: number;
-}
-
-export interface ImportColumn {
-  heading: string;
-  /** Null when the column was ignored. */
-  field: ImportField | null;
-  /** Its first filled cell. */
-  example: string;
-}
-
-/** `row` is the row's number as the spreadsheet shows it. */
-export interface RowNote {
-  row: number;
-  message: string;
+  update?: boolean;
 }
 
 export interface ImportResult {
@@ -57,10 +29,12 @@ export interface ImportResult {
   problems: RowNote[];
   /** Rows left out because the fleet already has that machine. */
   skipped: RowNote[];
-  /** Rows that import, with something to check. */
+  /** How rows differ from their machines in the fleet. Only `update` applies them. */
+  differences: RowNote[];
+  /** Rows that import with something to check, and rows that hold no machine. */
   warnings: RowNote[];
-  columns: ImportColumn[];
-  counts: Record<'machines' | 'problems' | 'skipped' | 'warnings', number>;
+  columns: ImportColumn<ImportField>[];
+  counts: Record<'machines' | 'problems' | 'skipped' | 'differences' | 'warnings', number>;
 }
 
 export class LabelQuery extends PageQuery {

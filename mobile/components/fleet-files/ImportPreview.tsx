@@ -5,57 +5,38 @@ import {
   formatMoney,
   IMPORT_FIELD_LABELS,
   MACHINE_CATEGORY_LABELS,
+  machineTitle,
   type ImportResult,
   type Machine,
-  type RowNote,
 } from '@rigyard/core';
-import type { ReactElement, ReactNode } from 'react';
-import { YardCard, YardChip, YardNotice, YardRow, YardSection, YardText } from '@/components/ui';
+import type { ReactElement } from 'react';
+import { ColumnChooser } from '@/components/imports/ColumnChooser';
+import { PreviewPart, RowNotes } from '@/components/imports/PreviewPart';
+import { YardCard, YardNotice, YardRow, YardSwitch } from '@/components/ui';
+import type { FleetImport } from '@/hooks/fleet-files';
 
 const MACHINES_SHOWN = 5;
 
-interface PartProps {
-  title: string;
-  /** How many there are, of which the children are the first. */
-  count: number;
-  children: ReactNode[];
-}
-
-function Part({ title, count, children }: PartProps): ReactElement | null {
-  if (count === 0) return null;
-  return (
-    <YardSection title={`${title} · ${count}`}>
-      <YardCard className="gap-2">
-        {children}
-        {count > children.length && (
-          <YardText variant="caption">And {count - children.length} more</YardText>
-        )}
-      </YardCard>
-    </YardSection>
-  );
-}
-
-const noteRows = (notes: RowNote[]): ReactElement[] =>
-  notes.map(({ row, message }, index) => (
-    <YardRow plain key={index} title={`Row ${row}`} subtitle={message} />
-  ));
-
 const factsOf = (machine: Machine): string =>
   [
-    MACHINE_CATEGORY_LABELS[machine.category],
+    machine.typeName || MACHINE_CATEGORY_LABELS[machine.category],
     describeModel(machine),
     machine.meterReadOn && formatHours(machine.hourMeter),
     machine.dailyRate > 0 && `${formatMoney(machine.dailyRate, machine.currency)} a day`,
+    machine.weeklyRate && `${formatMoney(machine.weeklyRate, machine.currency)} a week`,
+    machine.monthlyRate && `${formatMoney(machine.monthlyRate, machine.currency)} for 4 weeks`,
     machine.listed && 'Listed',
   ]
     .filter(Boolean)
     .join(' · ');
 
-function Verdict({ counts }: Pick<ImportResult, 'counts'>): ReactElement {
-  if (counts.problems > 0) {
-    const message =
-      'Nothing is imported until every row is right. Fix them in the file, then choose it again.';
-    return <YardNotice tone="red" title={countOf(counts.problems, 'problem')} message={message} />;
+function Verdict({ counts }: Pick<ImportResult, 'counts'>): ReactElement | null {
+  if (counts.problems > 0) return null;
+  if (counts.machines === 0 && counts.differences > 0) {
+    const title = `${countOf(counts.differences, 'machine differs', 'machines differ')} from this file`;
+    return (
+      <YardNotice tone="amber" title={title} message="It has no new ones. Nothing is saved yet." />
+    );
   }
   if (counts.machines === 0) {
     const message =
@@ -73,41 +54,37 @@ function Verdict({ counts }: Pick<ImportResult, 'counts'>): ReactElement {
   );
 }
 
-export function ImportPreview({ result }: { result: ImportResult }): ReactElement {
-  const { counts, columns, machines } = result;
+export function ImportPreview({ sheet }: { sheet: FleetImport }): ReactElement | null {
+  if (!sheet.result) return null;
+  const { counts, columns, machines, differences, warnings, skipped } = sheet.result;
   return (
     <>
       <Verdict counts={counts} />
-      <Part title="Problems" count={counts.problems}>
-        {noteRows(result.problems)}
-      </Part>
-      <Part title="Machines" count={counts.machines}>
+      <PreviewPart title="Machines" count={counts.machines}>
         {machines.slice(0, MACHINES_SHOWN).map((machine) => (
-          <YardRow plain key={machine.id} title={machine.name} subtitle={factsOf(machine)} />
-        ))}
-      </Part>
-      <Part title="To check" count={counts.warnings}>
-        {noteRows(result.warnings)}
-      </Part>
-      <Part title="Columns" count={columns.length}>
-        {columns.map(({ heading, field, example }, index) => (
           <YardRow
             plain
-            key={index}
-            title={heading || 'No heading'}
-            subtitle={example}
-            right={
-              <YardChip
-                tone={field ? 'green' : 'grey'}
-                label={field ? IMPORT_FIELD_LABELS[field] : 'Ignored'}
-              />
-            }
+            key={machine.id}
+            title={machineTitle(machine)}
+            subtitle={factsOf(machine)}
           />
         ))}
-      </Part>
-      <Part title="Left out" count={counts.skipped}>
-        {noteRows(result.skipped)}
-      </Part>
+      </PreviewPart>
+      {counts.differences > 0 && (
+        <YardCard>
+          <YardSwitch
+            label="Apply the differences"
+            hint="Machines in the fleet take the file's values. An empty cell clears nothing."
+            value={!!sheet.options.update}
+            disabled={sheet.sent !== undefined}
+            onChange={(update) => sheet.setOptions({ update })}
+          />
+        </YardCard>
+      )}
+      <RowNotes title="Differences" count={counts.differences} notes={differences} />
+      <RowNotes title="To check" count={counts.warnings} notes={warnings} />
+      <ColumnChooser columns={columns} labels={IMPORT_FIELD_LABELS} sheet={sheet} />
+      <RowNotes title="Already in the fleet" count={counts.skipped} notes={skipped} />
     </>
   );
 }

@@ -1,108 +1,60 @@
-import { countOf, LIMITS, megabytes } from '@rigyard/core';
+import { countOf } from '@rigyard/core';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
-import { WriteButton } from '@/components/actions/WriteButton';
 import { FileButton } from '@/components/fleet-files/FileButtons';
 import { ImportPreview } from '@/components/fleet-files/ImportPreview';
+import { ImportScreen } from '@/components/imports/ImportScreen';
 import { withPermission } from '@/components/navigation/withPermission';
-import {
-  YardBar,
-  YardButton,
-  YardCard,
-  YardError,
-  YardFigure,
-  YardRow,
-  YardScreen,
-  YardText,
-} from '@/components/ui';
+import { YardButton, YardCard, YardFigure, YardScreen } from '@/components/ui';
 import { useFleetCsv, useFleetImport } from '@/hooks/fleet-files';
 import { openSection } from '@/lib/navigation';
 
-const LIMIT = `Up to ${countOf(LIMITS.importRows, 'row')} or ${megabytes(LIMITS.importBytes)}.`;
+const SCREEN = { eyebrow: 'Machines', back: '/machines' } as const;
 
-function Progress({ sent, work }: { sent: number; work: string }): ReactElement {
-  const percent = Math.round(sent * 100);
-  return (
-    <View role="progressbar" aria-label="Import" aria-valuenow={percent} className="gap-2">
-      <YardText variant="caption">{sent < 1 ? `Sending the file, ${percent}%` : work}</YardText>
-      <YardBar share={sent} />
-    </View>
-  );
+function saveLabelOf(added: number, changed: number): string | undefined {
+  if (added === 0) return changed > 0 ? `Change ${countOf(changed, 'machine')}` : undefined;
+  return changed > 0
+    ? `Import ${added} and change ${changed}`
+    : `Import ${countOf(added, 'machine')}`;
 }
 
-function ImportScreen(): ReactElement {
-  const { file, result, sent, error, pick, save } = useFleetImport();
+function FleetImportScreen(): ReactElement {
+  const sheet = useFleetImport();
   const template = useFleetCsv('machines-template.csv');
-  const screen = { title: 'Import', eyebrow: 'Machines', back: '/machines', narrow: true } as const;
-  const machines = countOf(result?.counts.machines ?? 0, 'machine');
+  const { file, result, options } = sheet;
+  const added = result?.counts.machines ?? 0;
+  const changed = (options.update && result?.counts.differences) || 0;
 
   if (result?.saved) {
     return (
       <YardScreen
-        {...screen}
+        {...SCREEN}
+        narrow
+        title="Import"
         footer={<YardButton label="See the fleet" onPress={() => openSection('/machines')} />}
       >
         <YardCard>
-          <YardFigure label="Imported" value={machines} caption={`From ${file?.name}`} />
+          <YardFigure
+            label="Imported"
+            value={countOf(added, 'machine')}
+            caption={`From ${file?.name}`}
+          />
+          {changed > 0 && <YardFigure label="Changed" value={countOf(changed, 'machine')} />}
         </YardCard>
       </YardScreen>
     );
   }
-
-  const isBusy = sent !== undefined;
-  const canSave = !!result && result.counts.machines > 0 && result.counts.problems === 0;
-  const footer = (
-    <View className="gap-3">
-      <YardError error={error} />
-      {isBusy && (
-        <Progress sent={sent} work={result ? `Saving ${machines}…` : 'Reading the file…'} />
-      )}
-      {canSave ? (
-        <WriteButton label={`Import ${machines}`} write={save} input={file} />
-      ) : (
-        <YardButton label="Choose a file" busy={isBusy} onPress={pick} />
-      )}
-    </View>
-  );
   return (
-    <YardScreen {...screen} subtitle={file?.name} footer={footer}>
-      {result ? (
-        <ImportPreview result={result} />
-      ) : (
-        <YardCard>
-          <YardRow
-            plain
-            icon="grid-outline"
-            title="Use the sheet you have"
-            subtitle={`An .xlsx or CSV file, one machine a row. ${LIMIT}`}
-          />
-          <YardRow
-            plain
-            icon="text-outline"
-            title="Any order of columns"
-            subtitle="They are found by their headings. Only a name is needed."
-          />
-          <YardRow
-            plain
-            icon="eye-outline"
-            title="See it before it is saved"
-            subtitle="Machines that are already in the fleet are left out."
-          />
-        </YardCard>
-      )}
-      {canSave && (
-        <YardButton
-          variant="outline"
-          label="Choose another file"
-          disabled={isBusy}
-          onPress={pick}
-        />
-      )}
-      {!canSave && (
-        <FileButton task={template} icon="download-outline" label="Download a template" />
-      )}
-    </YardScreen>
+    <ImportScreen
+      {...SCREEN}
+      sheet={sheet}
+      noun="machine"
+      aboutKnown="Machines already in the fleet are not doubled. You see what differs, and can apply it."
+      saveLabel={saveLabelOf(added, changed)}
+      template={<FileButton task={template} icon="download-outline" label="Download a template" />}
+    >
+      <ImportPreview sheet={sheet} />
+    </ImportScreen>
   );
 }
 
-export default withPermission('machines.manage', ImportScreen);
+export default withPermission('machines.manage', FleetImportScreen);
