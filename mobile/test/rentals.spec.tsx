@@ -14,7 +14,14 @@ import {
 } from './support';
 
 const ID = '00000000-0000-4000-8000-000000000010';
-const TERMS = { dailyRate: 15000, deposit: 20000, taxRatePct: 10, currency: 'USD' };
+const TERMS = {
+  dailyRate: 15000,
+  weeklyRate: null,
+  monthlyRate: null,
+  deposit: 20000,
+  taxRatePct: 10,
+  currency: 'USD',
+};
 
 const listing: ListingDetail = {
   ...TERMS,
@@ -36,6 +43,8 @@ const listing: ListingDetail = {
   bookedDates: [{ startDate: '2027-03-20', endDate: '2027-03-21' }],
   today: '2027-03-10',
   isOwn: false,
+  inWorkshop: false,
+  workshopUntil: null,
 };
 
 const rental: Rental = {
@@ -73,6 +82,26 @@ const rental: Rental = {
   invoiceState: null,
   ratingId: null,
   ratingWithdrawn: false,
+  origin: 'marketplace',
+  contractId: ID,
+  contractNumber: 'RC-00001',
+  customerId: ID,
+  reference: '',
+  site: '',
+  unitNumber: '',
+  atRisk: false,
+  workshopUntil: null,
+  billThrough: null,
+  pricedWithId: null,
+  swappedForId: null,
+  hireInvoiced: 0,
+  invoiced: 0,
+  owed: 0,
+  toBill: 0,
+  overBilled: 0,
+  creditOffer: 0,
+  toInvoice: false,
+  dueToBillOn: null,
   createdAt: NOW,
 };
 

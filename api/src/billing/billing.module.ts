@@ -45,6 +45,12 @@ import { VerifyService } from './verify/verify.service';
     TrialGateway,
     VerifyService,
   ],
-  exports: [CardGateways, InvoiceDraftsService, InvoiceListService],
+  exports: [
+    CardGateways,
+    CreditsService,
+    InvoiceDraftsService,
+    InvoiceListService,
+    InvoicesService,
+  ],
 })
 export class BillingModule {}

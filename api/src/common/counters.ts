@@ -2,7 +2,7 @@ import { Injectable } from '@nestjs/common';
 import { Database } from '../database/database';
 import { qb } from '../database/sql';
 
-/** Each business's numbers for invoices, credit notes and work orders: no gaps and no twins. */
+/** Each business's numbers for invoices, credit notes, contracts and work orders: no gaps and no twins. */
 @Injectable()
 export class Counters {
   constructor(private readonly db: Database) {}
@@ -10,7 +10,7 @@ export class Counters {
   /** Holds the counter until the transaction ends, so take every other lock first. */
   async next(
     businessId: string,
-    prefix: 'INV' | 'CN' | 'WO',
+    prefix: 'INV' | 'CN' | 'WO' | 'RC',
   ): Promise<{ value: number; number: string }> {
     const { value } = await this.db.one(
       qb

@@ -1,5 +1,7 @@
 import {
   averageOf,
+  dayIn,
+  laterOf,
   thumbnailOf,
   type Day,
   type DayRange,
@@ -8,7 +10,12 @@ import {
 } from '@rigyard/core';
 import type { ListingDetailRow, ListingRow } from './listings.repository';
 
-export const toListing = (row: ListingRow): Listing => ({
+export interface Viewer {
+  now: Date;
+  ownTaxRates: Map<string, number | null>;
+}
+
+export const toListing = (row: ListingRow, { now, ownTaxRates }: Viewer): Listing => ({
   id: row.id,
   businessId: row.businessId,
   businessName: row.businessName,
@@ -21,9 +28,13 @@ export const toListing = (row: ListingRow): Listing => ({
   thumbnail: row.photos[0] ? thumbnailOf(row.photos[0]) : null,
   locationText: row.locationText,
   dailyRate: row.dailyRate,
+  weeklyRate: row.weeklyRate,
+  monthlyRate: row.monthlyRate,
   deposit: row.deposit,
   currency: row.currency,
-  taxRatePct: row.taxRatePct,
+  taxRatePct: ownTaxRates.get(row.businessId) ?? row.taxRatePct,
+  inWorkshop: row.workshopDue !== null,
+  workshopUntil: row.workshopDue && laterOf(row.workshopDue, dayIn(row.timeZone, now)),
   ratingAvg: averageOf(row.starSum, row.ratingCount),
   ratingCount: row.ratingCount,
 });
@@ -32,10 +43,11 @@ export function toListingDetail(
   row: ListingDetailRow,
   bookedDates: DayRange[],
   today: Day,
+  viewer: Viewer,
 ): ListingDetail {
   const { latitude, longitude } = row;
   return {
-    ...toListing(row),
+    ...toListing(row, viewer),
     business: {
       id: row.businessId,
       name: row.businessName,

@@ -10,8 +10,8 @@ export class ListingsController {
 
   @Get()
   @SignedIn()
-  list(@Query() query: ListingQuery): Promise<Page<Listing>> {
-    return this.listings.list(query);
+  list(@Caller() actor: Actor, @Query() query: ListingQuery): Promise<Page<Listing>> {
+    return this.listings.list(actor, query);
   }
 
   @Get(':machineId')

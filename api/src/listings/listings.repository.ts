@@ -6,6 +6,7 @@ import { aliased, allOf, isTrue, lit, qb, type Condition, type RowOf } from '../
 import { IDS_BEING_IMPORTED } from '../imports/unfinished.sql';
 import { ON_MARKET } from '../machines/machine.sql';
 import { RATING_SCORE, TALLY_COLUMNS } from '../ratings/tally.sql';
+import { WORKSHOP_DUE } from '../rentals/free.sql';
 
 const eb = aliased<{ m: 'machines'; b: 'businesses'; t: 'rating_tallies' }>();
 
@@ -26,9 +27,13 @@ const LISTINGS = qb
     'm.photos',
     'm.location_text as locationText',
     'm.daily_rate as dailyRate',
+    'm.weekly_rate as weeklyRate',
+    'm.monthly_rate as monthlyRate',
     'm.deposit',
     'b.currency',
     'b.tax_rate_pct as taxRatePct',
+    'b.time_zone as timeZone',
+    WORKSHOP_DUE.as('workshopDue'),
     ...TALLY_COLUMNS,
   ])
   .where(ON_MARKET)
@@ -93,7 +98,6 @@ const DETAIL = compileOnce((p: Params<{ machineId: string; viewerId: string }>) 
     .select(({ fn }) => [
       'm.latitude',
       'm.longitude',
-      'b.time_zone as timeZone',
       fn.coalesce('bt.count', lit(0)).as('businessRatingCount'),
       fn.coalesce('bt.star_sum', lit(0)).as('businessStarSum'),
       isTrue(eb.exists(membership)).as('isOwn'),
@@ -123,6 +127,17 @@ export class ListingsRepository {
     take: number,
   ): Promise<RatedListingRow[]> {
     return this.db.rows(BEST_RATED({ ...filtersOf(query), ...after, take }));
+  }
+
+  /** By business, where the viewer is a customer with a rate of their own. */
+  async ownTaxRates(viewerId: string): Promise<Map<string, number | null>> {
+    const rows = await this.db.rows(
+      qb
+        .selectFrom('customers')
+        .select(['business_id', 'tax_rate_pct'])
+        .where('user_id', '=', viewerId),
+    );
+    return new Map(rows.map((row) => [row.business_id, row.tax_rate_pct]));
   }
 
   detail(machineId: string, viewerId: string): Promise<ListingDetailRow | undefined> {

@@ -21,7 +21,7 @@ import { MachineHistoryService } from './history/machine-history.service';
 import { LateEditsService } from './late-edits/late-edits.service';
 import { refuseIfEditedMeanwhile } from './late-edits/merge-edit';
 import { MachineStateService } from './machine-state.service';
-import { MachineArchiving, MachineDeleting } from './machine.events';
+import { MachineArchiving, MachineDeleting, MachineToBeArchived } from './machine.events';
 import { toMachine } from './machine.mapper';
 import { MachinesRepository } from './machines.repository';
 import { MeterService } from './meter/meter.service';
@@ -101,6 +101,7 @@ export class MachinesService {
   }
 
   async archive(actor: BusinessActor, id: string, cancelApproved = false): Promise<Machine> {
+    await this.events.publish(new MachineToBeArchived(actor.business.id, id));
     const machine = await this.state.lock(id);
     if (machine.status === 'archived') throw wrongState('This machine is already archived.');
     await this.events.publish(new MachineArchiving(id, actor.userId, cancelApproved));

@@ -154,7 +154,7 @@ export class RatingsRepository {
           val(rating.createdAt).as('created_at'),
         ])
         .where('id', '=', rating.rentalId)
-        .$narrowType<{ machine_id: string }>(),
+        .$narrowType<{ machine_id: string; rater_user_id: string }>(),
     );
     const row = await this.db.row(
       insert.onConflict((conflict) => conflict.column('rental_id').doNothing()).returning('id'),

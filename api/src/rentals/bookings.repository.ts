@@ -30,7 +30,7 @@ const BLOCK = [
  * past its end holds the calendar through today.
  */
 const BOOKINGS = compileOnce(
-  (p: Params<{ machineId: string; today: Day; from: Day; to?: Day }>) => {
+  (p: Params<{ machineId: string; today: Day; from: Day; to?: Day; exceptRentalId?: string }>) => {
     const out = qb
       .selectFrom('rentals as r')
       .where('r.machine_id', '=', p.machineId)
@@ -60,6 +60,9 @@ const BOOKINGS = compileOnce(
         ];
       })
       .where('k.machine_id', '=', p.machineId)
+      .where((eb) =>
+        allOf(p.exceptRentalId && eb('k.rental_id', 'is distinct from', p.exceptRentalId)),
+      )
       .where('k.end_date', '>=', sql<Day>`least(${p.from}::date, ${out.select('r.end_date')})`)
       .orderBy('k.end_date');
     const reaching = qb
@@ -79,8 +82,15 @@ export class BookingsRepository {
     return this.db.rows(BOOKINGS({ machineId, today, from: today }));
   }
 
-  firstOverlap(machineId: string, today: Day, dates: DayRange): Promise<BookingRow | undefined> {
-    return this.db.row(BOOKINGS({ machineId, today, from: dates.startDate, to: dates.endDate }));
+  firstOverlap(
+    machineId: string,
+    today: Day,
+    dates: DayRange,
+    exceptRentalId?: string,
+  ): Promise<BookingRow | undefined> {
+    return this.db.row(
+      BOOKINGS({ machineId, today, from: dates.startDate, to: dates.endDate, exceptRentalId }),
+    );
   }
 
   blocks(machineId: string, { after, take }: PageWindow<[number]>): Promise<BlockRow[]> {
@@ -124,6 +134,16 @@ export class BookingsRepository {
       where: { rentalId },
       data: { startDate: dayToDate(day) },
     });
+  }
+
+  extend(rentalId: string, day: Day): Promise<void> {
+    return this.db.run(
+      qb
+        .updateTable('bookings')
+        .set({ end_date: day })
+        .where('rental_id', '=', rentalId)
+        .where('end_date', '<', day),
+    );
   }
 
   async remove(where: { id: string } | { rentalId: string }): Promise<void> {

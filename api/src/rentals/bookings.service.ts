@@ -65,9 +65,31 @@ export class BookingsService {
     return this.bookings.remove({ id });
   }
 
+  /** Gives a rental these days, in place of any that it had. */
+  async book(
+    machine: LockedMachine,
+    rentalId: string,
+    { startDate, endDate }: DayRange,
+  ): Promise<void> {
+    await this.claim(machine, { startDate, endDate }, rentalId);
+    await this.bookings.remove({ rentalId });
+    await this.bookings.add({
+      machineId: machine.id,
+      rentalId,
+      startDate,
+      endDate,
+      createdAt: this.clock.now(),
+    });
+  }
+
   /** Comes before any booking of days: refuses taken ones, and tells whoever else has asked for them. */
-  async claim(machine: LockedMachine, dates: DayRange, forRentalId?: string): Promise<void> {
-    await this.requireFree(machine, dates);
+  async claim(
+    machine: LockedMachine,
+    dates: DayRange,
+    forRentalId?: string,
+    field?: string,
+  ): Promise<void> {
+    await this.requireFree(machine, dates, forRentalId, field);
     for (const request of await this.clashes.openRequests(machine.id, machine.today, dates)) {
       if (request.id === forRentalId) continue;
       await this.events.publish(
@@ -84,8 +106,13 @@ export class BookingsService {
   }
 
   /** The machine must be locked, so that the dates stay free until the transaction ends. */
-  async requireFree(machine: { id: string; today: Day }, dates: DayRange): Promise<void> {
-    const clash = await this.bookings.firstOverlap(machine.id, machine.today, dates);
-    if (clash) throw refusalAt('date_conflict', 'endDate', dateConflictMessage(clash));
+  async requireFree(
+    machine: { id: string; today: Day },
+    dates: DayRange,
+    forRentalId?: string,
+    field = 'endDate',
+  ): Promise<void> {
+    const clash = await this.bookings.firstOverlap(machine.id, machine.today, dates, forRentalId);
+    if (clash) throw refusalAt('date_conflict', field, dateConflictMessage(clash));
   }
 }

@@ -2,15 +2,30 @@ import { Injectable } from '@nestjs/common';
 import type { Day, DayRange } from '@rigyard/core';
 import { Database } from '../database/database';
 import { lit, qb } from '../database/sql';
+import { wasOutBetween } from './free.sql';
 
 export interface OpenRequest extends DayRange {
   id: string;
-  renterUserId: string;
+  renterUserId: string | null;
 }
 
 @Injectable()
 export class ClashesRepository {
   constructor(private readonly db: Database) {}
+
+  /** When the machine was out, on some of these days, on a rental that has been returned. */
+  timeOut(machineId: string, { startDate, endDate }: DayRange): Promise<DayRange | undefined> {
+    return this.db.row(
+      qb
+        .selectFrom('rentals as o')
+        .select(['o.checked_out_on as startDate', 'o.returned_on as endDate'])
+        .where('o.machine_id', '=', machineId)
+        .where(wasOutBetween(startDate, endDate))
+        .orderBy('o.returned_on')
+        .limit(lit(1))
+        .$narrowType<DayRange>(),
+    );
+  }
 
   /** Requests for any of these days that could still be approved. */
   openRequests(machineId: string, today: Day, dates: DayRange): Promise<OpenRequest[]> {

@@ -4,11 +4,9 @@ import {
   LIMITS,
   OVER_AMOUNT_LIMIT,
   rentalDateProblems,
-  rentalDays,
   rentalTotals,
   type CreateRentalRequest,
   type Day,
-  type DayRange,
   type Rental,
   type RentalTerms,
   type UpdateRentalRequest,
@@ -16,14 +14,15 @@ import {
 import type { Actor, BusinessActor } from '../common/access/actor';
 import { ApiError, invalid, notFound, notPermitted, wrongState } from '../common/api-error';
 import { Clock } from '../common/clock';
+import { Counters } from '../common/counters';
 import { requireAsShown } from '../common/writes/shown';
-import { dayToDate } from '../database/sql';
 import { CustomerRecords } from '../customers/customer-records.service';
 import { MachineStateService } from '../machines/machine-state.service';
 import { BookingsService } from './bookings.service';
+import { ContractsRepository } from './contracts/contracts.repository';
 import { RentalProgressService } from './rental-progress.service';
 import { toRental } from './rental.mapper';
-import { RentalsRepository } from './rentals.repository';
+import { dateColumns, RentalsRepository } from './rentals.repository';
 import { RentalsService } from './rentals.service';
 
 function requireWithinLimits(terms: RentalTerms, today: Day): void {
@@ -32,22 +31,18 @@ function requireWithinLimits(terms: RentalTerms, today: Day): void {
   if (rentalTotals(terms).total > LIMITS.amount) throw invalid({ endDate: OVER_AMOUNT_LIMIT });
 }
 
-const dateColumns = (dates: DayRange): { startDate: Date; endDate: Date; days: number } => ({
-  startDate: dayToDate(dates.startDate),
-  endDate: dayToDate(dates.endDate),
-  days: rentalDays(dates),
-});
-
 /** The renter's side: asking for a machine, and changing the request until it is decided. */
 @Injectable()
 export class RentalRequestsService {
   constructor(
     private readonly repository: RentalsRepository,
+    private readonly contracts: ContractsRepository,
     private readonly rentals: RentalsService,
     private readonly progress: RentalProgressService,
     private readonly bookings: BookingsService,
     private readonly machines: MachineStateService,
     private readonly customers: CustomerRecords,
+    private readonly counters: Counters,
     private readonly clock: Clock,
   ) {}
 
@@ -55,14 +50,15 @@ export class RentalRequestsService {
     const { machineId, startDate, endDate, note, expectedTotal } = request;
     const business = await this.repository.lockBusinessOf(machineId);
     if (!business) throw notFound('machine');
-    await this.customers.lockOfAccount(business.id, userId);
+    const customer = await this.customers.lockOfAccount(business.id, userId);
     const machine = await this.machines.lock(machineId);
     if (await this.repository.isMember(userId, machine.businessId)) {
       throw notPermitted('You cannot rent a machine from your own business.');
     }
 
-    const { dailyRate, deposit, currency, today } = machine;
-    const terms = { startDate, endDate, dailyRate, deposit, taxRatePct: business.taxRatePct };
+    const { dailyRate, weeklyRate, monthlyRate, deposit, currency, today } = machine;
+    const taxRatePct = customer.taxRatePct ?? business.taxRatePct;
+    const terms = { startDate, endDate, dailyRate, weeklyRate, monthlyRate, deposit, taxRatePct };
     requireWithinLimits(terms, today);
     const isBarred = business.suspendedFor !== null || machine.takenDownFor !== undefined;
     if (!machine.listed || machine.status === 'archived' || isBarred) {
@@ -76,7 +72,19 @@ export class RentalRequestsService {
     await requireAsShown(() => ({ ...terms, currency }), newPrice);
 
     const now = this.clock.now();
+    const contractId = await this.contracts.create({
+      businessId: business.id,
+      number: (await this.counters.next(business.id, 'RC')).number,
+      origin: 'marketplace',
+      customerId: customer.id,
+      currency,
+      taxRatePct,
+      charges: [],
+      createdAt: now,
+    });
     const id = await this.repository.create({
+      contractId,
+      customerId: customer.id,
       ...terms,
       ...dateColumns(terms),
       machineId,
@@ -89,7 +97,7 @@ export class RentalRequestsService {
       timeline: [{ state: 'requested', by: 'renter', at: now.toISOString() }],
       createdAt: now,
     });
-    const rental = await this.rentals.row(id);
+    const rental = await this.progress.row(id);
     await this.progress.tellOtherSide(rental, { side: 'renter', userId }, 'requested', note);
     return toRental(rental, ['renter'], today);
   }

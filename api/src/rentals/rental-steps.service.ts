@@ -1,28 +1,29 @@
 import { Injectable } from '@nestjs/common';
 import {
   addDays,
+  extensionProblems,
   formatDayRange,
+  LIMITS,
+  OVER_AMOUNT_LIMIT,
+  rentalTotals,
   type ApproveRentalRequest,
-  type CheckOutRequest,
+  type ExtendRequest,
   type Rental,
   type RentalReasonRequest,
-  type ReturnRequest,
 } from '@rigyard/core';
 import type { BusinessActor } from '../common/access/actor';
-import { ApiError, wrongState } from '../common/api-error';
+import { ApiError, invalid, wrongState } from '../common/api-error';
 import { Clock } from '../common/clock';
-import { dayToDate } from '../database/sql';
 import { CustomerRecords } from '../customers/customer-records.service';
-import { MachineStateService, type LockedMachine } from '../machines/machine-state.service';
-import { MeterService } from '../machines/meter/meter.service';
+import { MachineStateService } from '../machines/machine-state.service';
+import { StandingService } from './bills/standing.service';
 import { BookingsRepository } from './bookings.repository';
 import { BookingsService } from './bookings.service';
 import { RentalProgressService } from './rental-progress.service';
-import { extraDaysOf } from './rental.mapper';
-import { RentalsRepository, type RentalRow } from './rentals.repository';
+import { dateColumns, RentalsRepository } from './rentals.repository';
 import { RentalsService } from './rentals.service';
 
-/** From the decision on a request to the machine's return. */
+/** The steps that take a machine's days or give them up. */
 @Injectable()
 export class RentalStepsService {
   constructor(
@@ -31,16 +32,14 @@ export class RentalStepsService {
     private readonly progress: RentalProgressService,
     private readonly bookings: BookingsRepository,
     private readonly calendar: BookingsService,
+    private readonly standing: StandingService,
     private readonly machines: MachineStateService,
-    private readonly meter: MeterService,
     private readonly customers: CustomerRecords,
     private readonly clock: Clock,
   ) {}
 
   async approve(actor: BusinessActor, id: string, request: ApproveRentalRequest): Promise<Rental> {
-    const { renterUserId } = await this.rentals.row(id);
-    await this.customers.list(await this.customers.lockOfAccount(actor.business.id, renterUserId));
-    const { rental, machine, mover } = await this.progress.begin(actor, id, 'approve');
+    const { rental, machine, customer, mover } = await this.progress.begin(actor, id, 'approve');
     const { startDate, endDate } = request.expectedDates ?? rental;
     if (startDate !== rental.startDate || endDate !== rental.endDate) {
       throw new ApiError(
@@ -53,18 +52,16 @@ export class RentalStepsService {
         'The start date has passed. The renter can choose new dates, or you can decline.',
       );
     }
-    if (await this.repository.isMember(rental.renterUserId, rental.ownerBusinessId)) {
+    if (customer.userId && (await this.repository.isMember(customer.userId, customer.businessId))) {
       throw wrongState('The renter has joined your team, and members cannot rent its machines.');
     }
-    await this.calendar.claim(machine, rental, id);
-    await this.bookings.add({
-      machineId: machine.id,
-      rentalId: id,
-      startDate,
-      endDate,
-      createdAt: this.clock.now(),
-    });
-    await this.progress.advance(rental, { state: 'approved', by: 'owner', reason: request.reason });
+    await this.calendar.book(machine, id, rental);
+    await this.customers.list(customer);
+    await this.repository.advance(
+      rental,
+      { state: 'approved', by: 'owner', reason: request.reason },
+      this.clock.now(),
+    );
     await this.progress.tellOtherSide(rental, mover, 'approved', request.reason);
     return this.rentals.get(actor, id);
   }
@@ -85,71 +82,22 @@ export class RentalStepsService {
     return this.rentals.get(actor, id);
   }
 
-  async checkOut(actor: BusinessActor, id: string, request: CheckOutRequest): Promise<Rental> {
-    const { rental, machine } = await this.progress.begin(actor, id, 'checkOut');
-    if (machine.status === 'rented') {
-      throw wrongState(`${machine.name} is still out on another rental. Return that one first.`);
+  async extend(actor: BusinessActor, id: string, { endDate }: ExtendRequest): Promise<Rental> {
+    const { rental, machine, mover } = await this.progress.begin(actor, id, 'extend');
+    // After a swap, the first rental still has the agreed dates.
+    const first = rental.pricedWithId ? await this.progress.row(rental.pricedWithId) : rental;
+    const problems = extensionProblems(first, endDate);
+    if (problems) throw invalid(problems);
+    if (rentalTotals({ ...first, endDate }).total > LIMITS.amount)
+      throw invalid({ endDate: OVER_AMOUNT_LIMIT });
+    await this.calendar.claim(machine, { startDate: addDays(rental.endDate, 1), endDate }, id);
+    await this.bookings.extend(id, endDate);
+    for (const { id: each, startDate } of new Set([first, rental])) {
+      await this.repository.update(each, dateColumns({ startDate, endDate }));
     }
-    if (machine.status === 'maintenance') {
-      throw wrongState(
-        `${machine.name} is in the workshop. Complete or cancel its work order first.`,
-      );
-    }
-    await this.bookThroughToday(rental, machine);
-    await this.readMeter(machine, 'check_out', id, request);
-    await this.progress.advance(
-      rental,
-      { state: 'active', by: 'owner', reason: request.reason, hourMeter: request.hourMeter },
-      { checkedOutOn: dayToDate(machine.today) },
-    );
     await this.machines.refreshStatus(machine.id, actor.userId);
+    await this.standing.refresh(rental.contractId);
+    await this.progress.tellOtherSide({ ...rental, endDate }, mover, 'extended');
     return this.rentals.get(actor, id);
-  }
-
-  async return(actor: BusinessActor, id: string, request: ReturnRequest): Promise<Rental> {
-    const { rental, machine } = await this.progress.begin(actor, id, 'return');
-    const { today } = machine;
-    const extraDaysCharged = !!request.chargeExtraDays && extraDaysOf(rental, today) > 0;
-    await this.readMeter(machine, 'return', id, request);
-    await this.bookings.remove({ rentalId: id });
-    await this.progress.advance(
-      rental,
-      { state: 'returned', by: 'owner', reason: request.reason, hourMeter: request.hourMeter },
-      { returnedOn: dayToDate(today), extraDaysCharged },
-    );
-    await this.machines.refreshStatus(machine.id, actor.userId);
-    await this.rentals.draftInvoice({ ...rental, returnedOn: today, extraDaysCharged });
-    return this.rentals.get(actor, id);
-  }
-
-  /** A machine that leaves outside the agreed dates must not take days that are someone else's. */
-  private async bookThroughToday(rental: RentalRow, machine: LockedMachine): Promise<void> {
-    const { today } = machine;
-    if (today < rental.startDate) {
-      await this.calendar.claim(machine, {
-        startDate: today,
-        endDate: addDays(rental.startDate, -1),
-      });
-      await this.bookings.moveStart(rental.id, today);
-    } else if (today > rental.endDate) {
-      await this.calendar.claim(machine, { startDate: today, endDate: today });
-    }
-  }
-
-  private async readMeter(
-    machine: LockedMachine,
-    source: 'check_out' | 'return',
-    sourceId: string,
-    { hourMeter, readOn, confirmMeter, meterReplaced }: CheckOutRequest,
-  ): Promise<void> {
-    if (hourMeter === undefined) return;
-    await this.meter.record(machine, {
-      source,
-      sourceId,
-      hourMeter,
-      readOn,
-      confirmMeter,
-      meterReplaced,
-    });
   }
 }

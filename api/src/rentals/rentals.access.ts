@@ -10,6 +10,16 @@ export const RENTAL: AccessTarget = {
       .where('id', '=', id),
 };
 
+export const CONTRACT: AccessTarget = {
+  noun: 'contract',
+  locate: (id) =>
+    qb
+      .selectFrom('contracts as c')
+      .innerJoin('customers as u', 'u.id', 'c.customer_id')
+      .select(['c.business_id', 'u.user_id as party_user_id'])
+      .where('c.id', '=', id),
+};
+
 export const BLOCK: AccessTarget = {
   noun: 'block',
   locate: (id) =>

@@ -3,9 +3,11 @@ import {
   ApproveRentalRequest,
   CheckOutRequest,
   CreateRentalRequest,
+  ExtendRequest,
   RentalQuery,
   RentalReasonRequest,
   ReturnRequest,
+  SwapRequest,
   UpdateRentalRequest,
   type Invoice,
   type Page,
@@ -13,6 +15,7 @@ import {
 } from '@rigyard/core';
 import { InBusiness, OnRecord, SignedIn } from '../common/access/access';
 import { Caller, type Actor, type BusinessActor } from '../common/access/actor';
+import { MachineMovesService } from './machine-moves.service';
 import { RentalRequestsService } from './rental-requests.service';
 import { RentalStepsService } from './rental-steps.service';
 import { RENTAL } from './rentals.access';
@@ -28,18 +31,19 @@ export class RentalsController {
     private readonly rentals: RentalsService,
     private readonly requests: RentalRequestsService,
     private readonly steps: RentalStepsService,
+    private readonly moves: MachineMovesService,
   ) {}
 
   @Get('rentals')
   @SignedIn()
   outgoing(@Caller() actor: Actor, @Query() query: RentalQuery): Promise<Page<Rental>> {
-    return this.rentals.list('renter', actor.userId, query);
+    return this.rentals.outgoing(actor.userId, query);
   }
 
   @Get('businesses/:businessId/rentals')
-  @InBusiness('rentals.manage')
+  @InBusiness('rentals.view')
   incoming(@Caller() actor: BusinessActor, @Query() query: RentalQuery): Promise<Page<Rental>> {
-    return this.rentals.list('owner', actor.business.id, query);
+    return this.rentals.incoming(actor, query);
   }
 
   @Post('rentals')
@@ -49,7 +53,7 @@ export class RentalsController {
   }
 
   @Get('rentals/:id')
-  @ForEitherSide
+  @OnRecord(RENTAL, { permission: 'rentals.view', party: true })
   get(@Caller() actor: BusinessActor, @Param('id') id: string): Promise<Rental> {
     return this.rentals.get(actor, id);
   }
@@ -107,7 +111,7 @@ export class RentalsController {
     @Param('id') id: string,
     @Body() request: CheckOutRequest,
   ): Promise<Rental> {
-    return this.steps.checkOut(actor, id, request);
+    return this.moves.checkOut(actor, id, request);
   }
 
   @Post('rentals/:id/return')
@@ -117,7 +121,27 @@ export class RentalsController {
     @Param('id') id: string,
     @Body() request: ReturnRequest,
   ): Promise<Rental> {
-    return this.steps.return(actor, id, request);
+    return this.moves.return(actor, id, request);
+  }
+
+  @Post('rentals/:id/extend')
+  @ForOwner
+  extend(
+    @Caller() actor: BusinessActor,
+    @Param('id') id: string,
+    @Body() request: ExtendRequest,
+  ): Promise<Rental> {
+    return this.steps.extend(actor, id, request);
+  }
+
+  @Post('rentals/:id/swap')
+  @ForOwner
+  swap(
+    @Caller() actor: BusinessActor,
+    @Param('id') id: string,
+    @Body() request: SwapRequest,
+  ): Promise<Rental> {
+    return this.moves.swap(actor, id, request);
   }
 
   @Post('rentals/:id/generate-invoice')

@@ -1,13 +1,14 @@
 import { Injectable, type OnModuleInit } from '@nestjs/common';
 import { countOf } from '@rigyard/core';
 import { AccountDeleting } from '../auth/account.events';
-import { InvoicePaid } from '../billing/billing.events';
 import { ApiError, wrongState } from '../common/api-error';
 import { Events } from '../common/events';
 import { requireAsShown } from '../common/writes/shown';
-import { MachineArchiving, MachineDeleting } from '../machines/machine.events';
+import { MachineArchiving, MachineDeleting, MachineToBeArchived } from '../machines/machine.events';
+import { ContractsRepository } from './contracts/contracts.repository';
 import { RentalProgressService } from './rental-progress.service';
-import { RentalsRepository, type RentalRow } from './rentals.repository';
+import type { RentalRow } from './rental.sql';
+import { RentalsRepository } from './rentals.repository';
 
 /** What a change elsewhere does to rentals. */
 @Injectable()
@@ -15,22 +16,18 @@ export class RentalsListener implements OnModuleInit {
   constructor(
     private readonly events: Events,
     private readonly rentals: RentalsRepository,
+    private readonly contracts: ContractsRepository,
     private readonly progress: RentalProgressService,
   ) {}
 
   onModuleInit(): void {
-    this.events.on(InvoicePaid, (event) => this.complete(event));
+    // Cancelling its bookings may draft what their contracts have left to bill.
+    this.events.on(MachineToBeArchived, ({ businessId, machineId }) =>
+      this.contracts.lockCustomersOf(businessId, { machineId }),
+    );
     this.events.on(MachineArchiving, (event) => this.clearForArchiving(event));
     this.events.on(MachineDeleting, (event) => this.clearForDeleting(event));
     this.events.on(AccountDeleting, (event) => this.clearForLeaving(event));
-  }
-
-  private async complete({ sourceType, sourceId }: InvoicePaid): Promise<void> {
-    if (sourceType !== 'rental' || !sourceId) return;
-    const rental = await this.progress.lock(sourceId);
-    // An invoice is paid a second time after a reversal, which leaves the rental alone.
-    if (rental.state === 'returned')
-      await this.progress.advance(rental, { state: 'completed', by: null });
   }
 
   private async clearForArchiving({
@@ -62,6 +59,12 @@ export class RentalsListener implements OnModuleInit {
         'This machine has an approved or active rental, so it cannot be deleted.',
       );
     }
+    if (await this.rentals.hasTraded(machineId)) {
+      throw new ApiError(
+        'in_use',
+        'This machine has been hired out or billed. Archive it instead.',
+      );
+    }
     await this.withdraw(running, actorUserId);
   }
 
@@ -74,6 +77,13 @@ export class RentalsListener implements OnModuleInit {
           ? `Return ${booked.machineName}`
           : `Cancel your rental of ${booked.machineName}`;
       throw new ApiError('in_use', `You have a running rental. ${step} first.`);
+    }
+    const unbilled = await this.rentals.firstToInvoice(userId);
+    if (unbilled) {
+      throw new ApiError(
+        'in_use',
+        `${unbilled.businessName} has yet to bill your rental of ${unbilled.machineName}. Settle that first.`,
+      );
     }
     for (const rental of running) {
       await this.progress.callOff(

@@ -7,10 +7,29 @@ import { BookingsController } from './bookings.controller';
 import { BookingsRepository } from './bookings.repository';
 import { BookingsService } from './bookings.service';
 import { ClashesRepository } from './clashes.repository';
+import { BillsListener } from './bills/bills.listener';
+import { BillsService } from './bills/bills.service';
+import { BooksRepository } from './bills/books.repository';
+import { CreditOffersService } from './bills/credit-offers.service';
+import { StandingService } from './bills/standing.service';
+import { ContractEditsService } from './contracts/contract-edits.service';
+import { ContractListRepository } from './contracts/contract-list.repository';
+import { ContractLocks } from './contracts/contract-locks.service';
+import { ContractsController } from './contracts/contracts.controller';
+import { ContractsRepository } from './contracts/contracts.repository';
+import { ContractsService } from './contracts/contracts.service';
+import { CounterBookingService } from './contracts/counter-booking.service';
+import { MachineMovesService } from './machine-moves.service';
+import { RentalListRepository } from './rental-list.repository';
+import { OverdueNoticesService } from './today/overdue-notices.service';
+import { OverdueRepository } from './today/overdue.repository';
+import { TodayController } from './today/today.controller';
+import { TodayRepository } from './today/today.repository';
+import { TodayService } from './today/today.service';
 import { RentalProgressService } from './rental-progress.service';
 import { RentalRequestsService } from './rental-requests.service';
 import { RentalStepsService } from './rental-steps.service';
-import { RENTAL_CHECKS } from './rentals.checks';
+import { RATED_CHECK } from './rentals.checks';
 import { RentalsController } from './rentals.controller';
 import { RentalsListener } from './rentals.listener';
 import { RentalsRepository } from './rentals.repository';
@@ -18,7 +37,7 @@ import { RentalsService } from './rentals.service';
 
 @Module({
   imports: [CustomersModule, MachinesModule, BillingModule],
-  controllers: [RentalsController, BookingsController],
+  controllers: [RentalsController, BookingsController, ContractsController, TodayController],
   providers: [
     RentalsService,
     RentalRequestsService,
@@ -29,11 +48,28 @@ import { RentalsService } from './rentals.service';
     BookingsService,
     BookingsRepository,
     ClashesRepository,
+    BillsListener,
+    BillsService,
+    BooksRepository,
+    CreditOffersService,
+    StandingService,
+    ContractEditsService,
+    ContractListRepository,
+    ContractLocks,
+    ContractsRepository,
+    ContractsService,
+    CounterBookingService,
+    MachineMovesService,
+    RentalListRepository,
+    OverdueNoticesService,
+    OverdueRepository,
+    TodayRepository,
+    TodayService,
   ],
   exports: [BookingsService],
 })
 export class RentalsModule {
   constructor(checks: Checks) {
-    checks.add(...RENTAL_CHECKS);
+    checks.add(RATED_CHECK);
   }
 }

@@ -1,53 +1,63 @@
 import { Injectable } from '@nestjs/common';
 import {
   isRentalInvoiced,
-  rentalLines,
   type Invoice,
   type Page,
   type Rental,
   type RentalQuery,
   type RentalSide,
 } from '@rigyard/core';
-import { InvoiceDraftsService } from '../billing/invoices/invoice-drafts.service';
 import type { BusinessActor } from '../common/access/actor';
 import { ApiError, notFound } from '../common/api-error';
 import { Clock } from '../common/clock';
 import { pageOf, windowOf } from '../common/paging';
+import { CustomerRecords } from '../customers/customer-records.service';
+import { BillsService } from './bills/bills.service';
+import { ContractsRepository } from './contracts/contracts.repository';
+import { RentalListRepository } from './rental-list.repository';
 import { RentalProgressService, requireAllowed } from './rental-progress.service';
-import { chargedDaysOf, sidesOf, toRental } from './rental.mapper';
-import { RentalsRepository, type RentalRow } from './rentals.repository';
+import { isOutsider, sidesOf, toRental, wasEverApproved } from './rental.mapper';
+import { RentalsRepository } from './rentals.repository';
 
 @Injectable()
 export class RentalsService {
   constructor(
     private readonly rentals: RentalsRepository,
+    private readonly lists: RentalListRepository,
+    private readonly contracts: ContractsRepository,
     private readonly progress: RentalProgressService,
-    private readonly invoices: InvoiceDraftsService,
+    private readonly bills: BillsService,
+    private readonly customers: CustomerRecords,
     private readonly clock: Clock,
   ) {}
 
-  async row(id: string): Promise<RentalRow> {
-    const row = await this.rentals.byId(id);
-    if (!row) throw notFound('rental');
-    return row;
-  }
-
   async get(actor: BusinessActor, id: string): Promise<Rental> {
-    return toRental(await this.row(id), sidesOf(actor), this.clock.today(actor.business.timeZone));
+    const [row, sides] = [await this.progress.row(id), sidesOf(actor)];
+    if (row.deletedByRenter && isOutsider(sides)) throw notFound('rental');
+    return toRental(row, sides, this.clock.today(actor.business.timeZone));
   }
 
-  async list(side: RentalSide, partyId: string, query: RentalQuery): Promise<Page<Rental>> {
-    const window = windowOf(query, 'whole');
-    return pageOf(
-      await this.rentals.page(side, partyId, query, window),
-      window,
-      ({ seq }): [number] => [seq],
-      (row) => toRental(row, [side], this.clock.today(row.timeZone)),
-    );
+  async incoming(actor: BusinessActor, query: RentalQuery): Promise<Page<Rental>> {
+    const { id, timeZone } = actor.business;
+    return this.list(sidesOf(actor), id, timeZone, await this.forSurvivor(id, query));
+  }
+
+  /** A renter deals with yards in any time zone, so their views by day go by UTC. */
+  outgoing(userId: string, query: RentalQuery): Promise<Page<Rental>> {
+    return this.list(['renter'], userId, 'UTC', query);
+  }
+
+  /** A filter by a customer who was merged follows them. */
+  async forSurvivor<Query extends { customerId?: string }>(
+    businessId: string,
+    query: Query,
+  ): Promise<Query> {
+    const customer = query.customerId && (await this.customers.find(businessId, query.customerId));
+    return customer ? { ...query, customerId: customer.id } : query;
   }
 
   async setArchived(actor: BusinessActor, id: string, archived: boolean): Promise<Rental> {
-    const rental = await this.progress.lock(id);
+    const { rental } = await this.progress.lock(actor.business.id, id);
     if (archived) requireAllowed(actor, 'archive', rental);
     const sides = sidesOf(actor);
     await this.rentals.update(id, {
@@ -58,7 +68,7 @@ export class RentalsService {
   }
 
   async delete(actor: BusinessActor, id: string): Promise<void> {
-    const rental = await this.progress.lock(id);
+    const { rental } = await this.progress.lock(actor.business.id, id);
     if (isRentalInvoiced(rental.state)) {
       throw new ApiError(
         'in_use',
@@ -66,25 +76,38 @@ export class RentalsService {
       );
     }
     requireAllowed(actor, 'delete', rental);
-    await this.rentals.delete(id);
+    if (rental.deletedByRenter) throw notFound('rental');
+    const isKept =
+      wasEverApproved(rental) || (await this.contracts.hasEverHeldMoney(rental.contractId));
+    await (isKept
+      ? this.rentals.update(id, { deletedByRenter: true })
+      : this.contracts.delete(rental.contractId));
   }
 
-  /** Takes no lock: a returned rental's terms are final, and a payment locks its invoice first. */
   async generateInvoice(actor: BusinessActor, id: string): Promise<Invoice> {
-    const rental = await this.row(id);
+    const rental = await this.progress.row(id);
     requireAllowed(actor, 'generateInvoice', rental);
-    return this.draftInvoice(rental);
+    return this.bills.generate(actor.business, rental.contractId, id);
   }
 
-  draftInvoice(rental: RentalRow): Promise<Invoice> {
-    return this.invoices.generate({
-      businessId: rental.ownerBusinessId,
-      sourceType: 'rental',
-      sourceId: rental.id,
-      currency: rental.currency,
-      taxRatePct: rental.taxRatePct,
-      lines: rentalLines(rental, rental.machineName, chargedDaysOf(rental)),
-      customerId: rental.renterUserId,
-    });
+  private async list(
+    sides: RentalSide[],
+    partyId: string,
+    timeZone: string,
+    query: RentalQuery,
+  ): Promise<Page<Rental>> {
+    const window = windowOf(query, 'whole');
+    const today = this.clock.today(timeZone);
+    return pageOf(
+      await this.lists.page(
+        isOutsider(sides) ? 'renter' : 'owner',
+        { ...query, partyId, today },
+        window,
+      ),
+      window,
+      ({ seq }): [number] => [seq],
+      (row) =>
+        toRental(row, sides, row.timeZone === timeZone ? today : this.clock.today(row.timeZone)),
+    );
   }
 }

@@ -56,6 +56,9 @@ const BY_CALLERS: [string[], string][] = [
   [
     READERS,
     `GET /businesses/:business/dashboard
+     GET /businesses/:business/today
+     GET /businesses/:business/rentals
+     GET /businesses/:business/contracts
      GET /businesses/:business/invoices
      GET /businesses/:business/invoices.csv
      GET /businesses/:business/invoice-totals
@@ -92,6 +95,7 @@ const BY_CALLERS: [string[], string][] = [
      GET /machines/:machine/maintenance
      GET /machines/:machine/bookings
      GET /machines/:machine/blocks
+     GET /businesses/:business/availability
      GET /maintenance/:maintenance
      GET /work-orders/:operatorsOrder`,
   ],
@@ -131,12 +135,20 @@ const BY_CALLERS: [string[], string][] = [
      POST /machines/:machine/planned-work
      POST /machines/:machine/blocks
      DELETE /blocks/:block
-     GET /businesses/:business/rentals
      POST /rentals/:rental/approve
      POST /rentals/:rental/decline
      POST /rentals/:rental/check-out
      POST /rentals/:rental/return
      POST /rentals/:rental/generate-invoice
+     POST /rentals/:rental/extend
+     POST /rentals/:rental/swap
+     POST /rentals/:rental/credit-offer/take
+     POST /rentals/:rental/credit-offer/dismiss
+     POST /businesses/:business/contracts
+     POST /businesses/:business/contracts/bill
+     PATCH /contracts/:contract
+     POST /contracts/:contract/bill
+     POST /contracts/:contract/dismiss-deposit
      POST /businesses/:business/work-orders
      POST /machines/:machine/take-out-of-service
      DELETE /work-orders/:mechanicsOrder
@@ -166,14 +178,15 @@ const BY_CALLERS: [string[], string][] = [
   [['owner'], `POST /businesses/:business/close`],
   [
     [...OFFICE, 'customer'],
-    `GET /rentals/:rental
-     POST /rentals/:rental/cancel
+    `POST /rentals/:rental/cancel
      POST /rentals/:rental/archive
      POST /rentals/:rental/restore`,
   ],
   [
     [...READERS, 'customer'],
-    `GET /invoices/:invoice
+    `GET /rentals/:rental
+     GET /contracts/:contract
+     GET /invoices/:invoice
      GET /invoices/:invoice/history
      GET /invoices/:invoice/payments
      GET /payments/:payment`,

@@ -16,7 +16,9 @@ export const MONEY_FIGURES = {
 
 async function rentedAndRated(owner, customer, machineId) {
   const dates = { startDate: '2027-03-10', endDate: '2027-03-12' };
-  const rental = (await ok(customer.post('/rentals', { machineId, ...dates }))).id;
+  const { id: rental, contractId: contract } = await ok(
+    customer.post('/rentals', { machineId, ...dates }),
+  );
   await ok(owner.post(`/rentals/${rental}/approve`));
   await ok(owner.post(`/rentals/${rental}/check-out`));
   const invoice = (await ok(owner.post(`/rentals/${rental}/return`))).invoiceId;
@@ -26,7 +28,7 @@ async function rentedAndRated(owner, customer, machineId) {
   const card = { amount: MONEY_FIGURES.secondPayment, cardToken: 'test_ok' };
   await ok(customer.post(`/invoices/${invoice}/card-payments`, card));
   const rating = (await ok(customer.post(`/rentals/${rental}/rating`, { stars: 4 }))).id;
-  return { rental, invoice, payment, rating };
+  return { rental, contract, invoice, payment, rating };
 }
 
 /** A business with one of each kind of record, and one of each kind of caller. */

@@ -41,10 +41,9 @@ it.each([
     'UPDATE rentals SET rated = false',
     'Roller: The rental from 2027-03-10 is wrong about whether it was rated',
   ],
-  [
-    'UPDATE rentals SET invoice_sent = true',
-    'Mini digger: The rental from 2027-03-10 is wrong about whether its invoice',
-  ],
+  ['UPDATE rentals SET to_invoice = true', 'RC-00001: What it has earned or has left to bill'],
+  ['DELETE FROM hire_earnings', 'RC-00001: What it has earned or has left to bill'],
+  ['UPDATE contracts SET running = true', 'RC-00001: What it has earned or has left to bill'],
   ["UPDATE machines SET status = 'available'", 'Mini digger: Its status does not follow'],
   ['UPDATE machines SET status_reason = NULL', 'Mini digger: Its status does not follow'],
   ['UPDATE machines SET meter_tenths = 5', 'Mini digger: Its hour meter does not follow'],

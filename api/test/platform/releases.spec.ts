@@ -29,6 +29,10 @@ describe.each(STORED)('the %s of %s', (form, version) => {
     // Read at 100 h and then 101 h on its first day. These releases counted from the lower one.
     const corrected = {
       [`/machines/${ids.machines.excavator}/figures`]: { hoursRun: 19, costPerHour: 632 },
+      // One of its invoices has a charge of 50.00, which these releases counted as hire.
+      [`/machines/${ids.machines.loader}/figures`]: {
+        last12Months: { daysOnHire: 11, hireBilled: 230000, maintenanceCost: 0 },
+      },
     };
     for (const { caller, path, body } of answers)
       expect({ [path]: await ok(callers[caller].get(path)) }).toMatchObject({

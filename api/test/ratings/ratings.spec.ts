@@ -17,9 +17,9 @@ async function yard(details = {}) {
 const copiesOf = (rental, count: number) =>
   server.sql(
     `INSERT INTO rentals (machine_id, machine_name, owner_business_id, renter_user_id, start_date,
-       end_date, days, daily_rate, deposit, tax_rate_pct, currency, state, created_at)
+       end_date, days, daily_rate, deposit, tax_rate_pct, currency, state, created_at, contract_id, customer_id)
      SELECT machine_id, machine_name, owner_business_id, renter_user_id, start_date,
-       end_date, days, daily_rate, deposit, tax_rate_pct, currency, state, created_at
+       end_date, days, daily_rate, deposit, tax_rate_pct, currency, state, created_at, contract_id, customer_id
      FROM rentals, generate_series(1, $2::integer) WHERE id = $1 RETURNING id`,
     [rental.id, count],
   );

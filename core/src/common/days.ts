@@ -33,6 +33,10 @@ export const addMonths = (day: Day, months: number): Day =>
 export const daysBetween = (from: Day, to: Day): number =>
   dayjs.utc(to).diff(dayjs.utc(from), 'day');
 
+export const earlierOf = (a: Day, b: Day): Day => (a < b ? a : b);
+
+export const laterOf = (a: Day, b: Day): Day => (a > b ? a : b);
+
 export const monthStart = (day: Day): Day => `${day.slice(0, 7)}-01`;
 
 export const monthEnd = (day: Day): Day => dayjs.utc(day).endOf('month').format(DAY);

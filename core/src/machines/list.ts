@@ -3,7 +3,7 @@ import { plainLetters } from '../common/fold';
 import type { PageQuery } from '../common/paging';
 import { searchAmong, searchText } from '../common/search';
 import { listOrderOf, NEWEST_FIRST, SortedQuery, sortNames, type Sorts } from '../common/sorting';
-import { IsId, IsOneOf, IsText } from '../models';
+import { IsDay, IsId, IsOneOf, IsText } from '../models';
 import { dueOf, topicOf, type DueItem } from './due';
 import { MACHINE_CATEGORIES, type Machine, type MachineCategory } from './machine';
 import { MACHINE_STATUSES, type MachineStatus } from './status';
@@ -40,6 +40,13 @@ export class MachineListQuery extends SortedQuery {
 
   @IsOneOf(DUE_FILTERS, { optional: true })
   due?: DueFilter;
+
+  /** With `freeTo`: machines that could be hired for all of these days. Either alone is one day. */
+  @IsDay({ optional: true })
+  freeFrom?: Day;
+
+  @IsDay({ optional: true })
+  freeTo?: Day;
 
   @IsOneOf(sortNames(MACHINE_SORTS), { optional: true })
   sort?: MachineSort;

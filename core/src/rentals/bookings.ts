@@ -1,4 +1,4 @@
-import { formatDayRange, type Day, type DayRange, type Instant } from '../common/days';
+import { formatDay, formatDayRange, type Day, type DayRange, type Instant } from '../common/days';
 import type { FieldProblems } from '../common/errors';
 import { IsDay, IsText } from '../models';
 import { rentalDays } from './pricing';
@@ -51,13 +51,23 @@ export function blockDateProblems(dates: DayRange, today: Day): FieldProblems | 
   return dates.endDate < today ? { endDate: 'These dates have already passed.' } : undefined;
 }
 
-export function rentalDateProblems(dates: DayRange, today: Day): FieldProblems | undefined {
+/** A hire at the counter may start in the past, so that a yard can move in with machines out. */
+export function hireDateProblems(dates: DayRange): FieldProblems | undefined {
   if (dates.endDate < dates.startDate) return BACKWARDS;
-  if (dates.startDate < today) return { startDate: 'The start date must not be in the past.' };
   return rentalDays(dates) > LONGEST_RENTAL_DAYS
     ? { endDate: `A rental may last at most ${LONGEST_RENTAL_DAYS} days.` }
     : undefined;
 }
+
+export const rentalDateProblems = (dates: DayRange, today: Day): FieldProblems | undefined =>
+  dates.startDate < today && dates.startDate <= dates.endDate
+    ? { startDate: 'The start date must not be in the past.' }
+    : hireDateProblems(dates);
+
+export const extensionProblems = (agreed: DayRange, endDate: Day): FieldProblems | undefined =>
+  endDate > agreed.endDate
+    ? hireDateProblems({ startDate: agreed.startDate, endDate })
+    : { endDate: `Choose a day after ${formatDay(agreed.endDate)}, when it now ends.` };
 
 export const dateConflictMessage = (booked: DayRange): string =>
   `Date conflict: this machine is already booked for ${formatDayRange(booked)}.`;

@@ -3,12 +3,13 @@ import { PageQuery } from '../common/paging';
 import { MACHINE_CATEGORIES, type MachineCategory, type Pin } from '../machines';
 import { IsCurrency, IsId, IsMoney, IsOneOf } from '../models';
 import type { Money } from '../numbers';
+import type { Rates } from './pricing';
 
 export const LISTING_SORTS = ['newest', 'rating'] as const;
 export type ListingSort = (typeof LISTING_SORTS)[number];
 
 /** The public side of a machine: never its serial number, its costs or who booked it. */
-export interface Listing {
+export interface Listing extends Rates {
   /** The machine's id. */
   id: string;
   businessId: string;
@@ -21,10 +22,13 @@ export interface Listing {
   photos: string[];
   thumbnail: string | null;
   locationText: string;
-  dailyRate: Money;
   deposit: Money;
   currency: string;
+  /** The viewer's own rate at this business, if they have one. */
   taxRatePct: number;
+  inWorkshop: boolean;
+  /** The last day that the workshop is expected to have it. */
+  workshopUntil: Day | null;
   ratingAvg: number;
   ratingCount: number;
 }

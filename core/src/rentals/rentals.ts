@@ -2,11 +2,11 @@ import type { InvoiceState } from '../billing';
 import type { Day, Instant } from '../common/days';
 import { PageQuery } from '../common/paging';
 import type { MachineCategory } from '../machines';
-import { IsFlag, IsId, IsMoney, IsNested, IsOneOf, IsText, PartialOf } from '../models';
+import { IsId, IsMoney, IsNested, IsOneOf, IsText, PartialOf } from '../models';
 import type { Money, Totals } from '../numbers';
 import { DatesRequest } from './bookings';
-import { MeterRequest } from './meter-request';
 import type { RentalTerms } from './pricing';
+import type { Standing } from './standing';
 import { RENTAL_STATES, type RentalSide, type RentalState } from './states';
 
 export interface RentalStep {
@@ -18,12 +18,26 @@ export interface RentalStep {
   hourMeter?: number;
 }
 
-/** Its totals are the agreed price, with any extra days that were charged. */
-export interface Rental extends RentalTerms, Totals {
+export type RentalOrigin = 'marketplace' | 'counter';
+
+/**
+ * Its totals are the agreed price, with any extra days that were charged. They leave out a counter
+ * deposit, which is only held, and are 0 for a machine that was swapped in.
+ */
+export interface Rental extends RentalTerms, Totals, Standing {
   id: string;
+  origin: RentalOrigin;
+  contractId: string;
+  contractNumber: string;
+  customerId: string;
+  /** The customer's order number. */
+  reference: string;
+  site: string;
   /** Null once the machine has been deleted. */
   machineId: string | null;
   machineName: string;
+  /** Blank for the renter. */
+  unitNumber: string;
   machineCategory: MachineCategory;
   /** The machine is on the marketplace now, and so has a listing to open. */
   machineListed: boolean;
@@ -31,7 +45,8 @@ export interface Rental extends RentalTerms, Totals {
   ownerBusinessId: string;
   businessName: string;
   timeZone: string;
-  renterUserId: string;
+  /** Null for a customer with no account. */
+  renterUserId: string | null;
   renterName: string;
   days: number;
   currency: string;
@@ -47,13 +62,29 @@ export interface Rental extends RentalTerms, Totals {
   lapsed: boolean;
   /** Active, and past its end. */
   overdue: boolean;
+  /** Approved, and next for a machine that is overdue on another rental. */
+  atRisk: boolean;
+  /** Of a requested or approved rental whose days the workshop takes: the last day that it does. */
+  workshopUntil: Day | null;
   checkedOutOn: Day | null;
   returnedOn: Day | null;
   /** Days out before or after the agreed dates; through today while the rental is active. */
   extraDays: number;
   extraDaysCharged: boolean;
+  /** The last day to charge, if the return named one. */
+  billThrough: Day | null;
+  /** Of a machine that was swapped in: the first rental, which has the price and the deposit. */
+  pricedWithId: string | null;
+  /** The rental that took over in a swap. */
+  swappedForId: string | null;
   timeline: RentalStep[];
-  /** The invoice that is not void. The renter can open it once it is no longer a draft. */
+  /** The hire that its machine has earned on sent invoices, before tax. */
+  hireInvoiced: Money;
+  /** The totals of its sent bills, less credits. A bill may be for other rentals too. */
+  invoiced: Money;
+  /** The balances of those bills. */
+  owed: Money;
+  /** Its newest bill. The renter can open it once it is no longer a draft. */
   invoiceId: string | null;
   invoiceState: InvoiceState | null;
   ratingId: string | null;
@@ -86,21 +117,15 @@ export class ApproveRentalRequest extends RentalReasonRequest {
   expectedDates?: DatesRequest;
 }
 
-export class CheckOutRequest extends MeterRequest {
-  @IsText({ max: 500, optional: true })
-  reason?: string;
-}
-
-export class ReturnRequest extends CheckOutRequest {
-  @IsFlag({ optional: true })
-  chargeExtraDays?: boolean;
-}
+/** Today's lists. `goingOut` includes those that should have gone, and `dueBack` ends today. */
+export const TODAY_VIEWS = ['goingOut', 'dueBack', 'overdue', 'dueToBill', 'overBilled'] as const;
+export type TodayView = (typeof TODAY_VIEWS)[number];
 
 /**
- * `running`: requested, approved or active. `unsent`: returned, with no invoice sent.
- * `unrated`: completed and never rated. These three include archived rentals.
+ * `running`: requested, approved or active. `unsent`: back, with something to bill or a draft to
+ * send. `unrated`: completed and never rated. Every view includes archived rentals.
  */
-export const RENTAL_VIEWS = ['running', 'unsent', 'unrated', 'archived'] as const;
+export const RENTAL_VIEWS = ['running', 'unsent', 'unrated', 'archived', ...TODAY_VIEWS] as const;
 export type RentalView = (typeof RENTAL_VIEWS)[number];
 
 export class RentalQuery extends PageQuery {
@@ -112,4 +137,11 @@ export class RentalQuery extends PageQuery {
 
   @IsId({ optional: true })
   machineId?: string;
+
+  @IsId({ optional: true })
+  customerId?: string;
+
+  /** Part of the customer, machine, contract number, order number or site. */
+  @IsText({ max: 200, optional: true })
+  q?: string;
 }

@@ -47,6 +47,8 @@ const RULES = {
   cancel: { owner: ['approved'], renter: ['requested', 'approved'], done: 'cancelled' },
   checkOut: { owner: ['approved'], done: 'checked out' },
   return: { owner: ['active'], done: 'returned' },
+  extend: { owner: ['approved', 'active'], done: 'extended' },
+  swap: { owner: ['active'], done: 'swapped' },
   generateInvoice: { owner: INVOICED, done: 'invoiced' },
   edit: { renter: ['requested'], done: 'changed' },
   delete: { renter: CALLED_OFF, done: 'deleted' },
@@ -59,6 +61,10 @@ const ruleOf = (action: RentalAction): RentalRule => RULES[action];
 
 export const isRentalInvoiced = (state: RentalState): boolean =>
   INVOICED.some((invoiced) => invoiced === state);
+
+/** It holds its machine's days. */
+export const isRentalBooked = (state: RentalState): boolean =>
+  state === 'approved' || state === 'active';
 
 /** The side that may take this action now. Someone who joined the business later has both. */
 export const sideThatMay = (

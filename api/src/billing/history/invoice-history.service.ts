@@ -13,7 +13,7 @@ import {
 import { Clock } from '../../common/clock';
 import { Events } from '../../common/events';
 import { pageOf, windowOf } from '../../common/paging';
-import { InvoicePaid } from '../billing.events';
+import { BillMoved } from '../billing.events';
 import { InvoiceHistoryRepository } from './invoice-history.repository';
 import type { LockedInvoice } from '../invoices/invoices.repository';
 import { noticeOfEntries } from './notices';
@@ -70,11 +70,9 @@ export class InvoiceHistoryService {
     const received = newPayment && { payment: newPayment, actorName: stamp.actorName };
     await this.history.append(invoice, entries, received);
 
-    const { id, businessId, sourceType, sourceId } = invoice;
-    if (sourceId && invoice.state === 'paid' && before.state !== 'paid') {
-      await this.events.publish(
-        new InvoicePaid(id, businessId, sourceType, sourceId, stamp.actorUserId),
-      );
+    const hasMoved = invoice.state !== before.state || invoice.credited !== before.credited;
+    if (invoice.sourceType === 'rental' && hasMoved) {
+      await this.events.publish(new BillMoved(invoice.id, invoice.state));
     }
     const notice = noticeOfEntries(invoice, entries, stamp.actorUserId);
     if (notice) await this.events.publish(notice);

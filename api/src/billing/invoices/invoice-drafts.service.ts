@@ -15,7 +15,9 @@ import {
 import { invalid } from '../../common/api-error';
 import { Clock } from '../../common/clock';
 import { Counters } from '../../common/counters';
+import { Events } from '../../common/events';
 import { requireCurrencyAsShown } from '../../common/writes/shown';
+import { BillReissued, BillReissuing } from '../billing.events';
 import { InvoiceCustomersService, NOBODY } from './invoice-customers.service';
 import { InvoicesRepository, type DraftContent, type DraftOrigin } from './invoices.repository';
 import { InvoicesService } from './invoices.service';
@@ -53,6 +55,7 @@ export class InvoiceDraftsService {
     private readonly invoices: InvoicesService,
     private readonly customers: InvoiceCustomersService,
     private readonly counters: Counters,
+    private readonly events: Events,
     private readonly clock: Clock,
   ) {}
 
@@ -77,6 +80,11 @@ export class InvoiceDraftsService {
   async generate(source: InvoiceSource): Promise<Invoice> {
     const last = await this.repository.lockSource(source.sourceId);
     if (last && last.state !== 'void') return this.invoices.get(last.id);
+    return this.createFor(source, last?.id ?? null);
+  }
+
+  /** The caller sees to it that nothing is billed twice. */
+  async createFor(source: InvoiceSource, replacesId: string | null): Promise<Invoice> {
     const draft = contentOf({
       ...(await this.customers.addressee(source.businessId, source.customerId)),
       taxRatePct: source.taxRatePct,
@@ -84,7 +92,7 @@ export class InvoiceDraftsService {
       dueDate: null,
       lines: linesOf(source.lines),
     });
-    return this.insert({ ...source, replacesId: last?.id ?? null }, draft);
+    return this.insert({ ...source, replacesId }, draft);
   }
 
   /** A new draft with a void invoice's content. Asking again gives the same one. */
@@ -92,14 +100,20 @@ export class InvoiceDraftsService {
     const filing = await this.customers.lockToReissue(await this.repository.detail(id));
     refuseIf(whyNotReissue(await this.repository.lock(id)));
     const old = await this.repository.detail(id);
-    const last = old.sourceId
-      ? await this.repository.lockSource(old.sourceId)
-      : await this.lastReplacement(id);
-    if (last && last.state !== 'void') return this.invoices.get(last.id);
-    return this.insert(
+    const isBill = old.sourceType === 'rental';
+    const last =
+      old.sourceId && !isBill
+        ? await this.repository.lockSource(old.sourceId)
+        : await this.lastReplacement(id);
+    const standing = last?.state === 'void' ? undefined : last;
+    if (isBill) await this.events.publish(new BillReissuing(id, standing?.id));
+    if (standing) return this.invoices.get(standing.id);
+    const draft = await this.insert(
       { ...old, replacesId: last?.id ?? id },
       contentOf({ ...old, ...filing, dueDate: null }),
     );
+    if (isBill) await this.events.publish(new BillReissued(id, draft.id));
+    return draft;
   }
 
   async update(id: string, changes: UpdateInvoiceRequest): Promise<Invoice> {

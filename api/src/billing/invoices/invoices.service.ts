@@ -14,7 +14,9 @@ import {
 } from '@rigyard/core';
 import type { Actor, BusinessActor } from '../../common/access/actor';
 import { Clock } from '../../common/clock';
+import { Events } from '../../common/events';
 import { requireAsShown } from '../../common/writes/shown';
+import { BillMoved } from '../billing.events';
 import { InvoiceHistoryService } from '../history/invoice-history.service';
 import { InvoiceCustomersService } from './invoice-customers.service';
 import { toInvoice } from './invoice.mapper';
@@ -33,6 +35,7 @@ export class InvoicesService {
     private readonly invoices: InvoicesRepository,
     private readonly customers: InvoiceCustomersService,
     private readonly history: InvoiceHistoryService,
+    private readonly events: Events,
     private readonly clock: Clock,
   ) {}
 
@@ -74,6 +77,8 @@ export class InvoicesService {
     await this.invoices.noteVoid(id, reason, stamp.createdAt);
     if (invoice.state !== 'draft') {
       await this.history.append(invoice, stamp, [{ ...voidMovement(invoice), reason }]);
+    } else if (invoice.sourceType === 'rental') {
+      await this.events.publish(new BillMoved(id, 'void'));
     }
     return this.get(id);
   }

@@ -2,30 +2,9 @@ import { Injectable } from '@nestjs/common';
 import type { Day, Money } from '@rigyard/core';
 import { compileOnce, type Params } from '../../database/compile-once';
 import { Database } from '../../database/database';
-import { aliased, calc, lit, qb, sql, total, type RowOf } from '../../database/sql';
+import { aliased, qb, sql, total, type RowOf } from '../../database/sql';
 
-const eb = aliased<{ r: 'rentals'; i: 'invoices' }>();
-
-/** A credit that settles the deposit has a `deposit` of its own, and is no part of the hire. */
-const NOT_HIRE = eb
-  .selectFrom('invoice_entries as e')
-  .select((entry) =>
-    total(
-      entry
-        .case('e.kind')
-        .when('sent')
-        .then(entry.ref('e.deposit'))
-        .else(entry('e.amount', '-', entry.ref('e.tax')))
-        .end(),
-    ).as('amount'),
-  )
-  .whereRef('e.invoice_id', '=', 'i.id')
-  .where((entry) =>
-    entry('e.kind', '=', lit('sent')).or(
-      entry.and({ 'e.kind': lit('credit'), 'e.deposit': lit(0) }),
-    ),
-  )
-  .$asScalar();
+const eb = aliased<{ r: 'rentals' }>();
 
 const EARNINGS = compileOnce(
   ({ machineId, from, to }: Params<{ machineId: string; from: Day; to: Day }>) => {
@@ -39,12 +18,10 @@ const EARNINGS = compileOnce(
       .where('r.machine_id', '=', machineId)
       .where('r.checked_out_on', 'is not', null);
     const billed = qb
-      .selectFrom('rentals as r')
-      .innerJoin('invoices as i', 'i.source_id', 'r.id')
-      .select(total(calc`greatest(0, ${eb.ref('i.subtotal')} - ${NOT_HIRE})`).as('hireBilled'))
-      .where('r.machine_id', '=', machineId)
-      .where('i.state', '<>', lit('void'))
-      .where(eb.between('i.issued_on', from, to));
+      .selectFrom('hire_earnings')
+      .select(({ ref }) => total(ref('amount')).as('hireBilled'))
+      .where('machine_id', '=', machineId)
+      .where(({ between }) => between('date', from, to));
     const costs = qb
       .selectFrom('maintenance_records')
       .select(({ ref }) => total(ref('cost')).as('maintenanceCost'))

@@ -29,6 +29,7 @@ import {
   qb,
   type RowOf,
 } from '../../database/sql';
+import { isFree } from '../../rentals/free.sql';
 import { MACHINE_COLUMNS } from '../machine.sql';
 import { dueLimits, isDue, type DueLimits } from '../schedule/due.repository';
 
@@ -56,11 +57,14 @@ interface PageValues extends Partial<DueLimits>, SearchValues, KeysetValues {
   businessId: string;
   status?: MachineStatus;
   category?: MachineCategory;
+  from?: Day;
+  to?: Day;
+  today?: Day;
 }
 
 const PAGE = compileOnce(
   (p: Params<PageValues>, order: Order<MachineSort>, hidesArchived: boolean) => {
-    const { lastDay, mostTenths, lastExpiry } = p;
+    const { lastDay, mostTenths, lastExpiry, from, to, today } = p;
     const due = lastDay && mostTenths && lastExpiry && isDue({ lastDay, mostTenths, lastExpiry });
     const plans = qb
       .selectFrom('maintenance_plans as p')
@@ -71,6 +75,7 @@ const PAGE = compileOnce(
       hidesArchived && eb('m.status', '<>', lit('archived')),
       p.status && eb('m.status', '=', p.status),
       p.category && eb('m.category', '=', p.category),
+      from && to && today && isFree({ from, to, today }),
       isFound(eb.ref('m.search_text'), eb.ref('m.name'), p),
       due && eb('m.id', 'in', plans.where(due)),
     );
@@ -133,7 +138,7 @@ export class MachineListRepository {
   constructor(private readonly db: Database) {}
 
   page(
-    { businessId, q, status, category, due, today }: ListRequest,
+    { businessId, q, status, category, due, freeFrom, freeTo = freeFrom, today }: ListRequest,
     { order, match, after, take }: Slice<MachineSort>,
   ): Promise<RowOf<typeof PAGE>[]> {
     const values: PageValues = {
@@ -144,6 +149,7 @@ export class MachineListRepository {
       after,
       take,
       ...(due && dueLimits(today(), due)),
+      ...(freeTo && { from: freeFrom ?? freeTo, to: freeTo, today: today() }),
     };
     return this.db.rows(PAGE(values, order, !status), { isSearch: !!q });
   }

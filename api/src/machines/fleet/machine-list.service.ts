@@ -8,6 +8,7 @@ import {
   type Page,
 } from '@rigyard/core';
 import type { BusinessContext } from '../../common/access/actor';
+import { invalid } from '../../common/api-error';
 import { Clock } from '../../common/clock';
 import { toMachine } from '../machine.mapper';
 import { MACHINE_KEYS, MachineListRepository } from './machine-list.repository';
@@ -20,6 +21,9 @@ export class MachineListService {
   ) {}
 
   page(business: BusinessContext, query: MachineListQuery): Promise<Page<Machine>> {
+    const { freeFrom, freeTo } = query;
+    if (freeFrom && freeTo && freeTo < freeFrom)
+      throw invalid({ freeTo: 'The last day must not be before the first.' });
     const today = (): string => this.clock.today(business.timeZone);
     return MACHINE_KEYS.searchedPage(
       query,

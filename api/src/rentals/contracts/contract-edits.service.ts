@@ -1,0 +1,162 @@
+import { Injectable } from '@nestjs/common';
+import {
+  formatMoney,
+  hireDateProblems,
+  LIMITS,
+  OVER_AMOUNT_LIMIT,
+  unbilledCharges,
+  type ChargeRequest,
+  type Contract,
+  type CustomerRecord,
+  type DayRange,
+  type UpdateContractRequest,
+} from '@rigyard/core';
+import type { BusinessActor } from '../../common/access/actor';
+import { invalid, refusalAt, wrongState } from '../../common/api-error';
+import { requireAsShown } from '../../common/writes/shown';
+import { CustomerRecords } from '../../customers/customer-records.service';
+import { json } from '../../database/sql';
+import { StandingService } from '../bills/standing.service';
+import { BookingsService } from '../bookings.service';
+import { wasEverApproved } from '../rental.mapper';
+import { dateColumns, RentalsRepository } from '../rentals.repository';
+import { chargesAfter } from './charges';
+import { ContractLocks, type LockedMachines } from './contract-locks.service';
+import { ContractsRepository } from './contracts.repository';
+import { ContractsService } from './contracts.service';
+import { namingMachine } from './naming-machine';
+
+const describeChange = ({ number, total, held, currency }: Contract): string =>
+  `${number} has changed. It now comes to ${formatMoney(total, currency)}, with ${formatMoney(held, currency)} held.`;
+
+@Injectable()
+export class ContractEditsService {
+  constructor(
+    private readonly repository: ContractsRepository,
+    private readonly rentals: RentalsRepository,
+    private readonly contracts: ContractsService,
+    private readonly locks: ContractLocks,
+    private readonly calendar: BookingsService,
+    private readonly standing: StandingService,
+    private readonly customers: CustomerRecords,
+  ) {}
+
+  async update(
+    actor: BusinessActor,
+    id: string,
+    request: UpdateContractRequest,
+  ): Promise<Contract> {
+    const { customerId, charges, startDate, endDate } = request;
+    const businessId = actor.business.id;
+    const business = await this.repository.lockBusiness(
+      businessId,
+      customerId ? 'alone' : 'shared',
+    );
+    const present = await this.locks.lockCustomerOf(id);
+    const chosen =
+      customerId && customerId !== present.id
+        ? await this.customers.lockChosen(businessId, customerId)
+        : present;
+    const moved = startDate || endDate ? (await this.contracts.get(actor, id)).rentals : [];
+    const locked = await this.locks.lockMachines(
+      businessId,
+      moved.map(({ machineId }) => machineId),
+    );
+    const before = await this.lock(actor, id);
+
+    if (chosen.id !== present.id) await this.giveTo(before, chosen, business.taxRatePct);
+    if (charges) await this.saveCharges(before, charges);
+    const dates = {
+      ...(startDate && startDate !== before.startDate && { startDate }),
+      ...(endDate && endDate !== before.endDate && { endDate }),
+    };
+    if (dates.startDate || dates.endDate) await this.move(before, dates, locked);
+    const { reference = before.reference, site = before.site, note = before.note } = request;
+    await this.repository.update(id, { reference, site, note });
+    await this.standing.refresh(id);
+    const after = await this.contracts.get(actor, id);
+    if (after.total > Math.max(LIMITS.amount, before.total))
+      throw invalid({ [charges ? 'charges' : 'endDate']: OVER_AMOUNT_LIMIT });
+    return after;
+  }
+
+  /** Takes it off Today. The money stays held. */
+  async dismissDeposit(actor: BusinessActor, id: string): Promise<Contract> {
+    const { depositToReturn } = await this.lock(actor, id);
+    if (!depositToReturn) throw wrongState('This contract has no deposit waiting to go back.');
+    await this.repository.update(id, { deposit_dismissed: true });
+    return this.contracts.get(actor, id);
+  }
+
+  private async lock(actor: BusinessActor, id: string): Promise<Contract> {
+    await this.repository.lock(id);
+    const contract = await this.contracts.get(actor, id);
+    await requireAsShown(() => contract, describeChange);
+    return contract;
+  }
+
+  private async giveTo(
+    contract: Contract,
+    customer: CustomerRecord,
+    usualTaxRate: number,
+  ): Promise<void> {
+    if (contract.origin === 'marketplace')
+      throw refusalAt('wrong_state', 'customerId', 'A marketplace rental stays with its renter.');
+    if (contract.invoices.length > 0 || (await this.repository.hasEverHeldMoney(contract.id))) {
+      throw refusalAt(
+        'wrong_state',
+        'customerId',
+        'This contract has an invoice or a deposit, so its customer cannot change.',
+      );
+    }
+    await this.repository.giveTo(contract.id, customer.id, customer.taxRatePct ?? usualTaxRate);
+  }
+
+  private async saveCharges(contract: Contract, given: ChargeRequest[]): Promise<void> {
+    if (given.length > 0 && !contract.rentals.some(wasEverApproved)) {
+      throw refusalAt(
+        'wrong_state',
+        'charges',
+        'Charges can be added once the rental is approved.',
+      );
+    }
+    const charges = contract.charges.map(({ billed: _billed, ...charge }) => charge);
+    const unbilled = unbilledCharges({ ...contract, charges });
+    const billed = charges.filter((charge) => !unbilled.includes(charge));
+    await this.repository.update(contract.id, {
+      charges: json(chargesAfter(given, billed, unbilled)),
+    });
+  }
+
+  private async move(
+    contract: Contract,
+    changed: Partial<DayRange>,
+    locked: LockedMachines,
+  ): Promise<void> {
+    const rentals = contract.rentals.filter(({ state }) => state !== 'cancelled');
+    const field = changed.endDate ? 'endDate' : 'startDate';
+    if (
+      contract.origin === 'marketplace' ||
+      contract.finished ||
+      rentals.some(({ state }) => state !== 'approved')
+    ) {
+      throw refusalAt(
+        'wrong_state',
+        field,
+        'Only a counter hire that has not gone out can be moved. Extend its rentals instead.',
+      );
+    }
+    for (const { id, machineId, startDate, endDate } of rentals) {
+      const dates = { startDate, endDate, ...changed };
+      const problems = hireDateProblems(dates);
+      if (problems) throw invalid(problems);
+      const machine = locked(machineId);
+      await namingMachine(
+        machine,
+        () => field,
+        () => this.calendar.book(machine, id, dates),
+      );
+      await this.rentals.update(id, dateColumns(dates));
+    }
+  }
+}

@@ -1,0 +1,116 @@
+import { Injectable } from '@nestjs/common';
+import { fold, type ContractQuery, type ContractView, type Day } from '@rigyard/core';
+import { INVOICES } from '../../billing/invoices/invoice.sql';
+import type { PageWindow } from '../../common/paging';
+import { compileOnce, type Params } from '../../database/compile-once';
+import { Database } from '../../database/database';
+import {
+  aliased,
+  allOf,
+  isTrue,
+  lookUp,
+  qb,
+  sql,
+  unionAll,
+  type Condition,
+  type RowOf,
+} from '../../database/sql';
+import { RENTALS, VIEWS } from '../rental.sql';
+import { matchesOf } from '../search.sql';
+import {
+  CLAIM_COLUMNS,
+  CONTRACT_COLUMNS,
+  DEPOSIT_TO_RETURN,
+  depositsToReturn,
+  isAmong,
+} from './contract.sql';
+
+const eb = aliased<{ c: 'contracts' }>();
+
+const CONTRACTS = qb.selectFrom('contracts as c');
+
+const detailsOf = (contracts: typeof CONTRACTS) =>
+  qb
+    .selectFrom(contracts.selectAll().as('c'))
+    .crossJoinLateral(lookUp('businesses', 'id', eb.ref('c.business_id')).as('b'))
+    .crossJoinLateral(lookUp('customers', 'id', eb.ref('c.customer_id')).as('u'))
+    .select(CONTRACT_COLUMNS)
+    .select([
+      'c.seq',
+      'c.created_at as createdAt',
+      'b.name as businessName',
+      'b.time_zone as timeZone',
+      'u.name as customerName',
+      isTrue(DEPOSIT_TO_RETURN).as('depositToReturn'),
+    ])
+    .orderBy('c.seq', 'desc');
+
+const BY_ID = compileOnce((p: Params<{ id: string }>) =>
+  detailsOf(CONTRACTS.where('c.id', '=', p.id)),
+);
+
+const BILLS = compileOnce((p: Params<{ ids: string[] }>) =>
+  qb
+    .selectFrom('contract_bills as cb')
+    .crossJoinLateral(({ ref }) =>
+      INVOICES.where('i.id', '=', ref('cb.invoice_id')).limit(1).as('invoice'),
+    )
+    .selectAll('invoice')
+    .select([...CLAIM_COLUMNS, 'cb.contract_id as contractId'])
+    .where('cb.contract_id', '=', sql<string>`ANY(${p.ids})`)
+    .orderBy('cb.position'),
+);
+
+export type ContractRow = RowOf<typeof BY_ID>;
+export type BillRow = RowOf<typeof BILLS>;
+
+const CONTRACT_VIEWS: Record<ContractView, (businessId: string, today: Day) => Condition> = {
+  running: () => eb.ref('c.running'),
+  depositHeld: depositsToReturn,
+  dueToBill: (businessId, today) =>
+    isAmong(
+      RENTALS.select('r.contract_id')
+        .where('r.owner_business_id', '=', businessId)
+        .where(VIEWS.dueToBill(today)),
+    ),
+};
+
+@Injectable()
+export class ContractListRepository {
+  constructor(private readonly db: Database) {}
+
+  byId(id: string): Promise<ContractRow | undefined> {
+    return this.db.row(BY_ID({ id }));
+  }
+
+  async page(
+    businessId: string,
+    { q = '', view, customerId }: ContractQuery,
+    today: Day,
+    { after, take }: PageWindow<[number]>,
+  ): Promise<ContractRow[]> {
+    const newest = CONTRACTS.orderBy('c.seq', 'desc').limit(take);
+    const page = newest.where(
+      allOf(
+        eb('c.business_id', '=', businessId),
+        view && CONTRACT_VIEWS[view](businessId, today),
+        customerId && eb('c.customer_id', '=', customerId),
+        after && eb('c.seq', '<', after[0]),
+      ),
+    );
+    if (!q) return this.db.rows(detailsOf(page));
+    if (!fold(q)) return [];
+    const { contracts, customers, machines } = matchesOf(businessId, q);
+    const ways = [
+      eb('c.id', 'in', contracts),
+      eb('c.customer_id', 'in', customers),
+      eb('c.id', 'in', RENTALS.select('r.contract_id').where('r.machine_id', 'in', machines)),
+    ];
+    const found = unionAll(...ways.map((way) => page.select('c.id').where(way)));
+    return this.db.rows(detailsOf(newest.where(isAmong(found))), { isSearch: true });
+  }
+
+  billsOf(ids: string[]): Promise<BillRow[]> {
+    return this.db.rows(BILLS({ ids }));
+  }
+}

@@ -1,0 +1,63 @@
+import { Injectable } from '@nestjs/common';
+import type { Contract, ContractQuery, Day, Page, RentalSide } from '@rigyard/core';
+import type { BusinessActor } from '../../common/access/actor';
+import { notFound } from '../../common/api-error';
+import { Clock } from '../../common/clock';
+import { pageOf, windowOf } from '../../common/paging';
+import { RentalListRepository } from '../rental-list.repository';
+import { sidesOf } from '../rental.mapper';
+import { RentalsService } from '../rentals.service';
+import { ContractListRepository, type ContractRow } from './contract-list.repository';
+import { toContract } from './contract.mapper';
+
+@Injectable()
+export class ContractsService {
+  constructor(
+    private readonly contracts: ContractListRepository,
+    private readonly rentalLists: RentalListRepository,
+    private readonly rentals: RentalsService,
+    private readonly clock: Clock,
+  ) {}
+
+  async get(actor: BusinessActor, id: string): Promise<Contract> {
+    const row = await this.contracts.byId(id);
+    const today = this.clock.today(actor.business.timeZone);
+    const [contract] = await this.whole(row ? [row] : [], sidesOf(actor), today);
+    if (!contract?.rentals.length) throw notFound('contract');
+    return contract;
+  }
+
+  async list(actor: BusinessActor, query: ContractQuery): Promise<Page<Contract>> {
+    const { id, timeZone } = actor.business;
+    const window = windowOf(query, 'whole');
+    const today = this.clock.today(timeZone);
+    const rows = await this.contracts.page(
+      id,
+      await this.rentals.forSurvivor(id, query),
+      today,
+      window,
+    );
+    const { items, nextCursor } = pageOf(
+      rows,
+      window,
+      ({ seq }): [number] => [seq],
+      (row) => row,
+    );
+    return { items: await this.whole(items, sidesOf(actor), today), nextCursor };
+  }
+
+  /** Leaves out one that was deleted since its row was read. */
+  private async whole(rows: ContractRow[], sides: RentalSide[], today: Day): Promise<Contract[]> {
+    if (rows.length === 0) return [];
+    const ids = rows.map(({ id }) => id);
+    const [rentals, bills] = [
+      await this.rentalLists.ofContracts(ids),
+      await this.contracts.billsOf(ids),
+    ];
+    return rows.flatMap((row) => {
+      const isIts = ({ contractId }: { contractId: string }): boolean => contractId === row.id;
+      const parts = { rentals: rentals.filter(isIts), bills: bills.filter(isIts) };
+      return parts.rentals.length > 0 ? [toContract(row, parts, sides, today)] : [];
+    });
+  }
+}

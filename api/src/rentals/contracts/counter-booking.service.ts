@@ -1,0 +1,130 @@
+import { Injectable } from '@nestjs/common';
+import {
+  counterQuote,
+  counterRates,
+  earlierOf,
+  formatDayRange,
+  formatMoney,
+  LIMITS,
+  newContractProblems,
+  OVER_AMOUNT_LIMIT,
+  sumOf,
+  type Contract,
+  type CreateContractRequest,
+} from '@rigyard/core';
+import type { BusinessActor } from '../../common/access/actor';
+import { invalid } from '../../common/api-error';
+import { Clock } from '../../common/clock';
+import { Counters } from '../../common/counters';
+import { Events } from '../../common/events';
+import { Notice } from '../../common/notice';
+import { requireAsShown } from '../../common/writes/shown';
+import { CustomerRecords } from '../../customers/customer-records.service';
+import { MachineMovesService } from '../machine-moves.service';
+import { RentalProgressService } from '../rental-progress.service';
+import { chargesAfter } from './charges';
+import { ContractLocks } from './contract-locks.service';
+import { ContractsRepository } from './contracts.repository';
+import { ContractsService } from './contracts.service';
+import { namingMachine } from './naming-machine';
+
+/** A hire that staff book: all of its machines, or none. */
+@Injectable()
+export class CounterBookingService {
+  constructor(
+    private readonly repository: ContractsRepository,
+    private readonly contracts: ContractsService,
+    private readonly locks: ContractLocks,
+    private readonly progress: RentalProgressService,
+    private readonly moves: MachineMovesService,
+    private readonly customers: CustomerRecords,
+    private readonly counters: Counters,
+    private readonly events: Events,
+    private readonly clock: Clock,
+  ) {}
+
+  async book(actor: BusinessActor, request: CreateContractRequest): Promise<Contract> {
+    const problems = newContractProblems(request);
+    if (problems) throw invalid(problems);
+    const { startDate, endDate, reference, site, note } = request;
+    const charges = chargesAfter(request.charges ?? []);
+    const businessId = actor.business.id;
+
+    const { currency, ...business } = await this.repository.lockBusiness(businessId, 'shared');
+    const customer = await this.customers.lockChosen(businessId, request.customerId);
+    const locked = await this.locks.lockMachines(
+      businessId,
+      request.machines.map(({ machineId }) => machineId),
+    );
+    const chosen = request.machines.map((given, index) => {
+      const machine = locked(given.machineId, `machines.${index}.machineId`);
+      return {
+        machine,
+        rates: counterRates(machine, given),
+        handover: given.handover,
+        at: `machines.${index}`,
+      };
+    });
+
+    const taxRatePct = customer.taxRatePct ?? business.taxRatePct;
+    const cards = chosen.map(({ rates }) => rates);
+    const { total } = counterQuote(request, cards, charges, taxRatePct);
+    if (total > LIMITS.amount) throw invalid({ endDate: OVER_AMOUNT_LIMIT });
+    const deposit = sumOf(cards.map((card) => card.deposit));
+    await requireAsShown(
+      () => ({ total, deposit, currency }),
+      () =>
+        `This hire now costs ${formatMoney(total, currency)}, with a deposit of ${formatMoney(deposit, currency)}.`,
+    );
+
+    const { number } = await this.counters.next(businessId, 'RC');
+    const shared = { origin: 'counter' as const, customerId: customer.id, currency, taxRatePct };
+    const contractId = await this.repository.create({
+      ...shared,
+      businessId,
+      number,
+      charges,
+      reference,
+      site,
+      note,
+      createdAt: this.clock.now(),
+    });
+    for (const { machine, rates, handover, at } of chosen) {
+      const terms = {
+        ...shared,
+        ...rates,
+        contractId,
+        startDate,
+        endDate,
+        renterUserId: customer.userId,
+      };
+      const rental = await namingMachine(
+        machine,
+        () => `${at}.machineId`,
+        () => this.progress.addApproved(machine, terms),
+      );
+      if (!request.checkOut) continue;
+      await namingMachine(
+        machine,
+        (field) => (field && field !== 'on' ? `${at}.handover.${field}` : `${at}.machineId`),
+        () =>
+          this.moves.handOut(actor, rental, machine, {
+            ...handover,
+            on: handover?.on ?? earlierOf(startDate, machine.today),
+          }),
+      );
+    }
+    await this.events.publish(
+      new Notice({
+        kind: 'rental',
+        businessId,
+        to: { customer: customer.userId },
+        byUserId: actor.userId,
+        title: 'Hire booked',
+        body: `${actor.business.name} booked ${number} for you, for ${formatDayRange(request)}.`,
+        link: `/contracts/${contractId}`,
+      }),
+    );
+    return this.contracts.get(actor, contractId);
+  }
+}

@@ -1,0 +1,58 @@
+import { CreditRequest } from '../billing';
+import type { Day } from '../common/days';
+import { IsDay, IsFlag, IsId, IsNested, IsText, IsWhole, PartialOf } from '../models';
+import { MeterRequest } from './meter-request';
+
+/** What is noted as a machine leaves or comes back. */
+export class HandoverRequest extends MeterRequest {
+  @IsWhole({ min: 0, max: 100, optional: true })
+  fuelPct?: number;
+
+  @IsText({ max: 2000, optional: true })
+  condition?: string;
+
+  @IsText({ max: 200, optional: true })
+  signedBy?: string;
+}
+
+class DatedHandoverRequest extends HandoverRequest {
+  /** The day on which it happened. Today, unless given. */
+  @IsDay({ optional: true })
+  on?: Day;
+
+  @IsText({ max: 500, optional: true })
+  reason?: string;
+}
+
+export class CheckOutRequest extends DatedHandoverRequest {
+  /** Why a machine that needs attention goes out all the same. */
+  @IsText({ max: 500, optional: true })
+  overrideReason?: string;
+}
+
+export class ReturnRequest extends DatedHandoverRequest {
+  /** Only a marketplace rental has extra days. */
+  @IsFlag({ optional: true })
+  chargeExtraDays?: boolean;
+
+  /** The last day to charge. */
+  @IsDay({ optional: true })
+  billThrough?: Day;
+}
+
+export class ExtendRequest {
+  @IsDay({ whenMissing: 'Choose the new last day.' })
+  endDate!: Day;
+}
+
+/** Its own handover fields are the new machine's. */
+export class SwapRequest extends CheckOutRequest {
+  @IsId({ whenMissing: 'Choose the machine that goes out.' })
+  machineId!: string;
+
+  /** Of the machine that comes back. */
+  @IsNested(HandoverRequest, { optional: true })
+  returned?: HandoverRequest;
+}
+
+export class TakeCreditOfferRequest extends PartialOf(CreditRequest, ['amount']) {}
