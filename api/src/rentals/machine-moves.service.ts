@@ -73,6 +73,17 @@ export class MachineMovesService {
   }
 
   async return(actor: BusinessActor, id: string, request: ReturnRequest): Promise<Rental> {
+    const { contractId, today } = await this.returnUnbilled(actor, id, request);
+    await this.bills.closeIfFinished(contractId, today);
+    return this.rentals.get(actor, id);
+  }
+
+  /** The caller goes on to `closeIfFinished`. */
+  async returnUnbilled(
+    actor: BusinessActor,
+    id: string,
+    request: ReturnRequest,
+  ): Promise<{ contractId: string; today: Day }> {
     const { rental, machine } = await this.progress.begin(actor, id, 'return');
     const on = returnDayOf(rental, machine.today, request.on);
     const hire = hireOf(await this.books.lock(rental.contractId), id);
@@ -87,8 +98,7 @@ export class MachineMovesService {
       { actor, machine, on, handover: request },
       { extraDaysCharged, billThrough: billThrough && dayToDate(billThrough) },
     );
-    await this.bills.closeIfFinished(rental.contractId, machine.today);
-    return this.rentals.get(actor, id);
+    return { contractId: rental.contractId, today: machine.today };
   }
 
   async swap(actor: BusinessActor, id: string, request: SwapRequest): Promise<Rental> {

@@ -15,6 +15,7 @@ import { StandingService } from './bills/standing.service';
 import { ContractEditsService } from './contracts/contract-edits.service';
 import { ContractListRepository } from './contracts/contract-list.repository';
 import { ContractLocks } from './contracts/contract-locks.service';
+import { ContractStepsService } from './contracts/contract-steps.service';
 import { ContractsController } from './contracts/contracts.controller';
 import { ContractsRepository } from './contracts/contracts.repository';
 import { ContractsService } from './contracts/contracts.service';
@@ -56,6 +57,7 @@ import { RentalsService } from './rentals.service';
     ContractEditsService,
     ContractListRepository,
     ContractLocks,
+    ContractStepsService,
     ContractsRepository,
     ContractsService,
     CounterBookingService,

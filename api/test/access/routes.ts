@@ -147,6 +147,9 @@ const BY_CALLERS: [string[], string][] = [
      POST /businesses/:business/contracts
      POST /businesses/:business/contracts/bill
      PATCH /contracts/:contract
+     POST /contracts/:contract/check-out
+     POST /contracts/:contract/return
+     POST /contracts/:contract/extend
      POST /contracts/:contract/bill
      POST /contracts/:contract/dismiss-deposit
      POST /businesses/:business/work-orders

@@ -114,6 +114,34 @@ describe('booking at the counter', () => {
   });
 });
 
+it('takes a step for several rentals, all or none, at the figure that was shown', async () => {
+  const machines = [await at.machine(), await at.machine({ name: 'Roller', hourMeter: 1200 })];
+  const contract = await ok(at.ask(machines, 3));
+  await ok(at.ask([machines[1]], 9, days(8, 9)));
+  const rentals = contract.rentals.map(({ id }) => ({ rentalId: id }));
+  const step = (name, fields = {}) =>
+    owner.post(`/contracts/${contract.id}/${name}`, { rentals, ...fields });
+
+  const doubted = await step('check-out', {
+    rentals: [rentals[0], { ...rentals[1], hourMeter: 12100 }],
+  });
+  expect(doubted.body.fields).toEqual({ 'rentals.1.hourMeter': expect.stringContaining('Roller') });
+  await ok(step('check-out'));
+  expect(await refusal(step('extend', { endDate: day(8) }))).toEqual(CONFLICT);
+  expect((await ok(step('extend', { endDate: day(7) }))).rentals).toMatchObject([
+    { days: 7 },
+    { days: 7 },
+  ]);
+  at.onDay(2);
+  expect(await refusal(step('return').set('If-Shown', 'billTotal=22000'))).toEqual([
+    409,
+    'edit_conflict',
+  ]);
+  expect((await ok(step('return').set('If-Shown', 'billTotal=44000'))).invoices).toMatchObject([
+    { total: 44000 },
+  ]);
+});
+
 describe('the day of a handover', () => {
   it('may be past, but not future, nor a day on which the machine was out', async () => {
     const machine = await at.machine();

@@ -1,6 +1,7 @@
 import { CreditRequest } from '../billing';
 import type { Day } from '../common/days';
-import { IsDay, IsFlag, IsId, IsNested, IsText, IsWhole, PartialOf } from '../models';
+import { LIMITS } from '../common/limits';
+import { IsDay, IsFlag, IsId, IsListOf, IsNested, IsText, IsWhole, PartialOf } from '../models';
 import { MeterRequest } from './meter-request';
 
 /** What is noted as a machine leaves or comes back. */
@@ -53,6 +54,50 @@ export class SwapRequest extends CheckOutRequest {
   /** Of the machine that comes back. */
   @IsNested(HandoverRequest, { optional: true })
   returned?: HandoverRequest;
+}
+
+class ChosenRental {
+  @IsId()
+  rentalId!: string;
+}
+
+class RentalGoingOut extends CheckOutRequest {
+  @IsId()
+  rentalId!: string;
+}
+
+class RentalComingBack extends HandoverRequest {
+  @IsId()
+  rentalId!: string;
+}
+
+const RENTALS = { max: LIMITS.pageRows, noun: 'rental' };
+
+export class CheckOutContractRequest {
+  @IsDay({ optional: true })
+  on?: Day;
+
+  @IsListOf(RentalGoingOut, RENTALS)
+  rentals!: RentalGoingOut[];
+}
+
+export class ReturnContractRequest {
+  @IsDay({ optional: true })
+  on?: Day;
+
+  @IsDay({ optional: true })
+  billThrough?: Day;
+
+  @IsFlag({ optional: true })
+  chargeExtraDays?: boolean;
+
+  @IsListOf(RentalComingBack, RENTALS)
+  rentals!: RentalComingBack[];
+}
+
+export class ExtendContractRequest extends ExtendRequest {
+  @IsListOf(ChosenRental, RENTALS)
+  rentals!: ChosenRental[];
 }
 
 export class TakeCreditOfferRequest extends PartialOf(CreditRequest, ['amount']) {}

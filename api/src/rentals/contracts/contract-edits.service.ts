@@ -1,6 +1,5 @@
 import { Injectable } from '@nestjs/common';
 import {
-  formatMoney,
   hireDateProblems,
   LIMITS,
   OVER_AMOUNT_LIMIT,
@@ -13,7 +12,6 @@ import {
 } from '@rigyard/core';
 import type { BusinessActor } from '../../common/access/actor';
 import { invalid, refusalAt, wrongState } from '../../common/api-error';
-import { requireAsShown } from '../../common/writes/shown';
 import { CustomerRecords } from '../../customers/customer-records.service';
 import { json } from '../../database/sql';
 import { StandingService } from '../bills/standing.service';
@@ -25,9 +23,6 @@ import { ContractLocks, type LockedMachines } from './contract-locks.service';
 import { ContractsRepository } from './contracts.repository';
 import { ContractsService } from './contracts.service';
 import { namingMachine } from './naming-machine';
-
-const describeChange = ({ number, total, held, currency }: Contract): string =>
-  `${number} has changed. It now comes to ${formatMoney(total, currency)}, with ${formatMoney(held, currency)} held.`;
 
 @Injectable()
 export class ContractEditsService {
@@ -57,12 +52,8 @@ export class ContractEditsService {
       customerId && customerId !== present.id
         ? await this.customers.lockChosen(businessId, customerId)
         : present;
-    const moved = startDate || endDate ? (await this.contracts.get(actor, id)).rentals : [];
-    const locked = await this.locks.lockMachines(
-      businessId,
-      moved.map(({ machineId }) => machineId),
-    );
-    const before = await this.lock(actor, id);
+    const locked = await this.locks.lockMachinesOf(businessId, id);
+    const before = await this.contracts.lockAsShown(actor, id);
 
     if (chosen.id !== present.id) await this.giveTo(before, chosen, business.taxRatePct);
     if (charges) await this.saveCharges(before, charges);
@@ -82,17 +73,10 @@ export class ContractEditsService {
 
   /** Takes it off Today. The money stays held. */
   async dismissDeposit(actor: BusinessActor, id: string): Promise<Contract> {
-    const { depositToReturn } = await this.lock(actor, id);
+    const { depositToReturn } = await this.contracts.lockAsShown(actor, id);
     if (!depositToReturn) throw wrongState('This contract has no deposit waiting to go back.');
     await this.repository.update(id, { deposit_dismissed: true });
     return this.contracts.get(actor, id);
-  }
-
-  private async lock(actor: BusinessActor, id: string): Promise<Contract> {
-    await this.repository.lock(id);
-    const contract = await this.contracts.get(actor, id);
-    await requireAsShown(() => contract, describeChange);
-    return contract;
   }
 
   private async giveTo(

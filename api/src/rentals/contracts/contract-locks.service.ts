@@ -30,6 +30,11 @@ export class ContractLocks {
     );
   }
 
+  /** Those that it has booked, with its customer locked. */
+  async lockMachinesOf(businessId: string, contractId: string): Promise<LockedMachines> {
+    return this.lockMachines(businessId, await this.contracts.bookedMachines(contractId));
+  }
+
   /** Always in the order of their ids. */
   async lockMachines(
     businessId: string,

@@ -2,8 +2,11 @@ import { Body, Controller, Get, Param, Patch, Post, Query } from '@nestjs/common
 import {
   BillContractRequest,
   BillContractsRequest,
+  CheckOutContractRequest,
   ContractQuery,
   CreateContractRequest,
+  ExtendContractRequest,
+  ReturnContractRequest,
   TakeCreditOfferRequest,
   UpdateContractRequest,
   type Contract,
@@ -18,6 +21,7 @@ import { BillsService } from '../bills/bills.service';
 import { CreditOffersService } from '../bills/credit-offers.service';
 import { CONTRACT, RENTAL } from '../rentals.access';
 import { ContractEditsService } from './contract-edits.service';
+import { ContractStepsService } from './contract-steps.service';
 import { ContractsService } from './contracts.service';
 import { CounterBookingService } from './counter-booking.service';
 
@@ -27,6 +31,7 @@ export class ContractsController {
     private readonly contracts: ContractsService,
     private readonly counter: CounterBookingService,
     private readonly edits: ContractEditsService,
+    private readonly steps: ContractStepsService,
     private readonly bills: BillsService,
     private readonly offers: CreditOffersService,
   ) {}
@@ -66,6 +71,36 @@ export class ContractsController {
     @Body() request: UpdateContractRequest,
   ): Promise<Contract> {
     return this.edits.update(actor, id, request);
+  }
+
+  @Post('contracts/:id/check-out')
+  @OnRecord(CONTRACT, { permission: 'rentals.manage' })
+  checkOut(
+    @Caller() actor: BusinessActor,
+    @Param('id') id: string,
+    @Body() request: CheckOutContractRequest,
+  ): Promise<Contract> {
+    return this.steps.checkOut(actor, id, request);
+  }
+
+  @Post('contracts/:id/return')
+  @OnRecord(CONTRACT, { permission: 'rentals.manage' })
+  return(
+    @Caller() actor: BusinessActor,
+    @Param('id') id: string,
+    @Body() request: ReturnContractRequest,
+  ): Promise<Contract> {
+    return this.steps.return(actor, id, request);
+  }
+
+  @Post('contracts/:id/extend')
+  @OnRecord(CONTRACT, { permission: 'rentals.manage' })
+  extend(
+    @Caller() actor: BusinessActor,
+    @Param('id') id: string,
+    @Body() request: ExtendContractRequest,
+  ): Promise<Contract> {
+    return this.steps.extend(actor, id, request);
   }
 
   @Post('contracts/:id/bill')

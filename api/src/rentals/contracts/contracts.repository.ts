@@ -74,6 +74,17 @@ export class ContractsRepository {
     return this.db.any(qb.selectFrom('held_balances').select('id').where('id', '=', id));
   }
 
+  async bookedMachines(id: string): Promise<string[]> {
+    const rows = await this.db.rows(
+      qb
+        .selectFrom('rentals as r')
+        .innerJoin('bookings as k', 'k.rental_id', 'r.id')
+        .select('k.machine_id')
+        .where('r.contract_id', '=', id),
+    );
+    return rows.map((row) => row.machine_id);
+  }
+
   async ownMachines(businessId: string, ids: string[]): Promise<string[]> {
     const rows = await this.db.rows(
       qb

@@ -1,18 +1,36 @@
 import { Injectable } from '@nestjs/common';
-import type { Contract, ContractQuery, Day, Page, RentalSide } from '@rigyard/core';
+import {
+  formatDay,
+  formatDayRange,
+  formatMoney,
+  type Contract,
+  type ContractQuery,
+  type Day,
+  type Page,
+  type RentalSide,
+} from '@rigyard/core';
 import type { BusinessActor } from '../../common/access/actor';
 import { notFound } from '../../common/api-error';
 import { Clock } from '../../common/clock';
 import { pageOf, windowOf } from '../../common/paging';
+import { requireAsShown } from '../../common/writes/shown';
 import { RentalListRepository } from '../rental-list.repository';
 import { sidesOf } from '../rental.mapper';
 import { RentalsService } from '../rentals.service';
 import { ContractListRepository, type ContractRow } from './contract-list.repository';
 import { toContract } from './contract.mapper';
+import { ContractsRepository } from './contracts.repository';
+
+function describeChange(contract: Contract): string {
+  const { number, total, held, currency, today } = contract;
+  const holding = held > 0 ? `, with ${formatMoney(held, currency)} held` : '';
+  return `It is now ${formatDay(today)}, and ${number} comes to ${formatMoney(total, currency)} for ${formatDayRange(contract)}${holding}.`;
+}
 
 @Injectable()
 export class ContractsService {
   constructor(
+    private readonly repository: ContractsRepository,
     private readonly contracts: ContractListRepository,
     private readonly rentalLists: RentalListRepository,
     private readonly rentals: RentalsService,
@@ -24,6 +42,13 @@ export class ContractsService {
     const today = this.clock.today(actor.business.timeZone);
     const [contract] = await this.whole(row ? [row] : [], sidesOf(actor), today);
     if (!contract?.rentals.length) throw notFound('contract');
+    return contract;
+  }
+
+  async lockAsShown(actor: BusinessActor, id: string): Promise<Contract> {
+    await this.repository.lock(id);
+    const contract = await this.get(actor, id);
+    await requireAsShown(() => contract, describeChange);
     return contract;
   }
 

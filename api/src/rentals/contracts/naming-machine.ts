@@ -2,7 +2,7 @@ import { ApiError } from '../../common/api-error';
 
 /** Where a request has several machines, a refusal names the one that it is about, beside that one's field. */
 export async function namingMachine<Result>(
-  machine: { id: string; name: string },
+  machine: { id: string | null; name: string },
   placeOf: (field?: string) => string,
   work: () => Promise<Result>,
 ): Promise<Result> {
