@@ -107,6 +107,7 @@ test('no screen or sheet breaks a WCAG AA rule that a tool can check', async ({
     ['/team', /^Invite/],
     ['/settings', /^Delete/],
     ['/business-details'],
+    ['/saved-charges', 'New saved charge'],
     ['/notifications'],
     ['/waiting'],
     ['/+not-found'],

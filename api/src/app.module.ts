@@ -17,6 +17,7 @@ import { PlacesModule } from './places/places.module';
 import { RatingsModule } from './ratings/ratings.module';
 import { RentalsModule } from './rentals/rentals.module';
 import { ReportsModule } from './reports/reports.module';
+import { SavedChargesModule } from './saved-charges/saved-charges.module';
 import { WorkOrdersModule } from './work-orders/work-orders.module';
 
 @Module({
@@ -38,6 +39,7 @@ import { WorkOrdersModule } from './work-orders/work-orders.module';
     RatingsModule,
     RentalsModule,
     ReportsModule,
+    SavedChargesModule,
     WorkOrdersModule,
   ],
 })

@@ -10,4 +10,5 @@ export * from './operator';
 export * from './people';
 export * from './ratings';
 export * from './rentals';
+export * from './saved-charges';
 export * from './work-orders';

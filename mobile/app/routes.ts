@@ -90,7 +90,7 @@ export const SCREENS = {
 
   '/customers': {
     in: 'sections',
-    query: ['q', 'view'],
+    query: ['q', 'view', ...ORDER],
     load: () => import('./(app)/(sections)/customers'),
   },
   '/customers/new': { load: () => import('./(app)/customers/new') },
@@ -126,6 +126,7 @@ export const SCREENS = {
   '/settings': { in: 'sections', load: () => import('./(app)/(sections)/settings') },
   '/setup': { load: () => import('./(app)/setup') },
   '/business-details': { load: () => import('./(app)/business-details') },
+  '/saved-charges': { load: () => import('./(app)/saved-charges') },
 
   '*': { in: 'root', load: () => import('./+not-found') },
 } as const satisfies Record<string, ScreenEntry<keyof typeof NAVIGATORS | 'root'>>;

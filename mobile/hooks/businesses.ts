@@ -10,9 +10,8 @@ import { useRecord } from './use-record';
 import { chooseBusiness } from './use-session';
 import { useWrite, type Write } from './use-write';
 
-export const useIsCurrencyLocked = (id: string): boolean =>
-  useRecord(['business-details', id], () => businesses.getBusiness(id)).data?.currencyLocked ??
-  false;
+export const useBusinessDetails = (id: string): BusinessDetails | undefined =>
+  useRecord(['business-details', id], () => businesses.getBusiness(id)).data;
 
 export const useCreateBusiness = (): Write<CreateBusinessRequest, BusinessDetails> =>
   useWrite({
@@ -30,7 +29,23 @@ export const useUpdateBusiness = (
     what: `Saving the details of ${business.name}`,
     request: (request) => businesses.updateBusiness(business.id, request),
     shown: business,
-    touches: ['me', 'business-details', ...VIEWS_OF.machines],
+    touches: ['me', 'business-details', 'saved-charges', ...VIEWS_OF.machines],
+  });
+
+export const useSetLogo = (businessId: string): Write<string, BusinessDetails> =>
+  useWrite({
+    what: 'Saving the logo',
+    request: (uri) => businesses.setLogo(businessId, { uri, name: 'logo.jpg', type: 'image/jpeg' }),
+    shown: null,
+    touches: ['me'],
+  });
+
+export const useRemoveLogo = (businessId: string): Write<void, BusinessDetails> =>
+  useWrite({
+    what: 'Removing the logo',
+    request: () => businesses.removeLogo(businessId),
+    shown: null,
+    touches: ['me'],
   });
 
 export const useLeaveBusiness = (): Write<string> =>

@@ -1,6 +1,6 @@
 import {
   diffEdit,
-  isInCustomerList,
+  filterCustomers,
   type CreateCustomerRequest,
   type Customer,
   type CustomerListQuery,
@@ -30,7 +30,7 @@ export function useCustomers(
   const isOffline = useConnectionStore((connection) => connection.isOffline);
   const copy = isOffline && (!list.first || list.isOutdated) && customerCopy(businessId);
   if (!copy) return list;
-  const items = copy.filter((customer) => isInCustomerList(customer, query));
+  const items = filterCustomers(copy, query);
   return {
     ...list,
     ...SHOWN,

@@ -2,6 +2,7 @@ import { NOTHING_OUTSTANDING } from '@rigyard/core';
 import type {
   AppNotification,
   Business,
+  BusinessDetails,
   Customer,
   HistoryEntry,
   Invoice,
@@ -112,6 +113,10 @@ const ADDED_FIELDS: Addition[] = [
     hireInvoiced: 0,
     invoiced: 0,
     owed: 0,
+  })),
+  added<BusinessDetails>(['business-details'], () => ({
+    nextInvoiceNumber: 1,
+    numberingLocked: true,
   })),
   added<User>(['me.user'], () => ({ emailVerified: false })),
   added<OwnMembership>(['me.memberships'], () => ({ isOnlyOwner: false })),

@@ -37,6 +37,7 @@ interface QueryParts {
   readings: [machineId: Id];
   rental: [id: Id];
   rentals: [side: string, businessId: Id, machineId: Id, filters: object];
+  'saved-charges': [businessId: Id];
   'similar-customers': [businessId: Id, filters: object];
   statement: [businessId: Id, filters: object];
   team: [businessId: Id, filters: object];

@@ -53,7 +53,7 @@ CREATE FUNCTION index_customer() RETURNS trigger LANGUAGE plpgsql AS $$
 BEGIN
   NEW.key := coalesce(nullif(NEW.key, ''), NEW.id::text);
   NEW.folded_name := fold(NEW.name);
-  NEW.search_text := concat_ws(' ', NEW.folded_name, fold(NEW.contact_name), fold(NEW.email),
+  NEW.search_text := concat_ws(' ', '', NEW.folded_name, fold(NEW.contact_name), fold(NEW.email),
     fold(NEW.phone), fold(NEW.tax_number), '');
   RETURN NEW;
 END $$;
@@ -131,7 +131,7 @@ END $$;
 
 CREATE OR REPLACE FUNCTION refuse_rewrite() RETURNS trigger LANGUAGE plpgsql AS $$
 BEGIN
-  IF TG_OP = 'UPDATE' AND current_setting('rigyard.refiling', true) = 'on' THEN
+  IF current_setting('rigyard.allowed', true) = TG_OP THEN
     RETURN NEW;
   END IF;
   RAISE EXCEPTION 'Money records are only added to: % on % is refused', TG_OP, TG_TABLE_NAME
@@ -168,7 +168,7 @@ DECLARE
   filed regclass;
   opened uuid[];
 BEGIN
-  PERFORM set_config('rigyard.refiling', 'on', true);
+  PERFORM set_config('rigyard.allowed', 'UPDATE', true);
   WITH changed AS (
     UPDATE invoices SET account_user_id = account
     WHERE customer_id IN (merged, survivor)
@@ -180,5 +180,5 @@ BEGIN
   END LOOP;
   UPDATE payments SET customer_user_id = account WHERE invoice_id = ANY(opened);
   UPDATE invoice_entries SET customer_user_id = account WHERE invoice_id = ANY(opened);
-  PERFORM set_config('rigyard.refiling', 'off', true);
+  PERFORM set_config('rigyard.allowed', '', true);
 END $$;

@@ -38,6 +38,7 @@ model Business {
   phone         String       @default("")
   terms         String       @default("")
   logoUrl       String?      @map("logo_url")
+  logoSha256 String? @map("logo_sha256")
   suspendedFor  String?      @map("suspended_for")
   createdAt     DateTime     @map("created_at") @db.Timestamptz
   memberships   Membership[]

@@ -30,6 +30,7 @@ model Counter {
   businessId String @map("business_id") @db.Uuid
   name       String
   value      Int
+  skipped    Int    @default(0)
 
   @@id([businessId, name])
   @@map("counters")

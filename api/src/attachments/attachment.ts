@@ -13,6 +13,7 @@ export interface KindRules {
 }
 
 export const ATTACHMENT_KINDS = {
+  logo: { isPublic: true, takesPdf: false },
   machine_photo: { isPublic: true, takesPdf: false },
   maintenance_photo: { isPublic: true, takesPdf: false },
   machine_document: { isPublic: false, takesPdf: true },

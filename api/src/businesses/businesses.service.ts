@@ -14,11 +14,13 @@ import {
 import type { Actor, BusinessActor } from '../common/access/actor';
 import { ApiError, invalid, refusalAt } from '../common/api-error';
 import { Clock } from '../common/clock';
+import { Counters } from '../common/counters';
 import { requireAsShown } from '../common/writes/shown';
 import { toBusiness, toOwnMembership } from './business.mapper';
 import { BusinessesRepository } from './businesses.repository';
 import { PricesRepository } from './prices.repository';
 
+const NUMBERING_LOCKED = 'The first number cannot change once an invoice exists.';
 const CURRENCY_LOCKED = 'The currency cannot change once a rental, an invoice or a receipt exists.';
 
 @Injectable()
@@ -26,25 +28,39 @@ export class BusinessesService {
   constructor(
     private readonly businesses: BusinessesRepository,
     private readonly prices: PricesRepository,
+    private readonly counters: Counters,
     private readonly clock: Clock,
   ) {}
 
-  async create({ userId }: Actor, request: CreateBusinessRequest): Promise<BusinessDetails> {
+  async create(
+    { userId }: Actor,
+    { nextInvoiceNumber, ...request }: CreateBusinessRequest,
+  ): Promise<BusinessDetails> {
     const id = await this.businesses.createWithOwner({
       ...request,
       timeZone: request.timeZone ?? 'UTC',
       ownerUserId: userId,
       createdAt: this.clock.now(),
     });
+    await this.startNumbersAt(id, nextInvoiceNumber);
     return this.get(id);
   }
 
   async get(id: string): Promise<BusinessDetails> {
     const business = toBusiness(await this.businesses.byId(id));
-    return { ...business, currencyLocked: await this.businesses.hasTraded(id) };
+    const { next, isUsed } = await this.counters.peek(id, 'INV');
+    return {
+      ...business,
+      currencyLocked: await this.businesses.hasTraded(id),
+      nextInvoiceNumber: next,
+      numberingLocked: isUsed,
+    };
   }
 
-  async update(actor: BusinessActor, request: UpdateBusinessRequest): Promise<BusinessDetails> {
+  async update(
+    actor: BusinessActor,
+    { nextInvoiceNumber, ...request }: UpdateBusinessRequest,
+  ): Promise<BusinessDetails> {
     const { id } = actor.business;
     const from = await this.businesses.lock(id);
     await requireAsShown(
@@ -58,16 +74,23 @@ export class BusinessesService {
     if (request.timeZone) await this.requireTodayOpenIn(request.timeZone, id);
     await this.businesses.update(id, { ...request });
     if (to !== from) await this.restatePrices(id, from, to);
+    await this.startNumbersAt(id, nextInvoiceNumber);
     return this.get(id);
+  }
+
+  async startNumbersAt(id: string, first: number | undefined): Promise<void> {
+    if (first === undefined || first === (await this.counters.peek(id, 'INV')).next) return;
+    if (await this.counters.startAt(id, 'INV', first)) return;
+    throw refusalAt('wrong_state', 'nextInvoiceNumber', NUMBERING_LOCKED);
   }
 
   async ofUser(user: User): Promise<Me['memberships']> {
     return (await this.businesses.ofUser(user.id)).map((row) => toOwnMembership(row, user));
   }
 
-  /** Puts changes to the team in turn, so that two owners cannot both step down. */
-  async lock(id: string): Promise<void> {
-    await this.businesses.lock(id);
+  /** Puts changes to the team in turn, so that two owners cannot both step down. Gives the currency. */
+  lock(id: string): Promise<string> {
+    return this.businesses.lock(id);
   }
 
   /** Names another owner, if the one that it names has stepped down. */

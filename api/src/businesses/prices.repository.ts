@@ -38,6 +38,7 @@ const PRICED: PricedColumns = {
     updated_at: now,
   },
   maintenance_records: { cost: amount, updated_at: now },
+  saved_charges: { unit_price: amount },
   work_orders: {
     lines(old, restating) {
       const lines = old.map((line) => ({ ...line, unitPrice: restating.amount(line.unitPrice) }));

@@ -1,8 +1,16 @@
 import { Injectable } from '@nestjs/common';
-import { fold, type CustomerListQuery, type Day } from '@rigyard/core';
+import {
+  CUSTOMER_SORTS,
+  fold,
+  type Customer,
+  type CustomerListQuery,
+  type CustomerSort,
+  type Day,
+} from '@rigyard/core';
 import { creditHeld, depositsHeld } from '../billing/held/held.sql';
 import { IS_OPEN, OWED } from '../billing/invoices/invoice.sql';
-import type { PageWindow } from '../common/paging';
+import { Keyset, type KeyPart, type KeysetValues, type Order, type Slice } from '../common/keyset';
+import { isFound, searchValues, type SearchValues } from '../common/search';
 import { compileOnce, type Params } from '../database/compile-once';
 import { Database } from '../database/database';
 import {
@@ -38,7 +46,7 @@ const withBalances = (chosen: Subquery<Row<'customers'>>, today: Value<Day>) =>
         total(OWED, eb('i.due_date', '<', today)).as('overdue'),
       ]).as('owed'),
     )
-    .select([...CUSTOMER_COLUMNS, 'c.folded_name as foldedName', 'owed.balance', 'owed.overdue'])
+    .select([...CUSTOMER_COLUMNS, 'owed.balance', 'owed.overdue'])
     .select(({ ref }) => [
       creditHeld(ref('c.id')).as('credit'),
       depositsHeld(ref('c.id')).as('deposits'),
@@ -48,72 +56,86 @@ const withBalances = (chosen: Subquery<Row<'customers'>>, today: Value<Day>) =>
         .select('u.display_name')
         .whereRef('u.id', '=', 'c.user_id')
         .as('accountName'),
-    )
-    .orderBy('c.folded_name')
-    .orderBy('c.id');
+    );
 
 const ONE = compileOnce((p: Params<{ businessId: string; id: string; today: Day }>) =>
   withBalances(RECORDS.where('c.id', '=', customerOf(p.businessId, p.id)), p.today),
 );
 
-interface PageValues {
-  businessId: string;
-  today: Day;
-  archived?: boolean;
-  patterns?: string[];
-  afterName?: string;
-  afterId?: string;
-  take: number;
-}
+const BY_NAME: KeyPart[] = [
+  [eb.ref('c.folded_name'), 'text'],
+  [eb.ref('c.id'), 'id'],
+];
 
-const PAGE = compileOnce((p: Params<PageValues>, owing?: boolean, linked?: boolean) =>
-  withBalances(
-    RECORDS.where(
+export const CUSTOMER_KEYS = new Keyset(CUSTOMER_SORTS, {
+  name: BY_NAME,
+  balance: [
+    [sql`coalesce(owed.balance, 0)`, 'whole'],
+    ...BY_NAME.map(([value, kind]): KeyPart => [value, kind, 'opposed']),
+  ],
+});
+
+const owedByEach = (businessId: Value<string>) =>
+  qb
+    .selectFrom('invoices as i')
+    .select(['i.customer_id', total(OWED).as('balance')])
+    .where('i.business_id', '=', businessId)
+    .where(IS_OPEN)
+    .groupBy('i.customer_id');
+
+type PageValues = KeysetValues &
+  SearchValues & { businessId: string; today: Day; archived?: boolean; clues?: string[] };
+
+const PAGE = compileOnce(
+  (p: Params<PageValues>, order: Order<CustomerSort>, owing?: boolean, linked?: boolean) => {
+    const matching = RECORDS.where(
       allOf(
         eb('c.business_id', '=', p.businessId),
         eb.ref('c.listed'),
         p.archived && eb('c.archived', '=', p.archived),
-        p.patterns && eb('c.search_text', 'like', sql<string>`ANY(${p.patterns})`),
+        isFound(eb.ref('c.search_text'), eb.ref('c.name'), p),
+        p.clues && eb('c.search_text', 'like', sql<string>`ANY(${p.clues})`),
         owing && eb.exists(OPEN_INVOICES.select('i.id')),
         linked && eb('c.user_id', 'is not', null),
-        p.afterName &&
-          p.afterId &&
-          eb(eb.refTuple('c.folded_name', 'c.id'), '>', eb.tuple(p.afterName, p.afterId)),
       ),
-    )
-      .orderBy('c.folded_name')
-      .orderBy('c.id')
-      .limit(p.take),
-    p.today,
-  ),
+    ).$if(order.startsWith('balance'), (all) =>
+      all.leftJoin(owedByEach(p.businessId).as('owed'), 'owed.customer_id', 'c.id'),
+    );
+    return withBalances(CUSTOMER_KEYS.cut(matching, order, p), p.today)
+      .select(CUSTOMER_KEYS.key(order))
+      .orderBy(CUSTOMER_KEYS.by(order));
+  },
 );
 
-export type CustomerRow = RowOf<typeof ONE>;
-
-export interface CustomerFilters extends Pick<CustomerListQuery, 'archived' | 'owing'> {
+export interface CustomerFilters extends CustomerListQuery {
   linked?: boolean;
   /** Finds those whose details hold any one of these. */
-  words?: string[];
+  clues?: string[];
 }
 
 @Injectable()
 export class CustomerListRepository {
   constructor(private readonly db: Database) {}
 
-  one(businessId: string, id: string, today: Day): Promise<CustomerRow | undefined> {
+  one(businessId: string, id: string, today: Day): Promise<Customer | undefined> {
     return this.db.row(ONE({ businessId, id, today }));
   }
 
   page(
     businessId: string,
     today: Day,
-    { archived, owing, linked, words }: CustomerFilters,
-    { after, take }: PageWindow<[string, string]>,
-  ): Promise<CustomerRow[]> {
-    // Folding leaves nothing that LIKE would read as a wildcard.
-    const patterns = words?.map(fold).flatMap((word) => (word ? `%${word}%` : []));
-    const [afterName, afterId] = after ?? [];
-    const values = { businessId, today, archived, patterns, afterName, afterId, take };
-    return this.db.rows(PAGE(values, owing, linked), { isSearch: !!words });
+    { q, archived, owing, linked, clues }: CustomerFilters,
+    { order, match, ...slice }: Slice<CustomerSort>,
+  ): Promise<RowOf<typeof PAGE>[]> {
+    const values = {
+      businessId,
+      today,
+      archived,
+      // Folding leaves nothing that LIKE would read as a wildcard.
+      clues: clues?.map((clue) => `%${fold(clue)}%`),
+      ...searchValues(q, match),
+      ...slice,
+    };
+    return this.db.rows(PAGE(values, order, owing, linked), { isSearch: !!(q || clues) });
   }
 }

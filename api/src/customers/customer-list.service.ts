@@ -6,17 +6,15 @@ import {
   type CustomerSearchQuery,
   type LinkableCustomer,
   type Page,
-  type PageQuery,
   type SimilarCustomersQuery,
 } from '@rigyard/core';
 import type { BusinessContext } from '../common/access/actor';
 import { notFound } from '../common/api-error';
 import { Clock } from '../common/clock';
-import { pageOf, windowOf } from '../common/paging';
 import {
+  CUSTOMER_KEYS,
   CustomerListRepository,
   type CustomerFilters,
-  type CustomerRow,
 } from './customer-list.repository';
 
 type Yard = Pick<BusinessContext, 'id' | 'timeZone'>;
@@ -27,8 +25,6 @@ const SHORTEST_CLUE = 3;
 const LOCAL_DIGITS = 7;
 const LEGAL_FORM =
   /^the\s+|[\s,]+(ltd|limited|llc|inc|co|corp|company|plc|gmbh|pty|sarl|sa|bv)\.?$/gi;
-
-const toCustomer = ({ foldedName: _sortKey, ...customer }: CustomerRow): Customer => customer;
 
 /** Customers with their balances. */
 @Injectable()
@@ -41,17 +37,16 @@ export class CustomerListService {
   async get(business: Yard, id: string): Promise<Customer> {
     const row = await this.customers.one(business.id, id, this.clock.today(business.timeZone));
     if (!row) throw notFound('customer');
-    return toCustomer(row);
+    return row;
   }
 
   page(business: Yard, query: CustomerListQuery): Promise<Page<Customer>> {
-    const { q, owing, archived = owing ? undefined : false } = query;
-    return this.matching(business, query, { archived, owing, words: q ? [q] : undefined });
+    const { archived = query.owing ? undefined : false } = query;
+    return this.matching(business, { ...query, archived });
   }
 
   async linkable(business: Yard, query: CustomerSearchQuery): Promise<Page<LinkableCustomer>> {
-    const words = query.q ? [query.q] : undefined;
-    const { items, nextCursor } = await this.matching(business, query, { linked: true, words });
+    const { items, nextCursor } = await this.matching(business, { ...query, linked: true });
     return {
       items: items.flatMap(({ userId, name }) => (userId ? { userId, name } : [])),
       nextCursor,
@@ -62,23 +57,21 @@ export class CustomerListService {
   async similar(business: Yard, query: SimilarCustomersQuery): Promise<Page<Customer>> {
     const { name = '', email = '', phone = '' } = query;
     const digits = phone.replace(/\D/g, '');
-    const words = [
+    const clues = [
       name,
       name.replace(LEGAL_FORM, ''),
       /@.+\./.test(email) ? email : '',
       digits.length >= LOCAL_DIGITS ? digits.slice(-LOCAL_DIGITS) : '',
     ].filter((clue) => fold(clue).length >= SHORTEST_CLUE);
-    const { items } = await this.matching(business, { limit: MOST_SIMILAR }, { words });
+    const { items } = await this.matching(business, { limit: MOST_SIMILAR, clues });
     return { items, nextCursor: null };
   }
 
-  private async matching(
-    { id, timeZone }: Yard,
-    query: PageQuery,
-    filters: CustomerFilters,
-  ): Promise<Page<Customer>> {
-    const window = windowOf(query, 'text', 'id');
-    const rows = await this.customers.page(id, this.clock.today(timeZone), filters, window);
-    return pageOf(rows, window, (row): [string, string] => [row.foldedName, row.id], toCustomer);
+  private matching({ id, timeZone }: Yard, filters: CustomerFilters): Promise<Page<Customer>> {
+    return CUSTOMER_KEYS.searchedPage(
+      filters,
+      (slice) => this.customers.page(id, this.clock.today(timeZone), filters, slice),
+      (customer) => customer,
+    );
   }
 }

@@ -166,6 +166,9 @@ const BY_CALLERS: [string[], string][] = [
      POST /businesses/:business/customers
      PATCH,DELETE /customers/:customerRecord
      POST /customers/:customerRecord/merge
+     POST,DELETE /businesses/:business/logo
+     POST /businesses/:business/saved-charges
+     PATCH,DELETE /saved-charges/:savedCharge
      PATCH /invoices/:invoice
      POST /invoices/:invoice/send
      POST /invoices/:invoice/void
@@ -178,6 +181,7 @@ const BY_CALLERS: [string[], string][] = [
      GET /businesses/:business/rated-machines
      PUT /ratings/:rating/reply`,
   ],
+  [[...OFFICE, 'mechanic', 'unassigned'], `GET /businesses/:business/saved-charges`],
   [['owner'], `POST /businesses/:business/close`],
   [
     [...OFFICE, 'customer'],

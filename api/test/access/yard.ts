@@ -98,6 +98,7 @@ export async function buildYard(server) {
     }),
     draft: await post(`${yard}/invoices`, { customerUserId: customer.id, lines: [] }),
     customerRecord: (await first(`${yard}/customers`)).id,
+    savedCharge: await post(`${yard}/saved-charges`, { description: 'Delivery', unitPrice: 9000 }),
     customerKey: encodeURIComponent((await first(`${yard}/customers`)).key),
   };
   return { callers, ids, openOrderFor: orderFor };

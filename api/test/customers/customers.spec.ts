@@ -188,6 +188,12 @@ describe('an invoice', () => {
       customerDetails: 'South',
       closing: 70000,
     });
+    await addCustomer(owner, { name: 'Aardvark' });
+    const byBalance = await allPages(owner, `${owner.yard}/customers`, {
+      sort: 'balance',
+      limit: 1,
+    });
+    expect(byBalance.map(({ balance }) => balance)).toEqual([71500, 70000, 0]);
     expect(await refusedAt(send(owner, await draftInvoice(owner)))).toEqual([400, 'customerName']);
   });
 

@@ -40,6 +40,10 @@ export interface Seller {
   address: string;
   taxNumber: string;
   howToPay: string;
+  /** These three are left out by a business that has none. */
+  phone?: string;
+  terms?: string;
+  logo?: { url: string; sha256: string };
 }
 
 export interface InvoiceLink {

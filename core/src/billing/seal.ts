@@ -89,11 +89,15 @@ const FIRST_FORM: SealForm = {
   ],
 };
 
+const letterheadOf = ({
+  seller: { phone, terms, logo },
+}: FrozenInvoice): (string | undefined)[] => [phone, terms, logo?.url, logo?.sha256];
+
 // Changing a form breaks every seal made with it. To seal more, add a version.
 const FORMS: Record<number, SealForm> = {
   1: FIRST_FORM,
   2: {
-    invoice: (invoice) => FIRST_FORM.invoice(invoice),
+    invoice: (invoice) => [...FIRST_FORM.invoice(invoice), letterheadOf(invoice)],
     entry: (entry) => [...FIRST_FORM.entry(entry), [entry.receiptId, entry.mistake]],
   },
 };
@@ -127,7 +131,9 @@ function sealed(version: number, valuesIn: (form: SealForm) => unknown[]): strin
 
 /** The first entry's predecessor, which has that entry's version. */
 export const sealOfInvoice = (invoice: FrozenInvoice, version = 1): string =>
-  sealed(version, (form) => form.invoice(invoice));
+  sealed(Math.max(version, letterheadOf(invoice).some(Boolean) ? 2 : 1), (form) =>
+    form.invoice(invoice),
+  );
 
 /** `version` is raised to one that covers the entry, so no field can be slipped in beside an old seal. */
 export const sealOfEntry = (

@@ -1,7 +1,16 @@
 import type { Instant } from '../common/days';
-import { fold } from '../common/fold';
-import { PageQuery } from '../common/paging';
-import { IsFlag, IsId, IsTaxRate, IsText, IsWhole, PartialOf, type FieldOptions } from '../models';
+import { searchAmong } from '../common/search';
+import { listOrderOf, SortedQuery, sortNames, type Sorts } from '../common/sorting';
+import {
+  IsFlag,
+  IsId,
+  IsOneOf,
+  IsTaxRate,
+  IsText,
+  IsWhole,
+  PartialOf,
+  type FieldOptions,
+} from '../models';
 import type { Money } from '../numbers/money';
 import { IsContactEmail, IsContactPhone } from '../people/fields';
 
@@ -112,7 +121,14 @@ export class MergeCustomerRequest {
   intoId!: string;
 }
 
-export class CustomerSearchQuery extends PageQuery {
+export type CustomerSort = 'name' | 'balance';
+
+export const CUSTOMER_SORTS: Sorts<CustomerSort> = {
+  name: { direction: 'asc', label: 'By name' },
+  balance: { direction: 'desc', label: 'Largest balance first' },
+};
+
+export class CustomerSearchQuery extends SortedQuery {
   /** Part of a name, contact person, email address, phone or tax number. */
   @IsText({ max: 200, optional: true })
   q?: string;
@@ -125,17 +141,26 @@ export class CustomerListQuery extends CustomerSearchQuery {
   /** Those with an open invoice, archived or not. */
   @IsFlag({ optional: true })
   owing?: boolean;
+
+  @IsOneOf(sortNames(CUSTOMER_SORTS), { optional: true })
+  sort?: CustomerSort;
 }
 
-/** What the server's list would say, for a device with no signal. */
-export function isInCustomerList(customer: Customer, query: CustomerListQuery): boolean {
-  const { name, contactName, email, phone, taxNumber } = customer;
-  const isInView = query.owing ? customer.balance > 0 : customer.archived === !!query.archived;
-  const words = fold(query.q ?? '');
-  return (
-    isInView &&
-    [name, contactName, email, phone, taxNumber].some((text) => fold(text).includes(words))
+/** What the server's list would say, for a device with no signal. `all` is in the order of names. */
+export function filterCustomers(all: Customer[], query: CustomerListQuery): Customer[] {
+  const { sort, direction } = listOrderOf(CUSTOMER_SORTS, query);
+  const shown = all.filter(({ balance, archived }) =>
+    query.owing ? balance > 0 : archived === !!query.archived,
   );
+  if (sort === 'balance') shown.sort((a, b) => a.balance - b.balance);
+  if (direction === 'desc') shown.reverse();
+  return searchAmong(shown, query, (each) => [
+    each.name,
+    each.contactName,
+    each.email,
+    each.phone,
+    each.taxNumber,
+  ]);
 }
 
 /** What has been typed so far for a new customer. */

@@ -10,7 +10,7 @@ import { formatMoney } from '../numbers/money';
 import { lineAmount } from '../numbers/totals';
 import { html, type Markup } from './html';
 import { describeMovement, invoiceSums, joined, remarksOn } from './money-words';
-import { block, moneyDocument, sealBlock, sums, type MoneyDocument } from './parts';
+import { block, moneyDocument, sealBlock, sums, termsBlock, type MoneyDocument } from './parts';
 
 function headlineOf({ state, balance, total, currency, dueDate }: Invoice): string {
   if (state === 'void') return 'Void, nothing to pay';
@@ -101,6 +101,7 @@ export function invoiceDocument({ invoice, entries, check }: InvoiceWithHistory)
       block('Deposit to settle', depositToSettle > 0 ? deposit : ''),
       block('Note', invoice.note),
       entries.length > 1 && historyTable(entries, currency),
+      termsBlock(invoice.seller.terms),
       sealBlock(invoice.seal, check),
     ]}`,
   });

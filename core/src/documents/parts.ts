@@ -18,6 +18,8 @@ th, td { padding-top: 4pt; padding-bottom: 4pt; }
 .letterhead { display: flex; justify-content: space-between; gap: 32px; padding-bottom: 18px; border-bottom: 2px solid #000; }
 .letterhead h1 { margin: 0; font-size: 24pt; line-height: 1.1; letter-spacing: -0.02em; }
 .letterhead .name { font-size: 14pt; font-weight: 700; line-height: 1.25; margin-bottom: 4px; }
+.logo { display: block; max-width: 200px; max-height: 64px; margin-bottom: 10px; }
+.terms { margin-top: 22px; font-size: 8pt; color: #333; }
 .kind { flex: none; text-align: right; }
 .kind .number { font-size: 12pt; margin-top: 4px; }
 .mark { display: inline-block; margin-top: 8px; padding: 2px 10px; border: 1.5px solid #000; border-radius: 4px; font-size: 9pt; font-weight: 700; letter-spacing: 0.12em; text-transform: uppercase; }
@@ -74,6 +76,15 @@ export const block = (caption: string, text: string): Markup | null =>
       </div>`
     : null;
 
+/** Small print, which may run over pages. */
+export const termsBlock = (terms: string | undefined): Markup | null =>
+  terms
+    ? html`<div class="terms">
+        <div class="caption">Terms</div>
+        <div class="written">${terms}</div>
+      </div>`
+    : null;
+
 export const sums = (rows: SumRow[], currency: string): Markup =>
   html`<div class="sums keep">
     ${rows.map(
@@ -103,8 +114,10 @@ export function moneyDocument(layout: Layout): MoneyDocument {
   const { title = `${kind} ${number}` } = layout;
   const page = html`<div class="letterhead">
       <div>
+        ${seller.logo && html`<img class="logo" alt="" src="${seller.logo.url}" />`}
         <div class="name written">${seller.name}</div>
         <div class="muted written">${seller.address}</div>
+        <div class="muted written">${seller.phone}</div>
         <div class="muted written">${seller.taxNumber && `Tax number ${seller.taxNumber}`}</div>
       </div>
       <div class="kind">

@@ -1,5 +1,5 @@
 import { isTimeZone, type Day } from '../common/days';
-import { Field, IsCurrency, IsTaxRate, IsText, PartialOf } from '../models';
+import { Field, IsCurrency, IsTaxRate, IsText, IsWhole, PartialOf } from '../models';
 import { IsContactPhone } from './fields';
 
 export interface Business {
@@ -28,7 +28,13 @@ export interface Business {
 export interface BusinessDetails extends Business {
   /** A rental, an invoice or a record of held money exists, so the currency can no longer change. */
   currencyLocked: boolean;
+  nextInvoiceNumber: number;
+  /** An invoice exists, so the number to start from can no longer be chosen. */
+  numberingLocked: boolean;
 }
+
+export const IsFirstInvoiceNumber = (): PropertyDecorator =>
+  IsWhole({ min: 1, max: 999_999_999, optional: true });
 
 export class CreateBusinessRequest {
   @IsText({ max: 120, whenMissing: 'Enter the name of the business.' })
@@ -62,6 +68,9 @@ export class CreateBusinessRequest {
 
   @IsText({ max: 5000, optional: true })
   terms?: string;
+
+  @IsFirstInvoiceNumber()
+  nextInvoiceNumber?: number;
 }
 
 export class UpdateBusinessRequest extends PartialOf(CreateBusinessRequest) {}

@@ -7,15 +7,17 @@ import {
   YardForm,
   YardSubmit,
   YardTextField,
+  YardWholeField,
 } from '@/components/form';
 import { toast, YardInput, YardNotice, YardScreen, YardSection, YardText } from '@/components/ui';
-import { useIsCurrencyLocked, useUpdateBusiness } from '@/hooks/businesses';
+import { useBusinessDetails, useUpdateBusiness } from '@/hooks/businesses';
 import { goBack } from '@/lib/navigation';
 import { CurrencyField, NameField, TaxRateField, TimeZoneField } from './BusinessFields';
+import { LogoCard } from './LogoCard';
 
 export function BusinessForm({ business }: { business: Business }): ReactElement {
   const [opened] = useState(business);
-  const isLocked = useIsCurrencyLocked(business.id);
+  const details = useBusinessDetails(business.id);
   const update = useUpdateBusiness(business);
   const form = useRequestForm({
     model: CreateBusinessRequest,
@@ -42,7 +44,7 @@ export function BusinessForm({ business }: { business: Business }): ReactElement
         footer={<YardSubmit label="Save" />}
       >
         <NameField />
-        {isLocked && currency === opened.currency ? (
+        {details?.currencyLocked && currency === opened.currency ? (
           <YardInput
             readOnly
             label="Currency"
@@ -63,6 +65,7 @@ export function BusinessForm({ business }: { business: Business }): ReactElement
         <TimeZoneField current={opened.timeZone} />
         <YardSection title="On your invoices">
           <YardTextField name="address" label="Address" multiline />
+          <YardTextField name="phone" kind="phone" label="Phone" />
           <YardTextField name="taxNumber" kind="code" label="Tax number" />
           <YardTextField
             name="howToPay"
@@ -70,6 +73,21 @@ export function BusinessForm({ business }: { business: Business }): ReactElement
             multiline
             hint="Such as your bank details. Invoices already sent do not change."
           />
+          <YardTextField
+            multiline
+            name="terms"
+            label="Terms"
+            hint="Your small print, for invoices and hires."
+          />
+          {details?.numberingLocked === false && (
+            <YardWholeField
+              name="nextInvoiceNumber"
+              label="First invoice number"
+              placeholder={String(details.nextInvoiceNumber)}
+              hint="To carry on from your old books. It is fixed once you have an invoice."
+            />
+          )}
+          <LogoCard business={business} />
         </YardSection>
       </YardScreen>
       <ConflictSheet title="The details have changed" write={update}>

@@ -27,6 +27,14 @@ export function BusinessSection(): ReactElement {
             onPress={() => router.push('/business-details')}
           />
         )}
+        {can('business.manage') && (
+          <YardRow
+            plain
+            title="Saved charges"
+            subtitle="Delivery, fuel, shop labour"
+            onPress={() => router.push('/saved-charges')}
+          />
+        )}
         <YardRow
           plain
           title={business ? 'Set up another business' : 'Set up a business'}

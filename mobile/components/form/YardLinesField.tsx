@@ -7,6 +7,7 @@ import {
   taxLabel,
   totalsOf,
   type PricedLine,
+  type SavedCharge,
 } from '@rigyard/core';
 import { memo, useState, type ReactElement, type ReactNode } from 'react';
 import {
@@ -30,6 +31,7 @@ import {
   YardText,
 } from '@/components/ui';
 import { YardDecimalField, YardMoneyField } from './NumberFields';
+import { SavedChargeButton } from './SavedChargeButton';
 import { YardTextField } from './TextFields';
 import { useShownField } from './YardForm';
 
@@ -39,6 +41,8 @@ interface Props {
   currency: string;
   /** What a new line holds besides its description, quantity and price. */
   newLine?: object;
+  /** The kind that a saved charge takes if it is neither labour nor a part. */
+  chargeKind?: string;
   /** One more field for each line, given the line's path. */
   extra?: (path: string) => ReactNode;
   /** Adds tax and total under the subtotal. */
@@ -151,6 +155,19 @@ export function YardLinesField(props: Props): ReactElement {
   const error = get(useFormState({ name }).errors, name) as FieldError | undefined;
   useShownField(name);
 
+  /** It takes the place of a last line that was never filled in. */
+  function addSaved({ kind, description, unitPrice }: SavedCharge): void {
+    const last = getValues(`${name}.${fields.length - 1}`);
+    if (last && !last.description && last.unitPrice === null) remove(fields.length - 1);
+    const line = {
+      description,
+      qty: 1,
+      unitPrice,
+      kind: (kind === 'charge' && props.chargeKind) || kind,
+    };
+    append({ ...newLine, ...line }, { shouldFocus: false });
+  }
+
   return (
     <YardSection title={label}>
       {fields.map(({ id }, index) => (
@@ -182,6 +199,9 @@ export function YardLinesField(props: Props): ReactElement {
           )
         }
       />
+      {fields.length < LIMITS.lines && (
+        <SavedChargeButton currency={currency} onChoose={addSaved} />
+      )}
       {fields.length > 0 && <LineTotals {...props} />}
     </YardSection>
   );

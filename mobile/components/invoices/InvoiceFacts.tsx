@@ -1,8 +1,9 @@
 import { formatDay, type Invoice } from '@rigyard/core';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { YardCard, YardSection, YardText } from '@/components/ui';
+import { YardCard, YardLink, YardSection, YardText } from '@/components/ui';
 import { useLedgerScope } from '@/hooks/invoices';
+import { useBusiness } from '@/hooks/use-session';
 import { router } from '@/lib/navigation';
 
 function Fact({ label, text, more }: { label: string; text: string; more?: string }): ReactElement {
@@ -21,6 +22,7 @@ function Fact({ label, text, more }: { label: string; text: string; more?: strin
 
 export function InvoiceFacts({ invoice }: { invoice: Invoice }): ReactElement {
   const { seller, issuedOn, dueDate, note } = invoice;
+  const seesCustomers = useBusiness().can('customers.view');
   const taxNumber = seller.taxNumber && `Tax number ${seller.taxNumber}`;
   // A statement is of the business chosen in the drawer.
   const hasStatement = useLedgerScope().businessId === invoice.businessId && !!issuedOn;
@@ -35,13 +37,20 @@ export function InvoiceFacts({ invoice }: { invoice: Invoice }): ReactElement {
         <Fact
           label="From"
           text={seller.name}
-          more={[seller.address, taxNumber].filter(Boolean).join('\n')}
+          more={[seller.address, seller.phone, taxNumber].filter(Boolean).join('\n')}
         />
         <Fact
           label="To"
           text={invoice.customerName || 'No customer yet'}
           more={invoice.customerDetails}
         />
+        {seesCustomers && invoice.customerId && (
+          <YardLink
+            label="Open the customer"
+            href={`/customers/${invoice.customerId}`}
+            className="-my-3 self-start"
+          />
+        )}
         {(issuedOn ?? dueDate) && (
           <View className="flex-row flex-wrap gap-x-10 gap-y-4">
             {issuedOn && <Fact label="Issued" text={formatDay(issuedOn)} />}
@@ -50,6 +59,7 @@ export function InvoiceFacts({ invoice }: { invoice: Invoice }): ReactElement {
         )}
         {!!seller.howToPay && <Fact label="How to pay" text={seller.howToPay} />}
         {!!note && <Fact label="Note" text={note} />}
+        {!!seller.terms && <Fact label="Terms" text={seller.terms} />}
         <YardText variant="caption" color="faint">
           {issuedOn
             ? 'These details stand as they were on the day of issue.'

@@ -54,7 +54,12 @@ const SECTIONS: readonly Section[] = [
   },
   { title: 'Team', icon: 'people-outline', href: '/team', needs: 'team.manage' },
   { title: 'Notifications', icon: 'notifications-outline', href: '/notifications' },
-  { title: 'Settings', icon: 'settings-outline', href: '/settings', covers: ['/business-details'] },
+  {
+    title: 'Settings',
+    icon: 'settings-outline',
+    href: '/settings',
+    covers: ['/business-details', '/saved-charges'],
+  },
 ];
 
 export function sectionsFor(role: Role | null): Section[] {

@@ -42,6 +42,7 @@ export function WorkLinesField({ currency }: { currency: string }): ReactElement
       name="lines"
       label="Labour and parts"
       currency={currency}
+      chargeKind="part"
       newLine={NEW_WORK_LINE}
       extra={(path) => <KindField name={`${path}.kind`} />}
     />

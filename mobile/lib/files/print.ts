@@ -2,6 +2,7 @@ import type { Markup } from '@rigyard/core';
 import { File } from 'expo-file-system';
 import { printAsync, printToFileAsync, type FilePrintOptions } from 'expo-print';
 import { deviceRegion } from '../device/locale';
+import { SERVER_URL } from '../server/server-url';
 import { cacheFile, shareFile } from './share-file';
 
 const LETTER_REGIONS = ['US', 'CA', 'MX', 'PH', 'PR', 'CL', 'CO', 'VE', 'CR', 'GT', 'PA', 'SV'];
@@ -15,9 +16,13 @@ const page = (): FilePrintOptions => ({
   margins: { top: 45, right: 45, bottom: 45, left: 45 },
 });
 
+/** A logo is named by its path on the server. */
+const withBase = (source: string): string =>
+  source.replace('<head>', `<head><base href="${SERVER_URL}/" />`);
+
 export async function printDocument({ source }: Markup): Promise<void> {
   try {
-    await printAsync({ html: source, ...page() });
+    await printAsync({ html: withBase(source), ...page() });
   } catch (error) {
     // iOS reports a closed print dialog as a failure.
     if ((error as { code?: string }).code !== 'ERR_PRINT_INCOMPLETE') throw error;
@@ -25,7 +30,7 @@ export async function printDocument({ source }: Markup): Promise<void> {
 }
 
 export async function savePdf({ source }: Markup, fileName: string): Promise<void> {
-  const { uri } = await printToFileAsync({ html: source, ...page() });
+  const { uri } = await printToFileAsync({ html: withBase(source), ...page() });
   const named = cacheFile(fileName.replace(/(\.pdf)?$/, '.pdf'));
   await new File(uri).move(named);
   await shareFile(named, 'application/pdf');

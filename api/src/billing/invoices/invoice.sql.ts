@@ -27,12 +27,23 @@ export const SELLER_NAME = eb.ref('i.seller', '->>').key('name');
 
 export const BUSINESS_NAME = eb.fn.coalesce(SELLER_NAME, 'b.name');
 
-export const SELLER_TODAY: RawBuilder<Seller> = jsonBuildObject({
+const unlessBlank = (text: Expression<string>): RawBuilder<string | null> =>
+  sql`nullif(${text}, '')`;
+
+const LETTERHEAD = jsonBuildObject({
   name: eb.ref('b.name'),
   address: eb.ref('b.address'),
   taxNumber: eb.ref('b.tax_number'),
   howToPay: eb.ref('b.how_to_pay'),
-});
+  phone: unlessBlank(eb.ref('b.phone')),
+  terms: unlessBlank(eb.ref('b.terms')),
+  logo: onlyIf(
+    eb('b.logo_url', 'is not', null),
+    jsonBuildObject({ url: eb.ref('b.logo_url'), sha256: eb.ref('b.logo_sha256') }),
+  ),
+} satisfies Record<keyof Seller, unknown>);
+
+export const SELLER_TODAY: RawBuilder<Seller> = sql`json_strip_nulls(${LETTERHEAD})`;
 
 export const INVOICES = qb
   .selectFrom('invoices as i')

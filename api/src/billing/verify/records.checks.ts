@@ -9,7 +9,7 @@ function numberGaps(
 ): Check {
   const counted = qb
     .selectFrom('counters')
-    .select(['business_id', 'value'])
+    .select(['business_id', 'value', 'skipped'])
     .where('name', '=', prefix);
   const named = (serial: string): Expression<string> =>
     sql`${lit(`${prefix}-`)} || to_char(${sql.raw(serial)}, 'FM99999900000')`;
@@ -24,7 +24,7 @@ function numberGaps(
       END AS problem
     FROM (
       SELECT n.*, coalesce(c.value, 0) AS counter,
-        lag(serial, 1, 0::bigint) OVER (PARTITION BY n.business_id ORDER BY serial) AS previous
+        lag(serial, 1, coalesce(c.skipped, 0)::bigint) OVER (PARTITION BY n.business_id ORDER BY serial) AS previous
       FROM (
         SELECT business_id, number, substring(number FROM '-([0-9]{5,11})$')::bigint AS serial
         FROM ${numbers} given

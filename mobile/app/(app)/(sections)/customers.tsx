@@ -1,19 +1,18 @@
-import { formatMoney } from '@rigyard/core';
-import type { ReactElement } from 'react';
-import { describeCustomer } from '@/components/customers/customer-words';
+import { CUSTOMER_SORTS } from '@rigyard/core';
+import { useMemo, type ReactElement } from 'react';
+import { customerTable } from '@/components/customers/customer-table';
 import { withPermission } from '@/components/navigation/withPermission';
 import {
   YardFilterChips,
   YardIconButton,
-  YardList,
-  YardRow,
   YardScreen,
   YardSearch,
-  YardText,
+  YardTable,
   type EmptyProps,
 } from '@/components/ui';
 import { useCustomers, useKeepCustomersForOffline } from '@/hooks/customers';
 import { useBusiness } from '@/hooks/use-session';
+import { useSorting } from '@/hooks/use-sorting';
 import { router, useParams } from '@/lib/navigation';
 
 const VIEWS = [
@@ -37,8 +36,11 @@ const NONE_YET: EmptyProps = {
 function CustomersScreen(): ReactElement {
   const { business, can } = useBusiness();
   const { id = '', currency = '' } = business ?? {};
-  const { q = '', view } = useParams<'/customers'>();
-  const list = useCustomers(id, q, VIEWS.find(({ value }) => value === view)?.query);
+  const { q = '', view, ...order } = useParams<'/customers'>();
+  const sorting = useSorting(CUSTOMER_SORTS, order);
+  const table = useMemo(() => customerTable(currency), [currency]);
+  const shown = VIEWS.find(({ value }) => value === view);
+  const list = useCustomers(id, q, { ...shown?.query, ...sorting.query });
   useKeepCustomersForOffline(id);
   return (
     <YardScreen
@@ -51,7 +53,9 @@ function CustomersScreen(): ReactElement {
         )
       }
     >
-      <YardList
+      <YardTable
+        table={table}
+        sorting={sorting}
         list={list}
         header={
           <>
@@ -64,18 +68,16 @@ function CustomersScreen(): ReactElement {
               label="Show"
               options={VIEWS}
               value={view}
-              onChange={(chosen) => router.setParams({ view: chosen })}
+              onChange={(chosen) =>
+                router.setParams({
+                  view: chosen,
+                  sort: chosen === 'owing' ? 'balance' : undefined,
+                  direction: undefined,
+                })
+              }
             />
           </>
         }
-        renderItem={(customer) => (
-          <YardRow
-            title={customer.name}
-            subtitle={describeCustomer(customer)}
-            right={<YardText tabular>{formatMoney(customer.balance, currency)}</YardText>}
-            onPress={() => router.push(`/customers/${customer.id}`)}
-          />
-        )}
         empty={{ icon: 'id-card-outline', ...(q || view ? NO_MATCH : NONE_YET) }}
       />
     </YardScreen>
