@@ -1,4 +1,5 @@
 import { OnRecord, type AccessTarget } from '../common/access/access';
+import { CUSTOMER } from '../customers/customer.access';
 import { qb } from '../database/sql';
 import { SENT_TO } from './invoices/invoice.sql';
 
@@ -20,6 +21,16 @@ const PAYMENT: AccessTarget = {
       .where('id', '=', id),
 };
 
+const RECEIPT: AccessTarget = {
+  noun: 'receipt',
+  locate: (id) =>
+    qb
+      .selectFrom('receipts as r')
+      .innerJoin('customers as c', 'c.id', 'r.customer_id')
+      .select(['r.business_id', 'c.user_id as party_user_id'])
+      .where('r.id', '=', id),
+};
+
 const ALLOWED = {
   office: { permission: 'money.manage' },
   customer: { party: true },
@@ -32,3 +43,7 @@ type Side = keyof typeof ALLOWED;
 export const OnInvoice = (side: Side): MethodDecorator => OnRecord(INVOICE, ALLOWED[side]);
 
 export const OnPayment = (side: Side): MethodDecorator => OnRecord(PAYMENT, ALLOWED[side]);
+
+export const OnReceipt = (side: Side): MethodDecorator => OnRecord(RECEIPT, ALLOWED[side]);
+
+export const OnCustomersMoney = (side: Side): MethodDecorator => OnRecord(CUSTOMER, ALLOWED[side]);

@@ -1,4 +1,5 @@
 import { Module } from '@nestjs/common';
+import { BusinessesModule } from '../businesses/businesses.module';
 import { CustomersModule } from '../customers/customers.module';
 import { CardGateways } from './cards/card-gateways';
 import { CardPaymentsService } from './cards/card-payments.service';
@@ -20,11 +21,34 @@ import { InvoicesService } from './invoices/invoices.service';
 import { PaymentsController } from './payments/payments.controller';
 import { PaymentsRepository } from './payments/payments.repository';
 import { PaymentsService } from './payments/payments.service';
+import { ClosingsController } from './closing/closings.controller';
+import { ClosingsRepository } from './closing/closings.repository';
+import { ClosingsService } from './closing/closings.service';
+import { HeldController } from './held/held.controller';
+import { HeldListsService } from './held/held-lists.service';
+import { HeldRecordsService } from './held/held-records.service';
+import { HeldRepository } from './held/held.repository';
+import { HeldService } from './held/held.service';
+import { OpenInvoicesRepository } from './receipts/open-invoices.repository';
+import { ReceiptReversalsService } from './receipts/receipt-reversals.service';
+import { ReceiptsController } from './receipts/receipts.controller';
+import { ReceiptsRepository } from './receipts/receipts.repository';
+import { ReceiptsService } from './receipts/receipts.service';
+import { SharesService } from './receipts/shares.service';
+import { SealChecksService } from './verify/seal-checks.service';
+import { WriteOffsService } from './payments/write-offs.service';
 import { VerifyService } from './verify/verify.service';
 
 @Module({
-  imports: [CustomersModule],
-  controllers: [InvoiceListController, InvoicesController, PaymentsController],
+  imports: [BusinessesModule, CustomersModule],
+  controllers: [
+    InvoiceListController,
+    InvoicesController,
+    PaymentsController,
+    ClosingsController,
+    HeldController,
+    ReceiptsController,
+  ],
   providers: [
     CardGateways,
     CardPaymentsService,
@@ -42,12 +66,26 @@ import { VerifyService } from './verify/verify.service';
     InvoicesService,
     PaymentsRepository,
     PaymentsService,
+    ClosingsRepository,
+    ClosingsService,
+    HeldListsService,
+    HeldRecordsService,
+    HeldRepository,
+    HeldService,
+    OpenInvoicesRepository,
+    ReceiptReversalsService,
+    ReceiptsRepository,
+    ReceiptsService,
+    SharesService,
+    SealChecksService,
+    WriteOffsService,
     TrialGateway,
     VerifyService,
   ],
   exports: [
     CardGateways,
     CreditsService,
+    HeldRecordsService,
     InvoiceDraftsService,
     InvoiceListService,
     InvoicesService,

@@ -6,6 +6,7 @@ import {
   whyNotCountOn,
   type BusinessDetails,
   type CreateBusinessRequest,
+  type Day,
   type Me,
   type Money,
   type UpdateBusinessRequest,
@@ -96,6 +97,10 @@ export class BusinessesService {
   /** Names another owner, if the one that it names has stepped down. */
   async passOn(id: string, fromUserId: string, toUserId: string): Promise<void> {
     await this.businesses.replaceOwner(id, fromUserId, toUserId);
+  }
+
+  async setClosedThrough(id: string, day: Day | null): Promise<void> {
+    await this.businesses.update(id, { closedThrough: day ? new Date(day) : null });
   }
 
   /** A business closes only when nobody outside it is left waiting for it. */

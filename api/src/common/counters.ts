@@ -2,7 +2,7 @@ import { Injectable } from '@nestjs/common';
 import { Database } from '../database/database';
 import { qb } from '../database/sql';
 
-type Prefix = 'INV' | 'CN' | 'WO' | 'RC';
+type Prefix = 'INV' | 'CN' | 'WO' | 'RC' | 'REC';
 
 export const numberOf = (prefix: Prefix, value: number): string =>
   `${prefix}-${String(value).padStart(5, '0')}`;

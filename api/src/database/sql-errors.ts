@@ -29,3 +29,9 @@ export function isOutage(error: unknown): boolean {
     OUTAGE_MESSAGES.test(String(message))
   );
 }
+
+/** The last closed day, if the database refused a money record for counting on or before it. */
+export const closedDayIn = (error: unknown): string | undefined =>
+  sqlStateOf(error) === 'RY001'
+    ? /closed through ([\d-]{10})/.exec(String((error as DriverError).message))?.[1]
+    : undefined;

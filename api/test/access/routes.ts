@@ -41,6 +41,7 @@ const BY_CALLERS: [string[], string][] = [
      GET,POST /rentals
      GET /invoices
      GET /invoice-totals
+     GET /me/held
      GET /ledger
      GET /ledger-totals
      GET /ratings/:rating
@@ -65,6 +66,9 @@ const BY_CALLERS: [string[], string][] = [
      GET /businesses/:business/customers
      GET /businesses/:business/similar-customers
      GET /businesses/:business/linkable-customers
+     GET /businesses/:business/closings
+     GET /businesses/:business/held
+     GET /businesses/:business/held/totals
      GET /businesses/:business/ledger
      GET /businesses/:business/ledger.csv
      GET /businesses/:business/ledger-totals
@@ -176,7 +180,16 @@ const BY_CALLERS: [string[], string][] = [
      POST /invoices/:invoice/payments
      POST /invoices/:invoice/credits
      POST /invoices/:invoice/settle-deposit
+     POST /invoices/:invoice/write-off
+     POST /invoices/:invoice/undo-write-off
      POST /payments/:payment/reverse
+     GET /customers/:customerRecord/open-invoices
+     POST /customers/:customerRecord/receipts
+     POST /receipts/:receipt/reverse
+     POST /customers/:customerRecord/held/apply
+     POST /customers/:customerRecord/held/return
+     POST /customers/:customerRecord/held/settle
+     POST /businesses/:business/close-books
      GET /businesses/:business/rating-trend
      GET /businesses/:business/rated-machines
      PUT /ratings/:rating/reply`,
@@ -194,6 +207,10 @@ const BY_CALLERS: [string[], string][] = [
     `GET /rentals/:rental
      GET /contracts/:contract
      GET /invoices/:invoice
+     GET /customers/:customerRecord/held
+     GET /customers/:customerRecord/held/balance
+     GET /customers/:customerRecord/receipts
+     GET /receipts/:receipt
      GET /invoices/:invoice/history
      GET /invoices/:invoice/payments
      GET /payments/:payment`,

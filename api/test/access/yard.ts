@@ -12,6 +12,7 @@ export const MONEY_FIGURES = {
   firstPayment: 30011,
   secondPayment: 41540,
   workTotal: 8829,
+  credit: 59517,
 };
 
 async function rentedAndRated(owner, customer, machineId) {
@@ -95,6 +96,10 @@ export async function buildYard(server) {
       startDate: '2027-05-01',
       endDate: '2027-05-02',
       reason: 'Paint',
+    }),
+    receipt: await post(`/customers/${(await first(`${yard}/customers`)).id}/receipts`, {
+      amount: MONEY_FIGURES.credit,
+      method: 'cheque',
     }),
     draft: await post(`${yard}/invoices`, { customerUserId: customer.id, lines: [] }),
     customerRecord: (await first(`${yard}/customers`)).id,

@@ -224,7 +224,10 @@ describe('trial and live', () => {
     const foreign = () => payByCard(customer, invoice, 100).set('Origin', 'https://yard.example');
     expect([await refusal(proxied), await refusal(foreign())]).toEqual([WRONG_STATE, WRONG_STATE]);
     const health = () => clientOf(server).get('/health');
-    expect((await ok(health().unset('Origin'))).cards).toBe('test');
+    const ownPage = health().unset('Origin').set('Sec-Fetch-Site', 'same-origin');
+    expect((await ok(ownPage)).cards).toBe('test');
+    expect((await ok(health().unset('Origin'))).cards).toBe('none');
+    expect(await refusal(payByCard(customer, invoice, 100).unset('Origin'))).toEqual(WRONG_STATE);
     expect((await ok(health().set('Via', '1.1 proxy'))).cards).toBe('none');
   });
 
@@ -234,6 +237,11 @@ describe('trial and live', () => {
     await ok(payByCard(yard.customer, waiting, 1100, 'test_slow'));
     await ok(payByCard(customer, invoice, 71500));
     await ok(owner.post(`/invoices/${invoice.id}/settle-deposit`, { amount: 20000 }));
+
+    const credited = await yard.bill({ lines: [line(1, 1000)] });
+    await ok(payByCard(yard.customer, credited, 1100));
+    const onAccount = { amount: 1000, reason: 'Goodwill', toCredit: true };
+    await ok(yard.owner.post(`/invoices/${credited.id}/credits`, onAccount));
 
     const LIVE = { PUBLIC_URL: 'https://yard.example' };
     await expect(withNextStart(LIVE, () => undefined)).rejects.toThrow('rigyard end-trial');
@@ -252,6 +260,7 @@ describe('trial and live', () => {
       pending: 0,
       payments: [{ status: 'failed' }],
     });
+    expect((await reload(yard.owner, credited)).balance).toBe(1100);
     expect((await summaryOf(owner)).collected).toBe(0);
     expect(await problemsFound(server)).toEqual([]);
   });

@@ -113,6 +113,9 @@ export function shareOut(
 export const sumAllocated = (allocations: readonly { amount: Money }[]): Money =>
   sumOf(allocations.map(({ amount }) => amount));
 
+export const sumPayable = (invoices: readonly OpenInvoice[]): Money =>
+  sumOf(invoices.map(({ payable }) => payable));
+
 /** What can be told from the request alone. */
 export function whyNotReceive(
   {

@@ -1,7 +1,7 @@
 import type { InvoiceWithHistory } from '../billing/history-check';
 import { isOpenInvoice } from '../billing/invoice-figures';
 import type { Invoice } from '../billing/invoices';
-import { INVOICE_STATE_LABELS, TEST_CARD_NOTE } from '../billing/labels';
+import { invoiceLabel, TEST_CARD_NOTE } from '../billing/labels';
 import { owedBy } from '../billing/movements';
 import type { HistoryEntry } from '../billing/seal';
 import { formatDay } from '../common/days';
@@ -12,9 +12,14 @@ import { html, type Markup } from './html';
 import { describeMovement, invoiceSums, joined, remarksOn } from './money-words';
 import { block, moneyDocument, sealBlock, sums, termsBlock, type MoneyDocument } from './parts';
 
-function headlineOf({ state, balance, total, currency, dueDate }: Invoice): string {
+function headlineOf(invoice: Invoice): string {
+  const { state, balance, total, credited, writtenOff, currency, dueDate } = invoice;
   if (state === 'void') return 'Void, nothing to pay';
-  if (state === 'paid') return `${formatMoney(total, currency)} settled, nothing to pay`;
+  if (state === 'paid' && writtenOff > 0) return `${formatMoney(writtenOff, currency)} written off`;
+  if (state === 'paid') {
+    const how = credited > 0 && credited === total ? 'credited' : 'settled';
+    return `${formatMoney(total, currency)} ${how}, nothing to pay`;
+  }
   if (state === 'draft') return `${formatMoney(total, currency)}, not yet sent`;
   return `${formatMoney(balance, currency)} due${dueDate ? ` by ${formatDay(dueDate)}` : ''}`;
 }
@@ -82,7 +87,7 @@ export function invoiceDocument({ invoice, entries, check }: InvoiceWithHistory)
   return moneyDocument({
     kind: 'Invoice',
     number: invoice.number,
-    mark: isOpen ? undefined : INVOICE_STATE_LABELS[state],
+    mark: isOpen ? undefined : invoiceLabel(invoice),
     seller: invoice.seller,
     addressedAs: 'Bill to',
     customer: invoice,

@@ -2,9 +2,11 @@ import type { Invoice } from '../billing/invoices';
 import { MOVEMENT_LABELS, PAYMENT_METHOD_LABELS } from '../billing/labels';
 import type { EntryKind } from '../billing/movements';
 import type { PaymentMethod } from '../billing/payments';
+import type { Receipt } from '../billing/receipts';
 import type { PeriodQuery, LedgerKind, Statement } from '../billing/reports';
 import type { HistoryEntry } from '../billing/seal';
 import { formatDay, formatDayRange, monthEnd, monthStart } from '../common/days';
+import { countOf } from '../common/text';
 import { groupThousands } from '../numbers/decimals';
 import { formatMoney, type Money } from '../numbers/money';
 import { sumOf, type PricedLine } from '../numbers/totals';
@@ -40,10 +42,24 @@ export function remarksOn(entry: HistoryEntry, currency: string): string {
   const settlesDeposit = deposit > 0 && (kind === 'credit' || kind === 'deposit_kept');
   return joined(
     settlesDeposit && `Deposit: ${money(returned)} back, ${money(deposit - returned)} kept`,
+    entry.mistake && 'Entered by mistake',
     kind === 'credit' && tax > 0 && `Includes ${money(tax)} tax`,
     // A reversal or refund carries its payment's reference, and has none of its own.
     reference && `${kind === 'payment' ? 'Reference' : 'Payment reference'} ${reference}`,
   );
+}
+
+/** "It went to 2 invoices. $10.00 was kept as credit." */
+export function describeReceiptUse({ payments, held, currency, contractNumber }: Receipt): string {
+  const paid =
+    payments.length === 1 ? payments[0]?.invoiceNumber : countOf(payments.length, 'invoice');
+  const kept = contractNumber ? `taken as the deposit on ${contractNumber}` : 'kept as credit';
+  return [
+    payments.length > 0 && `It went to ${paid}.`,
+    held > 0 && `${formatMoney(held, currency)} was ${kept}.`,
+  ]
+    .filter(Boolean)
+    .join(' ');
 }
 
 export interface SumRow {
@@ -57,13 +73,14 @@ const paidLabel = (hasRefunds: boolean): string => (hasRefunds ? 'Paid, less ref
 
 /** From the subtotal to the balance. Each strong row follows from those above it. */
 export function invoiceSums(invoice: Invoice): SumRow[] {
-  const { subtotal, taxRatePct, tax, total, credited, paid, balance, state } = invoice;
+  const { subtotal, taxRatePct, tax, total, credited, writtenOff, paid, balance, state } = invoice;
   const hasRefunds = invoice.payments.some(({ refunded }) => refunded > 0);
   return [
     { label: 'Subtotal', amount: subtotal },
     { label: taxLabel(taxRatePct), amount: tax },
     { label: 'Total', amount: total, strong: true },
-    ...(credited > 0 ? [{ label: 'Credited', amount: credited }] : []),
+    ...(credited > writtenOff ? [{ label: 'Credited', amount: credited - writtenOff }] : []),
+    ...(writtenOff > 0 ? [{ label: 'Written off', amount: writtenOff }] : []),
     ...(state === 'void' ? [{ label: 'Voided', amount: total }] : []),
     { label: paidLabel(hasRefunds), amount: paid },
     { label: 'Balance', amount: balance, strong: true },

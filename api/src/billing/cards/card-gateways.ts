@@ -26,7 +26,8 @@ export class CardGateways {
 
   /** A browser sends no Origin with a GET to its own server, though it will with the payment. */
   advertisedTo(headers: IncomingHttpHeaders): Health['cards'] {
-    return this.offeredTo({ origin: `http://${headers.host}`, ...headers });
+    const isOwnPage = headers['sec-fetch-site'] === 'same-origin';
+    return this.offeredTo(isOwnPage ? { origin: `http://${headers.host}`, ...headers } : headers);
   }
 
   /** Undefined when the gateway gave no answer, so that it must be asked again. */

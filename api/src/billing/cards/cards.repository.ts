@@ -1,8 +1,9 @@
 import { Injectable } from '@nestjs/common';
-import type { Payment } from '@rigyard/core';
+import type { Money, Payment } from '@rigyard/core';
 import { insertMany, type NewRow } from '../../database/bulk';
 import { Database } from '../../database/database';
-import { allOf, lit, oneOf, qb } from '../../database/sql';
+import { aliased, allOf, lit, qb, total } from '../../database/sql';
+import { entryAdds } from '../history/entry.sql';
 import type { LockedInvoice } from '../invoices/invoices.repository';
 import { PAYMENTS, toPaymentRow } from '../payments/payments.repository';
 import type { CardCharge, CardRefund } from './card-gateway';
@@ -16,6 +17,14 @@ export interface PendingRefund extends CardRefund {
   testCard: boolean;
   invoiceId: string;
 }
+
+/** What the card has not had back. A refund that was left on account is still the card's money. */
+const STILL_CHARGED = aliased<{ p: 'payments' }>()
+  .selectFrom('invoice_entries as e')
+  .select(total(entryAdds('collected')).as('amount'))
+  .whereRef('e.invoice_id', '=', 'p.invoice_id')
+  .whereRef('e.payment_id', '=', 'p.id')
+  .where('e.method', '=', lit('card'));
 
 @Injectable()
 export class CardsRepository {
@@ -65,13 +74,23 @@ export class CardsRepository {
   async unreversedTestPayments(): Promise<string[]> {
     const rows = await this.db.rows(
       qb
-        .selectFrom('payments')
-        .select('id')
-        .where('test_card', '=', lit(true))
-        .where('status', 'in', oneOf(['pending', 'succeeded']))
-        .orderBy('seq'),
+        .selectFrom('payments as p')
+        .select('p.id')
+        .where('p.test_card', '=', lit(true))
+        .where((eb) => eb('p.status', '=', lit('pending')).or(STILL_CHARGED, '>', 0))
+        .orderBy('p.seq'),
     );
     return rows.map(({ id }) => id);
+  }
+
+  async stillCharged(paymentId: string): Promise<Money> {
+    const { amount } = await this.db.one(
+      qb
+        .selectFrom('payments as p')
+        .select(STILL_CHARGED.as('amount'))
+        .where('p.id', '=', paymentId),
+    );
+    return amount ?? 0;
   }
 
   async insertRefunds(invoiceId: string, positions: number[]): Promise<void> {

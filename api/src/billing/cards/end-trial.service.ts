@@ -41,14 +41,9 @@ export class EndTrialService implements OnModuleInit {
     for (const id of await this.cards.unreversedTestPayments()) {
       await this.db.transaction(async () => {
         const { invoice, payment } = await this.payments.lock(id);
-        if (payment.status !== 'succeeded') return;
-        await this.payments.takeBack(
-          OPERATOR,
-          invoice,
-          payment,
-          payment.amount - payment.refunded,
-          REASON,
-        );
+        const amount = await this.cards.stillCharged(id);
+        if (amount === 0) return;
+        await this.payments.takeBack(OPERATOR, invoice, payment, amount, { reason: REASON });
         reversed += 1;
       });
     }

@@ -1,16 +1,12 @@
 import { Injectable } from '@nestjs/common';
-import type { HistoryEntry, Payment, SealedEntry } from '@rigyard/core';
+import type { HistoryEntry, SealedEntry } from '@rigyard/core';
 import type { PageWindow } from '../../common/paging';
 import { insertSelect, recordsOf } from '../../database/bulk';
 import { compileOnce, type Params } from '../../database/compile-once';
 import { Database } from '../../database/database';
-import { anyOf, cast, json, qb, type JsonText, type Row } from '../../database/sql';
+import { anyOf, cast, json, qb, sql, type JsonText, type Row } from '../../database/sql';
 import type { LockedInvoice } from '../invoices/invoices.repository';
-import {
-  NEW_PAYMENT_COLUMNS,
-  toPaymentRow,
-  type NewPayment,
-} from '../payments/payments.repository';
+import { NEW_PAYMENT_COLUMNS, type NewPayment } from '../payments/payments.repository';
 
 const ENTRIES = qb
   .selectFrom('invoice_entries as e')
@@ -90,62 +86,77 @@ const toEntryRow = (entry: SealedEntry): SealedRow => ({
   seal: entry.seal,
 });
 
-const toAppended = (invoice: LockedInvoice, entries: SealedEntry[]) => ({
-  invoiceId: invoice.id,
+const toFigures = (invoice: LockedInvoice) => ({
+  id: invoice.id,
   state: invoice.state,
   paid: invoice.paid,
   credited: invoice.credited,
-  creditedSubtotal: invoice.creditedSubtotal,
+  written_off: invoice.writtenOff,
+  credited_subtotal: invoice.creditedSubtotal,
   pending: invoice.pending,
-  depositToSettle: invoice.depositToSettle,
+  deposit_to_settle: invoice.depositToSettle,
   seal: invoice.seal,
-  entryCount: invoice.entryCount,
-  entries: json(entries.map(toEntryRow)),
+  entry_count: invoice.entryCount,
 });
 
-const APPEND = compileOnce(
-  (p: Params<ReturnType<typeof toAppended> & { payments: JsonText<NewPayment[]> }>) => {
-    const payments = insertSelect(qb.insertInto('payments'), (eb) =>
-      eb.selectFrom(recordsOf('payments', p.payments).as('p')).select(NEW_PAYMENT_COLUMNS),
-    );
-    const invoice = qb
-      .updateTable('invoices')
-      .set({
-        state: p.state,
-        paid: p.paid,
-        credited: p.credited,
-        credited_subtotal: p.creditedSubtotal,
-        pending: p.pending,
-        deposit_to_settle: p.depositToSettle,
-        seal: p.seal,
-        entry_count: p.entryCount,
-      })
-      .where('id', '=', p.invoiceId)
-      .returning([
-        'id as invoice_id',
-        'business_id',
-        'account_user_id as customer_user_id',
-        'customer_id',
-      ])
-      .$narrowType<{ customer_id: string }>();
-    return insertSelect(
-      qb
-        .with('payment', () => payments)
-        .with('invoice', () => invoice)
-        .insertInto('invoice_entries'),
-      (eb) =>
-        eb
-          .selectFrom(['invoice', recordsOf('invoice_entries', p.entries).as('e')])
-          .select([
-            'invoice.invoice_id',
-            'invoice.business_id',
-            'invoice.customer_user_id',
-            'invoice.customer_id',
-            ...SEALED_COLUMNS,
-          ]),
-    );
-  },
-);
+interface AppendValues {
+  /** Given for one invoice, whose statement then keeps its plan. */
+  onlyId?: string;
+  ids: string[];
+  figures: JsonText<ReturnType<typeof toFigures>[]>;
+  /** `seq` is only their order. */
+  entries: JsonText<(SealedRow & { invoice_id: string; seq: number })[]>;
+  payments: JsonText<NewPayment[]>;
+}
+
+const APPEND = compileOnce((p: Params<AppendValues>) => {
+  const payments = insertSelect(qb.insertInto('payments'), (eb) =>
+    eb.selectFrom(recordsOf('payments', p.payments).as('p')).select(NEW_PAYMENT_COLUMNS),
+  );
+  const invoice = qb
+    .updateTable('invoices as i')
+    .from(recordsOf('invoices', p.figures).as('f'))
+    .set(({ ref }) => ({
+      state: ref('f.state'),
+      paid: ref('f.paid'),
+      credited: ref('f.credited'),
+      written_off: ref('f.written_off'),
+      credited_subtotal: ref('f.credited_subtotal'),
+      pending: ref('f.pending'),
+      deposit_to_settle: ref('f.deposit_to_settle'),
+      seal: ref('f.seal'),
+      entry_count: ref('f.entry_count'),
+    }))
+    .whereRef('i.id', '=', 'f.id')
+    .where('i.id', '=', p.onlyId ?? sql<string>`ANY(${p.ids})`)
+    .returning(['i.id', 'i.business_id', 'i.account_user_id as customer_user_id', 'i.customer_id'])
+    .$narrowType<{ customer_id: string }>();
+  return insertSelect(
+    qb
+      .with('payment', () => payments)
+      .with('invoice', () => invoice)
+      .insertInto('invoice_entries'),
+    (eb) =>
+      eb
+        .selectFrom(recordsOf('invoice_entries', p.entries).as('e'))
+        .innerJoin('invoice', 'invoice.id', 'e.invoice_id')
+        .select([
+          'e.invoice_id',
+          'invoice.business_id',
+          'invoice.customer_user_id',
+          'invoice.customer_id',
+          ...SEALED_COLUMNS,
+        ])
+        .orderBy('e.seq'),
+  );
+});
+
+/** An invoice as it stands after its new entries, and any payment that they bring. */
+export interface Appended {
+  invoice: LockedInvoice;
+  entries: SealedEntry[];
+  payment?: NewPayment;
+}
 
 @Injectable()
 export class InvoiceHistoryRepository {
@@ -164,13 +175,20 @@ export class InvoiceHistoryRepository {
     );
   }
 
-  /** The entries, the invoice's figures after them and any payment they bring, in one round trip. */
-  append(
-    invoice: LockedInvoice,
-    entries: SealedEntry[],
-    received?: { payment: Payment; actorName: string },
-  ): Promise<void> {
-    const payments = received ? [toPaymentRow(invoice, received.payment, received.actorName)] : [];
-    return this.db.run(APPEND({ ...toAppended(invoice, entries), payments: json(payments) }));
+  /** In one round trip, however many invoices. */
+  append(appended: Appended[]): Promise<void> {
+    const ids = appended.map(({ invoice }) => invoice.id);
+    const rows = appended.flatMap(({ invoice, entries }) =>
+      entries.map((entry) => ({ ...toEntryRow(entry), invoice_id: invoice.id })),
+    );
+    return this.db.run(
+      APPEND({
+        onlyId: ids.length === 1 ? ids[0] : undefined,
+        ids,
+        figures: json(appended.map(({ invoice }) => toFigures(invoice))),
+        entries: json(rows.map((row, seq) => ({ ...row, seq }))),
+        payments: json(appended.flatMap(({ payment }) => payment ?? [])),
+      }),
+    );
   }
 }

@@ -14,8 +14,9 @@ import { Clock } from '../../common/clock';
 import { Events } from '../../common/events';
 import { pageOf, windowOf } from '../../common/paging';
 import { BillMoved } from '../billing.events';
-import { InvoiceHistoryRepository } from './invoice-history.repository';
+import { InvoiceHistoryRepository, type Appended } from './invoice-history.repository';
 import type { LockedInvoice } from '../invoices/invoices.repository';
+import { toPaymentRow } from '../payments/payments.repository';
 import { noticeOfEntries } from './notices';
 
 /** Who acts. The server's own work has no account. */
@@ -27,6 +28,22 @@ export interface Author {
 export interface Stamp extends EntryStamp {
   actorUserId: string | null;
 }
+
+export interface Addition {
+  before: LockedInvoice;
+  stamp: Stamp;
+  added: NewEntry[];
+  /** Stored with the entries, which saves the busiest write a round trip. */
+  newPayment?: Payment;
+}
+
+type Step = Appended & Pick<Addition, 'before'>;
+
+const toStep = ({ before, stamp, added, newPayment }: Addition): Step => ({
+  ...extendHistory(before, stamp, added),
+  before,
+  payment: newPayment && toPaymentRow(before, newPayment, stamp.actorName),
+});
 
 /** The only way that money moves on an invoice. */
 @Injectable()
@@ -49,7 +66,7 @@ export class InvoiceHistoryService {
   }
 
   /** Taken with the invoice locked, so that its entries are in the order of their times. */
-  stamp({ timeZone }: LockedInvoice, { userId, displayName }: Author): Stamp {
+  stamp({ timeZone }: { timeZone: string }, { userId, displayName }: Author): Stamp {
     const now = this.clock.now();
     return {
       actorUserId: userId,
@@ -59,23 +76,32 @@ export class InvoiceHistoryService {
     };
   }
 
-  /** `newPayment` is stored with the entries, which saves the busiest write a round trip. */
+  /** One action on one invoice, of which the other side is told. */
   async append(
     before: LockedInvoice,
     stamp: Stamp,
     added: NewEntry[],
     newPayment?: Payment,
   ): Promise<SealedEntry[]> {
-    const { invoice, entries } = extendHistory(before, stamp, added);
-    const received = newPayment && { payment: newPayment, actorName: stamp.actorName };
-    await this.history.append(invoice, entries, received);
-
-    const hasMoved = invoice.state !== before.state || invoice.credited !== before.credited;
-    if (invoice.sourceType === 'rental' && hasMoved) {
-      await this.events.publish(new BillMoved(invoice.id, invoice.state));
-    }
-    const notice = noticeOfEntries(invoice, entries, stamp.actorUserId);
+    const step = toStep({ before, stamp, added, newPayment });
+    await this.store([step]);
+    const notice = noticeOfEntries(step.invoice, step.entries, stamp.actorUserId);
     if (notice) await this.events.publish(notice);
-    return entries;
+    return step.entries;
+  }
+
+  /** One action over many invoices, each named once and all locked. The caller gives any notice. */
+  async appendAll(additions: Addition[]): Promise<void> {
+    if (additions.length > 0) await this.store(additions.map(toStep));
+  }
+
+  private async store(steps: Step[]): Promise<void> {
+    await this.history.append(steps);
+    for (const { before, invoice } of steps) {
+      const hasMoved = invoice.state !== before.state || invoice.credited !== before.credited;
+      if (invoice.sourceType === 'rental' && hasMoved) {
+        await this.events.publish(new BillMoved(invoice.id, invoice.state));
+      }
+    }
   }
 }

@@ -1,9 +1,8 @@
 import { Injectable } from '@nestjs/common';
 import {
-  LIMITS,
-  OVER_AMOUNT_LIMIT,
   totalsOf,
   whyNotEditInvoice,
+  whyNotLines,
   whyNotReissue,
   type CreateInvoiceRequest,
   type Invoice,
@@ -12,7 +11,6 @@ import {
   type Totals,
   type UpdateInvoiceRequest,
 } from '@rigyard/core';
-import { invalid } from '../../common/api-error';
 import { Clock } from '../../common/clock';
 import { Counters } from '../../common/counters';
 import { Events } from '../../common/events';
@@ -34,9 +32,8 @@ export interface InvoiceSource extends Pick<Invoice, 'businessId' | 'currency' |
 }
 
 function contentOf(input: Omit<DraftContent, keyof Totals>): DraftContent {
-  const totals = totalsOf(input.lines, input.taxRatePct);
-  if (totals.total > LIMITS.amount) throw invalid({ lines: OVER_AMOUNT_LIMIT });
-  return { ...input, ...totals };
+  refuseIf(whyNotLines(input.lines, input.taxRatePct));
+  return { ...input, ...totalsOf(input.lines, input.taxRatePct) };
 }
 
 /** A line sent back without its kind keeps the one it had, so an edit cannot unmark a deposit. */

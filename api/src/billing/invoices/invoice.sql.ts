@@ -78,8 +78,9 @@ export const INVOICES = qb
     'i.issued_on as issuedOn',
   ]);
 
-const asInstant = <Moment extends Instant | null>(moment: Expression<Moment>): RawBuilder<Moment> =>
-  sql`to_char(${moment}, 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
+export const asInstant = <Moment extends Instant | null>(
+  moment: Expression<Moment>,
+): RawBuilder<Moment> => sql`to_char(${moment}, 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
 
 /** Moments are written out here, so that they read the same in a row and inside JSON. */
 export const PAYMENT_COLUMNS = [

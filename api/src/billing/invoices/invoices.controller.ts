@@ -3,9 +3,11 @@ import {
   CreateInvoiceRequest,
   CreditRequest,
   PageQuery,
+  SendInvoiceRequest,
   SettleDepositRequest,
   UpdateInvoiceRequest,
   VoidInvoiceRequest,
+  WriteOffRequest,
   type HistoryEntry,
   type Invoice,
   type Page,
@@ -14,6 +16,7 @@ import { InBusiness } from '../../common/access/access';
 import { Caller, type BusinessActor } from '../../common/access/actor';
 import { OnInvoice } from '../billing.access';
 import { CreditsService } from '../payments/credits.service';
+import { WriteOffsService } from '../payments/write-offs.service';
 import { InvoiceHistoryService } from '../history/invoice-history.service';
 import { InvoiceDraftsService } from './invoice-drafts.service';
 import { InvoicesService } from './invoices.service';
@@ -25,6 +28,7 @@ export class InvoicesController {
     private readonly drafts: InvoiceDraftsService,
     private readonly credits: CreditsService,
     private readonly entries: InvoiceHistoryService,
+    private readonly writeOffs: WriteOffsService,
   ) {}
 
   @Post('businesses/:businessId/invoices')
@@ -54,8 +58,12 @@ export class InvoicesController {
   @Post('invoices/:id/send')
   @HttpCode(200)
   @OnInvoice('office')
-  send(@Caller() actor: BusinessActor, @Param('id') id: string): Promise<Invoice> {
-    return this.invoices.send(actor, id);
+  send(
+    @Caller() actor: BusinessActor,
+    @Param('id') id: string,
+    @Body() request: SendInvoiceRequest,
+  ): Promise<Invoice> {
+    return this.invoices.send(actor, id, request);
   }
 
   @Post('invoices/:id/void')
@@ -67,6 +75,28 @@ export class InvoicesController {
     @Body() request: VoidInvoiceRequest,
   ): Promise<Invoice> {
     return this.invoices.void(actor, id, request);
+  }
+
+  @Post('invoices/:id/write-off')
+  @HttpCode(200)
+  @OnInvoice('office')
+  writeOff(
+    @Caller() actor: BusinessActor,
+    @Param('id') id: string,
+    @Body() { reason }: WriteOffRequest,
+  ): Promise<Invoice> {
+    return this.writeOffs.writeOff(actor, id, reason);
+  }
+
+  @Post('invoices/:id/undo-write-off')
+  @HttpCode(200)
+  @OnInvoice('office')
+  undoWriteOff(
+    @Caller() actor: BusinessActor,
+    @Param('id') id: string,
+    @Body() { reason }: WriteOffRequest,
+  ): Promise<Invoice> {
+    return this.writeOffs.undo(actor, id, reason);
   }
 
   @Post('invoices/:id/reissue')

@@ -51,7 +51,7 @@ const toContentColumns = (draft: DraftContent) =>
     due_date: draft.dueDate,
   }) satisfies Changes<'invoices'>;
 
-const WITH_CHAIN = INVOICES.select(['i.seal', 'i.entry_count as entryCount']);
+export const WITH_CHAIN = INVOICES.select(['i.seal', 'i.entry_count as entryCount']);
 
 const LINKED = aliased<{ i: 'invoices' }>()
   .selectFrom('invoices as l')

@@ -7,9 +7,11 @@ import {
   formatMoney,
   sealOfInvoice,
   voidMovement,
+  whyNotIssuedOn,
   whyNotSendInvoice,
   whyNotVoid,
   type Invoice,
+  type SendInvoiceRequest,
   type VoidInvoiceRequest,
 } from '@rigyard/core';
 import type { Actor, BusinessActor } from '../../common/access/actor';
@@ -50,12 +52,13 @@ export class InvoicesService {
     return requireAsShown(() => this.get(id), describeChange);
   }
 
-  async send(actor: Actor, id: string): Promise<Invoice> {
+  async send(actor: Actor, id: string, { issuedOn }: SendInvoiceRequest): Promise<Invoice> {
     const customer = await this.customers.lockToSend(id);
     const draft = await this.invoices.detail(id);
-    refuseIf(whyNotSendInvoice(draft));
+    const now = this.history.stamp(draft, actor);
+    const stamp = { ...now, date: issuedOn ?? now.date };
+    refuseIf(whyNotIssuedOn(stamp.date, now.date) ?? whyNotSendInvoice(draft));
     await this.requireAsShown(id);
-    const stamp = this.history.stamp(draft, actor);
     const sent = {
       ...draft,
       issuedAt: stamp.createdAt,

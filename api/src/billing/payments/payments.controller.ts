@@ -62,8 +62,8 @@ export class PaymentsController {
   reverse(
     @Caller() actor: BusinessActor,
     @Param('id') id: string,
-    @Body() { reason }: ReversePaymentRequest,
+    @Body() request: ReversePaymentRequest,
   ): Promise<Payment> {
-    return this.payments.reverse(actor, id, reason);
+    return this.payments.reverse(actor, id, request);
   }
 }

@@ -3,7 +3,7 @@ import type { Instant, Money, Payment } from '@rigyard/core';
 import type { PageWindow } from '../../common/paging';
 import { recordsOf } from '../../database/bulk';
 import { Database } from '../../database/database';
-import { allOf, json, lit, qb, type Row } from '../../database/sql';
+import { allOf, anyOf, json, lit, qb, type Row } from '../../database/sql';
 import { PAYMENT_COLUMNS } from '../invoices/invoice.sql';
 import type { LockedInvoice } from '../invoices/invoices.repository';
 
@@ -70,9 +70,12 @@ export class PaymentsRepository {
     );
   }
 
-  markReversed(id: string, at: Instant): Promise<void> {
+  markReversed(ids: string[], at: Instant): Promise<void> {
     return this.db.run(
-      qb.updateTable('payments').set({ status: 'refunded', reversed_at: at }).where('id', '=', id),
+      qb
+        .updateTable('payments')
+        .set({ status: 'refunded', reversed_at: at })
+        .where('id', '=', anyOf(ids)),
     );
   }
 

@@ -1,7 +1,7 @@
-import { randomUUID } from 'node:crypto';
 import { Injectable } from '@nestjs/common';
 import {
   cashMovement,
+  reversalDay,
   whyNotPay,
   whyNotReceivedOn,
   whyNotReverse,
@@ -9,37 +9,17 @@ import {
   type PageQuery,
   type Payment,
   type RecordPaymentRequest,
+  type ReversePaymentRequest,
 } from '@rigyard/core';
 import type { Actor } from '../../common/access/actor';
 import { pageOf, windowOf } from '../../common/paging';
-import { InvoiceHistoryService, type Author, type Stamp } from '../history/invoice-history.service';
+import { HeldRecordsService } from '../held/held-records.service';
+import { InvoiceHistoryService, type Author } from '../history/invoice-history.service';
 import { InvoicesRepository, type LockedInvoice } from '../invoices/invoices.repository';
 import { InvoicesService } from '../invoices/invoices.service';
+import { newPayment } from './new-payment';
 import { PaymentsRepository } from './payments.repository';
 import { refuseIf } from '../refuse';
-
-export const newPayment = (
-  invoice: Pick<LockedInvoice, 'id' | 'currency'>,
-  stamp: Pick<Stamp, 'date' | 'createdAt'>,
-  given: Pick<Payment, 'amount' | 'method' | 'status'> &
-    Partial<Pick<Payment, 'receiptId' | 'reference' | 'testCard'>>,
-): Payment => ({
-  id: randomUUID(),
-  invoiceId: invoice.id,
-  receiptId: given.receiptId ?? null,
-  amount: given.amount,
-  currency: invoice.currency,
-  method: given.method,
-  status: given.status,
-  processorRef: null,
-  receivedOn: stamp.date,
-  reference: given.reference ?? '',
-  refunded: 0,
-  reversedAt: null,
-  failureReason: null,
-  testCard: given.testCard ?? false,
-  createdAt: stamp.createdAt,
-});
 
 @Injectable()
 export class PaymentsService {
@@ -48,6 +28,7 @@ export class PaymentsService {
     private readonly invoices: InvoicesRepository,
     private readonly details: InvoicesService,
     private readonly history: InvoiceHistoryService,
+    private readonly held: HeldRecordsService,
   ) {}
 
   get(id: string): Promise<Payment> {
@@ -82,11 +63,12 @@ export class PaymentsService {
     return payment;
   }
 
-  async reverse(actor: Actor, id: string, reason: string): Promise<Payment> {
+  async reverse(actor: Actor, id: string, request: ReversePaymentRequest): Promise<Payment> {
+    await this.held.lockCustomerOf((await this.payments.get(id)).invoiceId);
     const { invoice, payment } = await this.lock(id);
     refuseIf(whyNotReverse(payment));
     await this.details.requireAsShown(invoice.id);
-    await this.takeBack(actor, invoice, payment, payment.amount, reason);
+    await this.takeBack(actor, invoice, payment, payment.amount, request);
     return this.payments.get(id);
   }
 
@@ -102,12 +84,14 @@ export class PaymentsService {
     invoice: LockedInvoice,
     payment: Payment,
     amount: number,
-    reason: string,
+    { reason, mistake }: ReversePaymentRequest,
   ): Promise<void> {
-    const stamp = this.history.stamp(invoice, author);
-    await this.payments.markReversed(payment.id, stamp.createdAt);
-    await this.history.append(invoice, stamp, [
-      { ...cashMovement('reversal', amount), payment, reason },
+    const now = this.history.stamp(invoice, author);
+    const stamp = { ...now, date: reversalDay(payment.receivedOn, now.date, mistake) };
+    await this.payments.markReversed([payment.id], stamp.createdAt);
+    const entries = await this.history.append(invoice, stamp, [
+      { ...cashMovement('reversal', amount), payment, reason, mistake },
     ]);
+    await this.held.takeFrom(invoice, stamp, entries);
   }
 }

@@ -104,6 +104,7 @@ export const RECORD_CHECKS: Check[] = [
       .select(['business_id', 'credit_number as number'])
       .where('kind', '=', lit('credit')),
   ),
+  numberGaps('REC', qb.selectFrom('receipts').select(['business_id', 'number'])),
   { find: foundBy(STRAY_RECORDS) },
   { find: foundBy(MISFILED_INVOICES) },
   { find: foundBy(UNCOUNTED_ENTRIES) },

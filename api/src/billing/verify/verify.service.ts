@@ -6,11 +6,10 @@ import { InvoiceHistoryRepository } from '../history/invoice-history.repository'
 import { toInvoice } from '../invoices/invoice.mapper';
 import { InvoicesRepository, type InvoiceDetailRow } from '../invoices/invoices.repository';
 import { RECORD_CHECKS } from './records.checks';
+import { BATCH, BEFORE_EVERY_ID, problemsIn } from './seal-checks.service';
 import { SUM_CHECKS } from './sums.checks';
 
-const BATCH = 200;
 const MOST_PROBLEMS = 1000;
-const BEFORE_EVERY_ID = '00000000-0000-0000-0000-000000000000';
 
 export interface Verification {
   invoices: number;
@@ -58,11 +57,6 @@ export class VerifyService {
   private problemsOf(row: InvoiceDetailRow, entries: SealedEntry[]): string[] {
     // Entries past the row's count came after it was read, or are reported as not counted.
     const counted = entries.slice(0, row.entryCount);
-    const check = checkHistory(toInvoice(row, this.clock.today('UTC')), counted);
-    const problems = check.status === 'broken' ? check.problems : [];
-    if (check.status === 'needs_update') {
-      problems.push('Its history has an entry that this version of Rigyard cannot check.');
-    }
-    return problems;
+    return problemsIn(checkHistory(toInvoice(row, this.clock.today('UTC')), counted));
   }
 }

@@ -5,8 +5,9 @@ import {
   type ArgumentsHost,
   type ExceptionFilter,
 } from '@nestjs/common';
+import { periodClosed } from '@rigyard/core';
 import type { Response } from 'express';
-import { isOutage, sqlStateOf } from '../../database/sql-errors';
+import { closedDayIn, isOutage, sqlStateOf } from '../../database/sql-errors';
 import type { ApiRequest } from '../access/actor';
 import { ApiError, notFound, wrongState } from '../api-error';
 import { Idempotency } from '../writes/idempotency';
@@ -23,6 +24,11 @@ function toApiError(error: unknown): ApiError {
       'unavailable',
       'The server cannot reach its storage just now. Try again shortly.',
     );
+  }
+  const closedThrough = closedDayIn(error);
+  if (closedThrough) {
+    const { code, message } = periodClosed(closedThrough);
+    return new ApiError(code, message, { details: { closedThrough } });
   }
   // The database backs the rules that a race could break.
   const state = sqlStateOf(error);
