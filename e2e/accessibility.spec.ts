@@ -65,7 +65,9 @@ test('no screen or sheet breaks a WCAG AA rule that a tool can check', async ({
     nextDueDate: '2025-07-10',
   });
   const rated = await rentalIn('completed', owner, renter, machine);
-  await ok(renter.post(`/rentals/${rated.id}/rating`, { stars: 4, comment: 'Fine.' }));
+  const rating = await ok(
+    renter.post(`/rentals/${rated.id}/rating`, { stars: 4, comment: 'Fine.' }),
+  );
   const unrated = await rentalIn('completed', owner, renter, machine);
   const requested = await rentalIn('requested', owner, renter, machine);
   const rental = await rentalIn('approved', owner, renter, machine);
@@ -103,7 +105,7 @@ test('no screen or sheet breaks a WCAG AA rule that a tool can check', async ({
     [`/invoices/${draft.id}/edit`],
     ['/payments'],
     [`/statement?customer=${renter.id}`],
-    ['/ratings', 'Reply'],
+    ['/ratings', 'Reply', 'Report this rating'],
     ['/team', /^Invite/],
     ['/settings', /^Delete/],
     ['/business-details'],
@@ -115,7 +117,8 @@ test('no screen or sheet breaks a WCAG AA rule that a tool can check', async ({
   const asRenter: Visit[] = [
     ['/setup'],
     ['/join'],
-    ['/marketplace', 'Max daily rate'],
+    ['/marketplace', 'Dates', 'Near', 'Max daily rate'],
+    [`/ratings/${rating.id}`],
     [`/listings/${machine.id}`],
     [`/listings/${machine.id}/request`],
     [owner.yard],

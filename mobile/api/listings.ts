@@ -1,4 +1,11 @@
-import type { Listing, ListingDetail, ListingQuery, Page } from '@rigyard/core';
+import type {
+  Listing,
+  ListingDetail,
+  ListingQuery,
+  MarketCurrencies,
+  Page,
+  YardProfile,
+} from '@rigyard/core';
 import { api } from './client';
 
 export const fetchListings = (query: ListingQuery): Promise<Page<Listing>> =>
@@ -6,3 +13,9 @@ export const fetchListings = (query: ListingQuery): Promise<Page<Listing>> =>
 
 export const fetchListing = (machineId: string): Promise<ListingDetail> =>
   api.get(`/listings/${machineId}`);
+
+export const fetchMarketCurrencies = (): Promise<MarketCurrencies> =>
+  api.get('/listings/currencies');
+
+export const fetchYardProfile = (businessId: string): Promise<YardProfile> =>
+  api.get(`/businesses/${businessId}/profile`);

@@ -1,20 +1,25 @@
 import type {
+  BusinessRatingQuery,
   EditRatingRequest,
+  MachineRatingQuery,
   Page,
-  PageQuery,
   RatedMachine,
+  RatedMachineQuery,
   RateRequest,
   Rating,
   RatingPage,
-  RatingQuery,
   RatingTrend,
+  RenterFacts,
   ReplyRequest,
+  ReportRatingRequest,
 } from '@rigyard/core';
 import { api, write, type WriteRequest } from './client';
 
 export type RatingSubject = { machineId: string } | { businessId: string };
 
-export function fetchRatings(subject: RatingSubject, query: RatingQuery): Promise<RatingPage> {
+export type RatingFilters = MachineRatingQuery & BusinessRatingQuery;
+
+export function fetchRatings(subject: RatingSubject, query: RatingFilters): Promise<RatingPage> {
   const path =
     'machineId' in subject ? `/machines/${subject.machineId}` : `/businesses/${subject.businessId}`;
   return api.get(`${path}/ratings`, query);
@@ -27,7 +32,7 @@ export const fetchRatingTrend = (businessId: string): Promise<RatingTrend> =>
 
 export const fetchRatedMachines = (
   businessId: string,
-  query: PageQuery,
+  query: RatedMachineQuery,
 ): Promise<Page<RatedMachine>> => api.get(`/businesses/${businessId}/rated-machines`, query);
 
 export const rateRental = (rentalId: string, request: RateRequest): WriteRequest<Rating> =>
@@ -40,3 +45,9 @@ export const withdrawRating = (id: string): WriteRequest => write.delete(`/ratin
 
 export const replyToRating = (id: string, request: ReplyRequest): WriteRequest<Rating> =>
   write.put(`/ratings/${id}/reply`, request);
+
+export const reportRating = (id: string, request: ReportRatingRequest): WriteRequest =>
+  write.post(`/ratings/${id}/report`, request);
+
+export const fetchRenterFacts = (rentalId: string): Promise<RenterFacts> =>
+  api.get(`/rentals/${rentalId}/renter`);

@@ -28,7 +28,8 @@ export const SCREENS = {
 
   '/': { in: 'sections', load: () => import('./(app)/(sections)/index') },
   '/notifications': { in: 'sections', load: () => import('./(app)/(sections)/notifications') },
-  '/ratings': { load: () => import('./(app)/ratings') },
+  '/ratings': { query: ['from'], load: () => import('./(app)/ratings') },
+  '/ratings/:id': { load: () => import('./(app)/ratings/[id]') },
   '/waiting': { load: () => import('./(app)/waiting') },
 
   '/machines': {
@@ -68,8 +69,11 @@ export const SCREENS = {
 
   '/marketplace': { in: 'sections', load: () => import('./(app)/(sections)/marketplace') },
   '/businesses/:id': { load: () => import('./(app)/businesses/[id]') },
-  '/listings/:id': { load: () => import('./(app)/listings/[id]/index') },
-  '/listings/:id/request': { load: () => import('./(app)/listings/[id]/request') },
+  '/listings/:id': { query: ['from', 'to'], load: () => import('./(app)/listings/[id]/index') },
+  '/listings/:id/request': {
+    query: ['from', 'to'],
+    load: () => import('./(app)/listings/[id]/request'),
+  },
 
   '/rentals/incoming': {
     in: 'rentals',

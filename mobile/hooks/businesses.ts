@@ -29,7 +29,7 @@ export const useUpdateBusiness = (
     what: `Saving the details of ${business.name}`,
     request: (request) => businesses.updateBusiness(business.id, request),
     shown: business,
-    touches: ['me', 'business-details', 'saved-charges', ...VIEWS_OF.machines],
+    touches: ['me', 'business-details', 'saved-charges', 'yard-profile', ...VIEWS_OF.machines],
   });
 
 export const useSetLogo = (businessId: string): Write<string, BusinessDetails> =>
@@ -37,7 +37,7 @@ export const useSetLogo = (businessId: string): Write<string, BusinessDetails> =
     what: 'Saving the logo',
     request: (uri) => businesses.setLogo(businessId, { uri, name: 'logo.jpg', type: 'image/jpeg' }),
     shown: null,
-    touches: ['me'],
+    touches: ['me', 'yard-profile'],
   });
 
 export const useRemoveLogo = (businessId: string): Write<void, BusinessDetails> =>
@@ -45,7 +45,7 @@ export const useRemoveLogo = (businessId: string): Write<void, BusinessDetails> 
     what: 'Removing the logo',
     request: () => businesses.removeLogo(businessId),
     shown: null,
-    touches: ['me'],
+    touches: ['me', 'yard-profile'],
   });
 
 export const useLeaveBusiness = (): Write<string> =>

@@ -1,12 +1,14 @@
 import type {
   RatedMachine,
+  RatedMachineQuery,
   RateRequest,
   Rating,
   RatingPage,
-  RatingQuery,
   RatingTrend,
   Rental,
+  RenterFacts,
   ReplyRequest,
+  ReportRatingRequest,
 } from '@rigyard/core';
 import {
   editRating,
@@ -14,9 +16,12 @@ import {
   fetchRating,
   fetchRatings,
   fetchRatingTrend,
+  fetchRenterFacts,
   rateRental,
   replyToRating,
+  reportRating,
   withdrawRating,
+  type RatingFilters,
   type RatingSubject,
 } from '@/api/ratings';
 import { VIEWS_OF, type Touched } from '@/store/query-keys';
@@ -25,21 +30,24 @@ import { useRecord, type Loaded } from './use-record';
 import { useBusiness } from './use-session';
 import { pick, useWrite, type Write } from './use-write';
 
-export type { RatingSubject };
+export type { RatingFilters, RatingSubject };
 
 export const useRatings = (
   subject: RatingSubject,
-  query: RatingQuery,
+  query: RatingFilters,
 ): PagedList<Rating, RatingPage> =>
   usePagedList(['ratings', subject, query], (cursor) =>
     fetchRatings(subject, { ...query, cursor }),
   );
 
-/** Loads nothing while the rental has no rating to show. */
-export const useRatingOf = ({ ratingId, ratingWithdrawn }: Rental): Loaded<Rating> =>
-  useRecord(['rating', ratingId], () => fetchRating(ratingId ?? ''), {
-    enabled: !!ratingId && !ratingWithdrawn,
-  });
+export const useRating = (id: string | null): Loaded<Rating> =>
+  useRecord(['rating', id], () => fetchRating(id ?? ''), { enabled: !!id });
+
+export function useRenterFacts({ id, state, sides }: Rental): RenterFacts | undefined {
+  const enabled = state === 'requested' && sides.includes('owner');
+  const { data } = useRecord(['renter-facts', id], () => fetchRenterFacts(id), { enabled });
+  return enabled ? data : undefined;
+}
 
 /** Of the current business. */
 export function useRatingTrend(): Loaded<RatingTrend> {
@@ -47,17 +55,16 @@ export function useRatingTrend(): Loaded<RatingTrend> {
   return useRecord(['rating-trend', businessId], () => fetchRatingTrend(businessId));
 }
 
-export const useRatedMachines = (businessId: string): PagedList<RatedMachine> =>
-  usePagedList(['rated-machines', businessId], (cursor) =>
-    fetchRatedMachines(businessId, { cursor }),
+export const useRatedMachines = (
+  businessId: string,
+  query: RatedMachineQuery,
+): PagedList<RatedMachine> =>
+  usePagedList(['rated-machines', businessId, query], (cursor) =>
+    fetchRatedMachines(businessId, { ...query, cursor }),
   );
 
-const touchedByRating = (rentalId: string): Touched[] => [
-  ['rental', rentalId],
-  'rentals',
-  'rating',
-  ...VIEWS_OF.ratings,
-];
+// A counter rating is that of every rental on its contract.
+const TOUCHED_BY_RATING: Touched[] = ['rental', 'rentals', 'rating', ...VIEWS_OF.ratings];
 
 /** Gives the rental its rating, or changes the one that is passed. */
 export const useSaveRating = (rentalId: string, given?: Rating): Write<RateRequest, Rating> =>
@@ -65,7 +72,7 @@ export const useSaveRating = (rentalId: string, given?: Rating): Write<RateReque
     what: 'Saving your rating',
     request: (request) => (given ? editRating(given.id, request) : rateRental(rentalId, request)),
     shown: given ?? null,
-    touches: touchedByRating(rentalId),
+    touches: TOUCHED_BY_RATING,
   });
 
 export const useWithdrawRating = (rating: Rating): Write =>
@@ -73,7 +80,7 @@ export const useWithdrawRating = (rating: Rating): Write =>
     what: 'Withdrawing your rating',
     request: () => withdrawRating(rating.id),
     shown: pick(rating, 'stars', 'comment'),
-    touches: touchedByRating(rating.rentalId),
+    touches: TOUCHED_BY_RATING,
   });
 
 export const useReply = (rating: Rating): Write<ReplyRequest, Rating> =>
@@ -82,4 +89,12 @@ export const useReply = (rating: Rating): Write<ReplyRequest, Rating> =>
     request: (request) => replyToRating(rating.id, request),
     shown: pick(rating, 'stars', 'comment', 'reply'),
     touches: [['rating', rating.id], ...VIEWS_OF.ratings],
+  });
+
+export const useReportRating = (id: string): Write<ReportRatingRequest> =>
+  useWrite({
+    what: 'Sending your report',
+    request: (request) => reportRating(id, request),
+    shown: null,
+    touches: [],
   });

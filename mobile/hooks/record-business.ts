@@ -35,6 +35,7 @@ const RECORDS: Record<RecordPath, UseBusinessId | null> = {
   '/listings/:id': null,
   '/machines/:id': by(useMachine, ({ businessId }) => businessId),
   '/maintenance/:id': by(useMaintainedMachine, ({ businessId }) => businessId),
+  '/ratings/:id': null,
   '/rentals/:id': by(useRental, ({ ownerBusinessId }) => ownerBusinessId),
   '/work-orders/:id': by(useWorkOrder, ({ businessId }) => businessId),
 };

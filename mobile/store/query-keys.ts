@@ -25,12 +25,13 @@ interface QueryParts {
   'maintenance-due': [businessId: Id];
   'maintenance-record': [id: Id];
   map: [pin: object];
+  'market-currencies': [];
   member: [id: Id];
   'money-chart': [businessId: Id];
   'money-summary': [businessId: Id, period: object];
   'notification-settings': [];
   notifications: [];
-  'rated-machines': [businessId: Id];
+  'rated-machines': [businessId: Id, filters: object];
   rating: [id: Id];
   'rating-trend': [businessId: Id];
   ratings: [subject: object, filters: object];
@@ -39,12 +40,14 @@ interface QueryParts {
   rentals: [side: string, businessId: Id, machineId: Id, filters: object];
   'saved-charges': [businessId: Id];
   'similar-customers': [businessId: Id, filters: object];
+  'renter-facts': [rentalId: Id];
   statement: [businessId: Id, filters: object];
   team: [businessId: Id, filters: object];
   towns: [filters: object];
   unread: [];
   'work-order': [id: Id];
   'work-orders': [businessId: Id, filters: object];
+  'yard-profile': [businessId: Id];
 }
 
 export type QueryName = keyof QueryParts;
@@ -85,5 +88,5 @@ export const VIEWS_OF = {
     'maintenance-record',
     'readings',
   ],
-  ratings: ['ratings', 'rating-trend', 'rated-machines', 'listing', 'listings'],
+  ratings: ['ratings', 'rating-trend', 'rated-machines', 'listing', 'listings', 'yard-profile'],
 } as const satisfies Record<string, readonly QueryName[]>;

@@ -43,6 +43,9 @@ model Business {
   createdAt     DateTime     @map("created_at") @db.Timestamptz
   memberships   Membership[]
 
+  phoneIsPublic   Boolean @default(false) @map("phone_is_public")
+  addressIsPublic Boolean @default(false) @map("address_is_public")
+
   @@map("businesses")
 }
 

@@ -12,6 +12,8 @@ export const toBusiness = (row: BusinessRow): Business => ({
   taxNumber: row.taxNumber,
   howToPay: row.howToPay,
   phone: row.phone,
+  phoneIsPublic: row.phoneIsPublic,
+  addressIsPublic: row.addressIsPublic,
   terms: row.terms,
   logoUrl: row.logoUrl,
   suspendedFor: row.suspendedFor ?? undefined,

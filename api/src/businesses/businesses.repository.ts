@@ -19,6 +19,8 @@ const BUSINESSES = qb
     'b.tax_number as taxNumber',
     'b.how_to_pay as howToPay',
     'b.phone',
+    'b.phone_is_public as phoneIsPublic',
+    'b.address_is_public as addressIsPublic',
     'b.terms',
     'b.logo_url as logoUrl',
     'b.suspended_for as suspendedFor',

@@ -13,6 +13,7 @@ export const REPORTS = {
       'work out totals, rating tallies, rental flags and machine status again, then verify',
   },
   businesses: { description: 'list the businesses, with their usage' },
+  reports: { description: 'list the ratings and replies that people have reported' },
   acts: { description: 'list what operators have done' },
 } satisfies Record<string, Command>;
 
@@ -32,6 +33,14 @@ export const ACTS = {
     description: 'keep a machine off the marketplace',
   },
   'restore-listing': { argument: '<address|id>', description: 'let it be listed again' },
+  'hide-rating': { argument: '<id>', description: 'take a rating out of all lists and averages' },
+  'restore-rating': { argument: '<id>', description: 'put it back' },
+  'hide-reply': { argument: '<id>', description: 'hide the reply to the rating with this id' },
+  'restore-reply': { argument: '<id>', description: 'show it again' },
+  'dismiss-reports': {
+    argument: '<id>',
+    description: "close a rating's reports, and hide nothing",
+  },
   'reset-password': {
     argument: '<email>',
     description: 'give an account a new password, print it, and end its sign-ins',

@@ -15,6 +15,7 @@ import { ActsService, type ActResult } from '../operator/acts.service';
 import { SignUpsService } from '../operator/sign-ups.service';
 import { SuspensionsService } from '../operator/suspensions.service';
 import { UsageRepository } from '../operator/usage.repository';
+import { ModerationService } from '../ratings/moderation.service';
 import { isAct, type ACTS, type Outcome, type REPORTS, type Task } from './catalogue';
 import { inColumns } from './columns';
 
@@ -56,6 +57,19 @@ const REPORT_WORK: Record<keyof typeof REPORTS, Work<Outcome>> = {
     );
   },
 
+  async reports(app) {
+    const rows = (await app.get(ModerationService).openReports()).map((report) => [
+      report.createdAt,
+      report.ratingId,
+      report.part,
+      report.stars,
+      report.businessName,
+      report.reporter,
+      `“${report.reason}” about “${report.part === 'reply' ? report.reply : report.comment}”`,
+    ]);
+    return done(inColumns([['WHEN', 'ID', 'PART', 'STARS', 'BUSINESS', 'BY', 'REASON'], ...rows]));
+  },
+
   async acts(app) {
     const rows = (await app.get(ActsService).list()).map((act) => [
       act.createdAt,
@@ -84,6 +98,15 @@ const ACT_WORK: Record<keyof typeof ACTS, Work<ActResult>> = {
     app.get(SuspensionsService).setOnListing(argument, reason),
   'restore-listing': (app, { argument }) =>
     app.get(SuspensionsService).setOnListing(argument, null),
+  'hide-rating': (app, { argument, reason }) =>
+    app.get(ModerationService).setHidden(argument, 'rating', reason),
+  'restore-rating': (app, { argument }) =>
+    app.get(ModerationService).setHidden(argument, 'rating', null),
+  'hide-reply': (app, { argument, reason }) =>
+    app.get(ModerationService).setHidden(argument, 'reply', reason),
+  'restore-reply': (app, { argument }) =>
+    app.get(ModerationService).setHidden(argument, 'reply', null),
+  'dismiss-reports': (app, { argument }) => app.get(ModerationService).dismiss(argument),
 
   async 'reset-password'(app, { argument: email }) {
     const password = await app.get(PasswordResetService).resetByOperator(email);

@@ -7,20 +7,32 @@ import {
   type DayRange,
   type Listing,
   type ListingDetail,
+  type Pin,
 } from '@rigyard/core';
+import { kilometresBetween } from './globe';
 import type { ListingDetailRow, ListingRow } from './listings.repository';
 
 export interface Viewer {
   now: Date;
   ownTaxRates: Map<string, number | null>;
+  near?: Pin;
 }
 
-export const toListing = (row: ListingRow, { now, ownTaxRates }: Viewer): Listing => ({
+const pinOf = ({ latitude, longitude }: ListingRow): Pin | null =>
+  latitude === null || longitude === null ? null : { latitude, longitude };
+
+function distanceOf(row: ListingRow, near: Pin | undefined): number | null {
+  const pin = pinOf(row);
+  return near && pin ? kilometresBetween(near, pin) : null;
+}
+
+export const toListing = (row: ListingRow, { now, ownTaxRates, near }: Viewer): Listing => ({
   id: row.id,
   businessId: row.businessId,
   businessName: row.businessName,
   name: row.name,
   category: row.category,
+  typeName: row.typeName,
   make: row.make,
   model: row.model,
   year: row.year,
@@ -37,6 +49,10 @@ export const toListing = (row: ListingRow, { now, ownTaxRates }: Viewer): Listin
   workshopUntil: row.workshopDue && laterOf(row.workshopDue, dayIn(row.timeZone, now)),
   ratingAvg: averageOf(row.starSum, row.ratingCount),
   ratingCount: row.ratingCount,
+  businessRatingAvg: averageOf(row.businessStarSum, row.businessRatingCount),
+  businessRatingCount: row.businessRatingCount,
+  distanceKm: distanceOf(row, near),
+  available: 1,
 });
 
 export function toListingDetail(
@@ -45,7 +61,6 @@ export function toListingDetail(
   today: Day,
   viewer: Viewer,
 ): ListingDetail {
-  const { latitude, longitude } = row;
   return {
     ...toListing(row, viewer),
     business: {
@@ -54,7 +69,8 @@ export function toListingDetail(
       ratingAvg: averageOf(row.businessStarSum, row.businessRatingCount),
       ratingCount: row.businessRatingCount,
     },
-    pin: latitude === null || longitude === null ? null : { latitude, longitude },
+    description: row.description,
+    pin: pinOf(row),
     bookedDates,
     today,
     isOwn: row.isOwn,

@@ -1,5 +1,11 @@
 import { Controller, Get, Param, Query } from '@nestjs/common';
-import { ListingQuery, type Listing, type ListingDetail, type Page } from '@rigyard/core';
+import {
+  ListingQuery,
+  type Listing,
+  type ListingDetail,
+  type MarketCurrencies,
+  type Page,
+} from '@rigyard/core';
 import { SignedIn } from '../common/access/access';
 import { Caller, type Actor } from '../common/access/actor';
 import { ListingsService } from './listings.service';
@@ -12,6 +18,12 @@ export class ListingsController {
   @SignedIn()
   list(@Caller() actor: Actor, @Query() query: ListingQuery): Promise<Page<Listing>> {
     return this.listings.list(actor, query);
+  }
+
+  @Get('currencies')
+  @SignedIn()
+  currencies(): Promise<MarketCurrencies> {
+    return this.listings.currencies();
   }
 
   @Get(':machineId')

@@ -3,9 +3,10 @@ import {
   averageOf,
   can,
   sumOf,
+  type MachineRatingQuery,
   type Page,
-  type PageQuery,
   type RatedMachine,
+  type RatedMachineQuery,
   type RatingPage,
   type RatingQuery,
   type RatingTrend,
@@ -30,12 +31,12 @@ export class RatingListsService {
   async ofMachine(
     { role }: BusinessActor,
     machineId: string,
-    query: RatingQuery,
+    query: MachineRatingQuery,
   ): Promise<RatingPage> {
     if (!can(role, 'machines.view') && !(await this.tallies.isListedOrRated(machineId))) {
       throw notFound('machine');
     }
-    return this.page({ machineId }, query);
+    return this.page({ kind: query.sameModel ? 'model' : 'machine', id: machineId }, query);
   }
 
   async page(subject: Subject, query: RatingQuery): Promise<RatingPage> {
@@ -44,8 +45,8 @@ export class RatingListsService {
       this.ratings.page(subject, query, window),
       this.tallies.of(subject),
     ]);
-    if (!tally) throw notFound('machine');
     const { name, count, starSum, byStars } = tally;
+    if (name === null) throw notFound('machine');
     return {
       ...pageOf(rows, window, ({ stars, seq }): [number, number] => [stars, seq], toRating),
       name,
@@ -61,16 +62,17 @@ export class RatingListsService {
       average: averageOf(total('starSum'), total('count')),
       count: total('count'),
       unanswered: total('unanswered'),
+      counterUnanswered: await this.ratings.countUnanswered({ kind: 'counter', id: businessId }),
       months: months
         .slice(-TREND_MONTHS)
         .map(({ month, count, starSum }) => ({ month, count, average: averageOf(starSum, count) })),
     };
   }
 
-  async machines(businessId: string, query: PageQuery): Promise<Page<RatedMachine>> {
+  async machines(businessId: string, query: RatedMachineQuery): Promise<Page<RatedMachine>> {
     const window = windowOf(query, 'number', 'id');
     return pageOf(
-      await this.tallies.machines(businessId, window),
+      await this.tallies.machines(businessId, query, window),
       window,
       ({ score, id }): [number, string] => [score, id],
       ({ id, name, count, starSum }) => ({

@@ -1,4 +1,4 @@
-import { publicName, type Rating } from '@rigyard/core';
+import { monthStart, publicName, type Rating } from '@rigyard/core';
 import type { RatingRow } from './ratings.repository';
 
 export const toRating = (row: RatingRow): Rating => ({
@@ -6,6 +6,7 @@ export const toRating = (row: RatingRow): Rating => ({
   rentalId: row.rentalId,
   raterUserId: row.raterUserId,
   raterName: publicName(row.raterDisplayName),
+  counter: row.counter,
   machineId: row.machineId,
   machineName: row.machineName,
   businessId: row.businessId,
@@ -13,9 +14,12 @@ export const toRating = (row: RatingRow): Rating => ({
   stars: row.stars,
   comment: row.comment,
   rentalDays: row.rentalDays,
+  hiredIn: monthStart(row.hiredOn),
   month: row.month,
   edited: row.edited,
-  reply: row.reply,
+  reply: row.replyHiddenFor === null ? row.reply : null,
   replyEdited: row.replyEdited,
+  replyHidden: row.replyHiddenFor !== null,
+  hiddenFor: row.hiddenFor,
   createdAt: row.createdAt,
 });

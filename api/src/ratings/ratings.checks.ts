@@ -1,26 +1,29 @@
 import { STARS } from '@rigyard/core';
 import { foundBy, mismatches, refill, type Check } from '../common/checks';
 import { aliased, countAll, lit, qb, sql, total } from '../database/sql';
+import { fromCounter, STANDS } from './rating.sql';
 
 const eb = aliased<{ g: 'ratings' }>();
 
 const COUNTED = qb
   .selectFrom('ratings as g')
   .select([countAll().as('count'), total(eb.ref('g.stars')).as('star_sum')])
-  .where('g.withdrawn_at', 'is', null);
+  .where(STANDS);
 
-function tallies(): Check {
+function tallies(table: 'rating_tallies' | 'counter_tallies'): Check {
   const sums = ['count', 'star_sum', ...STARS.map((star) => `stars_${star}` as const)] as const;
   const subjects = sql<{
     subject_id: string;
   }>`unnest(ARRAY[${eb.ref('g.machine_id')}, ${eb.ref('g.business_id')}])`;
   const stored = qb
-    .selectFrom('rating_tallies')
+    .selectFrom(table)
     .select([...sums, 'subject_id'])
     .where((row) => row.or(sums.map((sum) => row(sum, '<>', 0))));
   const expected = COUNTED.crossJoinLateral(subjects.as('subject_id'))
     .select(STARS.map((star) => countAll(eb('g.stars', '=', star)).as(`stars_${star}`)))
     .select('subject_id')
+    .where(fromCounter(table === 'counter_tallies'))
+    .where('subject_id', 'is not', null)
     .groupBy('subject_id');
   return {
     find: foundBy(
@@ -34,7 +37,7 @@ function tallies(): Check {
           ),
         ]),
     ),
-    rebuild: refill('rating_tallies', expected),
+    rebuild: refill(table, expected),
   };
 }
 
@@ -45,10 +48,9 @@ function months(): Check {
     .selectFrom('rating_months')
     .select([...sums, ...month])
     .where((row) => row.or(sums.map((sum) => row(sum, '<>', 0))));
-  const expected = COUNTED.select([
-    countAll(eb('g.reply', 'is', null)).as('unanswered'),
-    ...month,
-  ]).groupBy(month);
+  const expected = COUNTED.select([countAll(eb('g.reply', 'is', null)).as('unanswered'), ...month])
+    .where(fromCounter(false))
+    .groupBy(month);
   return {
     find: foundBy(
       qb
@@ -59,4 +61,8 @@ function months(): Check {
   };
 }
 
-export const RATING_CHECKS: Check[] = [tallies(), months()];
+export const RATING_CHECKS: Check[] = [
+  tallies('rating_tallies'),
+  tallies('counter_tallies'),
+  months(),
+];

@@ -1,10 +1,12 @@
 import { Body, Controller, Delete, Get, Param, Patch, Post, Put, Query } from '@nestjs/common';
 import {
+  BusinessRatingQuery,
   EditRatingRequest,
-  PageQuery,
+  MachineRatingQuery,
+  RatedMachineQuery,
   RateRequest,
-  RatingQuery,
   ReplyRequest,
+  ReportRatingRequest,
   type Page,
   type RatedMachine,
   type Rating,
@@ -13,7 +15,10 @@ import {
 } from '@rigyard/core';
 import { InBusiness, OnRecord } from '../common/access/access';
 import { Caller, type BusinessActor } from '../common/access/actor';
+import { DespiteSuspension } from '../common/access/suspension';
 import { MACHINE } from '../machines/machine.access';
+import { ModerationService } from './moderation.service';
+import { NewRatingsService } from './new-ratings.service';
 import { RatingListsService } from './rating-lists.service';
 import { RATING, RENTAL_TO_RATE } from './ratings.access';
 import { RatingsService } from './ratings.service';
@@ -23,6 +28,8 @@ export class RatingsController {
   constructor(
     private readonly ratings: RatingsService,
     private readonly lists: RatingListsService,
+    private readonly newRatings: NewRatingsService,
+    private readonly moderation: ModerationService,
   ) {}
 
   @Post('rentals/:id/rating')
@@ -32,13 +39,13 @@ export class RatingsController {
     @Param('id') id: string,
     @Body() request: RateRequest,
   ): Promise<Rating> {
-    return this.ratings.rate(actor, id, request);
+    return this.newRatings.rateRental(actor, id, request);
   }
 
   @Get('ratings/:id')
   @OnRecord(RATING, { anyone: true })
-  get(@Param('id') id: string): Promise<Rating> {
-    return this.ratings.get(id);
+  get(@Caller() actor: BusinessActor, @Param('id') id: string): Promise<Rating> {
+    return this.ratings.get(actor, id);
   }
 
   @Patch('ratings/:id')
@@ -63,12 +70,23 @@ export class RatingsController {
     return this.ratings.reply(actor, id, request.text);
   }
 
+  @Post('ratings/:id/report')
+  @OnRecord(RATING, { anyone: true })
+  @DespiteSuspension()
+  report(
+    @Caller() actor: BusinessActor,
+    @Param('id') id: string,
+    @Body() request: ReportRatingRequest,
+  ): Promise<void> {
+    return this.moderation.report(actor, id, request);
+  }
+
   @Get('machines/:id/ratings')
   @OnRecord(MACHINE, { anyone: true })
   ofMachine(
     @Caller() actor: BusinessActor,
     @Param('id') machineId: string,
-    @Query() query: RatingQuery,
+    @Query() query: MachineRatingQuery,
   ): Promise<RatingPage> {
     return this.lists.ofMachine(actor, machineId, query);
   }
@@ -77,9 +95,9 @@ export class RatingsController {
   @InBusiness('anyone')
   ofBusiness(
     @Param('businessId') businessId: string,
-    @Query() query: RatingQuery,
+    @Query() query: BusinessRatingQuery,
   ): Promise<RatingPage> {
-    return this.lists.page({ businessId }, query);
+    return this.lists.page({ kind: query.counter ? 'counter' : 'business', id: businessId }, query);
   }
 
   @Get('businesses/:businessId/rating-trend')
@@ -92,7 +110,7 @@ export class RatingsController {
   @InBusiness('ratings.reply')
   machines(
     @Param('businessId') businessId: string,
-    @Query() query: PageQuery,
+    @Query() query: RatedMachineQuery,
   ): Promise<Page<RatedMachine>> {
     return this.lists.machines(businessId, query);
   }

@@ -1,7 +1,7 @@
 import { Injectable } from '@nestjs/common';
-import type { Day, RatingQuery, RatingSort, RentalState } from '@rigyard/core';
+import type { Day, RatingQuery, RatingSort } from '@rigyard/core';
 import type { PageWindow } from '../common/paging';
-import { insertSelect } from '../database/bulk';
+import type { NewRow } from '../database/bulk';
 import { compileOnce, type Params } from '../database/compile-once';
 import { Database } from '../database/database';
 import {
@@ -9,25 +9,56 @@ import {
   allOf,
   calc,
   cast,
+  countAll,
   isTrue,
+  lit,
   qb,
-  val,
+  sql,
+  type Condition,
   type Expression,
   type RowOf,
+  type Value,
 } from '../database/sql';
 import type { Prisma } from '../database/generated/client';
+import { ON_MARKET } from '../machines/machine.sql';
+import { anyMachineLike, fromCounter, STANDS } from './rating.sql';
 
-export type Subject = { machineId: string } | { businessId: string };
-
-interface NewRating {
-  rentalId: string;
-  stars: number;
-  comment: string;
-  month: Day;
-  createdAt: Date;
+/** Whose ratings. The `id` of a model is that of one such machine, and a counter's is its business's. */
+export interface Subject {
+  kind: 'machine' | 'model' | 'business' | 'counter';
+  id: string;
 }
 
+export type RatingChanges = Prisma.RatingUpdateInput;
+
 const eb = aliased<{ g: 'ratings' }>();
+
+const OF_CONTRACT = eb
+  .selectFrom('rentals as r')
+  .whereRef('r.contract_id', '=', 'g.contract_id')
+  .where('r.state', '=', lit('completed'));
+
+const OWN_RENTAL = eb.selectFrom('rentals as r').whereRef('r.id', '=', 'g.rental_id');
+
+const MACHINE_NAME = eb.fn.coalesce(
+  eb.selectFrom('machines as m').select('m.name').whereRef('m.id', '=', 'g.machine_id'),
+  OF_CONTRACT.innerJoin('machines as m', 'm.id', 'r.machine_id')
+    .innerJoin('businesses as b', 'b.id', 'm.business_id')
+    .select('m.name')
+    .where(ON_MARKET)
+    .orderBy('r.seq')
+    .limit(lit(1)),
+  lit(''),
+);
+
+/** The days out at the counter, and the agreed days on the marketplace, as each is charged. */
+const HIRE_DAYS = sql<number>`coalesce(${OF_CONTRACT.select(({ ref }) =>
+  sql`max(${ref('r.returned_on')}) - min(${ref('r.checked_out_on')}) + 1`.as('days'),
+)}, ${OWN_RENTAL.select('r.days')})`;
+
+const HIRED_ON = sql<Day>`coalesce(${OF_CONTRACT.select(({ fn }) =>
+  fn.min('r.checked_out_on').as('day'),
+)}, ${OWN_RENTAL.select('r.start_date')})`;
 
 const RATINGS = qb
   .selectFrom('ratings as g')
@@ -42,7 +73,10 @@ const RATINGS = qb
     'g.comment',
     'g.month',
     'g.reply',
+    'g.hidden_for as hiddenFor',
+    'g.reply_hidden_for as replyHiddenFor',
     'g.created_at as createdAt',
+    isTrue(fromCounter(true)).as('counter'),
     isTrue(eb('g.edited_at', 'is not', null)).as('edited'),
     isTrue(eb('g.reply_edited_at', 'is not', null)).as('replyEdited'),
     eb
@@ -51,24 +85,15 @@ const RATINGS = qb
       .whereRef('u.id', '=', 'g.rater_user_id')
       .where('u.deleted_at', 'is', null)
       .as('raterDisplayName'),
-    eb
-      .selectFrom('machines as m')
-      .select('m.name')
-      .whereRef('m.id', '=', 'g.machine_id')
-      .$asScalar()
-      .as('machineName'),
+    MACHINE_NAME.as('machineName'),
     eb
       .selectFrom('businesses as b')
       .select('b.name')
       .whereRef('b.id', '=', 'g.business_id')
       .$asScalar()
       .as('businessName'),
-    eb
-      .selectFrom('rentals as r')
-      .select('r.days')
-      .whereRef('r.id', '=', 'g.rental_id')
-      .$asScalar()
-      .as('rentalDays'),
+    HIRE_DAYS.as('rentalDays'),
+    HIRED_ON.as('hiredOn'),
   ])
   .where('g.withdrawn_at', 'is', null);
 
@@ -82,36 +107,52 @@ const RANKS: Record<RatingSort, ((stars: Expression<number>) => Expression<numbe
   lowest: (stars) => calc`-${stars}`,
 };
 
-type PageValues = Subject & {
+const ABOUT: Record<Subject['kind'], (id: Value<string>) => Condition> = {
+  machine: (id) => eb('g.machine_id', '=', id),
+  model: (id) => eb('g.machine_id', '=', anyMachineLike(id)),
+  business: (id) => allOf(eb('g.business_id', '=', id), fromCounter(false)),
+  counter: (id) => allOf(eb('g.business_id', '=', id), fromCounter(true)),
+};
+
+interface PageValues {
+  id: string;
   stars?: number;
   afterStars?: number;
   afterSeq?: number;
   take: number;
-};
+}
 
-const PAGE = compileOnce((p: Params<PageValues>, sort: RatingSort, unanswered?: boolean) => {
-  const rank = RANKS[sort];
-  const follows =
-    p.afterStars &&
-    p.afterSeq &&
-    (rank
-      ? eb(
-          eb.refTuple(rank(eb.ref('g.stars')), 'g.seq'),
-          '<',
-          eb.tuple(rank(cast(p.afterStars, 'bigint')), p.afterSeq),
-        )
-      : eb('g.seq', '<', p.afterSeq));
-  const wanted = allOf(
-    'machineId' in p
-      ? eb('g.machine_id', '=', p.machineId)
-      : eb('g.business_id', '=', p.businessId),
-    p.stars && eb('g.stars', '=', p.stars),
-    unanswered && eb('g.reply', 'is', null),
-    follows,
-  );
-  const ranked = rank ? RATINGS.orderBy(rank(eb.ref('g.stars')), 'desc') : RATINGS;
-  return ranked.where(wanted).orderBy('g.seq', 'desc').limit(p.take);
-});
+const PAGE = compileOnce(
+  (
+    p: Params<PageValues>,
+    kind: Subject['kind'],
+    sort: RatingSort,
+    unanswered?: boolean,
+    withWords?: boolean,
+  ) => {
+    const rank = RANKS[sort];
+    const follows =
+      p.afterStars &&
+      p.afterSeq &&
+      (rank
+        ? eb(
+            eb.refTuple(rank(eb.ref('g.stars')), 'g.seq'),
+            '<',
+            eb.tuple(rank(cast(p.afterStars, 'bigint')), p.afterSeq),
+          )
+        : eb('g.seq', '<', p.afterSeq));
+    const wanted = allOf(
+      ABOUT[kind](p.id),
+      STANDS,
+      withWords && eb('g.comment', '<>', lit('')),
+      p.stars && eb('g.stars', '=', p.stars),
+      unanswered && eb('g.reply', 'is', null),
+      follows,
+    );
+    const ranked = rank ? RATINGS.orderBy(rank(eb.ref('g.stars')), 'desc') : RATINGS;
+    return ranked.where(wanted).orderBy('g.seq', 'desc').limit(p.take);
+  },
+);
 
 @Injectable()
 export class RatingsRepository {
@@ -121,48 +162,63 @@ export class RatingsRepository {
     return this.db.row(RATINGS.where('g.id', '=', id));
   }
 
-  lock(id: string): Promise<RatingRow | undefined> {
+  /** A rating moves its machine's rank on the marketplace, which changes only under this lock. */
+  lockMachine(id: Value<string | null>): Promise<void> {
+    return this.db.run(
+      qb.selectFrom('machines').select('id').where('id', '=', id).forNoKeyUpdate(),
+    );
+  }
+
+  async lock(id: string): Promise<RatingRow | undefined> {
+    await this.lockMachine(
+      qb.selectFrom('ratings').select('machine_id').where('id', '=', id).$asScalar(),
+    );
     return this.db.row(RATINGS.where('g.id', '=', id).forNoKeyUpdate('g'));
   }
 
   page(
     subject: Subject,
-    { sort = 'newest', stars, unanswered }: RatingQuery,
+    { sort = 'newest', stars, unanswered, withWords }: RatingQuery,
     { after, take }: PageWindow<[number, number]>,
   ): Promise<RatingRow[]> {
-    const values = { ...subject, stars, afterStars: after?.[0], afterSeq: after?.[1], take };
-    return this.db.rows(PAGE(values, stars ? 'newest' : sort, unanswered));
+    const values = { id: subject.id, stars, afterStars: after?.[0], afterSeq: after?.[1], take };
+    return this.db.rows(PAGE(values, subject.kind, stars ? 'newest' : sort, unanswered, withWords));
   }
 
-  async rentalState(rentalId: string): Promise<RentalState | undefined> {
-    const query = qb.selectFrom('rentals').select('state').where('id', '=', rentalId);
-    return (await this.db.row(query))?.state;
-  }
-
-  /** Undefined if the rental has been rated before. */
-  async insert(rating: NewRating): Promise<string | undefined> {
-    const insert = insertSelect(qb.insertInto('ratings'), ({ selectFrom }) =>
-      selectFrom('rentals')
-        .select([
-          'id as rental_id',
-          'renter_user_id as rater_user_id',
-          'machine_id',
-          'owner_business_id as business_id',
-          val(rating.stars).as('stars'),
-          val(rating.comment).as('comment'),
-          val(rating.month).as('month'),
-          val(rating.createdAt).as('created_at'),
-        ])
-        .where('id', '=', rating.rentalId)
-        .$narrowType<{ machine_id: string; rater_user_id: string }>(),
+  async countUnanswered({ kind, id }: Subject): Promise<number> {
+    const { count } = await this.db.one(
+      qb
+        .selectFrom('ratings as g')
+        .select(countAll().as('count'))
+        .where(allOf(ABOUT[kind](id), STANDS, eb('g.reply', 'is', null))),
     );
+    return count;
+  }
+
+  givenFor(
+    rentalId: string,
+  ): Promise<{ id: string; raterUserId: string; withdrawnAt: string | null } | undefined> {
+    return this.db.row(
+      qb
+        .selectFrom('ratings')
+        .select(['id', 'rater_user_id as raterUserId', 'withdrawn_at as withdrawnAt'])
+        .where('rental_id', '=', rentalId),
+    );
+  }
+
+  /** Undefined if the hire has been rated before. */
+  async insert(rating: NewRow<'ratings'>): Promise<string | undefined> {
     const row = await this.db.row(
-      insert.onConflict((conflict) => conflict.column('rental_id').doNothing()).returning('id'),
+      qb
+        .insertInto('ratings')
+        .values(rating)
+        .onConflict((conflict) => conflict.doNothing())
+        .returning('id'),
     );
     return row?.id;
   }
 
-  async update(id: string, data: Prisma.RatingUpdateInput): Promise<void> {
+  async update(id: string, data: RatingChanges): Promise<void> {
     await this.db.prisma.rating.update({ where: { id }, data, select: { id: true } });
   }
 }

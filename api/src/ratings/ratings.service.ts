@@ -1,27 +1,21 @@
 import { Injectable } from '@nestjs/common';
-import {
-  countOf,
-  monthStart,
-  type EditRatingRequest,
-  type RateRequest,
-  type Rating,
-} from '@rigyard/core';
+import { countOf, hiddenWords, type EditRatingRequest, type Rating } from '@rigyard/core';
 import type { Actor, BusinessActor } from '../common/access/actor';
-import { ApiError, notFound, wrongState } from '../common/api-error';
+import { notFound, wrongState } from '../common/api-error';
 import { Clock } from '../common/clock';
 import { Events } from '../common/events';
-import { Notice } from '../common/notice';
 import { requireAsShown } from '../common/writes/shown';
+import { noticeToRater, noticeToYard } from './notices';
 import { toRating } from './rating.mapper';
-import { RatingsRepository, type RatingRow } from './ratings.repository';
+import { RatingsRepository, type RatingChanges, type RatingRow } from './ratings.repository';
 import { TalliesRepository } from './tallies.repository';
 
-function present(row: RatingRow | undefined): Rating {
+function present(row: RatingRow | undefined): RatingRow {
   if (!row) throw notFound('rating');
-  return toRating(row);
+  return row;
 }
 
-/** Giving, changing and answering one rating. */
+/** Reading, changing and answering one rating. */
 @Injectable()
 export class RatingsService {
   constructor(
@@ -31,103 +25,74 @@ export class RatingsService {
     private readonly clock: Clock,
   ) {}
 
-  async get(id: string): Promise<Rating> {
+  async row(id: string): Promise<RatingRow> {
     return present(await this.ratings.find(id));
   }
 
-  async rate(
-    actor: BusinessActor,
-    rentalId: string,
-    { stars, comment = '' }: RateRequest,
-  ): Promise<Rating> {
-    // Completed is a final state, so the rental needs no lock.
-    if ((await this.ratings.rentalState(rentalId)) !== 'completed') {
-      throw wrongState('A rental can be rated once it has been returned and its invoice paid.');
-    }
-    const month = monthStart(this.clock.today(actor.business.timeZone));
-    const id = await this.ratings.insert({
-      rentalId,
-      stars,
-      comment,
-      month,
-      createdAt: this.clock.now(),
-    });
-    if (!id) throw new ApiError('already_rated', 'You have already rated this rental.');
-
-    const rating = await this.get(id);
-    await this.tallies.add(rating, 1);
-    await this.tellBusiness(rating, 'New rating');
-    return rating;
+  /** A hidden rating is there for its author alone. */
+  async get({ userId }: BusinessActor, id: string): Promise<Rating> {
+    const row = await this.row(id);
+    if (row.hiddenFor !== null && row.raterUserId !== userId) throw notFound('rating');
+    return toRating(row);
   }
 
   async edit(id: string, request: EditRatingRequest): Promise<Rating> {
     const before = await this.lock(id);
+    if (before.hiddenFor !== null) throw wrongState(hiddenWords('rating', before.hiddenFor));
     const { stars = before.stars, comment = before.comment } = request;
-    if (stars === before.stars && comment === before.comment) return before;
-    await this.ratings.update(id, { stars, comment, editedAt: this.clock.now() });
-    const rating = await this.recount(before);
+    if (stars === before.stars && comment === before.comment) return toRating(before);
+    const after = await this.change(before, { stars, comment, editedAt: this.clock.now() });
     // A reply should not stand under other stars or words without the business knowing.
-    await this.tellBusiness(rating, 'Rating changed');
-    return rating;
+    await this.events.publish(noticeToYard(after, 'Rating changed'));
+    return toRating(after);
   }
 
   async withdraw(id: string): Promise<void> {
     const before = await this.lock(id);
     await this.ratings.update(id, { comment: '', withdrawnAt: this.clock.now() });
     await this.tallies.add(before, -1);
-    await this.tellBusiness(before, 'Rating withdrawn', 'had given');
+    await this.events.publish(noticeToYard(before, 'Rating withdrawn', 'had given'));
   }
 
   async reply(actor: Actor, id: string, reply: string): Promise<Rating> {
-    const before = await this.lock(id);
-    if (reply === before.reply) return before;
+    const before = await this.lock(id, { unlessHidden: true });
+    if (before.replyHiddenFor !== null)
+      throw wrongState(hiddenWords('reply', before.replyHiddenFor));
+    if (reply === before.reply) return toRating(before);
     const isFirst = before.reply === null;
     const now = this.clock.now();
-    await this.ratings.update(
-      id,
-      isFirst ? { reply, repliedAt: now } : { reply, replyEditedAt: now },
-    );
     await this.events.publish(
-      new Notice({
-        kind: 'rating',
-        businessId: before.businessId,
-        to: { customer: before.raterUserId },
-        byUserId: actor.userId,
-        title: isFirst ? 'Reply to your rating' : 'Reply changed',
-        body: `${before.businessName} replied to your rating of ${before.machineName}.`,
-        link: `/rentals/${before.rentalId}/rate`,
-      }),
+      noticeToRater(
+        before,
+        isFirst ? 'Reply to your rating' : 'Reply changed',
+        (yours) => `${before.businessName} replied to ${yours}.`,
+        actor.userId,
+      ),
     );
-    return this.recount(before);
-  }
-
-  private async lock(id: string): Promise<Rating> {
-    const rating = present(await this.ratings.lock(id));
-    await requireAsShown(
-      () => rating,
-      ({ stars }) => `This rating has changed. It now has ${countOf(stars, 'star')}.`,
-    );
-    return rating;
-  }
-
-  private tellBusiness(rating: Rating, title: string, gave = 'gave'): Promise<void> {
-    return this.events.publish(
-      new Notice({
-        kind: 'rating',
-        businessId: rating.businessId,
-        to: { office: true },
-        byUserId: rating.raterUserId,
-        title,
-        body: `${rating.raterName} ${gave} ${rating.machineName} ${countOf(rating.stars, 'star')}.`,
-        link: '/ratings',
-      }),
+    return toRating(
+      await this.change(
+        before,
+        isFirst ? { reply, repliedAt: now } : { reply, replyEditedAt: now },
+      ),
     );
   }
 
-  private async recount(before: Rating): Promise<Rating> {
-    const after = await this.get(before.id);
+  /** Changes a rating that is locked, and the sums with it. */
+  async change(before: RatingRow, changes: RatingChanges): Promise<RatingRow> {
+    await this.ratings.update(before.id, changes);
+    const after = await this.row(before.id);
     await this.tallies.add(before, -1);
     await this.tallies.add(after, 1);
     return after;
+  }
+
+  private async lock(id: string, { unlessHidden = false } = {}): Promise<RatingRow> {
+    const row = present(await this.ratings.lock(id));
+    if (unlessHidden && row.hiddenFor !== null) throw notFound('rating');
+    await requireAsShown(
+      () => toRating(row),
+      ({ stars }) => `This rating has changed. It now has ${countOf(stars, 'star')}.`,
+    );
+    return row;
   }
 }

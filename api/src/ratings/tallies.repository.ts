@@ -1,21 +1,23 @@
 import { Injectable } from '@nestjs/common';
-import { STARS, type Day, type Rating } from '@rigyard/core';
+import { STARS, type Day, type RatedMachineQuery } from '@rigyard/core';
 import type { PageWindow } from '../common/paging';
 import { Database } from '../database/database';
 import {
+  aliased,
   allOf,
+  calc,
+  cast,
   lit,
   qb,
   sql,
+  total,
   type Changes,
   type Row,
-  type Subquery,
   type Tables,
 } from '../database/sql';
-import type { Subject } from './ratings.repository';
+import { anyMachineLike } from './rating.sql';
+import type { RatingRow, Subject } from './ratings.repository';
 import { RATING_SCORE } from './tally.sql';
-
-type Counted = Pick<Rating, 'machineId' | 'businessId' | 'month' | 'stars' | 'reply'>;
 
 interface Sum {
   count: number;
@@ -24,6 +26,14 @@ interface Sum {
 
 export type MonthRow = Sum & { month: Day; unanswered: number };
 export type MachineRow = Sum & { id: string; name: string; score: number };
+
+const { ref } = aliased<{ t: 'rating_tallies' }>();
+
+/** What each order of a yard's machines goes down by. A short good record is not a bad one. */
+const MACHINE_RANKS = {
+  best: RATING_SCORE,
+  worst: calc`-${cast(ref('t.star_sum'), 'double precision')} / nullif(${ref('t.count')}, 0)`,
+};
 
 /** For ON CONFLICT: adds each of these columns of the new row to the one that is there. */
 const addedUp = <Table extends keyof Tables>(
@@ -43,7 +53,9 @@ export class TalliesRepository {
   constructor(private readonly db: Database) {}
 
   /** Counts a rating in, or out. Always machine, business, month, so that two writers cannot deadlock. */
-  async add({ machineId, businessId, month, stars, reply }: Counted, by: 1 | -1): Promise<void> {
+  async add(rating: RatingRow, by: 1 | -1): Promise<void> {
+    const { machineId, businessId, month, stars, reply } = rating;
+    if (rating.hiddenFor !== null) return;
     const bar = (star: number): number => (star === stars ? by : 0);
     const tally: Omit<Row<'rating_tallies'>, 'subject_id'> = {
       count: by,
@@ -54,17 +66,15 @@ export class TalliesRepository {
       stars_4: bar(4),
       stars_5: bar(5),
     };
+    const table = machineId ? 'rating_tallies' : 'counter_tallies';
+    const subjects = machineId ? [machineId, businessId] : [businessId];
     await this.db.run(
       qb
-        .insertInto('rating_tallies')
-        .values([
-          { subject_id: machineId, ...tally },
-          { subject_id: businessId, ...tally },
-        ])
-        .onConflict((conflict) =>
-          conflict.column('subject_id').doUpdateSet(addedUp('rating_tallies', tally)),
-        ),
+        .insertInto(table)
+        .values(subjects.map((subject_id) => ({ subject_id, ...tally })))
+        .onConflict((conflict) => conflict.column('subject_id').doUpdateSet(addedUp(table, tally))),
     );
+    if (rating.counter) return;
     const ofMonth = { count: by, star_sum: by * stars, unanswered: reply === null ? by : 0 };
     await this.db.run(
       qb
@@ -76,24 +86,20 @@ export class TalliesRepository {
     );
   }
 
-  of(subject: Subject): Promise<(Sum & { name: string; byStars: number[] }) | undefined> {
-    const named: Subquery<{ id: string; name: string }> =
-      'machineId' in subject
-        ? qb.selectFrom('machines').select(['id', 'name']).where('id', '=', subject.machineId)
-        : qb.selectFrom('businesses').select(['id', 'name']).where('id', '=', subject.businessId);
-    return this.db.row(
+  of({ kind, id }: Subject): Promise<Sum & { name: string | null; byStars: number[] }> {
+    const table = kind === 'counter' ? 'counter_tallies' : 'rating_tallies';
+    const named = kind === 'machine' || kind === 'model' ? 'machines' : 'businesses';
+    const bars = STARS.map((star) => cast(total(ref(`t.stars_${star}`)), 'integer'));
+    return this.db.one(
       qb
-        .selectFrom(named.as('s'))
-        .leftJoin('rating_tallies as t', 't.subject_id', 's.id')
-        .select(({ fn }) => {
-          const bars = STARS.map((star) => fn.coalesce(`t.stars_${star}`, lit(0)));
-          return [
-            's.name',
-            fn.coalesce('t.count', lit(0)).as('count'),
-            fn.coalesce('t.star_sum', lit(0)).as('starSum'),
-            sql<number[]>`ARRAY[${sql.join(bars)}]`.as('byStars'),
-          ];
-        }),
+        .selectFrom(qb.selectFrom(table).selectAll().as('t'))
+        .select([
+          qb.selectFrom(named).select('name').where('id', '=', id).as('name'),
+          total(ref('t.count')).as('count'),
+          total(ref('t.star_sum')).as('starSum'),
+          sql<number[]>`ARRAY[${sql.join(bars)}]`.as('byStars'),
+        ])
+        .where('t.subject_id', '=', kind === 'model' ? anyMachineLike(id) : id),
     );
   }
 
@@ -123,17 +129,19 @@ export class TalliesRepository {
 
   machines(
     businessId: string,
+    { sort = 'best' }: RatedMachineQuery,
     { after, take }: PageWindow<[number, string]>,
   ): Promise<MachineRow[]> {
+    const score = sql<number>`${MACHINE_RANKS[sort]}`;
     return this.db.rows(
       qb
         .selectFrom('machines as m')
         .innerJoin('rating_tallies as t', 't.subject_id', 'm.id')
-        .select(['m.id', 'm.name', 't.count', 't.star_sum as starSum', RATING_SCORE.as('score')])
+        .select(['m.id', 'm.name', 't.count', 't.star_sum as starSum', score.as('score')])
         .where('m.business_id', '=', businessId)
         .where('t.count', '>', lit(0))
         .where((eb) =>
-          allOf(after && eb(eb.refTuple(RATING_SCORE, 't.subject_id'), '<', eb.tuple(...after))),
+          allOf(after && eb(eb.refTuple(score, 't.subject_id'), '<', eb.tuple(...after))),
         )
         .orderBy('score', 'desc')
         .orderBy('t.subject_id', 'desc')

@@ -18,6 +18,7 @@ import {
   type Value,
 } from '../database/sql';
 import { FIRST_PHOTO, ON_MARKET } from '../machines/machine.sql';
+import { RATING_OF_RENTAL, RENTAL_THAT_IS_RATED } from '../ratings/rating.sql';
 import { WORKSHOP_DUE } from './free.sql';
 
 const eb = aliased<{ r: 'rentals' }>();
@@ -31,7 +32,10 @@ export const RUNNING = eb('r.state', 'in', oneOf(['requested', 'approved', 'acti
 export const VIEWS: Record<Exclude<RentalView, 'archived'>, (today: Value<Day>) => Condition> = {
   running: () => RUNNING,
   unsent: () => eb.ref('r.to_invoice'),
-  unrated: () => eb('r.state', '=', lit('completed')).and(eb.not('r.rated')),
+  unrated: () =>
+    eb('r.state', '=', lit('completed'))
+      .and(eb.not('r.rated'))
+      .and('r.id', '=', RENTAL_THAT_IS_RATED),
   goingOut: (today) => IS_APPROVED.and('r.start_date', '<=', today),
   dueBack: (today) => IS_OUT.and('r.end_date', '=', today),
   overdue: (today) => IS_OUT.and('r.end_date', '<', today),
@@ -120,9 +124,7 @@ const detailsOf = (rentals: Subquery<Row<'rentals'>>) =>
     .leftJoinLateral(lookUp('machines', 'id', eb.ref('r.machine_id')).as('m'), (join) =>
       join.onTrue(),
     )
-    .leftJoinLateral(lookUp('ratings', 'rental_id', eb.ref('r.id')).as('g'), (join) =>
-      join.onTrue(),
-    )
+    .leftJoinLateral(RATING_OF_RENTAL.as('g'), (join) => join.onTrue())
     .select(BILLING_COLUMNS)
     .selectAll('bills')
     .select((row) => {

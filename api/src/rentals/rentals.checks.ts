@@ -1,11 +1,10 @@
 import { foundBy, rewrite, type Check } from '../common/checks';
 import { aliased, isTrue, qb, sql } from '../database/sql';
+import { RATING_OF_RENTAL } from '../ratings/rating.sql';
 
 const eb = aliased<{ r: 'rentals' }>();
 
-const HAS_RATING = isTrue(
-  eb.exists(eb.selectFrom('ratings as g').select('g.id').whereRef('g.rental_id', '=', 'r.id')),
-);
+const HAS_RATING = isTrue(eb.exists(RATING_OF_RENTAL));
 const IS_WRONG = eb('r.rated', '<>', HAS_RATING);
 const PROBLEM = sql<string>`${eb.ref('r.machine_name')} || ': The rental from ' || ${eb.ref('r.start_date')}
   || ' is wrong about whether it was rated.'`;

@@ -37,6 +37,7 @@ const BY_CALLERS: [string[], string][] = [
      GET /places?q=Leeds
      GET /places/map?latitude=53.8&longitude=-1.5
      GET /listings
+     GET /listings/currencies
      GET /listings/:machine
      GET,POST /rentals
      GET /invoices
@@ -45,6 +46,8 @@ const BY_CALLERS: [string[], string][] = [
      GET /ledger
      GET /ledger-totals
      GET /ratings/:rating
+     POST /ratings/:rating/report
+     GET /businesses/:business/profile
      GET /machines/:machine/ratings
      GET /businesses/:business/ratings`,
   ],
@@ -192,6 +195,7 @@ const BY_CALLERS: [string[], string][] = [
      POST /businesses/:business/close-books
      GET /businesses/:business/rating-trend
      GET /businesses/:business/rated-machines
+     GET /rentals/:request/renter
      PUT /ratings/:rating/reply`,
   ],
   [[...OFFICE, 'mechanic', 'unassigned'], `GET /businesses/:business/saved-charges`],

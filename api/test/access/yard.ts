@@ -87,6 +87,11 @@ export async function buildYard(server) {
     business: owner.business.id,
     mechanicsMembership: mechanic.membership.id,
     machine: machineId,
+    request: (
+      await ok(
+        customer.post('/rentals', { machineId, startDate: '2027-06-01', endDate: '2027-06-01' }),
+      )
+    ).id,
     photo: photoName(photos[0]),
     maintenance: (await addMaintenance(owner, machine, { date: '2027-03-01' })).id,
     plan: (await addPlan(owner, [machine], { everyMonths: 6 })).id,

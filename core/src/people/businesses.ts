@@ -1,5 +1,5 @@
 import { isTimeZone, type Day } from '../common/days';
-import { Field, IsCurrency, IsTaxRate, IsText, IsWhole, PartialOf } from '../models';
+import { Field, IsCurrency, IsFlag, IsTaxRate, IsText, IsWhole, PartialOf } from '../models';
 import { IsContactPhone } from './fields';
 
 export interface Business {
@@ -13,6 +13,9 @@ export interface Business {
   taxNumber: string;
   howToPay: string;
   phone: string;
+  /** Whether its page and listings show the phone number, and likewise the address. */
+  phoneIsPublic: boolean;
+  addressIsPublic: boolean;
   /** The yard's terms of hire and sale, as printed on its documents. */
   terms: string;
   /** A path on the server, which needs no sign-in. */
@@ -65,6 +68,12 @@ export class CreateBusinessRequest {
 
   @IsContactPhone()
   phone?: string;
+
+  @IsFlag({ optional: true })
+  phoneIsPublic?: boolean;
+
+  @IsFlag({ optional: true })
+  addressIsPublic?: boolean;
 
   @IsText({ max: 5000, optional: true })
   terms?: string;

@@ -12,18 +12,28 @@ export interface Rating {
   raterUserId: string;
   /** First name and initial. */
   raterName: string;
-  machineId: string;
+  /** Of a hire booked at the yard's counter. These are listed and averaged apart. */
+  counter: boolean;
+  /** Null for a counter rating. */
+  machineId: string | null;
+  /** A counter rating names a machine of its hire that is on the marketplace now, or none. */
   machineName: string;
   businessId: string;
   businessName: string;
   stars: number;
   comment: string;
   rentalDays: number;
+  /** The first day of the month in which the hire began. */
+  hiredIn: Day;
   /** Its first day, in the business's time zone. */
   month: Day;
   edited: boolean;
   reply: string | null;
   replyEdited: boolean;
+  /** The operator has hidden the reply, so `reply` is null. */
+  replyHidden: boolean;
+  /** The operator's reason for hiding it. Only its author gets a hidden rating. */
+  hiddenFor: string | null;
   createdAt: Instant;
 }
 
@@ -45,6 +55,8 @@ export interface RatingTrend {
   average: number;
   count: number;
   unanswered: number;
+  /** Counter ratings, which are in none of the other figures. */
+  counterUnanswered: number;
   /** The latest twelve months that have ratings, oldest first. */
   months: { month: Day; average: number; count: number }[];
 }
@@ -54,6 +66,15 @@ export interface RatedMachine {
   name: string;
   ratingAvg: number;
   ratingCount: number;
+}
+
+/** What the holder of an invoice's link can do about a rating. */
+export interface RatingOffer {
+  businessName: string;
+  /** The rating that they gave. */
+  ratingId: string | null;
+  /** Null if they can rate now. */
+  whyNot: string | null;
 }
 
 export class RateRequest {
@@ -71,6 +92,21 @@ export class ReplyRequest {
   text!: string;
 }
 
+export const RATING_PARTS = ['rating', 'reply'] as const;
+export type RatingPart = (typeof RATING_PARTS)[number];
+
+export class ReportRatingRequest {
+  @IsText({ max: RATING_TEXT_LIMIT, whenMissing: 'Say what is wrong with it.' })
+  reason!: string;
+
+  /** Left out, it means the rating. */
+  @IsOneOf(RATING_PARTS, { optional: true })
+  part?: RatingPart;
+}
+
+export const hiddenWords = (part: RatingPart, reason: string): string =>
+  `Whoever runs this server has hidden your ${part}, so others cannot read it and it cannot be changed. The reason given: “${reason}”.`;
+
 export const RATING_SORTS = ['newest', 'highest', 'lowest'] as const;
 export type RatingSort = (typeof RATING_SORTS)[number];
 
@@ -83,4 +119,26 @@ export class RatingQuery extends PageQuery {
 
   @IsFlag({ optional: true })
   unanswered?: boolean;
+
+  /** Only those with a comment. */
+  @IsFlag({ optional: true })
+  withWords?: boolean;
+}
+
+export class MachineRatingQuery extends RatingQuery {
+  /** With those of the yard's other machines of this make and model. */
+  @IsFlag({ optional: true })
+  sameModel?: boolean;
+}
+
+export class BusinessRatingQuery extends RatingQuery {
+  /** The counter ratings, in place of the marketplace's. */
+  @IsFlag({ optional: true })
+  counter?: boolean;
+}
+
+export class RatedMachineQuery extends PageQuery {
+  /** `best` is the marketplace's order. `worst` goes up by the plain average. */
+  @IsOneOf(['best', 'worst'], { optional: true })
+  sort?: 'best' | 'worst';
 }

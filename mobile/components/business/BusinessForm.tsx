@@ -8,6 +8,7 @@ import {
   YardSubmit,
   YardTextField,
   YardWholeField,
+  YardToggleField,
 } from '@/components/form';
 import { toast, YardInput, YardNotice, YardScreen, YardSection, YardText } from '@/components/ui';
 import { useBusinessDetails, useUpdateBusiness } from '@/hooks/businesses';
@@ -88,6 +89,13 @@ export function BusinessForm({ business }: { business: Business }): ReactElement
             />
           )}
           <LogoCard business={business} />
+        </YardSection>
+        <YardSection title="On the marketplace">
+          <YardText variant="caption">
+            Your page and listings show your name, logo and terms.
+          </YardText>
+          <YardToggleField name="phoneIsPublic" label="Show the phone number too" />
+          <YardToggleField name="addressIsPublic" label="Show the address too" />
         </YardSection>
       </YardScreen>
       <ConflictSheet title="The details have changed" write={update}>

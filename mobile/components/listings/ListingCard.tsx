@@ -1,13 +1,60 @@
-import { describeModel, formatMoney, MACHINE_CATEGORY_LABELS, type Listing } from '@rigyard/core';
+import {
+  countOf,
+  describeModel,
+  formatMoney,
+  hirePrice,
+  joined,
+  MACHINE_CATEGORY_LABELS,
+  rentalDays,
+  rentalTotals,
+  type DayRange,
+  type Listing,
+} from '@rigyard/core';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { YardCard, YardMachinePhoto, YardStars, YardText } from '@/components/ui';
+import { YardCard, YardChip, YardMachinePhoto, YardStars, YardText } from '@/components/ui';
+import { formatDistance } from '@/lib/distances';
 import { router } from '@/lib/navigation';
 
-export function ListingCard({ listing }: { listing: Listing }): ReactElement {
-  const { id, name, category, thumbnail, businessName, locationText } = listing;
+interface Props {
+  listing: Listing;
+  /** Those that were searched for. */
+  dates?: DayRange;
+}
+
+function Price({ listing, dates }: Props): ReactElement {
+  const { currency, deposit, taxRatePct } = listing;
+  const days = dates ? rentalDays(dates) : 1;
+  const extras = [deposit > 0 && 'deposit', taxRatePct > 0 && 'tax'].filter(Boolean).join(' and ');
+  const daily = formatMoney(listing.dailyRate, currency);
   return (
-    <YardCard flush className="grow" onPress={() => router.push(`/listings/${id}`)}>
+    <View className="mt-auto pt-2">
+      <YardText variant="heading" tabular>
+        {dates ? formatMoney(hirePrice(listing, days), currency) : daily}
+        <YardText variant="caption">{dates ? ` for ${countOf(days, 'day')}` : ' a day'}</YardText>
+      </YardText>
+      {dates && (
+        <YardText variant="caption" tabular>
+          {joined(
+            `${daily} a day`,
+            extras &&
+              `${formatMoney(rentalTotals({ ...listing, ...dates }).total, currency)} with ${extras}`,
+          )}
+        </YardText>
+      )}
+    </View>
+  );
+}
+
+export function ListingCard({ listing, dates }: Props): ReactElement {
+  const { id, name, category, thumbnail, available, distanceKm, businessRatingCount } = listing;
+  const params = { from: dates?.startDate, to: dates?.endDate };
+  return (
+    <YardCard
+      flush
+      className="grow"
+      onPress={() => router.push({ pathname: `/listings/${id}`, params })}
+    >
       <YardMachinePhoto
         uri={thumbnail}
         category={category}
@@ -15,21 +62,34 @@ export function ListingCard({ listing }: { listing: Listing }): ReactElement {
       />
       <View className="grow gap-1 p-5 pt-4">
         <YardText variant="label" numberOfLines={1}>
-          {[MACHINE_CATEGORY_LABELS[category], describeModel(listing)].filter(Boolean).join(' · ')}
+          {joined(listing.typeName || MACHINE_CATEGORY_LABELS[category], describeModel(listing))}
         </YardText>
         <YardText variant="heading" numberOfLines={2}>
           {name}
         </YardText>
         <YardText variant="caption" numberOfLines={1}>
-          {[businessName, locationText].filter(Boolean).join(' · ')}
+          {joined(
+            distanceKm !== null && formatDistance(distanceKm),
+            listing.businessName,
+            listing.locationText,
+          )}
         </YardText>
-        <View className="mt-auto flex-row flex-wrap items-center justify-between gap-x-3 pt-2">
-          <YardStars average={listing.ratingAvg} count={listing.ratingCount} />
-          <YardText variant="heading" tabular>
-            {formatMoney(listing.dailyRate, listing.currency)}
-            <YardText variant="caption"> a day</YardText>
-          </YardText>
+        <View className="flex-row flex-wrap items-center gap-x-3 gap-y-1 pt-1">
+          {(listing.ratingCount > 0 || businessRatingCount === 0) && (
+            <YardStars average={listing.ratingAvg} count={listing.ratingCount} />
+          )}
+          {businessRatingCount > 0 && (
+            <View className="flex-row items-center gap-1.5">
+              <YardText variant="caption">Yard</YardText>
+              <YardStars average={listing.businessRatingAvg} count={businessRatingCount} />
+            </View>
+          )}
+          {available > 1 && <YardChip tone="green" label={`${available} available`} />}
+          {available === 1 && listing.inWorkshop && !dates && (
+            <YardChip tone="amber" label="In the workshop" />
+          )}
         </View>
+        <Price listing={listing} dates={dates} />
       </View>
     </YardCard>
   );

@@ -1,10 +1,12 @@
-import type { Rating, Rental } from '@rigyard/core';
+import type { Rating } from '@rigyard/core';
 import { useState, type ReactElement } from 'react';
 import { SheetButton } from '@/components/actions/SheetButton';
 import { WriteSheet } from '@/components/actions/WriteSheet';
 import { YardSubmit } from '@/components/form';
-import { YardButton, YardNotice, YardQuery } from '@/components/ui';
-import { useRatingOf, useWithdrawRating } from '@/hooks/ratings';
+import { YardButton, YardNotice, YardQuery, YardScreen } from '@/components/ui';
+import { useRating, useWithdrawRating } from '@/hooks/ratings';
+import { useRoleIn, useUser } from '@/hooks/use-session';
+import { goBack } from '@/lib/navigation';
 import { RateFields, RateForm } from './RateForm';
 import { RatingCard } from './RatingCard';
 
@@ -27,33 +29,61 @@ function WithdrawButton({ rating }: { rating: Rating }): ReactElement {
   );
 }
 
-interface Props {
-  rental: Rental;
-  isJustSent: boolean;
+function Changes({ rating }: { rating: Rating }): ReactElement | null {
+  const isAuthor = useUser()?.id === rating.raterUserId;
+  const role = useRoleIn(rating.businessId);
+  if (!isAuthor || role) return null;
+  return (
+    <>
+      {rating.hiddenFor === null && (
+        <SheetButton variant="outline" label="Edit rating">
+          {(close) => (
+            <RateForm rentalId={rating.rentalId} given={rating} onSaved={close}>
+              <RateFields />
+              <YardSubmit label="Save rating" />
+            </RateForm>
+          )}
+        </SheetButton>
+      )}
+      <WithdrawButton rating={rating} />
+    </>
+  );
 }
 
-export function GivenRating({ rental, isJustSent }: Props): ReactElement {
+interface Props {
+  ratingId: string;
+  /** Left out where nobody came to give one. */
+  isJustSent?: boolean;
+}
+
+export function GivenRating({ ratingId, isJustSent }: Props): ReactElement {
   return (
-    <YardQuery query={useRatingOf(rental)}>
+    <YardQuery query={useRating(ratingId)}>
       {(rating) => (
         <>
-          {isJustSent ? (
+          {isJustSent && (
             <YardNotice tone="green" message="Thank you. Other renters can now read your rating." />
-          ) : (
-            <YardNotice message="You have already rated this rental." />
           )}
+          {isJustSent === false && <YardNotice message="You have already rated this rental." />}
           <RatingCard rating={rating} />
-          <SheetButton variant="outline" label="Edit rating">
-            {(close) => (
-              <RateForm rentalId={rental.id} given={rating} onSaved={close}>
-                <RateFields />
-                <YardSubmit label="Save rating" />
-              </RateForm>
-            )}
-          </SheetButton>
-          <WithdrawButton rating={rating} />
+          <Changes rating={rating} />
         </>
       )}
     </YardQuery>
+  );
+}
+
+/** For a rater who cannot open the rental. */
+export function OwnRatingScreen(props: Props): ReactElement {
+  return (
+    <YardScreen
+      narrow
+      back="/marketplace"
+      eyebrow={useRating(props.ratingId).data?.businessName}
+      title="Rating"
+      footer={<YardButton label="Done" onPress={() => goBack('/marketplace')} />}
+    >
+      <GivenRating {...props} />
+    </YardScreen>
   );
 }

@@ -2,6 +2,7 @@ import {
   can,
   countOf,
   formatDay,
+  hiddenWords,
   RATING_TEXT_LIMIT,
   ReplyRequest,
   type Rating,
@@ -12,8 +13,9 @@ import { useRequestForm, YardForm, YardSubmit, YardTextField } from '@/component
 import { SheetButton } from '@/components/actions/SheetButton';
 import { YardButton, YardCard, YardIcon, YardNotice, YardText } from '@/components/ui';
 import { useReply } from '@/hooks/ratings';
-import { useRoleIn } from '@/hooks/use-session';
+import { useRoleIn, useUser } from '@/hooks/use-session';
 import { router } from '@/lib/navigation';
+import { ReportButton } from './ReportButton';
 import { StarRow } from './Stars';
 
 function Rater({ rating }: { rating: Rating }): ReactElement {
@@ -68,8 +70,13 @@ interface Props {
 
 export function RatingCard({ rating, namesMachine, linksRental }: Props): ReactElement {
   const mayReply = can(useRoleIn(rating.businessId), 'ratings.reply');
+  const isAuthor = useUser()?.id === rating.raterUserId;
+  const hire = rating.counter ? 'Counter hire' : 'Verified rental';
   return (
     <YardCard className="grow">
+      {rating.hiddenFor !== null && (
+        <YardNotice tone="amber" message={hiddenWords('rating', rating.hiddenFor)} />
+      )}
       <View className="gap-1">
         <Rater rating={rating} />
         <YardText variant="caption">
@@ -84,29 +91,46 @@ export function RatingCard({ rating, namesMachine, linksRental }: Props): ReactE
       </View>
       {!!rating.comment && <YardText>{rating.comment}</YardText>}
       <View className="flex-row items-center gap-1.5">
-        <YardIcon name="shield-checkmark-outline" size={15} color="muted" />
-        <YardText variant="caption">{`Verified rental, ${countOf(rating.rentalDays, 'day')}`}</YardText>
+        <YardIcon
+          name={rating.counter ? 'storefront-outline' : 'shield-checkmark-outline'}
+          size={15}
+          color="muted"
+        />
+        <YardText variant="caption" className="flex-1">
+          {`${hire}, ${countOf(rating.rentalDays, 'day')} in ${formatDay(rating.hiredIn, 'MMM YYYY')}`}
+        </YardText>
+        {!isAuthor && <ReportButton key={rating.id} ratingId={rating.id} part="rating" />}
       </View>
       {rating.reply !== null && (
         <View className="gap-1 rounded-control bg-raised p-4">
-          <YardText
-            variant="tag"
-            color="muted"
-          >{`Reply from ${rating.businessName}${rating.replyEdited ? ' · Edited' : ''}`}</YardText>
+          <View className="flex-row items-center">
+            <YardText variant="tag" color="muted" className="flex-1">
+              {`Reply from ${rating.businessName}${rating.replyEdited ? ' · Edited' : ''}`}
+            </YardText>
+            {!mayReply && <ReportButton key={rating.id} ratingId={rating.id} part="reply" />}
+          </View>
           <YardText>{rating.reply}</YardText>
         </View>
+      )}
+      {mayReply && rating.replyHidden && (
+        <YardNotice
+          tone="amber"
+          message="Whoever runs this server has hidden your reply. Notifications has the reason."
+        />
       )}
       {mayReply && (
         <View className="flex-row flex-wrap gap-2">
           {/* A list recycles its rows, and an open sheet must not pass to another rating. */}
-          <SheetButton
-            key={rating.id}
-            small
-            variant="outline"
-            label={rating.reply === null ? 'Reply' : 'Edit reply'}
-          >
-            {(close) => <ReplyForm rating={rating} onSent={close} />}
-          </SheetButton>
+          {!rating.replyHidden && (
+            <SheetButton
+              key={rating.id}
+              small
+              variant="outline"
+              label={rating.reply === null ? 'Reply' : 'Edit reply'}
+            >
+              {(close) => <ReplyForm rating={rating} onSent={close} />}
+            </SheetButton>
+          )}
           {linksRental && (
             <YardButton
               small

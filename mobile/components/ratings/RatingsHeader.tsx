@@ -7,6 +7,7 @@ import {
   YardFilterChips,
   YardLink,
   YardPressable,
+  YardSwitch,
   YardText,
 } from '@/components/ui';
 import { StarRow } from './Stars';
@@ -79,6 +80,11 @@ export function RatingsHeader({ summary, query, onChange }: Props): ReactElement
           onChange={(sort) => onChange({ ...query, sort })}
         />
       )}
+      <YardSwitch
+        label="Only ratings with words"
+        value={!!query.withWords}
+        onChange={(withWords) => onChange({ ...query, withWords: withWords || undefined })}
+      />
     </>
   );
 }

@@ -6,9 +6,12 @@ import { router } from '@/lib/navigation';
 
 export function RatingsTile(): ReactElement {
   const { data } = useRatingTrend();
-  const counts = data?.count
-    ? joined(countOf(data.count, 'rating'), data.unanswered > 0 && `${data.unanswered} unanswered`)
-    : 'No ratings yet';
+  const unanswered = data ? data.unanswered + data.counterUnanswered : 0;
+  const counts =
+    joined(
+      !!data?.count && countOf(data.count, 'rating'),
+      unanswered > 0 && `${unanswered} unanswered`,
+    ) || 'No ratings yet';
   return (
     <YardTile
       label="Ratings"

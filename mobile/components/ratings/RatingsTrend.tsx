@@ -1,11 +1,25 @@
 import { countOf, formatAverage, formatDay } from '@rigyard/core';
-import type { ReactElement } from 'react';
-import { YardBarChart, YardCard, YardList, YardRow, YardSection, YardStars } from '@/components/ui';
+import { useState, type ReactElement } from 'react';
+import {
+  YardBarChart,
+  YardCard,
+  YardFilterChips,
+  YardList,
+  YardRow,
+  YardSection,
+  YardStars,
+} from '@/components/ui';
 import { useRatedMachines, useRatingTrend } from '@/hooks/ratings';
 import { router } from '@/lib/navigation';
 
-/** The average by month, then each machine's, best first. */
+const SORTS = [
+  { value: 'worst', label: 'Worst first' },
+  { value: 'best', label: 'Best first' },
+] as const;
+
+/** The average by month, then each machine's. */
 export function RatingsTrend({ businessId }: { businessId: string }): ReactElement {
+  const [sort, setSort] = useState<'worst' | 'best'>('worst');
   const months = useRatingTrend().data?.months ?? [];
   const bars = months.map(({ month, average, count }) => ({
     label: `${formatDay(month, 'MMMM YYYY')} · ${countOf(count, 'rating')}`,
@@ -14,7 +28,7 @@ export function RatingsTrend({ businessId }: { businessId: string }): ReactEleme
   }));
   return (
     <YardList
-      list={useRatedMachines(businessId)}
+      list={useRatedMachines(businessId, { sort })}
       header={
         bars.length > 0 && (
           <>
@@ -23,7 +37,9 @@ export function RatingsTrend({ businessId }: { businessId: string }): ReactEleme
                 <YardBarChart bars={bars} max={5} />
               </YardCard>
             </YardSection>
-            <YardSection title="By machine" />
+            <YardSection title="By machine">
+              <YardFilterChips label="Order" options={SORTS} value={sort} onChange={setSort} />
+            </YardSection>
           </>
         )
       }

@@ -1,7 +1,7 @@
 import type { Rental } from '@rigyard/core';
 import type { ReactElement } from 'react';
 import { YardButton, YardCard, YardNotice, YardSection, YardText } from '@/components/ui';
-import { useRatingOf } from '@/hooks/ratings';
+import { useRating } from '@/hooks/ratings';
 import { useRoleIn } from '@/hooks/use-session';
 import { router } from '@/lib/navigation';
 import { RatingCard } from './RatingCard';
@@ -9,17 +9,19 @@ import { whyNotRate } from './why-not-rate';
 
 /** Rental Detail's rating: the one given, the offer to give one, or what that waits for. */
 export function RentalRatingCard({ rental }: { rental: Rental }): ReactElement | null {
-  const { data: rating } = useRatingOf(rental);
+  const { data: rating } = useRating(rental.ratingWithdrawn ? null : rental.ratingId);
   const role = useRoleIn(rental.ownerBusinessId);
   const open = (): void => router.push(`/rentals/${rental.id}/rate`);
 
   if (rental.ratingId && !rental.ratingWithdrawn) {
+    // The yard gets no rating that the operator has hidden.
+    if (!rating) return null;
     return (
       <YardSection
         title={role ? 'Rating' : 'Your rating'}
         action={!role && { label: 'Change', onPress: open }}
       >
-        {rating && <RatingCard rating={rating} />}
+        <RatingCard rating={rating} />
       </YardSection>
     );
   }

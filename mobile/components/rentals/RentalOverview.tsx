@@ -1,6 +1,7 @@
 import { countOf, formatDayRange, type Rental } from '@rigyard/core';
 import type { ReactElement } from 'react';
 import { RentalRatingCard } from '@/components/ratings/RentalRatingCard';
+import { RenterFactsCard } from '@/components/ratings/TrackRecord';
 import {
   YardCard,
   YardColumns,
@@ -31,6 +32,7 @@ export function RentalOverview({ rental }: { rental: Rental }): ReactElement {
           <RentalChips rental={rental} />
           {notice && <YardNotice {...notice} />}
           <RentalRatingCard rental={rental} />
+          <RenterFactsCard rental={rental} />
           <YardCard className="gap-2 p-4">
             <YardRow
               plain

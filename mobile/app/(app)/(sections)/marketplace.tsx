@@ -1,10 +1,9 @@
-import type { ListingQuery } from '@rigyard/core';
+import { searchedDates } from '@rigyard/core';
 import { useState, type ReactElement } from 'react';
 import { ListingCard } from '@/components/listings/ListingCard';
-import { MarketFilters } from '@/components/listings/MarketFilters';
+import { MarketFilters, type MarketChoices } from '@/components/listings/MarketFilters';
 import { YardList, YardScreen, type EmptyProps } from '@/components/ui';
-import { useListings } from '@/hooks/listings';
-import { deviceCurrency } from '@/lib/device/locale';
+import { useMarketplace } from '@/hooks/listings';
 
 const NOTHING_LISTED: EmptyProps = {
   icon: 'storefront-outline',
@@ -13,16 +12,17 @@ const NOTHING_LISTED: EmptyProps = {
 };
 
 export default function MarketplaceScreen(): ReactElement {
-  const [query, setQuery] = useState<ListingQuery>({});
-  const list = useListings(query);
+  const [choices, setChoices] = useState<MarketChoices>({});
+  const { town, ...query } = choices;
+  const list = useMarketplace(query);
   const noMatch: EmptyProps = {
     icon: 'search-outline',
     title: 'No machines match',
-    message: 'Try another category or a higher rate.',
+    message: 'Try fewer words, other dates, or a wider distance or rate.',
     action: {
       label: 'Clear filters',
       variant: 'outline',
-      onPress: () => setQuery({ sort: query.sort }),
+      onPress: () => setChoices({ sort: query.sort }),
     },
   };
   return (
@@ -32,13 +32,16 @@ export default function MarketplaceScreen(): ReactElement {
         minColumnWidth={290}
         header={
           <MarketFilters
-            query={query}
-            likelyCurrency={list.items[0]?.currency ?? deviceCurrency()}
-            onChange={setQuery}
+            query={choices}
+            onChange={(changes) => setChoices((before) => ({ ...before, ...changes }))}
           />
         }
-        renderItem={(listing) => <ListingCard listing={listing} />}
-        empty={query.category || query.currency ? noMatch : NOTHING_LISTED}
+        renderItem={(listing) => <ListingCard listing={listing} dates={searchedDates(query)} />}
+        empty={
+          query.q || query.from || town || query.category || query.currency
+            ? noMatch
+            : NOTHING_LISTED
+        }
       />
     </YardScreen>
   );

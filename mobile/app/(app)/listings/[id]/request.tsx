@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { requestableDates } from '@/components/listings/searched-days';
 import { PendingScreen } from '@/components/navigation/PendingScreen';
 import { RequestForm } from '@/components/rentals/RequestForm';
 import { useListing } from '@/hooks/listings';
@@ -7,7 +8,7 @@ import { useKeptRecord } from '@/hooks/use-kept-record';
 import { router, useParams } from '@/lib/navigation';
 
 export default function RequestRentalScreen(): ReactElement {
-  const { id } = useParams<'/listings/:id/request'>();
+  const { id, ...searched } = useParams<'/listings/:id/request'>();
   const query = useKeptRecord(useListing(id));
   const listing = query.data;
   const requestRental = useRequestRental(listing);
@@ -21,7 +22,7 @@ export default function RequestRentalScreen(): ReactElement {
       rates={listing}
       today={listing.today}
       booked={listing.bookedDates}
-      values={{ machineId: id }}
+      values={{ machineId: id, ...requestableDates(searched, listing.today) }}
       onSubmit={async (request) => {
         const rental = await requestRental.run(request);
         router.replace(`/rentals/${rental.id}`);

@@ -46,7 +46,8 @@ export default function RateScreen(): ReactElement {
   const done = <YardButton label="Done" onPress={() => goBack(back)} />;
   const reason = whyNotRate(rental, role);
   if (reason) return screen(<YardNotice message={reason} />, done);
-  if (rental.ratingId) return screen(<GivenRating rental={rental} isJustSent={isJustSent} />, done);
+  if (rental.ratingId)
+    return screen(<GivenRating ratingId={rental.ratingId} isJustSent={isJustSent} />, done);
   return (
     <RateForm rentalId={id} onSaved={() => setIsJustSent(true)}>
       {screen(<RateFields />, <YardSubmit label="Send rating" />)}
