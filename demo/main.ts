@@ -40,7 +40,7 @@ runCommand(async () => {
     await makeYard();
   }
   console.log(
-    `Sign in as owner@example.com (or manager@, mechanic@, operator@, renter@) with the password "${DEMO_PASSWORD}".\n` +
+    `Sign in as owner@example.com (or manager@, bookkeeper@, mechanic@, operator@, renter@) with the password "${DEMO_PASSWORD}".\n` +
       `To start afresh, delete ${relative('.', FOLDER)}.`,
   );
   // No other setting is taken, so that the demo can never reach a real database or mail server.

@@ -1,4 +1,5 @@
 export * from './billing';
+export * from './books';
 export * from './common';
 export * from './customers';
 export * from './dashboard';

@@ -3,6 +3,7 @@ import type { Topic } from '../demo';
 
 const STAFF = [
   ['manager', 'Counter Manager'],
+  ['bookkeeper', 'Yard Bookkeeper'],
   ['mechanic', 'Shop Mechanic'],
   ['operator', 'Yard Operator'],
 ] as const;

@@ -1,5 +1,6 @@
 import type {
   Ageing,
+  AsOfQuery,
   ByCurrency,
   LedgerEntry,
   LedgerQuery,
@@ -30,8 +31,8 @@ export const getMoneySummary = (businessId: string, period: PeriodQuery): Promis
 export const getMoneyChart = (businessId: string): Promise<MoneyChart> =>
   api.get(`${ledgerPathOf(businessId)}/money-chart`);
 
-export const getAgeing = (businessId: string): Promise<Ageing> =>
-  api.get(`${ledgerPathOf(businessId)}/ageing`);
+export const getAgeing = (businessId: string, query: AsOfQuery): Promise<Ageing> =>
+  api.get(`${ledgerPathOf(businessId)}/ageing`, query);
 
 export const getStatement = (businessId: string, query: StatementQuery): Promise<Statement> =>
   api.get(`${ledgerPathOf(businessId)}/statement`, query);

@@ -13,7 +13,16 @@ export const NAVIGATORS = {
 } as const satisfies Record<string, NavigatorEntry>;
 
 const ORDER = ['sort', 'direction'] as const;
-const MONEY_FILTERS = ['q', 'state', 'method', 'customer', 'customerName', 'from', 'to'] as const;
+const MONEY_FILTERS = [
+  'q',
+  'state',
+  'kind',
+  'method',
+  'customer',
+  'customerName',
+  'from',
+  'to',
+] as const;
 
 /** Every address of the app. Navigators, links and the types of both come from this table. */
 export const SCREENS = {
@@ -123,6 +132,10 @@ export const SCREENS = {
     query: ['view', ...MONEY_FILTERS, ...ORDER],
     load: () => import('./(app)/(sections)/payments'),
   },
+  '/cash-book': { query: ['from', 'to', 'method'], load: () => import('./(app)/cash-book') },
+  '/balances': { query: ['on'], load: () => import('./(app)/balances') },
+  '/accountant': { query: ['from', 'to'], load: () => import('./(app)/accountant') },
+  '/close-books': { query: ['through'], load: () => import('./(app)/close-books') },
   '/statement': { query: ['customer', 'from', 'to'], load: () => import('./(app)/statement') },
 
   '/team': { in: 'sections', load: () => import('./(app)/(sections)/team') },

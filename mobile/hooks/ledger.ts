@@ -1,5 +1,6 @@
 import type {
   Ageing,
+  AsOfQuery,
   ByCurrency,
   LedgerEntry,
   LedgerQuery,
@@ -37,5 +38,5 @@ export const useStatement = (businessId: string, query: StatementQuery): Loaded<
 export const useMoneyChart = (businessId: string): Loaded<MoneyChart> =>
   useRecord(['money-chart', businessId], () => ledger.getMoneyChart(businessId));
 
-export const useAgeing = (businessId: string): Loaded<Ageing> =>
-  useRecord(['ageing', businessId], () => ledger.getAgeing(businessId));
+export const useAgeing = (businessId: string, query: AsOfQuery): Loaded<Ageing> =>
+  useRecord(['ageing', businessId, query], () => ledger.getAgeing(businessId, query));

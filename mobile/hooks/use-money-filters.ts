@@ -2,13 +2,16 @@ import { PAYMENT_METHODS, type PaymentMethod, type PeriodQuery } from '@rigyard/
 import { router, useParams } from '@/lib/navigation';
 import { periodIn } from '@/lib/periods';
 
-const NAMES = ['q', 'state', 'method', 'customer', 'customerName', 'from', 'to'] as const;
+const NAMES = ['q', 'state', 'kind', 'method', 'customer', 'customerName', 'from', 'to'] as const;
 
 type Params = Partial<Record<(typeof NAMES)[number], string>>;
 
 export const NO_FILTERS: Params = Object.fromEntries(NAMES.map((name) => [name, undefined]));
 
-export interface MoneyFilters extends Pick<Params, 'q' | 'state' | 'customer' | 'customerName'> {
+export interface MoneyFilters extends Pick<
+  Params,
+  'q' | 'state' | 'kind' | 'customer' | 'customerName'
+> {
   method: PaymentMethod | undefined;
   period: PeriodQuery;
   change: (changes: Params) => void;

@@ -17,6 +17,14 @@ export const monthOf = (day: Day): Required<PeriodQuery> => ({
   to: monthEnd(day),
 });
 
+/** The chosen dates, or with none the day's month. */
+export const orMonthOf = (period: PeriodQuery, day: Day): PeriodQuery =>
+  (period.from ?? period.to) ? period : monthOf(day);
+
+/** Its last day, if that is over. */
+export const pastEndOf = ({ to }: PeriodQuery, today: Day): Day | undefined =>
+  to && to < today ? to : undefined;
+
 const monthsFrom = (first: Day, count: number): PeriodQuery => ({
   from: first,
   to: addDays(addMonths(first, count), -1),

@@ -2,9 +2,14 @@ type Id = string | null | undefined;
 
 /** Every query's name, and what follows it in its key. Filters come last, as one object. */
 interface QueryParts {
-  ageing: [businessId: Id];
+  'account-names': [businessId: Id];
+  ageing: [businessId: Id, day: object];
+  balances: [businessId: Id, day: object];
   bookings: [machineId: Id];
   'business-details': [id: Id];
+  'cash-book': [businessId: Id, filters: object];
+  'cash-book-totals': [businessId: Id, filters: object];
+  closings: [businessId: Id];
   customer: [id: Id];
   customers: [businessId: Id, filters: object];
   dashboard: [businessId: Id];
@@ -42,6 +47,8 @@ interface QueryParts {
   'similar-customers': [businessId: Id, filters: object];
   'renter-facts': [rentalId: Id];
   statement: [businessId: Id, filters: object];
+  'still-open': [businessId: Id, day: object];
+  'tax-summary': [businessId: Id, period: object];
   team: [businessId: Id, filters: object];
   towns: [filters: object];
   unread: [];
@@ -59,9 +66,12 @@ export type Touched = QueryName | readonly [name: QueryName, id: string] | 'me';
 
 /** The lists and sums that show each kind of record. A new one joins its group here. */
 export const VIEWS_OF = {
-  invoices: ['invoices', 'invoice-totals', 'dashboard'],
+  invoices: ['invoices', 'invoice-totals', 'still-open', 'dashboard'],
   money: [
     'ageing',
+    'balances',
+    'cash-book',
+    'cash-book-totals',
     'customer',
     'customers',
     'ledger',
@@ -70,6 +80,7 @@ export const VIEWS_OF = {
     'money-chart',
     'money-summary',
     'statement',
+    'tax-summary',
   ],
   bookings: ['bookings', 'listing', 'listings'],
   rentals: ['rentals', 'customers', 'dashboard'],

@@ -1,8 +1,8 @@
 import { Injectable, type StreamableFile } from '@nestjs/common';
 import {
-  INVOICE_STATE_LABELS,
+  invoiceLabel,
+  joined,
   MOVEMENT_LABELS,
-  moneyToText,
   PAYMENT_METHOD_LABELS,
   TEST_CARD_NOTE,
   type InvoiceListQuery,
@@ -10,27 +10,17 @@ import {
   type LedgerEntry,
   type LedgerQuery,
   type Money,
-  type Page,
-  type PageQuery,
 } from '@rigyard/core';
 import { InvoiceListService } from '../billing/invoices/invoice-list.service';
 import type { BusinessActor } from '../common/access/actor';
-import { csvFile, Figure, type CsvRow } from '../common/csv';
 import { LedgerService } from './ledger.service';
-
-// Small enough that other people's requests get their turn between batches.
-const BATCH_ROWS = 500;
-
-type Columns<Item> = Record<string, (item: Item) => CsvRow[number]>;
-
-const figure = (amount: Money, currency: string): Figure =>
-  new Figure(moneyToText(amount, currency));
+import { figure, listAsCsv, type Columns } from './list-as-csv';
 
 // Drafts and voids count for nothing, so that the columns add up to the list's totals.
 const isBilled = ({ state }: InvoiceSummary): boolean => state !== 'draft' && state !== 'void';
 
-const taxLeftOn = ({ tax, credited, creditedSubtotal }: InvoiceSummary): Money =>
-  tax - (credited - creditedSubtotal);
+const taxLeftOn = ({ tax, credited, writtenOff, creditedSubtotal }: InvoiceSummary): Money =>
+  tax - (credited - writtenOff - creditedSubtotal);
 
 const LEDGER_COLUMNS: Columns<LedgerEntry> = {
   Date: (entry) => entry.date,
@@ -43,12 +33,13 @@ const LEDGER_COLUMNS: Columns<LedgerEntry> = {
   Reference: (entry) => entry.reference,
   Reason: (entry) => entry.reason,
   'Recorded by': (entry) => entry.actorName,
-  Note: (entry) => (entry.testCard ? TEST_CARD_NOTE : ''),
+  Note: (entry) => joined(entry.testCard && TEST_CARD_NOTE, entry.mistake && 'Keyed by mistake'),
+  Receipt: (entry) => entry.receiptNumber,
 };
 
 const INVOICE_COLUMNS: Columns<InvoiceSummary> = {
   Number: (invoice) => invoice.number,
-  State: (invoice) => INVOICE_STATE_LABELS[invoice.state],
+  State: invoiceLabel,
   Customer: (invoice) => invoice.customerName,
   'Sent on': (invoice) => invoice.issuedOn,
   'Due on': (invoice) => invoice.dueDate,
@@ -64,25 +55,8 @@ const INVOICE_COLUMNS: Columns<InvoiceSummary> = {
   Invoiced: (invoice) => figure(isBilled(invoice) ? invoice.total : 0, invoice.currency),
   'Tax less credits': (invoice) =>
     figure(isBilled(invoice) ? taxLeftOn(invoice) : 0, invoice.currency),
+  'Written off': (invoice) => figure(invoice.writtenOff, invoice.currency),
 };
-
-/** The first page is loaded before anything is sent, so that a bad query gets a proper refusal. */
-async function listAsCsv<Item>(
-  filename: string,
-  columns: Columns<Item>,
-  load: (paging: PageQuery) => Promise<Page<Item>>,
-): Promise<StreamableFile> {
-  const cells = Object.values(columns);
-  let page = await load({ limit: BATCH_ROWS, cursor: undefined });
-  async function* batches(): AsyncGenerator<CsvRow[]> {
-    for (;;) {
-      yield page.items.map((item) => cells.map((cell) => cell(item)));
-      if (!page.nextCursor) return;
-      page = await load({ limit: BATCH_ROWS, cursor: page.nextCursor });
-    }
-  }
-  return csvFile(filename, Object.keys(columns), batches());
-}
 
 /** An export is its list, page after page, so the two cannot disagree. */
 @Injectable()

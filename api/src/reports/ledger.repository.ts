@@ -1,6 +1,8 @@
 import { Injectable } from '@nestjs/common';
 import {
+  COLLECTED_KINDS,
   LEDGER_SORTS,
+  type CollectedKind,
   type LedgerEntry,
   type LedgerQuery,
   type LedgerSort,
@@ -27,12 +29,16 @@ import {
   type Subquery,
 } from '../database/sql';
 
-type Filters = LedgerScope & Pick<LedgerQuery, 'from' | 'to' | 'method' | 'customer'>;
+type Filters = LedgerScope & Pick<LedgerQuery, 'from' | 'to' | 'kind' | 'method' | 'customer'>;
 type PageValues = Filters & KeysetValues;
 
-const filtersOf = (scope: LedgerScope, { from, to, method, customer }: LedgerQuery): Filters => ({
+const filtersOf = (
+  scope: LedgerScope,
+  { from, to, kind, method, customer }: LedgerQuery,
+): Filters => ({
   from,
   to,
+  kind,
   method,
   customer: customer || undefined,
   ...scope,
@@ -63,6 +69,7 @@ const entries = (p: Params<Filters>) =>
         eb('e.payment_id', 'is not', null),
         inScope('e', p),
         inPeriod(eb.ref('e.date'), p),
+        p.kind && eb('e.kind', '=', p.kind),
         p.method && eb('e.method', '=', p.method),
         p.customer && ofCustomer('e', p, p.customer),
       ),
@@ -81,6 +88,8 @@ const entryRows = (p: Params<Filters>) =>
     'e.date',
     'e.invoice_id as invoiceId',
     'e.payment_id as paymentId',
+    'e.receipt_id as receiptId',
+    'e.mistake',
     'e.method',
     'e.test_card as testCard',
     'e.reference',
@@ -106,6 +115,8 @@ const attemptRows = (p: Params<Filters>) =>
       'p.received_on as date',
       'p.invoice_id as invoiceId',
       'p.id as paymentId',
+      'p.receipt_id as receiptId',
+      lit<boolean>(false).as('mistake'),
       'p.method',
       'p.test_card as testCard',
       'p.reference',
@@ -118,6 +129,7 @@ const attemptRows = (p: Params<Filters>) =>
         eb('p.status', 'in', oneOf(['pending', 'failed'])),
         inScope('p', p),
         inPeriod(eb.ref('p.received_on'), p),
+        p.kind && lit(false),
         p.method && eb('p.method', '=', p.method),
         p.customer && eb.exists(PAID_INVOICE.where(ofCustomer('i', p, p.customer))),
       ),
@@ -138,6 +150,12 @@ const PAGE = compileOnce(
         'i.customer_name as customerName',
         SELLER_NAME.as('businessName'),
       ])
+      .select(({ selectFrom }) =>
+        selectFrom('receipts as r')
+          .select('r.number')
+          .whereRef('r.id', '=', 'l.receiptId')
+          .as('receiptNumber'),
+      )
       .select(LEDGER_KEYS.key(order))
       .orderBy(LEDGER_KEYS.by(order))
       .limit(p.take)
@@ -145,15 +163,36 @@ const PAGE = compileOnce(
   },
 );
 
+const summed = aliased<{ e: 'movement_sums' }>();
+
+/** A business's own totals are ready by day. Those of one customer are added up from their entries. */
+function totalsByKind(
+  p: Params<Filters>,
+): Subquery<Pick<Row<'invoice_entries'>, 'business_id' | 'kind' | 'amount'>> {
+  const group = ['e.business_id', 'e.kind'] as const;
+  const columns = [...group, total(eb.ref('e.amount')).as('amount')];
+  if (p.customer || !('businessId' in p)) return entries(p).select(columns).groupBy(group);
+  return qb
+    .selectFrom('movement_sums as e')
+    .select(columns)
+    .where(
+      allOf(
+        summed('e.business_id', '=', p.businessId),
+        p.kind ? summed('e.kind', '=', p.kind) : summed('e.kind', 'in', oneOf(COLLECTED_KINDS)),
+        inPeriod(summed.ref('e.date'), p),
+        p.method && summed('e.method', '=', p.method),
+      ),
+    )
+    .groupBy(group)
+    .$narrowType<{ kind: CollectedKind }>();
+}
+
 // A business's currency is fixed once it has an invoice, so the invoices need not be read.
 const TOTALS = compileOnce((p: Params<Filters>) => {
-  const byKind = entries(p)
-    .select(['e.business_id', 'e.kind', total(eb.ref('e.amount')).as('amount')])
-    .groupBy(['e.business_id', 'e.kind']);
   const ofKind = (kind: Row<'invoice_entries'>['kind']) =>
     total(eb.ref('e.amount'), eb('e.kind', '=', lit(kind)));
   return qb
-    .selectFrom(byKind.as('e'))
+    .selectFrom(totalsByKind(p).as('e'))
     .innerJoin('businesses as b', 'b.id', 'e.business_id')
     .select([
       'b.currency',

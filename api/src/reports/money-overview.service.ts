@@ -1,5 +1,6 @@
 import { Injectable } from '@nestjs/common';
 import { monthEnd, monthStart, type Day, type LedgerEntry, type Money } from '@rigyard/core';
+import { AgeingRepository } from './ageing/ageing.repository';
 import { LedgerService } from './ledger.service';
 import { SummaryRepository } from './summary.repository';
 
@@ -16,12 +17,13 @@ export interface MoneyOverview {
 export class MoneyOverviewService {
   constructor(
     private readonly sums: SummaryRepository,
+    private readonly owed: AgeingRepository,
     private readonly ledger: LedgerService,
   ) {}
 
   async ofBusiness(businessId: string, today: Day): Promise<MoneyOverview> {
     const [overdueInvoices, month, recent] = await Promise.all([
-      this.sums.overdueCount(businessId, today),
+      this.owed.overdueCount(businessId, today),
       this.sums.period(businessId, { from: monthStart(today), to: monthEnd(today) }),
       this.ledger.page({ businessId }, { limit: RECENT_TRANSACTIONS }),
     ]);

@@ -1,16 +1,24 @@
 import { Controller, Get, Query, type StreamableFile } from '@nestjs/common';
 import {
+  AsOfQuery,
+  BalancesQuery,
   InvoiceListQuery,
   LedgerQuery,
+  OpenItemsQuery,
   PeriodQuery,
   StatementQuery,
   type Ageing,
+  type CustomerBalance,
   type MoneyChart,
   type MoneySummary,
+  type Page,
   type Statement,
+  type StillOpen,
+  type TaxSummary,
 } from '@rigyard/core';
 import { InBusiness } from '../common/access/access';
 import { Caller, type BusinessActor } from '../common/access/actor';
+import { AgeingService } from './ageing/ageing.service';
 import { ExportsService } from './exports.service';
 import { StatementsService } from './statements.service';
 import { SummaryService } from './summary.service';
@@ -19,6 +27,7 @@ import { SummaryService } from './summary.service';
 export class ReportsController {
   constructor(
     private readonly summaries: SummaryService,
+    private readonly owed: AgeingService,
     private readonly statements: StatementsService,
     private readonly files: ExportsService,
   ) {}
@@ -37,8 +46,35 @@ export class ReportsController {
 
   @Get('ageing')
   @InBusiness('money.view')
-  ageing(@Caller() actor: BusinessActor): Promise<Ageing> {
-    return this.summaries.ageing(actor.business);
+  ageing(@Caller() actor: BusinessActor, @Query() query: AsOfQuery): Promise<Ageing> {
+    return this.owed.ageing(actor.business, query);
+  }
+
+  @Get('customer-balances')
+  @InBusiness('money.view')
+  balances(
+    @Caller() actor: BusinessActor,
+    @Query() query: BalancesQuery,
+  ): Promise<Page<CustomerBalance>> {
+    return this.owed.balances(actor.business, query);
+  }
+
+  @Get('customer-balances.csv')
+  @InBusiness('money.view')
+  balancesFile(@Caller() actor: BusinessActor, @Query() query: AsOfQuery): Promise<StreamableFile> {
+    return this.owed.file(actor.business, query);
+  }
+
+  @Get('tax-summary')
+  @InBusiness('money.view')
+  tax(@Caller() actor: BusinessActor, @Query() period: PeriodQuery): Promise<TaxSummary> {
+    return this.summaries.tax(actor.business, period);
+  }
+
+  @Get('still-open')
+  @InBusiness('money.view')
+  stillOpen(@Caller() actor: BusinessActor, @Query() query: OpenItemsQuery): Promise<StillOpen> {
+    return this.summaries.stillOpen(actor.business.id, query.through);
   }
 
   @Get('statement')

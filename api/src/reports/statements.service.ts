@@ -3,6 +3,7 @@ import {
   countOf,
   owedBy,
   STATEMENT_ROW_LIMIT,
+  type Money,
   type Statement,
   type StatementQuery,
 } from '@rigyard/core';
@@ -11,6 +12,14 @@ import type { BusinessContext } from '../common/access/actor';
 import { ApiError, notFound } from '../common/api-error';
 import { Clock } from '../common/clock';
 import { StatementsRepository } from './statements.repository';
+
+function withBalances<Row extends { amount: Money }>(
+  opening: Money,
+  rows: Row[],
+): (Row & { balance: Money })[] {
+  let balance = opening;
+  return rows.map((row) => Object.assign(row, { balance: (balance += row.amount) }));
+}
 
 @Injectable()
 export class StatementsService {
@@ -23,29 +32,37 @@ export class StatementsService {
     { id, currency, timeZone }: BusinessContext,
     query: StatementQuery,
   ): Promise<Statement> {
-    const { customer, from, to = this.clock.today(timeZone) } = query;
+    const today = this.clock.today(timeZone);
+    const { customer, from, to = today } = query;
     checkPeriod({ from, to });
-    const parties = await this.statements.parties(id, customer);
-    if (!parties) throw notFound('customer');
-    const entries = await this.statements.entries(
-      id,
-      customer,
-      { from, to },
-      STATEMENT_ROW_LIMIT + 1,
-    );
-    if (entries.length > STATEMENT_ROW_LIMIT) {
+    const dates = { from: from ?? '-infinity', to };
+    const head = await this.statements.head(id, customer, dates);
+    if (!head) throw notFound('customer');
+    const { customerId, heldOpening, ...figures } = head;
+    const wanted = { ...dates, customerId, take: STATEMENT_ROW_LIMIT + 1 };
+    const [entries, held] = [
+      await this.statements.entries(wanted),
+      await this.statements.held(wanted),
+    ];
+    if (Math.max(entries.length, held.length) > STATEMENT_ROW_LIMIT) {
       throw new ApiError(
         'too_large',
         `The limit for a statement is ${countOf(STATEMENT_ROW_LIMIT, 'row')}. Choose a shorter period.`,
       );
     }
-    const opening = from ? await this.statements.owedBefore(id, customer, from) : 0;
-    let balance = opening;
-    const rows = entries.map((entry) => {
-      const amount = owedBy(entry);
-      balance += amount;
-      return { ...entry, amount, balance };
-    });
-    return { ...parties, currency, from: from ?? null, to, opening, closing: balance, rows };
+    const rows = withBalances(
+      head.opening,
+      entries.map((entry) => ({ ...entry, amount: owedBy(entry) })),
+    );
+    return {
+      ...figures,
+      currency,
+      from: from ?? null,
+      to,
+      asOf: to < today ? to : today,
+      closing: rows.at(-1)?.balance ?? head.opening,
+      rows,
+      heldRows: withBalances(heldOpening, held),
+    };
   }
 }

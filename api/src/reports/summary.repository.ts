@@ -1,6 +1,5 @@
 import { Injectable } from '@nestjs/common';
-import type { Day, Money, MoneyMonth } from '@rigyard/core';
-import { IS_OPEN, OWED } from '../billing/invoices/invoice.sql';
+import type { Day, MoneyMonth } from '@rigyard/core';
 import type { Period } from '../billing/ledger-scope';
 import { compileOnce, type Params } from '../database/compile-once';
 import { Database } from '../database/database';
@@ -16,6 +15,7 @@ const PERIOD = compileOnce((p: Params<{ businessId: string; from: Day; to: Day }
         total(owed, eb('date', '<', p.from)).as('opening'),
         total(ref('invoiced'), within).as('invoiced'),
         total(ref('credited'), within).as('credited'),
+        total(ref('written_off'), within).as('writtenOff'),
         total(ref('tax'), within).as('tax'),
         total(ref('collected'), within).as('collected'),
         total(ref('deposits')).as('depositsToSettle'),
@@ -25,9 +25,6 @@ const PERIOD = compileOnce((p: Params<{ businessId: string; from: Day; to: Day }
 );
 
 export type PeriodSums = RowOf<typeof PERIOD>;
-
-const openSums = (businessId: string) =>
-  qb.selectFrom('invoice_sums as i').where('i.business_id', '=', businessId).where(IS_OPEN);
 
 @Injectable()
 export class SummaryRepository {
@@ -52,26 +49,5 @@ export class SummaryRepository {
         .where('date', '>=', from)
         .groupBy('month'),
     );
-  }
-
-  owedByDueDate(businessId: string): Promise<{ dueDate: Day; count: number; balance: Money }[]> {
-    return this.db.rows(
-      openSums(businessId)
-        .select(({ ref }) => [
-          ref('i.due_date').$notNull().as('dueDate'),
-          total(ref('i.count')).as('count'),
-          total(OWED).as('balance'),
-        ])
-        .groupBy('i.due_date'),
-    );
-  }
-
-  async overdueCount(businessId: string, today: Day): Promise<number> {
-    const { count } = await this.db.one(
-      openSums(businessId)
-        .select(({ ref }) => total(ref('i.count')).as('count'))
-        .where('i.due_date', '<', today),
-    );
-    return count;
   }
 }

@@ -1,18 +1,18 @@
 import { Injectable } from '@nestjs/common';
 import {
   addMonths,
-  AGEING_BUCKETS,
-  ageingKeyOf,
-  daysBetween,
   monthStart,
-  sumOf,
-  type Ageing,
+  type Day,
   type MoneyChart,
   type MoneySummary,
+  type StillOpen,
+  type TaxSummary,
 } from '@rigyard/core';
 import { checkPeriod, type Period } from '../billing/ledger-scope';
 import type { BusinessContext } from '../common/access/actor';
 import { Clock } from '../common/clock';
+import { MovementSumsRepository } from './movement-sums.repository';
+import { StillOpenRepository } from './still-open.repository';
 import { SummaryRepository } from './summary.repository';
 
 const CHART_MONTHS = 12;
@@ -21,6 +21,8 @@ const CHART_MONTHS = 12;
 export class SummaryService {
   constructor(
     private readonly sums: SummaryRepository,
+    private readonly movements: MovementSumsRepository,
+    private readonly open: StillOpenRepository,
     private readonly clock: Clock,
   ) {}
 
@@ -28,7 +30,10 @@ export class SummaryService {
     checkPeriod(period);
     const sums = await this.sums.period(id, period);
     const outstanding = sums.opening + sums.invoiced - sums.credited - sums.collected;
-    return { currency, ...sums, outstanding };
+    const onAccount = await this.movements.onAccount(id, period);
+    const { held, heldOpening, heldImported } = onAccount;
+    const received = sums.collected + held - heldOpening - heldImported;
+    return { currency, ...sums, outstanding, ...onAccount, received };
   }
 
   async chart({ id, currency, timeZone }: BusinessContext): Promise<MoneyChart> {
@@ -48,21 +53,12 @@ export class SummaryService {
     return { currency, months };
   }
 
-  async ageing({ id, currency, timeZone }: BusinessContext): Promise<Ageing> {
-    const asOf = this.clock.today(timeZone);
-    const owed = (await this.sums.owedByDueDate(id)).map((row) => ({
-      ...row,
-      key: ageingKeyOf(daysBetween(row.dueDate, asOf)),
-    }));
-    const buckets = AGEING_BUCKETS.map(({ key, label }) => {
-      const rows = owed.filter((row) => row.key === key);
-      return {
-        key,
-        label,
-        count: sumOf(rows.map(({ count }) => count)),
-        balance: sumOf(rows.map(({ balance }) => balance)),
-      };
-    });
-    return { currency, asOf, total: sumOf(buckets.map(({ balance }) => balance)), buckets };
+  async tax({ id, currency }: BusinessContext, period: Period): Promise<TaxSummary> {
+    checkPeriod(period);
+    return { currency, rates: await this.movements.taxByRate(id, period) };
+  }
+
+  stillOpen(businessId: string, through: Day): Promise<StillOpen> {
+    return this.open.through(businessId, through);
   }
 }

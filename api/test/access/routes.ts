@@ -78,6 +78,16 @@ const BY_CALLERS: [string[], string][] = [
      GET /businesses/:business/money-summary
      GET /businesses/:business/money-chart
      GET /businesses/:business/ageing
+     GET /businesses/:business/customer-balances
+     GET /businesses/:business/customer-balances.csv
+     GET /businesses/:business/tax-summary
+     GET /businesses/:business/still-open?through=2027-03-09
+     GET /businesses/:business/cash-book
+     GET /businesses/:business/cash-book-totals
+     GET /businesses/:business/cash-book.csv
+     GET /businesses/:business/journal.csv
+     GET /businesses/:business/xero-invoices.csv?dates=day_first
+     GET /businesses/:business/account-names
      GET /businesses/:business/statement?customer=:customerKey
      GET /customers/:customerRecord
      GET /invoices/:draft
@@ -117,6 +127,7 @@ const BY_CALLERS: [string[], string][] = [
   [
     OFFICE,
     `PATCH /businesses/:business
+     PATCH /businesses/:business/account-names
      GET,POST /businesses/:business/memberships
      PATCH,DELETE /memberships/:mechanicsMembership
      POST /businesses/:business/machines

@@ -51,6 +51,12 @@ describe('a month end in Chicago', () => {
       collected: 273300,
       outstanding: 16000,
       depositsToSettle: 20000,
+      broughtForward: 0,
+      writtenOff: 0,
+      heldOpening: 0,
+      heldImported: 0,
+      held: 0,
+      received: 273300,
     });
     expect(await summaryOf(owner, { from: '2027-04-01' })).toMatchObject({
       opening: 16000,
@@ -93,6 +99,10 @@ describe('a month end in Chicago', () => {
   it('filters the ledger, and lists card attempts only when asked', async () => {
     const kinds = async (query) => (await list('ledger', query)).map(({ kind }) => kind);
     expect(await kinds({ method: 'card' })).toEqual(['refund', 'payment']);
+    expect(await kinds({ kind: 'reversal', attempts: true })).toEqual(['reversal']);
+    expect((await report('ledger-totals', { kind: 'refund', method: 'card' })).byCurrency).toEqual([
+      { currency: 'USD', received: 0, reversed: 0, refunded: 22000, collected: -22000 },
+    ]);
     expect(await kinds({ customer: customer.id, attempts: true, limit: 1 })).toEqual([
       'refund',
       'payment',

@@ -50,6 +50,7 @@ it.each([
   ["UPDATE machines SET schedule = '[]'", 'Mini digger: Its maintenance schedule does not follow'],
   ['DELETE FROM maintenance_plans', 'Mini digger: Its maintenance schedule does not follow'],
   ['DELETE FROM money_days', 'The totals of 2027-03-10 do not match'],
+  ['DELETE FROM movement_sums', 'The totals by method and tax rate do not match'],
   ['DELETE FROM invoice_sums', 'The invoice totals do not match'],
   ['UPDATE customers SET invoice_count = 9', 'The list of customers does not match'],
 ])('after %s, verify names the fault and rebuild puts it right', async (damage, finding) => {

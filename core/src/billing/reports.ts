@@ -3,12 +3,16 @@ import { NEWEST_FIRST, SortedQuery, sortNames, type Sorts } from '../common/sort
 import { IsDay, IsFlag, IsOneOf } from '../models';
 import type { Money } from '../numbers/money';
 import { IsCustomerKey } from '../customers';
+import type { HeldRecord } from './held';
 import type { Seller } from './invoices';
 import { PAYMENT_METHODS, type PaymentMethod } from './payments';
 import type { EntryKind } from './movements';
 
+export const COLLECTED_KINDS = ['payment', 'reversal', 'refund'] as const;
+export type CollectedKind = (typeof COLLECTED_KINDS)[number];
+
 /** `pending` and `failed` are card attempts: listed only when asked for, and never counted. */
-export type LedgerKind = 'payment' | 'reversal' | 'refund' | 'pending' | 'failed';
+export type LedgerKind = CollectedKind | 'pending' | 'failed';
 
 export interface LedgerEntry {
   /** Unique in the ledger. */
@@ -23,6 +27,11 @@ export interface LedgerEntry {
   customerName: string;
   businessName: string;
   paymentId: string;
+  /** The receipt that it is a share of. */
+  receiptId: string | null;
+  receiptNumber: string | null;
+  /** On a reversal of a payment that never happened so. */
+  mistake: boolean;
   method: PaymentMethod;
   testCard: boolean;
   reference: string;
@@ -60,6 +69,9 @@ export class LedgerQuery extends SortedQuery {
   @IsDay({ optional: true })
   to?: Day;
 
+  @IsOneOf(COLLECTED_KINDS, { optional: true })
+  kind?: CollectedKind;
+
   @IsOneOf(PAYMENT_METHODS, { optional: true })
   method?: PaymentMethod;
 
@@ -80,19 +92,34 @@ export class PeriodQuery {
   to?: Day;
 }
 
-/** `opening` + `invoiced` − `credited` − `collected` = `outstanding`. */
+/**
+ * `opening` + `invoiced` − `credited` − `collected` = `outstanding`, and
+ * `collected` + `held` − `heldOpening` − `heldImported` = `received`.
+ */
 export interface MoneySummary {
   currency: string;
   opening: Money;
   /** With tax, less the period's voids. */
   invoiced: Money;
+  /** The opening balances within `invoiced`. */
+  broughtForward: Money;
   credited: Money;
+  /** A part of `credited`. */
+  writtenOff: Money;
   /** Less the tax on the period's voids and credits. */
   tax: Money;
   collected: Money;
   outstanding: Money;
   /** As of now, before tax. */
   depositsToSettle: Money;
+  /** Customers' credit and deposits, at the start. */
+  heldOpening: Money;
+  /** Credit that came with imported customers, and so not through the bank. */
+  heldImported: Money;
+  /** At the end. */
+  held: Money;
+  /** What really came in, less what went back. The cash book adds up to it. */
+  received: Money;
 }
 
 export interface MoneyMonth {
@@ -143,6 +170,8 @@ export interface StatementRow {
   invoiceId: string;
   invoiceNumber: string;
   creditNumber: string | null;
+  /** Its invoice is an opening balance. */
+  broughtForward: boolean;
   method: PaymentMethod | null;
   testCard: boolean;
   reference: string;
@@ -152,6 +181,23 @@ export interface StatementRow {
   seal: string;
 }
 
+export interface StatementHeldRow extends Pick<
+  HeldRecord,
+  | 'kind'
+  | 'date'
+  | 'amount'
+  | 'contractId'
+  | 'contractNumber'
+  | 'receiptNumber'
+  | 'invoiceNumber'
+  | 'method'
+  | 'reference'
+  | 'seal'
+> {
+  /** Credit and deposits together. */
+  balance: Money;
+}
+
 export interface Statement {
   seller: Seller;
   customerName: string;
@@ -159,8 +205,15 @@ export interface Statement {
   currency: string;
   from: Day | null;
   to: Day;
+  /** The day of `closing`: `to`, or today if that is still to come. */
+  asOf: Day;
   opening: Money;
   closing: Money;
   /** Oldest first. */
   rows: StatementRow[];
+  /** Held for the customer at the end, apart from what they owe. */
+  credit: Money;
+  deposits: Money;
+  /** How that changed on these dates, oldest first. */
+  heldRows: StatementHeldRow[];
 }

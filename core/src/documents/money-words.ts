@@ -1,9 +1,9 @@
 import type { Invoice } from '../billing/invoices';
 import { MOVEMENT_LABELS, PAYMENT_METHOD_LABELS } from '../billing/labels';
-import type { EntryKind } from '../billing/movements';
+import { signIn, type EntryKind, type MovementSum } from '../billing/movements';
 import type { PaymentMethod } from '../billing/payments';
 import type { Receipt } from '../billing/receipts';
-import type { PeriodQuery, LedgerKind, Statement } from '../billing/reports';
+import type { PeriodQuery, LedgerKind, Statement, StatementHeldRow } from '../billing/reports';
 import type { HistoryEntry } from '../billing/seal';
 import { formatDay, formatDayRange, monthEnd, monthStart } from '../common/days';
 import { countOf } from '../common/text';
@@ -25,10 +25,17 @@ interface Described {
   kind: EntryKind | LedgerKind;
   method: PaymentMethod | null;
   creditNumber?: string | null;
+  broughtForward?: boolean;
 }
 
 /** "Payment · Cash", "Credit note CN-00001". */
-export function describeMovement({ kind, method, creditNumber }: Described): string {
+export function describeMovement({
+  kind,
+  method,
+  creditNumber,
+  broughtForward,
+}: Described): string {
+  if (kind === 'sent' && broughtForward) return 'Balance brought forward';
   if (kind === 'credit') return `${MOVEMENT_LABELS.credit} ${creditNumber}`;
   const isAttempt = kind === 'pending' || kind === 'failed';
   return joined(MOVEMENT_LABELS[kind], !isAttempt && method && PAYMENT_METHOD_LABELS[method]);
@@ -88,16 +95,38 @@ export function invoiceSums(invoice: Invoice): SumRow[] {
 }
 
 export function statementSums({ opening, closing, rows }: Statement): SumRow[] {
-  const added = (...kinds: EntryKind[]): Money =>
-    sumOf(rows.filter(({ kind }) => kinds.includes(kind)).map(({ amount }) => amount));
+  const added = (sum: MovementSum): Money =>
+    sumOf(rows.filter(({ kind }) => signIn(sum, kind) !== 0).map(({ amount }) => amount));
+  const writtenOff = added('writtenOff');
   return [
     { label: 'Opening balance', amount: opening },
-    { label: 'Invoiced', amount: added('sent', 'void') },
-    { label: 'Credited', amount: added('credit') },
-    { label: paidLabel(added('refund') > 0), amount: added('payment', 'reversal', 'refund') },
+    { label: 'Invoiced', amount: added('invoiced') },
+    { label: 'Credited', amount: added('credited') - writtenOff },
+    ...(writtenOff ? [{ label: 'Written off', amount: writtenOff }] : []),
+    { label: paidLabel(rows.some(({ kind }) => kind === 'refund')), amount: added('collected') },
     { label: 'Closing balance', amount: closing, strong: true },
   ];
 }
+
+/** Empty for a statement that has nothing to say of held money. */
+export function statementHeldSums({ credit, deposits, heldRows }: Statement): SumRow[] {
+  if (!credit && !deposits && heldRows.length === 0) return [];
+  return [
+    { label: 'Credit', amount: credit },
+    { label: 'Deposits', amount: deposits },
+    { label: 'Held', amount: credit + deposits, strong: true },
+  ];
+}
+
+/** "RC-00001 · REC-00004 · Cash". */
+export const heldRowDetails = (row: StatementHeldRow): string =>
+  joined(
+    row.contractNumber,
+    row.receiptNumber,
+    row.invoiceNumber,
+    row.method && PAYMENT_METHOD_LABELS[row.method],
+    row.reference,
+  );
 
 export function describePeriod({ from, to }: PeriodQuery): string {
   if (!from) return to ? `Up to ${formatDay(to)}` : 'All dates';

@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { FilterRow } from '@/components/filters/Filter';
 import { DocumentSheet } from '@/components/ledger/DocumentSheet';
 import { PeriodFilter } from '@/components/ledger/Filters';
-import { StatementRows } from '@/components/ledger/StatementRows';
+import { StatementHeld, StatementRows } from '@/components/ledger/StatementRows';
 import { Sums } from '@/components/ledger/Sums';
 import { withPermission } from '@/components/navigation/withPermission';
 import { YardCard, YardFigure, YardIconButton, YardQuery, YardScreen } from '@/components/ui';
@@ -43,12 +43,13 @@ function CustomerStatement({ customer }: { customer: string }): ReactElement {
           <>
             <YardCard className="gap-4">
               <YardFigure
-                label={`Owed on ${formatDay(statement.to)}`}
+                label={`Owed on ${formatDay(statement.asOf)}`}
                 value={formatMoney(statement.closing, statement.currency)}
               />
               <Sums rows={statementSums(statement)} currency={statement.currency} />
             </YardCard>
             <StatementRows statement={statement} />
+            <StatementHeld statement={statement} />
             {isPrinting && (
               <DocumentSheet
                 document={statementDocument(statement)}

@@ -1,6 +1,12 @@
-import { describePeriod, type Customer, type PeriodQuery } from '@rigyard/core';
+import {
+  describePeriod,
+  PAYMENT_METHOD_LABELS,
+  type Customer,
+  type PaymentMethod,
+  type PeriodQuery,
+} from '@rigyard/core';
 import { useState, type ReactElement } from 'react';
-import { Filter } from '@/components/filters/Filter';
+import { ChoiceFilter, Filter } from '@/components/filters/Filter';
 import { YardButton, YardDateInput, YardGrid, YardSheet } from '@/components/ui';
 import { useCustomers } from '@/hooks/customers';
 import type { MoneyFilters } from '@/hooks/use-money-filters';
@@ -54,6 +60,23 @@ export function PeriodFilter({ value, onChange, bounded }: PeriodProps): ReactEl
         </YardSheet>
       )}
     </Filter>
+  );
+}
+
+interface MethodProps {
+  methods: readonly PaymentMethod[];
+  filters: MoneyFilters;
+}
+
+export function MethodFilter({ methods, filters }: MethodProps): ReactElement {
+  return (
+    <ChoiceFilter
+      title="Method"
+      allLabel="All methods"
+      options={methods.map((value) => ({ value, label: PAYMENT_METHOD_LABELS[value] }))}
+      value={filters.method}
+      onChange={(method) => filters.change({ method })}
+    />
   );
 }
 

@@ -1,6 +1,7 @@
 import {
+  COLLECTED_KINDS,
   LEDGER_SORTS,
-  PAYMENT_METHOD_LABELS,
+  MOVEMENT_LABELS,
   PAYMENT_METHODS,
   type LedgerQuery,
 } from '@rigyard/core';
@@ -12,19 +13,20 @@ import { useLedger, useLedgerTotals } from '@/hooks/ledger';
 import { useMoneyFilters, type MoneyFilters } from '@/hooks/use-money-filters';
 import { useSorting } from '@/hooks/use-sorting';
 import { openSection, useParams } from '@/lib/navigation';
-import { CustomerFilter, PeriodFilter } from './Filters';
+import { CustomerFilter, MethodFilter, PeriodFilter } from './Filters';
 import { ListTotals } from './ListTotals';
 import { noMatch, withTotals } from './filtered-list';
 import { LEDGER_TABLES } from './ledger-table';
 import { TotalsCard } from './TotalsCard';
 
-export const ledgerQueryOf = ({ period, method, customer }: MoneyFilters): LedgerQuery => ({
+export const ledgerQueryOf = ({ period, kind, method, customer }: MoneyFilters): LedgerQuery => ({
   ...period,
+  kind: COLLECTED_KINDS.find((known) => known === kind),
   method,
   customer,
 });
 
-const METHODS = PAYMENT_METHODS.map((value) => ({ value, label: PAYMENT_METHOD_LABELS[value] }));
+const KINDS = COLLECTED_KINDS.map((value) => ({ value, label: MOVEMENT_LABELS[value] }));
 
 const NO_PAYMENTS: EmptyProps = {
   icon: 'wallet-outline',
@@ -45,12 +47,13 @@ export function Ledger({ businessId }: { businessId: string | null }): ReactElem
     <>
       <FilterRow>
         <PeriodFilter value={filters.period} onChange={filters.change} />
+        <MethodFilter methods={PAYMENT_METHODS} filters={filters} />
         <ChoiceFilter
-          title="Method"
-          allLabel="All methods"
-          options={METHODS}
-          value={filters.method}
-          onChange={(method) => filters.change({ method })}
+          title="Kind"
+          allLabel="All kinds"
+          options={KINDS}
+          value={query.kind}
+          onChange={(kind) => filters.change({ kind })}
         />
         {businessId && <CustomerFilter businessId={businessId} filters={filters} />}
         <OrderFilter sorting={sorting} />

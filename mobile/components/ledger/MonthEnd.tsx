@@ -1,73 +1,25 @@
-import {
-  addMonths,
-  countOf,
-  formatDay,
-  formatMoney,
-  joined,
-  monthStart,
-  type Ageing,
-  type MoneySummary,
-  type PeriodQuery,
-} from '@rigyard/core';
+import { addMonths, formatDay, monthStart, type Day, type PeriodQuery } from '@rigyard/core';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { MonthSummary, TaxByRate } from '@/components/books/MonthSummary';
+import { OwedByAge } from '@/components/books/OwedByAge';
 import { FilterRow } from '@/components/filters/Filter';
 import {
-  YardBarChart,
   YardCard,
   YardColumns,
-  YardDivider,
-  YardFigure,
   YardIconButton,
-  YardMoneyRow,
   YardQuery,
   YardRow,
   YardScroll,
   YardSection,
-  YardText,
 } from '@/components/ui';
+import { useTaxSummary } from '@/hooks/books';
 import { useAgeing, useMoneyChart, useMoneySummary } from '@/hooks/ledger';
 import { NO_FILTERS, useMoneyFilters } from '@/hooks/use-money-filters';
-import { useToday } from '@/hooks/use-session';
+import { useBusiness, useToday } from '@/hooks/use-session';
 import { openSection, router } from '@/lib/navigation';
-import { monthOf } from '@/lib/periods';
+import { monthOf, orMonthOf, pastEndOf } from '@/lib/periods';
 import { PeriodFilter } from './Filters';
 import { MonthsChart } from './MonthsChart';
-import { Sums } from './Sums';
-
-function Summary({ summary }: { summary: MoneySummary }): ReactElement {
-  const { currency, opening, invoiced, credited, collected, outstanding } = summary;
-  return (
-    <View testID="summary">
-      <YardCard className="gap-4">
-        <YardFigure label="Collected" value={formatMoney(collected, currency)} />
-        <Sums
-          currency={currency}
-          rows={[
-            { label: 'Owed at the start', amount: opening },
-            { label: 'Invoiced', amount: invoiced },
-            { label: 'Less credited', amount: credited },
-            { label: 'Less collected', amount: collected },
-            { label: 'Outstanding', amount: outstanding, strong: true },
-          ]}
-        />
-        <YardDivider />
-        <View className="gap-2">
-          <YardMoneyRow label="Tax" amount={summary.tax} currency={currency} />
-          <YardMoneyRow
-            label="Deposits to settle"
-            amount={summary.depositsToSettle}
-            currency={currency}
-          />
-          <YardText variant="caption" color="faint">
-            Invoiced is with tax, less voids. Tax is less voids and credits. Deposits are as of
-            today, before tax.
-          </YardText>
-        </View>
-      </YardCard>
-    </View>
-  );
-}
 
 /** The lists that the summary adds up, and what is left to do before a month is closed. */
 function BehindTheFigures({ period }: { period: PeriodQuery }): ReactElement {
@@ -76,6 +28,7 @@ function BehindTheFigures({ period }: { period: PeriodQuery }): ReactElement {
   const lists = {
     'Invoices sent on these dates': invoices(period),
     'Payments on these dates': () => router.setParams({ ...period, view: 'ledger' }),
+    'Cash book': () => router.push({ pathname: '/cash-book', params: period }),
     'Unpaid invoices': invoices({ state: 'unpaid' }),
     'Deposits to settle': invoices({ state: 'deposit' }),
     'Drafts, not yet counted': invoices({ state: 'draft' }),
@@ -91,39 +44,46 @@ function BehindTheFigures({ period }: { period: PeriodQuery }): ReactElement {
   );
 }
 
-function OwedByAge({ ageing }: { ageing: Ageing }): ReactElement {
-  const { currency, asOf, total, buckets } = ageing;
+function HandOver({ period, lastDay }: { period: PeriodQuery; lastDay?: Day }): ReactElement {
+  const { business, can } = useBusiness();
+  const closedThrough = business?.closedThrough;
   return (
-    <YardCard className="gap-4">
-      <YardFigure
-        label={`Owed on ${formatDay(asOf)}`}
-        value={formatMoney(total, currency)}
-        caption="By days past the due date"
-      />
-      <YardBarChart
-        bars={buckets.map(({ label, count, balance }) => ({
-          label: joined(label, count > 0 && countOf(count, 'invoice')),
-          value: balance,
-          text: formatMoney(balance, currency),
-        }))}
-      />
-    </YardCard>
+    <YardSection title="The books">
+      <YardCard flush className="px-5 py-2">
+        <YardRow
+          plain
+          title="For the accountant"
+          subtitle="Journal and other exports"
+          onPress={() => router.push({ pathname: '/accountant', params: period })}
+        />
+        <YardRow
+          plain
+          title={can('money.manage') ? 'Close the books' : 'Closed books'}
+          subtitle={
+            closedThrough ? `Closed through ${formatDay(closedThrough)}` : 'No day is closed'
+          }
+          onPress={() => router.push({ pathname: '/close-books', params: { through: lastDay } })}
+        />
+      </YardCard>
+    </YardSection>
   );
 }
 
 export function MonthEnd({ businessId }: { businessId: string }): ReactElement {
   const filters = useMoneyFilters();
   const today = useToday();
-  const period = (filters.period.from ?? filters.period.to) ? filters.period : monthOf(today);
+  const period = orMonthOf(filters.period, today);
+  const lastDay = pastEndOf(period, today);
   const month = monthStart(period.from ?? period.to ?? today);
   const step = (months: number): void => filters.change(monthOf(addMonths(month, months)));
   const summary = useMoneySummary(businessId, period);
   const chart = useMoneyChart(businessId);
-  const ageing = useAgeing(businessId);
+  const ageing = useAgeing(businessId, { on: lastDay });
+  const tax = useTaxSummary(businessId, period);
 
   return (
     <YardScroll
-      onRefresh={() => [summary, chart, ageing].forEach(({ refresh }) => refresh())}
+      onRefresh={() => [summary, chart, ageing, tax].forEach(({ refresh }) => refresh())}
       refreshing={summary.isRefreshing}
     >
       <FilterRow>
@@ -140,15 +100,19 @@ export function MonthEnd({ businessId }: { businessId: string }): ReactElement {
         main={
           <>
             <YardSection title="Summary">
-              <YardQuery query={summary}>{(data) => <Summary summary={data} />}</YardQuery>
+              <YardQuery query={summary}>{(data) => <MonthSummary summary={data} />}</YardQuery>
             </YardSection>
             <BehindTheFigures period={period} />
+            <HandOver period={period} lastDay={lastDay} />
           </>
         }
         side={
           <>
             <YardSection title="Owed by age">
-              <YardQuery query={ageing}>{(data) => <OwedByAge ageing={data} />}</YardQuery>
+              <YardQuery query={ageing}>{(data) => <OwedByAge {...data} />}</YardQuery>
+            </YardSection>
+            <YardSection title="Tax by rate">
+              <YardQuery query={tax}>{(data) => <TaxByRate {...data} />}</YardQuery>
             </YardSection>
             <YardSection title="Last 12 months">
               <YardQuery query={chart}>

@@ -48,7 +48,7 @@ const SECTIONS: readonly Section[] = [
     title: 'Payments',
     icon: 'card-outline',
     href: '/payments',
-    covers: ['/statement'],
+    covers: ['/statement', '/cash-book', '/balances', '/accountant', '/close-books'],
     needs: 'money.view',
     forRenters: true,
   },

@@ -21,6 +21,10 @@ const statementOf = ({ invoice, entries }): Statement => ({
   ...invoice,
   from: '2027-03-01',
   to: '2027-03-31',
+  asOf: '2027-03-31',
+  credit: 0,
+  deposits: 0,
+  heldRows: [],
   opening: 5000,
   closing: 46500,
   rows: [
