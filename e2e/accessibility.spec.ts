@@ -3,7 +3,7 @@ import { join } from 'node:path';
 import type { Page } from '@playwright/test';
 import axe from 'axe-core';
 import { draftInvoice, payCash, sentInvoice } from '../api/test/billing/fixtures';
-import { addMaintenance } from '../api/test/machines/fixtures';
+import { addMaintenance, addPlan, sendDocument } from '../api/test/machines/fixtures';
 import { addListing, rentalIn } from '../api/test/rentals/fixtures';
 import { addWorkOrder } from '../api/test/work-orders/fixtures';
 import { button, expect, ok, signUp, signUpOwner, test } from './support';
@@ -64,6 +64,8 @@ test('no screen or sheet breaks a WCAG AA rule that a tool can check', async ({
     date: '2025-01-10',
     nextDueDate: '2025-07-10',
   });
+  const plan = await addPlan(owner, [machine], { everyMonths: 6 });
+  await ok(sendDocument(owner, machine, { expiresOn: '2025-07-10' }));
   const rated = await rentalIn('completed', owner, renter, machine);
   const rating = await ok(
     renter.post(`/rentals/${rated.id}/rating`, { stars: 4, comment: 'Fine.' }),
@@ -80,7 +82,13 @@ test('no screen or sheet breaks a WCAG AA rule that a tool can check', async ({
     ['/'],
     ['/machines', 'Import and export'],
     ['/machines/new', /^Category/],
-    ['/machines/due'],
+    ['/machines/due', 'Renew'],
+    ['/machines', 'Fleet tools'],
+    ['/machines/report'],
+    ['/machines/report?view=machines'],
+    ['/service-plans'],
+    ['/service-plans/new'],
+    [`/service-plans/${plan.id}`],
     ['/machines/import'],
     [`/machines/${machine.id}`, 'Archive'],
     [`/machines/${machine.id}/edit`],

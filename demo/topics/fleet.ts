@@ -39,7 +39,11 @@ export const fleet: Topic = async (demo) => {
     for (let made = 0; made < count; made++) {
       const unit = 101 + demo.machines.length;
       const machine = await demo.staff.owner.post<Machine>(`${demo.yard}/machines`, {
-        name: `${type} ${unit}`,
+        name: `${make} ${model}`,
+        unitNumber: String(unit),
+        typeName: type,
+        description: `${type}, serviced every 250 hours. Comes fuelled, with its manual.`,
+        purchasePrice: dollarsADay * demo.between(130, 190) * 100,
         category,
         make,
         model,

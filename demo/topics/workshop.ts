@@ -1,4 +1,10 @@
-import type { Machine, WorkOrder } from '@rigyard/core';
+import {
+  dueOf,
+  type DueItem,
+  type Machine,
+  type MachineDocument,
+  type WorkOrder,
+} from '@rigyard/core';
 import type { Demo, Topic } from '../demo';
 
 const REPAIRS = [
@@ -8,24 +14,55 @@ const REPAIRS = [
   ['Not charging', 'Charging unit', 38_900],
 ] as const;
 
-const service = (demo: Demo, { id, hourMeter }: Machine): Promise<unknown> =>
+const PLANS = [
+  { name: 'Oil, filters and grease', type: 'service', everyMonths: 6, everyHours: 250 },
+  { name: 'Hydraulic oil', type: 'service', everyHours: 1000 },
+  { name: 'Safety inspection', type: 'inspection', everyMonths: 12 },
+];
+
+const service = (demo: Demo, { id, hourMeter }: Machine, due: DueItem): Promise<unknown> =>
   demo.staff.manager.post(`/machines/${id}/maintenance`, {
     date: demo.today,
-    type: 'service',
-    description: 'Oil, filters and grease',
+    type: due.type,
+    description: due.name,
     cost: demo.between(140, 420) * 100,
     hourMeter,
-    nextDueHours: hourMeter + 250,
+    planIds: [due.planId],
   });
 
-const inspect = (demo: Demo, { id }: Machine): Promise<unknown> =>
-  demo.staff.manager.post(`/machines/${id}/maintenance`, {
-    date: demo.today,
-    type: 'inspection',
-    description: 'Annual safety inspection',
-    cost: 18_500,
-    nextDueDate: demo.day(365),
-  });
+/** One page with one line of text. */
+function pdfOf(text: string): Blob {
+  const words = `BT /F 16 Tf 72 720 Td (${text}) Tj ET`;
+  const lines = [
+    '%PDF-1.4',
+    '1 0 obj <</Type/Catalog/Pages 2 0 R>> endobj',
+    '2 0 obj <</Type/Pages/Kids[3 0 R]/Count 1>> endobj',
+    '3 0 obj <</Type/Page/Parent 2 0 R/MediaBox[0 0 612 792]/Contents 4 0 R',
+    '/Resources<</Font<</F<</Type/Font/Subtype/Type1/BaseFont/Helvetica>>>>>>>> endobj',
+    `4 0 obj <</Length ${words.length}>> stream\n${words}\nendstream endobj`,
+    'trailer <</Root 1 0 R>>',
+    '%%EOF',
+  ];
+  return new Blob([lines.join('\n')]);
+}
+
+/** Renewed just in time, so that the due list shows some and none stops a hire. */
+async function certify(demo: Demo, machine: Machine, days: number, renewsId = ''): Promise<void> {
+  const form = new FormData();
+  const fields = {
+    name: 'Inspection certificate',
+    expiresOn: demo.day(days),
+    required: 'true',
+    renewsId,
+  };
+  for (const [name, value] of Object.entries(fields)) form.set(name, value);
+  form.set('file', pdfOf(`Sample certificate for unit ${machine.unitNumber}`));
+  const { id } = await demo.staff.manager.post<MachineDocument>(
+    `/machines/${machine.id}/documents`,
+    form,
+  );
+  demo.after(days - 2, () => certify(demo, machine, 365, id));
+}
 
 async function repair(demo: Demo, machine: Machine, whenDone: () => void): Promise<void> {
   const { manager, mechanic } = demo.staff;
@@ -55,16 +92,19 @@ async function repair(demo: Demo, machine: Machine, whenDone: () => void): Promi
 /** What the workshop does with a machine that has come back. */
 export async function lookOver(demo: Demo, { id }: Machine, whenReady: () => void): Promise<void> {
   const machine = await demo.staff.manager.get<Machine>(`/machines/${id}`);
-  const isDue = machine.schedule.some(
-    ({ nextDueHours }) => nextDueHours !== null && machine.hourMeter >= nextDueHours,
-  );
-  if (isDue) await service(demo, machine);
+  for (const due of dueOf(machine, demo.today)) if (due.planId) await service(demo, machine, due);
   return demo.oneIn(4) ? repair(demo, machine, whenReady) : whenReady();
 }
 
 export const workshop: Topic = async (demo) => {
+  const machineIds = demo.machines.map(({ id }) => id);
+  for (const [at, plan] of PLANS.entries()) {
+    demo.after(at * 20, () =>
+      demo.staff.manager.post(`${demo.yard}/service-plans`, { ...plan, machineIds }),
+    );
+  }
   for (const machine of demo.machines) {
-    await service(demo, machine);
-    demo.after(demo.between(0, 300), () => inspect(demo, machine));
+    if (['crane', 'truck', 'other'].includes(machine.category))
+      await certify(demo, machine, demo.between(5, 120));
   }
 };

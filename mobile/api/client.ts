@@ -37,6 +37,9 @@ export const api = {
 
   text: (path: string, params?: object): Promise<string> =>
     send({ method: 'GET', path, params, isDownload: true }),
+
+  bytes: (path: string): Promise<ArrayBuffer> =>
+    send({ method: 'GET', path, isDownload: true, responseType: 'arraybuffer' }),
 };
 
 const by =

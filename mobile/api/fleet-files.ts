@@ -3,11 +3,11 @@ import { api } from './client';
 
 export const listLabels = (
   businessId: string,
-  machineId?: string,
+  machineIds?: string[],
   cursor?: string,
 ): Promise<Page<MachineLabel>> =>
   api.get(`/businesses/${businessId}/machine-labels`, {
-    machineId,
+    machineIds: machineIds?.join(),
     cursor,
     limit: LIMITS.pageRows,
   });

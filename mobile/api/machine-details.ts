@@ -1,5 +1,9 @@
 import type {
   ArchiveMachineRequest,
+  BulkChangeRequest,
+  BulkChangeResult,
+  FleetReportQuery,
+  FleetReportRow,
   Machine,
   MachineChange,
   MachineFigures,
@@ -33,3 +37,14 @@ export const archiveMachine = (id: string, request: ArchiveMachineRequest): Writ
 
 export const restoreMachine = (id: string): WriteRequest<Machine> =>
   write.post(`/machines/${id}/restore`);
+
+export const changeMachines = (
+  businessId: string,
+  request: BulkChangeRequest,
+): WriteRequest<BulkChangeResult> =>
+  write.post(`/businesses/${businessId}/machines/bulk-change`, request);
+
+export const listFleetReport = (
+  businessId: string,
+  query: FleetReportQuery,
+): Promise<Page<FleetReportRow>> => api.get(`/businesses/${businessId}/fleet-report`, query);

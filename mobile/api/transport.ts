@@ -18,6 +18,7 @@ export interface Request {
   shown?: string;
   /** The answer is a file. */
   isDownload?: boolean;
+  responseType?: 'arraybuffer';
   timeout?: number;
   /** The part of the body that has been sent, from 0 to 1. */
   onProgress?: (sent: number) => void;
@@ -37,7 +38,9 @@ const BARE_CODES: readonly ErrorCode[] = [
 const isErrorBody = (body: unknown): body is ErrorBody =>
   typeof body === 'object' && body !== null && 'message' in body && 'code' in body;
 
-function failureOf({ status, data }: AxiosResponse<unknown>): ApiFailure {
+function failureOf({ status, headers, data: raw }: AxiosResponse<unknown>): ApiFailure {
+  const isPacked = raw instanceof ArrayBuffer && String(headers['content-type']).includes('json');
+  const data: unknown = isPacked ? JSON.parse(new TextDecoder().decode(raw)) : raw;
   if (isErrorBody(data)) return new ApiFailure(data);
   const code = BARE_CODES.find((bare) => ERROR_STATUS[bare] === status);
   return code ? new ApiFailure({ code, message: UNEXPLAINED }) : OFFLINE;
@@ -84,6 +87,7 @@ export function createTransport(baseURL: string): Transport {
         url: path,
         params: withoutBlanks(params),
         data: body,
+        responseType: request.responseType,
         headers: {
           ...(token && { Authorization: `Bearer ${token}` }),
           ...(key && { 'Idempotency-Key': key }),

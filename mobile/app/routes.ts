@@ -48,6 +48,10 @@ export const SCREENS = {
   },
   '/machines/new': { query: ['like'], load: () => import('./(app)/machines/new') },
   '/machines/due': { load: () => import('./(app)/machines/due') },
+  '/machines/report': {
+    query: ['view', 'kind', 'from', 'to', ...ORDER],
+    load: () => import('./(app)/machines/report'),
+  },
   '/machines/import': { load: () => import('./(app)/machines/import') },
   '/machines/:id': {
     in: 'machine',
@@ -71,9 +75,12 @@ export const SCREENS = {
   },
   '/machines/:id/edit': { load: () => import('./(app)/machines/[id]/edit') },
   '/maintenance/new': {
-    query: ['machineId', 'type'],
+    query: ['machineId', 'type', 'planId'],
     load: () => import('./(app)/maintenance/new'),
   },
+  '/service-plans': { load: () => import('./(app)/service-plans/index') },
+  '/service-plans/new': { query: ['machineId'], load: () => import('./(app)/service-plans/new') },
+  '/service-plans/:id': { load: () => import('./(app)/service-plans/[id]') },
   '/maintenance/:id': { load: () => import('./(app)/maintenance/[id]') },
 
   '/marketplace': { in: 'sections', load: () => import('./(app)/(sections)/marketplace') },

@@ -1,5 +1,6 @@
 import {
   countOf,
+  LIMITS,
   machineLabelsDocument,
   serviceHistoryDocument,
   type Business,
@@ -26,13 +27,15 @@ export interface FileTask {
   error: Error | null;
 }
 
-function useFileTask(work: (business: Business) => Promise<void>): FileTask {
+export function useFileTask(work: (business: Business) => Promise<void>): FileTask {
   const { business } = useBusiness();
   const { mutate, isPending, error } = useMutation({ networkMode: 'always', mutationFn: work });
   return { start: () => business && mutate(business), isBusy: isPending, error };
 }
 
-async function everyRow<Row>(fetchPage: (cursor?: string) => Promise<Page<Row>>): Promise<Row[]> {
+export async function everyRow<Row>(
+  fetchPage: (cursor?: string) => Promise<Page<Row>>,
+): Promise<Row[]> {
   const rows: Row[] = [];
   let cursor: string | undefined;
   do {
@@ -51,10 +54,13 @@ const NOTHING_TO_LABEL = new ApiFailure({
   message: 'There are no machines to label yet.',
 });
 
-/** Of one machine, or else of all that are not archived. */
-export const useLabels = (machineId?: string): FileTask =>
+/** Of those machines, or else of all that are not archived. */
+export const useLabels = (machineIds?: string[]): FileTask =>
   useFileTask(async ({ id, name }) => {
-    const labels = await everyRow((cursor) => listLabels(id, machineId, cursor));
+    const labels = machineIds ? [] : await everyRow((cursor) => listLabels(id, undefined, cursor));
+    for (let at = 0; machineIds && at < machineIds.length; at += LIMITS.pageRows) {
+      labels.push(...(await listLabels(id, machineIds.slice(at, at + LIMITS.pageRows))).items);
+    }
     if (labels.length === 0) throw NOTHING_TO_LABEL;
     await printDocument(machineLabelsDocument(labels, name));
   });

@@ -1,4 +1,6 @@
 import type {
+  BulkChangeRequest,
+  BulkChangeResult,
   Machine,
   MachineChange,
   MachineFigures,
@@ -8,6 +10,7 @@ import type {
 } from '@rigyard/core';
 import {
   archiveMachine,
+  changeMachines,
   deleteReading,
   getFigures,
   getHints,
@@ -20,7 +23,7 @@ import type { ShownMachine } from './machines';
 import { usePagedList, type PagedList } from './use-paged-list';
 import { useRecord, type Loaded } from './use-record';
 import { useBusiness } from './use-session';
-import { useWrite, type Write } from './use-write';
+import { pick, useWrite, type Write } from './use-write';
 
 // What only the server can work out or decide. None of it is queued.
 
@@ -65,3 +68,13 @@ export const useRestoreMachine = (id: string): Write<void, Machine> =>
     shown: null,
     touches: VIEWS_OF.machines,
   });
+
+export function useChangeMachines(): Write<BulkChangeRequest, BulkChangeResult> {
+  const { business } = useBusiness();
+  return useWrite({
+    what: 'Changing the selected machines',
+    request: (request) => changeMachines(business?.id ?? '', request),
+    shown: business && pick(business, 'currency'),
+    touches: VIEWS_OF.machines,
+  });
+}

@@ -4,6 +4,7 @@ import { getMaintenanceRecord, listMaintenance } from '@/api/maintenance';
 import { recordIdOf } from '@/store/queue/items';
 import { recordsWith, type ShownRecord } from '@/store/queue/overlay';
 import { KEYS } from '@/store/queue/settle';
+import { useQueueStore } from '@/store/queue/store';
 import { usePagedList, type PagedList } from './use-paged-list';
 import { useListRow, useRecord, type Loaded } from './use-record';
 import { SHOWN } from './use-screen-query';
@@ -25,7 +26,11 @@ export function useMaintenanceList(machineId: string): RecordList {
     (cursor) => listMaintenance(machineId, cursor),
     { enabled: !isLocal },
   );
-  const items = useMemo(() => recordsWith(list.items, queued), [list.items, queued]);
+  const photoUris = useQueueStore((queue) => queue.photoUris);
+  const items = useMemo(
+    () => recordsWith(list.items, queued, photoUris),
+    [list.items, queued, photoUris],
+  );
   const lacksEarlier = list.failure?.code === 'offline';
   const isAnswered = isLocal || lacksEarlier || items.length > 0;
   return {
@@ -46,6 +51,10 @@ export function useMaintenanceRecord(id: string | undefined): Loaded<ShownRecord
     seed: () => row,
   });
   const latest = record.data && row && row.updatedAt > record.data.updatedAt ? row : record.data;
-  const data = useMemo(() => recordsWith(latest ? [latest] : [], queued)[0], [latest, queued]);
+  const photoUris = useQueueStore((queue) => queue.photoUris);
+  const data = useMemo(
+    () => recordsWith(latest ? [latest] : [], queued, photoUris)[0],
+    [latest, queued, photoUris],
+  );
   return { ...record, ...(data && SHOWN), data };
 }

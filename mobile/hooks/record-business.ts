@@ -4,6 +4,7 @@ import { useInvoice } from './invoices';
 import { useMachine } from './machines';
 import { useMaintenanceRecord } from './maintenance';
 import { useRental } from './rentals';
+import { usePlan } from './service-plans';
 import type { Loaded } from './use-record';
 import { useWorkOrder } from './work-orders';
 
@@ -37,6 +38,7 @@ const RECORDS: Record<RecordPath, UseBusinessId | null> = {
   '/maintenance/:id': by(useMaintainedMachine, ({ businessId }) => businessId),
   '/ratings/:id': null,
   '/rentals/:id': by(useRental, ({ ownerBusinessId }) => ownerBusinessId),
+  '/service-plans/:id': by(usePlan, ({ businessId }) => businessId),
   '/work-orders/:id': by(useWorkOrder, ({ businessId }) => businessId),
 };
 

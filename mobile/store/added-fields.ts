@@ -12,6 +12,7 @@ import type {
   LedgerEntry,
   Machine,
   MachineFigures,
+  MachineHints,
   MaintenanceDue,
   MaintenanceRecord,
   Membership,
@@ -67,6 +68,7 @@ const ADDED_FIELDS: Addition[] = [
     () => ({ unitNumber: '' }),
   ),
   added<WorkOrder>(['work-order', 'work-orders.pages.items'], () => ({ planned: [], topic: null })),
+  added<MachineHints>(['machine-hints'], () => ({ typeNames: [] })),
   added<MachineFigures>(['machine-figures'], () => ({ hoursCarried: 0 })),
   added<MeterReading>(['readings.pages.items'], () => ({ meterReplaced: false })),
   added<Business>(['me.memberships.business', 'business-details'], () => ({

@@ -14,6 +14,7 @@ interface QueryParts {
   customers: [businessId: Id, filters: object];
   dashboard: [businessId: Id];
   fleet: [businessId: Id];
+  'fleet-report': [businessId: Id, period: object];
   invoice: [id: Id];
   'invoice-totals': [businessId: Id, filters: object];
   invoices: [businessId: Id, filters: object];
@@ -22,6 +23,7 @@ interface QueryParts {
   listing: [machineId: Id];
   listings: [filters: object];
   machine: [id: Id];
+  'machine-documents': [id: Id];
   'machine-figures': [id: Id];
   'machine-hints': [businessId: Id, filters: object];
   'machine-history': [id: Id];
@@ -46,6 +48,8 @@ interface QueryParts {
   'saved-charges': [businessId: Id];
   'similar-customers': [businessId: Id, filters: object];
   'renter-facts': [rentalId: Id];
+  'service-plan': [id: Id];
+  'service-plans': [businessId: Id];
   statement: [businessId: Id, filters: object];
   'still-open': [businessId: Id, day: object];
   'tax-summary': [businessId: Id, period: object];
@@ -68,6 +72,7 @@ export type Touched = QueryName | readonly [name: QueryName, id: string] | 'me';
 export const VIEWS_OF = {
   invoices: ['invoices', 'invoice-totals', 'still-open', 'dashboard'],
   money: [
+    'fleet-report',
     'ageing',
     'balances',
     'cash-book',
@@ -92,12 +97,16 @@ export const VIEWS_OF = {
     'machine',
     'machine-figures',
     'machine-hints',
+    'fleet-report',
+    'machine-documents',
     'machine-history',
     'machines',
     'maintenance',
     'maintenance-due',
     'maintenance-record',
     'readings',
+    'service-plan',
+    'service-plans',
   ],
   ratings: ['ratings', 'rating-trend', 'rated-machines', 'listing', 'listings', 'yard-profile'],
 } as const satisfies Record<string, readonly QueryName[]>;

@@ -1,7 +1,7 @@
 import { MACHINE_DEFAULTS } from '@rigyard/core';
 import { getDocumentAsync } from 'expo-document-picker';
 import { printAsync } from 'expo-print';
-import { handOverCsv } from '@/lib/files/hand-over';
+import { handOverFile } from '@/lib/files/hand-over';
 import {
   BUSINESS,
   NOW,
@@ -119,7 +119,11 @@ describe('fleet files', () => {
     await openApp('/machines', { api });
     await press('Import and export');
     await press('Export CSV');
-    expect(handOverCsv).toHaveBeenCalledWith('\uFEFFName\r\nMini digger\r\n', 'machines.csv');
+    expect(handOverFile).toHaveBeenCalledWith(
+      '\uFEFFName\r\nMini digger\r\n',
+      'machines.csv',
+      'text/csv',
+    );
 
     await press('Print QR labels');
     expect(screen.getByText('There are no machines to label yet.')).toBeOnTheScreen();

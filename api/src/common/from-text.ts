@@ -10,6 +10,7 @@ const FLAGS = new Map([
 function typed(text: unknown, type: string | undefined): unknown {
   if (typeof text !== 'string') return text;
   if (text === '') return undefined;
+  if (type === 'array') return text.split(',');
   if (type === 'boolean') return FLAGS.get(text) ?? text;
   const isNumeric = (type === 'integer' || type === 'number') && /^-?\d+(\.\d+)?$/.test(text);
   return isNumeric ? Number(text) : text;

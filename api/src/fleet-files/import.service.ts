@@ -139,11 +139,11 @@ export class ImportService {
   }
 
   /** Deleting a machine takes its first reading and its history with it. */
-  private add({ business, userId }: BusinessActor, fresh: Machine[]): Promise<void> {
+  private add(actor: BusinessActor, fresh: Machine[]): Promise<void> {
     return this.writer.inSlices(
-      { businessId: business.id, touched: { machines: 'id' } },
+      { businessId: actor.business.id, touched: { machines: 'id' } },
       fresh,
-      (slice) => this.machines.addImported(slice, userId),
+      (slice) => this.machines.addImported(slice, actor),
     );
   }
 

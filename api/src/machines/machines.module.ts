@@ -4,6 +4,9 @@ import { MachineDocumentsController } from './documents/documents.controller';
 import { DocumentsRepository } from './documents/documents.repository';
 import { DocumentsService } from './documents/documents.service';
 import { BulkService } from './fleet/bulk.service';
+import { FleetReportController } from './figures/fleet-report.controller';
+import { FleetReportService } from './figures/fleet-report.service';
+import { CheckOutListener } from './plans/check-out.listener';
 import { PlansController } from './plans/plans.controller';
 import { PlansRepository } from './plans/plans.repository';
 import { PlansService } from './plans/plans.service';
@@ -33,6 +36,7 @@ import { ScheduleRepository } from './schedule/schedule.repository';
   imports: [AttachmentsModule],
   controllers: [
     FleetController,
+    FleetReportController,
     MachineDocumentsController,
     PlansController,
     MachinesController,
@@ -40,11 +44,13 @@ import { ScheduleRepository } from './schedule/schedule.repository';
   ],
   providers: [
     BulkService,
+    CheckOutListener,
     DocumentsRepository,
     DocumentsService,
     DueRepository,
     FiguresRepository,
     FiguresService,
+    FleetReportService,
     FleetSummaryService,
     LateEditsRepository,
     LateEditsService,

@@ -1,11 +1,18 @@
 import { Injectable } from '@nestjs/common';
-import { toTenths, type DerivedStatus, type Machine, type StatusFacts } from '@rigyard/core';
+import {
+  toTenths,
+  type Day,
+  type DerivedStatus,
+  type Machine,
+  type StatusFacts,
+} from '@rigyard/core';
 import { insertMany, insertSelect, updateMany } from '../database/bulk';
 import { compileOnce, type Params } from '../database/compile-once';
 import { Database } from '../database/database';
 import {
   anyOf,
   arrayOf,
+  cast,
   json,
   lit,
   qb,
@@ -67,6 +74,7 @@ export class MachinesRepository {
     machines: Machine[],
     actorUserId: string,
     how: 'created' | 'imported',
+    today: Day,
   ): Promise<void> {
     const [first] = machines;
     if (!first) return;
@@ -112,6 +120,7 @@ export class MachinesRepository {
             'machine_id',
             val(actorUserId).as('actor_user_id'),
             val(how).as('field'),
+            cast(today, 'date').as('day'),
             val(first.currency).as('currency'),
             'created_at',
           ]),

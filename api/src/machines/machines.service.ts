@@ -57,13 +57,13 @@ export class MachinesService {
     if (problems) throw invalid(problems);
     const machine = newMachine(request, { business, today, now: this.clock.now() });
     await this.refuseUnitInUse(machine);
-    await this.machines.insert([machine], userId, 'created');
+    await this.machines.insert([machine], userId, 'created', today);
     return machine;
   }
 
   /** For machines from `newMachine`, already checked. */
-  addImported(machines: Machine[], actorUserId: string): Promise<void> {
-    return this.machines.insert(machines, actorUserId, 'imported');
+  addImported(machines: Machine[], { userId, business }: BusinessActor): Promise<void> {
+    return this.machines.insert(machines, userId, 'imported', this.clock.today(business.timeZone));
   }
 
   async update(actor: BusinessActor, id: string, request: UpdateMachineRequest): Promise<Machine> {

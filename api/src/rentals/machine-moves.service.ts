@@ -222,6 +222,7 @@ export class MachineMovesService {
       confirmMeter,
       meterReplaced,
       reason,
+      overrideReason,
     } = given.handover;
     if (hourMeter !== undefined) {
       const source = direction === 'out' ? 'check_out' : 'return';
@@ -238,7 +239,7 @@ export class MachineMovesService {
     const state = direction === 'out' ? 'active' : 'returned';
     await this.repository.advance(
       rental,
-      { state, by: 'owner', reason, hourMeter },
+      { state, by: 'owner', reason, hourMeter, overrideReason: overrideReason || undefined },
       this.clock.now(),
       changes,
     );

@@ -93,7 +93,9 @@ export const toRental = (row: RentalRow, sides: RentalSide[], today: Day): Renta
   billThrough: row.billThrough,
   pricedWithId: row.pricedWithId,
   swappedForId: row.swappedForId,
-  timeline: row.timeline,
+  timeline: isOutsider(sides)
+    ? row.timeline.map(({ overrideReason: _private, ...step }) => step)
+    : row.timeline,
   hireInvoiced: row.hireInvoiced,
   invoiced: row.invoiced,
   owed: row.owed,

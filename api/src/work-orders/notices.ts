@@ -1,4 +1,4 @@
-import type { WorkOrder } from '@rigyard/core';
+import { machineTitle, type WorkOrder } from '@rigyard/core';
 import { Notice, type Audience } from '../common/notice';
 
 const BRIEF = ['title', 'description', 'dueDate'] as const;
@@ -12,7 +12,7 @@ const about = (order: WorkOrder, byUserId: string, to: Audience, news: string): 
     to,
     byUserId,
     title: `${order.number} ${news}`,
-    body: `${order.machine.name}: ${order.title}`,
+    body: `${machineTitle(order.machine)}: ${order.title}`,
     link: `/work-orders/${order.id}`,
   });
 

@@ -73,6 +73,8 @@ const BY_CALLERS: [string[], string][] = [
      GET /businesses/:business/held
      GET /businesses/:business/held/totals
      GET /businesses/:business/ledger
+     GET /businesses/:business/fleet-report
+     GET /businesses/:business/fleet-report.csv
      GET /businesses/:business/ledger.csv
      GET /businesses/:business/ledger-totals
      GET /businesses/:business/money-summary

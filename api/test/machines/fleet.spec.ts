@@ -1,5 +1,6 @@
+import { addListing, counterOf, day, rentalIn } from '../rentals/fixtures';
 import { ok, refusal, signUp, signUpMember, signUpOwner, useServer } from '../support';
-import { addMachine, allPages } from './fixtures';
+import { addMachine, addMaintenance, addPlan, allPages, sendDocument } from './fixtures';
 
 const server = useServer();
 
@@ -73,4 +74,118 @@ it('changes many machines, all or none, with a line in each history', async () =
     { field: 'dailyRate', from: 0, to: 900 },
     { field: 'created' },
   ]);
+});
+
+describe('what a machine requires', () => {
+  it('stops check-out with a lapsed certificate until a reason is given, which is recorded', async () => {
+    const owner = await signUpOwner(server);
+    const counter = await counterOf(server, owner);
+    const [lapsed, lastDay] = [await counter.machine(), await counter.machine()];
+    await ok(sendDocument(owner, lapsed, { expiresOn: day(0), required: true }));
+    await ok(sendDocument(owner, lastDay, { expiresOn: day(1), required: true }));
+    await ok(sendDocument(owner, lastDay, { expiresOn: day(0) }));
+    expect(await refusal(counter.ask([lastDay, lapsed], 3, { checkOut: true }))).toEqual([
+      409,
+      'needs_attention',
+    ]);
+
+    const { rentals } = await ok(counter.ask([lapsed, lastDay], 3, { startDate: day(0) }));
+    await ok(counter.act(rentals[1], 'check-out'));
+    for (const body of [{}, { overrideReason: ' ' }, { on: day(0) }]) {
+      expect(await refusal(counter.act(rentals[0], 'check-out', body))).toEqual([
+        409,
+        'needs_attention',
+      ]);
+    }
+    await ok(counter.act(rentals[0], 'check-out', { overrideReason: 'Inspected on site' }));
+    expect(await allPages(owner, `/machines/${lapsed.id}/history`)).toContainEqual(
+      expect.objectContaining({
+        field: 'override',
+        from: 'Lifting certificate expired 1 day ago',
+        to: 'Inspected on site',
+        actorName: 'Test Owner',
+      }),
+    );
+    await counter.back(rentals[0], 3);
+  });
+
+  it('keeps the reason from the renter', async () => {
+    const [owner, renter] = [await signUpOwner(server), await signUp(server)];
+    const machine = await addListing(owner);
+    await ok(sendDocument(owner, machine, { expiresOn: day(0), required: true }));
+    const { id, contractId } = await rentalIn('approved', owner, renter, machine);
+    const reason = { overrideReason: 'Inspector is late' };
+    expect(
+      (await ok(owner.post(`/rentals/${id}/check-out`, reason))).timeline.at(-1),
+    ).toMatchObject(reason);
+    for (const path of [
+      '/rentals',
+      `/rentals/${id}`,
+      `/contracts/${contractId}`,
+      '/notifications',
+    ]) {
+      expect(JSON.stringify(await ok(renter.get(path)))).not.toContain('Inspector');
+    }
+  });
+
+  it('stops a swap for a machine whose reading takes a required plan past its hours', async () => {
+    const owner = await signUpOwner(server);
+    const counter = await counterOf(server, owner);
+    const [rental] = (await counter.out(5)).rentals;
+    const spare = await counter.machine({ hourMeter: 100 });
+    await addPlan(owner, [spare], { everyHours: 10, required: true });
+    const swap = (more?) =>
+      counter.act(rental, 'swap', { machineId: spare.id, hourMeter: 111, ...more });
+    expect(await refusal(swap())).toEqual([409, 'needs_attention']);
+    expect((await counter.rental(rental)).state).toBe('active');
+    await ok(swap({ overrideReason: 'Nothing else is free' }));
+  });
+});
+
+it('reports what each machine did, cost and earned back in a period', async () => {
+  const owner = await signUpOwner(server);
+  const counter = await counterOf(server, owner);
+  const first = await counter.machine({
+    name: '=Digger',
+    unitNumber: '14',
+    typeName: 'Mini',
+    purchasePrice: 100000,
+  });
+  const spare = await counter.machine();
+  const [rental] = (await ok(counter.ask([first], 9, { checkOut: true }))).rentals;
+  counter.onDay(5);
+  const swapped = await ok(counter.act(rental, 'swap', { machineId: spare.id }));
+  const order = await ok(
+    owner.post(`/machines/${first.id}/take-out-of-service`, { title: 'Leak' }),
+  );
+  counter.onDay(7);
+  await ok(owner.post(`/work-orders/${order.id}/cancel`));
+  await addMaintenance(owner, first, { date: day(7), cost: 4050 });
+  await counter.send({ id: (await counter.back(swapped, 9)).invoiceId });
+  await ok(owner.post(`/machines/${spare.id}/archive`));
+  counter.onDay(10);
+
+  const report = (from, to) =>
+    allPages(owner, `${owner.yard}/fleet-report`, { from: day(from), to: day(to), limit: 1 });
+  expect(await report(-20, 40)).toMatchObject([
+    {
+      machineId: first.id,
+      daysInFleet: 10,
+      daysRented: 4,
+      utilisationPct: 40,
+      workshopDays: 3,
+      hireBilled: 22222,
+      maintenanceCost: 4050,
+      earnedBackPct: 22.2,
+    },
+    { kind: 'Excavator', daysInFleet: 9, daysRented: 5, hireBilled: 27778, earnedBackPct: null },
+  ]);
+  expect(await report(3, 6)).toMatchObject([
+    { daysRented: 2, workshopDays: 2, hireBilled: 0, maintenanceCost: 0, earnedBackPct: 0 },
+    { daysRented: 2, utilisationPct: 50 },
+  ]);
+  expect(await report(10, 10)).toMatchObject([{ hireBilled: 0, earnedBackPct: 22.2 }]);
+  expect((await owner.get(`${owner.yard}/fleet-report.csv`)).text).toContain(
+    `14,"'=Digger",Mini,10,4,40,3,222.22,40.50,222.22,1000.00,22.2`,
+  );
 });

@@ -6,6 +6,7 @@ import { join } from 'node:path';
 import { photo } from '../../../bench/support/files';
 import { rigyard, startServer } from '../../../bench/support/server';
 import { freePort } from '../../../scripts/postgres';
+import { PDF, sendDocument } from '../machines/fixtures';
 import { clientOf, ok, signUp, signUpOwner } from '../support/accounts';
 import { createServerDatabase, SERVER_URL } from '../support/databases';
 
@@ -38,6 +39,7 @@ beforeAll(async () => {
   };
   const { id } = await ok(owner.post(`${owner.yard}/machines`, listing));
   const jpeg = Buffer.from(await (await photo(64, 48)).arrayBuffer());
+  await ok(sendDocument(owner, { id }, { expiresOn: '2099-01-31' }));
   machine = await ok(owner.post(`/machines/${id}/photos`).attach('file', jpeg, 'photo.jpg'));
   const day = new Date(Date.now() + 86_400_000).toISOString().slice(0, 10);
   const rental = await ok(renter.post('/rentals', { machineId: id, startDate: day, endDate: day }));
@@ -125,6 +127,8 @@ it('backs up a running server, and restores all of it into an empty database onl
   expect(await ok(asOwner().get(`/invoices/${invoice.id}`))).toEqual(before);
   expect(await ok(asOwner().get(`/machines/${machine.id}`))).toEqual(machine);
   expect((await fetch(new URL(machine.photos[0], server.url))).status).toBe(200);
+  const [document] = (await ok(asOwner().get(`/machines/${machine.id}/documents`))).items;
+  expect(await ok(asOwner().get(`/documents/${document.id}/file`))).toEqual(PDF);
   const next = await ok(asOwner().post(`${owner.yard}/invoices`, { lines: [] }));
   expect((await ok(asOwner().get(`${owner.yard}/invoices`))).items[0]).toMatchObject({
     id: next.id,

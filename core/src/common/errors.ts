@@ -14,6 +14,7 @@ export const ERROR_STATUS = {
   key_reused: 409,
   meter_doubtful: 409,
   already_exists: 409,
+  needs_attention: 409,
   period_closed: 409,
   too_large: 413,
   too_many_requests: 429,

@@ -3,6 +3,7 @@ import { describeDue, describeNextDue, upcomingOf, type DueItem } from '../machi
 import { describeModel, MACHINE_CATEGORY_LABELS, type Machine } from '../machines/machine';
 import { MAINTENANCE_TYPE_LABELS, type MaintenanceRecord } from '../machines/maintenance';
 import { formatHours } from '../machines/meter';
+import { machineTitle } from '../machines/units';
 import { formatMoney } from '../numbers/money';
 import { sumOf } from '../numbers/totals';
 import { html, type Markup } from './html';
@@ -30,7 +31,8 @@ const recordRow = (record: MaintenanceRecord, currency: string): Markup =>
   </tr>`;
 
 export function serviceHistoryDocument({ machine, records, businessName, today }: History): Markup {
-  const { name, serial, currency, hourMeter, meterReadOn } = machine;
+  const name = machineTitle(machine);
+  const { serial, currency, hourMeter, meterReadOn } = machine;
   const upcoming = upcomingOf(machine, today);
   const kind = [MACHINE_CATEGORY_LABELS[machine.category], describeModel(machine)];
   const body = html`<h2>Service history</h2>

@@ -7,6 +7,7 @@ import { listingProblems, type Machine } from './machine';
 import { machineTitle } from './units';
 
 export const MAX_BULK_MACHINES = 2000;
+export const MOST_OFF_PCT = 90;
 
 /** What is left out stays as each machine has it. */
 export class BulkChangeRequest {
@@ -14,7 +15,7 @@ export class BulkChangeRequest {
   machineIds!: string[];
 
   /** Raises, or below zero lowers, each rate that is not given outright. */
-  @IsDecimal({ min: -90, max: 500, decimals: 2, optional: true })
+  @IsDecimal({ min: -MOST_OFF_PCT, max: 500, decimals: 2, optional: true })
   ratesByPct?: number;
 
   @IsMoney({ optional: true })

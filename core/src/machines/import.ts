@@ -1,6 +1,7 @@
 import { ImportQuery, type ImportColumn, type RowNote } from '../common/imports';
+import { LIMITS } from '../common/limits';
 import { PageQuery } from '../common/paging';
-import { IsFlag, IsId } from '../models';
+import { IsFlag, IsId, IsIds } from '../models';
 import { MACHINE_FIELD_LABELS, type Machine } from './machine';
 
 const { pin: _pin, ...FORM_LABELS } = MACHINE_FIELD_LABELS;
@@ -41,11 +42,15 @@ export class LabelQuery extends PageQuery {
   /** Left out, it means every machine that is not archived. */
   @IsId({ optional: true })
   machineId?: string;
+
+  /** Several machines, with commas between. */
+  @IsIds({ max: LIMITS.pageRows, noun: 'machine', optional: true })
+  machineIds?: string[];
 }
 
 export interface MachineLabel extends Pick<
   Machine,
-  'id' | 'name' | 'make' | 'model' | 'year' | 'serial'
+  'id' | 'name' | 'unitNumber' | 'make' | 'model' | 'year' | 'serial'
 > {
   /** The address that the code opens. */
   url: string;

@@ -3,6 +3,7 @@ export * from './documents';
 export * from './due';
 export * from './edits';
 export * from './figures';
+export * from './fleet-report';
 export * from './history';
 export * from './import';
 export * from './list';

@@ -166,6 +166,7 @@ export class MachineHintsQuery {
 export interface MachineHints {
   /** Most used first. */
   makes: string[];
+  typeNames: string[];
   locations: Pick<Machine, 'locationText' | 'pin'>[];
   sameSerial: Pick<Machine, 'id' | 'name'>[];
 }

@@ -17,8 +17,12 @@ type ScheduleSource = ScheduleEntry &
 export const setsNext = (work: Pick<MaintenanceFields, 'nextDueDate' | 'nextDueHours'>): boolean =>
   work.nextDueDate != null || work.nextDueHours != null;
 
-const settles = ({ settlesReminder, workOrderNumber, planIds }: ScheduleSource): boolean =>
-  settlesReminder ?? (!workOrderNumber && !planIds?.length);
+/** Unless it is told, work from an order or for a plan leaves the reminder of its type alone. */
+export const settlesEarlier = ({
+  settlesReminder,
+  workOrderNumber,
+  planIds,
+}: Partial<ScheduleSource>): boolean => settlesReminder ?? (!workOrderNumber && !planIds?.length);
 
 /**
  * The latest record of each type that says what comes next or settles what went before, from records
@@ -28,7 +32,7 @@ export function scheduleOf(records: readonly ScheduleSource[]): ScheduleEntry[] 
   const latest = new Map<MaintenanceType, ScheduleEntry>();
   for (const record of records) {
     const { type, date, nextDueDate, nextDueHours } = record;
-    if (!setsNext(record) && !settles(record)) continue;
+    if (!setsNext(record) && !settlesEarlier(record)) continue;
     if (date >= (latest.get(type)?.date ?? date)) {
       latest.set(type, { type, date, nextDueDate, nextDueHours });
     }

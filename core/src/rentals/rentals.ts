@@ -16,6 +16,8 @@ export interface RentalStep {
   by: RentalSide | null;
   reason?: string;
   hourMeter?: number;
+  /** Why it went out although it needed attention. The renter is not given it. */
+  overrideReason?: string;
 }
 
 export type RentalOrigin = 'marketplace' | 'counter';

@@ -17,7 +17,7 @@ export function FileButton({
 
 export function PrintLabelButton({ machineId }: { machineId: string }): ReactElement {
   return (
-    <FileButton small task={useLabels(machineId)} icon="qr-code-outline" label="Print QR label" />
+    <FileButton small task={useLabels([machineId])} icon="qr-code-outline" label="Print QR label" />
   );
 }
 

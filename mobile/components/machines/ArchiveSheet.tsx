@@ -1,4 +1,4 @@
-import { countOf, type Machine } from '@rigyard/core';
+import { countOf, machineTitle, type Machine } from '@rigyard/core';
 import { useState, type ReactElement } from 'react';
 import { toast, YardButton, YardConfirmSheet, YardNotice, YardSheet } from '@/components/ui';
 import { useArchiveMachine } from '@/hooks/machine-details';
@@ -53,7 +53,7 @@ export function ArchiveSheet({ machine, refusal, onClose }: Props): ReactElement
     <YardConfirmSheet
       open
       title={refusal ? 'Archive it instead?' : 'Archive this machine?'}
-      message={`${machine.name} leaves the marketplace and your list, and open requests for it are declined. Its records stay, and you can restore it.`}
+      message={`${machineTitle(machine)} leaves the marketplace and your list, and open requests for it are declined. Its records stay, and you can restore it.`}
       confirmLabel={isCancelling ? 'Cancel approved rentals and archive' : 'Archive machine'}
       danger={isCancelling}
       onConfirm={confirm}

@@ -1,3 +1,4 @@
+import { machineTitle } from '@rigyard/core';
 import { useState, type ReactElement } from 'react';
 import { toast, YardButton, YardConfirmSheet, YardGrid, YardSection } from '@/components/ui';
 import { deleteMachine, type ShownMachine } from '@/hooks/machines';
@@ -26,14 +27,14 @@ export function MachineActions({ machine }: { machine: ShownMachine }): ReactEle
 
   return (
     <YardSection title="Manage">
+      <YardButton
+        small
+        variant="outline"
+        icon="copy-outline"
+        label="Add another like this"
+        onPress={() => router.push(`/machines/new?like=${machine.id}`)}
+      />
       <YardGrid>
-        <YardButton
-          small
-          variant="outline"
-          icon="copy-outline"
-          label="Duplicate"
-          onPress={() => router.push(`/machines/new?like=${machine.id}`)}
-        />
         {!isArchived && !machine.isLocal && (
           <YardButton
             small
@@ -55,7 +56,7 @@ export function MachineActions({ machine }: { machine: ShownMachine }): ReactEle
         danger
         open={deleting !== undefined}
         title="Delete this machine?"
-        message={`${machine.name} is deleted for good, with its photos, maintenance records and work orders.`}
+        message={`${machineTitle(machine)} is deleted for good, with its photos, documents, maintenance records and work orders.`}
         confirmLabel="Delete machine"
         onConfirm={remove}
         onClose={() => setDeleting(undefined)}

@@ -10,6 +10,7 @@ import { useState, type ReactElement } from 'react';
 import {
   useFieldValue,
   useRequestForm,
+  YardDateField,
   YardForm,
   YardMoneyField,
   YardSelectField,
@@ -26,6 +27,7 @@ import { useMeterQuestion } from '@/hooks/use-meter-question';
 import type { Href } from '@/lib/navigation';
 import { MeterField } from './MeterField';
 import { MeterQuestion } from './MeterQuestion';
+import { MoreFields } from './MoreFields';
 import { optionsOf } from './options';
 import { SerialField } from './SerialField';
 
@@ -80,11 +82,12 @@ export function MachineForm({ currency, values, machine, onSave, ...screen }: Pr
           <PhotosField category={category} onBusyChange={setIsAddingPhotos} />
         </YardSection>
         <YardSection title="Details">
-          <YardTextField name="make" label={LABELS.make} kind="name" suggestions={hints?.makes} />
           <YardGrid>
-            <YardTextField name="model" label={LABELS.model} kind="code" />
+            <YardTextField name="unitNumber" label={LABELS.unitNumber} kind="code" />
             <YardWholeField name="year" label={LABELS.year} />
           </YardGrid>
+          <YardTextField name="make" label={LABELS.make} kind="name" suggestions={hints?.makes} />
+          <YardTextField name="model" label={LABELS.model} kind="code" />
           <SerialField machineId={machine?.id} />
           <MeterField machine={machine} isRequired={Boolean(machine?.meterReadOn)} />
         </YardSection>
@@ -101,12 +104,57 @@ export function MachineForm({ currency, values, machine, onSave, ...screen }: Pr
             />
             <YardMoneyField name="deposit" label={LABELS.deposit} currency={currency} blank={0} />
           </YardGrid>
+          <MoreFields label="Add weekly and 4-week rates" names={['weeklyRate', 'monthlyRate']}>
+            <YardGrid>
+              <YardMoneyField
+                name="weeklyRate"
+                label={LABELS.weeklyRate}
+                currency={currency}
+                placeholder="None"
+              />
+              <YardMoneyField
+                name="monthlyRate"
+                label={LABELS.monthlyRate}
+                currency={currency}
+                placeholder="None"
+              />
+            </YardGrid>
+          </MoreFields>
           <YardToggleField
             name="listed"
             label="Listed on marketplace"
             hint="Its serial number and costs stay private."
           />
         </YardSection>
+        <MoreFields
+          label="Add type, description, notes or purchase"
+          names={['typeName', 'description', 'notes', 'purchasedOn', 'purchasePrice']}
+        >
+          <YardSection title="For renters">
+            <YardTextField
+              name="typeName"
+              label={LABELS.typeName}
+              placeholder="Such as Skid steer"
+              suggestions={hints?.typeNames}
+            />
+            <YardTextField
+              name="description"
+              label={LABELS.description}
+              placeholder="What comes with it, and what it is good for"
+              multiline
+            />
+          </YardSection>
+          <YardSection title="For your team only">
+            <YardTextField name="notes" label={LABELS.notes} multiline />
+            <YardDateField name="purchasedOn" label={LABELS.purchasedOn} clearable />
+            <YardMoneyField
+              name="purchasePrice"
+              label={LABELS.purchasePrice}
+              currency={currency}
+              hint="Mechanics and operators do not see the purchase."
+            />
+          </YardSection>
+        </MoreFields>
       </YardScreen>
     </YardForm>
   );

@@ -74,7 +74,7 @@ export function NextDueFields({ form, machine }: Props): ReactElement {
   return (
     <YardSection title={`Next ${kind}`}>
       <YardText variant="caption">
-        Optional. Whichever comes first counts, and only the latest {kind} decides what is due.
+        Optional: one reminder, by whichever comes first. Work that repeats can have a service plan.
       </YardText>
       <YardDateField name="nextDueDate" label={LABELS.nextDueDate} min={date} clearable />
       <YardFilterChips label="Usual intervals in months" {...months} />

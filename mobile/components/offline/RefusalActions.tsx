@@ -10,12 +10,14 @@ import { isDeletion } from '@/store/queue/handlers';
 import { isClash } from '@/store/queue/items';
 import { ClashChoice } from './ClashChoice';
 
+const FIXED_IN_THE_FORM = ['invalid', 'meter_doubtful', 'already_exists'];
+
 /** The ways forward from a refusal: choose a side, confirm, fix, try again or discard. */
 export function RefusalActions({ item, dependents }: Waiting): ReactElement {
   const [isAsking, setAsking] = useState(false);
   const [error, setError] = useState<unknown>(null);
   const code = item.refusal?.code;
-  const canFix = 'fields' in item && (code === 'invalid' || code === 'meter_doubtful');
+  const canFix = 'fields' in item && FIXED_IN_THE_FORM.some((each) => each === code);
   const form: Href =
     'recordId' in item ? `/maintenance/${item.recordId}` : `/machines/${item.machineId}/edit`;
 

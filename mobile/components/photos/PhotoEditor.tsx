@@ -13,13 +13,21 @@ import { AddPhotos } from './AddPhotos';
 interface Props {
   photos: readonly string[];
   category: MachineCategory;
+  /** The first photo stands for the machine. */
+  hasCover?: boolean;
   onChange: (photos: string[]) => void;
   onAdd: (uris: string[]) => void;
   onBusyChange: (isBusy: boolean) => void;
 }
 
 /** The wanted photos in order. Nothing is sent until the form is saved. */
-export function PhotoEditor({ photos, category, onChange, ...adding }: Props): ReactElement {
+export function PhotoEditor({
+  photos,
+  category,
+  hasCover = true,
+  onChange,
+  ...adding
+}: Props): ReactElement {
   const [chosen, setChosen] = useState('');
   const place = photos.indexOf(chosen);
   const others = photos.filter((photo) => photo !== chosen);
@@ -32,7 +40,7 @@ export function PhotoEditor({ photos, category, onChange, ...adding }: Props): R
         <View className={`justify-center ${photos.length > 0 ? 'min-h-[44px]' : ''}`}>
           <YardText variant="caption">
             {photos.length === 0
-              ? `Up to ${MAX_PHOTOS}. The first is the cover that renters see.`
+              ? `Up to ${MAX_PHOTOS}. ${hasCover ? 'The first is the cover that renters see.' : 'Renters do not see them.'}`
               : `${photos.length} of ${MAX_PHOTOS}. Tap one to move or remove it.`}
           </YardText>
         </View>
@@ -58,7 +66,7 @@ export function PhotoEditor({ photos, category, onChange, ...adding }: Props): R
             small
             variant="outline"
             className="flex-1"
-            label="Make cover"
+            label={hasCover ? 'Make cover' : 'Move first'}
             disabled={place === 0}
             onPress={() => moveTo(0)}
           />
@@ -74,7 +82,7 @@ export function PhotoEditor({ photos, category, onChange, ...adding }: Props): R
           {photos.map((photo, index) => (
             <View key={photo} className="w-1/3 p-1">
               <YardPressable
-                label={index === 0 ? 'Photo 1, the cover' : `Photo ${index + 1}`}
+                label={hasCover && index === 0 ? 'Photo 1, the cover' : `Photo ${index + 1}`}
                 selected={photo === chosen}
                 onPress={() => setChosen(photo === chosen ? '' : photo)}
                 className={`overflow-hidden rounded-control border-2 ${photo === chosen ? 'border-ink' : 'border-line'}`}
@@ -84,7 +92,7 @@ export function PhotoEditor({ photos, category, onChange, ...adding }: Props): R
                   category={category}
                   className={`aspect-square w-full ${place < 0 || photo === chosen ? 'opacity-100' : 'opacity-50'}`}
                 />
-                {index === 0 && (
+                {hasCover && index === 0 && (
                   <View className="absolute bottom-1.5 left-1.5 rounded-full bg-canvas/80 px-2.5 py-1">
                     <YardText variant="label" color="ink">
                       Cover

@@ -5,6 +5,7 @@ import { PhotoEditor } from './PhotoEditor';
 
 interface Props {
   category: MachineCategory;
+  hasCover?: boolean;
   onBusyChange: (isBusy: boolean) => void;
 }
 

@@ -1,10 +1,12 @@
 import {
   CompleteWorkOrderRequest,
   formatMoney,
+  machineTitle,
   MAINTENANCE_FIELD_LABELS as LABELS,
   MAINTENANCE_TYPE_LABELS,
   METER_DECIMALS,
   nextDueProblems,
+  topicOf,
   type WorkOrder,
 } from '@rigyard/core';
 import type { ReactElement } from 'react';
@@ -19,6 +21,7 @@ import {
 import { MeterField } from '@/components/machines/MeterField';
 import { MeterQuestion } from '@/components/machines/MeterQuestion';
 import { optionsOf } from '@/components/machines/options';
+import { SettlesField, ticksFor, unaskedProblems } from '@/components/maintenance/SettlesField';
 import { YardText } from '@/components/ui';
 import { useMeterQuestion } from '@/hooks/use-meter-question';
 import { useToday } from '@/hooks/use-session';
@@ -38,8 +41,14 @@ export function CompleteForm({
   const meter = useMeterQuestion();
   const form = useRequestForm({
     model: CompleteWorkOrderRequest,
-    values: { type: 'repair' },
-    check: (work) => nextDueProblems({ ...work, date: today }, order.machine),
+    values: {
+      type: 'repair',
+      ...ticksFor(order.planned.find((item) => topicOf(item) === order.topic)),
+    },
+    check: (work) => ({
+      ...nextDueProblems({ ...work, date: today }, order.machine),
+      ...unaskedProblems(work, order.planned),
+    }),
     async onSubmit(request) {
       await meter.send((answer) => complete.run({ ...request, ...answer }));
       onDone();
@@ -47,7 +56,8 @@ export function CompleteForm({
   });
   return (
     <YardForm form={form}>
-      <YardText color="muted">{`This adds a maintenance record of ${formatMoney(order.subtotal, order.currency)} to ${order.machine.name}.`}</YardText>
+      <YardText color="muted">{`This adds a maintenance record of ${formatMoney(order.subtotal, order.currency)} to ${machineTitle(order.machine)}.`}</YardText>
+      <SettlesField planned={order.planned} />
       <YardSelectField name="type" label="Type" options={TYPES} />
       <MeterField machine={order.machine} />
       <YardDateField name="nextDueDate" label={LABELS.nextDueDate} min={today} clearable />
@@ -56,7 +66,7 @@ export function CompleteForm({
         label={LABELS.nextDueHours}
         unit="h"
         decimals={METER_DECIMALS}
-        hint="With no next date or hours, what is due stays as it is."
+        hint="Optional. A ticked service plan sets its own next date and hours."
       />
       <MeterQuestion question={meter.question} />
       {!meter.question && <YardSubmit label="Complete work order" />}

@@ -3,6 +3,7 @@ import {
   diffEdit,
   formatDay,
   joined,
+  machineTitle,
   sameWorkLines,
   type WorkOrder,
 } from '@rigyard/core';
@@ -44,7 +45,7 @@ export function EditWorkOrderForm({ order, onlyLines }: Props): ReactElement {
       <YardScreen
         narrow
         title={startsLines ? 'Add lines' : onlyLines ? 'Edit lines' : 'Edit work order'}
-        eyebrow={`${order.number} · ${order.machine.name}`}
+        eyebrow={`${order.number} · ${machineTitle(order.machine)}`}
         back={back}
         footer={<YardSubmit label="Save" />}
       >

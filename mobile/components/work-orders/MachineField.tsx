@@ -1,4 +1,4 @@
-import { describeModel } from '@rigyard/core';
+import { describeModel, machineTitle } from '@rigyard/core';
 import { useState, type ReactElement } from 'react';
 import { useField } from '@/components/form';
 import {
@@ -31,7 +31,7 @@ function MachineChoices({ onChoose }: { onChoose: (id: string) => void }): React
         <YardRow
           plain
           key={machine.id}
-          title={machine.name}
+          title={machineTitle(machine)}
           subtitle={[describeModel(machine), machine.serial].filter(Boolean).join(' · ')}
           onPress={() => onChoose(machine.id)}
         />
@@ -59,7 +59,7 @@ export function MachineField(): ReactElement {
       <YardPickerBox
         ref={ref}
         label="Machine"
-        text={machine?.name}
+        text={machine && machineTitle(machine)}
         error={error}
         onPress={() => setOpen(true)}
       />

@@ -2,6 +2,7 @@ import {
   can,
   formatDay,
   formatHours,
+  machineTitle,
   workOrderAllows,
   type Role,
   type WorkOrder,
@@ -39,7 +40,7 @@ export function WorkOrderOverview({
             <YardRow
               plain
               icon="construct-outline"
-              title={machine.name}
+              title={machineTitle(machine)}
               subtitle={[
                 machine.serial && `Serial ${machine.serial}`,
                 machine.hourMeter > 0 && formatHours(machine.hourMeter),

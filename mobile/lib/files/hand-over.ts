@@ -1,9 +1,15 @@
 import { cacheFile, shareFile } from './share-file';
 
-export async function handOverCsv(text: string, fileName: string): Promise<void> {
+export async function handOverFile(
+  content: string | ArrayBuffer,
+  fileName: string,
+  type: string,
+): Promise<void> {
   const file = cacheFile(fileName);
   file.create();
   // As bytes, since iOS drops the byte order mark from a string.
-  file.write(new TextEncoder().encode(text));
-  await shareFile(file, 'text/csv');
+  file.write(
+    typeof content === 'string' ? new TextEncoder().encode(content) : new Uint8Array(content),
+  );
+  await shareFile(file, type);
 }

@@ -1,5 +1,5 @@
 import { api } from '@/api/client';
-import { handOverCsv } from './hand-over';
+import { handOverFile } from './hand-over';
 
 /** Fetches a CSV export with the session's token, which a plain link could not send. */
 export async function saveServerFile(
@@ -9,5 +9,5 @@ export async function saveServerFile(
 ): Promise<void> {
   const text = await api.text(path, params);
   // Decoding drops the byte order mark, which Excel needs to read accents.
-  await handOverCsv(text.replace(/^\uFEFF?/, '\uFEFF'), fileName);
+  await handOverFile(text.replace(/^\uFEFF?/, '\uFEFF'), fileName, 'text/csv');
 }

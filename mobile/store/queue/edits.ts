@@ -4,6 +4,7 @@ import {
   futureDayProblem,
   knownReadings,
   listingProblems,
+  machineTitle,
   meterDoubt,
   neighboursOf,
   type DatedHours,
@@ -44,10 +45,10 @@ function todayAt(businessId: string): Day {
   return dayIn(business.timeZone, new Date());
 }
 
-const subjectOf = ({ id, businessId, name, currency }: Machine): Subject => ({
+const subjectOf = ({ id, businessId, name, unitNumber, currency }: Machine): Subject => ({
   businessId,
   machineId: id,
-  machineName: name,
+  machineName: machineTitle({ name, unitNumber }),
   currency,
 });
 
@@ -85,7 +86,7 @@ export async function createMachine(
   const fields = given(values);
   refuseProblems(listingProblems(fields));
   const { id: businessId, currency } = business;
-  const subject = { businessId, machineId: newId(), machineName: fields.name, currency };
+  const subject = { businessId, machineId: newId(), machineName: machineTitle(fields), currency };
   const readOn = todayAt(businessId);
   await savePhotos(subject, [], photos, () =>
     submit({ ...subject, kind: 'createMachine', fields, readOn, confirmMeter }),
@@ -164,24 +165,38 @@ function checkRecord(
 export async function createMaintenance(
   machine: Machine,
   values: Confirmable<MaintenanceFields>,
-): Promise<Outcome> {
+  photos: readonly string[] = [],
+): Promise<Outcome | undefined> {
   checkRecord(machine, values);
   const { confirmMeter, meterReplaced, ...fields } = given(values);
-  const edit = { recordId: newId(), fields, confirmMeter, meterReplaced };
-  return submit({ ...subjectOf(machine), kind: 'createRecord', ...edit });
+  const subject = { ...subjectOf(machine), recordId: newId() };
+  return savePhotos(subject, [], photos, () =>
+    submit({ ...subject, kind: 'createRecord', fields, confirmMeter, meterReplaced }),
+  );
 }
 
-/** Gives no outcome if nothing was changed. */
+/** Gives no outcome if no field was changed. */
 export async function updateMaintenance(
   machine: Machine,
   seen: MaintenanceRecord,
   { confirmMeter, meterReplaced, ...values }: Confirmable<MaintenanceChanges>,
+  photos: readonly string[] = seen.photos,
 ): Promise<Outcome | undefined> {
   const { changes: fields, base } = diffEdit<MaintenanceFields>(seen, values);
-  if (Object.keys(fields).length === 0) return undefined;
-  checkRecord(machine, { ...seen, ...fields, confirmMeter }, seen);
-  const edit = { recordId: seen.id, seen, fields, base, confirmMeter, meterReplaced };
-  return submit({ ...subjectOf(machine), kind: 'updateRecord', ...edit });
+  const subject = { ...subjectOf(machine), recordId: seen.id };
+  return savePhotos(subject, seen.photos, photos, async () => {
+    if (Object.keys(fields).length === 0) return undefined;
+    checkRecord(machine, { ...seen, ...fields, confirmMeter }, seen);
+    return submit({
+      ...subject,
+      kind: 'updateRecord',
+      seen,
+      fields,
+      base,
+      confirmMeter,
+      meterReplaced,
+    });
+  });
 }
 
 export const deleteMaintenance = (machine: Machine, seen: MaintenanceRecord): Promise<Outcome> =>

@@ -23,6 +23,11 @@ interface MachineReading extends MeterAnswer {
   readOn?: Day;
 }
 
+export interface PhotoOwner {
+  /** Without it, the photo is the machine's own. */
+  recordId?: string;
+}
+
 /** Each kind has its entry in `handlers`. */
 export type Edit =
   | ({ kind: 'createMachine'; fields: MachineFields } & MachineReading)
@@ -37,9 +42,9 @@ export type Edit =
       seen: MaintenanceRecord;
     } & MeterAnswer)
   | ({ kind: 'deleteRecord'; recordId: string; seen: MaintenanceRecord } & Deletion)
-  | { kind: 'addPhoto'; photo: PhotoRef }
-  | { kind: 'removePhoto'; photo: PhotoRef }
-  | { kind: 'orderPhotos'; photos: PhotoRef[] };
+  | ({ kind: 'addPhoto'; photo: PhotoRef } & PhotoOwner)
+  | ({ kind: 'removePhoto'; photo: PhotoRef } & PhotoOwner)
+  | ({ kind: 'orderPhotos'; photos: PhotoRef[] } & PhotoOwner);
 
 /** A photo's address on the server or, until it has one, its name on the device. */
 export type PhotoRef = string;

@@ -80,8 +80,10 @@ export const machinesWith = (
 export const recordsWith = (
   records: readonly MaintenanceRecord[],
   items: readonly QueueItem[],
+  photoUris: Readonly<Record<string, string>> = {},
 ): ShownRecord[] =>
   overlay(records, groupBy(items, recordIdOf), recordAfter, (record, own) => ({
     ...record,
+    photos: record.photos.map((ref) => photoUris[ref] ?? ref),
     unsent: unsentOf(own, 'deleteRecord'),
   })).sort((a, b) => Number(a.date < b.date) - Number(a.date > b.date));

@@ -3,7 +3,7 @@ import { ApiFailure } from '@/lib/server/failure';
 import { newId } from '@/lib/device/new-id';
 import { dropPhoto, keepPhoto } from '@/lib/photos/queued-photos';
 import { uploadOf } from './handlers';
-import { devicePhoto, type PhotoRef, type Subject } from './items';
+import { devicePhoto, type PhotoOwner, type PhotoRef, type Subject } from './items';
 import { openedQueue, useQueueStore } from './store';
 import { enqueue, NO_ROOM } from './submit';
 
@@ -19,7 +19,7 @@ function knownRef(uri: string): PhotoRef | undefined {
 }
 
 async function queuePhotoEdits(
-  subject: Subject,
+  subject: Subject & PhotoOwner,
   before: PhotoRef[],
   after: PhotoRef[],
 ): Promise<void> {
@@ -42,17 +42,18 @@ async function queuePhotoEdits(
  * Turns the photos that were seen into those wanted. New ones are copied to lasting storage
  * before `saveFields` runs, so that a save either keeps everything or leaves the form as it was.
  */
-export async function savePhotos(
-  subject: Subject,
+export async function savePhotos<Saved>(
+  subject: Subject & PhotoOwner,
   seen: readonly string[],
   wanted: readonly string[],
-  saveFields?: () => Promise<unknown>,
-): Promise<void> {
+  saveFields?: () => Promise<Saved>,
+): Promise<Saved | undefined> {
   if (wanted.length > Math.max(MAX_PHOTOS, seen.length)) throw TOO_MANY;
   const { userId } = openedQueue();
   const refOf = (uri: string): PhotoRef => knownRef(uri) ?? uri;
   const after: PhotoRef[] = [];
   const kept: PhotoRef[] = [];
+  let saved: Saved | undefined;
   try {
     for (const uri of wanted) {
       const isNew = !seen.includes(uri) && !knownRef(uri);
@@ -62,10 +63,11 @@ export async function savePhotos(
       kept.push(photo);
       await keepPhoto(userId, photo, uri).catch(() => Promise.reject(NO_ROOM));
     }
-    await saveFields?.();
+    saved = await saveFields?.();
   } catch (error) {
     await Promise.allSettled(kept.map((photo) => dropPhoto(userId, photo)));
     throw error;
   }
   await queuePhotoEdits(subject, seen.map(refOf), after);
+  return saved;
 }

@@ -58,7 +58,7 @@ export async function settle(userId: string, item: QueueItem, answer: unknown): 
       return after ? withRows([after], true)(machines) : machines;
     });
 
-  if ('recordId' in item) {
+  if ('recordId' in item && item.recordId) {
     const key = own(KEYS.record(item.recordId));
     const record = (answer as MaintenanceRecord | undefined) || recordAfter(undefined, item);
     if (record || isDeletion(item)) setRow(records, item.recordId, record);

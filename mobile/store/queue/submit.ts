@@ -11,7 +11,13 @@ const SAVE_WAIT_MS = 500;
 export const DELETE_WAIT_MS = 3000;
 
 // Best put right in the form that is still open.
-const FOR_THE_FORM: readonly FailureCode[] = ['invalid', 'meter_doubtful', 'in_use', 'wrong_state'];
+const FOR_THE_FORM: readonly FailureCode[] = [
+  'invalid',
+  'already_exists',
+  'meter_doubtful',
+  'in_use',
+  'wrong_state',
+];
 
 export const NO_ROOM = new ApiFailure({
   code: 'too_large',

@@ -2,35 +2,60 @@ import { Injectable } from '@nestjs/common';
 import type { Day, Money } from '@rigyard/core';
 import { compileOnce, type Params } from '../../database/compile-once';
 import { Database } from '../../database/database';
-import { aliased, qb, sql, total, type RowOf } from '../../database/sql';
+import { lit, onlyIf, qb, sql, total, type RowOf } from '../../database/sql';
+import {
+  ADDED_ON,
+  daysRented,
+  FIRST_OUT_ON,
+  hireBilled,
+  maintenanceCost,
+  STATUS_SINCE,
+  workshopDays,
+  type Period,
+} from './figures.sql';
 
-const eb = aliased<{ r: 'rentals' }>();
+export const EARLIEST_DAY: Day = '1900-01-01';
 
-const EARNINGS = compileOnce(
-  ({ machineId, from, to }: Params<{ machineId: string; from: Day; to: Day }>) => {
-    // Days on hire are those that the machine was out, each counted once.
-    const daysOut = sql<{ day: number }>`generate_series(
-      greatest(${eb.ref('r.checked_out_on')} - ${from}::date, 0),
-      least(${eb.ref('r.returned_on')}, ${to}::date) - ${from}::date)`;
-    const hire = qb
-      .selectFrom(['rentals as r', daysOut.as('day')])
-      .select(({ fn }) => fn.count<number>('day').distinct().as('daysOnHire'))
-      .where('r.machine_id', '=', machineId)
-      .where('r.checked_out_on', 'is not', null);
-    const billed = qb
-      .selectFrom('hire_earnings')
-      .select(({ ref }) => total(ref('amount')).as('hireBilled'))
-      .where('machine_id', '=', machineId)
-      .where(({ between }) => between('date', from, to));
-    const costs = qb
-      .selectFrom('maintenance_records')
-      .select(({ ref }) => total(ref('cost')).as('maintenanceCost'))
-      .where('machine_id', '=', machineId)
-      .where(({ between }) => between('date', from, to));
-    return qb.selectFrom([hire.as('hire'), billed.as('billed'), costs.as('costs')]).selectAll();
-  },
+const EARNINGS = compileOnce((p: Params<Period & { machineId: string }>) =>
+  qb
+    .selectFrom('machines as m')
+    .select([
+      daysRented(p).as('daysOnHire'),
+      hireBilled(p).as('hireBilled'),
+      maintenanceCost(p).as('maintenanceCost'),
+    ])
+    .where('m.id', '=', p.machineId),
 );
 
+const FLEET = compileOnce(
+  (p: Params<Period & { businessId: string; after: number; take: number }>) =>
+    qb
+      .selectFrom('machines as m')
+      .select((eb) => [
+        'm.id as machineId',
+        'm.seq',
+        'm.name',
+        'm.unit_number as unitNumber',
+        'm.category',
+        'm.status',
+        'm.type_name as typeName',
+        'm.purchase_price as purchasePrice',
+        sql<number>`greatest(0, 1
+        + least(${p.to}::date, ${onlyIf(eb('m.status', '=', lit('archived')), STATUS_SINCE)})
+        - greatest(${p.from}::date, least(${ADDED_ON}, ${FIRST_OUT_ON})))`.as('daysInFleet'),
+        daysRented(p).as('daysRented'),
+        workshopDays(p).as('workshopDays'),
+        hireBilled(p).as('hireBilled'),
+        hireBilled({ from: lit(EARLIEST_DAY), to: p.to }).as('hireToDate'),
+        maintenanceCost(p).as('maintenanceCost'),
+      ])
+      .where('m.business_id', '=', p.businessId)
+      .where('m.seq', '>', p.after)
+      .orderBy('m.seq')
+      .limit(p.take),
+);
+
+export type FleetRow = RowOf<typeof FLEET>;
 export type Earnings = RowOf<typeof EARNINGS>;
 
 @Injectable()
@@ -44,6 +69,10 @@ export class FiguresRepository {
         .select(({ ref }) => total(ref('cost')).as('costToDate'))
         .where('machine_id', '=', machineId),
     );
+  }
+
+  fleet(businessId: string, period: Period, after: number, take: number): Promise<FleetRow[]> {
+    return this.db.rows(FLEET({ businessId, after, take, ...period }));
   }
 
   earnings(machineId: string, from: Day, to: Day): Promise<Earnings> {

@@ -28,6 +28,7 @@ import {
   onlyIf,
   qb,
   type RowOf,
+  type RawBuilder,
 } from '../../database/sql';
 import { isFree } from '../../rentals/free.sql';
 import { MACHINE_COLUMNS } from '../machine.sql';
@@ -101,11 +102,8 @@ const HINTS = compileOnce(
     const { ref } = eb;
     const fleet = qb.selectFrom('machines as m').where('m.business_id', '=', p.businessId);
     const commonest = fleet.orderBy(countAll(), 'desc').limit(SUGGESTIONS);
-    const makes = commonest
-      .select('m.make')
-      .where('m.make', '<>', '')
-      .groupBy('m.make')
-      .orderBy('m.make');
+    const commonestOf = (column: 'm.make' | 'm.type_name'): RawBuilder<string[]> =>
+      arrayOf(commonest.select(column).where(column, '<>', '').groupBy(column).orderBy(column));
     const pin = onlyIf(
       eb('m.latitude', 'is not', null),
       jsonBuildObject({
@@ -126,7 +124,8 @@ const HINTS = compileOnce(
       .orderBy('m.seq')
       .limit(5);
     return qb.selectNoFrom([
-      arrayOf(makes).as('makes'),
+      commonestOf('m.make').as('makes'),
+      commonestOf('m.type_name').as('typeNames'),
       arrayOf(locations).as('locations'),
       arrayOf(sameSerial).as('sameSerial'),
     ]);

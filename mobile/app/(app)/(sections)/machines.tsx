@@ -7,8 +7,10 @@ import {
   MACHINE_STATUSES,
   type MachineFilter,
 } from '@rigyard/core';
-import { useMemo, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { FleetFiles } from '@/components/fleet-files/FleetFiles';
+import { BulkActions } from '@/components/machines/BulkActions';
+import { FleetTools } from '@/components/machines/FleetTools';
 import { machineTable } from '@/components/machines/machine-table';
 import { MachineFilters } from '@/components/machines/MachineFilters';
 import { withPermission } from '@/components/navigation/withPermission';
@@ -20,6 +22,7 @@ import {
   type EmptyProps,
 } from '@/components/ui';
 import { useKnownFleet, useMachines } from '@/hooks/machines';
+import { useSelection } from '@/hooks/use-selection';
 import { useBusiness, useToday } from '@/hooks/use-session';
 import { useSorting } from '@/hooks/use-sorting';
 import { router, useParams } from '@/lib/navigation';
@@ -88,6 +91,8 @@ function MachinesScreen(): ReactElement {
   const machines = useMachines(filter);
   const fleet = useKnownFleet();
   const table = useMemo(() => machineTable(today), [today]);
+  const selection = useSelection(machines.items);
+  const [isSelecting, setIsSelecting] = useState(false);
 
   const canManage = can('machines.manage');
   const isFiltered = Boolean(filter.q ?? filter.status ?? filter.category ?? filter.due);
@@ -107,13 +112,14 @@ function MachinesScreen(): ReactElement {
         label="Machines due for service"
         onPress={() => router.push('/machines/due')}
       />
+      {!hasNoFleet && <FleetTools onSelect={() => setIsSelecting(true)} />}
       {canManage && (
         <>
           <FleetFiles />
           <YardIconButton
             icon="add"
             label="Add machine"
-            primary={!hasNoFleet}
+            primary={!hasNoFleet && !isSelecting}
             onPress={addMachine}
           />
         </>
@@ -121,11 +127,28 @@ function MachinesScreen(): ReactElement {
     </>
   );
 
+  const footer = isSelecting && (
+    <BulkActions
+      machines={selection.selected.filter(({ isLocal }) => !isLocal)}
+      onDone={() => {
+        selection.set([]);
+        setIsSelecting(false);
+      }}
+    />
+  );
+
   return (
-    <YardScreen title="Machines" eyebrow={business?.name} actions={actions} scroll={false}>
+    <YardScreen
+      title="Machines"
+      eyebrow={business?.name}
+      actions={actions}
+      footer={footer}
+      scroll={false}
+    >
       <YardTable
         table={table}
         list={machines}
+        selection={isSelecting ? selection : undefined}
         sorting={sorting}
         header={
           !hasNoFleet && (

@@ -1,3 +1,4 @@
+import { machineTitle } from '@rigyard/core';
 import type { ReactElement } from 'react';
 import { BLANK_MACHINE, valuesLike } from '@/components/machines/form-values';
 import { MachineForm } from '@/components/machines/MachineForm';
@@ -17,7 +18,7 @@ function NewMachineScreen(): ReactElement | null {
   return (
     <MachineForm
       title="New machine"
-      eyebrow={original.data ? `Like ${original.data.name}` : business.name}
+      eyebrow={original.data ? `Like ${machineTitle(original.data)}` : business.name}
       back="/machines"
       currency={business.currency}
       values={original.data ? valuesLike(original.data) : BLANK_MACHINE}

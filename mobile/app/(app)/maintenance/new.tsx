@@ -8,13 +8,14 @@ import { useKeptRecord } from '@/hooks/use-kept-record';
 import { Redirect, useParams } from '@/lib/navigation';
 
 function NewRecordScreen(): ReactElement {
-  const { machineId, type } = useParams<'/maintenance/new'>();
+  const { machineId, type, planId } = useParams<'/maintenance/new'>();
   const machine = useKeptRecord(useMachine(machineId));
   if (!machineId) return <Redirect href="/machines" />;
   if (!machine.data) return <PendingScreen back="/machines" title="New record" query={machine} />;
   return (
     <MaintenanceForm
       machine={machine.data}
+      topic={planId ?? type}
       type={MAINTENANCE_TYPES.find((known) => known === type)}
     />
   );

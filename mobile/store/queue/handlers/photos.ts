@@ -1,40 +1,50 @@
 import { orderPhotos, photoName } from '@rigyard/core';
-import { isOnDevice } from '../items';
-import type { Handlers } from './handler';
+import { isOnDevice, type ItemOf, type PhotoRef } from '../items';
+import type { Handler, Handlers } from './handler';
 
-export const PHOTO_HANDLERS: Handlers<'addPhoto' | 'removePhoto' | 'orderPhotos'> = {
+type Kind = 'addPhoto' | 'removePhoto' | 'orderPhotos';
+
+const pathOf = ({ machineId, recordId }: ItemOf<Kind>): string =>
+  recordId ? `/maintenance/${recordId}/photos` : `/machines/${machineId}/photos`;
+
+/** Changes the photos of the record that the item names, or else of its machine. */
+const changing = <Item extends ItemOf<Kind>>(
+  change: (photos: PhotoRef[], item: Item) => PhotoRef[],
+): Pick<Handler<Item>, 'machineAfter' | 'recordAfter'> => ({
+  machineAfter: (machine, item) =>
+    machine && !item.recordId ? { ...machine, photos: change(machine.photos, item) } : machine,
+  recordAfter: (record, item) => record && { ...record, photos: change(record.photos, item) },
+});
+
+export const PHOTO_HANDLERS: Handlers<Kind> = {
   addPhoto: {
     title: 'New photo',
     effect: 'changes',
     shape: { photo: 'string' },
-    request: ({ machineId }) => ({ method: 'POST', path: `/machines/${machineId}/photos` }),
+    request: (item) => ({ method: 'POST', path: pathOf(item) }),
     upload: ({ photo }) => photo,
-    machineAfter: (machine, { photo }) =>
-      machine && { ...machine, photos: [...machine.photos, photo] },
+    ...changing<ItemOf<'addPhoto'>>((photos, { photo }) => [...photos, photo]),
   },
 
   removePhoto: {
     title: 'Remove photo',
     effect: 'removes',
     shape: { photo: 'string' },
-    request: ({ machineId, photo }) => ({
-      method: 'DELETE',
-      path: `/machines/${machineId}/photos/${photoName(photo)}`,
-    }),
-    machineAfter: (machine, { photo }) =>
-      machine && { ...machine, photos: machine.photos.filter((other) => other !== photo) },
+    request: (item) => ({ method: 'DELETE', path: `${pathOf(item)}/${photoName(item.photo)}` }),
+    ...changing<ItemOf<'removePhoto'>>((photos, { photo }) =>
+      photos.filter((other) => other !== photo),
+    ),
   },
 
   orderPhotos: {
     title: 'Photo order',
     effect: 'changes',
     shape: { photos: 'object' },
-    request: ({ machineId, photos }) => ({
+    request: (item) => ({
       method: 'PUT',
-      path: `/machines/${machineId}/photos`,
-      body: { photos: photos.filter((photo) => !isOnDevice(photo)) },
+      path: pathOf(item),
+      body: { photos: item.photos.filter((photo) => !isOnDevice(photo)) },
     }),
-    machineAfter: (machine, { photos }) =>
-      machine && { ...machine, photos: orderPhotos(machine.photos, photos) },
+    ...changing<ItemOf<'orderPhotos'>>((photos, item) => orderPhotos(photos, item.photos)),
   },
 };

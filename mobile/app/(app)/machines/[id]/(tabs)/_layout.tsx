@@ -1,4 +1,4 @@
-import { describeModel, MACHINE_CATEGORY_LABELS } from '@rigyard/core';
+import { describeModel, MACHINE_CATEGORY_LABELS, machineTitle } from '@rigyard/core';
 import type { ReactElement } from 'react';
 import { ShownMachineContext } from '@/components/machines/shown-machine';
 import { PendingScreen } from '@/components/navigation/PendingScreen';
@@ -16,7 +16,7 @@ export default function MachineLayout({ children }: LayoutProps): ReactElement {
   return (
     <ShownMachineContext value={machine}>
       <YardScreen
-        title={machine.name}
+        title={machineTitle(machine)}
         eyebrow={describeModel(machine) || MACHINE_CATEGORY_LABELS[machine.category]}
         back="/machines"
         scroll={false}

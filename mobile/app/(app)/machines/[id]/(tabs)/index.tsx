@@ -1,6 +1,7 @@
 import { dueOf } from '@rigyard/core';
 import type { ReactElement } from 'react';
 import { PrintLabelButton } from '@/components/fleet-files/FileButtons';
+import { DocumentList } from '@/components/machine-documents/DocumentList';
 import { EarningsCard } from '@/components/machines/EarningsCard';
 import { MachineActions } from '@/components/machines/MachineActions';
 import { MachineDetails } from '@/components/machines/MachineDetails';
@@ -48,6 +49,7 @@ export default function InfoTab(): ReactElement {
             <YardLater>
               <MeterCard machine={machine} />
               <MachineDetails machine={machine} />
+              {!machine.isLocal && <DocumentList machineId={machine.id} canChange={canManage} />}
               <MapCard pin={machine.pin} locationText={machine.locationText} />
               {!machine.isLocal && <PrintLabelButton machineId={machine.id} />}
               {!isDesktop && actions}

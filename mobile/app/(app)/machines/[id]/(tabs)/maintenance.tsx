@@ -1,11 +1,13 @@
 import { upcomingOf } from '@rigyard/core';
 import type { ReactElement } from 'react';
+import { SheetButton } from '@/components/actions/SheetButton';
 import { ServiceHistoryButton } from '@/components/fleet-files/FileButtons';
 import { useShownMachine } from '@/components/machines/shown-machine';
 import { CostCard } from '@/components/maintenance/CostCard';
 import { DueCard } from '@/components/maintenance/DueCard';
 import { RecordCard } from '@/components/maintenance/RecordCard';
 import { UnsentNotice } from '@/components/offline/UnsentNotice';
+import { JoinPlan } from '@/components/service-plans/JoinPlan';
 import { YardButton, YardColumns, YardList, YardNotice, type EmptyProps } from '@/components/ui';
 import { useCanChange } from '@/hooks/machines';
 import { useMaintenanceList } from '@/hooks/maintenance';
@@ -42,6 +44,11 @@ export default function MaintenanceTab(): ReactElement {
           onPress={() => router.push(`/maintenance/new?machineId=${machine.id}`)}
         />
       )}
+      {canEdit && !machine.isLocal && (
+        <SheetButton small variant="outline" icon="repeat-outline" label="Join a service plan">
+          {(close) => <JoinPlan machineIds={[machine.id]} onDone={close} />}
+        </SheetButton>
+      )}
     </>
   );
   const figures = (
@@ -59,9 +66,7 @@ export default function MaintenanceTab(): ReactElement {
     <YardList
       list={records}
       header={<YardColumns main={needs} side={hasHistory && figures} />}
-      renderItem={(record) => (
-        <RecordCard record={record} currency={machine.currency} canEdit={canEdit} />
-      )}
+      renderItem={(record) => <RecordCard record={record} machine={machine} canEdit={canEdit} />}
       empty={records.lacksEarlier ? NOT_ON_DEVICE : NO_RECORDS}
     />
   );
