@@ -105,6 +105,7 @@ test('no screen or sheet breaks a WCAG AA rule that a tool can check', async ({
     [`/work-orders/${order.id}/edit`],
     ['/customers'],
     ['/customers/new'],
+    ['/customers/import'],
     [`/customers/${invoice.customerId}`, 'Merge into another'],
     [`/customers/${invoice.customerId}/edit`],
     ['/invoices'],

@@ -11,6 +11,7 @@ import { ListingsModule } from './listings/listings.module';
 import { MachinesModule } from './machines/machines.module';
 import { MaintenanceModule } from './maintenance/maintenance.module';
 import { MembershipsModule } from './memberships/memberships.module';
+import { MovingInModule } from './moving-in/moving-in.module';
 import { NotificationsModule } from './notifications/notifications.module';
 import { PhotosModule } from './photos/photos.module';
 import { PlacesModule } from './places/places.module';
@@ -33,6 +34,7 @@ import { WorkOrdersModule } from './work-orders/work-orders.module';
     MachinesModule,
     MaintenanceModule,
     MembershipsModule,
+    MovingInModule,
     NotificationsModule,
     PhotosModule,
     PlacesModule,

@@ -27,6 +27,9 @@ export const people: Topic = async (demo) => {
     taxRatePct: 7,
     timeZone: 'America/Chicago',
     address: '400 Quarry Road\nDes Moines, IA 50313',
+    phone: '(515) 555-0140',
+    terms:
+      'Machines come back clean and full of fuel. The hirer answers for loss and damage until then.',
     taxNumber: '00-0000000',
     howToPay: 'By bank transfer to account 000123456, quoting the invoice number.',
   });

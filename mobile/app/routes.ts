@@ -113,6 +113,7 @@ export const SCREENS = {
     query: ['q', 'view', ...ORDER],
     load: () => import('./(app)/(sections)/customers'),
   },
+  '/customers/import': { load: () => import('./(app)/customers/import') },
   '/customers/new': { load: () => import('./(app)/customers/new') },
   '/customers/:id': { load: () => import('./(app)/customers/[id]/index') },
   '/customers/:id/edit': { load: () => import('./(app)/customers/[id]/edit') },

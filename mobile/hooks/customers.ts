@@ -91,7 +91,7 @@ export const useArchiveCustomer = ({ id, name, archived }: Customer): Write<void
   useWrite({
     what: `${archived ? 'Restoring' : 'Archiving'} ${name}`,
     request: () => customers.updateCustomer(id, { archived: !archived }),
-    shown: { archived },
+    shown: null,
     touches: RECORDS,
   });
 

@@ -46,7 +46,7 @@ export async function everyRow<Row>(
   return rows;
 }
 
-export const useFleetCsv = (name: 'machines.csv' | 'machines-template.csv'): FileTask =>
+export const useBusinessCsv = (name: `${string}.csv`): FileTask =>
   useFileTask(({ id }) => saveServerFile(`/businesses/${id}/${name}`, name));
 
 const NOTHING_TO_LABEL = new ApiFailure({

@@ -35,7 +35,7 @@ interface ImportSteps<Result, Options> extends Pick<
 > {
   /** For the declaration of the write that saves what is previewed. */
   saving: {
-    request: (file: UploadFile) => Promise<WriteRequest<Result>>;
+    request: (file: UploadFile, more?: Partial<Options>) => Promise<WriteRequest<Result>>;
     onSaved: (result: Result) => void;
   };
   savedBy: (save: Write<UploadFile, Result>) => SheetImport<Result, Options>;
@@ -82,7 +82,8 @@ export function useImport<Result, Options = object>(path: string): ImportSteps<R
     result,
     options,
     saving: {
-      request: (picked) => upload({ file: picked, columns, options }, false),
+      request: (picked, more) =>
+        upload({ file: picked, columns, options: { ...options, ...more } }, false),
       onSaved: (saved) => setShown((before) => before && { ...before, result: saved }),
     },
     savedBy: (save) => ({

@@ -19,12 +19,15 @@ ALTER FUNCTION undo_import_slice RENAME TO undo_imported_rows;
 CREATE FUNCTION undo_import_slice(note import_undo) RETURNS void LANGUAGE plpgsql AS $$
 DECLARE
   i invoices;
+  h held_records;
 BEGIN
   PERFORM set_config('rigyard.allowed', 'DELETE', true);
   IF note.table_name = 'invoices' THEN
     DELETE FROM invoice_entries WHERE invoice_id = ANY(note.ids);
+    DELETE FROM owed_spans WHERE invoice_id = ANY(note.ids);
     FOR i IN DELETE FROM invoices WHERE id = ANY(note.ids) RETURNING * LOOP
       PERFORM add_to_invoice_sums(i, -1, -i.total, 0, 0);
+      PERFORM add_to_movement_sums(i.business_id, 'sent', i.issued_on, NULL, 0, true, -i.total, 0);
       UPDATE money_days SET invoiced = invoiced - i.total
       WHERE (business_id, date, slot) = (
         SELECT business_id, date, slot FROM money_days
@@ -35,9 +38,13 @@ BEGIN
     DELETE FROM money_days d WHERE business_id = note.business_id AND (invoiced, credited, collected) = (0, 0, 0)
       AND NOT EXISTS (SELECT FROM invoice_entries e WHERE e.business_id = d.business_id AND e.date = d.date);
   ELSIF note.table_name = 'held_records' THEN
-    DELETE FROM held_records WHERE customer_id = ANY(note.ids) AND kind = 'imported';
+    FOR h IN DELETE FROM held_records WHERE customer_id = ANY(note.ids) AND kind = 'imported' RETURNING * LOOP
+      PERFORM add_to_movement_sums(h.business_id, h.kind, h.date, h.method, 0, false, -h.amount, 0);
+    END LOOP;
   ELSE
     PERFORM undo_imported_rows(note);
   END IF;
+  DELETE FROM movement_sums
+  WHERE business_id = note.business_id AND amount = 0 AND (brought_forward OR kind = 'imported');
   PERFORM set_config('rigyard.allowed', '', true);
 END $$;

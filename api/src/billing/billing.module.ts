@@ -18,6 +18,8 @@ import { InvoiceListService } from './invoices/invoice-list.service';
 import { InvoicesController } from './invoices/invoices.controller';
 import { InvoicesRepository } from './invoices/invoices.repository';
 import { InvoicesService } from './invoices/invoices.service';
+import { OpeningBalancesRepository } from './opening/opening-balances.repository';
+import { OpeningBalancesService } from './opening/opening-balances.service';
 import { PaymentsController } from './payments/payments.controller';
 import { PaymentsRepository } from './payments/payments.repository';
 import { PaymentsService } from './payments/payments.service';
@@ -64,6 +66,8 @@ import { VerifyService } from './verify/verify.service';
     InvoiceListService,
     InvoicesRepository,
     InvoicesService,
+    OpeningBalancesRepository,
+    OpeningBalancesService,
     PaymentsRepository,
     PaymentsService,
     ClosingsRepository,
@@ -89,6 +93,7 @@ import { VerifyService } from './verify/verify.service';
     InvoiceDraftsService,
     InvoiceListService,
     InvoicesService,
+    OpeningBalancesService,
   ],
 })
 export class BillingModule {}

@@ -186,6 +186,8 @@ const BY_CALLERS: [string[], string][] = [
      POST /businesses/:business/customers
      PATCH,DELETE /customers/:customerRecord
      POST /customers/:customerRecord/merge
+     POST /businesses/:business/customers/import
+     GET /businesses/:business/customers-template.csv
      POST,DELETE /businesses/:business/logo
      POST /businesses/:business/saved-charges
      PATCH,DELETE /saved-charges/:savedCharge

@@ -36,13 +36,6 @@ export const customerTable = (currency: string): Table<Customer, CustomerSort> =
       ),
     },
     {
-      title: 'Held',
-      numeric: true,
-      optional: true,
-      text: ({ credit, deposits }) =>
-        credit + deposits > 0 && formatMoney(credit + deposits, currency),
-    },
-    {
       title: 'Balance',
       place: 'figure',
       sort: 'balance',

@@ -1,13 +1,13 @@
 import { useState, type ReactElement } from 'react';
 import { YardButton, YardIconButton, YardSheet } from '@/components/ui';
-import { useFleetCsv, useLabels } from '@/hooks/fleet-files';
+import { useBusinessCsv, useLabels } from '@/hooks/fleet-files';
 import { router } from '@/lib/navigation';
 import { FileButton } from './FileButtons';
 
 /** The list's button for what goes in and out as a file. */
 export function FleetFiles(): ReactElement {
   const [open, setOpen] = useState(false);
-  const csv = useFleetCsv('machines.csv');
+  const csv = useBusinessCsv('machines.csv');
   const labels = useLabels();
 
   function openImport(): void {

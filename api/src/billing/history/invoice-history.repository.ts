@@ -65,7 +65,7 @@ const SEALED_COLUMNS = [
 
 type SealedRow = Pick<Row<'invoice_entries'>, (typeof SEALED_COLUMNS)[number]>;
 
-const toEntryRow = (entry: SealedEntry): SealedRow => ({
+export const toEntryRow = (entry: SealedEntry): SealedRow => ({
   position: entry.position,
   kind: entry.kind,
   date: entry.date,

@@ -22,6 +22,7 @@ const VIEWS = [
 ];
 
 const create = (): void => router.push('/customers/new');
+const importSheet = (): void => router.push('/customers/import');
 
 const NO_MATCH: EmptyProps = {
   title: 'No customers match',
@@ -49,7 +50,14 @@ function CustomersScreen(): ReactElement {
       scroll={false}
       actions={
         can('customers.manage') && (
-          <YardIconButton primary icon="add" label="New customer" onPress={create} />
+          <>
+            <YardIconButton
+              icon="swap-vertical-outline"
+              label="Import customers"
+              onPress={importSheet}
+            />
+            <YardIconButton primary icon="add" label="New customer" onPress={create} />
+          </>
         )
       }
     >
@@ -78,7 +86,14 @@ function CustomersScreen(): ReactElement {
             />
           </>
         }
-        empty={{ icon: 'id-card-outline', ...(q || view ? NO_MATCH : NONE_YET) }}
+        empty={{
+          icon: 'id-card-outline',
+          action:
+            can('customers.manage') && !q && !view
+              ? { label: 'Import a spreadsheet', variant: 'outline', onPress: importSheet }
+              : undefined,
+          ...(q || view ? NO_MATCH : NONE_YET),
+        }}
       />
     </YardScreen>
   );

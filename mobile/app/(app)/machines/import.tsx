@@ -5,7 +5,7 @@ import { ImportPreview } from '@/components/fleet-files/ImportPreview';
 import { ImportScreen } from '@/components/imports/ImportScreen';
 import { withPermission } from '@/components/navigation/withPermission';
 import { YardButton, YardCard, YardFigure, YardScreen } from '@/components/ui';
-import { useFleetCsv, useFleetImport } from '@/hooks/fleet-files';
+import { useBusinessCsv, useFleetImport } from '@/hooks/fleet-files';
 import { openSection } from '@/lib/navigation';
 
 const SCREEN = { eyebrow: 'Machines', back: '/machines' } as const;
@@ -19,7 +19,7 @@ function saveLabelOf(added: number, changed: number): string | undefined {
 
 function FleetImportScreen(): ReactElement {
   const sheet = useFleetImport();
-  const template = useFleetCsv('machines-template.csv');
+  const template = useBusinessCsv('machines-template.csv');
   const { file, result, options } = sheet;
   const added = result?.counts.machines ?? 0;
   const changed = (options.update && result?.counts.differences) || 0;
