@@ -83,3 +83,18 @@ test('a late return asks about a doubtful meter and bills the extra days', async
   await expect(text(page, 'Hour meter 1,210 h')).toBeVisible();
   await expect(text(page, '$1,045.00')).toBeVisible();
 });
+
+test('a rented machine that is taken out of service shows its open order', async ({
+  server,
+  openApp,
+}) => {
+  const owner = await signUpOwner(server);
+  const machine = await addListing(owner);
+  await rentalIn('active', owner, await signUp(server), machine);
+  const page = await openApp(owner, `/machines/${machine.id}`);
+  await button(page, 'Take out of service').click();
+  await field(page, 'Title').fill('Cracked boom');
+  await button(page, 'Start work order').click();
+  await expect(button(page, 'Open WO-00001')).toBeVisible();
+  await expect(button(page, 'Take out of service')).toBeHidden();
+});

@@ -69,7 +69,7 @@ export default {
     return { as: renter, at, opens: ['Cancel request'], confirm: 'Confirm cancellation', changed };
   },
 
-  async 'useRentalStep return'(owner, server) {
+  async 'useContractStep return'(owner, server) {
     const { at } = await rental('active', owner, server);
     await server.setClock('2027-03-13T23:59:00Z');
     return {

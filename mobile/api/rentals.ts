@@ -2,7 +2,6 @@ import type {
   ApproveRentalRequest,
   Block,
   BookingCalendar,
-  CheckOutRequest,
   CreateBlockRequest,
   CreateRentalRequest,
   Invoice,
@@ -10,7 +9,8 @@ import type {
   Rental,
   RentalQuery,
   RentalReasonRequest,
-  ReturnRequest,
+  SwapRequest,
+  TakeCreditOfferRequest,
   UpdateRentalRequest,
 } from '@rigyard/core';
 import { api, write, type WriteRequest } from './client';
@@ -20,8 +20,9 @@ export interface RentalSteps {
   approve: ApproveRentalRequest;
   decline: RentalReasonRequest;
   cancel: RentalReasonRequest;
-  'check-out': CheckOutRequest;
-  return: ReturnRequest;
+  swap: SwapRequest;
+  'credit-offer/take': TakeCreditOfferRequest;
+  'credit-offer/dismiss': void;
   archive: void;
   restore: void;
 }

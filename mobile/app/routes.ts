@@ -43,10 +43,14 @@ export const SCREENS = {
 
   '/machines': {
     in: 'sections',
-    query: ['q', 'status', 'category', 'due', ...ORDER],
+    query: ['q', 'status', 'category', 'due', 'freeFrom', 'freeTo', ...ORDER],
     load: () => import('./(app)/(sections)/machines'),
   },
   '/machines/new': { query: ['like'], load: () => import('./(app)/machines/new') },
+  '/machines/availability': {
+    query: ['q', 'category', 'from'],
+    load: () => import('./(app)/machines/availability'),
+  },
   '/machines/due': { load: () => import('./(app)/machines/due') },
   '/machines/report': {
     query: ['view', 'kind', 'from', 'to', ...ORDER],
@@ -94,13 +98,13 @@ export const SCREENS = {
   '/rentals/incoming': {
     in: 'rentals',
     tab: 'Incoming',
-    query: ['state', 'view', ...ORDER],
+    query: ['q', 'state', 'view', ...ORDER],
     load: () => import('./(app)/(sections)/rentals/incoming'),
   },
   '/rentals/outgoing': {
     in: 'rentals',
     tab: 'Outgoing',
-    query: ['state', 'view', ...ORDER],
+    query: ['q', 'state', 'view', ...ORDER],
     load: () => import('./(app)/(sections)/rentals/outgoing'),
   },
   '/rentals': { in: 'rentals', load: () => import('./(app)/(sections)/rentals/index') },
@@ -117,6 +121,17 @@ export const SCREENS = {
   '/customers/new': { load: () => import('./(app)/customers/new') },
   '/customers/:id': { load: () => import('./(app)/customers/[id]/index') },
   '/customers/:id/edit': { load: () => import('./(app)/customers/[id]/edit') },
+
+  '/contracts': {
+    query: ['q', 'view', 'customerId'],
+    load: () => import('./(app)/contracts/index'),
+  },
+  '/contracts/new': {
+    query: ['customerId', 'machineId', 'from'],
+    load: () => import('./(app)/contracts/new'),
+  },
+  '/contracts/:id': { load: () => import('./(app)/contracts/[id]/index') },
+  '/contracts/:id/edit': { load: () => import('./(app)/contracts/[id]/edit') },
 
   '/work-orders': {
     in: 'sections',

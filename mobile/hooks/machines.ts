@@ -51,19 +51,22 @@ export function useMachines(filter: MachineFilter): PagedList<ShownMachine> {
   const photoUris = useQueueStore((queue) => queue.photoUris);
 
   const isDenied = hidesRecord(list.failure);
-  const isFromCopy = copy !== undefined && (isOffline || !list.first);
+  // The copy knows no bookings.
+  const needsServer = filter.freeFrom !== undefined;
+  const isFromCopy = copy !== undefined && !needsServer && (isOffline || !list.first);
   const shown = useMemo(() => {
     if (isDenied) return [];
     const latest = new Map(copy?.machines.map((machine) => [machine.id, machine]));
     const rows = isFromCopy ? copy.machines : list.items.map((row) => latest.get(row.id) ?? row);
-    return machinesWith(rows, queued, photoUris);
-  }, [isDenied, isFromCopy, copy, list.items, queued, photoUris]);
+    return machinesWith(rows, queued, photoUris).filter(({ isLocal }) => !(isLocal && needsServer));
+  }, [needsServer, isDenied, isFromCopy, copy, list.items, queued, photoUris]);
   const items = useMemo(() => {
     const [wanted] = JSON.parse(filterKey) as [MachineFilter];
     return (isFromCopy ? filterMachines : arrangeMachines)(shown, wanted, today);
   }, [isFromCopy, shown, filterKey, today]);
 
-  const isAnswered = items.length > 0 || (!isDenied && isOffline && Boolean(copy?.readAt));
+  const isAnswered =
+    items.length > 0 || (!isDenied && isFromCopy && isOffline && Boolean(copy?.readAt));
   return {
     ...list,
     ...(isAnswered && SHOWN),

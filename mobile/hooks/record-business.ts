@@ -1,4 +1,5 @@
 import type { Path } from '@/lib/navigation/addresses';
+import { useContract } from './contracts';
 import { useCustomer } from './customers';
 import { useInvoice } from './invoices';
 import { useMachine } from './machines';
@@ -31,6 +32,7 @@ function useMaintainedMachine(id: string): ReturnType<typeof useMachine> {
 /** A new kind of record does not compile until it is here. Null: it is public, and seen in no role. */
 const RECORDS: Record<RecordPath, UseBusinessId | null> = {
   '/businesses/:id': null,
+  '/contracts/:id': by(useContract, ({ businessId }) => businessId),
   '/customers/:id': by(useCustomer, ({ businessId }) => businessId),
   '/invoices/:id': by(useInvoice, ({ invoice }) => invoice.businessId),
   '/listings/:id': null,

@@ -5,6 +5,7 @@ import type {
   CreateRentalRequest,
   Invoice,
   Listing,
+  Money,
   Rental,
   RentalQuery,
   RentalSide,
@@ -30,13 +31,17 @@ import { useBusiness } from './use-session';
 import { pick, useWrite, type Write } from './use-write';
 
 /** The owner's side is that of the current business. */
-export function useRentals(side: RentalSide, query: RentalQuery = {}): PagedList<Rental> {
+export function useRentals(
+  side: RentalSide,
+  query: RentalQuery = {},
+  enabled = true,
+): PagedList<Rental> {
   const { business, can } = useBusiness();
   const businessId = side === 'owner' ? business?.id : undefined;
   return usePagedList(
     ['rentals', side, businessId, query.machineId, query],
     (cursor) => fetchRentals(businessId, { ...query, cursor }),
-    { enabled: side === 'renter' || can('rentals.manage') },
+    { enabled: enabled && (side === 'renter' || can('rentals.view')) },
   );
 }
 
@@ -52,17 +57,21 @@ interface StepDeclaration {
 }
 
 const TERMS: (keyof Rental)[] = ['state', 'startDate', 'endDate', 'total'];
-const HANDOVER = [...VIEWS_OF.machines, ...VIEWS_OF.bookings];
 
 const STEPS: Record<keyof RentalSteps, StepDeclaration> = {
   approve: { doing: 'Approving', shown: [...TERMS, 'note'], touches: VIEWS_OF.bookings },
   decline: { doing: 'Declining', shown: TERMS, touches: [] },
   cancel: { doing: 'Cancelling', shown: TERMS, touches: VIEWS_OF.bookings },
-  'check-out': { doing: 'Checking out', shown: TERMS, touches: HANDOVER },
-  return: {
-    doing: 'Returning',
-    shown: [...TERMS, 'extraDays'],
-    touches: [...HANDOVER, ...VIEWS_OF.invoices],
+  swap: { doing: 'Swapping', shown: TERMS, touches: [...VIEWS_OF.machines, ...VIEWS_OF.bookings] },
+  'credit-offer/take': {
+    doing: 'Crediting',
+    shown: ['creditOffer', 'owed'],
+    touches: ['invoice', ...VIEWS_OF.invoices, ...VIEWS_OF.money],
+  },
+  'credit-offer/dismiss': {
+    doing: 'Dismissing the credit on',
+    shown: ['creditOffer'],
+    touches: [],
   },
   archive: { doing: 'Archiving', shown: null, touches: [] },
   restore: { doing: 'Restoring', shown: null, touches: [] },
@@ -74,7 +83,9 @@ export const useRequestRental = (
   useWrite({
     what: `Requesting ${listing?.name}`,
     request: createRental,
-    shown: listing ? pick(listing, 'dailyRate', 'deposit', 'taxRatePct', 'currency') : null,
+    shown: listing
+      ? pick(listing, 'dailyRate', 'weeklyRate', 'monthlyRate', 'deposit', 'taxRatePct', 'currency')
+      : null,
     touches: VIEWS_OF.rentals,
   });
 
@@ -92,11 +103,13 @@ export const useUpdateRental = (
 export const useRentalStep = <Step extends keyof RentalSteps>(
   rental: Rental,
   step: Step,
+  preview?: { billTotal: Money },
 ): Write<RentalSteps[Step], Rental> =>
   useWrite({
     what: `${STEPS[step].doing} the rental of ${rental.machineName}`,
     request: (request) => stepRental(rental.id, step, request),
     shown: STEPS[step].shown && pick(rental, ...STEPS[step].shown),
+    preview,
     touches: [['rental', rental.id], ...VIEWS_OF.rentals, ...STEPS[step].touches],
   });
 

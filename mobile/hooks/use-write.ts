@@ -21,6 +21,8 @@ export interface WriteDeclaration<Input, Result> {
    * change. A PATCH is held only to those that it replaces, so an edit can give the whole record.
    */
   shown: object | null;
+  /** Figures that follow from what is typed, and so are taken as they stand when it is sent. */
+  preview?: object;
   touches: readonly Touched[];
   /** Runs once it is saved, before anything is fetched again. */
   onSaved?: (result: Result) => unknown;
@@ -92,9 +94,9 @@ export function useWrite<Input = void, Result = void>(
   }, []);
 
   const run = useCallback(async (input: Input): Promise<Result> => {
-    const { what, request, shown, touches, onSaved } = latest.current;
+    const { what, request, shown, preview, touches, onSaved } = latest.current;
     const closed = form.current.signal;
-    const moments = [seen.current, shown];
+    const moments = [seen.current, shown, preview ?? null];
     setState({ isPending: true });
     try {
       await requireConnection();

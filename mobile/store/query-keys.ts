@@ -4,12 +4,15 @@ type Id = string | null | undefined;
 interface QueryParts {
   'account-names': [businessId: Id];
   ageing: [businessId: Id, day: object];
+  availability: [businessId: Id, days: string, filters: object];
   balances: [businessId: Id, day: object];
   bookings: [machineId: Id];
   'business-details': [id: Id];
   'cash-book': [businessId: Id, filters: object];
   'cash-book-totals': [businessId: Id, filters: object];
   closings: [businessId: Id];
+  contract: [id: Id];
+  contracts: [businessId: Id, filters: object];
   customer: [id: Id];
   customers: [businessId: Id, filters: object];
   dashboard: [businessId: Id];
@@ -54,6 +57,7 @@ interface QueryParts {
   'still-open': [businessId: Id, day: object];
   'tax-summary': [businessId: Id, period: object];
   team: [businessId: Id, filters: object];
+  today: [businessId: Id];
   towns: [filters: object];
   unread: [];
   'work-order': [id: Id];
@@ -70,7 +74,15 @@ export type Touched = QueryName | readonly [name: QueryName, id: string] | 'me';
 
 /** The lists and sums that show each kind of record. A new one joins its group here. */
 export const VIEWS_OF = {
-  invoices: ['invoices', 'invoice-totals', 'still-open', 'dashboard'],
+  invoices: [
+    'invoices',
+    'invoice-totals',
+    'still-open',
+    'contract',
+    'contracts',
+    'today',
+    'dashboard',
+  ],
   money: [
     'fleet-report',
     'ageing',
@@ -87,10 +99,11 @@ export const VIEWS_OF = {
     'statement',
     'tax-summary',
   ],
-  bookings: ['bookings', 'listing', 'listings'],
-  rentals: ['rentals', 'customers', 'dashboard'],
+  bookings: ['availability', 'bookings', 'listing', 'listings'],
+  rentals: ['rentals', 'contract', 'contracts', 'today', 'customers', 'dashboard'],
   workOrders: ['work-orders', 'dashboard'],
   machines: [
+    'availability',
     'dashboard',
     'listing',
     'listings',

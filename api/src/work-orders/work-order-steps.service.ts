@@ -36,11 +36,11 @@ export class WorkOrderStepsService {
     machineId: string,
     request: TakeOutOfServiceRequest,
   ): Promise<WorkOrder> {
-    return this.moveTo(
-      actor,
-      await this.edits.create(actor, { ...request, machineId }),
-      'in_progress',
-    );
+    // Making the order locks the machine, so two of these cannot miss each other.
+    const order = await this.edits.create(actor, { ...request, machineId });
+    const started = await this.repository.inProgressOn(machineId);
+    if (started) throw wrongState(`It is out of service already, under ${started.number}.`);
+    return this.moveTo(actor, order, 'in_progress');
   }
 
   async start(actor: BusinessActor, id: string): Promise<WorkOrder> {

@@ -129,6 +129,14 @@ export class WorkOrdersRepository {
     return this.db.rows(PAGE(values, order, view));
   }
 
+  inProgressOn(machineId: string): Promise<WorkOrderRow | undefined> {
+    return this.db.row(
+      DETAILS.where('w.machine_id', '=', machineId)
+        .where('w.state', '=', lit('in_progress'))
+        .limit(1),
+    );
+  }
+
   /** Holds the business's row, so that its currency cannot change under an order's prices. */
   lockBilling(businessId: string): Promise<{ currency: string; taxRatePct: number }> {
     return this.db.one(

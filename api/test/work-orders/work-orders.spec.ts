@@ -89,8 +89,14 @@ describe('the work', () => {
 
   it('takes a machine out of service in one step, until its last order ends', async () => {
     const takeOut = () =>
-      ok(owner.post(`/machines/${machine.id}/take-out-of-service`, { title: 'Cracked boom' }));
-    const [first, second] = [await takeOut(), await takeOut()];
+      owner.post(`/machines/${machine.id}/take-out-of-service`, { title: 'Cracked boom' });
+    const answers = await Promise.all([takeOut(), takeOut()]);
+    expect(answers.map(({ status }) => status < 300 || status).sort()).toEqual([409, true]);
+    const {
+      items: [first, ...others],
+    } = await ok(owner.get(`${owner.yard}/work-orders?machineId=${machine.id}`));
+    expect(others).toEqual([]);
+    const second = await ok(act(await addWorkOrder(owner, machine), 'start'));
     expect(first.state).toBe('in_progress');
     await ok(act(first, 'cancel'));
     expect((await machineNow()).status).toBe('maintenance');

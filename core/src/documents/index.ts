@@ -1,4 +1,5 @@
 export * from './credit-note';
+export * from './hire-agreement';
 export * from './html';
 export * from './invoice';
 export * from './machine-labels';

@@ -9,7 +9,7 @@ import { formatDay, formatDayRange, monthEnd, monthStart } from '../common/days'
 import { countOf } from '../common/text';
 import { groupThousands } from '../numbers/decimals';
 import { formatMoney, type Money } from '../numbers/money';
-import { sumOf, type PricedLine } from '../numbers/totals';
+import { sumOf, type PricedLine, type Totals } from '../numbers/totals';
 
 // Wording that the screens and the printed documents share.
 
@@ -78,14 +78,18 @@ export interface SumRow {
 
 const paidLabel = (hasRefunds: boolean): string => (hasRefunds ? 'Paid, less refunds' : 'Paid');
 
+export const totalRows = ({ subtotal, tax, total }: Totals, taxRatePct: number): SumRow[] => [
+  { label: 'Subtotal', amount: subtotal },
+  { label: taxLabel(taxRatePct), amount: tax },
+  { label: 'Total', amount: total, strong: true },
+];
+
 /** From the subtotal to the balance. Each strong row follows from those above it. */
 export function invoiceSums(invoice: Invoice): SumRow[] {
-  const { subtotal, taxRatePct, tax, total, credited, writtenOff, paid, balance, state } = invoice;
+  const { taxRatePct, total, credited, writtenOff, paid, balance, state } = invoice;
   const hasRefunds = invoice.payments.some(({ refunded }) => refunded > 0);
   return [
-    { label: 'Subtotal', amount: subtotal },
-    { label: taxLabel(taxRatePct), amount: tax },
-    { label: 'Total', amount: total, strong: true },
+    ...totalRows(invoice, taxRatePct),
     ...(credited > writtenOff ? [{ label: 'Credited', amount: credited - writtenOff }] : []),
     ...(writtenOff > 0 ? [{ label: 'Written off', amount: writtenOff }] : []),
     ...(state === 'void' ? [{ label: 'Voided', amount: total }] : []),

@@ -59,7 +59,7 @@ interface Layout {
   title?: string;
   /** A word in a box: Draft, Void, Paid. */
   mark?: string;
-  seller: Seller;
+  seller: Omit<Seller, 'logo'> & { logo?: { url: string } };
   addressedAs: string;
   customer: { customerName: string; customerDetails: string };
   /** Those with no value are left out. */

@@ -1,5 +1,6 @@
 export * from './bills';
 export * from './bookings';
+export * from './chart';
 export * from './contracts';
 export * from './hires';
 export * from './listings';

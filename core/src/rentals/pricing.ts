@@ -86,6 +86,20 @@ export const describeMix = (mix: readonly MixPart[], currency: string): string =
     .map((part) => `${describeBlocks(part)} at ${formatMoney(part.unitPrice, currency)}`)
     .join(' + ');
 
+const RATE_PERIODS: Record<keyof Rates, string> = {
+  dailyRate: 'a day',
+  weeklyRate: 'a week',
+  monthlyRate: 'for 4 weeks',
+};
+
+/** "$100.00 a day, $300.00 a week". */
+export const describeRates = (rates: Rates, currency: string): string =>
+  LONGEST_FIRST.flatMap((rate) =>
+    rates[rate] ? `${formatMoney(rates[rate], currency)} ${RATE_PERIODS[rate]}` : [],
+  )
+    .reverse()
+    .join(', ') || 'No rate';
+
 export function rentalTotals(terms: RentalTerms, extraDays = 0): Totals {
   const unitPrice = hirePrice(terms, rentalDays(terms) + extraDays) + terms.deposit;
   return totalsOf([{ qty: 1, unitPrice }], terms.taxRatePct);

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { InvoiceCard } from '@/components/invoices/InvoiceCard';
 import { LedgerRow } from '@/components/ledger/LedgerRow';
 import { RatingsTile } from '@/components/ratings/RatingsTile';
-import { RentalCard } from '@/components/rentals/RentalCard';
+import { RentalRow } from '@/components/rentals/rental-table';
 import {
   YardButton,
   YardCard,
@@ -20,7 +20,8 @@ import { useRentals } from '@/hooks/rentals';
 import { openSection, router } from '@/lib/navigation';
 import { Bills, RentalsToRate } from './RenterLists';
 import { SHORT_LIST, ShortList } from './ShortList';
-import { MachineTiles, WorkTiles } from './Tiles';
+import { MachineTiles } from './Tiles';
+import { TodaySection } from './TodaySection';
 
 export function Revenue({ today, currency, collectedThisMonth }: Dashboard): ReactElement {
   const month = `from=${monthStart(today)}&to=${monthEnd(today)}` as const;
@@ -77,9 +78,7 @@ export function OfficeDashboard({ businessId }: { businessId: string }): ReactEl
             <>
               <Revenue {...figures} />
               {Object.values(figures.machines).every((count) => count === 0) && <FirstMachine />}
-              <YardSection title="To do">
-                <WorkTiles {...figures} />
-              </YardSection>
+              <TodaySection businessId={businessId} figures={figures} />
               <YardSection title="Machines">
                 <MachineTiles {...figures} />
               </YardSection>
@@ -91,7 +90,7 @@ export function OfficeDashboard({ businessId }: { businessId: string }): ReactEl
                 title="Returned, invoice not sent"
                 list={unbilled}
                 all="/rentals/incoming?view=unsent"
-                renderItem={(rental) => <RentalCard rental={rental} />}
+                renderItem={(rental) => <RentalRow rental={rental} />}
               />
               <ShortList
                 title="Deposits to settle"

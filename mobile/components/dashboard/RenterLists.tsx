@@ -1,7 +1,8 @@
 import { formatDayRange } from '@rigyard/core';
 import type { ReactElement } from 'react';
 import { InvoiceCard } from '@/components/invoices/InvoiceCard';
-import { RentalCard } from '@/components/rentals/RentalCard';
+import { RentalRow } from '@/components/rentals/rental-table';
+import { useAllArchived } from '@/components/rentals/use-all-archived';
 import { YardEmpty, YardRow, YardSection } from '@/components/ui';
 import { useInvoices } from '@/hooks/invoices';
 import { useRentals } from '@/hooks/rentals';
@@ -9,18 +10,21 @@ import { openSection, router } from '@/lib/navigation';
 import { SHORT_LIST, ShortList } from './ShortList';
 
 export function OwnRentals(): ReactElement {
+  const list = useRentals('renter', SHORT_LIST);
+  const whenArchived = useAllArchived('renter', list);
   return (
     <ShortList
       title="Your rentals"
-      list={useRentals('renter', SHORT_LIST)}
+      list={list}
       all="/rentals/outgoing"
-      renderItem={(rental) => <RentalCard rental={rental} />}
+      renderItem={(rental) => <RentalRow rental={rental} />}
       empty={
         <YardEmpty
           icon="storefront-outline"
           title="Nothing rented yet"
           message="Find a machine, pick your dates and see the full price before you ask."
           action={{ label: 'Browse the marketplace', onPress: () => openSection('/marketplace') }}
+          {...whenArchived}
         />
       }
     />

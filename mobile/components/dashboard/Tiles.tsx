@@ -9,9 +9,10 @@ import { openSection, router } from '@/lib/navigation';
 function TwoByTwo({ children }: { children: ReactNode }): ReactElement {
   return (
     <View className="flex-row flex-wrap gap-3">
-      {Children.map(children, (tile) => (
-        <View style={{ flexGrow: 1, flexBasis: '40%' }}>{tile}</View>
-      ))}
+      {Children.map(
+        children,
+        (tile) => tile && <View style={{ flexGrow: 1, flexBasis: '40%' }}>{tile}</View>,
+      )}
     </View>
   );
 }
@@ -37,10 +38,12 @@ export function WorkTiles({
   openWorkOrders,
   overdueInvoices,
   maintenanceDue: { overdue, dueSoon },
-}: Dashboard): ReactElement {
+  children,
+}: Dashboard & { children: ReactNode }): ReactElement {
   const dueTone = overdue > 0 ? 'red' : 'amber';
   return (
     <TwoByTwo>
+      {children}
       <YardTile
         label="Rental requests"
         value={rentalRequests}

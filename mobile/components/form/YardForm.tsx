@@ -115,7 +115,12 @@ export function YardForm<Request extends FieldValues>({
   );
 }
 
-export function YardSubmit(button: Omit<ButtonProps, 'onPress' | 'busy'>): ReactElement {
+interface SubmitProps extends Omit<ButtonProps, 'onPress' | 'busy'> {
+  /** A second way to send the form. */
+  beside?: ReactNode;
+}
+
+export function YardSubmit({ beside, ...button }: SubmitProps): ReactElement {
   const { submit, refusal, shownFields } = useSubmission();
   const { isDirty, isSubmitting, errors } = useFormState();
   // A marked field may be out of sight, unless it is the only one.
@@ -127,7 +132,10 @@ export function YardSubmit(button: Omit<ButtonProps, 'onPress' | 'busy'>): React
     <View className="gap-3">
       <YardOutcome isSending={isSubmitting} refusal={message || undefined} />
       <YardOnceSeen isSeen={isSeen}>
-        <YardButton {...button} busy={isSubmitting} onPress={submit} />
+        <View className="flex-row gap-3">
+          {!isSubmitting && beside}
+          <YardButton className="shrink grow" {...button} busy={isSubmitting} onPress={submit} />
+        </View>
       </YardOnceSeen>
     </View>
   );

@@ -38,6 +38,7 @@ import { useShownField } from './YardForm';
 interface Props {
   name: string;
   label?: string;
+  addLabel?: string;
   currency: string;
   /** What a new line holds besides its description, quantity and price. */
   newLine?: object;
@@ -149,7 +150,7 @@ const Line = memo(function Line(props: LineProps): ReactElement {
 });
 
 export function YardLinesField(props: Props): ReactElement {
-  const { name, label = 'Lines', currency, newLine, extra } = props;
+  const { name, label = 'Lines', addLabel = 'Add line', currency, newLine, extra } = props;
   const { fields, append, remove } = useFieldArray({ name });
   const { getValues } = useFormContext();
   const error = get(useFormState({ name }).errors, name) as FieldError | undefined;
@@ -190,7 +191,7 @@ export function YardLinesField(props: Props): ReactElement {
       <YardButton
         variant="outline"
         icon="add"
-        label="Add line"
+        label={addLabel}
         disabled={fields.length >= LIMITS.lines}
         onPress={() =>
           append(

@@ -32,7 +32,11 @@ export interface Submission {
   shownFields: Set<string>;
 }
 
-export type RequestForm<Request extends FieldValues> = UseFormReturn<Request> & Submission;
+export type RequestForm<Request extends FieldValues> = UseFormReturn<Request> &
+  Submission & {
+    /** For a second button, which sends the form with these fields too. */
+    submitWith: (more: Partial<Request>) => Promise<void>;
+  };
 
 export function useRequestForm<Request extends FieldValues>({
   model,
@@ -43,9 +47,10 @@ export function useRequestForm<Request extends FieldValues>({
   const [refusal, setRefusal] = useState<string>();
   const [shownFields] = useState(() => new Set<string>());
   const isSending = useRef(false);
+  const sentWith = useRef<Partial<Request>>({});
 
   function judge(entered: Request): { request?: Request; problems: FieldProblems } {
-    const checked = toRequest<Request>(model, entered);
+    const checked = toRequest<Request>(model, { ...entered, ...sentWith.current });
     if (!checked.ok) return { problems: checked.fields };
     return { request: { ...checked.value }, problems: check?.(checked.value) ?? {} };
   }
@@ -80,18 +85,20 @@ export function useRequestForm<Request extends FieldValues>({
     }
   }
 
-  async function submit(): Promise<void> {
+  async function submitWith(more: Partial<Request>): Promise<void> {
     if (isSending.current) return;
     isSending.current = true;
+    sentWith.current = more;
     setRefusal(undefined);
     try {
       await form.handleSubmit(send, () => setRefusal(unshown(judge(form.getValues()).problems)))();
     } finally {
       isSending.current = false;
+      sentWith.current = {};
     }
   }
 
-  return { ...form, submit, refusal, shownFields };
+  return { ...form, submit: () => submitWith({}), submitWith, refusal, shownFields };
 }
 
 /** A field's value as it is typed. Undefined while it is blank or not a number. */

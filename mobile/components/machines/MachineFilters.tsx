@@ -6,6 +6,7 @@ import {
   type MachineSort,
 } from '@rigyard/core';
 import type { ReactElement } from 'react';
+import { FreeDatesFilter } from '@/components/availability/FreeDatesFilter';
 import { ChoiceFilter } from '@/components/filters/Filter';
 import { FilterBar } from '@/components/filters/FilterBar';
 import { OrderFilter } from '@/components/filters/OrderFilter';
@@ -34,6 +35,14 @@ export function MachineFilters({
   );
   return (
     <FilterBar search={search} isSet={Object.values(filter).some(Boolean)}>
+      <FreeDatesFilter
+        value={
+          filter.freeFrom && filter.freeTo
+            ? { startDate: filter.freeFrom, endDate: filter.freeTo }
+            : undefined
+        }
+        onChange={(dates) => onChange({ freeFrom: dates?.startDate, freeTo: dates?.endDate })}
+      />
       <ChoiceFilter
         title="Status"
         options={optionsOf(MACHINE_STATUS_LABELS)}

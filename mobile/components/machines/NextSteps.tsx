@@ -20,6 +20,12 @@ export function NextSteps({ machine }: { machine: ShownMachine }): ReactElement 
         label="Create Work Order"
         onPress={() => router.push(`/work-orders/new?machineId=${machine.id}`)}
       />
+      <YardButton
+        variant="outline"
+        icon="calendar-outline"
+        label="New hire"
+        onPress={() => router.push(`/contracts/new?machineId=${machine.id}`)}
+      />
       <TakeOutOfService machine={machine} />
     </View>
   );

@@ -29,7 +29,7 @@ const SECTIONS: readonly Section[] = [
     href: '/marketplace',
     covers: ['/listings', '/businesses'],
   },
-  { title: 'Rentals', icon: 'calendar-outline', href: '/rentals/outgoing' },
+  { title: 'Rentals', icon: 'calendar-outline', href: '/rentals/outgoing', covers: ['/contracts'] },
   {
     title: 'Work Orders',
     icon: 'clipboard-outline',

@@ -15,9 +15,9 @@ import {
   YardIconButton,
   YardRow,
 } from '@/components/ui';
-import { useBlockDates, useUnblockDates } from '@/hooks/rentals';
+import { useBlockDates, useBookings, useUnblockDates } from '@/hooks/rentals';
 import { router } from '@/lib/navigation';
-import { clashProblems, DateRangeField } from './DateRangeField';
+import { DateRangeField } from './DateRangeField';
 import { SheetButton } from '@/components/actions/SheetButton';
 
 interface Props {
@@ -30,15 +30,16 @@ function BlockForm({
   calendar: { today, bookings },
   onDone,
 }: Props & { onDone: () => void }): ReactElement {
+  const { refresh } = useBookings(machineId);
   const block = useBlockDates(machineId);
   const form = useRequestForm({
     model: CreateBlockRequest,
-    check: (dates) => blockDateProblems(dates, today) ?? clashProblems(dates, bookings),
+    check: (dates) => blockDateProblems(dates, today),
     onSubmit: (request) => block.run(request).then(onDone),
   });
   return (
     <YardForm form={form}>
-      <DateRangeField booked={bookings} min={today} />
+      <DateRangeField lookAgain={refresh} booked={bookings} min={today} />
       <YardTextField
         name="reason"
         label="Reason"

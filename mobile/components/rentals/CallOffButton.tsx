@@ -1,5 +1,12 @@
-import { RentalReasonRequest, type Rental } from '@rigyard/core';
+import {
+  closingBill,
+  RentalReasonRequest,
+  withRental,
+  type Contract,
+  type Rental,
+} from '@rigyard/core';
 import type { ReactElement } from 'react';
+import { BillPreview } from '@/components/contracts/BillPreview';
 import { useRequestForm, YardForm, YardSubmit, YardTextField } from '@/components/form';
 import { useRentalStep } from '@/hooks/rentals';
 import { SheetButton } from '@/components/actions/SheetButton';
@@ -7,10 +14,20 @@ import { SheetButton } from '@/components/actions/SheetButton';
 interface Props {
   rental: Rental;
   step: 'decline' | 'cancel';
+  /** Given to the office, since cancelling its last rental drafts what is left. */
+  contract?: Contract;
 }
 
-function CallOffForm({ rental, step, onDone }: Props & { onDone: () => void }): ReactElement {
-  const callOff = useRentalStep(rental, step);
+function CallOffForm({
+  rental,
+  step,
+  contract,
+  onDone,
+}: Props & { onDone: () => void }): ReactElement {
+  const bill =
+    contract &&
+    closingBill(withRental(contract, rental.id, { state: 'cancelled' }), contract.today);
+  const callOff = useRentalStep(rental, step, contract && { billTotal: bill?.total ?? 0 });
   const form = useRequestForm({
     model: RentalReasonRequest,
     onSubmit: (request) => callOff.run(request).then(onDone),
@@ -23,6 +40,7 @@ function CallOffForm({ rental, step, onDone }: Props & { onDone: () => void }): 
         hint="Optional. The other side will see it."
         multiline
       />
+      {bill && <BillPreview contract={contract} bill={bill} />}
       <YardSubmit
         variant="danger"
         label={step === 'decline' ? 'Decline request' : 'Confirm cancellation'}

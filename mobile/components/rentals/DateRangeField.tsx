@@ -6,20 +6,16 @@ import {
   rentalDays,
   type Day,
   type DayRange,
-  type FieldProblems,
 } from '@rigyard/core';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { useFormState } from 'react-hook-form';
 import { useField } from '@/components/form';
 import { YardCalendar, YardCard, YardNotice, YardReveal, YardText } from '@/components/ui';
 
-/** For a form's `check`. The server looks again, as the calendar may be out of date. */
-export function clashProblems(
-  dates: DayRange,
-  booked: readonly DayRange[],
-): FieldProblems | undefined {
+/** Only a warning, as the calendar may be out of date. The server decides. */
+export function describeClash(dates: DayRange, booked: readonly DayRange[]): string | undefined {
   const clash = booked.find((taken) => rangesOverlap(taken, dates));
-  return clash && { endDate: dateConflictMessage(clash) };
+  return clash && dateConflictMessage(clash);
 }
 
 function describe(dates: DayRange | undefined, clashes: boolean): string {
@@ -31,9 +27,12 @@ function describe(dates: DayRange | undefined, clashes: boolean): string {
 export function DateRangeField({
   booked,
   min,
+  lookAgain,
 }: {
   booked: readonly DayRange[];
   min: Day;
+  /** Fetches the booked days again, in case those that were chosen have been freed. */
+  lookAgain: () => void;
 }): ReactElement {
   const start = useField('startDate');
   const end = useField('endDate');
@@ -41,7 +40,10 @@ export function DateRangeField({
   const { submitCount } = useFormState();
   const dates: DayRange | undefined =
     start.value && end.value ? { startDate: start.value, endDate: end.value } : undefined;
-  const clash = dates && clashProblems(dates, booked)?.endDate;
+  const clash = dates && describeClash(dates, booked);
+  useEffect(() => {
+    if (clash) lookAgain();
+  }, [clash, lookAgain]);
   const problem = clash ?? start.error ?? end.error;
   return (
     <>

@@ -3,13 +3,15 @@ import { YardList, YardQuery, YardScroll, YardSection } from '@/components/ui';
 import { useBookings, useRentals } from '@/hooks/rentals';
 import { useBusiness } from '@/hooks/use-session';
 import { BookingsCard } from './BookingsCard';
-import { RentalCard } from './RentalCard';
+import { RentalRow } from './rental-table';
+import { useAllArchived } from './use-all-archived';
 
 /** Machine Detail's Rentals tab. An operator gets the calendar, without renters or prices. */
 export function MachineRentals({ machineId }: { machineId: string }): ReactElement {
   const canManage = useBusiness().can('rentals.manage');
   const bookings = useBookings(machineId);
   const rentals = useRentals('owner', { machineId });
+  const whenArchived = useAllArchived('owner', rentals, machineId);
   const calendar = (
     <YardQuery query={bookings}>
       {(data) => <BookingsCard machineId={machineId} calendar={data} canManage={canManage} />}
@@ -25,19 +27,21 @@ export function MachineRentals({ machineId }: { machineId: string }): ReactEleme
   return (
     <YardList
       list={{ ...rentals, refresh }}
-      minColumnWidth={380}
+      spacing="rows"
       header={
         <>
           {calendar}
           <YardSection title="Rentals of this machine" />
         </>
       }
-      renderItem={(rental) => <RentalCard ofMachine rental={rental} />}
-      empty={{
-        icon: 'calendar-outline',
-        title: 'No rentals yet',
-        message: 'Requests arrive here while the machine is listed on the marketplace.',
-      }}
+      renderItem={(rental) => <RentalRow among="machine" rental={rental} />}
+      empty={
+        whenArchived ?? {
+          icon: 'calendar-outline',
+          title: 'No rentals yet',
+          message: 'Its hires show here, and so do requests while it is listed on the marketplace.',
+        }
+      }
     />
   );
 }

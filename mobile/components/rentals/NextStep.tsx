@@ -1,11 +1,11 @@
-import { sideThatMay, type Rental } from '@rigyard/core';
+import { sideThatMay, type Contract, type Rental } from '@rigyard/core';
 import type { ReactElement } from 'react';
 import { YardButton, YardGrid } from '@/components/ui';
 import { useInvoiceRental, useRentalStep } from '@/hooks/rentals';
 import { router } from '@/lib/navigation';
 import { CallOffButton } from './CallOffButton';
-import { HandOverForm } from './HandOverForm';
-import { SheetButton } from '@/components/actions/SheetButton';
+import { StepButton } from '@/components/contracts/StepButton';
+import type { Loaded } from '@/hooks/use-record';
 import { BareWriteButton, WriteButton, WriteOutcome } from '@/components/actions/WriteButton';
 
 const openInvoice = (id: string): void => router.push(`/invoices/${id}`);
@@ -35,7 +35,7 @@ function GenerateInvoice({ rental }: { rental: Rental }): ReactElement {
 }
 
 /** The button that moves the rental on, or null while it waits for the other side. */
-export function nextStepOf(rental: Rental): ReactElement | null {
+export function nextStepOf(rental: Rental, contract: Loaded<Contract>): ReactElement | null {
   const { invoiceId, invoiceState, sides } = rental;
   if (sideThatMay('approve', rental)) return <Decision rental={rental} />;
   if (sideThatMay('edit', rental)) {
@@ -43,21 +43,16 @@ export function nextStepOf(rental: Rental): ReactElement | null {
       <YardButton label="Edit request" onPress={() => router.push(`/rentals/${rental.id}/edit`)} />
     );
   }
-  const step = sideThatMay('checkOut', rental)
-    ? 'check-out'
-    : sideThatMay('return', rental) && 'return';
-  if (step) {
-    return (
-      <SheetButton key={step} label={step === 'return' ? 'Return' : 'Check out'}>
-        {(close) => <HandOverForm rental={rental} step={step} onDone={close} />}
-      </SheetButton>
-    );
-  }
+  const step = (['checkOut', 'return'] as const).find((each) => sideThatMay(each, rental));
+  if (step) return <StepButton step={step} rentalId={rental.id} query={contract} />;
+  const isUnbilled = rental.toInvoice && invoiceState !== 'draft';
+  if (isUnbilled && sideThatMay('generateInvoice', rental))
+    return <GenerateInvoice rental={rental} />;
   if (invoiceId && (invoiceState !== 'draft' || sides.includes('owner'))) {
-    const variant = rental.state === 'returned' ? 'primary' : 'outline';
+    const variant = rental.state === 'returned' || rental.owed > 0 ? 'primary' : 'outline';
     return (
       <YardButton label="Open invoice" variant={variant} onPress={() => openInvoice(invoiceId)} />
     );
   }
-  return sideThatMay('generateInvoice', rental) ? <GenerateInvoice rental={rental} /> : null;
+  return null;
 }

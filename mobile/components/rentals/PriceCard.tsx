@@ -1,9 +1,12 @@
 import {
+  cheapestMix,
   countOf,
+  describeBlocks,
   formatMoney,
   lineAmount,
   rentalDays,
   rentalTotals,
+  taxLabel,
   type RentalTerms,
 } from '@rigyard/core';
 import type { ReactElement } from 'react';
@@ -16,28 +19,31 @@ interface Props {
 }
 
 export function PriceCard({ terms, currency, extraDays = 0 }: Props): ReactElement {
-  const { dailyRate, deposit, taxRatePct } = terms;
+  const { deposit, taxRatePct } = terms;
   const { tax, total } = rentalTotals(terms, extraDays);
-  const daysRow = (qty: number, noun: string): ReactElement => (
-    <YardMoneyRow
-      label={`${countOf(qty, noun)} × ${formatMoney(dailyRate, currency)}`}
-      amount={lineAmount({ qty, unitPrice: dailyRate })}
-      currency={currency}
-    />
-  );
+  const days = rentalDays(terms) + extraDays;
+  const mix = cheapestMix(terms, days);
+  const remarks = [
+    mix.some(({ rate }) => rate !== 'dailyRate') &&
+      `This is the cheapest mix for ${countOf(days, 'day')}.`,
+    extraDays > 0 && `It includes ${countOf(extraDays, 'extra day')}.`,
+    deposit > 0 && 'The deposit is billed with the rental. The owner settles it after the return.',
+  ].filter(Boolean);
   return (
     <YardCard>
-      {daysRow(rentalDays(terms), 'day')}
-      {extraDays > 0 && daysRow(extraDays, 'extra day')}
+      {mix.map((part) => (
+        <YardMoneyRow
+          key={part.rate}
+          label={`${describeBlocks(part)} × ${formatMoney(part.unitPrice, currency)}`}
+          amount={lineAmount(part)}
+          currency={currency}
+        />
+      ))}
       {deposit > 0 && <YardMoneyRow label="Deposit" amount={deposit} currency={currency} />}
-      <YardMoneyRow label={`Tax (${taxRatePct}%)`} amount={tax} currency={currency} />
+      <YardMoneyRow label={taxLabel(taxRatePct)} amount={tax} currency={currency} />
       <YardDivider />
       <YardMoneyRow strong label="Total" amount={total} currency={currency} />
-      {deposit > 0 && (
-        <YardText variant="caption">
-          The deposit is billed with the rental. The owner settles it after the return.
-        </YardText>
-      )}
+      {remarks.length > 0 && <YardText variant="caption">{remarks.join(' ')}</YardText>}
     </YardCard>
   );
 }

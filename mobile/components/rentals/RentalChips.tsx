@@ -14,13 +14,42 @@ const TONES: Record<RentalState, Tone> = {
   cancelled: 'grey',
 };
 
+interface Mark {
+  tone: Tone;
+  label: string;
+}
+
+/** The most pressing first. A completed rental stays so after a reversal or a void. */
+function warningsOf(rental: Rental): Mark[] {
+  const isCompleted = rental.state === 'completed';
+  const marks: [boolean, Tone, string][] = [
+    [rental.overdue, 'red', 'Overdue'],
+    [rental.atRisk, 'red', 'At risk'],
+    [rental.lapsed, 'red', 'Lapsed'],
+    [rental.clashing, 'red', 'Clashing'],
+    [isCompleted && rental.owed > 0, 'red', 'Unpaid'],
+    [isCompleted && rental.toInvoice, 'amber', 'To invoice'],
+    [rental.creditOffer > 0, 'amber', 'Over-billed'],
+  ];
+  return marks.flatMap(([holds, tone, label]) => (holds ? { tone, label } : []));
+}
+
+const stateOf = ({ state, swappedForId }: Rental): Mark =>
+  swappedForId
+    ? { tone: 'grey', label: 'Swapped' }
+    : { tone: TONES[state], label: RENTAL_STATE_LABELS[state] };
+
+/** For a row, which has room for one. */
+export function RentalStatusChip({ rental }: { rental: Rental }): ReactElement {
+  return <YardChip {...(warningsOf(rental)[0] ?? stateOf(rental))} />;
+}
+
 export function RentalChips({ rental }: { rental: Rental }): ReactElement {
   return (
     <View className="shrink flex-row flex-wrap gap-2">
-      <YardChip tone={TONES[rental.state]} label={RENTAL_STATE_LABELS[rental.state]} />
-      {rental.overdue && <YardChip tone="red" label="Overdue" />}
-      {rental.lapsed && <YardChip tone="red" label="Lapsed" />}
-      {rental.clashing && <YardChip tone="red" label="Clashing" />}
+      {[stateOf(rental), ...warningsOf(rental)].map((mark) => (
+        <YardChip key={mark.label} {...mark} />
+      ))}
       {rental.archived && <YardChip tone="grey" label="Archived" />}
     </View>
   );

@@ -6,10 +6,13 @@ import {
   type RentalView,
 } from '@rigyard/core';
 import type { ReactElement } from 'react';
-import { YardFilterChips, YardList, type EmptyProps } from '@/components/ui';
+import { ChoiceFilter } from '@/components/filters/Filter';
+import { FilterBar } from '@/components/filters/FilterBar';
+import { YardSearch, YardTable, type EmptyProps } from '@/components/ui';
 import { useRentals } from '@/hooks/rentals';
 import { router, useParams } from '@/lib/navigation';
-import { RentalCard } from './RentalCard';
+import { RENTAL_TABLES } from './rental-table';
+import { useAllArchived } from './use-all-archived';
 
 interface Filter {
   value: string;
@@ -17,18 +20,15 @@ interface Filter {
   query: Pick<RentalQuery, 'state' | 'view'>;
 }
 
-const ALL: Filter = { value: 'all', label: 'All', query: {} };
-
 const viewFilter = (view: RentalView, label: string): Filter => ({
   value: view,
   label,
   query: { view },
 });
 
-const filtersWith = (waiting: Filter): Filter[] => [
-  ALL,
+const filtersWith = (...waiting: Filter[]): Filter[] => [
   viewFilter('running', 'Unfinished'),
-  waiting,
+  ...waiting,
   ...RENTAL_STATES.map((state) => ({
     value: state,
     label: RENTAL_STATE_LABELS[state],
@@ -38,37 +38,63 @@ const filtersWith = (waiting: Filter): Filter[] => [
 ];
 
 const FILTERS: Record<RentalSide, Filter[]> = {
-  owner: filtersWith(viewFilter('unsent', 'To invoice')),
-  renter: filtersWith(viewFilter('unrated', 'To rate')),
+  owner: filtersWith(
+    viewFilter('goingOut', 'Going out'),
+    viewFilter('dueBack', 'Due back'),
+    viewFilter('overdue', 'Overdue'),
+    viewFilter('dueToBill', 'Due to bill'),
+    viewFilter('unsent', 'To invoice'),
+    viewFilter('overBilled', 'Over-billed'),
+  ),
+  renter: filtersWith(viewFilter('overdue', 'Overdue'), viewFilter('unrated', 'To rate')),
 };
 
 const choose = ({ state, view }: Filter['query']): void => router.setParams({ state, view });
 
 export function RentalList({ side, empty }: { side: RentalSide; empty: EmptyProps }): ReactElement {
   const params = useParams<'/rentals/incoming' | '/rentals/outgoing'>();
+  const q = params.q || undefined;
   const filters = FILTERS[side];
-  const filter = filters.find(({ value }) => value === (params.view ?? params.state)) ?? ALL;
-  const list = useRentals(side, filter.query);
+  const filter = filters.find(({ value }) => value === (params.view ?? params.state));
+  const list = useRentals(side, { ...filter?.query, q });
+  const unfiltered = useAllArchived(side, list) ?? empty;
   const noMatch: EmptyProps = {
     icon: 'calendar-outline',
     title: 'No rentals match',
-    message: `There are none under “${filter.label}”.`,
-    action: { label: 'Clear filters', variant: 'outline', onPress: () => choose({}) },
+    message: q
+      ? 'Search looks in the customer, machine, contract number, order number and site.'
+      : `There are none under “${filter?.label}”.`,
+    action: {
+      label: 'Clear filters',
+      variant: 'outline',
+      onPress: () => router.setParams({ q: undefined, state: undefined, view: undefined }),
+    },
   };
+  const search = (
+    <YardSearch
+      label="Search rentals"
+      value={q ?? ''}
+      onChange={(typed) => router.setParams({ q: typed || undefined })}
+    />
+  );
   return (
-    <YardList
+    <YardTable
+      table={RENTAL_TABLES.all}
       list={list}
-      minColumnWidth={380}
       header={
-        <YardFilterChips
-          label="Show"
-          options={filters}
-          value={filter.value}
-          onChange={(chosen) => choose(filters.find(({ value }) => value === chosen)?.query ?? {})}
-        />
+        <FilterBar search={search} isSet={!!filter}>
+          <ChoiceFilter
+            title="Show"
+            allLabel="All but archived"
+            options={filters}
+            value={filter?.value}
+            onChange={(chosen) =>
+              choose(filters.find(({ value }) => value === chosen)?.query ?? {})
+            }
+          />
+        </FilterBar>
       }
-      renderItem={(rental) => <RentalCard rental={rental} />}
-      empty={filter === ALL ? empty : noMatch}
+      empty={filter || q ? noMatch : unfiltered}
     />
   );
 }

@@ -1,5 +1,14 @@
-import { countOf, formatDayRange, type Rental } from '@rigyard/core';
+import {
+  countOf,
+  formatDay,
+  formatDayRange,
+  joined,
+  sideThatMay,
+  type Contract,
+  type Rental,
+} from '@rigyard/core';
 import type { ReactElement } from 'react';
+import { DueWarning } from '@/components/maintenance/DueWarning';
 import { RentalRatingCard } from '@/components/ratings/RentalRatingCard';
 import { RenterFactsCard } from '@/components/ratings/TrackRecord';
 import {
@@ -14,16 +23,26 @@ import {
   YardText,
   YardTimeline,
 } from '@/components/ui';
+import { type Loaded } from '@/hooks/use-record';
 import { router } from '@/lib/navigation';
+import { BilledCard } from './BilledCard';
+import { CreditOffer } from './CreditOffer';
 import { PriceCard } from './PriceCard';
-import { noticeOf, timelineOf } from './rental-words';
+import { isYardSide, noticeOf, timelineOf, wasApproved } from './rental-words';
 import { RentalChips } from './RentalChips';
 import { RentalOptions } from './RentalOptions';
 
-export function RentalOverview({ rental }: { rental: Rental }): ReactElement {
-  const { machineId, sides } = rental;
-  const isOwner = sides.includes('owner');
-  const isAgreed = rental.timeline.some(({ state }) => state === 'approved');
+export function RentalOverview({
+  rental,
+  contract,
+}: {
+  rental: Rental;
+  contract: Loaded<Contract>;
+}): ReactElement {
+  const { machineId, checkedOutOn, returnedOn, swappedForId, pricedWithId } = rental;
+  const isOwner = isYardSide(rental);
+  const isCounter = rental.origin === 'counter';
+  const isAgreed = wasApproved(rental);
   const notice = noticeOf(rental);
   return (
     <YardColumns
@@ -31,6 +50,19 @@ export function RentalOverview({ rental }: { rental: Rental }): ReactElement {
         <>
           <RentalChips rental={rental} />
           {notice && <YardNotice {...notice} />}
+          {rental.creditOffer > 0 && <CreditOffer rental={rental} />}
+          {swappedForId && (
+            <YardNotice
+              message="Another machine took its place."
+              action={{
+                label: 'Open that rental',
+                onPress: () => router.push(`/rentals/${swappedForId}`),
+              }}
+            />
+          )}
+          {sideThatMay('approve', rental) && (
+            <DueWarning machineId={machineId ?? undefined} through={rental.endDate} />
+          )}
           <RentalRatingCard rental={rental} />
           <RenterFactsCard rental={rental} />
           <YardCard className="gap-2 p-4">
@@ -44,7 +76,11 @@ export function RentalOverview({ rental }: { rental: Rental }): ReactElement {
                 />
               }
               title={formatDayRange(rental)}
-              subtitle={countOf(rental.days, 'day')}
+              subtitle={joined(
+                countOf(rental.days, 'day'),
+                checkedOutOn && `Out ${formatDay(checkedOutOn, 'D MMM')}`,
+                returnedOn && `Back ${formatDay(returnedOn, 'D MMM')}`,
+              )}
               onPress={
                 machineId && (isOwner || rental.machineListed)
                   ? () => router.push(`/${isOwner ? 'machines' : 'listings'}/${machineId}`)
@@ -53,7 +89,15 @@ export function RentalOverview({ rental }: { rental: Rental }): ReactElement {
             />
             <YardDivider />
             {isOwner ? (
-              <YardRow plain icon="person-outline" title={rental.renterName} subtitle="Renter" />
+              <YardRow
+                plain
+                icon="person-outline"
+                title={rental.renterName}
+                subtitle={isCounter ? 'Customer' : 'Renter'}
+                onPress={
+                  isAgreed ? () => router.push(`/customers/${rental.customerId}`) : undefined
+                }
+              />
             ) : (
               <YardRow
                 plain
@@ -61,6 +105,15 @@ export function RentalOverview({ rental }: { rental: Rental }): ReactElement {
                 title={rental.businessName}
                 subtitle="Owner"
                 onPress={() => router.push(`/businesses/${rental.ownerBusinessId}`)}
+              />
+            )}
+            {(isCounter || (isOwner && isAgreed)) && (
+              <YardRow
+                plain
+                icon="document-text-outline"
+                title={`Contract ${rental.contractNumber}`}
+                subtitle={joined(rental.reference, rental.site)}
+                onPress={() => router.push(`/contracts/${rental.contractId}`)}
               />
             )}
             {!!rental.note && (
@@ -74,12 +127,20 @@ export function RentalOverview({ rental }: { rental: Rental }): ReactElement {
             )}
           </YardCard>
           <YardSection title={isAgreed ? 'Agreed price' : 'Price'}>
-            <PriceCard
-              terms={rental}
-              currency={rental.currency}
-              extraDays={rental.extraDaysCharged ? rental.extraDays : 0}
-            />
+            {pricedWithId ? (
+              <YardRow
+                title="Priced with the machine that it replaced"
+                onPress={() => router.push(`/rentals/${pricedWithId}`)}
+              />
+            ) : (
+              <PriceCard
+                terms={isCounter ? { ...rental, deposit: 0 } : rental}
+                currency={rental.currency}
+                extraDays={rental.extraDaysCharged ? rental.extraDays : 0}
+              />
+            )}
           </YardSection>
+          <BilledCard rental={rental} />
         </>
       }
       side={
@@ -89,7 +150,7 @@ export function RentalOverview({ rental }: { rental: Rental }): ReactElement {
               <YardTimeline steps={timelineOf(rental)} />
             </YardCard>
           </YardSection>
-          <RentalOptions rental={rental} />
+          <RentalOptions rental={rental} contract={contract} />
         </YardLater>
       }
     />

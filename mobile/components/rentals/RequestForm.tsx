@@ -1,9 +1,12 @@
 import {
   CreateRentalRequest,
+  formatDayRange,
+  rangesOverlap,
   rentalDateProblems,
   rentalTotals,
   type Day,
   type DayRange,
+  type Rental,
   type RentalTerms,
 } from '@rigyard/core';
 import type { ReactElement } from 'react';
@@ -14,9 +17,9 @@ import {
   YardSubmit,
   YardTextField,
 } from '@/components/form';
-import { YardMoneyRow, YardScreen } from '@/components/ui';
-import type { Href } from '@/lib/navigation';
-import { clashProblems, DateRangeField } from './DateRangeField';
+import { YardMoneyRow, YardNotice, YardScreen } from '@/components/ui';
+import { router, type Href } from '@/lib/navigation';
+import { DateRangeField } from './DateRangeField';
 import { PriceCard } from './PriceCard';
 
 interface Props {
@@ -27,6 +30,9 @@ interface Props {
   rates: Omit<RentalTerms, keyof DayRange> & { currency: string };
   today: Day;
   booked: readonly DayRange[];
+  lookAgain: () => void;
+  /** One's other requests for this machine. */
+  waiting?: readonly Rental[];
   values: Partial<Record<keyof CreateRentalRequest, unknown>>;
   onSubmit: (request: CreateRentalRequest) => Promise<void>;
 }
@@ -40,18 +46,23 @@ export function RequestForm({
   rates,
   today,
   booked,
+  lookAgain,
+  waiting = [],
   values,
   onSubmit,
 }: Props): ReactElement {
   const form = useRequestForm({
     model: CreateRentalRequest,
     values,
-    check: (dates) => rentalDateProblems(dates, today) ?? clashProblems(dates, booked),
+    check: (dates) => rentalDateProblems(dates, today),
     onSubmit,
   });
   const startDate = useFieldValue(form, 'startDate');
   const endDate = useFieldValue(form, 'endDate');
   const terms = startDate && endDate ? { ...rates, startDate, endDate } : undefined;
+  // While it is being sent, the request may find itself among them.
+  const twin =
+    terms && !form.formState.isSubmitting && waiting.find((other) => rangesOverlap(other, terms));
 
   return (
     <YardForm form={form} guard>
@@ -70,11 +81,24 @@ export function RequestForm({
                 currency={rates.currency}
               />
             )}
-            <YardSubmit label={submitLabel} />
+            {twin && (
+              <YardNotice
+                tone="amber"
+                message={`You have already asked for ${formatDayRange(twin)}. Ask a second time?`}
+                action={{
+                  label: 'Open that request',
+                  onPress: () => router.push(`/rentals/${twin.id}`),
+                }}
+              />
+            )}
+            <YardSubmit
+              label={twin ? 'Send a second request' : submitLabel}
+              variant={twin ? 'outline' : 'primary'}
+            />
           </>
         }
       >
-        <DateRangeField booked={booked} min={today} />
+        <DateRangeField lookAgain={lookAgain} booked={booked} min={today} />
         {terms && <PriceCard terms={terms} currency={rates.currency} />}
         <YardTextField
           name="note"

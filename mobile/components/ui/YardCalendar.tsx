@@ -50,8 +50,12 @@ export function YardCalendar({
     monthStart(value?.startDate ?? (min && min > today ? min : today)),
   );
 
+  // A single day that came with the form is no first tap.
+  const [firstTap, setFirstTap] = useState<Day>();
+
   function pick(day: Day): void {
-    const stretches = range && value && value.startDate === value.endDate && day > value.startDate;
+    const stretches = range && value && value.startDate === firstTap && day > value.startDate;
+    setFirstTap(stretches ? undefined : day);
     onChange?.({ startDate: stretches ? value.startDate : day, endDate: day });
   }
 

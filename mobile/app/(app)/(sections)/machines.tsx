@@ -2,6 +2,7 @@ import {
   countOf,
   DUE_FILTERS,
   filterMachines,
+  isDay,
   MACHINE_CATEGORIES,
   MACHINE_SORTS,
   MACHINE_STATUSES,
@@ -32,12 +33,13 @@ const changeFilter = (change: MachineFilter): void => router.setParams(change);
 
 /** The filter is kept in the address, so that a link or a Dashboard tile can set it. */
 function useFilter(): MachineFilter {
-  const { q, status, category, due } = useParams<'/machines'>();
+  const { q, status, category, due, freeFrom, freeTo } = useParams<'/machines'>();
   return {
     q: q || undefined,
     status: MACHINE_STATUSES.find((known) => known === status),
     category: MACHINE_CATEGORIES.find((known) => known === category),
     due: DUE_FILTERS.find((known) => known === due),
+    ...(isDay(freeFrom) && isDay(freeTo) && { freeFrom, freeTo }),
   };
 }
 
@@ -49,7 +51,14 @@ const NO_MATCH: EmptyProps = {
     label: 'Clear filters',
     variant: 'outline',
     onPress: () =>
-      changeFilter({ q: undefined, status: undefined, category: undefined, due: undefined }),
+      changeFilter({
+        q: undefined,
+        status: undefined,
+        category: undefined,
+        due: undefined,
+        freeFrom: undefined,
+        freeTo: undefined,
+      }),
   },
 };
 
@@ -95,10 +104,12 @@ function MachinesScreen(): ReactElement {
   const [isSelecting, setIsSelecting] = useState(false);
 
   const canManage = can('machines.manage');
-  const isFiltered = Boolean(filter.q ?? filter.status ?? filter.category ?? filter.due);
+  const isFiltered = Boolean(
+    filter.q ?? filter.status ?? filter.category ?? filter.due ?? filter.freeFrom,
+  );
   const hasNoFleet = !isFiltered && machines.items.length === 0 && fleet.machines.length === 0;
   const archived =
-    machines.items.length === 0 && !filter.status
+    machines.items.length === 0 && !filter.status && !filter.freeFrom
       ? filterMachines(fleet.machines, { ...filter, status: 'archived' }, today).length
       : 0;
   let empty = canManage ? START_FLEET : NO_FLEET;

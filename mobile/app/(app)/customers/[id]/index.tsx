@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { CustomerHires } from '@/components/contracts/CustomerHires';
 import { ContactCard, TermsCard } from '@/components/customers/ContactCard';
 import { CustomerOptions } from '@/components/customers/CustomerOptions';
 import { OpenInvoices, OwedCard } from '@/components/customers/OwedCard';
@@ -39,6 +40,7 @@ function CustomerScreen(): ReactElement {
         main={
           <>
             <OwedCard {...about} />
+            <CustomerHires customer={customer} />
             <OpenInvoices {...about} />
           </>
         }

@@ -12,7 +12,7 @@ export default function EditRequestScreen(): ReactElement {
   const query = useKeptRecord(useRental(id));
   const rental = query.data;
   // A machine taken off the marketplace has no listing, and its requests can still be changed.
-  const listing = useListing(rental?.machineId ?? null).data;
+  const { data: listing, refresh } = useListing(rental?.machineId ?? null);
   const update = useUpdateRental(id, rental);
   const back = `/rentals/${id}` as const;
   if (!rental) return <PendingScreen title="Edit request" back={back} query={query} />;
@@ -25,6 +25,7 @@ export default function EditRequestScreen(): ReactElement {
       submitLabel="Save"
       rates={rental}
       today={listing?.today ?? dayIn(rental.timeZone, new Date())}
+      lookAgain={refresh}
       booked={listing?.bookedDates ?? []}
       values={{ machineId, startDate, endDate, note }}
       onSubmit={(request) => update.run(request).then(() => goBack(back))}

@@ -1,0 +1,59 @@
+import type { Contract } from '@rigyard/core';
+import type { ReactElement } from 'react';
+import { InvoiceCard } from '@/components/invoices/InvoiceCard';
+import { CreditOffer } from '@/components/rentals/CreditOffer';
+import { RentalRow } from '@/components/rentals/rental-table';
+import { isYardSide } from '@/components/rentals/rental-words';
+import { YardChip, YardColumns, YardSection } from '@/components/ui';
+import type { Loaded } from '@/hooks/use-record';
+import { contractStatus } from './contract-words';
+import { ChargesCard, ContractFacts } from './ContractFacts';
+import { ContractMoney, DepositStillHeld } from './ContractMoney';
+import { OtherSteps } from './ContractSteps';
+
+interface Props {
+  contract: Contract;
+  query: Loaded<Contract>;
+}
+
+export function ContractOverview({ contract, query }: Props): ReactElement {
+  const { rentals, invoices } = contract;
+  const isOwner = contract.sides.includes('owner');
+  return (
+    <YardColumns
+      main={
+        <>
+          <YardChip {...contractStatus(contract)} />
+          {isOwner && contract.depositToReturn && <DepositStillHeld contract={contract} />}
+          {rentals.map(
+            (rental) => rental.creditOffer > 0 && <CreditOffer key={rental.id} rental={rental} />,
+          )}
+          <ContractMoney contract={contract} />
+          <YardSection title="Machines">
+            {rentals.map((rental) => (
+              <RentalRow key={rental.id} rental={rental} among="customer" />
+            ))}
+            {isOwner && <OtherSteps contract={contract} query={query} />}
+          </YardSection>
+        </>
+      }
+      side={
+        <>
+          <ContractFacts contract={contract} />
+          <ChargesCard contract={contract} />
+          {invoices.length > 0 && (
+            <YardSection title="Invoices">
+              {invoices.map((invoice) => (
+                <InvoiceCard
+                  key={invoice.id}
+                  invoice={invoice}
+                  side={isYardSide(contract) ? 'business' : 'mine'}
+                />
+              ))}
+            </YardSection>
+          )}
+        </>
+      }
+    />
+  );
+}
