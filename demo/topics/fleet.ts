@@ -51,6 +51,8 @@ export const fleet: Topic = async (demo) => {
         serial: `${make.slice(0, 3).toUpperCase()}${demo.between(100_000, 999_999)}`,
         hourMeter: demo.between(200, 3200),
         dailyRate: dollarsADay * 100,
+        weeklyRate: dollarsADay * 300,
+        monthlyRate: dollarsADay * 800,
         deposit: dollarsADay > 400 ? 100_000 : 25_000,
         listed: unit % 9 !== 0,
         ...demo.pick(DEPOTS),

@@ -266,6 +266,24 @@ describe('a marketplace rental', () => {
     expect([returned.subtotal, await subtotals(contract)]).toEqual([70000, [30000, 40000]]);
   });
 
+  it('bills its deposit less the receipts that stand, and what is held waits on Today', async () => {
+    const active = await rent('active');
+    const { contractId, customerId } = active;
+    const receive = (amount) =>
+      ok(owner.post(`/customers/${customerId}/receipts`, { amount, method: 'cheque', contractId }));
+    await receive(15000);
+    await ok(owner.post(`/receipts/${(await receive(5000)).id}/reverse`, { reason: 'Bounced' }));
+    const waiting = async () => (await ok(owner.get(`${owner.yard}/today`))).depositsHeld;
+    expect(await waiting()).toBe(0);
+    expect((await billOf(await at.back(active, 3))).subtotal).toBe(50000);
+    expect(await waiting()).toBe(1);
+    expect((await ok(owner.get(`${owner.yard}/contracts?view=depositHeld`))).items).toMatchObject([
+      { id: contractId, held: 15000 },
+    ]);
+    await ok(owner.post(`/contracts/${contractId}/dismiss-deposit`));
+    expect(await waiting()).toBe(0);
+  });
+
   it('keeps its earnings when a kept deposit is given back by credit', async () => {
     const rental = await rent('completed');
     const bill = { id: rental.invoiceId };

@@ -15,7 +15,10 @@ import {
 import { depositsToReturn } from '../contracts/contract.sql';
 import { RENTALS, VIEWS } from '../rental.sql';
 
-const COUNTS = compileOnce(({ businessId, today }: Params<{ businessId: string; today: Day }>) => {
+const COUNTS = compileOnce((p: Params<{ businessId: string; today: Day }>) => {
+  // Hidden from the planner, which would otherwise plan for each day afresh, at thrice the cost of counting.
+  const businessId = sql<string>`(SELECT ${cast(p.businessId, 'uuid')})`;
+  const today = sql<Day>`(SELECT ${cast(p.today, 'date')})`;
   const own = RENTALS.where('r.owner_business_id', '=', businessId);
   const count = (which: Condition) =>
     own.select(countAll().as('count')).where(which).$asScalar().$notNull();
