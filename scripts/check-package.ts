@@ -3,7 +3,7 @@ import assert from 'node:assert/strict';
 import { execFileSync } from 'node:child_process';
 import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
-import type { Invoice, Machine, Rental } from '@rigyard/core';
+import type { Contract, Customer, Invoice, Machine, Rental } from '@rigyard/core';
 import { Client, signUp, signUpOwner } from '../bench/support/client';
 import { runCommand } from '../bench/support/figures';
 import { fleetSheet, photo } from '../bench/support/files';
@@ -40,7 +40,7 @@ runCommand(async () => {
 
   const server = await startServer({ DATA_DIR: join(home, 'data') }, command);
   const page = await (await fetch(`${server.url}/invoices/any`)).text();
-  const script = await fetch(server.url + /src="([^"]*entry[^"]*)"/.exec(page)?.[1]);
+  const script = await fetch(server.url + /src="([^"]*index-[^"]*)"/.exec(page)?.[1]);
   assert.equal(script.headers.get('content-encoding'), 'gzip');
   assert.match(script.headers.get('cache-control') ?? '', /immutable/);
 
@@ -71,7 +71,20 @@ runCommand(async () => {
   await renter.post(`/rentals/${id}/rating`, { stars: 4 });
   assert.equal((await owner.get<Machine>(`/machines/${machineId}`)).ratingAvg, 4);
 
-  assert.match(run('verify'), /Checked 1 invoice\. Nothing is wrong/);
+  const customer = await owner.post<Customer>(`${account.yard}/customers`, { name: 'Walk-in' });
+  const { rentals } = await owner.post<Contract>(`${account.yard}/contracts`, {
+    customerId: customer.id,
+    startDate: today,
+    endDate: today,
+    machines: [{ machineId }],
+    checkOut: true,
+  });
+  const hire = await owner.post<Rental>(`/rentals/${rentals[0]?.id}/return`);
+  await owner.post(`/invoices/${hire.invoiceId}/send`);
+  await owner.post(`/customers/${customer.id}/receipts`, { amount: 16500, method: 'cheque' });
+  assert.equal((await owner.get<Rental>(`/rentals/${hire.id}`)).state, 'completed');
+
+  assert.match(run('verify'), /Checked 2 invoices\. Nothing is wrong/);
   assert.match(run('backup'), /^Wrote /);
   assert.equal(await server.stop(), 0);
   console.log(
