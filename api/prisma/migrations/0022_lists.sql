@@ -42,10 +42,14 @@ CREATE INDEX invoice_entries_by_amount
   ON invoice_entries (business_id, (CASE kind WHEN 'payment' THEN amount ELSE -amount END), seq)
   WHERE payment_id IS NOT NULL;
 
-CREATE INDEX work_orders_by_title ON work_orders (business_id, sort_text(title), seq);
-CREATE INDEX work_orders_by_due ON work_orders (business_id, coalesce(due_date, 'infinity'), seq);
+CREATE INDEX work_orders_by_title ON work_orders (business_id, archived, sort_text(title), seq);
+CREATE INDEX work_orders_by_due
+  ON work_orders (business_id, archived, coalesce(due_date, 'infinity'), seq);
 
 -- The planner must learn the new texts. Figures taken from an empty table would mislead it.
 DO $$ BEGIN
   IF EXISTS (SELECT FROM invoices OFFSET 1000) THEN ANALYZE invoices; END IF;
 END $$;
+
+CREATE INDEX rentals_by_start ON rentals (owner_business_id, archived_by_owner, start_date, seq);
+CREATE INDEX rentals_by_end ON rentals (owner_business_id, archived_by_owner, end_date, seq);

@@ -8,7 +8,6 @@ import {
   type Sorts,
 } from '@rigyard/core';
 import type { AliasedRawBuilder, SelectQueryBuilder } from 'kysely';
-import type { Params } from '../database/compile-once';
 import {
   allOf,
   json,
@@ -17,6 +16,7 @@ import {
   type Condition,
   type Expression,
   type JsonText,
+  type Value,
 } from '../database/sql';
 import { pageOf, windowOf, type PageWindow } from './paging';
 import type { Match } from './search';
@@ -47,6 +47,10 @@ export const alphabetical = (words: Expression<string>): KeyPart => [
 
 type Key = (string | number)[];
 
+export interface Keyed {
+  sortKey: Key;
+}
+
 /** A sort and its direction, as a variant for `compileOnce`. */
 export type Order<Name extends string> = `${Name} ${Direction}`;
 
@@ -68,11 +72,11 @@ interface Step {
   value: Expression<unknown>;
   direction: Direction;
   /** This part of the cursor. */
-  of: (after: Expression<unknown>) => Expression<unknown>;
+  of: (after: Value<JsonText<Key>>) => Expression<unknown>;
 }
 
 /** Parts that run one way are compared as a row, so that an index can start at the cursor. */
-function isPast(steps: Step[], after: Expression<unknown>): Condition {
+function isPast(steps: Step[], after: Value<JsonText<Key>>): Condition {
   const direction = steps[0]?.direction;
   const turn = steps.findIndex((step) => step.direction !== direction);
   const run = turn < 0 ? steps : steps.slice(0, turn);
@@ -95,7 +99,7 @@ export class Keyset<Name extends string> {
   cut<Tables, From extends keyof Tables, Shape>(
     rows: SelectQueryBuilder<Tables, From, Shape>,
     order: Order<Name>,
-    { after, take }: Params<KeysetValues>,
+    { after, take }: { after?: Value<JsonText<Key>>; take: Value<number> },
   ): SelectQueryBuilder<Tables, From, Shape> {
     return rows
       .where(allOf(after && isPast(this.steps(order), after)))
@@ -116,7 +120,7 @@ export class Keyset<Name extends string> {
     return sql<Key>`json_build_array(${sql.join(values)})`.as('sortKey');
   }
 
-  async page<Row extends { sortKey: Key }, Item>(
+  async page<Row extends Keyed, Item>(
     query: Query<Name>,
     fetch: Fetch<Name, Row>,
     toItem: (row: Omit<Row, 'sortKey'>) => Item,
@@ -135,7 +139,7 @@ export class Keyset<Name extends string> {
    * As `page`, with a search's exact matches first. `fetch` must heed `match`. The two parts are
    * read in turn, since ranking in one query would sort every match to give one page.
    */
-  async searchedPage<Row extends { sortKey: Key }, Item>(
+  async searchedPage<Row extends Keyed, Item>(
     query: Query<Name>,
     fetch: Fetch<Name, Row>,
     toItem: (row: Omit<Row, 'sortKey'>) => Item,

@@ -115,7 +115,7 @@ const OUT = eb
   .whereRef('other.machine_id', '=', 'r.machine_id')
   .where('other.state', '=', lit('active'));
 
-const detailsOf = (rentals: Subquery<Row<'rentals'>>) =>
+const withDetails = (rentals: Subquery<Row<'rentals'>>) =>
   qb
     .selectFrom(rentals.as('r'))
     .crossJoinLateral(lookUp('businesses', 'id', eb.ref('r.owner_business_id')).as('b'))
@@ -179,10 +179,8 @@ const detailsOf = (rentals: Subquery<Row<'rentals'>>) =>
 
 export const RENTALS = qb.selectFrom('rentals as r');
 
-export const RENTAL_DETAILS = detailsOf(RENTALS.selectAll());
+export const RENTAL_DETAILS = withDetails(RENTALS.selectAll());
 
-/** The page is cut before the joins, so that they never run for more rows than are shown. */
-export const detailedPage = (rentals: typeof RENTALS, take: Value<number>): typeof RENTAL_DETAILS =>
-  detailsOf(rentals.selectAll().orderBy('r.seq', 'desc').limit(take)).orderBy('r.seq', 'desc');
+export const detailsOf: (rentals: Subquery<Row<'rentals'>>) => typeof RENTAL_DETAILS = withDetails;
 
 export type RentalRow = RowOf<typeof RENTAL_DETAILS>;

@@ -10,11 +10,10 @@ import {
 import type { BusinessActor } from '../common/access/actor';
 import { ApiError, notFound } from '../common/api-error';
 import { Clock } from '../common/clock';
-import { pageOf, windowOf } from '../common/paging';
 import { CustomerRecords } from '../customers/customer-records.service';
 import { BillsService } from './bills/bills.service';
 import { ContractsRepository } from './contracts/contracts.repository';
-import { RentalListRepository } from './rental-list.repository';
+import { RENTAL_KEYS, RentalListRepository } from './rental-list.repository';
 import { RentalProgressService, requireAllowed } from './rental-progress.service';
 import { isOutsider, sidesOf, toRental, wasEverApproved } from './rental.mapper';
 import { RentalsRepository } from './rentals.repository';
@@ -90,22 +89,15 @@ export class RentalsService {
     return this.bills.generate(actor.business, rental.contractId, id);
   }
 
-  private async list(
+  private list(
     sides: RentalSide[],
     partyId: string,
     timeZone: string,
     query: RentalQuery,
   ): Promise<Page<Rental>> {
-    const window = windowOf(query, 'whole');
     const today = this.clock.today(timeZone);
-    return pageOf(
-      await this.lists.page(
-        isOutsider(sides) ? 'renter' : 'owner',
-        { ...query, partyId, today },
-        window,
-      ),
-      window,
-      ({ seq }): [number] => [seq],
+const side = isOutsider(sides) ? 'renter' : 'owner';
+return RENTAL_KEYS.searchedPage(query, (slice) => this.lists.page(side, { ...query, partyId, today }, slice),
       (row) =>
         toRental(row, sides, row.timeZone === timeZone ? today : this.clock.today(row.timeZone)),
     );

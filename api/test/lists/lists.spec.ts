@@ -1,7 +1,7 @@
-import { DIRECTIONS, filterMachines, fold } from '@rigyard/core';
+import { DIRECTIONS, filterCustomers, filterMachines, fold } from '@rigyard/core';
 import { draftInvoice, line, payByCard, payCash, reverse, sentInvoice } from '../billing/fixtures';
 import { addMachine, allPages } from '../machines/fixtures';
-import { addListing, rentalIn } from '../rentals/fixtures';
+import { addListing, rentalIn, requestRental } from '../rentals/fixtures';
 import { ok, refusal, signUp, signUpOwner, useServer } from '../support';
 import { addWorkOrder } from '../work-orders/fixtures';
 
@@ -20,9 +20,12 @@ beforeAll(async () => {
   }
   await addMachine(owner, { name: 'Roller', serial: '4471 9920 55' });
   await addMachine(owner, { name: 'Dumper', unitNumber: '7' });
-  await addMachine(owner, { name: 'Unit 71' });
+  const spare = await addListing(owner, { name: 'Unit 71' });
+  for (const [start, end] of [[12, 20], [14, 15], [12, 13]]) {
+    await requestRental(renter, spare, { startDate: `2027-04-${start}`, endDate: `2027-04-${end}` });
+  }
 
-  const names = ['François', "O'Dell Paving", 'acme', 'Zed', 'Émile', 'Acme Two', 'No. #1'];
+  const names = ['François', "O'Dell Paving", 'acme', 'Zed', 'Émile', 'A1 Acme', 'No. #1'];
   for (let n = 0; n < 12; n++) {
     const invoice = await sentInvoice(owner, {
       ...(names[n]
@@ -63,6 +66,10 @@ describe('sorting', () => {
     ['ledger', 'newest', ({ date }) => date],
     ['ledger', 'amount', ({ amount }) => amount],
     ['ledger', 'method', ({ method }) => method],
+    ['rentals', 'start', ({ startDate }) => startDate],
+    ['rentals', 'end', ({ endDate }) => endDate],
+    ['rentals', 'state', ({ state }) => state],
+    ['customers', 'name', ({ name }) => fold(name)],
     ['work-orders', 'newest', ({ number }) => number],
     ['work-orders', 'title', ({ title }) => fold(title)],
     ['work-orders', 'due', due],
@@ -132,7 +139,20 @@ describe('searching', () => {
   it.each([
     ['francois', ['François']],
     ['O’Dell', ["O'Dell Paving"]],
-  ])('finds customers by "%s"', async (q, names) => {
-    expect((await list('customers', { q })).map(({ name }) => name)).toEqual(names);
+['Acme', ['acme', 'A1 Acme']],
+  ])('finds customers by "%s", and so does the offline copy', async (q, names) => {
+const found = await list('customers', { q });
+    expect(found.map(({ name }) => name)).toEqual(names);
+    expect(filterCustomers(await list('customers'), { q })).toEqual(found);
+  });
+
+  it('puts the hires of the machine that was named first, for both sides', async () => {
+    const query = { q: 'unit 7', limit: 1 };
+    const [own, hired] = [await list('rentals', query), await allPages(renter, '/rentals', query)];
+    for (const found of [own, hired]) {
+      expect(found.map(({ machineName }) => machineName)).toEqual(['Unit 7', 'Unit 71', 'Unit 71', 'Unit 71']);
+    }
+    const contracts = await list('contracts', query);
+    expect(contracts.map(({ id }) => id)).toEqual(own.map(({ contractId }) => contractId));
   });
 });

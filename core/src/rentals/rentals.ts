@@ -1,6 +1,6 @@
 import type { InvoiceState } from '../billing';
 import type { Day, Instant } from '../common/days';
-import { PageQuery } from '../common/paging';
+import { NEWEST_FIRST, SortedQuery, sortNames, type Sorts } from '../common/sorting';
 import type { MachineCategory } from '../machines';
 import { IsId, IsMoney, IsNested, IsOneOf, IsText, PartialOf } from '../models';
 import type { Money, Totals } from '../numbers';
@@ -130,7 +130,19 @@ export type TodayView = (typeof TODAY_VIEWS)[number];
 export const RENTAL_VIEWS = ['running', 'unsent', 'unrated', 'archived', ...TODAY_VIEWS] as const;
 export type RentalView = (typeof RENTAL_VIEWS)[number];
 
-export class RentalQuery extends PageQuery {
+export type RentalSort = 'newest' | 'start' | 'end' | 'state';
+
+export const RENTAL_SORTS: Sorts<RentalSort> = {
+  newest: NEWEST_FIRST,
+  start: { direction: 'asc', label: 'Starting first', reversed: 'Starting last' },
+  end: { direction: 'asc', label: 'Ending first', reversed: 'Ending last' },
+  state: { direction: 'asc', label: 'By status' },
+};
+
+export class RentalQuery extends SortedQuery {
+  @IsOneOf(sortNames(RENTAL_SORTS), { optional: true })
+  sort?: RentalSort;
+
   @IsOneOf(RENTAL_STATES, { optional: true })
   state?: RentalState;
 

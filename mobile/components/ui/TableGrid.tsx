@@ -93,10 +93,10 @@ export function GridHead<Item, Sort extends string>({
 function CellContent<Item>({ column, item }: { column: Column<Item>; item: Item }): ReactElement {
   const { place, text, chips, under, color } = column;
   const isMain = place === 'title' || place === 'figure';
+  const [first, second] = [text?.(item), under?.(item)];
   const line = isNumeric(column)
     ? { tabular: true, className: 'text-right' }
-    : { numberOfLines: 1 };
-  const [first, second] = [text?.(item), under?.(item)];
+    : { numberOfLines: 2 };
   return (
     <View className="shrink grow justify-center gap-0.5 px-2">
       {chips && (
@@ -110,7 +110,7 @@ function CellContent<Item>({ column, item }: { column: Column<Item>; item: Item 
         </YardText>
       )}
       {!!second && (
-        <YardText variant="caption" color="faint" {...line}>
+        <YardText variant="caption" color="faint" {...line} numberOfLines={isNumeric(column) ? undefined : 1}>
           {second}
         </YardText>
       )}

@@ -64,6 +64,7 @@ export const WORK_ORDER_TABLE: Table<WorkOrder, WorkOrderSort> = {
       numeric: false,
       sort: 'due',
       text: ({ dueDate }) => dueDate && formatDay(dueDate),
+inRow: ({ dueDate }) => dueDate && `Due ${formatDay(dueDate)}`,
       color: ({ overdue }) => (overdue ? 'red' : 'muted'),
     },
     {
@@ -73,7 +74,7 @@ export const WORK_ORDER_TABLE: Table<WorkOrder, WorkOrderSort> = {
       share: 1.6,
       chips: (order) => <WorkOrderChips order={order} />,
     },
-    { title: 'Before tax', numeric: true, optional: true, text: totalOf },
+    { title: 'Subtotal', numeric: true, optional: true, text: totalOf },
   ],
 };
 

@@ -1,7 +1,7 @@
 import { Injectable } from '@nestjs/common';
-import { fold, type ContractQuery, type ContractView, type Day } from '@rigyard/core';
+import { fold, NEWEST_FIRST, type ContractQuery, type ContractView, type Day } from '@rigyard/core';
 import { INVOICES } from '../../billing/invoices/invoice.sql';
-import type { PageWindow } from '../../common/paging';
+import { Keyset, type Keyed, type Slice } from '../../common/keyset';
 import { compileOnce, type Params } from '../../database/compile-once';
 import { Database } from '../../database/database';
 import {
@@ -16,7 +16,7 @@ import {
   type RowOf,
 } from '../../database/sql';
 import { RENTALS, VIEWS } from '../rental.sql';
-import { matchesOf } from '../search.sql';
+import { matchesOf, waysFor } from '../search.sql';
 import {
   CLAIM_COLUMNS,
   CONTRACT_COLUMNS,
@@ -28,6 +28,8 @@ import {
 const eb = aliased<{ c: 'contracts' }>();
 
 const CONTRACTS = qb.selectFrom('contracts as c');
+
+export const CONTRACT_KEYS = new Keyset({ newest: NEWEST_FIRST }, { newest: [[eb.ref('c.seq'), 'whole']] });
 
 const detailsOf = (contracts: typeof CONTRACTS) =>
   qb
@@ -87,27 +89,28 @@ export class ContractListRepository {
     businessId: string,
     { q = '', view, customerId }: ContractQuery,
     today: Day,
-    { after, take }: PageWindow<[number]>,
-  ): Promise<ContractRow[]> {
-    const newest = CONTRACTS.orderBy('c.seq', 'desc').limit(take);
+    { order, match, ...paging }: Slice<'newest'>,
+  ): Promise<(ContractRow & Keyed)[]> {
+    const newest = CONTRACT_KEYS.cut(CONTRACTS, order, paging);
     const page = newest.where(
       allOf(
         eb('c.business_id', '=', businessId),
         view && CONTRACT_VIEWS[view](businessId, today),
         customerId && eb('c.customer_id', '=', customerId),
-        after && eb('c.seq', '<', after[0]),
       ),
     );
-    if (!q) return this.db.rows(detailsOf(page));
+    const key = CONTRACT_KEYS.key(order);
+    if (!q) return this.db.rows(detailsOf(page).select(key));
     if (!fold(q)) return [];
-    const { contracts, customers, machines } = matchesOf(businessId, q);
-    const ways = [
+const ways = waysFor(match, (part) => {
+const { contracts, customers, machines } = matchesOf(businessId, q, part);
+return [
       eb('c.id', 'in', contracts),
       eb('c.customer_id', 'in', customers),
       eb('c.id', 'in', RENTALS.select('r.contract_id').where('r.machine_id', 'in', machines)),
-    ];
+];});
     const found = unionAll(...ways.map((way) => page.select('c.id').where(way)));
-    return this.db.rows(detailsOf(newest.where(isAmong(found))), { isSearch: true });
+    return this.db.rows(detailsOf(newest.where(isAmong(found))).select(key), { isSearch: true });
   }
 
   billsOf(ids: string[]): Promise<BillRow[]> {

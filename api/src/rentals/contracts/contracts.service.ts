@@ -12,12 +12,11 @@ import {
 import type { BusinessActor } from '../../common/access/actor';
 import { notFound } from '../../common/api-error';
 import { Clock } from '../../common/clock';
-import { pageOf, windowOf } from '../../common/paging';
 import { requireAsShown } from '../../common/writes/shown';
 import { RentalListRepository } from '../rental-list.repository';
 import { sidesOf } from '../rental.mapper';
 import { RentalsService } from '../rentals.service';
-import { ContractListRepository, type ContractRow } from './contract-list.repository';
+import { CONTRACT_KEYS, ContractListRepository, type ContractRow } from './contract-list.repository';
 import { toContract } from './contract.mapper';
 import { ContractsRepository } from './contracts.repository';
 
@@ -54,18 +53,9 @@ export class ContractsService {
 
   async list(actor: BusinessActor, query: ContractQuery): Promise<Page<Contract>> {
     const { id, timeZone } = actor.business;
-    const window = windowOf(query, 'whole');
     const today = this.clock.today(timeZone);
-    const rows = await this.contracts.page(
-      id,
-      await this.rentals.forSurvivor(id, query),
-      today,
-      window,
-    );
-    const { items, nextCursor } = pageOf(
-      rows,
-      window,
-      ({ seq }): [number] => [seq],
+const filter = await this.rentals.forSurvivor(id, query);
+const { items, nextCursor } = await CONTRACT_KEYS.searchedPage(query, (slice) => this.contracts.page(id, filter, today, slice),
       (row) => row,
     );
     return { items: await this.whole(items, sidesOf(actor), today), nextCursor };
