@@ -4,13 +4,24 @@ import { useSelection } from '@/hooks/use-selection';
 import { SHOWN } from '@/hooks/use-screen-query';
 
 const nothing = () => {};
-const LOADED = { ...SHOWN, isRefreshing: false, refresh: nothing, hasMore: false, isLoadingMore: false, loadMore: nothing };
+const LOADED = {
+  ...SHOWN,
+  isRefreshing: false,
+  refresh: nothing,
+  hasMore: false,
+  isLoadingMore: false,
+  loadMore: nothing,
+};
 
 function Machines({ names }: { names: string[] }) {
   const items = names.map((id) => ({ id }));
   return (
     <YardTable
-      table={{ label: 'Machines', hrefOf: () => '/machines', columns: [{ title: 'Name', place: 'title', text: ({ id }) => id }] }}
+      table={{
+        label: 'Machines',
+        hrefOf: () => '/machines',
+        columns: [{ title: 'Name', place: 'title', text: ({ id }) => id }],
+      }}
       list={{ ...LOADED, items }}
       selection={useSelection(items)}
       empty={{ title: 'None', message: '' }}

@@ -1,5 +1,13 @@
 import { Injectable } from '@nestjs/common';
-import { fold, RENTAL_SORTS, type Day, type RentalSort, type RentalQuery, type RentalSide, type RentalView } from '@rigyard/core';
+import {
+  fold,
+  RENTAL_SORTS,
+  type Day,
+  type RentalSort,
+  type RentalQuery,
+  type RentalSide,
+  type RentalView,
+} from '@rigyard/core';
 import { Keyset, type KeyPart, type KeysetValues, type Order, type Slice } from '../common/keyset';
 import type { Match } from '../common/search';
 import { compileOnce, type Params } from '../database/compile-once';
@@ -84,12 +92,17 @@ const detailedPage = (chosen: Condition, order: Order<RentalSort>, p: Params<Key
     .orderBy(RENTAL_KEYS.by(order));
 
 const PAGE = compileOnce(
-  (p: Params<Filter & KeysetValues>, order: Order<RentalSort>, side: RentalSide, view?: RentalView) =>
-    detailedPage(wanted(p, side, view), order, p),
+  (
+    p: Params<Filter & KeysetValues>,
+    order: Order<RentalSort>,
+    side: RentalSide,
+    view?: RentalView,
+  ) => detailedPage(wanted(p, side, view), order, p),
 );
 
-const FIRST_OF = compileOnce((p: Params<KeysetValues & { ids: string[] }>, order: Order<RentalSort>) =>
-  detailedPage(eb('r.id', '=', sql<string>`ANY(${p.ids})`), order, p),
+const FIRST_OF = compileOnce(
+  (p: Params<KeysetValues & { ids: string[] }>, order: Order<RentalSort>) =>
+    detailedPage(eb('r.id', '=', sql<string>`ANY(${p.ids})`), order, p),
 );
 
 const OF_CONTRACTS = compileOnce((p: Params<{ ids: string[] }>) =>
@@ -108,7 +121,11 @@ export class RentalListRepository {
     const filter = { partyId, today, state, machineId, customerId };
     if (!q) return this.db.rows(PAGE({ ...filter, ...paging }, order, side, view));
     if (!fold(q)) return [];
-    const first = RENTAL_KEYS.cut(RENTALS.select('r.id').where(wanted(filter, side, view)), order, paging);
+    const first = RENTAL_KEYS.cut(
+      RENTALS.select('r.id').where(wanted(filter, side, view)),
+      order,
+      paging,
+    );
     const ways = waysFor(match, (part) => waysToMatch(side, partyId, q, part));
     const found = unionAll(...ways.map((way) => first.where(way)));
     const rows = await this.db.rows(qb.selectFrom(found.as('found')).select('id'), {

@@ -181,6 +181,7 @@ export const RENTALS = qb.selectFrom('rentals as r');
 
 export const RENTAL_DETAILS = withDetails(RENTALS.selectAll());
 
-export const detailsOf: (rentals: Subquery<Row<'rentals'>>) => typeof RENTAL_DETAILS = withDetails;
+export const detailsOf = (rentals: Subquery<Row<'rentals'>>): typeof RENTAL_DETAILS =>
+  withDetails(rentals);
 
 export type RentalRow = RowOf<typeof RENTAL_DETAILS>;

@@ -96,8 +96,10 @@ export class RentalsService {
     query: RentalQuery,
   ): Promise<Page<Rental>> {
     const today = this.clock.today(timeZone);
-const side = isOutsider(sides) ? 'renter' : 'owner';
-return RENTAL_KEYS.searchedPage(query, (slice) => this.lists.page(side, { ...query, partyId, today }, slice),
+    const side = isOutsider(sides) ? 'renter' : 'owner';
+    return RENTAL_KEYS.searchedPage(
+      query,
+      (slice) => this.lists.page(side, { ...query, partyId, today }, slice),
       (row) =>
         toRental(row, sides, row.timeZone === timeZone ? today : this.clock.today(row.timeZone)),
     );

@@ -4,7 +4,8 @@ import { allOf, containing, qb, sql, type Condition, type Expression } from '../
 
 type Matches = Record<'contracts' | 'customers' | 'machines', Expression<string>>;
 
-export const phraseOf = (q: string, match?: Match): string => match === 'exact' ? searchText(q) : fold(q);
+export const phraseOf = (q: string, match?: Match): string =>
+  match === 'exact' ? searchText(q) : fold(q);
 
 /** Selects of the ids that a search of a business's hires names. Each has an index of its own. */
 export function matchesOf(businessId: string, q: string, match?: Match): Matches {
@@ -24,7 +25,10 @@ export function matchesOf(businessId: string, q: string, match?: Match): Matches
 }
 
 /** The ways to find one part of a search. The later part leaves out what the exact one gave. */
-export function waysFor(match: Match | undefined, waysToMatch: (match?: Match) => Condition[]): Condition[] {
+export function waysFor(
+  match: Match | undefined,
+  waysToMatch: (match?: Match) => Condition[],
+): Condition[] {
   if (match !== 'other') return waysToMatch(match);
   const notExact = waysToMatch('exact').map((way) => sql<boolean>`(${way}) IS NOT TRUE`);
   return waysToMatch().map((way) => allOf(way, ...notExact));

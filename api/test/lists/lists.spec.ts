@@ -21,8 +21,15 @@ beforeAll(async () => {
   await addMachine(owner, { name: 'Roller', serial: '4471 9920 55' });
   await addMachine(owner, { name: 'Dumper', unitNumber: '7' });
   const spare = await addListing(owner, { name: 'Unit 71' });
-  for (const [start, end] of [[12, 20], [14, 15], [12, 13]]) {
-    await requestRental(renter, spare, { startDate: `2027-04-${start}`, endDate: `2027-04-${end}` });
+  for (const [start, end] of [
+    [12, 20],
+    [14, 15],
+    [12, 13],
+  ]) {
+    await requestRental(renter, spare, {
+      startDate: `2027-04-${start}`,
+      endDate: `2027-04-${end}`,
+    });
   }
 
   const names = ['François', "O'Dell Paving", 'acme', 'Zed', 'Émile', 'A1 Acme', 'No. #1'];
@@ -139,9 +146,9 @@ describe('searching', () => {
   it.each([
     ['francois', ['François']],
     ['O’Dell', ["O'Dell Paving"]],
-['Acme', ['acme', 'A1 Acme']],
+    ['Acme', ['acme', 'A1 Acme']],
   ])('finds customers by "%s", and so does the offline copy', async (q, names) => {
-const found = await list('customers', { q });
+    const found = await list('customers', { q });
     expect(found.map(({ name }) => name)).toEqual(names);
     expect(filterCustomers(await list('customers'), { q })).toEqual(found);
   });
@@ -150,7 +157,12 @@ const found = await list('customers', { q });
     const query = { q: 'unit 7', limit: 1 };
     const [own, hired] = [await list('rentals', query), await allPages(renter, '/rentals', query)];
     for (const found of [own, hired]) {
-      expect(found.map(({ machineName }) => machineName)).toEqual(['Unit 7', 'Unit 71', 'Unit 71', 'Unit 71']);
+      expect(found.map(({ machineName }) => machineName)).toEqual([
+        'Unit 7',
+        'Unit 71',
+        'Unit 71',
+        'Unit 71',
+      ]);
     }
     const contracts = await list('contracts', query);
     expect(contracts.map(({ id }) => id)).toEqual(own.map(({ contractId }) => contractId));

@@ -33,7 +33,7 @@ const tableFor = (side: MoneySide): Table<InvoiceSummary, InvoiceSort> => ({
       title: 'Due',
       place: 'detail',
       sort: 'due',
-optional: true,
+      optional: true,
       share: 1.1,
       text: ({ dueDate }) => dueDate && formatDay(dueDate),
       inRow: ({ state, dueDate, issuedOn }) =>

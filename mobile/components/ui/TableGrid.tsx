@@ -110,7 +110,12 @@ function CellContent<Item>({ column, item }: { column: Column<Item>; item: Item 
         </YardText>
       )}
       {!!second && (
-        <YardText variant="caption" color="faint" {...line} numberOfLines={isNumeric(column) ? undefined : 1}>
+        <YardText
+          variant="caption"
+          color="faint"
+          {...line}
+          numberOfLines={isNumeric(column) ? undefined : 1}
+        >
           {second}
         </YardText>
       )}

@@ -19,7 +19,11 @@ export function YardTableRow<Item>(props: RowProps<Item>): ReactElement {
       .map(({ column, words }, at) => (
         <Fragment key={column.title}>
           {at > 0 && ' · '}
-          <YardText variant={column.numeric === false ? 'tag' : variant} color={column.color?.(item)} tabular={place === 'figure'}>
+          <YardText
+            variant={column.numeric === false ? 'tag' : variant}
+            color={column.color?.(item)}
+            tabular={place === 'figure'}
+          >
             {words}
           </YardText>
         </Fragment>

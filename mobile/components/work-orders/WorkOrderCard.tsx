@@ -64,7 +64,7 @@ export const WORK_ORDER_TABLE: Table<WorkOrder, WorkOrderSort> = {
       numeric: false,
       sort: 'due',
       text: ({ dueDate }) => dueDate && formatDay(dueDate),
-inRow: ({ dueDate }) => dueDate && `Due ${formatDay(dueDate)}`,
+      inRow: ({ dueDate }) => dueDate && `Due ${formatDay(dueDate)}`,
       color: ({ overdue }) => (overdue ? 'red' : 'muted'),
     },
     {

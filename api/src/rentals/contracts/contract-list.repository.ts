@@ -29,7 +29,10 @@ const eb = aliased<{ c: 'contracts' }>();
 
 const CONTRACTS = qb.selectFrom('contracts as c');
 
-export const CONTRACT_KEYS = new Keyset({ newest: NEWEST_FIRST }, { newest: [[eb.ref('c.seq'), 'whole']] });
+export const CONTRACT_KEYS = new Keyset(
+  { newest: NEWEST_FIRST },
+  { newest: [[eb.ref('c.seq'), 'whole']] },
+);
 
 const detailsOf = (contracts: typeof CONTRACTS) =>
   qb
@@ -102,13 +105,14 @@ export class ContractListRepository {
     const key = CONTRACT_KEYS.key(order);
     if (!q) return this.db.rows(detailsOf(page).select(key));
     if (!fold(q)) return [];
-const ways = waysFor(match, (part) => {
-const { contracts, customers, machines } = matchesOf(businessId, q, part);
-return [
-      eb('c.id', 'in', contracts),
-      eb('c.customer_id', 'in', customers),
-      eb('c.id', 'in', RENTALS.select('r.contract_id').where('r.machine_id', 'in', machines)),
-];});
+    const ways = waysFor(match, (part) => {
+      const { contracts, customers, machines } = matchesOf(businessId, q, part);
+      return [
+        eb('c.id', 'in', contracts),
+        eb('c.customer_id', 'in', customers),
+        eb('c.id', 'in', RENTALS.select('r.contract_id').where('r.machine_id', 'in', machines)),
+      ];
+    });
     const found = unionAll(...ways.map((way) => page.select('c.id').where(way)));
     return this.db.rows(detailsOf(newest.where(isAmong(found))).select(key), { isSearch: true });
   }

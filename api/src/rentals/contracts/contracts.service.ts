@@ -16,7 +16,11 @@ import { requireAsShown } from '../../common/writes/shown';
 import { RentalListRepository } from '../rental-list.repository';
 import { sidesOf } from '../rental.mapper';
 import { RentalsService } from '../rentals.service';
-import { CONTRACT_KEYS, ContractListRepository, type ContractRow } from './contract-list.repository';
+import {
+  CONTRACT_KEYS,
+  ContractListRepository,
+  type ContractRow,
+} from './contract-list.repository';
 import { toContract } from './contract.mapper';
 import { ContractsRepository } from './contracts.repository';
 
@@ -54,8 +58,10 @@ export class ContractsService {
   async list(actor: BusinessActor, query: ContractQuery): Promise<Page<Contract>> {
     const { id, timeZone } = actor.business;
     const today = this.clock.today(timeZone);
-const filter = await this.rentals.forSurvivor(id, query);
-const { items, nextCursor } = await CONTRACT_KEYS.searchedPage(query, (slice) => this.contracts.page(id, filter, today, slice),
+    const filter = await this.rentals.forSurvivor(id, query);
+    const { items, nextCursor } = await CONTRACT_KEYS.searchedPage(
+      query,
+      (slice) => this.contracts.page(id, filter, today, slice),
       (row) => row,
     );
     return { items: await this.whole(items, sidesOf(actor), today), nextCursor };
