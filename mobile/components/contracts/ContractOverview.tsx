@@ -4,9 +4,9 @@ import { InvoiceCard } from '@/components/invoices/InvoiceCard';
 import { CreditOffer } from '@/components/rentals/CreditOffer';
 import { RentalRow } from '@/components/rentals/rental-table';
 import { isYardSide } from '@/components/rentals/rental-words';
-import { YardChip, YardColumns, YardSection } from '@/components/ui';
+import { YardChip, YardColumns, YardNotice, YardSection } from '@/components/ui';
 import type { Loaded } from '@/hooks/use-record';
-import { contractStatus } from './contract-words';
+import { contractStatus, overDrafted } from './contract-words';
 import { ChargesCard, ContractFacts } from './ContractFacts';
 import { ContractMoney, DepositStillHeld } from './ContractMoney';
 import { OtherSteps } from './ContractSteps';
@@ -28,7 +28,8 @@ export function ContractOverview({ contract, query }: Props): ReactElement {
           {rentals.map(
             (rental) => rental.creditOffer > 0 && <CreditOffer key={rental.id} rental={rental} />,
           )}
-          <ContractMoney contract={contract} />
+          {isOwner && overDrafted(contract).map(({ id, machineName }) => (<YardNotice key={id} tone="amber" message={`A draft bills ${machineName} beyond its price. Discard it and bill again.`} />))}
+<ContractMoney contract={contract} />
           <YardSection title="Machines">
             {rentals.map((rental) => (
               <RentalRow key={rental.id} rental={rental} among="customer" />

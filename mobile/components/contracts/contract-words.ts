@@ -1,11 +1,4 @@
-import {
-  billThroughDay,
-  dueBillingDay,
-  isRentalBooked,
-  type Contract,
-  type InvoiceSummary,
-  type Money,
-} from '@rigyard/core';
+import { billThroughDay, dueBillingDay, hireOf, isRentalBooked, type Contract, type InvoiceSummary, type Money, type Rental } from '@rigyard/core';
 import { rentalTitle } from '@/components/rentals/rental-words';
 import type { Tone } from '@/constants/theme';
 
@@ -15,6 +8,13 @@ export const dueToBill = (contract: Contract): Money =>
 
 export const draftsOf = ({ invoices }: Contract): InvoiceSummary[] =>
   invoices.filter(({ state }) => state === 'draft');
+
+/** Those that came back early while a draft still bills their later days. */
+export const overDrafted = (contract: Contract): Rental[] =>
+  contract.rentals.filter(({ id, overBilled }) => {
+    const { first } = hireOf(contract, id);
+    return overBilled > 0 && contract.bills.some(({ state, hire }) => state === 'draft' && hire.some(({ rentalId, amount }) => rentalId === first.id && amount > 0));
+  });
 
 export function contractStatus(contract: Contract): { tone: Tone; label: string } {
   const { rentals, owed } = contract;

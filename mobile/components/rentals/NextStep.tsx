@@ -1,5 +1,6 @@
 import { sideThatMay, type Contract, type Rental } from '@rigyard/core';
 import type { ReactElement } from 'react';
+import { BillButton } from '@/components/contracts/BillForm';
 import { YardButton, YardGrid } from '@/components/ui';
 import { useInvoiceRental, useRentalStep } from '@/hooks/rentals';
 import { router } from '@/lib/navigation';
@@ -47,7 +48,10 @@ export function nextStepOf(rental: Rental, contract: Loaded<Contract>): ReactEle
   if (step) return <StepButton step={step} rentalId={rental.id} query={contract} />;
   const isUnbilled = rental.toInvoice && invoiceState !== 'draft';
   if (isUnbilled && sideThatMay('generateInvoice', rental))
-    return <GenerateInvoice rental={rental} />;
+    {
+// A counter bill may take in other machines, so its figure is shown first.
+return rental.origin === 'counter' && contract.data ? <BillButton contract={contract.data} /> : <GenerateInvoice rental={rental} />;
+}
   if (invoiceId && (invoiceState !== 'draft' || sides.includes('owner'))) {
     const variant = rental.state === 'returned' || rental.owed > 0 ? 'primary' : 'outline';
     return (
