@@ -175,11 +175,28 @@ test('Today and a running contract are read offline, where booking and billing w
   await expect(text(page, 'Connect to continue')).toBeVisible();
 });
 
-test('a machine with a lapsed required check goes out only with a reason', async ({ server, openApp }) => {
+test('a machine with a lapsed required check goes out only with a reason', async ({
+  server,
+  openApp,
+}) => {
   const owner = await signUpOwner(server);
-  const [customer, machine] = [await addCustomer(owner), await addListing(owner, { hourMeter: 1200 })];
-  await ok(owner.post(`${owner.yard}/service-plans`, { name: 'Safety check', type: 'inspection', everyHours: 2, required: true, machineIds: [machine.id] }));
-  const page = await openApp(owner, `/contracts/new?customerId=${customer.id}&machineId=${machine.id}`);
+  const [customer, machine] = [
+    await addCustomer(owner),
+    await addListing(owner, { hourMeter: 1200 }),
+  ];
+  await ok(
+    owner.post(`${owner.yard}/service-plans`, {
+      name: 'Safety check',
+      type: 'inspection',
+      everyHours: 2,
+      required: true,
+      machineIds: [machine.id],
+    }),
+  );
+  const page = await openApp(
+    owner,
+    `/contracts/new?customerId=${customer.id}&machineId=${machine.id}`,
+  );
   for (const name of ['1 day', 'Check-out details']) await button(page, name).click();
   await field(page, 'Hour meter').fill('1205');
   await button(page, 'Book and check out').click();

@@ -329,9 +329,30 @@ test('a check-out after the agreed dates is questioned, and can be entered for t
 
 test('a contract warns of a draft that bills days after an early return', async () => {
   const days = { checkedOutOn: '2027-03-10', returnedOn: '2027-03-10' };
-  const back = { ...rental, ...days, origin: 'counter', state: 'returned', sides: ['owner'], overBilled: 30000 };
-  const bill = { state: 'draft', through: '2027-03-12', hire: [{ rentalId: ID, days: 3, amount: 45000 }], chargeIds: [] };
-  const contract = { ...back, businessId: BUSINESS.id, customerName: 'Acme', today: '2027-03-10', rentals: [back], bills: [bill], charges: [], invoices: [] };
+  const back = {
+    ...rental,
+    ...days,
+    origin: 'counter',
+    state: 'returned',
+    sides: ['owner'],
+    overBilled: 30000,
+  };
+  const bill = {
+    state: 'draft',
+    through: '2027-03-12',
+    hire: [{ rentalId: ID, days: 3, amount: 45000 }],
+    chargeIds: [],
+  };
+  const contract = {
+    ...back,
+    businessId: BUSINESS.id,
+    customerName: 'Acme',
+    today: '2027-03-10',
+    rentals: [back],
+    bills: [bill],
+    charges: [],
+    invoices: [],
+  };
   await openApp(`/contracts/${ID}`, { api: { [`GET /contracts/${ID}`]: contract } });
   expect(screen.getByText(/^A draft bills Mini digger beyond its price/)).toBeTruthy();
 });

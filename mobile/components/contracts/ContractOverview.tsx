@@ -28,8 +28,15 @@ export function ContractOverview({ contract, query }: Props): ReactElement {
           {rentals.map(
             (rental) => rental.creditOffer > 0 && <CreditOffer key={rental.id} rental={rental} />,
           )}
-          {isOwner && overDrafted(contract).map(({ id, machineName }) => (<YardNotice key={id} tone="amber" message={`A draft bills ${machineName} beyond its price. Discard it and bill again.`} />))}
-<ContractMoney contract={contract} />
+          {isOwner &&
+            overDrafted(contract).map(({ id, machineName }) => (
+              <YardNotice
+                key={id}
+                tone="amber"
+                message={`A draft bills ${machineName} beyond its price. Discard it and bill again.`}
+              />
+            ))}
+          <ContractMoney contract={contract} />
           <YardSection title="Machines">
             {rentals.map((rental) => (
               <RentalRow key={rental.id} rental={rental} among="customer" />

@@ -1,4 +1,13 @@
-import { billThroughDay, dueBillingDay, hireOf, isRentalBooked, type Contract, type InvoiceSummary, type Money, type Rental } from '@rigyard/core';
+import {
+  billThroughDay,
+  dueBillingDay,
+  hireOf,
+  isRentalBooked,
+  type Contract,
+  type InvoiceSummary,
+  type Money,
+  type Rental,
+} from '@rigyard/core';
 import { rentalTitle } from '@/components/rentals/rental-words';
 import type { Tone } from '@/constants/theme';
 
@@ -13,7 +22,14 @@ export const draftsOf = ({ invoices }: Contract): InvoiceSummary[] =>
 export const overDrafted = (contract: Contract): Rental[] =>
   contract.rentals.filter(({ id, overBilled }) => {
     const { first } = hireOf(contract, id);
-    return overBilled > 0 && contract.bills.some(({ state, hire }) => state === 'draft' && hire.some(({ rentalId, amount }) => rentalId === first.id && amount > 0));
+    return (
+      overBilled > 0 &&
+      contract.bills.some(
+        ({ state, hire }) =>
+          state === 'draft' &&
+          hire.some(({ rentalId, amount }) => rentalId === first.id && amount > 0),
+      )
+    );
   });
 
 export function contractStatus(contract: Contract): { tone: Tone; label: string } {

@@ -43,7 +43,7 @@ function BlockForm({
       <YardTextField
         name="reason"
         label="Reason"
-        placeholder="Booked by phone"
+        placeholder="Our own job"
         hint="Renters see only that the days are taken."
       />
       <YardSubmit label="Block these dates" />

@@ -47,11 +47,14 @@ export function nextStepOf(rental: Rental, contract: Loaded<Contract>): ReactEle
   const step = (['checkOut', 'return'] as const).find((each) => sideThatMay(each, rental));
   if (step) return <StepButton step={step} rentalId={rental.id} query={contract} />;
   const isUnbilled = rental.toInvoice && invoiceState !== 'draft';
-  if (isUnbilled && sideThatMay('generateInvoice', rental))
-    {
-// A counter bill may take in other machines, so its figure is shown first.
-return rental.origin === 'counter' && contract.data ? <BillButton contract={contract.data} /> : <GenerateInvoice rental={rental} />;
-}
+  if (isUnbilled && sideThatMay('generateInvoice', rental)) {
+    // A counter bill may take in other machines, so its figure is shown first.
+    return rental.origin === 'counter' && contract.data ? (
+      <BillButton contract={contract.data} />
+    ) : (
+      <GenerateInvoice rental={rental} />
+    );
+  }
   if (invoiceId && (invoiceState !== 'draft' || sides.includes('owner'))) {
     const variant = rental.state === 'returned' || rental.owed > 0 ? 'primary' : 'outline';
     return (
