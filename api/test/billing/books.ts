@@ -27,3 +27,15 @@ export const summaryOf = (owner, period = {}) =>
 
 export const problemsFound = async (server) =>
   (await server.app.get(VerifyService).verify()).problems;
+
+/** Each row is a name, a balance and its date. */
+export const importBalances = (owner, ...rows: string[]) =>
+  ok(
+    owner
+      .post(`${owner.yard}/customers/import`)
+      .attach(
+        'file',
+        Buffer.from(['Name,Balance,Balance date', ...rows].join('\n')),
+        'customers.csv',
+      ),
+  );

@@ -5,6 +5,7 @@ import {
   joined,
   type CustomerBalance,
   type Day,
+  type Money,
 } from '@rigyard/core';
 import { useMemo, type ReactElement } from 'react';
 import { MONTH_END, withBooks, type BooksProps } from '@/components/books/withBooks';
@@ -12,27 +13,21 @@ import { ExportButton } from '@/components/ledger/ExportButton';
 import { withTotals } from '@/components/ledger/filtered-list';
 import { ListTotals } from '@/components/ledger/ListTotals';
 import { TotalsCard } from '@/components/ledger/TotalsCard';
-import { YardDateInput, YardScreen, YardTable, type Column, type Table } from '@/components/ui';
+import { YardDateInput, YardScreen, YardTable, type Table } from '@/components/ui';
 import { useBalances } from '@/hooks/books';
 import { useAgeing } from '@/hooks/ledger';
 import { useToday } from '@/hooks/use-session';
 import { router, useParams } from '@/lib/navigation';
 
-const BY_AGE = AGEING_BUCKETS.map(({ key, label }): Column<CustomerBalance> => ({
-  title: label,
-  numeric: true,
-  text: ({ byAge, currency }) => byAge[key] !== 0 && formatMoney(byAge[key], currency),
-}));
+const ifAny = (amount: Money, currency: string): string =>
+  amount ? formatMoney(amount, currency) : '';
 
-function describeAge({ byAge, held, currency }: CustomerBalance): string {
+function describeOldest({ byAge, currency }: CustomerBalance): string | undefined {
   const oldest = AGEING_BUCKETS.slice(1)
     .filter(({ key }) => byAge[key] > 0)
     .at(-1);
   return (
-    joined(
-      oldest && `${formatMoney(byAge[oldest.key], currency)} ${oldest.label.toLowerCase()} late`,
-      held !== 0 && `${formatMoney(held, currency)} held`,
-    ) || 'Not yet due'
+    oldest && `${formatMoney(byAge[oldest.key], currency)} is ${oldest.label.toLowerCase()} late`
   );
 }
 
@@ -40,8 +35,23 @@ const tableOn = (day: Day): Table<CustomerBalance> => ({
   label: 'Balances',
   hrefOf: ({ id }) => ({ pathname: '/statement', params: { customer: id, to: day } }),
   columns: [
-    { title: 'Customer', place: 'title', share: 1.8, text: ({ name }) => name },
-    ...BY_AGE,
+    {
+      title: 'Customer',
+      place: 'title',
+      share: 2,
+      text: ({ name }) => name,
+      under: describeOldest,
+    },
+    {
+      title: 'Current',
+      numeric: true,
+      text: ({ byAge, currency }) => ifAny(byAge.current, currency),
+    },
+    {
+      title: 'Overdue',
+      numeric: true,
+      text: ({ balance, byAge, currency }) => ifAny(balance - byAge.current, currency),
+    },
     {
       title: 'Balance',
       place: 'figure',
@@ -52,8 +62,12 @@ const tableOn = (day: Day): Table<CustomerBalance> => ({
       place: 'detail',
       numeric: true,
       optional: true,
-      text: ({ held, currency }) => held !== 0 && formatMoney(held, currency),
-      inRow: describeAge,
+      text: ({ held, currency }) => ifAny(held, currency),
+      inRow: (row) =>
+        joined(
+          describeOldest(row) ?? 'Nothing overdue',
+          !!row.held && `${formatMoney(row.held, row.currency)} held`,
+        ),
     },
   ],
 });

@@ -54,9 +54,7 @@ export function StillOpenList({ open }: { open: StillOpen }): ReactElement {
                 plain
                 key={id}
                 title={joined(number, customerName)}
-                onPress={() =>
-                  router.push(path === 'invoices' ? `/${path}/${id}` : '/rentals/incoming')
-                }
+                onPress={() => router.push(`/${path}/${id}`)}
               />
             ))}
             {count > first.length && (

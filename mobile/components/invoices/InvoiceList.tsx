@@ -18,6 +18,7 @@ import { TotalsCard } from '@/components/ledger/TotalsCard';
 import { YardSearch, YardTable, type EmptyProps } from '@/components/ui';
 import { useInvoices, useInvoiceTotals } from '@/hooks/invoices';
 import { useMoneyFilters, type MoneyFilters } from '@/hooks/use-money-filters';
+import { useBusiness } from '@/hooks/use-session';
 import { useSorting } from '@/hooks/use-sorting';
 import { router, useParams } from '@/lib/navigation';
 import { INVOICE_TABLES } from './invoice-table';
@@ -79,6 +80,9 @@ const NO_BILLS: EmptyProps = {
 /** A null business lists the person's own bills. */
 export function InvoiceList({ businessId }: { businessId: string | null }): ReactElement {
   const filters = useMoneyFilters();
+  const noInvoices = useBusiness().can('money.manage')
+    ? NO_INVOICES
+    : { ...NO_INVOICES, action: undefined };
   const query = invoiceQueryOf(filters);
   const sorting = useSorting(INVOICE_SORTS, useParams<'/invoices'>());
   const list = useInvoices(businessId, { ...query, ...sorting.query });
@@ -121,7 +125,7 @@ export function InvoiceList({ businessId }: { businessId: string | null }): Reac
       sorting={sorting}
       list={withTotals(list, totals)}
       header={isUnused ? undefined : header}
-      empty={isFiltered ? noMatch('invoice', filters) : businessId ? NO_INVOICES : NO_BILLS}
+      empty={isFiltered ? noMatch('invoice', filters) : businessId ? noInvoices : NO_BILLS}
     />
   );
 }

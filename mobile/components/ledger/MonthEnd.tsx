@@ -49,7 +49,7 @@ function HandOver({ period, lastDay }: { period: PeriodQuery; lastDay?: Day }): 
   const closedThrough = business?.closedThrough;
   return (
     <YardSection title="The books">
-      <YardCard flush className="px-5 py-2">
+      <YardCard flush className="gap-2 px-5 py-3">
         <YardRow
           plain
           title="For the accountant"

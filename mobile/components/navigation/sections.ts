@@ -66,7 +66,7 @@ export function sectionsFor(role: Role | null): Section[] {
   return SECTIONS.filter(
     ({ needs, forRenters }) => !needs || (role ? can(role, needs) : forRenters),
   ).map((section) =>
-    section.title === 'Rentals' && can(role, 'rentals.manage')
+    section.title === 'Rentals' && can(role, 'rentals.view')
       ? { ...section, href: '/rentals/incoming' }
       : section,
   );

@@ -6,7 +6,7 @@ import { openSection, router } from '@/lib/navigation';
 
 export default function IncomingRentals(): ReactElement {
   const { business, can } = useBusiness();
-  if (can('rentals.manage')) {
+  if (can('rentals.view')) {
     return (
       <RentalList
         side="owner"
@@ -14,7 +14,9 @@ export default function IncomingRentals(): ReactElement {
           icon: 'calendar-outline',
           title: 'No requests yet',
           message: 'List a machine on the marketplace, and requests for it arrive here.',
-          action: { label: 'Go to Machines', onPress: () => openSection('/machines') },
+          action: can('machines.manage')
+            ? { label: 'Go to Machines', onPress: () => openSection('/machines') }
+            : undefined,
         }}
       />
     );

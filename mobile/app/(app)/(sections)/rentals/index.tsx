@@ -5,7 +5,7 @@ import { Redirect } from '@/lib/navigation';
 export default function RentalsIndex(): ReactElement {
   return (
     <Redirect
-      href={useBusiness().can('rentals.manage') ? '/rentals/incoming' : '/rentals/outgoing'}
+      href={useBusiness().can('rentals.view') ? '/rentals/incoming' : '/rentals/outgoing'}
     />
   );
 }
