@@ -61,6 +61,7 @@ CREATE INDEX ON market_entries (score, seq);
 CREATE INDEX ON market_entries (category, seq);
 CREATE INDEX ON market_entries (business_id, seq);
 CREATE INDEX ON market_entries (group_id, seq);
+CREATE INDEX ON market_entries (x, y, z);
 CREATE INDEX ON market_entries (currency, daily_rate);
 CREATE INDEX ON market_entries USING gin (words gin_trgm_ops) WITH (gin_pending_list_limit = 512);
 

@@ -48,17 +48,31 @@ const FIRST_BATCH = 1000;
 /** More than the square of the Earth's diameter, so that a machine with no pin comes last. */
 const UNPINNED = 1e15;
 
+/** In metres. The nearest are looked for this much further out, before every entry is read. */
+const REACHES = [60_000, 400_000];
+
+const AXES = ['x', 'y', 'z'] as const;
+
 type Entry = 'e' | 'twin';
 
 const eb = aliased<{ e: 'market_entries'; twin: 'market_entries' }>();
 
 function squaredChord(entry: Entry, point: Point): Expression<number> {
-  const squares = (['x', 'y', 'z'] as const).map((axis) => {
+  const squares = AXES.map((axis) => {
     const gap = calc`${eb.ref(`${entry}.${axis}`)} - ${point[axis]}`;
     return calc`${gap} * ${gap}`;
   });
   return sql`coalesce(${sql.join(squares, sql` + `)}, ${lit(UNPINNED)})`;
 }
+
+/** The box around the ball is what an index can find. */
+const isWithin = (entry: Entry, centre: Point, chord: number): Condition =>
+  allOf(
+    ...AXES.map((axis) =>
+      eb.between(`${entry}.${axis}`, centre[axis] - chord, centre[axis] + chord),
+    ),
+    eb(squaredChord(entry, centre), '<=', chord ** 2),
+  );
 
 function rankOf(entry: Entry, { order }: MarketSearch): Expression<number> | undefined {
   if (order === 'newest') return undefined;
@@ -79,7 +93,7 @@ function fits(entry: Entry, search: MarketSearch): Condition {
     maxDailyRate !== undefined && eb(`${entry}.daily_rate`, '<=', maxDailyRate),
     currency && eb(`${entry}.currency`, '=', currency),
     businessId && eb(`${entry}.business_id`, '=', businessId),
-    within && eb(squaredChord(entry, within.centre), '<=', within.chord ** 2),
+    within && isWithin(entry, within.centre, within.chord),
     ...patterns.map((pattern) => eb(`${entry}.words`, 'like', pattern)),
   );
 }
@@ -139,6 +153,23 @@ export class MarketRepository {
   }
 
   async find(search: MarketSearch, after: MarketKey | undefined, take: number): Promise<Match[]> {
+    const { order } = search;
+    if (typeof order === 'object' && !search.within) {
+      const reached = Math.ceil(Math.sqrt(Math.min(UNPINNED, Math.abs(after?.[0] ?? 0))));
+      for (const reach of REACHES) {
+        const within = { centre: order.nearest, chord: reached + reach };
+        const nearby = await this.matches({ ...search, within }, after, take);
+        if (nearby.length === take) return nearby;
+      }
+    }
+    return this.matches(search, after, take);
+  }
+
+  private async matches(
+    search: MarketSearch,
+    after: MarketKey | undefined,
+    take: number,
+  ): Promise<Match[]> {
     const found: Match[] = [];
     for (let batch = FIRST_BATCH, start = after; ; batch *= 10) {
       const rows = await this.pass(search, start, batch, take - found.length);

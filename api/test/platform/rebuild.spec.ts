@@ -36,6 +36,8 @@ beforeAll(async () => {
 it.each([
   ['UPDATE rating_tallies SET stars_2 = 1', 'Roller: The rating totals do not match'],
   ['DELETE FROM rating_tallies', 'The rating totals do not match'],
+  ['DELETE FROM market_entries', 'The marketplace search does not match'],
+  ['INSERT INTO counter_tallies SELECT id, 1 FROM businesses', 'The rating totals do not match'],
   ['UPDATE rating_months SET unanswered = 0', 'The rating trend does not match'],
   [
     'UPDATE rentals SET rated = false',

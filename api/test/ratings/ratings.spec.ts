@@ -1,8 +1,10 @@
 import fc from 'fast-check';
 import { runTask } from '../../src/cli/tasks';
+import { Database } from '../../src/database/database';
+import { NewRatingsService } from '../../src/ratings/new-ratings.service';
 import { problemsFound } from '../billing/books';
 import { addListing, counterOf, rentalIn } from '../rentals/fixtures';
-import { ok, refusal, signUp, signUpOwner, useServer } from '../support';
+import { ok, refusal, signUp, signUpMember, signUpOwner, useServer } from '../support';
 
 const server = useServer();
 
@@ -387,5 +389,34 @@ describe('a counter rating', () => {
     expect(await ratingFaults()).toEqual([]);
     await run('hide-rating', ratingId, 'Bought');
     expect((await apart()).summary.count).toBe(0);
+  });
+
+  it('is open to the holder of a bill who is not a member, unless the customer has an account', async () => {
+    const { owner, renter, complete } = await yard();
+    const [mechanic, holder] = [
+      await signUpMember(server, owner, 'mechanic'),
+      await signUp(server),
+    ];
+    const rateBill = ({ id: userId }, invoiceId) =>
+      server.app
+        .get(Database)
+        .transaction(() =>
+          server.app.get(NewRatingsService).rateBill({ userId }, invoiceId, { stars: 5 }),
+        );
+    const codeOf = (account, invoiceId) =>
+      rateBill(account, invoiceId).catch(({ body }) => body.code);
+    const { bill, pay, rentals } = await counterHire(owner);
+    expect(await codeOf(holder, bill.id)).toBe('wrong_state');
+    await pay();
+    for (const member of [owner, mechanic])
+      expect(await codeOf(member, bill.id)).toBe('not_permitted');
+    expect(await codeOf(holder, (await complete()).invoiceId)).toBe('not_permitted');
+
+    const { id } = await rateBill(holder, bill.id);
+    expect(await codeOf(renter, bill.id)).toBe('already_rated');
+    await ok(holder.patch(`/ratings/${id}`, { stars: 3 }));
+    for (const path of [`/invoices/${bill.id}`, `/rentals/${rentals[0].id}`]) {
+      expect(await refusal(holder.get(path))).toEqual([403, 'not_permitted']);
+    }
   });
 });

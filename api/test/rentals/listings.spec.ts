@@ -202,6 +202,7 @@ describe('a search', () => {
       ['Far', 1056.4],
       ['Unpinned', null],
     ]);
+    expect(await found({ near, withinKm: 166 })).toEqual(['Across']);
     expect(await found({ near, withinKm: 167, sort: 'newest' })).toEqual(['Near', 'Across']);
   });
 
