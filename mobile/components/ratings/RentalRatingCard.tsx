@@ -5,12 +5,13 @@ import { useRating } from '@/hooks/ratings';
 import { useRoleIn } from '@/hooks/use-session';
 import { router } from '@/lib/navigation';
 import { RatingCard } from './RatingCard';
-import { whyNotRate } from './why-not-rate';
+import { useWhyNotRate } from './why-not-rate';
 
 /** Rental Detail's rating: the one given, the offer to give one, or what that waits for. */
 export function RentalRatingCard({ rental }: { rental: Rental }): ReactElement | null {
   const { data: rating } = useRating(rental.ratingWithdrawn ? null : rental.ratingId);
   const role = useRoleIn(rental.ownerBusinessId);
+  const reason = useWhyNotRate(rental, role);
   const open = (): void => router.push(`/rentals/${rental.id}/rate`);
 
   if (rental.ratingId && !rental.ratingWithdrawn) {
@@ -26,7 +27,6 @@ export function RentalRatingCard({ rental }: { rental: Rental }): ReactElement |
     );
   }
   if (role || (rental.state !== 'returned' && rental.state !== 'completed')) return null;
-  const reason = whyNotRate(rental, role);
   if (reason) return <YardNotice message={reason} />;
   return (
     <YardCard>

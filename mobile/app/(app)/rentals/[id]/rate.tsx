@@ -4,7 +4,7 @@ import { YardSubmit } from '@/components/form';
 import { PendingScreen } from '@/components/navigation/PendingScreen';
 import { GivenRating } from '@/components/ratings/GivenRating';
 import { RateFields, RateForm } from '@/components/ratings/RateForm';
-import { whyNotRate } from '@/components/ratings/why-not-rate';
+import { useWhyNotRate } from '@/components/ratings/why-not-rate';
 import { YardButton, YardMachinePhoto, YardNotice, YardRow, YardScreen } from '@/components/ui';
 import { useRental } from '@/hooks/rentals';
 import { useRoleIn } from '@/hooks/use-session';
@@ -15,6 +15,7 @@ export default function RateScreen(): ReactElement {
   const query = useRental(id);
   const rental = query.data;
   const role = useRoleIn(rental?.ownerBusinessId);
+  const reason = useWhyNotRate(rental, role);
   const [isJustSent, setIsJustSent] = useState(false);
   const back = `/rentals/${id}` as const;
   if (!rental) return <PendingScreen title="Rate" back={back} query={query} />;
@@ -44,7 +45,6 @@ export default function RateScreen(): ReactElement {
   );
 
   const done = <YardButton label="Done" onPress={() => goBack(back)} />;
-  const reason = whyNotRate(rental, role);
   if (reason) return screen(<YardNotice message={reason} />, done);
   if (rental.ratingId)
     return screen(<GivenRating ratingId={rental.ratingId} isJustSent={isJustSent} />, done);
