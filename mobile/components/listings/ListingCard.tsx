@@ -1,6 +1,7 @@
 import {
   countOf,
   describeModel,
+  formatAverage,
   formatMoney,
   hirePrice,
   joined,
@@ -79,9 +80,15 @@ export function ListingCard({ listing, dates }: Props): ReactElement {
             <YardStars average={listing.ratingAvg} count={listing.ratingCount} />
           )}
           {businessRatingCount > 0 && (
-            <View className="flex-row items-center gap-1.5">
-              <YardText variant="caption">Yard</YardText>
-              <YardStars average={listing.businessRatingAvg} count={businessRatingCount} />
+            <View
+              accessible
+              role="img"
+              aria-label={`Yard average ${formatAverage(listing.businessRatingAvg)}, from ${countOf(businessRatingCount, 'rating')}`}
+            >
+              <View aria-hidden className="flex-row items-center gap-1.5">
+                <YardText variant="caption">Yard</YardText>
+                <YardStars average={listing.businessRatingAvg} count={businessRatingCount} />
+              </View>
             </View>
           )}
           {available > 1 && <YardChip tone="green" label={`${available} available`} />}
