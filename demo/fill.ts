@@ -4,11 +4,12 @@ import { books } from './topics/books';
 import { counter } from './topics/counter';
 import { fleet } from './topics/fleet';
 import { haulage } from './topics/haulage';
+import { movingIn } from './topics/moving-in';
 import { people } from './topics/people';
 import { rentals } from './topics/rentals';
 import { workshop } from './topics/workshop';
 
-const TOPICS: Topic[] = [people, fleet, workshop, rentals, counter, haulage, books];
+const TOPICS: Topic[] = [people, movingIn, fleet, workshop, rentals, counter, haulage, books];
 
 /** Makes the demo yard through the API, with so many days of trade behind it. */
 export async function fillDemo(stage: Stage, lastDay: Day, days: number): Promise<Demo> {

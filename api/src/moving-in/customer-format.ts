@@ -149,7 +149,7 @@ function whyLeftOut({ texts, cells }: ShownRow<CustomerColumn>): string | undefi
 export const CUSTOMER_FORMAT: Format<CustomerColumn> = {
   labels: CUSTOMER_COLUMN_LABELS,
   kinds: {
-    name: TEXT,
+    name: { holds: 'text', read: (text) => ({ value: text.replace(/[\s\p{Cc}]+/gu, ' ') }) },
     contactName: DETAIL,
     firstName: TEXT,
     lastName: TEXT,

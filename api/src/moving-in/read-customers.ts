@@ -20,6 +20,9 @@ export interface SheetCustomer {
 
 export type CustomerSheet = ReadRows<CustomerColumn, SheetCustomer>;
 
+/** Other columns take these as empty, which for a balance would drop a debt unseen. */
+const NOT_KNOWN = /^(tbc|tbd|unknown|\?+)$/i;
+
 function detailsIn({ values }: Row<CustomerColumn>): CustomerDetails {
   const join = (by: string, ...parts: unknown[]): string => parts.filter(Boolean).join(by);
   const person = join('', values.contactName) || join(' ', values.firstName, values.lastName);
@@ -51,6 +54,8 @@ export async function readCustomers(
     const on = row.values.balanceOn as Day | undefined;
     if (opening !== 0 && on && on > today)
       row.refuse('balanceOn', 'A balance cannot be dated in the future.');
+    if (NOT_KNOWN.test(row.texts.get('balance') ?? ''))
+      row.refuse('balance', 'Enter the amount, or leave the cell empty.');
     if (checked.ok) return { row: row.row, details: { ...typed, ...checked.value }, opening, on };
     for (const [field, problem] of Object.entries(checked.fields))
       row.refuse(field as CustomerColumn, problem);

@@ -188,9 +188,10 @@ C,,5,01/02/2027,
 D,,5,2027-04-01,
 E,,,,0.2
 ,,5,2027-01-01,
-good,,7,2027-01-01,`;
+good,,7,2027-01-01,
+F,,TBC,,`;
     const { saved, problems } = await ok(send(owner, text));
-    expect([saved, ...problems.map(({ row }) => row)]).toEqual([false, 3, 4, 5, 6, 7, 8, 9]);
+    expect([saved, ...problems.map(({ row }) => row)]).toEqual([false, 3, 4, 5, 6, 7, 8, 9, 10]);
     expect(await balances(owner)).toEqual([]);
   });
 

@@ -52,7 +52,7 @@ function CustomersScreen(): ReactElement {
         can('customers.manage') && (
           <>
             <YardIconButton
-              icon="swap-vertical-outline"
+              icon="cloud-upload-outline"
               label="Import customers"
               onPress={importSheet}
             />
