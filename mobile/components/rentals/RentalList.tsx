@@ -1,4 +1,5 @@
 import {
+  RENTAL_SORTS,
   RENTAL_STATE_LABELS,
   RENTAL_STATES,
   type RentalQuery,
@@ -8,8 +9,10 @@ import {
 import type { ReactElement } from 'react';
 import { ChoiceFilter } from '@/components/filters/Filter';
 import { FilterBar } from '@/components/filters/FilterBar';
+import { OrderFilter } from '@/components/filters/OrderFilter';
 import { YardSearch, YardTable, type EmptyProps } from '@/components/ui';
 import { useRentals } from '@/hooks/rentals';
+import { useSorting } from '@/hooks/use-sorting';
 import { router, useParams } from '@/lib/navigation';
 import { RENTAL_TABLES } from './rental-table';
 import { useAllArchived } from './use-all-archived';
@@ -56,7 +59,8 @@ export function RentalList({ side, empty }: { side: RentalSide; empty: EmptyProp
   const q = params.q || undefined;
   const filters = FILTERS[side];
   const filter = filters.find(({ value }) => value === (params.view ?? params.state));
-  const list = useRentals(side, { ...filter?.query, q });
+  const sorting = useSorting(RENTAL_SORTS, params);
+  const list = useRentals(side, { ...filter?.query, ...sorting.query, q });
   const unfiltered = useAllArchived(side, list) ?? empty;
   const noMatch: EmptyProps = {
     icon: 'calendar-outline',
@@ -81,6 +85,7 @@ export function RentalList({ side, empty }: { side: RentalSide; empty: EmptyProp
     <YardTable
       table={RENTAL_TABLES.all}
       list={list}
+      sorting={sorting}
       header={
         <FilterBar search={search} isSet={!!filter}>
           <ChoiceFilter
@@ -92,6 +97,7 @@ export function RentalList({ side, empty }: { side: RentalSide; empty: EmptyProp
               choose(filters.find(({ value }) => value === chosen)?.query ?? {})
             }
           />
+          <OrderFilter sorting={sorting} />
         </FilterBar>
       }
       empty={filter || q ? noMatch : unfiltered}

@@ -1,10 +1,17 @@
-import { formatDay, formatDayRange, formatMoney, joined, type Rental } from '@rigyard/core';
+import {
+  formatDay,
+  formatDayRange,
+  formatMoney,
+  joined,
+  type Rental,
+  type RentalSort,
+} from '@rigyard/core';
 import type { ReactElement } from 'react';
 import { YardMachinePhoto, YardTableRow, type Column, type Table } from '@/components/ui';
 import { isYardSide, rentalTitle } from './rental-words';
 import { RentalStatusChip } from './RentalChips';
 
-const MACHINE: Column<Rental> = {
+const MACHINE: Column<Rental, RentalSort> = {
   title: 'Machine',
   place: 'title',
   share: 2.2,
@@ -12,7 +19,7 @@ const MACHINE: Column<Rental> = {
   under: ({ contractNumber }) => contractNumber,
 };
 
-const WHO: Column<Rental> = {
+const WHO: Column<Rental, RentalSort> = {
   title: 'With',
   place: 'detail',
   share: 1.6,
@@ -20,7 +27,13 @@ const WHO: Column<Rental> = {
   under: ({ reference, site }) => joined(reference, site),
 };
 
-const DATES: Column<Rental> = { title: 'Dates', place: 'detail', share: 1.7, text: formatDayRange };
+const DATES: Column<Rental, RentalSort> = {
+  title: 'Dates',
+  sort: 'start',
+  place: 'detail',
+  share: 1.7,
+  text: formatDayRange,
+};
 
 /** Beside a name, a phone has room for only the day that matters. */
 function keyDay({ state, startDate, endDate, returnedOn }: Rental): string {
@@ -29,7 +42,7 @@ function keyDay({ state, startDate, endDate, returnedOn }: Rental): string {
   return isAhead ? `from ${formatDay(startDate, 'D MMM')}` : formatDay(returnedOn ?? startDate);
 }
 
-const tableWith = (...leading: Column<Rental>[]): Table<Rental> => ({
+const tableWith = (...leading: Column<Rental, RentalSort>[]): Table<Rental, RentalSort> => ({
   label: 'Rentals',
   hrefOf: ({ id }) => `/rentals/${id}`,
   thumbnail: ({ thumbnail, machineCategory }, className) => (
@@ -38,7 +51,12 @@ const tableWith = (...leading: Column<Rental>[]): Table<Rental> => ({
   columns: [
     ...leading,
 
-    { title: 'Status', place: 'status', chips: (rental) => <RentalStatusChip rental={rental} /> },
+    {
+      title: 'Status',
+      sort: 'state',
+      place: 'status',
+      chips: (rental) => <RentalStatusChip rental={rental} />,
+    },
     {
       title: 'Agreed',
       place: 'figure',
