@@ -18,7 +18,7 @@ export const useDocuments = (machineId: string): PagedList<MachineDocument> =>
 
 export const useDocumentFile = ({ id, name, mediaType }: MachineDocument): FileTask =>
   useFileTask(async () => {
-    const ending = mediaType === 'application/pdf' ? 'pdf' : 'jpg';
+    const ending = mediaType === 'application/pdf' ? 'pdf' : 'jpeg';
     await handOverFile(await fetchDocumentFile(id), `${name}.${ending}`, mediaType);
   });
 

@@ -56,4 +56,5 @@ ALTER TABLE work_orders ADD topic text;
 
 -- The business's day, by which days in the workshop are counted. Older lines have none.
 ALTER TABLE machine_changes ADD day date;
-CREATE INDEX machine_status_changes ON machine_changes (machine_id, seq) WHERE field = 'status';
+CREATE INDEX workshop_changes ON machine_changes (machine_id, seq) INCLUDE (new_value, day, created_at)
+  WHERE field = 'status' AND '"maintenance"' IN (old_value, new_value);

@@ -151,7 +151,7 @@ ALTER TABLE rentals
   ADD FOREIGN KEY (customer_id) REFERENCES customers;
 CREATE INDEX ON rentals (contract_id, seq);
 CREATE INDEX ON rentals (customer_id, seq);
-CREATE INDEX rentals_days_out ON rentals (machine_id, returned_on) INCLUDE (checked_out_on);
+CREATE INDEX rentals_days_out ON rentals (machine_id, returned_on) INCLUDE (checked_out_on, swapped_for_id);
 CREATE INDEX rentals_unsent ON rentals (owner_business_id, seq) WHERE to_invoice;
 CREATE INDEX rentals_going_out ON rentals (owner_business_id, start_date) WHERE state = 'approved';
 CREATE INDEX rentals_coming_back ON rentals (owner_business_id, end_date) WHERE state = 'active';

@@ -12,6 +12,13 @@ describe('the record', () => {
     await addMachine(owner, { unitNumber: '11-2' });
     await addMachine(await signUpOwner(server), { unitNumber: 'EX-14' });
 
+    expect(await allPages(owner, `${owner.yard}/machines`, { q: 'ex14' })).toEqual([first]);
+    const machineIds = `${first.id},${second.id}`;
+    expect(await allPages(owner, `${owner.yard}/machine-labels`, { machineIds })).toMatchObject([
+      { unitNumber: 'EX-14' },
+      { unitNumber: '1-12' },
+    ]);
+
     const twin = { name: 'Twin', category: 'loader', unitNumber: 'ex 14' };
     expect((await owner.post(`${owner.yard}/machines`, twin)).body).toMatchObject({
       code: 'already_exists',
@@ -40,6 +47,8 @@ describe('the record', () => {
     for (const path of [`/machines/${id}`, `/machines/${id}/history`, `${owner.yard}/machines`]) {
       expect(JSON.stringify(await ok(operator.get(path)))).not.toMatch(/purchase|4321987|2024-05/);
     }
+    expect((await operator.get(`${owner.yard}/machines.csv`)).text).not.toMatch(/43219|2024-05/);
+    expect((await owner.get(`${owner.yard}/machines.csv`)).text).toContain('43219.87');
     const renter = await signUp(server);
     for (const path of [`/listings/${id}`, '/listings']) {
       expect(JSON.stringify(await ok(renter.get(path)))).not.toMatch(/purchase|Sticky|ZQ-9/);

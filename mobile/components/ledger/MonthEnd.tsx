@@ -29,6 +29,7 @@ function BehindTheFigures({ period }: { period: PeriodQuery }): ReactElement {
     'Invoices sent on these dates': invoices(period),
     'Payments on these dates': () => router.setParams({ ...period, view: 'ledger' }),
     'Cash book': () => router.push({ pathname: '/cash-book', params: period }),
+    'Fleet report': () => router.push({ pathname: '/machines/report', params: period }),
     'Unpaid invoices': invoices({ state: 'unpaid' }),
     'Deposits to settle': invoices({ state: 'deposit' }),
     'Drafts, not yet counted': invoices({ state: 'draft' }),

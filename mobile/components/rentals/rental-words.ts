@@ -30,12 +30,13 @@ export const rentalTitle = ({ machineName, unitNumber }: Rental): string =>
 export function timelineOf(rental: Rental): TimelineStep[] {
   const names = { owner: rental.businessName, renter: rental.renterName };
   const paid = rental.owed > 0 || rental.toInvoice ? 'Paid at the time' : 'Invoice paid';
-  const past = rental.timeline.map(({ state, at, by, reason, hourMeter }) => ({
+  const past = rental.timeline.map(({ state, at, by, reason, overrideReason, hourMeter }) => ({
     title: STEP_TITLES[state],
     detail: [
       `${formatInstant(at, rental.timeZone)} · ${by ? names[by] : paid}`,
       hourMeter !== undefined && `Hour meter ${formatHours(hourMeter)}`,
       reason,
+      overrideReason && `Sent out anyway: ${overrideReason}`,
     ]
       .filter(Boolean)
       .join('\n'),

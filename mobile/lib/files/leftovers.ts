@@ -7,7 +7,8 @@ const LIBRARY_FOLDERS = ['DocumentPicker', 'ImageManipulator', 'ImagePicker', 'P
 /** Erases the photos that were shown, and the files that were picked, exported or printed. */
 export async function eraseLeftovers(): Promise<void> {
   for (const entry of Paths.cache.list()) {
-    if (LIBRARY_FOLDERS.includes(entry.name) || /\.(csv|pdf|jpg)$/.test(entry.name)) entry.delete();
+    if (LIBRARY_FOLDERS.includes(entry.name) || /\.(csv|pdf|jpeg)$/.test(entry.name))
+      entry.delete();
   }
   await Image.clearDiskCache();
 }

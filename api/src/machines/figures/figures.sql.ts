@@ -41,7 +41,10 @@ const STATUS_CHANGES = eb
   .whereRef('c.machine_id', '=', 'm.id')
   .where('c.field', '=', lit('status'));
 
-const STATUS_SPELLS = STATUS_CHANGES.select(({ ref }) => [
+// Worded as its index is.
+const IN_OR_OUT_OF_WORKSHOP = sql<boolean>`'"maintenance"' IN (${change.ref('c.old_value')}, ${change.ref('c.new_value')})`;
+
+const STATUS_SPELLS = STATUS_CHANGES.where(IN_OR_OUT_OF_WORKSHOP).select(({ ref }) => [
   sql<string>`${ref('c.new_value')} #>> '{}'`.as('status'),
   CHANGED_ON.as('first'),
   sql<Day | null>`lead(${CHANGED_ON}) OVER (ORDER BY ${ref('c.seq')})`.as('last'),

@@ -1,3 +1,4 @@
+import { machineTitle } from '@rigyard/core';
 import type { ReactElement } from 'react';
 import { nextStepOf } from '@/components/rentals/NextStep';
 import { PendingScreen } from '@/components/navigation/PendingScreen';
@@ -17,7 +18,7 @@ export default function RentalScreen(): ReactElement {
   const isIncoming = isYardSide(rental);
   return (
     <YardScreen
-      title={rental.machineName}
+      title={machineTitle({ ...rental, name: rental.machineName })}
       eyebrow={isIncoming ? 'Incoming rental' : 'Your rental'}
       back={isIncoming ? '/rentals/incoming' : '/rentals/outgoing'}
       onRefresh={query.refresh}
