@@ -21,6 +21,7 @@ import {
 describe('the shell', () => {
   test.each([
     ['owner', 'Machines, Marketplace, Rentals, Work Orders, Customers, Invoices, Payments, Team'],
+    ['bookkeeper', 'Marketplace, Rentals, Work Orders, Customers, Invoices, Payments'],
     ['mechanic', 'Marketplace, Rentals, Work Orders'],
     ['operator', 'Machines, Marketplace, Rentals, Work Orders'],
     ['renter', 'Marketplace, Rentals, Invoices, Payments'],

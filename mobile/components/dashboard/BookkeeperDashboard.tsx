@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { YardColumns, YardQuery, YardRow, YardTile } from '@/components/ui';
 import { useDashboard } from '@/hooks/dashboard';
-import { openSection } from '@/lib/navigation';
+import { openSection, router } from '@/lib/navigation';
 import { Revenue, Transactions } from './OfficeDashboard';
 import { Bills, RentalsToRate } from './RenterLists';
 
@@ -24,6 +24,12 @@ export function BookkeeperDashboard({ businessId }: { businessId: string }): Rea
                 title="Month end"
                 subtitle="Ageing, cash book, tax and exports"
                 onPress={() => openSection('/payments?view=month')}
+              />
+              <YardRow
+                icon="construct-outline"
+                title="Fleet report"
+                subtitle="What each machine earned and cost"
+                onPress={() => router.push('/machines/report')}
               />
             </>
           }
