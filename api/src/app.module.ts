@@ -7,6 +7,7 @@ import { CustomersModule } from './customers/customers.module';
 import { DashboardModule } from './dashboard/dashboard.module';
 import { FleetFilesModule } from './fleet-files/fleet-files.module';
 import { HealthModule } from './health/health.module';
+import { LinksModule } from './links/links.module';
 import { ListingsModule } from './listings/listings.module';
 import { MachinesModule } from './machines/machines.module';
 import { MaintenanceModule } from './maintenance/maintenance.module';
@@ -30,6 +31,7 @@ import { WorkOrdersModule } from './work-orders/work-orders.module';
     DashboardModule,
     FleetFilesModule,
     HealthModule,
+    LinksModule,
     ListingsModule,
     MachinesModule,
     MaintenanceModule,

@@ -91,9 +91,11 @@ import { VerifyService } from './verify/verify.service';
     CreditsService,
     HeldRecordsService,
     InvoiceDraftsService,
+    InvoiceHistoryService,
     InvoiceListService,
     InvoicesService,
     OpeningBalancesService,
+    ReceiptsService,
   ],
 })
 export class BillingModule {}

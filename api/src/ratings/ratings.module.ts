@@ -28,6 +28,7 @@ import { TrackRecordsService } from './track-records.service';
     TrackRecordsRepository,
     TrackRecordsService,
   ],
+  exports: [NewRatingsService],
 })
 export class RatingsModule {
   constructor(checks: Checks) {

@@ -43,7 +43,7 @@ import { SummaryService } from './summary.service';
     SummaryRepository,
     SummaryService,
   ],
-  exports: [MoneyOverviewService],
+  exports: [MoneyOverviewService, StatementsService],
 })
 export class ReportsModule {
   constructor(checks: Checks) {

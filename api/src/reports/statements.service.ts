@@ -29,7 +29,7 @@ export class StatementsService {
   ) {}
 
   async statement(
-    { id, currency, timeZone }: BusinessContext,
+    { id, currency, timeZone }: Pick<BusinessContext, 'id' | 'currency' | 'timeZone'>,
     query: StatementQuery,
   ): Promise<Statement> {
     const today = this.clock.today(timeZone);

@@ -11,6 +11,8 @@ const BY_CALLERS: [string[], string][] = [
     CALLERS,
     `GET /health
      GET /photos/:photo
+     GET /shared/:link
+     GET /shared/:statementLink/invoices/:invoice
      POST /auth/sign-up
      POST /auth/sign-in
      POST /auth/phone/request
@@ -45,6 +47,7 @@ const BY_CALLERS: [string[], string][] = [
      GET /me/held
      GET /ledger
      GET /ledger-totals
+     GET,POST /shared/:link/rating
      GET /ratings/:rating
      POST /ratings/:rating/report
      GET /businesses/:business/profile
@@ -193,6 +196,8 @@ const BY_CALLERS: [string[], string][] = [
      PATCH,DELETE /saved-charges/:savedCharge
      PATCH /invoices/:invoice
      POST /invoices/:invoice/send
+     POST,DELETE /invoices/:invoice/link
+     POST,DELETE /customers/:customerRecord/link
      POST /invoices/:invoice/void
      POST /invoices/:invoice/reissue
      POST /invoices/:invoice/payments

@@ -80,8 +80,11 @@ export async function buildYard(server) {
   await ok(owner.patch(`/memberships/${operator.membership.id}`, { role: 'operator' }));
   await ok(owner.delete(`/memberships/${removed.membership.id}`));
 
+  const linkTo = async (path) => (await ok(owner.post(`${path}/link`))).token;
   const ids = {
     ...trade,
+    link: await linkTo(`/invoices/${trade.invoice}`),
+    statementLink: await linkTo(`/customers/${(await first(`${yard}/customers`)).id}`),
     mechanicsOrder,
     operatorsOrder,
     business: owner.business.id,
