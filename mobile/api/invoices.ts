@@ -9,9 +9,11 @@ import {
   type InvoiceSummary,
   type InvoiceTotals,
   type Page,
+  type SendInvoiceRequest,
   type SettleDepositRequest,
   type UpdateInvoiceRequest,
   type VoidInvoiceRequest,
+  type WriteOffRequest,
 } from '@rigyard/core';
 import { api, write, type WriteRequest } from './client';
 
@@ -35,19 +37,19 @@ export const getInvoiceTotals = (
 
 export const getInvoice = (id: string): Promise<Invoice> => api.get(invoicePath(id));
 
-export async function getWholeHistory(id: string): Promise<HistoryEntry[]> {
-  const entries: HistoryEntry[] = [];
+/** Every page of a list that must be checked whole. */
+export async function getWholeList<Item>(path: string): Promise<Item[]> {
+  const items: Item[] = [];
   let cursor: string | undefined;
   do {
-    const page = await api.get<Page<HistoryEntry>>(`${invoicePath(id)}/history`, {
-      limit: LIMITS.pageRows,
-      cursor,
-    });
-    entries.push(...page.items);
+    const page = await api.get<Page<Item>>(path, { limit: LIMITS.pageRows, cursor });
+    items.push(...page.items);
     cursor = page.nextCursor ?? undefined;
   } while (cursor);
-  return entries;
+  return items;
 }
+
+export const getWholeHistory = (id: string): Promise<HistoryEntry[]> => getWholeList(`${invoicePath(id)}/history`);
 
 export const createInvoice = (
   businessId: string,
@@ -57,8 +59,8 @@ export const createInvoice = (
 export const updateInvoice = (id: string, changes: UpdateInvoiceRequest): WriteRequest<Invoice> =>
   write.patch(invoicePath(id), changes);
 
-export const sendInvoice = (id: string): WriteRequest<Invoice> =>
-  write.post(`${invoicePath(id)}/send`);
+export const sendInvoice = (id: string, request: SendInvoiceRequest): WriteRequest<Invoice> =>
+  write.post(`${invoicePath(id)}/send`, request);
 
 export const voidInvoice = (id: string, request: VoidInvoiceRequest): WriteRequest<Invoice> =>
   write.post(`${invoicePath(id)}/void`, request);
@@ -71,3 +73,9 @@ export const creditInvoice = (id: string, request: CreditRequest): WriteRequest<
 
 export const settleDeposit = (id: string, request: SettleDepositRequest): WriteRequest<Invoice> =>
   write.post(`${invoicePath(id)}/settle-deposit`, request);
+
+export const writeOff = (id: string, request: WriteOffRequest): WriteRequest<Invoice> =>
+  write.post(`${invoicePath(id)}/write-off`, request);
+
+export const undoWriteOff = (id: string, request: WriteOffRequest): WriteRequest<Invoice> =>
+  write.post(`${invoicePath(id)}/undo-write-off`, request);

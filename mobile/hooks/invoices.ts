@@ -12,15 +12,17 @@ import {
   type InvoiceListQuery,
   type InvoiceSummary,
   type InvoiceTotals,
+  type SendInvoiceRequest,
   type SettleDepositRequest,
   type UpdateInvoiceRequest,
   type VoidInvoiceRequest,
+  type WriteOffRequest,
 } from '@rigyard/core';
 import { replaceEqualDeep } from '@tanstack/react-query';
 import { useState } from 'react';
 import { getCheckedInvoice, type CheckedInvoice } from '@/api/checked-invoice';
 import * as invoices from '@/api/invoices';
-import { acceptLoss } from '@/lib/money/seen-seals';
+import { acceptLoss, type SeenSeal } from '@/lib/money/seen-seals';
 import { refetchTouched } from '@/store/query-client';
 import { VIEWS_OF, type Touched } from '@/store/query-keys';
 import { useEachMinute } from './use-each-minute';
@@ -85,10 +87,10 @@ export function useInvoice(id: string): Loaded<CheckedInvoice> {
   });
 }
 
-/** Takes the invoice as it is shown, or nothing when it is gone. It changes only this device. */
-export function useAcceptLoss(id: string): (shown?: Invoice) => Promise<void> {
+/** Takes the history as it is shown, or nothing when it is gone. It changes only this device. */
+export function useAcceptLoss(id: string): (shown?: SeenSeal) => Promise<void> {
   const userId = useUser()?.id ?? '';
-  return (shown) => acceptLoss(userId, id, shown).then(() => refetchTouched([['invoice', id]]));
+  return (shown) => acceptLoss(userId, id, shown).then(() => refetchTouched([['invoice', id], ['held-history', id]]));
 }
 
 export interface InvoiceRoles {
@@ -117,8 +119,9 @@ const SOURCES = ['rental', 'rentals', 'work-order'] as const;
 export const figuresOf = (invoice: Invoice): Partial<Invoice> =>
   pick(invoice, 'state', 'total', 'balance', 'pending', 'entryCount');
 
-export const touchedByMoney = ({ id }: Pick<Invoice, 'id'>): Touched[] => [
-  ['invoice', id],
+/** Without an invoice: for a write that may reach any of them. */
+export const touchedByMoney = (invoice?: Pick<Invoice, 'id'>): Touched[] => [
+  invoice ? ['invoice', invoice.id] : 'invoice',
   ...VIEWS_OF.invoices,
   ...VIEWS_OF.money,
   ...SOURCES,
@@ -161,10 +164,10 @@ export function useUpdateInvoice(draft: Invoice): Write<UpdateInvoiceRequest, In
 export const useSendInvoice = (
   draft: Invoice,
   { needsCustomer }: { needsCustomer: boolean },
-): Write<void, Invoice> =>
+): Write<SendInvoiceRequest, Invoice> =>
   useWrite({
     what: `Sending ${draft.number}`,
-    request: () => invoices.sendInvoice(draft.id),
+    request: (request) => invoices.sendInvoice(draft.id, request),
     shown: {
       ...pick(draft, 'lines', 'dueDate', 'note'),
       ...(!needsCustomer &&
@@ -197,11 +200,22 @@ export const useCreditInvoice = (
 ): Write<SettleDepositRequest, Invoice> =>
   useWrite({
     what: `${kind === 'deposit' ? 'Settling the deposit' : 'Giving credit'} on ${invoice.number}`,
-    request: ({ amount, reason = '' }) =>
+    request: ({ amount, reason = '', toCredit }) =>
       (kind === 'deposit' ? invoices.settleDeposit : invoices.creditInvoice)(invoice.id, {
         amount,
         reason,
+        toCredit,
       }),
+    shown: figuresOf(invoice),
+    touches: touchedByMoney(invoice),
+  });
+
+export type WriteOffStep = 'writeOff' | 'undoWriteOff';
+
+export const useWriteOff = (invoice: Invoice, step: WriteOffStep): Write<WriteOffRequest, Invoice> =>
+  useWrite({
+    what: `${step === 'writeOff' ? 'Writing off' : 'Undoing the write-off of'} ${invoice.number}`,
+    request: (request) => invoices[step](invoice.id, request),
     shown: figuresOf(invoice),
     touches: touchedByMoney(invoice),
   });

@@ -1,9 +1,11 @@
 import type { Path } from '@/lib/navigation/addresses';
 import { useContract } from './contracts';
 import { useCustomer } from './customers';
+import { useHeldHistory } from './held';
 import { useInvoice } from './invoices';
 import { useMachine } from './machines';
 import { useMaintenanceRecord } from './maintenance';
+import { useReceipt } from './receipts';
 import { useRental } from './rentals';
 import { usePlan } from './service-plans';
 import type { Loaded } from './use-record';
@@ -34,11 +36,13 @@ const RECORDS: Record<RecordPath, UseBusinessId | null> = {
   '/businesses/:id': null,
   '/contracts/:id': by(useContract, ({ businessId }) => businessId),
   '/customers/:id': by(useCustomer, ({ businessId }) => businessId),
+  '/held/:id': by(useHeldHistory, ({ held }) => held.businessId),
   '/invoices/:id': by(useInvoice, ({ invoice }) => invoice.businessId),
   '/listings/:id': null,
   '/machines/:id': by(useMachine, ({ businessId }) => businessId),
   '/maintenance/:id': by(useMaintainedMachine, ({ businessId }) => businessId),
   '/ratings/:id': null,
+  '/receipts/:id': by(useReceipt, ({ businessId }) => businessId),
   '/rentals/:id': by(useRental, ({ ownerBusinessId }) => ownerBusinessId),
   '/service-plans/:id': by(usePlan, ({ businessId }) => businessId),
   '/work-orders/:id': by(useWorkOrder, ({ businessId }) => businessId),

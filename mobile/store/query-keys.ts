@@ -18,6 +18,10 @@ interface QueryParts {
   dashboard: [businessId: Id];
   fleet: [businessId: Id];
   'fleet-report': [businessId: Id, period: object];
+  held: [customerId: Id];
+  'held-history': [customerId: Id];
+  'held-list': [businessId: Id];
+  'held-totals': [businessId: Id];
   invoice: [id: Id];
   'invoice-totals': [businessId: Id, filters: object];
   invoices: [businessId: Id, filters: object];
@@ -41,11 +45,14 @@ interface QueryParts {
   'money-summary': [businessId: Id, period: object];
   'notification-settings': [];
   notifications: [];
+  'open-invoices': [customerId: Id];
   'rated-machines': [businessId: Id, filters: object];
   rating: [id: Id];
   'rating-trend': [businessId: Id];
   ratings: [subject: object, filters: object];
   readings: [machineId: Id];
+  receipt: [id: Id];
+  receipts: [customerId: Id, filters: object];
   rental: [id: Id];
   rentals: [side: string, businessId: Id, machineId: Id, filters: object];
   'saved-charges': [businessId: Id];
@@ -91,11 +98,18 @@ export const VIEWS_OF = {
     'cash-book-totals',
     'customer',
     'customers',
+    'held',
+    'held-history',
+    'held-list',
+    'held-totals',
     'ledger',
     'ledger-totals',
     'machine-figures',
     'money-chart',
     'money-summary',
+    'open-invoices',
+    'receipt',
+    'receipts',
     'statement',
     'tax-summary',
   ],

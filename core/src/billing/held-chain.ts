@@ -1,6 +1,6 @@
 import { sumOf } from '../numbers/totals';
 import type { EntryStamp } from './extend-history';
-import { heldIn, type HeldChain, type HeldContent, type HeldMoney, type SealedHeld } from './held';
+import { heldIn, totalHeld, type HeldChain, type HeldContent, type HeldMoney, type SealedHeld } from './held';
 import type { HistoryCheck } from './history-check';
 import { HELD_KINDS, HELD_MOVEMENTS } from './movements';
 import { sealOfValues, sealVersionOf } from './seal';
@@ -76,9 +76,8 @@ function addsUp(held: HeldMoney, records: readonly SealedHeld[]): boolean {
   for (const { contractId, amount } of records) {
     sums.set(contractId, (sums.get(contractId) ?? 0) + amount);
   }
-  const total = held.credit + sumOf(held.deposits.map(({ amount }) => amount));
   return (
-    sumOf([...sums.values()]) === total &&
+    sumOf([...sums.values()]) === totalHeld(held) &&
     [...sums].every(([contractId, sum]) => heldIn(held, contractId) === sum)
   );
 }

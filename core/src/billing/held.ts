@@ -3,7 +3,7 @@ import { IsId, IsMoney, IsOneOf, IsText } from '../models';
 import { formatMoney, type Money } from '../numbers/money';
 import type { HeldKind } from './movements';
 import { RECORDED_METHODS, type RecordedMethod } from './payments';
-import { IsAllocations, type Allocation } from './receipts';
+import { IsAllocations, sumAllocated, type Allocation } from './receipts';
 import type { MoneyRefusal } from './refusals';
 
 /** What the seal of a held record covers. */
@@ -76,6 +76,14 @@ export interface HeldTotals {
   deposits: Money;
 }
 
+/** A payment out of held money. A receipt's refused reversal lists those in its way as `details.payments`. */
+export interface AppliedPayment {
+  paymentId: string;
+  invoiceId: string;
+  invoiceNumber: string;
+  amount: Money;
+}
+
 export class ApplyHeldRequest {
   @IsId({ whenMissing: 'Choose an invoice.' })
   invoiceId!: string;
@@ -130,6 +138,8 @@ export const heldIn = (
   contractId
     ? (held.deposits.find((deposit) => deposit.contractId === contractId)?.amount ?? 0)
     : held.credit;
+
+export const totalHeld = ({ credit, deposits }: HeldMoney): Money => credit + sumAllocated(deposits);
 
 export function whyNotDraw(
   held: Pick<HeldMoney, 'credit' | 'deposits' | 'currency'>,

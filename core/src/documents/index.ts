@@ -1,3 +1,4 @@
+export * from './account-receipt';
 export * from './credit-note';
 export * from './hire-agreement';
 export * from './html';

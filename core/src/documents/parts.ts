@@ -95,11 +95,11 @@ export const sums = (rows: SumRow[], currency: string): Markup =>
     )}
   </div>`;
 
-export function sealBlock(seal: string | null, check: HistoryCheck): Markup {
+export function sealBlock(seal: string | null, check: HistoryCheck, record = 'the invoice'): Markup {
   const isBroken = isHistoryInDoubt(check);
   const meaning = isBroken
     ? html`<b>The history did not match its seals when this was printed.</b>`
-    : html`The same seal stands in the invoice’s history in Rigyard, which is tamper-evident.`;
+    : html`The same seal stands in ${record}’s history in Rigyard, which is tamper-evident.`;
   if (seal === null && !isBroken)
     return html`<div class="seal keep">Not sent, so not sealed.</div>`;
   return html`<div class="seal keep">

@@ -4,6 +4,7 @@ import {
   moneyToText,
   readDecimal,
   readMoney,
+  readSignedMoney,
   restateAmount,
   type DecimalMark,
   type Reading,
@@ -72,10 +73,18 @@ function NumberField({
   );
 }
 
-export function YardMoneyField({
-  currency,
-  ...field
-}: NumberProps & { currency: string }): ReactElement {
+interface MoneyProps extends NumberProps {
+  currency: string;
+  /** `either` takes a typed minus. With `minus` the amount is below zero, typed so or not. */
+  sign?: 'either' | 'minus';
+}
+
+function readAmount(text: string, mark: DecimalMark, { currency, sign }: Pick<MoneyProps, 'currency' | 'sign'>): Reading {
+  const reading = (sign ? readSignedMoney : readMoney)(text, currency, mark);
+  return reading.ok && sign === 'minus' && reading.value > 0 ? { ok: true, value: -reading.value } : reading;
+}
+
+export function YardMoneyField({ currency, sign, ...field }: MoneyProps): ReactElement {
   const { getValues, setValue } = useFormContext();
   const typedIn = useRef(currency);
   // The business may change its currency under an open form.
@@ -92,7 +101,7 @@ export function YardMoneyField({
       placeholder={moneyToText(0, currency).replace('.', deviceDecimalMark())}
       {...field}
       decimals={currencyDecimals(currency)}
-      read={(text, mark) => readMoney(text, currency, mark)}
+      read={(text, mark) => readAmount(text, mark, { currency, sign })}
       write={(amount) => moneyToText(amount, currency)}
     />
   );

@@ -46,6 +46,8 @@ interface Props {
   chargeKind?: string;
   /** One more field for each line, given the line's path. */
   extra?: (path: string) => ReactNode;
+  /** A price may be below zero. On a line marked `takesOff` it is, however it is typed. */
+  takesDiscounts?: boolean;
   /** Adds tax and total under the subtotal. */
   taxRatePct?: number;
 }
@@ -86,13 +88,18 @@ function LineTotals({ name, currency, taxRatePct }: Props): ReactElement {
 // Every mounted field listens to every keystroke, so a longer list shows finished lines as text.
 const MOST_UNFOLDED = 5;
 
-interface LineProps extends Pick<Props, 'currency' | 'extra'> {
+interface LineProps extends Pick<Props, 'currency' | 'extra' | 'takesDiscounts'> {
   path: string;
   index: number;
   count: number;
   hasError: boolean;
   read: (path: string) => (Partial<PricedLine> & { description?: string }) | undefined;
   onRemove: (index: number) => void;
+}
+
+function UnitPrice({ path, currency, takesDiscounts }: LineProps): ReactElement {
+  const sign = useWatch({ name: `${path}.takesOff` }) ? 'minus' : 'either';
+  return <YardMoneyField name={`${path}.unitPrice`} label="Unit price" currency={currency} sign={takesDiscounts ? sign : undefined} />;
 }
 
 /** A line that was opened stays open until one is added or removed. */
@@ -142,7 +149,7 @@ const Line = memo(function Line(props: LineProps): ReactElement {
           <YardDecimalField name={`${path}.qty`} label="Qty" decimals={QUANTITY_DECIMALS} />
         </View>
         <View className="flex-[3]">
-          <YardMoneyField name={`${path}.unitPrice`} label="Unit price" currency={currency} />
+          <UnitPrice {...props} />
         </View>
       </View>
     </YardCard>
@@ -182,6 +189,7 @@ export function YardLinesField(props: Props): ReactElement {
           onRemove={remove}
           currency={currency}
           extra={extra}
+          takesDiscounts={props.takesDiscounts}
         />
       ))}
       <FieldNote

@@ -1,4 +1,4 @@
-import { formatInstant, formatMoney, shortSeal, type Invoice } from '@rigyard/core';
+import { formatInstant, formatMoney, shortSeal, type HistoryCheck } from '@rigyard/core';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import {
@@ -11,10 +11,29 @@ import {
   YardText,
 } from '@/components/ui';
 import { useAcceptLoss, type CheckedInvoice } from '@/hooks/invoices';
-import type { SeenSeal } from '@/lib/money/seen-seals';
+import { seenSealOf, type Seen, type SeenSeal } from '@/lib/money/seen-seals';
 
 const MISMATCH = 'History does not match';
 const MOST_PROBLEMS = 4;
+
+/** What this device made of a sealed history. */
+export interface Verdict {
+  /** Of the invoice, receipt or customer. */
+  id: string;
+  timeZone: string;
+  check: HistoryCheck;
+  seen?: Seen;
+  /** What the device would remember of the history that is shown. */
+  standing?: SeenSeal;
+}
+
+export const verdictOn = ({ invoice, check, seen }: CheckedInvoice): Verdict => ({
+  id: invoice.id,
+  timeZone: invoice.timeZone,
+  check,
+  seen,
+  standing: seenSealOf(invoice),
+});
 
 function describeSeenSeal({ seal, number, balance, currency }: SeenSeal): string {
   const standing =
@@ -24,7 +43,7 @@ function describeSeenSeal({ seal, number, balance, currency }: SeenSeal): string
   return `seal ${shortSeal(seal)}${standing || ''}`;
 }
 
-export function HistoryVerified({ invoice, check, seen }: CheckedInvoice): ReactElement | null {
+export function HistoryVerified({ timeZone, check, seen }: Verdict): ReactElement | null {
   const [isExplained, setIsExplained] = useState(false);
   if (check.status !== 'verified') return null;
   const { seal } = check;
@@ -40,7 +59,7 @@ export function HistoryVerified({ invoice, check, seen }: CheckedInvoice): React
       />
       <YardSheet open={isExplained} title="About the seal" onClose={() => setIsExplained(false)}>
         <YardText>
-          Each entry of the history seals the invoice and every entry before it. This device has
+          Each entry of the history seals all that came before it. This device has
           worked out every seal and every total again, and they agree.
         </YardText>
         <YardText>
@@ -55,7 +74,7 @@ export function HistoryVerified({ invoice, check, seen }: CheckedInvoice): React
             tone="amber"
             message={
               `This device once saw ${describeSeenSeal(seen.lost)}. You accepted a history ` +
-              `without it on ${formatInstant(seen.lost.acceptedAt, invoice.timeZone)}.`
+              `without it on ${formatInstant(seen.lost.acceptedAt, timeZone)}.`
             }
           />
         )}
@@ -67,17 +86,18 @@ export function HistoryVerified({ invoice, check, seen }: CheckedInvoice): React
 interface LossProps {
   id: string;
   lastSeen: SeenSeal;
-  /** Absent when the whole invoice is gone. */
-  shown?: Invoice;
+  shown?: SeenSeal;
+  /** The whole invoice is gone, and not only an entry. */
+  isGone?: boolean;
 }
 
 /** Only a person can tell a restored backup from a rewrite, so the warning stays until they say. */
-export function HistoryLoss({ id, lastSeen, shown }: LossProps): ReactElement {
+export function HistoryLoss({ id, lastSeen, shown, isGone }: LossProps): ReactElement {
   const [isAsking, setIsAsking] = useState(false);
   const accept = useAcceptLoss(id);
-  const loss = shown
-    ? 'An entry that was seen here before is gone.'
-    : 'This invoice was verified here before, and now it is gone.';
+  const loss = isGone
+    ? 'This invoice was verified here before, and now it is gone.'
+    : 'An entry that was seen here before is gone.';
   return (
     <>
       <YardNotice
@@ -107,9 +127,9 @@ export function HistoryLoss({ id, lastSeen, shown }: LossProps): ReactElement {
 }
 
 /** A history that fails its own seals or sums cannot be accepted. */
-export function HistoryWarning({ invoice, check, seen }: CheckedInvoice): ReactElement | null {
+export function HistoryWarning({ id, check, seen, standing }: Verdict): ReactElement | null {
   if (check.status === 'replaced' && seen?.last) {
-    return <HistoryLoss id={invoice.id} lastSeen={seen.last} shown={invoice} />;
+    return <HistoryLoss id={id} lastSeen={seen.last} shown={standing} />;
   }
   if (check.status === 'needs_update') {
     return (

@@ -1,4 +1,4 @@
-import { INVOICE_STATE_LABELS, type InvoiceState, type InvoiceSummary } from '@rigyard/core';
+import { INVOICE_STATE_LABELS, invoiceLabel, type InvoiceState, type InvoiceSummary } from '@rigyard/core';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { YardChip } from '@/components/ui';
@@ -21,9 +21,10 @@ interface Props {
 export function InvoiceChips({ invoice, side }: Props): ReactElement {
   // To the customer, "to settle" would read as more to pay.
   const deposit = side === 'mine' ? 'Includes deposit' : 'Deposit to settle';
+  const label = invoiceLabel(invoice);
   return (
     <View className="shrink flex-row flex-wrap gap-2">
-      <YardChip tone={TONES[invoice.state]} label={INVOICE_STATE_LABELS[invoice.state]} />
+      <YardChip tone={label === INVOICE_STATE_LABELS[invoice.state] ? TONES[invoice.state] : 'grey'} label={label} />
       {invoice.overdue && <YardChip tone="red" label="Overdue" />}
       {invoice.pending > 0 && <YardChip tone="amber" label="Card pending" />}
       {invoice.depositToSettle > 0 && <YardChip tone="grey" label={deposit} />}

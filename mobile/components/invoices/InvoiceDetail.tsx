@@ -1,5 +1,6 @@
 import { isOpenInvoice } from '@rigyard/core';
 import { useState, type ReactElement } from 'react';
+import { HeldOffer } from '@/components/held/ApplyHeldSheet';
 import { CardAttempts, CardNotice } from '@/components/payments/CardAttempts';
 import { useCardOutcome } from '@/components/payments/use-card-outcome';
 import {
@@ -18,7 +19,7 @@ import { tokenizerFor } from '@/lib/money/card-tokens';
 import { appLink, shareLink } from '@/lib/device/share';
 import type { Href } from '@/lib/navigation';
 import { BalanceCard } from './BalanceCard';
-import { HistoryVerified, HistoryWarning } from './HistoryVerdict';
+import { HistoryVerified, HistoryWarning, verdictOn } from './HistoryVerdict';
 import type { InvoiceTask } from './invoice-task';
 import { InvoiceFacts } from './InvoiceFacts';
 import { InvoiceHistory } from './InvoiceHistory';
@@ -35,7 +36,7 @@ interface Props {
 export function InvoiceDetail({ record, load, back }: Props): ReactElement {
   const { invoice, entries } = record;
   const [task, setTask] = useState<InvoiceTask>();
-  const { isSeller, isCustomer } = useInvoiceRoles(invoice);
+  const { manages, isSeller, isCustomer } = useInvoiceRoles(invoice);
   const { main, others } = useInvoiceActions(invoice, setTask);
   const followCard = useCardOutcome(invoice);
   const isDesktop = useIsDesktop();
@@ -52,9 +53,10 @@ export function InvoiceDetail({ record, load, back }: Props): ReactElement {
   const standing = (
     <>
       <BalanceCard invoice={invoice}>
-        <HistoryVerified {...record} />
+        <HistoryVerified {...verdictOn(record)} />
       </BalanceCard>
       <CardNotice invoice={invoice} />
+      {manages && <HeldOffer invoice={invoice} onApply={() => setTask({ name: 'applyHeld' })} />}
       {entries.length === 0 && !!invoice.voidReason && (
         <YardNotice title="Why it is void" message={invoice.voidReason} />
       )}
@@ -111,7 +113,7 @@ export function InvoiceDetail({ record, load, back }: Props): ReactElement {
         </>
       }
     >
-      <HistoryWarning {...record} />
+      <HistoryWarning {...verdictOn(record)} />
       {isDesktop ? (
         <YardColumns
           main={figures}
@@ -134,6 +136,7 @@ export function InvoiceDetail({ record, load, back }: Props): ReactElement {
           record={record}
           task={task}
           onClose={() => setTask(undefined)}
+          onStart={setTask}
           onCardTaken={followCard}
         />
       )}

@@ -7,7 +7,6 @@ import {
   type Business,
   type Customer,
   type Invoice,
-  type InvoiceLineKind,
 } from '@rigyard/core';
 import type { ReactElement, ReactNode } from 'react';
 import {
@@ -17,28 +16,20 @@ import {
   YardDecimalField,
   YardForm,
   YardLinesField,
-  YardSelectField,
   YardSubmit,
   YardTextField,
   type RequestForm,
 } from '@/components/form';
-import { YardScreen, YardSection, YardValueRow, type Option } from '@/components/ui';
+import { YardScreen, YardSection, YardValueRow } from '@/components/ui';
 import { useCustomer } from '@/hooks/customers';
 import type { Href } from '@/lib/navigation';
 import { addressedTo, CustomerFields } from './CustomerFields';
-
-const LINE_KINDS: Option<InvoiceLineKind>[] = [
-  { value: 'charge', label: 'Charge' },
-  { value: 'hire', label: 'Rental' },
-  { value: 'labour', label: 'Labour' },
-  { value: 'part', label: 'Part' },
-  { value: 'deposit', label: 'Deposit', detail: 'Goes back later through Settle deposit' },
-];
+import { LineKindField } from './LineKindField';
 
 const NEW_LINE = { kind: 'charge' };
 
 const kindField = (path: string): ReactElement => (
-  <YardSelectField name={`${path}.kind`} label="Type" options={LINE_KINDS} />
+<LineKindField path={path} />
 );
 
 /** Watches the tax rate by itself, so that typing it draws only the totals again. */
@@ -56,6 +47,7 @@ function Lines({
       taxRatePct={useFieldValue(form, 'taxRatePct')}
       newLine={NEW_LINE}
       extra={kindField}
+      takesDiscounts
     />
   );
 }

@@ -20,6 +20,11 @@ function Fact({ label, text, more }: { label: string; text: string; more?: strin
   );
 }
 
+function standingOf({ issuedOn, state }: Invoice): string {
+  if (issuedOn) return 'These details stand as they were when it was sent.';
+  return state === 'void' ? 'This draft was discarded.' : 'Sending freezes these details, the lines and the tax.';
+}
+
 export function InvoiceFacts({ invoice }: { invoice: Invoice }): ReactElement {
   const { seller, issuedOn, dueDate, note } = invoice;
   const seesCustomers = useBusiness().can('customers.view');
@@ -60,11 +65,7 @@ export function InvoiceFacts({ invoice }: { invoice: Invoice }): ReactElement {
         {!!seller.howToPay && <Fact label="How to pay" text={seller.howToPay} />}
         {!!note && <Fact label="Note" text={note} />}
         {!!seller.terms && <Fact label="Terms" text={seller.terms} />}
-        <YardText variant="caption" color="faint">
-          {issuedOn
-            ? 'These details stand as they were on the day of issue.'
-            : 'Sending freezes these details, the lines and the tax.'}
-        </YardText>
+        <YardText variant="caption" color="faint">{standingOf(invoice)}</YardText>
       </YardCard>
     </YardSection>
   );

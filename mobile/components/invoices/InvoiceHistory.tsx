@@ -22,6 +22,7 @@ import { NameAndAmount } from '@/components/ledger/NameAndAmount';
 import { YardButton, YardCard, YardChip, YardDot, YardSection, YardText } from '@/components/ui';
 import type { Tone } from '@/constants/theme';
 import { useInvoiceRoles } from '@/hooks/invoices';
+import { router } from '@/lib/navigation';
 import type { StartTask } from './invoice-task';
 
 const TONES: Record<EntryKind, Tone> = {
@@ -84,12 +85,12 @@ function Entry({ invoice, entry, onStart }: Props & { entry: HistoryEntry }): Re
       </View>
       {payment && (
         <View className="flex-row flex-wrap items-center gap-2">
-          <YardButton
+          {payment.method !== 'held' && <YardButton
             small
             variant="outline"
-            label="Receipt"
-            onPress={() => onStart({ name: 'receipt', entry })}
-          />
+            label={payment.receiptId ? 'Open receipt' : 'Receipt'}
+            onPress={() => payment.receiptId ? router.push(`/receipts/${payment.receiptId}`) : onStart({ name: 'receipt', entry })}
+          />}
           {manages && !whyNotReverse(payment) && (
             <YardButton
               small
@@ -144,7 +145,7 @@ export function InvoiceHistory({
               ))}
             </View>
           ) : (
-            <YardText color="muted">The history starts when an invoice is sent.</YardText>
+            <YardText color="muted">{invoice.state === 'void' ? 'A discarded draft has no history.' : 'The history starts when an invoice is sent.'}</YardText>
           )}
         </YardCard>
       </View>

@@ -1,29 +1,39 @@
 import { creditNoteDocument, invoiceDocument, receiptDocument, type Payment } from '@rigyard/core';
 import type { ReactElement } from 'react';
+import { ApplyHeldSheet } from '@/components/held/ApplyHeldSheet';
 import { DocumentSheet } from '@/components/ledger/DocumentSheet';
 import { CardPaymentSheet } from '@/components/payments/CardPaymentSheet';
 import { CreditSheet } from '@/components/payments/CreditSheet';
 import { RecordPaymentSheet } from '@/components/payments/RecordPaymentSheet';
 import { ReverseSheet } from '@/components/payments/ReverseSheet';
+import { WriteOffSheet } from '@/components/payments/WriteOffSheet';
 import type { CheckedInvoice } from '@/hooks/invoices';
 import { SendSheet } from './SendSheet';
-import type { InvoiceTask } from './invoice-task';
+import type { InvoiceTask, StartTask } from './invoice-task';
 import { ReissueSheet, VoidSheet } from './VoidSheets';
 
 interface Props {
   record: CheckedInvoice;
   task: InvoiceTask;
+  onStart: StartTask;
   onClose: () => void;
   onCardTaken: (payment: Payment) => void;
 }
 
-export function InvoiceSheets({ record, task, onClose, onCardTaken }: Props): ReactElement {
+export function InvoiceSheets({ record, task, onStart, onClose, onCardTaken }: Props): ReactElement {
   const sheet = { invoice: record.invoice, onClose };
   switch (task.name) {
     case 'send':
-      return <SendSheet {...sheet} />;
+      return <SendSheet {...sheet} onOfferCredit={() => onStart({ name: 'applyHeld' })} />;
     case 'record':
-      return <RecordPaymentSheet {...sheet} />;
+      return <RecordPaymentSheet {...sheet} method="cash" />;
+    case 'transfer':
+      return <RecordPaymentSheet {...sheet} method="bank_transfer" />;
+    case 'applyHeld':
+      return <ApplyHeldSheet {...sheet} />;
+    case 'writeOff':
+    case 'undoWriteOff':
+      return <WriteOffSheet {...sheet} step={task.name} />;
     case 'card':
       return <CardPaymentSheet {...sheet} onTaken={onCardTaken} />;
     case 'reverse': {

@@ -1,37 +1,53 @@
 import {
+  addDays,
   countOf,
   DEFAULT_DAYS_TO_PAY,
+  doubtDueDate,
   formatDay,
+  formatMoney,
+  SendInvoiceForm,
   totalsOf,
-  UpdateInvoiceRequest,
 } from '@rigyard/core';
 import { useState, type ReactElement } from 'react';
-import { useFieldValue, useRequestForm, YardSubmit } from '@/components/form';
+import { useFieldValue, useRequestForm, YardDateField } from '@/components/form';
+import { DatedSubmit } from '@/components/payments/DatedSubmit';
 import { MoneySheet, type MoneySheetProps } from '@/components/payments/MoneySheet';
 import { YardMoneyRow, YardText, YardValueRow } from '@/components/ui';
 import { useCustomer } from '@/hooks/customers';
-import { useSendInvoice, useUpdateInvoice } from '@/hooks/invoices';
+import { useHeld } from '@/hooks/held';
+import { useInvoiceToday, useSendInvoice, useUpdateInvoice } from '@/hooks/invoices';
 import { CustomerFields } from './CustomerFields';
 
+interface Props extends MoneySheetProps {
+  /** In place of `onClose`, once it is sent to a customer who has credit. */
+  onOfferCredit: () => void;
+}
+
 /** A work order's invoice starts with no customer, so Send then asks for one too. */
-export function SendSheet({ invoice, onClose }: MoneySheetProps): ReactElement {
+export function SendSheet({ invoice, onClose, onOfferCredit }: Props): ReactElement {
   const { number, customerName, dueDate, currency } = invoice;
   const [needsCustomer] = useState(!customerName);
   const address = useUpdateInvoice(invoice);
   const send = useSendInvoice(invoice, { needsCustomer });
   const form = useRequestForm({
-    model: UpdateInvoiceRequest,
+    model: SendInvoiceForm,
     values: { customerName },
     check: (customer) =>
       customer.customerName ? undefined : { customerName: 'Add a customer name before sending.' },
-    async onSubmit(customer) {
+    async onSubmit({ issuedOn, ...customer }) {
       if (needsCustomer) await address.run(customer);
-      await send.run();
-      onClose();
+      const { balance } = await send.run({ issuedOn });
+      if (credit > 0 && balance > 0) onOfferCredit();
+      else onClose();
     },
   });
-  const { daysToPay } = useCustomer(useFieldValue(form, 'customerId')).data ?? invoice;
-  const { total } = totalsOf(
+  const chosenId = useFieldValue(form, 'customerId');
+  const daysToPay = (useCustomer(chosenId).data ?? invoice).daysToPay ?? DEFAULT_DAYS_TO_PAY;
+  const credit: number = useHeld(chosenId ?? invoice.customerId).data?.credit ?? 0;
+  const day = useFieldValue(form, 'issuedOn');
+  const today = useInvoiceToday(invoice);
+  const dueOn = dueDate ?? (day && addDays(day, daysToPay));
+  const { total, tax } = totalsOf(
     invoice.lines,
     useFieldValue(form, 'taxRatePct') ?? invoice.taxRatePct,
   );
@@ -46,15 +62,16 @@ export function SendSheet({ invoice, onClose }: MoneySheetProps): ReactElement {
       ) : (
         <YardValueRow label="To" value={customerName} />
       )}
+      <YardDateField clearable name="issuedOn" label="Invoice date" placeholder="Today" max={today} />
       <YardValueRow
         label="Due"
         value={
-          dueDate ? formatDay(dueDate) : `In ${countOf(daysToPay ?? DEFAULT_DAYS_TO_PAY, 'day')}`
+          dueOn ? formatDay(dueOn) : `In ${countOf(daysToPay, 'day')}`
         }
       />
       <YardMoneyRow strong label="Total" amount={total} currency={currency} />
-      <YardText variant="caption">Once it is sent, it can no longer be edited.</YardText>
-      <YardSubmit label="Send invoice" />
+      <YardText variant="caption">Once it is sent, it can no longer be edited.{credit > 0 && ` You can then apply their credit of ${formatMoney(credit, currency)}.`}</YardText>
+      <DatedSubmit label="Send invoice" day={day} dayField="issuedOn" changes={{ invoiced: total, tax }} doubt={dueOn && doubtDueDate(dueOn, day ?? today)} />
     </MoneySheet>
   );
 }

@@ -4,7 +4,7 @@ import { useRequestForm, YardSubmit, YardTextField } from '@/components/form';
 import { EffectPreview } from '@/components/payments/EffectPreview';
 import {
   MoneySheet,
-  useSteadyInvoice,
+  useSteady,
   type MoneySheetProps,
 } from '@/components/payments/MoneySheet';
 import { toast, YardConfirmSheet, YardText } from '@/components/ui';
@@ -13,7 +13,7 @@ import { router } from '@/lib/navigation';
 
 export function VoidSheet({ invoice, onClose }: MoneySheetProps): ReactElement {
   const write = useVoidInvoice(invoice);
-  const shown = useSteadyInvoice(invoice, write);
+  const shown = useSteady(invoice, write);
   const form = useRequestForm({
     model: VoidInvoiceRequest,
     async onSubmit(request) {

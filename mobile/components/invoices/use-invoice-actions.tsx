@@ -3,6 +3,7 @@ import {
   whyNotEditInvoice,
   whyNotPay,
   whyNotReissue,
+  whyNotWriteOff,
   type Invoice,
 } from '@rigyard/core';
 import type { ReactElement } from 'react';
@@ -43,11 +44,15 @@ export function useInvoiceActions(invoice: Invoice, onStart: StartTask): Invoice
   const [next, ...later] = steps;
   const others = [
     ...later,
+    manages && isPayable && opens('Record transfer or cheque', { name: 'transfer' }),
     isDraft && { label: 'Edit', onPress: () => router.push(`/invoices/${invoice.id}/edit`) },
     // Offered while a card payment holds it up too, since its sheet says so.
     manages &&
       !whyNotCredit({ ...invoice, pending: 0 }) &&
       opens('Give credit', { name: 'credit' }),
+    // Once it is overdue, its sheet says what stands in the way.
+    manages && (invoice.overdue || !whyNotWriteOff(invoice)) && opens('Write off', { name: 'writeOff' }),
+    manages && invoice.writtenOff > 0 && opens('Undo write-off', { name: 'undoWriteOff' }),
     manages && invoice.state !== 'void' && opens('Void', { name: 'void' }),
   ].filter((action) => action !== false);
 

@@ -1,6 +1,7 @@
 import {
   joined,
   PAYMENT_METHOD_LABELS,
+  sumAllocated,
   taxLabel,
   TEST_CARD_NOTE,
   type CreditEffect,
@@ -13,10 +14,13 @@ import { EffectPreview } from './EffectPreview';
 interface Props {
   invoice: Invoice;
   effect: CreditEffect;
+  toCredit?: boolean;
 }
 
-export function CreditPreview({ invoice, effect }: Props): ReactElement {
-  const { credit, refunds } = effect;
+export function CreditPreview({ invoice, effect, toCredit }: Props): ReactElement {
+  const { credit } = effect;
+  const refunds = effect.refunds.filter(({ payment }) => !toCredit && payment.method !== 'held');
+  const onAccount = effect.refunded - sumAllocated(refunds);
   const row = (label: string, amount: number, key = label): ReactElement => (
     <YardMoneyRow key={key} label={label} amount={amount} currency={invoice.currency} />
   );
@@ -33,6 +37,7 @@ export function CreditPreview({ invoice, effect }: Props): ReactElement {
       {refunds.map(({ payment, amount }) =>
         row(joined('Refund', PAYMENT_METHOD_LABELS[payment.method]), amount, payment.id),
       )}
+      {onAccount > 0 && row('Left on account', onAccount)}
       {refunds.some(({ payment }) => payment.method !== 'card') && (
         <YardText variant="caption">You pay a cash or bank refund back yourself.</YardText>
       )}

@@ -20,7 +20,8 @@ import {
 import { toast } from '@/components/ui';
 import { useCreditInvoice, type CreditKind } from '@/hooks/invoices';
 import { CreditPreview } from './CreditPreview';
-import { besideField, MoneySheet, useSteadyInvoice, type MoneySheetProps } from './MoneySheet';
+import { besideField, MoneySheet, useSteady, type MoneySheetProps } from './MoneySheet';
+import { ToCreditField } from './PaymentFields';
 
 const KINDS = {
   credit: {
@@ -69,9 +70,11 @@ export function CreditSheet({
     },
   });
   const amount = useFieldValue(form, 'amount');
-  const shown = useSteadyInvoice(invoice, credit);
+  const toCredit = useFieldValue(form, 'toCredit');
+  const shown = useSteady(invoice, credit);
   const least = kind === 'deposit' ? 0 : 1;
   const fits = amount !== undefined && amount >= least && amount <= mostOf(shown);
+  const effect = fits && !whyNot(shown) ? effectOf(shown, amount) : undefined;
 
   return (
     <MoneySheet title={words.title} form={form} refusal={whyNot(shown)} onClose={onClose}>
@@ -82,7 +85,8 @@ export function CreditSheet({
         hint={words.amountHint(formatMoney(mostOf(shown), invoice.currency))}
       />
       <YardTextField name="reason" label="Reason" placeholder={words.reasonPlaceholder} />
-      {fits && !whyNot(shown) && <CreditPreview invoice={shown} effect={effectOf(shown, amount)} />}
+      {effect?.refunds.some(({ payment }) => payment.method !== 'held') && <ToCreditField />}
+      {effect && <CreditPreview invoice={shown} effect={effect} toCredit={toCredit} />}
       <YardSubmit label={words.confirm} />
     </MoneySheet>
   );

@@ -1,4 +1,4 @@
-import { formatMoney, INVOICE_STATE_LABELS, type Effect, type Invoice } from '@rigyard/core';
+import { formatMoney, invoiceLabel, type Effect, type Invoice } from '@rigyard/core';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { YardText, YardValueRow } from '@/components/ui';
@@ -13,21 +13,23 @@ interface Props {
 const change = (before: string, after: string): string =>
   before === after ? `stays ${after}` : `${before} → ${after}`;
 
-export function EffectPreview({ invoice, effect, children }: Props): ReactElement {
-  const money = (amount: number): string => formatMoney(amount, invoice.currency);
+/** What a sheet will do, above its button. */
+export function Preview({ children }: { children: ReactNode }): ReactElement {
   return (
     <View testID="effect" className="gap-1.5 rounded-control bg-raised p-4">
       <YardText variant="label">What will change</YardText>
       {children}
-      <YardValueRow
-        label="Invoice"
-        value={change(INVOICE_STATE_LABELS[invoice.state], INVOICE_STATE_LABELS[effect.state])}
-      />
-      <YardValueRow
-        strong
-        label="Balance"
-        value={change(money(invoice.balance), money(effect.balance))}
-      />
     </View>
+  );
+}
+
+export function EffectPreview({ invoice, effect, children }: Props): ReactElement {
+  const money = (amount: number): string => formatMoney(amount, invoice.currency);
+  return (
+    <Preview>
+      {children}
+      <YardValueRow label="Invoice" value={change(invoiceLabel(invoice), invoiceLabel(effect))} />
+      <YardValueRow strong label="Balance" value={change(money(invoice.balance), money(effect.balance))} />
+    </Preview>
   );
 }

@@ -10,14 +10,11 @@ export interface MoneySheetProps {
   onClose: () => void;
 }
 
-/** The invoice as it is, but held still during a write, whose effect a preview would count twice. */
-export function useSteadyInvoice(
-  invoice: Invoice,
-  { isPending }: Pick<Write, 'isPending'>,
-): Invoice {
-  const [steady, setSteady] = useState(invoice);
-  if (!isPending && steady !== invoice) setSteady(invoice);
-  return isPending ? steady : invoice;
+/** The record as it is, but held still during a write, whose effect a preview would count twice. */
+export function useSteady<Shape>(record: Shape, { isPending }: Pick<Write, 'isPending'>): Shape {
+  const [steady, setSteady] = useState(record);
+  if (!isPending && steady !== record) setSteady(record);
+  return isPending ? steady : record;
 }
 
 /** Puts a refusal beside its field. One about the invoice itself is left for the server to give. */

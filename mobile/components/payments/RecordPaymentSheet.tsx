@@ -1,37 +1,21 @@
-import {
-  formatMoney,
-  payableOn,
-  paymentEffect,
-  PAYMENT_METHOD_LABELS,
-  RECORDED_METHODS,
-  RecordPaymentRequest,
-  whyNotPay,
-  whyNotReceivedOn,
-} from '@rigyard/core';
+import { doubtPaymentDay, formatMoney, payableOn, paymentEffect, RecordPaymentRequest, whyNotPay, whyNotReceivedOn, type RecordedMethod } from '@rigyard/core';
 import type { ReactElement } from 'react';
-import {
-  useFieldValue,
-  useRequestForm,
-  YardDateField,
-  YardMoneyField,
-  YardSubmit,
-  YardTextField,
-} from '@/components/form';
-import { toast, YardFilterChips } from '@/components/ui';
+import { useFieldValue, useRequestForm, YardMoneyField } from '@/components/form';
+import { toast, YardNotice } from '@/components/ui';
 import { useInvoiceToday } from '@/hooks/invoices';
 import { useRecordPayment } from '@/hooks/payments';
+import { router } from '@/lib/navigation';
+import { DatedSubmit } from './DatedSubmit';
 import { EffectPreview } from './EffectPreview';
-import { besideField, MoneySheet, useSteadyInvoice, type MoneySheetProps } from './MoneySheet';
+import { besideField, MoneySheet, useSteady, type MoneySheetProps } from './MoneySheet';
+import { MethodField, ReceivedOnField, ReferenceField } from './PaymentFields';
 
-const METHODS = RECORDED_METHODS.map((value) => ({ value, label: PAYMENT_METHOD_LABELS[value] }));
-
-export function RecordPaymentSheet({ invoice, onClose }: MoneySheetProps): ReactElement {
+export function RecordPaymentSheet({ invoice, method, onClose }: MoneySheetProps & { method: RecordedMethod }): ReactElement {
   const today = useInvoiceToday(invoice);
   const record = useRecordPayment(invoice);
   const form = useRequestForm({
     model: RecordPaymentRequest,
-    // Left out, the day is the server's today, which holds even if this device's clock is wrong.
-    values: { amount: payableOn(invoice), method: 'cash' },
+    values: { amount: payableOn(invoice), method },
     check: ({ amount, receivedOn = today }) =>
       besideField(whyNotPay(invoice, amount) ?? whyNotReceivedOn(receivedOn, today)),
     async onSubmit(request) {
@@ -40,25 +24,37 @@ export function RecordPaymentSheet({ invoice, onClose }: MoneySheetProps): React
       onClose();
     },
   });
-  const amount = useFieldValue(form, 'amount');
-  const method = useFieldValue(form, 'method');
-  const shown = useSteadyInvoice(invoice, record);
+  const amount = useFieldValue(form, 'amount') ?? 0;
+  const day = useFieldValue(form, 'receivedOn');
+  const shown = useSteady(invoice, record);
+
+  function receiveInstead(): void {
+    onClose();
+    router.push(`/receipts/new?customerId=${invoice.customerId}`);
+  }
 
   return (
     <MoneySheet title="Money received" form={form} onClose={onClose}>
-      <YardFilterChips
-        label="Method"
-        options={METHODS}
-        value={method}
-        onChange={(chosen) => form.setValue('method', chosen)}
-      />
+      <MethodField />
       <YardMoneyField name="amount" label="Amount" currency={invoice.currency} />
-      <YardDateField name="receivedOn" label="Received on" placeholder="Today" max={today} />
-      <YardTextField name="reference" label="Reference" placeholder="Optional" />
-      {!!amount && !whyNotPay(shown, amount) && (
+      <ReceivedOnField />
+      <ReferenceField />
+      {amount > 0 && !whyNotPay(shown, amount) && (
         <EffectPreview invoice={shown} effect={paymentEffect(shown, amount)} />
       )}
-      <YardSubmit label="Record payment" />
+      {amount > shown.balance && (
+        <YardNotice
+          message="A larger sum can pay their other invoices, or be kept as credit."
+          action={{ label: 'Receive it on account', onPress: receiveInstead }}
+        />
+      )}
+      <DatedSubmit
+        label="Record payment"
+        day={day}
+        dayField="receivedOn"
+        changes={{ collected: amount }}
+        doubt={day && doubtPaymentDay(day, [invoice])}
+      />
     </MoneySheet>
   );
 }

@@ -8,11 +8,12 @@ import {
   type Payment,
 } from '@rigyard/core';
 import type { ReactElement } from 'react';
-import { useRequestForm, YardSubmit, YardTextField } from '@/components/form';
+import { useRequestForm } from '@/components/form';
 import { toast, YardMoneyRow, YardText } from '@/components/ui';
 import { useReversePayment } from '@/hooks/payments';
 import { EffectPreview } from './EffectPreview';
-import { MoneySheet, useSteadyInvoice, type MoneySheetProps } from './MoneySheet';
+import { MoneySheet, useSteady, type MoneySheetProps } from './MoneySheet';
+import { ReversalFields } from './ReversalFields';
 
 export function ReverseSheet({
   invoice,
@@ -21,7 +22,7 @@ export function ReverseSheet({
 }: MoneySheetProps & { payment: Payment }): ReactElement {
   const { amount, currency, method, receivedOn, refunded } = payment;
   const reverse = useReversePayment(invoice, payment.id);
-  const shown = useSteadyInvoice(invoice, reverse);
+  const shown = useSteady(invoice, reverse);
   const form = useRequestForm({
     model: ReversePaymentRequest,
     async onSubmit(request) {
@@ -32,20 +33,13 @@ export function ReverseSheet({
   });
   return (
     <MoneySheet title="Reverse a payment" form={form} onClose={onClose}>
-      <YardText color="muted">
-        For a payment that was keyed by mistake or has bounced. It stays in the history, where the
-        customer sees your reason.
-        {refunded > 0 && ` The ${formatMoney(refunded, currency)} refunded from it stands.`}
-      </YardText>
-      <YardTextField name="reason" label="Reason" />
-      <EffectPreview invoice={shown} effect={reversalEffect(shown, payment)}>
-        <YardMoneyRow
-          label={joined(PAYMENT_METHOD_LABELS[method], formatDay(receivedOn))}
-          amount={-amount}
-          currency={currency}
-        />
-      </EffectPreview>
-      <YardSubmit label="Reverse payment" variant="danger" />
+      <ReversalFields receivedOn={receivedOn} changes={{ collected: -amount, held: method === 'held' ? amount : 0 }} confirm="Reverse payment">
+        <EffectPreview invoice={shown} effect={reversalEffect(shown, payment)}>
+          <YardMoneyRow label={joined(PAYMENT_METHOD_LABELS[method], formatDay(receivedOn))} amount={-amount} currency={currency} />
+          {method === 'held' && <YardText variant="caption">It goes back to the credit or deposit that it came from.</YardText>}
+          {refunded > 0 && <YardText variant="caption">{`The ${formatMoney(refunded, currency)} refunded from it stands.`}</YardText>}
+        </EffectPreview>
+      </ReversalFields>
     </MoneySheet>
   );
 }

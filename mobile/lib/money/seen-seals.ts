@@ -4,7 +4,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { Instant, Invoice, Money } from '@rigyard/core';
 import { keysUnder, readStored, writeDurably } from '../storage/stored';
 
-/** Where an invoice stood when this device last verified it. */
+/** Where an invoice, or a customer's held money, stood when this device last verified it. */
 export interface SeenSeal extends Partial<Pick<Invoice, 'number' | 'currency'>> {
   seal: string;
   balance?: Money;
@@ -19,8 +19,8 @@ export interface Seen {
 // Apart from the cache, which is dropped to make room.
 const READABLE = 'rigyard/seals/';
 
-const slotOf = (userId: string, invoiceId: string): string =>
-  `${READABLE}${userId}/${invoiceId.toLowerCase()}`;
+const slotOf = (userId: string, recordId: string): string =>
+  `${READABLE}${userId}/${recordId.toLowerCase()}`;
 
 const blindSlotOf = (slot: string): string =>
   `rigyard/bare-seals/${bytesToHex(sha256(utf8ToBytes(slot)))}`;
@@ -34,8 +34,8 @@ async function readSlot(slot: string): Promise<Seen | null> {
   return typeof stored === 'string' ? { last: { seal: stored } } : stored;
 }
 
-export async function readSeen(userId: string, invoiceId: string): Promise<Seen> {
-  const slot = slotOf(userId, invoiceId);
+export async function readSeen(userId: string, recordId: string): Promise<Seen> {
+  const slot = slotOf(userId, recordId);
   return (await readSlot(slot)) ?? (await readSlot(blindSlotOf(slot))) ?? {};
 }
 
@@ -54,18 +54,18 @@ export async function blindSeals(signedInUserId: string | null): Promise<void> {
   }
 }
 
-export const writeSeen = (userId: string, invoiceId: string, seen: Seen): Promise<void> =>
-  writeDurably(slotOf(userId, invoiceId), seen);
+export const writeSeen = (userId: string, recordId: string, seen: Seen): Promise<void> =>
+  writeDurably(slotOf(userId, recordId), seen);
 
 /** From now on the history is held to `shown`, the very one that the person looked at. */
 export async function acceptLoss(
   userId: string,
-  invoiceId: string,
-  shown?: Invoice,
+  recordId: string,
+  shown?: SeenSeal,
 ): Promise<void> {
-  const { last, lost } = await readSeen(userId, invoiceId);
-  await writeSeen(userId, invoiceId, {
-    last: shown && seenSealOf(shown),
+  const { last, lost } = await readSeen(userId, recordId);
+  await writeSeen(userId, recordId, {
+    last: shown,
     lost: last ? { ...last, acceptedAt: new Date().toISOString() } : lost,
   });
 }

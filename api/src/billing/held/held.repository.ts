@@ -1,5 +1,5 @@
 import { Injectable } from '@nestjs/common';
-import type { HeldMoney, HeldRecord, HeldTotals, Money, SealedHeld } from '@rigyard/core';
+import type { AppliedPayment, HeldMoney, HeldRecord, HeldTotals, SealedHeld } from '@rigyard/core';
 import type { PageWindow } from '../../common/paging';
 import { insertMany } from '../../database/bulk';
 import { compileOnce, type Params } from '../../database/compile-once';
@@ -92,13 +92,6 @@ const toRow = (record: FiledHeld) => ({
 });
 
 const OF_CUSTOMER = compileOnce((p: Params<{ id: string }>) => HELD.where('c.id', '=', p.id));
-
-export interface AppliedPayment {
-  paymentId: string;
-  invoiceId: string;
-  invoiceNumber: string;
-  amount: Money;
-}
 
 @Injectable()
 export class HeldRepository {

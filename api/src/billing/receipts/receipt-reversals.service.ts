@@ -1,19 +1,10 @@
 import { Injectable } from '@nestjs/common';
-import {
-  cashMovement,
-  formatMoney,
-  heldIn,
-  reversalDay,
-  sealOfReversal,
-  type Money,
-  type Receipt,
-  type ReversePaymentRequest,
-} from '@rigyard/core';
+import { cashMovement, formatMoney, heldIn, reversalDay, sealOfReversal, type AppliedPayment, type Money, type Receipt, type ReversePaymentRequest } from '@rigyard/core';
 import type { Actor } from '../../common/access/actor';
 import { ApiError, wrongState } from '../../common/api-error';
 import { Events } from '../../common/events';
 import { HeldRecordsService, type LockedHeld } from '../held/held-records.service';
-import { HeldRepository, type AppliedPayment } from '../held/held.repository';
+import { HeldRepository } from '../held/held.repository';
 import { noticeToHolder } from '../held/notices';
 import { InvoiceHistoryService } from '../history/invoice-history.service';
 import { PaymentsRepository } from '../payments/payments.repository';

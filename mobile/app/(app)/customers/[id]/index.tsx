@@ -3,6 +3,7 @@ import { CustomerHires } from '@/components/contracts/CustomerHires';
 import { ContactCard, TermsCard } from '@/components/customers/ContactCard';
 import { CustomerOptions } from '@/components/customers/CustomerOptions';
 import { OpenInvoices, OwedCard } from '@/components/customers/OwedCard';
+import { CustomerMoney } from '@/components/held/CustomerMoney';
 import { PendingScreen } from '@/components/navigation/PendingScreen';
 import { withPermission } from '@/components/navigation/withPermission';
 import { YardButton, YardColumns, YardScreen } from '@/components/ui';
@@ -40,6 +41,7 @@ function CustomerScreen(): ReactElement {
         main={
           <>
             <OwedCard {...about} />
+            <CustomerMoney customerId={customer.id} />
             <CustomerHires customer={customer} />
             <OpenInvoices {...about} />
           </>

@@ -15,7 +15,7 @@ export default function InvoiceScreen(): ReactElement {
   return (
     <YardScreen back="/" title="Invoice">
       {lastSeen ? (
-        <HistoryLoss id={id} lastSeen={lastSeen} />
+        <HistoryLoss isGone id={id} lastSeen={lastSeen} />
       ) : (
         <YardQuery query={query}>{() => null}</YardQuery>
       )}
