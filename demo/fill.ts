@@ -1,5 +1,6 @@
 import { addDays, type Day } from '@rigyard/core';
 import { Demo, type Stage, type Topic } from './demo';
+import { accounts } from './topics/accounts';
 import { books } from './topics/books';
 import { counter } from './topics/counter';
 import { fleet } from './topics/fleet';
@@ -9,7 +10,7 @@ import { people } from './topics/people';
 import { rentals } from './topics/rentals';
 import { workshop } from './topics/workshop';
 
-const TOPICS: Topic[] = [people, movingIn, fleet, workshop, rentals, counter, haulage, books];
+const TOPICS: Topic[] = [people, movingIn, fleet, workshop, rentals, counter, haulage, accounts, books];
 
 /** Makes the demo yard through the API, with so many days of trade behind it. */
 export async function fillDemo(stage: Stage, lastDay: Day, days: number): Promise<Demo> {

@@ -2,6 +2,7 @@ import { readdirSync } from 'node:fs';
 import { join } from 'node:path';
 import type { Page } from '@playwright/test';
 import axe from 'axe-core';
+import { accountOf } from '../api/test/billing/accounts';
 import { draftInvoice, payCash, sentInvoice } from '../api/test/billing/fixtures';
 import { addMaintenance, addPlan, sendDocument } from '../api/test/machines/fixtures';
 import { addListing, rentalIn } from '../api/test/rentals/fixtures';
@@ -77,6 +78,8 @@ test('no screen or sheet breaks a WCAG AA rule that a tool can check', async ({
   const draft = await draftInvoice(owner);
   const invoice = await sentInvoice(owner, { customerUserId: renter.id });
   await ok(payCash(owner, invoice, 30000));
+  const account = accountOf(owner, invoice.customerId);
+  const receipt = await ok(account.receive(500, { allocations: [] }));
 
   const asOwner: Visit[] = [
     ['/'],
@@ -115,7 +118,7 @@ test('no screen or sheet breaks a WCAG AA rule that a tool can check', async ({
     [`/customers/${invoice.customerId}/edit`],
     ['/invoices'],
     ['/invoices/new', 'Choose or add a customer'],
-    [`/invoices/${invoice.id}`, 'Record cash payment', 'Print or save as PDF'],
+    [`/invoices/${invoice.id}`, 'Record cash payment', 'Apply credit', 'Print or save as PDF'],
     [`/invoices/${draft.id}/edit`],
     ['/payments'],
     ['/payments?view=month'],
@@ -123,6 +126,10 @@ test('no screen or sheet breaks a WCAG AA rule that a tool can check', async ({
     ['/balances'],
     ['/accountant', 'Invoices for Xero', 'Account names'],
     ['/close-books', /^Close through/],
+    [`/receipts/new?customerId=${account.id}`],
+    [`/receipts/${receipt.id}`, 'Reverse'],
+    ['/held'],
+    [`/held/${account.id}`, 'Apply or hand back credit'],
     [`/statement?customer=${renter.id}`],
     ['/ratings', 'Reply', 'Report this rating'],
     ['/team', /^Invite/],

@@ -1,4 +1,4 @@
-import { checkHeld } from '@rigyard/core';
+import { addDays, checkHeld } from '@rigyard/core';
 import { addMachine, allPages } from '../machines/fixtures';
 import { ok, type Owner } from '../support/accounts';
 import { line, reload, sentInvoice } from './fixtures';
@@ -25,11 +25,9 @@ export function accountOf(owner: Owner, id: string) {
     figures: () => ok(owner.get(path)),
     balances: (...invoices) =>
       Promise.all(invoices.map(async (invoice) => (await reload(owner, invoice)).balance)),
-    async contract() {
-      const machines = [
-        { machineId: (await addMachine(owner, { dailyRate: 10000, deposit: 50000 })).id },
-      ];
-      const dates = { startDate: '2027-03-08', endDate: '2027-03-12' };
+    async contract(today = '2027-03-10') {
+      const machines = [{ machineId: (await addMachine(owner, { dailyRate: 10000, deposit: 50000 })).id }];
+      const dates = { startDate: addDays(today, -2), endDate: addDays(today, 2) };
       return ok(owner.post(`${owner.yard}/contracts`, { customerId: id, ...dates, machines }));
     },
     async history(reader: Pick<Owner, 'get'> = owner) {

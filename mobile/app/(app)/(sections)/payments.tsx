@@ -3,7 +3,7 @@ import { CustomerList } from '@/components/ledger/CustomerList';
 import { ExportButton } from '@/components/ledger/ExportButton';
 import { Ledger, ledgerQueryOf } from '@/components/ledger/Ledger';
 import { MonthEnd } from '@/components/ledger/MonthEnd';
-import { YardInset, YardNotPermitted, YardScreen, YardSegments } from '@/components/ui';
+import { YardIconButton, YardInset, YardNotPermitted, YardScreen, YardSegments } from '@/components/ui';
 import { useLedgerScope } from '@/hooks/invoices';
 import { NO_FILTERS, useMoneyFilters } from '@/hooks/use-money-filters';
 import { useBusiness } from '@/hooks/use-session';
@@ -18,7 +18,7 @@ const VIEWS = [
 
 export default function PaymentsScreen(): ReactElement {
   const scope = useLedgerScope();
-  const { business } = useBusiness();
+  const { business, can } = useBusiness();
   const params = useParams<'/payments'>();
   const filters = useMoneyFilters();
   const view = VIEWS.find(({ value }) => value === params.view)?.value ?? 'ledger';
@@ -42,7 +42,9 @@ export default function PaymentsScreen(): ReactElement {
       scroll={false}
       actions={
         view === 'ledger' && (
-          <ExportButton businessId={business.id} records="ledger" query={ledgerQueryOf(filters)} />
+<>
+          {can('money.manage') && <YardIconButton primary icon="add" label="Receive money" onPress={() => router.push('/receipts/new')} />}
+          <ExportButton businessId={business.id} records="ledger" query={ledgerQueryOf(filters)} /></>
         )
       }
     >

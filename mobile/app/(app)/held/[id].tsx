@@ -13,7 +13,7 @@ import { useParams } from '@/lib/navigation';
 export default function HeldScreen(): ReactElement {
   const { id } = useParams<'/held/:id'>();
   const query = useHeldHistory(id);
-  const isStaff = useBusiness().can('customers.view');
+  const isStaff = useBusiness().can('money.view');
   if (!query.data) return <PendingScreen title="Money held" back="/" query={query} />;
   const { held } = query.data;
   const verdict = { ...query.data, id, timeZone: held.timeZone };

@@ -21,4 +21,4 @@ function HeldListScreen(): ReactElement {
   );
 }
 
-export default withPermission('customers.view', HeldListScreen);
+export default withPermission('money.view', HeldListScreen);

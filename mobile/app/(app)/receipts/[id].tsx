@@ -16,7 +16,7 @@ export default function ReceiptScreen(): ReactElement {
   const [task, setTask] = useState<'print' | 'reverse'>();
   const receipt = query.data;
   if (!receipt) return <PendingScreen title="Receipt" back="/" query={query} />;
-  const isStaff = can('customers.view');
+  const isStaff = can('money.view');
   const close = (): void => setTask(undefined);
   return (
     <YardScreen
