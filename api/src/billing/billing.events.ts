@@ -1,11 +1,8 @@
-import type { InvoiceState } from '@rigyard/core';
+import type { Invoice } from '@rigyard/core';
 
-/** Published, with the invoice locked, when a contract's invoice changes state or is credited. */
-export class BillMoved {
-  constructor(
-    readonly invoiceId: string,
-    readonly state: InvoiceState,
-  ) {}
+/** Published, with them locked, for the contracts' invoices that one action credited or moved to another state. */
+export class BillsMoved {
+  constructor(readonly bills: Pick<Invoice, 'id' | 'state'>[]) {}
 }
 
 /** Published before a contract's void invoice is reissued. A listener refuses by throwing. */

@@ -6,6 +6,7 @@ import {
   type RentalStep,
   type Standing,
 } from '@rigyard/core';
+import { updateMany } from '../database/bulk';
 import { compileOnce, type Params } from '../database/compile-once';
 import { Database } from '../database/database';
 import type { Prisma } from '../database/generated/client';
@@ -123,6 +124,12 @@ export class RentalsRepository {
     const steps = [...rental.timeline, { ...step, at: at.toISOString() }];
     const timeline = steps.map((entry) => ({ ...entry, reason: entry.reason || undefined }));
     return this.update(rental.id, { ...changes, state: step.state, timeline });
+  }
+
+  async complete(rentals: Pick<RentalRow, 'id' | 'timeline'>[], at: Date): Promise<void> {
+    const step: RentalStep = { state: 'completed', by: null, at: at.toISOString() };
+    const rows = rentals.map(({ id, timeline }) => ({ id, state: step.state, timeline: [...timeline, step] }));
+    if (rows.length > 0) await this.db.run(updateMany('rentals', rows));
   }
 
   saveStanding(id: string, { dueToBillOn, ...figures }: Standing): Promise<void> {

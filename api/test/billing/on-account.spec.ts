@@ -51,6 +51,18 @@ describe('a receipt', () => {
     expect([payments.length, payments.at(-1).invoiceNumber, held]).toEqual([66, 'INV-00066', 5]);
   });
 
+  it('completes the rentals of every contract that it settles', async () => {
+    const rentals = [];
+    for (let count = 0; count < 3; count += 1) {
+      const path = `/rentals/${(await account.contract()).rentals[0].id}`;
+      await ok(owner.post(`${path}/check-out`));
+      await ok(owner.post(`/invoices/${(await ok(owner.post(`${path}/return`))).invoiceId}/send`));
+      rentals.push(path);
+    }
+    await ok(account.receive(3 * 11000 - 1));
+    expect(await Promise.all(rentals.map((path) => ok(owner.get(path))))).toMatchObject([{ state: 'completed' }, { state: 'completed' }, { state: 'returned' }]);
+  });
+
   it('keeps an overpayment as credit for the next invoice, which alone collects it', async () => {
     await account.bill(10000);
     expect((await ok(account.receive(11595))).held).toBe(595);

@@ -13,7 +13,7 @@ import {
 import { Clock } from '../../common/clock';
 import { Events } from '../../common/events';
 import { pageOf, windowOf } from '../../common/paging';
-import { BillMoved } from '../billing.events';
+import { BillsMoved } from '../billing.events';
 import { InvoiceHistoryRepository, type Appended } from './invoice-history.repository';
 import type { LockedInvoice } from '../invoices/invoices.repository';
 import { toPaymentRow } from '../payments/payments.repository';
@@ -97,11 +97,10 @@ export class InvoiceHistoryService {
 
   private async store(steps: Step[]): Promise<void> {
     await this.history.append(steps);
-    for (const { before, invoice } of steps) {
-      const hasMoved = invoice.state !== before.state || invoice.credited !== before.credited;
-      if (invoice.sourceType === 'rental' && hasMoved) {
-        await this.events.publish(new BillMoved(invoice.id, invoice.state));
-      }
-    }
+    const bills = steps
+      .filter(({ before, invoice }) => invoice.state !== before.state || invoice.credited !== before.credited)
+      .map(({ invoice }) => invoice)
+      .filter(({ sourceType }) => sourceType === 'rental');
+    if (bills.length > 0) await this.events.publish(new BillsMoved(bills));
   }
 }

@@ -18,7 +18,7 @@ import type { Actor, BusinessActor } from '../../common/access/actor';
 import { Clock } from '../../common/clock';
 import { Events } from '../../common/events';
 import { requireAsShown } from '../../common/writes/shown';
-import { BillMoved } from '../billing.events';
+import { BillsMoved } from '../billing.events';
 import { InvoiceHistoryService } from '../history/invoice-history.service';
 import { InvoiceCustomersService } from './invoice-customers.service';
 import { toInvoice } from './invoice.mapper';
@@ -81,7 +81,7 @@ export class InvoicesService {
     if (invoice.state !== 'draft') {
       await this.history.append(invoice, stamp, [{ ...voidMovement(invoice), reason }]);
     } else if (invoice.sourceType === 'rental') {
-      await this.events.publish(new BillMoved(id, 'void'));
+      await this.events.publish(new BillsMoved([{ id, state: 'void' }]));
     }
     return this.get(id);
   }

@@ -1,5 +1,5 @@
 import { Injectable } from '@nestjs/common';
-import { BillMoved, BillReissued, BillReissuing } from '../../billing/billing.events';
+import { BillReissued, BillReissuing, BillsMoved } from '../../billing/billing.events';
 import { notFound, wrongState } from '../../common/api-error';
 import { Events } from '../../common/events';
 import { BooksRepository, type Books } from './books.repository';
@@ -13,15 +13,16 @@ export class BillsListener {
     private readonly standing: StandingService,
     events: Events,
   ) {
-    events.on(BillMoved, (event) => this.follow(event));
+    events.on(BillsMoved, (event) => this.follow(event));
     events.on(BillReissuing, (event) => this.requireUnclaimed(event));
     events.on(BillReissued, (event) => this.claimAgain(event));
   }
 
-  private async follow({ invoiceId, state }: BillMoved): Promise<void> {
-    const contractId = await this.books.contractOf(invoiceId);
-    if (state === 'void') await this.books.noteVoid(await this.books.lock(contractId), invoiceId);
-    await this.standing.refresh(contractId);
+  private async follow({ bills }: BillsMoved): Promise<void> {
+    for (const { id, state } of bills) {
+      if (state === 'void') await this.books.noteVoid((await this.lock(id)).books, id);
+    }
+    await this.standing.keep(await this.books.lockOfBills(bills.map(({ id }) => id)));
   }
 
   private async requireUnclaimed({ voidId, replacementId }: BillReissuing): Promise<void> {

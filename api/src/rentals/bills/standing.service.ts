@@ -50,6 +50,11 @@ function hasDrifted(books: Books): boolean {
   return rentals.length > 0 || earnings !== undefined || running !== undefined;
 }
 
+function readyToComplete(books: Books): Books['rentals'] {
+  const settled = hiresOf(books).flatMap((hire) => (isSettled(books, hire) ? hire.rentals : []));
+  return books.rentals.filter((rental) => rental.state === 'returned' && settled.includes(rental));
+}
+
 /** Keeps what follows from a contract's rentals and bills: their standing, earnings and completion. */
 @Injectable()
 export class StandingService implements Check {
@@ -65,17 +70,18 @@ export class StandingService implements Check {
 
   /** After any change to the contract, its rentals or its bills. */
   async refresh(contractId: string): Promise<void> {
-    const books = await this.books.lock(contractId);
-    const { rentals, earnings, running } = driftOf(books);
-    for (const [id, standing] of rentals) await this.rentals.saveStanding(id, standing);
-    if (earnings) await this.books.saveEarnings(books, earnings);
-    if (running !== undefined) await this.contracts.update(contractId, { running });
+    await this.keep([await this.books.lock(contractId)]);
+  }
 
-    const settled = hiresOf(books).flatMap((hire) => (isSettled(books, hire) ? hire.rentals : []));
-    for (const rental of books.rentals) {
-      if (rental.state !== 'returned' || !settled.includes(rental)) continue;
-      await this.rentals.advance(rental, { state: 'completed', by: null }, this.clock.now());
+  /** For contracts that are locked. One receipt can settle dozens, so they complete in one statement. */
+  async keep(contracts: Books[]): Promise<void> {
+    for (const books of contracts) {
+      const { rentals, earnings, running } = driftOf(books);
+      for (const [id, standing] of rentals) await this.rentals.saveStanding(id, standing);
+      if (earnings) await this.books.saveEarnings(books, earnings);
+      if (running !== undefined) await this.contracts.update(books.id, { running });
     }
+    await this.rentals.complete(contracts.flatMap(readyToComplete), this.clock.now());
   }
 
   async find(_db: Database, limit: number): Promise<Finding[]> {
