@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { countOf, formatMoney, moneyToText, readDecimal, readMoney, totalsOf } from '../src';
+import { countOf, formatMoney, moneyToText, readDecimal, readMoney, readSignedMoney, totalsOf } from '../src';
 
 describe('typed amounts', () => {
   it.each([
@@ -81,3 +81,14 @@ it('groups the thousands of a count, as of an amount', () => {
     '12,000 invoices',
   ]);
 });
+
+it.each([
+  ['-50', -5000],
+  ['−$1,250.50', -125050],
+  ['$-0.05', -5],
+  ['(50)', -5000],
+  ['-0', 0],
+  ['50', 5000],
+  ['5-0', undefined],
+  ['--5', undefined],
+])('reads the signed amount %s', (text, value) => expect(readSignedMoney(text, 'USD', '.').value).toBe(value));
