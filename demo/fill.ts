@@ -10,7 +10,17 @@ import { people } from './topics/people';
 import { rentals } from './topics/rentals';
 import { workshop } from './topics/workshop';
 
-const TOPICS: Topic[] = [people, movingIn, fleet, workshop, rentals, counter, haulage, accounts, books];
+const TOPICS: Topic[] = [
+  people,
+  movingIn,
+  fleet,
+  workshop,
+  rentals,
+  counter,
+  haulage,
+  accounts,
+  books,
+];
 
 /** Makes the demo yard through the API, with so many days of trade behind it. */
 export async function fillDemo(stage: Stage, lastDay: Day, days: number): Promise<Demo> {

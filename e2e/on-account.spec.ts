@@ -3,7 +3,10 @@ import { draftInvoice, line } from '../api/test/billing/fixtures';
 import { addListing, rentalIn } from '../api/test/rentals/fixtures';
 import { button, expect, field, ok, signUp, signUpOwner, test, text } from './support';
 
-test('a deposit, one transfer and its credit, checked on the customer’s own device', async ({ server, openApp }) => {
+test('a deposit, one transfer and its credit, checked on the customer’s own device', async ({
+  server,
+  openApp,
+}) => {
   const [owner, renter] = await Promise.all([signUpOwner(server), signUp(server)]);
   const { customerId } = await rentalIn('approved', owner, renter, await addListing(owner));
   const account = accountOf(owner, customerId);
@@ -42,6 +45,8 @@ test('a deposit, one transfer and its credit, checked on the customer’s own de
   await button(page, 'Confirm settlement').click();
   await expect(text(page, 'Deposit settled')).toBeVisible();
   expect(await account.figures()).toMatchObject({ balance: 8115, credit: 0, deposits: 4000 });
+  await page.goto('/');
+  await expect(button(page, /^Held for customers: .40/)).toBeVisible();
 
   const theirs = await openApp(renter);
   await button(theirs, /\$40\.00 in deposits/).click();

@@ -1,5 +1,13 @@
 import fc from 'fast-check';
-import { countOf, formatMoney, moneyToText, readDecimal, readMoney, readSignedMoney, totalsOf } from '../src';
+import {
+  countOf,
+  formatMoney,
+  moneyToText,
+  readDecimal,
+  readMoney,
+  readSignedMoney,
+  totalsOf,
+} from '../src';
 
 describe('typed amounts', () => {
   it.each([
@@ -91,4 +99,6 @@ it.each([
   ['50', 5000],
   ['5-0', undefined],
   ['--5', undefined],
-])('reads the signed amount %s', (text, value) => expect(readSignedMoney(text, 'USD', '.').value).toBe(value));
+])('reads the signed amount %s', (text, value) =>
+  expect(readSignedMoney(text, 'USD', '.').value).toBe(value),
+);

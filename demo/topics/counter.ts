@@ -10,6 +10,14 @@ const REGULARS = [
 const SITES = ['Water plant, north gate', 'Lot 14, Prairie View', 'Bridge on 260th Street'];
 const LENGTHS = [2, 4, 9, 21, 42, 63];
 
+/** Taken as the machines go out, and handed back a week after they return. */
+function holdDeposit(demo: Demo, { id, customerId, deposit }: Contract, days: number): void {
+  const { manager } = demo.staff;
+  const money = { contractId: id, amount: deposit, method: 'card_terminal' };
+  demo.after(2, () => manager.post(`/customers/${customerId}/receipts`, money));
+  demo.after(days + 8, () => manager.post(`/customers/${customerId}/held/return`, money));
+}
+
 async function hire(demo: Demo, customers: Customer[], machines: Machine[]): Promise<void> {
   const { manager } = demo.staff;
   const days = demo.pick(LENGTHS);
@@ -26,6 +34,7 @@ async function hire(demo: Demo, customers: Customer[], machines: Machine[]): Pro
   });
   const path = `/contracts/${contract.id}`;
   const rentals = contract.rentals.map(({ id }) => ({ rentalId: id }));
+  if (contract.deposit > 0) holdDeposit(demo, contract, days);
   demo.after(2, () => manager.post(`${path}/check-out`, { rentals }));
   // The office gets to each four weeks' bill three days late.
   for (let billed = 28; billed + 3 < days; billed += 28) {

@@ -1,4 +1,17 @@
-import { checkHeld, HELD_KINDS, totalHeld, type ApplyHeldRequest, type HeldMoney, type HeldRecord, type HeldTotals, type HistoryCheck, type Page, type PageQuery, type Payment, type SettleHeldRequest } from '@rigyard/core';
+import {
+  checkHeld,
+  HELD_KINDS,
+  totalHeld,
+  type ApplyHeldRequest,
+  type HeldMoney,
+  type HeldRecord,
+  type HeldTotals,
+  type HistoryCheck,
+  type Page,
+  type PageQuery,
+  type Payment,
+  type SettleHeldRequest,
+} from '@rigyard/core';
 import { readSeen, writeSeen, type Seen, type SeenSeal } from '@/lib/money/seen-seals';
 import { api, write, type WriteRequest } from './client';
 import { customerPath } from './customers';
@@ -6,19 +19,23 @@ import { getWholeList } from './invoices';
 
 const heldPath = (customerId: string): string => `${customerPath(customerId)}/held`;
 
-export const getHeld = (customerId: string): Promise<HeldMoney> => api.get(`${heldPath(customerId)}/balance`);
+export const getHeld = (customerId: string): Promise<HeldMoney> =>
+  api.get(`${heldPath(customerId)}/balance`);
 
 /** A null business gives what is held for the person themselves. */
 export const listHeld = (businessId: string | null, query: PageQuery): Promise<Page<HeldMoney>> =>
   api.get(businessId ? `/businesses/${businessId}/held` : '/me/held', query);
 
-export const getHeldTotals = (businessId: string): Promise<HeldTotals> => api.get(`/businesses/${businessId}/held/totals`);
+export const getHeldTotals = (businessId: string): Promise<HeldTotals> =>
+  api.get(`/businesses/${businessId}/held/totals`);
 
 export const applyHeld = (customerId: string, request: ApplyHeldRequest): WriteRequest<Payment> =>
   write.post(`${heldPath(customerId)}/apply`, request);
 
-export const settleHeld = (customerId: string, request: SettleHeldRequest): WriteRequest<HeldMoney> =>
-  write.post(`${heldPath(customerId)}/settle`, request);
+export const settleHeld = (
+  customerId: string,
+  request: SettleHeldRequest,
+): WriteRequest<HeldMoney> => write.post(`${heldPath(customerId)}/settle`, request);
 
 export interface CheckedHeld {
   held: HeldMoney;
@@ -39,10 +56,21 @@ export async function getCheckedHeld(userId: string, customerId: string): Promis
   const check = checkHeld(held, records, seen.last?.seal.split(' '));
   // The end of every chain is remembered, the newest first, since that one is shown.
   const ends = records.filter(({ seal }) => held.chains.some((chain) => chain.seal === seal));
-  const seal = ends.map((end) => end.seal).reverse().join(' ');
-  const standing = seal ? { seal, number: 'the money held', balance: totalHeld(held), currency: held.currency } : undefined;
+  const seal = ends
+    .map((end) => end.seal)
+    .reverse()
+    .join(' ');
+  const standing = seal
+    ? { seal, number: 'the money held', balance: totalHeld(held), currency: held.currency }
+    : undefined;
   if (check.status === 'verified' && seal !== seen.last?.seal) {
     await writeSeen(userId, customerId, { ...seen, last: standing });
   }
-  return { held, records: records.filter(({ kind }) => HELD_KINDS.includes(kind)), check, seen, standing };
+  return {
+    held,
+    records: records.filter(({ kind }) => HELD_KINDS.includes(kind)),
+    check,
+    seen,
+    standing,
+  };
 }

@@ -49,7 +49,8 @@ export async function getWholeList<Item>(path: string): Promise<Item[]> {
   return items;
 }
 
-export const getWholeHistory = (id: string): Promise<HistoryEntry[]> => getWholeList(`${invoicePath(id)}/history`);
+export const getWholeHistory = (id: string): Promise<HistoryEntry[]> =>
+  getWholeList(`${invoicePath(id)}/history`);
 
 export const createInvoice = (
   businessId: string,

@@ -1,4 +1,12 @@
-import type { OpenInvoices, Page, Receipt, ReceiptListQuery, ReceiptRequest, ReceiptSummary, ReversePaymentRequest } from '@rigyard/core';
+import type {
+  OpenInvoices,
+  Page,
+  Receipt,
+  ReceiptListQuery,
+  ReceiptRequest,
+  ReceiptSummary,
+  ReversePaymentRequest,
+} from '@rigyard/core';
 import { api, write, type WriteRequest } from './client';
 import { customerPath } from './customers';
 
@@ -6,8 +14,10 @@ const receiptPath = (id: string): string => `/receipts/${encodeURIComponent(id)}
 
 export const getReceipt = (id: string): Promise<Receipt> => api.get(receiptPath(id));
 
-export const listReceipts = (customerId: string, query: ReceiptListQuery): Promise<Page<ReceiptSummary>> =>
-  api.get(`${customerPath(customerId)}/receipts`, query);
+export const listReceipts = (
+  customerId: string,
+  query: ReceiptListQuery,
+): Promise<Page<ReceiptSummary>> => api.get(`${customerPath(customerId)}/receipts`, query);
 
 export const getOpenInvoices = (customerId: string): Promise<OpenInvoices> =>
   api.get(`${customerPath(customerId)}/open-invoices`);

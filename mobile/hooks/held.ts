@@ -1,5 +1,23 @@
-import { heldIn, sumPayable, type ApplyHeldRequest, type HeldMoney, type HeldTotals, type Invoice, type OpenInvoice, type Payment, type SettleHeldRequest } from '@rigyard/core';
-import { applyHeld, getCheckedHeld, getHeld, getHeldTotals, listHeld, settleHeld, type CheckedHeld } from '@/api/held';
+import {
+  heldIn,
+  sumPayable,
+  type ApplyHeldRequest,
+  type HeldMoney,
+  type HeldTotals,
+  type Invoice,
+  type OpenInvoice,
+  type Payment,
+  type SettleHeldRequest,
+} from '@rigyard/core';
+import {
+  applyHeld,
+  getCheckedHeld,
+  getHeld,
+  getHeldTotals,
+  listHeld,
+  settleHeld,
+  type CheckedHeld,
+} from '@/api/held';
 import { figuresOf, touchedByMoney } from './invoices';
 import { usePagedList, type PagedList } from './use-paged-list';
 import { useRecord, type Loaded } from './use-record';
@@ -27,7 +45,10 @@ export const useHeldList = (businessId: string | null): PagedList<HeldMoney> =>
 export const useHeldTotals = (businessId: string): Loaded<HeldTotals> =>
   useRecord(['held-totals', businessId], () => getHeldTotals(businessId));
 
-export const useApplyHeld = ({ customerId }: HeldMoney, invoice: Invoice): Write<ApplyHeldRequest, Payment> =>
+export const useApplyHeld = (
+  { customerId }: HeldMoney,
+  invoice: Invoice,
+): Write<ApplyHeldRequest, Payment> =>
   useWrite({
     what: `Applying money on account to ${invoice.number}`,
     request: (request) => applyHeld(customerId, request),
@@ -35,10 +56,16 @@ export const useApplyHeld = ({ customerId }: HeldMoney, invoice: Invoice): Write
     touches: touchedByMoney(invoice),
   });
 
-export const useSettleHeld = (held: HeldMoney, contractId: string | undefined, invoices: OpenInvoice[]): Write<SettleHeldRequest, HeldMoney> =>
+export const useSettleHeld = (
+  held: HeldMoney,
+  contractId: string | undefined,
+  invoices: OpenInvoice[],
+): Write<SettleHeldRequest, HeldMoney> =>
   useWrite({
     what: `Settling the ${contractId ? 'deposit' : 'credit'} of ${held.customerName}`,
     request: (request) => settleHeld(held.customerId, { ...request, contractId }),
-    shown: { held: heldIn(held, contractId), payable: sumPayable(invoices) },
+    shown: null,
+    // The sheet opens on cached figures, and its shares follow the fresh ones as they arrive.
+    preview: { held: heldIn(held, contractId), payable: sumPayable(invoices) },
     touches: touchedByMoney(),
   });

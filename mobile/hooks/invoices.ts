@@ -90,7 +90,13 @@ export function useInvoice(id: string): Loaded<CheckedInvoice> {
 /** Takes the history as it is shown, or nothing when it is gone. It changes only this device. */
 export function useAcceptLoss(id: string): (shown?: SeenSeal) => Promise<void> {
   const userId = useUser()?.id ?? '';
-  return (shown) => acceptLoss(userId, id, shown).then(() => refetchTouched([['invoice', id], ['held-history', id]]));
+  return (shown) =>
+    acceptLoss(userId, id, shown).then(() =>
+      refetchTouched([
+        ['invoice', id],
+        ['held-history', id],
+      ]),
+    );
 }
 
 export interface InvoiceRoles {
@@ -212,7 +218,10 @@ export const useCreditInvoice = (
 
 export type WriteOffStep = 'writeOff' | 'undoWriteOff';
 
-export const useWriteOff = (invoice: Invoice, step: WriteOffStep): Write<WriteOffRequest, Invoice> =>
+export const useWriteOff = (
+  invoice: Invoice,
+  step: WriteOffStep,
+): Write<WriteOffRequest, Invoice> =>
   useWrite({
     what: `${step === 'writeOff' ? 'Writing off' : 'Undoing the write-off of'} ${invoice.number}`,
     request: (request) => invoices[step](invoice.id, request),

@@ -1,4 +1,11 @@
-import type { Money, OpenInvoices, Receipt, ReceiptRequest, ReceiptSummary, ReversePaymentRequest } from '@rigyard/core';
+import type {
+  Money,
+  OpenInvoices,
+  Receipt,
+  ReceiptRequest,
+  ReceiptSummary,
+  ReversePaymentRequest,
+} from '@rigyard/core';
 import * as receipts from '@/api/receipts';
 import { touchedByMoney } from './invoices';
 import { usePagedList, type PagedList } from './use-paged-list';
@@ -7,7 +14,8 @@ import { useWrite, type Write } from './use-write';
 
 const RECEIPTS_A_PAGE = 5;
 
-export const useReceipt = (id: string): Loaded<Receipt> => useRecord(['receipt', id], () => receipts.getReceipt(id));
+export const useReceipt = (id: string): Loaded<Receipt> =>
+  useRecord(['receipt', id], () => receipts.getReceipt(id));
 
 export const useReceipts = (customerId: string, contractId?: string): PagedList<ReceiptSummary> =>
   usePagedList(['receipts', customerId, { contractId }], (cursor) =>
@@ -15,7 +23,9 @@ export const useReceipts = (customerId: string, contractId?: string): PagedList<
   );
 
 export const useOpenInvoices = (customerId: string | undefined): Loaded<OpenInvoices> =>
-  useRecord(['open-invoices', customerId], () => receipts.getOpenInvoices(customerId ?? ''), { enabled: !!customerId });
+  useRecord(['open-invoices', customerId], () => receipts.getOpenInvoices(customerId ?? ''), {
+    enabled: !!customerId,
+  });
 
 /** `shown` has what the customer owed, or what the deposit held, so that two people cannot both enter one sum. */
 export const useReceiveMoney = (

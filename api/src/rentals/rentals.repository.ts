@@ -128,7 +128,11 @@ export class RentalsRepository {
 
   async complete(rentals: Pick<RentalRow, 'id' | 'timeline'>[], at: Date): Promise<void> {
     const step: RentalStep = { state: 'completed', by: null, at: at.toISOString() };
-    const rows = rentals.map(({ id, timeline }) => ({ id, state: step.state, timeline: [...timeline, step] }));
+    const rows = rentals.map(({ id, timeline }) => ({
+      id,
+      state: step.state,
+      timeline: [...timeline, step],
+    }));
     if (rows.length > 0) await this.db.run(updateMany('rentals', rows));
   }
 

@@ -26,7 +26,9 @@ export function accountOf(owner: Owner, id: string) {
     balances: (...invoices) =>
       Promise.all(invoices.map(async (invoice) => (await reload(owner, invoice)).balance)),
     async contract(today = '2027-03-10') {
-      const machines = [{ machineId: (await addMachine(owner, { dailyRate: 10000, deposit: 50000 })).id }];
+      const machines = [
+        { machineId: (await addMachine(owner, { dailyRate: 10000, deposit: 50000 })).id },
+      ];
       const dates = { startDate: addDays(today, -2), endDate: addDays(today, 2) };
       return ok(owner.post(`${owner.yard}/contracts`, { customerId: id, ...dates, machines }));
     },

@@ -60,7 +60,11 @@ describe('a receipt', () => {
       rentals.push(path);
     }
     await ok(account.receive(3 * 11000 - 1));
-    expect(await Promise.all(rentals.map((path) => ok(owner.get(path))))).toMatchObject([{ state: 'completed' }, { state: 'completed' }, { state: 'returned' }]);
+    expect(await Promise.all(rentals.map((path) => ok(owner.get(path))))).toMatchObject([
+      { state: 'completed' },
+      { state: 'completed' },
+      { state: 'returned' },
+    ]);
   });
 
   it('keeps an overpayment as credit for the next invoice, which alone collects it', async () => {

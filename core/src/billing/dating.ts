@@ -6,10 +6,18 @@ import type { Invoice } from './invoices';
 export type DayChanges = Partial<Record<'invoiced' | 'tax' | 'collected' | 'held', Money>>;
 
 /** "This changes December 2026: collected falls by $800.00." Undefined within this month. */
-export function describeEarlierMonth(day: Day, today: Day, changes: DayChanges, currency: string): string | undefined {
+export function describeEarlierMonth(
+  day: Day,
+  today: Day,
+  changes: DayChanges,
+  currency: string,
+): string | undefined {
   const moves = Object.entries(changes)
     .filter(([, amount]) => amount !== 0)
-    .map(([figure, amount]) => `${figure} ${amount > 0 ? 'rises' : 'falls'} by ${formatMoney(Math.abs(amount), currency)}`);
+    .map(
+      ([figure, amount]) =>
+        `${figure} ${amount > 0 ? 'rises' : 'falls'} by ${formatMoney(Math.abs(amount), currency)}`,
+    );
   return day < monthStart(today) && moves.length > 0
     ? `This changes ${formatDay(day, 'MMMM YYYY')}: ${moves.join(' and ')}.`
     : undefined;
@@ -17,7 +25,10 @@ export function describeEarlierMonth(day: Day, today: Day, changes: DayChanges, 
 
 // These are allowed, but are more often a slip, so the app asks.
 
-export function doubtPaymentDay(day: Day, invoices: readonly Pick<Invoice, 'number' | 'issuedOn'>[]): string | undefined {
+export function doubtPaymentDay(
+  day: Day,
+  invoices: readonly Pick<Invoice, 'number' | 'issuedOn'>[],
+): string | undefined {
   const later = invoices.find(({ issuedOn }) => issuedOn && day < issuedOn);
   return later?.issuedOn
     ? `${later.number} is dated ${formatDay(later.issuedOn)}. Did the money really come before it, on ${formatDay(day)}?`

@@ -26,7 +26,9 @@ const IsShares = (): PropertyDecorator =>
   IsListOf(ShareForm, { optional: true, max: MOST_ALLOCATIONS, noun: 'invoice' });
 
 export const allocationsIn = (shares: readonly ShareForm[]): Allocation[] =>
-  shares.flatMap(({ invoiceId, amount }) => (typeof amount === 'number' && amount > 0 ? { invoiceId, amount } : []));
+  shares.flatMap(({ invoiceId, amount }) =>
+    typeof amount === 'number' && amount > 0 ? { invoiceId, amount } : [],
+  );
 
 export class ReceiptForm extends RecordPaymentRequest {
   @IsId({ whenMissing: 'Choose who paid.' })

@@ -1,6 +1,13 @@
 import { sumOf } from '../numbers/totals';
 import type { EntryStamp } from './extend-history';
-import { heldIn, totalHeld, type HeldChain, type HeldContent, type HeldMoney, type SealedHeld } from './held';
+import {
+  heldIn,
+  totalHeld,
+  type HeldChain,
+  type HeldContent,
+  type HeldMoney,
+  type SealedHeld,
+} from './held';
 import type { HistoryCheck } from './history-check';
 import { HELD_KINDS, HELD_MOVEMENTS } from './movements';
 import { sealOfValues, sealVersionOf } from './seal';

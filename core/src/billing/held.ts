@@ -139,7 +139,8 @@ export const heldIn = (
     ? (held.deposits.find((deposit) => deposit.contractId === contractId)?.amount ?? 0)
     : held.credit;
 
-export const totalHeld = ({ credit, deposits }: HeldMoney): Money => credit + sumAllocated(deposits);
+export const totalHeld = ({ credit, deposits }: HeldMoney): Money =>
+  credit + sumAllocated(deposits);
 
 export function whyNotDraw(
   held: Pick<HeldMoney, 'credit' | 'deposits' | 'currency'>,

@@ -38,7 +38,10 @@ export function accountReceiptDocument(receipt: Receipt): MoneyDocument {
       ['Reference', receipt.reference],
       ['Recorded by', receipt.actorName],
     ],
-    headline: joined(`${formatMoney(amount, currency)} received on ${formatDay(receivedOn)}`, reversal && 'Since reversed'),
+    headline: joined(
+      `${formatMoney(amount, currency)} received on ${formatDay(receivedOn)}`,
+      reversal && 'Since reversed',
+    ),
     body: html`<table>
         <thead>
           <tr>

@@ -95,7 +95,11 @@ export const sums = (rows: SumRow[], currency: string): Markup =>
     )}
   </div>`;
 
-export function sealBlock(seal: string | null, check: HistoryCheck, record = 'the invoice'): Markup {
+export function sealBlock(
+  seal: string | null,
+  check: HistoryCheck,
+  record = 'the invoice',
+): Markup {
   const isBroken = isHistoryInDoubt(check);
   const meaning = isBroken
     ? html`<b>The history did not match its seals when this was printed.</b>`

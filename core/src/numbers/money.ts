@@ -40,7 +40,11 @@ export function readMoney(text: string, currency: string, decimalMark?: DecimalM
 }
 
 /** Also takes "-50", "$-50" and an accountant's "(50)". */
-export function readSignedMoney(text: string, currency: string, decimalMark?: DecimalMark): Reading {
+export function readSignedMoney(
+  text: string,
+  currency: string,
+  decimalMark?: DecimalMark,
+): Reading {
   const unsigned = text.replace(/^(\D*?)(?:[-−](.*)|\((.*)\)\s*)$/, '$1$2$3');
   const reading = readMoney(unsigned, currency, decimalMark);
   return reading.ok && unsigned !== text ? { ok: true, value: -reading.value || 0 } : reading;

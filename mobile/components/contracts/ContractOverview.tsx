@@ -1,5 +1,6 @@
 import type { Contract } from '@rigyard/core';
 import type { ReactElement } from 'react';
+import { DepositCard } from '@/components/held/DepositCard';
 import { InvoiceCard } from '@/components/invoices/InvoiceCard';
 import { CreditOffer } from '@/components/rentals/CreditOffer';
 import { RentalRow } from '@/components/rentals/rental-table';
@@ -37,6 +38,7 @@ export function ContractOverview({ contract, query }: Props): ReactElement {
               />
             ))}
           <ContractMoney contract={contract} />
+          <DepositCard contract={contract} />
           <YardSection title="Machines">
             {rentals.map((rental) => (
               <RentalRow key={rental.id} rental={rental} among="customer" />

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { HeldTile } from '@/components/held/HeldSummaries';
 import { YardColumns, YardQuery, YardRow, YardTile } from '@/components/ui';
 import { useDashboard } from '@/hooks/dashboard';
 import { openSection, router } from '@/lib/navigation';
@@ -13,6 +14,7 @@ export function BookkeeperDashboard({ businessId }: { businessId: string }): Rea
           main={
             <>
               <Revenue {...figures} />
+              <HeldTile businessId={businessId} />
               <YardTile
                 label="Overdue invoices"
                 value={figures.overdueInvoices}

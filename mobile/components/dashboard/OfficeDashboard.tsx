@@ -1,6 +1,7 @@
 import { formatDay, formatMoney, monthEnd, monthStart, type Dashboard } from '@rigyard/core';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { HeldForMe, HeldTile } from '@/components/held/HeldSummaries';
 import { InvoiceCard } from '@/components/invoices/InvoiceCard';
 import { LedgerRow } from '@/components/ledger/LedgerRow';
 import { RatingsTile } from '@/components/ratings/RatingsTile';
@@ -77,6 +78,7 @@ export function OfficeDashboard({ businessId }: { businessId: string }): ReactEl
           main={
             <>
               <Revenue {...figures} />
+              <HeldTile businessId={businessId} />
               {Object.values(figures.machines).every((count) => count === 0) && <FirstMachine />}
               <TodaySection businessId={businessId} figures={figures} />
               <YardSection title="Machines">
@@ -99,6 +101,7 @@ export function OfficeDashboard({ businessId }: { businessId: string }): ReactEl
                 renderItem={(invoice) => <InvoiceCard invoice={invoice} />}
               />
               <Bills />
+              <HeldForMe />
               <RentalsToRate />
               <Transactions {...figures} />
               <View>

@@ -79,9 +79,15 @@ interface MoneyProps extends NumberProps {
   sign?: 'either' | 'minus';
 }
 
-function readAmount(text: string, mark: DecimalMark, { currency, sign }: Pick<MoneyProps, 'currency' | 'sign'>): Reading {
+function readAmount(
+  text: string,
+  mark: DecimalMark,
+  { currency, sign }: Pick<MoneyProps, 'currency' | 'sign'>,
+): Reading {
   const reading = (sign ? readSignedMoney : readMoney)(text, currency, mark);
-  return reading.ok && sign === 'minus' && reading.value > 0 ? { ok: true, value: -reading.value } : reading;
+  return reading.ok && sign === 'minus' && reading.value > 0
+    ? { ok: true, value: -reading.value }
+    : reading;
 }
 
 export function YardMoneyField({ currency, sign, ...field }: MoneyProps): ReactElement {

@@ -99,7 +99,14 @@ interface LineProps extends Pick<Props, 'currency' | 'extra' | 'takesDiscounts'>
 
 function UnitPrice({ path, currency, takesDiscounts }: LineProps): ReactElement {
   const sign = useWatch({ name: `${path}.takesOff` }) ? 'minus' : 'either';
-  return <YardMoneyField name={`${path}.unitPrice`} label="Unit price" currency={currency} sign={takesDiscounts ? sign : undefined} />;
+  return (
+    <YardMoneyField
+      name={`${path}.unitPrice`}
+      label="Unit price"
+      currency={currency}
+      sign={takesDiscounts ? sign : undefined}
+    />
+  );
 }
 
 /** A line that was opened stays open until one is added or removed. */

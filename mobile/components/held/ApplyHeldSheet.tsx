@@ -1,13 +1,36 @@
-import { ApplyHeldRequest, describeHeldPart, formatMoney, heldIn, payableOn, paymentEffect, totalHeld, whyNotDraw, whyNotPay, type HeldMoney, type Invoice } from '@rigyard/core';
+import {
+  ApplyHeldRequest,
+  describeHeldPart,
+  formatMoney,
+  heldIn,
+  payableOn,
+  paymentEffect,
+  totalHeld,
+  whyNotDraw,
+  whyNotPay,
+  type HeldMoney,
+  type Invoice,
+} from '@rigyard/core';
 import type { ReactElement } from 'react';
 import { useFieldValue, useRequestForm, YardMoneyField, YardSubmit } from '@/components/form';
 import { EffectPreview } from '@/components/payments/EffectPreview';
-import { besideField, MoneySheet, useSteady, type MoneySheetProps } from '@/components/payments/MoneySheet';
+import {
+  besideField,
+  MoneySheet,
+  useSteady,
+  type MoneySheetProps,
+} from '@/components/payments/MoneySheet';
 import { toast, YardFilterChips, YardMoneyRow, YardNotice } from '@/components/ui';
 import { useApplyHeld, useHeld } from '@/hooks/held';
 
 /** On an invoice that money held for its customer could pay. */
-export function HeldOffer({ invoice, onApply }: { invoice: Invoice; onApply: () => void }): ReactElement | null {
+export function HeldOffer({
+  invoice,
+  onApply,
+}: {
+  invoice: Invoice;
+  onApply: () => void;
+}): ReactElement | null {
   const held = useHeld(whyNotPay(invoice) ? null : invoice.customerId).data;
   if (!held || totalHeld(held) === 0) return null;
   const [amount, kind] = held.credit > 0 ? [held.credit, 'credit'] : [totalHeld(held), 'deposit'];
@@ -20,20 +43,32 @@ export function HeldOffer({ invoice, onApply }: { invoice: Invoice; onApply: () 
   );
 }
 
-function ApplyForm({ invoice, held, onClose }: MoneySheetProps & { held: HeldMoney }): ReactElement {
+function ApplyForm({
+  invoice,
+  held,
+  onClose,
+}: MoneySheetProps & { held: HeldMoney }): ReactElement {
   const { currency } = invoice;
   const apply = useApplyHeld(held, invoice);
   const shown = useSteady(invoice, apply);
   const before = useSteady(held, apply);
   const sources = [
     ...(before.credit > 0 ? [{ value: undefined, label: 'Credit' }] : []),
-    ...before.deposits.map((deposit) => ({ value: deposit.contractId, label: describeHeldPart(deposit) })),
+    ...before.deposits.map((deposit) => ({
+      value: deposit.contractId,
+      label: describeHeldPart(deposit),
+    })),
   ];
   const mostFrom = (source?: string): number => Math.min(heldIn(held, source), payableOn(invoice));
   const form = useRequestForm({
     model: ApplyHeldRequest,
-    values: { invoiceId: invoice.id, contractId: sources[0]?.value, amount: mostFrom(sources[0]?.value) },
-    check: ({ amount, contractId }) => besideField(whyNotDraw(held, amount, contractId) ?? whyNotPay(invoice, amount)),
+    values: {
+      invoiceId: invoice.id,
+      contractId: sources[0]?.value,
+      amount: mostFrom(sources[0]?.value),
+    },
+    check: ({ amount, contractId }) =>
+      besideField(whyNotDraw(held, amount, contractId) ?? whyNotPay(invoice, amount)),
     async onSubmit(request) {
       await apply.run(request);
       toast(`${formatMoney(request.amount, currency)} applied`);
@@ -50,12 +85,27 @@ function ApplyForm({ invoice, held, onClose }: MoneySheetProps & { held: HeldMon
   }
 
   return (
-    <MoneySheet title={`Pay ${invoice.number} from their ${source ? 'deposit' : 'credit'}?`} form={form} onClose={onClose}>
-      {before.deposits.length > 0 && <YardFilterChips label="From" options={sources} value={source} onChange={choose} />}
-      <YardMoneyField name="amount" label="Amount" currency={currency} hint={`${formatMoney(available, currency)} is held.`} />
+    <MoneySheet
+      title={`Pay ${invoice.number} from their ${source ? 'deposit' : 'credit'}?`}
+      form={form}
+      onClose={onClose}
+    >
+      {before.deposits.length > 0 && (
+        <YardFilterChips label="From" options={sources} value={source} onChange={choose} />
+      )}
+      <YardMoneyField
+        name="amount"
+        label="Amount"
+        currency={currency}
+        hint={`${formatMoney(available, currency)} is held.`}
+      />
       {!!amount && amount <= available && !whyNotPay(shown, amount) && (
         <EffectPreview invoice={shown} effect={paymentEffect(shown, amount)}>
-          <YardMoneyRow label="Still held afterwards" amount={available - amount} currency={currency} />
+          <YardMoneyRow
+            label="Still held afterwards"
+            amount={available - amount}
+            currency={currency}
+          />
         </EffectPreview>
       )}
       <YardSubmit label="Apply it" />

@@ -14,10 +14,18 @@ export function CustomerMoney({ customerId }: { customerId: string }): ReactElem
   return (
     <>
       {useBusiness().can('money.manage') && (
-        <YardButton variant="outline" icon="cash-outline" label="Receive money" onPress={() => router.push(`/receipts/new?customerId=${customerId}`)} />
+        <YardButton
+          variant="outline"
+          icon="cash-outline"
+          label="Receive money"
+          onPress={() => router.push(`/receipts/new?customerId=${customerId}`)}
+        />
       )}
       {held && held.chains.length > 0 && (
-        <YardSection title="Money held" action={{ label: 'History', onPress: () => router.push(`/held/${customerId}`) }}>
+        <YardSection
+          title="Money held"
+          action={{ label: 'History', onPress: () => router.push(`/held/${customerId}`) }}
+        >
           <YardCard>
             <HeldParts held={held} />
           </YardCard>

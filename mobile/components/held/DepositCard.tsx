@@ -16,7 +16,9 @@ export function DepositCard({ contract }: { contract: Contract }): ReactElement 
   const receipts = useReceipts(customerId, id);
   const manages = useBusiness().can('money.manage');
   const [task, setTask] = useState<'take' | 'settle' | Receipt>();
-  const isRunning = contract.rentals.some(({ state }) => state === 'approved' || state === 'active');
+  const isRunning = contract.rentals.some(
+    ({ state }) => state === 'approved' || state === 'active',
+  );
   const draft = contract.invoices.find(({ state }) => state === 'draft');
   const hasHistory = held > 0 || receipts.items.length > 0;
   const canTake = manages && isRunning;
@@ -29,22 +31,50 @@ export function DepositCard({ contract }: { contract: Contract }): ReactElement 
 
   if (!hasHistory && !canTake) return null;
   return (
-    <YardSection title="Deposit" action={hasHistory && { label: 'History', onPress: () => router.push(`/held/${customerId}`) }}>
+    <YardSection
+      title="Deposit"
+      action={hasHistory && { label: 'History', onPress: () => router.push(`/held/${customerId}`) }}
+    >
       <YardCard>
         {deposit > 0 && <YardMoneyRow label="Agreed" amount={deposit} currency={currency} />}
         <YardMoneyRow strong label="Held" amount={held} currency={currency} />
         <ReceiptRows list={receipts} />
         {manages && (canTake || held > 0) && (
           <View className="flex-row flex-wrap gap-2">
-            {canTake && <YardButton small variant="outline" className="grow" label={held > 0 ? 'Take more' : 'Take deposit'} onPress={() => setTask('take')} />}
-            {held > 0 && <YardButton small variant="outline" className="grow" label="Settle deposit" onPress={() => setTask('settle')} />}
+            {canTake && (
+              <YardButton
+                small
+                variant="outline"
+                className="grow"
+                label={held > 0 ? 'Take more' : 'Take deposit'}
+                onPress={() => setTask('take')}
+              />
+            )}
+            {held > 0 && (
+              <YardButton
+                small
+                variant="outline"
+                className="grow"
+                label="Settle deposit"
+                onPress={() => setTask('settle')}
+              />
+            )}
           </View>
         )}
       </YardCard>
-      {task === 'take' && <TakeDepositSheet contract={contract} onTaken={setTask} onClose={close} />}
-      {typeof task === 'object' && <DocumentSheet document={accountReceiptDocument(task)} onClose={close} />}
+      {task === 'take' && (
+        <TakeDepositSheet contract={contract} onTaken={setTask} onClose={close} />
+      )}
+      {typeof task === 'object' && (
+        <DocumentSheet document={accountReceiptDocument(task)} onClose={close} />
+      )}
       {task === 'settle' && (
-        <SettleHeldSheet customerId={customerId} contractId={id} returnsRest={!isRunning && !draft} onClose={close}>
+        <SettleHeldSheet
+          customerId={customerId}
+          contractId={id}
+          returnsRest={!isRunning && !draft}
+          onClose={close}
+        >
           {draft && (
             <YardNotice
               tone="amber"

@@ -13,11 +13,28 @@ export function HeldParts({ held }: { held: HeldMoney }): ReactElement {
   return (
     <>
       {deposits.map((deposit) => (
-        <AmountRow key={deposit.contractId} title={describeHeldPart(deposit)} amount={deposit.amount} currency={currency} href={`/contracts/${deposit.contractId}`} />
+        <AmountRow
+          key={deposit.contractId}
+          title={describeHeldPart(deposit)}
+          amount={deposit.amount}
+          currency={currency}
+          href={`/contracts/${deposit.contractId}`}
+        />
       ))}
-      {(credit > 0 || deposits.length === 0) && <YardMoneyRow strong label="Credit on account" amount={credit} currency={currency} />}
-      {manages && credit > 0 && <YardButton small variant="outline" label="Apply or hand back credit" onPress={() => setIsSettling(true)} />}
-      {isSettling && <SettleHeldSheet customerId={customerId} onClose={() => setIsSettling(false)} />}
+      {(credit > 0 || deposits.length === 0) && (
+        <YardMoneyRow strong label="Credit on account" amount={credit} currency={currency} />
+      )}
+      {manages && credit > 0 && (
+        <YardButton
+          small
+          variant="outline"
+          label="Apply or hand back credit"
+          onPress={() => setIsSettling(true)}
+        />
+      )}
+      {isSettling && (
+        <SettleHeldSheet customerId={customerId} onClose={() => setIsSettling(false)} />
+      )}
     </>
   );
 }

@@ -17,7 +17,13 @@ export function HolderCard({ name, held }: { name: string; held: HeldMoney }): R
   const total = totalHeld(held);
   return (
     <YardCard className="p-4">
-      <AmountRow title={name} subtitle={describeHeld({ ...held, deposits: total - held.credit })} amount={total} currency={held.currency} href={`/held/${held.customerId}`} />
+      <AmountRow
+        title={name}
+        subtitle={describeHeld({ ...held, deposits: total - held.credit })}
+        amount={total}
+        currency={held.currency}
+        href={`/held/${held.customerId}`}
+      />
     </YardCard>
   );
 }
@@ -27,7 +33,12 @@ export function HeldTile({ businessId }: { businessId: string }): ReactElement |
   const totals = useHeldTotals(businessId).data;
   if (!totals || totals.credit + totals.deposits === 0) return null;
   return (
-    <YardTile label="Held for customers" value={formatMoney(totals.credit + totals.deposits, totals.currency)} caption={describeHeld(totals)} onPress={() => router.push('/held')} />
+    <YardTile
+      label="Held for customers"
+      value={formatMoney(totals.credit + totals.deposits, totals.currency)}
+      caption={describeHeld(totals)}
+      onPress={() => router.push('/held')}
+    />
   );
 }
 
@@ -37,7 +48,9 @@ export function HeldForMe(): ReactElement | null {
   if (holders.length === 0) return null;
   return (
     <YardSection title="Held for you">
-      {holders.map((held) => <HolderCard key={held.customerId} name={held.businessName} held={held} />)}
+      {holders.map((held) => (
+        <HolderCard key={held.customerId} name={held.businessName} held={held} />
+      ))}
     </YardSection>
   );
 }

@@ -1,6 +1,23 @@
-import { allocationsIn, heldIn, SettleHeldForm, shareOut, sumAllocated, whyNotDraw, type Allocation, type HeldMoney, type OpenInvoice, type ShareForm } from '@rigyard/core';
+import {
+  allocationsIn,
+  heldIn,
+  SettleHeldForm,
+  shareOut,
+  sumAllocated,
+  whyNotDraw,
+  type Allocation,
+  type HeldMoney,
+  type OpenInvoice,
+  type ShareForm,
+} from '@rigyard/core';
 import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
-import { useFieldValue, useRequestForm, YardForm, YardMoneyField, YardSubmit } from '@/components/form';
+import {
+  useFieldValue,
+  useRequestForm,
+  YardForm,
+  YardMoneyField,
+  YardSubmit,
+} from '@/components/form';
 import { Preview } from '@/components/payments/EffectPreview';
 import { useSteady } from '@/components/payments/MoneySheet';
 import { MethodField, ReferenceField } from '@/components/payments/PaymentFields';
@@ -18,7 +35,13 @@ interface Props {
   onClose: () => void;
 }
 
-function SettleForm({ held, open, contractId, returnsRest, onClose }: Props & { held: HeldMoney; open: OpenInvoice[] }): ReactElement {
+function SettleForm({
+  held,
+  open,
+  contractId,
+  returnsRest,
+  onClose,
+}: Props & { held: HeldMoney; open: OpenInvoice[] }): ReactElement {
   const { currency } = held;
   const settle = useSettleHeld(held, contractId, open);
   const available = useSteady(heldIn(held, contractId), settle);
@@ -26,13 +49,17 @@ function SettleForm({ held, open, contractId, returnsRest, onClose }: Props & { 
   // A deposit goes by itself only to its own contract's bills.
   const own = steady.filter((invoice) => !contractId || invoice.contractId === contractId);
   const invoices = [...new Set([...own, ...steady])];
-  const allocate = (shares?: ShareForm[]): Allocation[] => (shares ? allocationsIn(shares) : shareOut(available, own));
+  const allocate = (shares?: ShareForm[]): Allocation[] =>
+    shares ? allocationsIn(shares) : shareOut(available, own);
   const form = useRequestForm({
     model: SettleHeldForm,
     values: { method: 'cash' },
     check({ shares, returned = 0 }) {
       const tooMuch = whyNotDraw(held, sumAllocated(allocate(shares)) + returned, contractId);
-      return { ...shareProblems(shares, invoices, currency), ...(tooMuch && { returned: tooMuch.message }) };
+      return {
+        ...shareProblems(shares, invoices, currency),
+        ...(tooMuch && { returned: tooMuch.message }),
+      };
     },
     async onSubmit({ shares, returned = 0, method = 'cash', reference }) {
       await settle.run({ allocations: allocate(shares), returned, method, reference });
@@ -50,20 +77,32 @@ function SettleForm({ held, open, contractId, returnsRest, onClose }: Props & { 
   const suggested = useRef<number>(undefined);
   // It follows the shares until another amount is typed.
   useEffect(() => {
-    if (returnsRest && getValues('returned') === suggested.current) setValue('returned', (suggested.current = rest));
+    if (returnsRest && getValues('returned') === suggested.current)
+      setValue('returned', (suggested.current = rest));
   }, [returnsRest, rest, getValues, setValue]);
 
   return (
     <YardForm form={form}>
       <SharesField invoices={invoices} allocations={allocations} currency={currency} />
-      <YardMoneyField name="returned" label="Hand back" currency={currency} hint="You pay this out yourself." />
+      <YardMoneyField
+        name="returned"
+        label="Hand back"
+        currency={currency}
+        hint="You pay this out yourself."
+      />
       {returned > 0 && <MethodField />}
       {returned > 0 && <ReferenceField />}
       <Preview>
         <YardMoneyRow label="Held now" amount={available} currency={currency} />
         <YardMoneyRow label="To invoices" amount={-applied} currency={currency} />
         <YardMoneyRow label="Handed back" amount={-returned} currency={currency} />
-        <YardMoneyRow strong label="Still held" color={left < 0 ? 'red' : undefined} amount={left} currency={currency} />
+        <YardMoneyRow
+          strong
+          label="Still held"
+          color={left < 0 ? 'red' : undefined}
+          amount={left}
+          currency={currency}
+        />
       </Preview>
       <YardSubmit label="Confirm settlement" />
     </YardForm>
@@ -71,14 +110,25 @@ function SettleForm({ held, open, contractId, returnsRest, onClose }: Props & { 
 }
 
 /** Puts held money towards invoices, hands it back, or some of each. `children` stand above the form. */
-export function SettleHeldSheet({ children, ...props }: Props & { children?: ReactNode }): ReactElement {
+export function SettleHeldSheet({
+  children,
+  ...props
+}: Props & { children?: ReactNode }): ReactElement {
   const held = useHeld(props.customerId);
   const open = useOpenInvoices(props.customerId);
   return (
-    <YardSheet open title={props.contractId ? 'Settle the deposit' : 'Use their credit'} onClose={props.onClose}>
+    <YardSheet
+      open
+      title={props.contractId ? 'Settle the deposit' : 'Use their credit'}
+      onClose={props.onClose}
+    >
       {children}
       <YardQuery query={held}>
-        {(money) => <YardQuery query={open}>{({ invoices }) => <SettleForm {...props} held={money} open={invoices} />}</YardQuery>}
+        {(money) => (
+          <YardQuery query={open}>
+            {({ invoices }) => <SettleForm {...props} held={money} open={invoices} />}
+          </YardQuery>
+        )}
       </YardQuery>
     </YardSheet>
   );

@@ -24,10 +24,20 @@ export function TakeDepositSheet({ contract, onTaken, onClose }: Props): ReactEl
   return (
     <MoneySheet title={`Deposit on ${number}`} form={form} onClose={onClose}>
       <MethodField />
-      <YardMoneyField name="amount" label="Amount" currency={currency} hint="It is held for the customer: not a sale, and not taxed." />
+      <YardMoneyField
+        name="amount"
+        label="Amount"
+        currency={currency}
+        hint="It is held for the customer: not a sale, and not taxed."
+      />
       <ReceivedOnField />
       <ReferenceField />
-      <DatedSubmit label="Record deposit" day={useFieldValue(form, 'receivedOn')} dayField="receivedOn" changes={{ held: amount }} />
+      <DatedSubmit
+        label="Record deposit"
+        day={useFieldValue(form, 'receivedOn')}
+        dayField="receivedOn"
+        changes={{ held: amount }}
+      />
     </MoneySheet>
   );
 }

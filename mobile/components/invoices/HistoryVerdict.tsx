@@ -59,8 +59,8 @@ export function HistoryVerified({ timeZone, check, seen }: Verdict): ReactElemen
       />
       <YardSheet open={isExplained} title="About the seal" onClose={() => setIsExplained(false)}>
         <YardText>
-          Each entry of the history seals all that came before it. This device has
-          worked out every seal and every total again, and they agree.
+          Each entry of the history seals all that came before it. This device has worked out every
+          seal and every total again, and they agree.
         </YardText>
         <YardText>
           The business and the customer see the same seal. If yours match, you are looking at the

@@ -1,4 +1,9 @@
-import { INVOICE_STATE_LABELS, invoiceLabel, type InvoiceState, type InvoiceSummary } from '@rigyard/core';
+import {
+  INVOICE_STATE_LABELS,
+  invoiceLabel,
+  type InvoiceState,
+  type InvoiceSummary,
+} from '@rigyard/core';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { YardChip } from '@/components/ui';
@@ -24,7 +29,10 @@ export function InvoiceChips({ invoice, side }: Props): ReactElement {
   const label = invoiceLabel(invoice);
   return (
     <View className="shrink flex-row flex-wrap gap-2">
-      <YardChip tone={label === INVOICE_STATE_LABELS[invoice.state] ? TONES[invoice.state] : 'grey'} label={label} />
+      <YardChip
+        tone={label === INVOICE_STATE_LABELS[invoice.state] ? TONES[invoice.state] : 'grey'}
+        label={label}
+      />
       {invoice.overdue && <YardChip tone="red" label="Overdue" />}
       {invoice.pending > 0 && <YardChip tone="amber" label="Card pending" />}
       {invoice.depositToSettle > 0 && <YardChip tone="grey" label={deposit} />}

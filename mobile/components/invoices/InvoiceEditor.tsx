@@ -28,9 +28,7 @@ import { LineKindField } from './LineKindField';
 
 const NEW_LINE = { kind: 'charge' };
 
-const kindField = (path: string): ReactElement => (
-<LineKindField path={path} />
-);
+const kindField = (path: string): ReactElement => <LineKindField path={path} />;
 
 /** Watches the tax rate by itself, so that typing it draws only the totals again. */
 function Lines({

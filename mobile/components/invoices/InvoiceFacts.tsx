@@ -22,7 +22,9 @@ function Fact({ label, text, more }: { label: string; text: string; more?: strin
 
 function standingOf({ issuedOn, state }: Invoice): string {
   if (issuedOn) return 'These details stand as they were when it was sent.';
-  return state === 'void' ? 'This draft was discarded.' : 'Sending freezes these details, the lines and the tax.';
+  return state === 'void'
+    ? 'This draft was discarded.'
+    : 'Sending freezes these details, the lines and the tax.';
 }
 
 export function InvoiceFacts({ invoice }: { invoice: Invoice }): ReactElement {
@@ -65,7 +67,9 @@ export function InvoiceFacts({ invoice }: { invoice: Invoice }): ReactElement {
         {!!seller.howToPay && <Fact label="How to pay" text={seller.howToPay} />}
         {!!note && <Fact label="Note" text={note} />}
         {!!seller.terms && <Fact label="Terms" text={seller.terms} />}
-        <YardText variant="caption" color="faint">{standingOf(invoice)}</YardText>
+        <YardText variant="caption" color="faint">
+          {standingOf(invoice)}
+        </YardText>
       </YardCard>
     </YardSection>
   );

@@ -85,12 +85,18 @@ function Entry({ invoice, entry, onStart }: Props & { entry: HistoryEntry }): Re
       </View>
       {payment && (
         <View className="flex-row flex-wrap items-center gap-2">
-          {payment.method !== 'held' && <YardButton
-            small
-            variant="outline"
-            label={payment.receiptId ? 'Open receipt' : 'Receipt'}
-            onPress={() => payment.receiptId ? router.push(`/receipts/${payment.receiptId}`) : onStart({ name: 'receipt', entry })}
-          />}
+          {payment.method !== 'held' && (
+            <YardButton
+              small
+              variant="outline"
+              label={payment.receiptId ? 'Open receipt' : 'Receipt'}
+              onPress={() =>
+                payment.receiptId
+                  ? router.push(`/receipts/${payment.receiptId}`)
+                  : onStart({ name: 'receipt', entry })
+              }
+            />
+          )}
           {manages && !whyNotReverse(payment) && (
             <YardButton
               small
@@ -145,7 +151,11 @@ export function InvoiceHistory({
               ))}
             </View>
           ) : (
-            <YardText color="muted">{invoice.state === 'void' ? 'A discarded draft has no history.' : 'The history starts when an invoice is sent.'}</YardText>
+            <YardText color="muted">
+              {invoice.state === 'void'
+                ? 'A discarded draft has no history.'
+                : 'The history starts when an invoice is sent.'}
+            </YardText>
           )}
         </YardCard>
       </View>

@@ -20,7 +20,13 @@ interface Props {
   onCardTaken: (payment: Payment) => void;
 }
 
-export function InvoiceSheets({ record, task, onStart, onClose, onCardTaken }: Props): ReactElement {
+export function InvoiceSheets({
+  record,
+  task,
+  onStart,
+  onClose,
+  onCardTaken,
+}: Props): ReactElement {
   const sheet = { invoice: record.invoice, onClose };
   switch (task.name) {
     case 'send':

@@ -25,8 +25,18 @@ export function LineKindField({ path }: { path: string }): ReactElement {
     const isDiscount = choice === 'discount';
     onChange(isDiscount ? 'charge' : choice);
     setValue(`${path}.takesOff`, isDiscount);
-    if (typeof price === 'number' && price !== 0) setValue(`${path}.unitPrice`, Math.abs(price) * (isDiscount ? -1 : 1));
+    if (typeof price === 'number' && price !== 0)
+      setValue(`${path}.unitPrice`, Math.abs(price) * (isDiscount ? -1 : 1));
   }
 
-  return <YardSelect ref={ref} label="Type" error={error} options={CHOICES} value={takesOff || price < 0 ? 'discount' : value} onChange={choose} />;
+  return (
+    <YardSelect
+      ref={ref}
+      label="Type"
+      error={error}
+      options={CHOICES}
+      value={takesOff || price < 0 ? 'discount' : value}
+      onChange={choose}
+    />
+  );
 }

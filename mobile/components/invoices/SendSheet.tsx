@@ -62,16 +62,29 @@ export function SendSheet({ invoice, onClose, onOfferCredit }: Props): ReactElem
       ) : (
         <YardValueRow label="To" value={customerName} />
       )}
-      <YardDateField clearable name="issuedOn" label="Invoice date" placeholder="Today" max={today} />
+      <YardDateField
+        clearable
+        name="issuedOn"
+        label="Invoice date"
+        placeholder="Today"
+        max={today}
+      />
       <YardValueRow
         label="Due"
-        value={
-          dueOn ? formatDay(dueOn) : `In ${countOf(daysToPay, 'day')}`
-        }
+        value={dueOn ? formatDay(dueOn) : `In ${countOf(daysToPay, 'day')}`}
       />
       <YardMoneyRow strong label="Total" amount={total} currency={currency} />
-      <YardText variant="caption">Once it is sent, it can no longer be edited.{credit > 0 && ` You can then apply their credit of ${formatMoney(credit, currency)}.`}</YardText>
-      <DatedSubmit label="Send invoice" day={day} dayField="issuedOn" changes={{ invoiced: total, tax }} doubt={dueOn && doubtDueDate(dueOn, day ?? today)} />
+      <YardText variant="caption">
+        Once it is sent, it can no longer be edited.
+        {credit > 0 && ` You can then apply their credit of ${formatMoney(credit, currency)}.`}
+      </YardText>
+      <DatedSubmit
+        label="Send invoice"
+        day={day}
+        dayField="issuedOn"
+        changes={{ invoiced: total, tax }}
+        doubt={dueOn && doubtDueDate(dueOn, day ?? today)}
+      />
     </MoneySheet>
   );
 }

@@ -2,11 +2,7 @@ import { formatMoney, voidEffect, VoidInvoiceRequest, whyNotVoid } from '@rigyar
 import type { ReactElement } from 'react';
 import { useRequestForm, YardSubmit, YardTextField } from '@/components/form';
 import { EffectPreview } from '@/components/payments/EffectPreview';
-import {
-  MoneySheet,
-  useSteady,
-  type MoneySheetProps,
-} from '@/components/payments/MoneySheet';
+import { MoneySheet, useSteady, type MoneySheetProps } from '@/components/payments/MoneySheet';
 import { toast, YardConfirmSheet, YardText } from '@/components/ui';
 import { useReissueInvoice, useVoidInvoice } from '@/hooks/invoices';
 import { router } from '@/lib/navigation';

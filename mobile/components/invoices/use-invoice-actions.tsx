@@ -51,7 +51,9 @@ export function useInvoiceActions(invoice: Invoice, onStart: StartTask): Invoice
       !whyNotCredit({ ...invoice, pending: 0 }) &&
       opens('Give credit', { name: 'credit' }),
     // Once it is overdue, its sheet says what stands in the way.
-    manages && (invoice.overdue || !whyNotWriteOff(invoice)) && opens('Write off', { name: 'writeOff' }),
+    manages &&
+      (invoice.overdue || !whyNotWriteOff(invoice)) &&
+      opens('Write off', { name: 'writeOff' }),
     manages && invoice.writtenOff > 0 && opens('Undo write-off', { name: 'undoWriteOff' }),
     manages && invoice.state !== 'void' && opens('Void', { name: 'void' }),
   ].filter((action) => action !== false);

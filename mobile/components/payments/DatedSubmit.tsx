@@ -16,7 +16,14 @@ interface Props extends Pick<ButtonProps, 'label' | 'variant'> {
 }
 
 /** The button of any action that can count on an earlier day, under what that would mean. */
-export function DatedSubmit({ day, changes, doubt, dayField, label, variant }: Props): ReactElement {
+export function DatedSubmit({
+  day,
+  changes,
+  doubt,
+  dayField,
+  label,
+  variant,
+}: Props): ReactElement {
   const { business } = useBusiness();
   const { setValue } = useFormContext();
   const today = useToday();
@@ -25,14 +32,22 @@ export function DatedSubmit({ day, changes, doubt, dayField, label, variant }: P
   return (
     <>
       {closed ? (
-        <YardNotice tone="amber" message={closed.message} action={{ label: 'Count it today', onPress: () => setValue(dayField, null) }} />
+        <YardNotice
+          tone="amber"
+          message={closed.message}
+          action={{ label: 'Count it today', onPress: () => setValue(dayField, null) }}
+        />
       ) : (
         <>
           {!!earlier && <YardNotice tone="blue" message={earlier} />}
           {!!doubt && <YardNotice tone="amber" message={doubt} />}
         </>
       )}
-      <YardSubmit label={doubt && !closed ? `${label} anyway` : label} variant={variant} disabled={!!closed} />
+      <YardSubmit
+        label={doubt && !closed ? `${label} anyway` : label}
+        variant={variant}
+        disabled={!!closed}
+      />
     </>
   );
 }

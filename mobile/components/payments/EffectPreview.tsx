@@ -29,7 +29,11 @@ export function EffectPreview({ invoice, effect, children }: Props): ReactElemen
     <Preview>
       {children}
       <YardValueRow label="Invoice" value={change(invoiceLabel(invoice), invoiceLabel(effect))} />
-      <YardValueRow strong label="Balance" value={change(money(invoice.balance), money(effect.balance))} />
+      <YardValueRow
+        strong
+        label="Balance"
+        value={change(money(invoice.balance), money(effect.balance))}
+      />
     </Preview>
   );
 }

@@ -17,9 +17,17 @@ export function ReferenceField(): ReactElement {
 
 /** Left empty, the day is the server's today, which holds even if this device's clock is wrong. */
 export function ReceivedOnField(): ReactElement {
-  return <YardDateField name="receivedOn" label="Received on" placeholder="Today" max={useToday()} />;
+  return (
+    <YardDateField name="receivedOn" label="Received on" placeholder="Today" max={useToday()} />
+  );
 }
 
 export function ToCreditField(): ReactElement {
-  return <YardToggleField name="toCredit" label="Leave the refund on account" hint="No money moves. It becomes credit for their next invoice." />;
+  return (
+    <YardToggleField
+      name="toCredit"
+      label="Leave the refund on account"
+      hint="No money moves. It becomes credit for their next invoice."
+    />
+  );
 }

@@ -1,4 +1,13 @@
-import { doubtPaymentDay, formatMoney, payableOn, paymentEffect, RecordPaymentRequest, whyNotPay, whyNotReceivedOn, type RecordedMethod } from '@rigyard/core';
+import {
+  doubtPaymentDay,
+  formatMoney,
+  payableOn,
+  paymentEffect,
+  RecordPaymentRequest,
+  whyNotPay,
+  whyNotReceivedOn,
+  type RecordedMethod,
+} from '@rigyard/core';
 import type { ReactElement } from 'react';
 import { useFieldValue, useRequestForm, YardMoneyField } from '@/components/form';
 import { toast, YardNotice } from '@/components/ui';
@@ -10,7 +19,11 @@ import { EffectPreview } from './EffectPreview';
 import { besideField, MoneySheet, useSteady, type MoneySheetProps } from './MoneySheet';
 import { MethodField, ReceivedOnField, ReferenceField } from './PaymentFields';
 
-export function RecordPaymentSheet({ invoice, method, onClose }: MoneySheetProps & { method: RecordedMethod }): ReactElement {
+export function RecordPaymentSheet({
+  invoice,
+  method,
+  onClose,
+}: MoneySheetProps & { method: RecordedMethod }): ReactElement {
   const today = useInvoiceToday(invoice);
   const record = useRecordPayment(invoice);
   const form = useRequestForm({

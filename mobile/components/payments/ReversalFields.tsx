@@ -23,7 +23,12 @@ export function ReversalFields({ receivedOn, changes, confirm, children }: Props
   const isMistake = value === true;
   return (
     <>
-      <YardFilterChips label="What happened" options={CAUSES} value={isMistake} onChange={onChange} />
+      <YardFilterChips
+        label="What happened"
+        options={CAUSES}
+        value={isMistake}
+        onChange={onChange}
+      />
       <YardText color="muted">
         {isMistake
           ? `It never happened so, and is taken out of ${formatDay(receivedOn)}.`
@@ -32,7 +37,13 @@ export function ReversalFields({ receivedOn, changes, confirm, children }: Props
       </YardText>
       <YardTextField name="reason" label="Reason" />
       {children}
-      <DatedSubmit label={confirm} variant="danger" day={isMistake ? receivedOn : undefined} dayField="mistake" changes={changes} />
+      <DatedSubmit
+        label={confirm}
+        variant="danger"
+        day={isMistake ? receivedOn : undefined}
+        dayField="mistake"
+        changes={changes}
+      />
     </>
   );
 }

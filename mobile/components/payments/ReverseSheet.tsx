@@ -33,11 +33,25 @@ export function ReverseSheet({
   });
   return (
     <MoneySheet title="Reverse a payment" form={form} onClose={onClose}>
-      <ReversalFields receivedOn={receivedOn} changes={{ collected: -amount, held: method === 'held' ? amount : 0 }} confirm="Reverse payment">
+      <ReversalFields
+        receivedOn={receivedOn}
+        changes={{ collected: -amount, held: method === 'held' ? amount : 0 }}
+        confirm="Reverse payment"
+      >
         <EffectPreview invoice={shown} effect={reversalEffect(shown, payment)}>
-          <YardMoneyRow label={joined(PAYMENT_METHOD_LABELS[method], formatDay(receivedOn))} amount={-amount} currency={currency} />
-          {method === 'held' && <YardText variant="caption">It goes back to the credit or deposit that it came from.</YardText>}
-          {refunded > 0 && <YardText variant="caption">{`The ${formatMoney(refunded, currency)} refunded from it stands.`}</YardText>}
+          <YardMoneyRow
+            label={joined(PAYMENT_METHOD_LABELS[method], formatDay(receivedOn))}
+            amount={-amount}
+            currency={currency}
+          />
+          {method === 'held' && (
+            <YardText variant="caption">
+              It goes back to the credit or deposit that it came from.
+            </YardText>
+          )}
+          {refunded > 0 && (
+            <YardText variant="caption">{`The ${formatMoney(refunded, currency)} refunded from it stands.`}</YardText>
+          )}
         </EffectPreview>
       </ReversalFields>
     </MoneySheet>

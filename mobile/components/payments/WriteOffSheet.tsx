@@ -1,4 +1,13 @@
-import { effectOf, formatMoney, totalHeld, undoWriteOffMovement, whyNotUndoWriteOff, whyNotWriteOff, writeOffMovement, WriteOffRequest } from '@rigyard/core';
+import {
+  effectOf,
+  formatMoney,
+  totalHeld,
+  undoWriteOffMovement,
+  whyNotUndoWriteOff,
+  whyNotWriteOff,
+  writeOffMovement,
+  WriteOffRequest,
+} from '@rigyard/core';
 import type { ReactElement } from 'react';
 import { useRequestForm, YardSubmit, YardTextField } from '@/components/form';
 import { toast, YardNotice, YardText } from '@/components/ui';
@@ -12,7 +21,8 @@ const STEPS = {
     whyNot: whyNotWriteOff,
     movementOf: writeOffMovement,
     title: 'Write off the balance',
-    about: 'For a balance that you no longer expect. It counts today. No money moves, the tax stays, and you can undo it.',
+    about:
+      'For a balance that you no longer expect. It counts today. No money moves, the tax stays, and you can undo it.',
     confirm: 'Write it off',
     done: 'written off',
   },
@@ -26,7 +36,11 @@ const STEPS = {
   },
 } satisfies Record<WriteOffStep, object>;
 
-export function WriteOffSheet({ invoice, step, onClose }: MoneySheetProps & { step: WriteOffStep }): ReactElement {
+export function WriteOffSheet({
+  invoice,
+  step,
+  onClose,
+}: MoneySheetProps & { step: WriteOffStep }): ReactElement {
   const { whyNot, movementOf, ...words } = STEPS[step];
   const write = useWriteOff(invoice, step);
   const shown = useSteady(invoice, write);
@@ -43,7 +57,10 @@ export function WriteOffSheet({ invoice, step, onClose }: MoneySheetProps & { st
     <MoneySheet title={words.title} form={form} refusal={whyNot(shown)} onClose={onClose}>
       <YardText color="muted">{words.about}</YardText>
       {held && totalHeld(held) > 0 && (
-        <YardNotice tone="amber" message={`You hold ${formatMoney(totalHeld(held), held.currency)} of their money, which you could apply first.`} />
+        <YardNotice
+          tone="amber"
+          message={`You hold ${formatMoney(totalHeld(held), held.currency)} of their money, which you could apply first.`}
+        />
       )}
       <YardTextField name="reason" label="Reason" placeholder="The customer sees this" />
       <EffectPreview invoice={shown} effect={effectOf(shown, movementOf(shown))} />

@@ -22,7 +22,9 @@ export function AmountRow({ amount, currency, uncounted, href, ...words }: Props
       onPress={() => router.push(href)}
       right={
         <>
-          <YardText variant="strong" color={uncounted ? 'faint' : 'ink'} tabular>{formatMoney(amount, currency)}</YardText>
+          <YardText variant="strong" color={uncounted ? 'faint' : 'ink'} tabular>
+            {formatMoney(amount, currency)}
+          </YardText>
           <YardIcon name="chevron-forward" size={18} color="faint" />
         </>
       }

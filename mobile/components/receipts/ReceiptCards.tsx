@@ -1,4 +1,13 @@
-import { describeHeldPart, formatDay, formatInstant, formatMoney, joined, PAYMENT_METHOD_LABELS, shortSeal, type Receipt } from '@rigyard/core';
+import {
+  describeHeldPart,
+  formatDay,
+  formatInstant,
+  formatMoney,
+  joined,
+  PAYMENT_METHOD_LABELS,
+  shortSeal,
+  type Receipt,
+} from '@rigyard/core';
 import type { ReactElement } from 'react';
 import { YardCard, YardFigure, YardSection, YardText, YardValueRow } from '@/components/ui';
 import { AmountRow } from './AmountRow';
@@ -34,13 +43,24 @@ export function ReceiptShares({ receipt }: Props): ReactElement {
           <AmountRow
             key={id}
             title={invoiceNumber}
-            subtitle={balance > 0 ? `It left ${formatMoney(balance, currency)} to pay` : 'It left nothing to pay'}
+            subtitle={
+              balance > 0
+                ? `It left ${formatMoney(balance, currency)} to pay`
+                : 'It left nothing to pay'
+            }
             amount={amount}
             currency={currency}
             href={`/invoices/${invoiceId}`}
           />
         ))}
-        {held > 0 && <AmountRow title={describeHeldPart(receipt)} amount={held} currency={currency} href={`/held/${receipt.customerId}`} />}
+        {held > 0 && (
+          <AmountRow
+            title={describeHeldPart(receipt)}
+            amount={held}
+            currency={currency}
+            href={`/held/${receipt.customerId}`}
+          />
+        )}
       </YardCard>
     </YardSection>
   );

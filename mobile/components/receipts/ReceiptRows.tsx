@@ -11,7 +11,10 @@ export function ReceiptRows({ list }: { list: PagedList<ReceiptSummary> }): Reac
         <AmountRow
           key={id}
           title={number}
-          subtitle={joined(formatDay(receivedOn), reversal ? 'Reversed' : PAYMENT_METHOD_LABELS[method])}
+          subtitle={joined(
+            formatDay(receivedOn),
+            reversal ? 'Reversed' : PAYMENT_METHOD_LABELS[method],
+          )}
           amount={amount}
           currency={currency}
           uncounted={!!reversal}

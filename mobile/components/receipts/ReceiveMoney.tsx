@@ -1,4 +1,18 @@
-import { allocationsIn, doubtPaymentDay, formatMoney, ReceiptForm, shareOut, sumAllocated, sumPayable, whyNotReceive, type Allocation, type Business, type Money, type OpenInvoice, type ShareForm } from '@rigyard/core';
+import {
+  allocationsIn,
+  doubtPaymentDay,
+  formatMoney,
+  ReceiptForm,
+  shareOut,
+  sumAllocated,
+  sumPayable,
+  whyNotReceive,
+  type Allocation,
+  type Business,
+  type Money,
+  type OpenInvoice,
+  type ShareForm,
+} from '@rigyard/core';
 import { useEffect, useState, type ReactElement } from 'react';
 import { CustomerField } from '@/components/customers/CustomerField';
 import { useFieldValue, useRequestForm, YardForm, YardMoneyField } from '@/components/form';
@@ -10,8 +24,11 @@ import { useOpenInvoices, useReceiveMoney } from '@/hooks/receipts';
 import { router } from '@/lib/navigation';
 import { shareProblems, SharesField } from './SharesField';
 
-const allocate = (amount: Money, shares: ShareForm[] | undefined, invoices: OpenInvoice[]): Allocation[] =>
-  shares ? allocationsIn(shares) : shareOut(amount, invoices);
+const allocate = (
+  amount: Money,
+  shares: ShareForm[] | undefined,
+  invoices: OpenInvoice[],
+): Allocation[] => (shares ? allocationsIn(shares) : shareOut(amount, invoices));
 
 interface Props {
   business: Business;
@@ -19,21 +36,32 @@ interface Props {
   customerId?: string;
 }
 
-export function ReceiveMoney({ business: { id, name, currency }, customerId }: Props): ReactElement {
+export function ReceiveMoney({
+  business: { id, name, currency },
+  customerId,
+}: Props): ReactElement {
   const [payerId, setPayerId] = useState(customerId);
   const open = useOpenInvoices(payerId);
-  const receive = useReceiveMoney(payerId ?? '', open.data ? { currency, payable: sumPayable(open.data.invoices) } : null);
+  const receive = useReceiveMoney(
+    payerId ?? '',
+    open.data ? { currency, payable: sumPayable(open.data.invoices) } : null,
+  );
   const invoices = useSteady(open.data, receive)?.invoices ?? [];
   const form = useRequestForm({
     model: ReceiptForm,
     values: { customerId, method: 'bank_transfer' },
     check: ({ amount, shares }) => ({
       ...shareProblems(shares, invoices, currency),
-      ...besideField(whyNotReceive({ amount, allocations: allocate(amount, shares, invoices) }, currency)),
+      ...besideField(
+        whyNotReceive({ amount, allocations: allocate(amount, shares, invoices) }, currency),
+      ),
       ...(!open.data && { customerId: 'Their invoices have not loaded yet.' }),
     }),
     async onSubmit({ customerId: _payer, shares, ...request }) {
-      const receipt = await receive.run({ ...request, allocations: allocate(request.amount, shares, invoices) });
+      const receipt = await receive.run({
+        ...request,
+        allocations: allocate(request.amount, shares, invoices),
+      });
       router.replace(`/receipts/${receipt.id}`);
     },
   });
@@ -43,7 +71,9 @@ export function ReceiveMoney({ business: { id, name, currency }, customerId }: P
   const allocations = allocate(amount, useFieldValue(form, 'shares'), invoices);
   const collected = sumAllocated(allocations);
   const held = amount - collected;
-  const paid = invoices.filter((invoice) => allocations.some(({ invoiceId }) => invoiceId === invoice.id));
+  const paid = invoices.filter((invoice) =>
+    allocations.some(({ invoiceId }) => invoiceId === invoice.id),
+  );
 
   const { setValue } = form;
   const { markSeen } = receive;
@@ -60,20 +90,42 @@ export function ReceiveMoney({ business: { id, name, currency }, customerId }: P
         back={customerId ? `/customers/${customerId}` : '/payments'}
         eyebrow={name}
         title="Receive money"
-        footer={<DatedSubmit label="Record receipt" day={day} dayField="receivedOn" changes={{ collected, held }} doubt={day && doubtPaymentDay(day, paid)} />}
+        footer={
+          <DatedSubmit
+            label="Record receipt"
+            day={day}
+            dayField="receivedOn"
+            changes={{ collected, held }}
+            doubt={day && doubtPaymentDay(day, paid)}
+          />
+        }
       >
         <CustomerField businessId={id} />
-        <YardMoneyField name="amount" label="Amount" currency={currency} hint={open.data && `They owe ${formatMoney(sumPayable(invoices), currency)}.`} />
+        <YardMoneyField
+          name="amount"
+          label="Amount"
+          currency={currency}
+          hint={open.data && `They owe ${formatMoney(sumPayable(invoices), currency)}.`}
+        />
         <MethodField />
         <ReceivedOnField />
         <ReferenceField />
         {!!payerId && (
-          <YardQuery query={open}>{() => <SharesField invoices={invoices} allocations={allocations} currency={currency} />}</YardQuery>
+          <YardQuery query={open}>
+            {() => (
+              <SharesField invoices={invoices} allocations={allocations} currency={currency} />
+            )}
+          </YardQuery>
         )}
         {amount > 0 && open.data && (
           <YardCard>
             <YardMoneyRow label="To invoices" amount={collected} currency={currency} />
-            <YardMoneyRow label={held < 0 ? 'More than was received' : 'Kept as credit'} color={held < 0 ? 'red' : undefined} amount={held} currency={currency} />
+            <YardMoneyRow
+              label={held < 0 ? 'More than was received' : 'Kept as credit'}
+              color={held < 0 ? 'red' : undefined}
+              amount={held}
+              currency={currency}
+            />
             <YardMoneyRow strong label="Received" amount={amount} currency={currency} />
           </YardCard>
         )}

@@ -1,4 +1,9 @@
-import { describeHeldPart, ReversePaymentRequest, type AppliedPayment, type Receipt } from '@rigyard/core';
+import {
+  describeHeldPart,
+  ReversePaymentRequest,
+  type AppliedPayment,
+  type Receipt,
+} from '@rigyard/core';
 import type { ReactElement } from 'react';
 import { useRequestForm } from '@/components/form';
 import { Preview } from '@/components/payments/EffectPreview';
@@ -16,7 +21,10 @@ interface Props {
 export function ReverseReceiptSheet({ receipt, onClose }: Props): ReactElement {
   const { number, amount, held, currency, payments, receivedOn } = receipt;
   const reverse = useReverseReceipt(receipt);
-  const form = useRequestForm({ model: ReversePaymentRequest, onSubmit: (request) => reverse.run(request).then(onClose) });
+  const form = useRequestForm({
+    model: ReversePaymentRequest,
+    onSubmit: (request) => reverse.run(request).then(onClose),
+  });
   const inTheWay = (reverse.failure?.details?.payments ?? []) as AppliedPayment[];
 
   function open(invoiceId: string): void {
@@ -26,12 +34,23 @@ export function ReverseReceiptSheet({ receipt, onClose }: Props): ReactElement {
 
   return (
     <MoneySheet title={`Reverse ${number}`} form={form} onClose={onClose}>
-      <ReversalFields receivedOn={receivedOn} changes={{ collected: held - amount, held: -held }} confirm="Reverse receipt">
+      <ReversalFields
+        receivedOn={receivedOn}
+        changes={{ collected: held - amount, held: -held }}
+        confirm="Reverse receipt"
+      >
         <Preview>
           {payments.map((payment) => (
-            <YardMoneyRow key={payment.id} label={`Owed again on ${payment.invoiceNumber}`} amount={payment.amount} currency={currency} />
+            <YardMoneyRow
+              key={payment.id}
+              label={`Owed again on ${payment.invoiceNumber}`}
+              amount={payment.amount}
+              currency={currency}
+            />
           ))}
-          {held > 0 && <YardMoneyRow label={describeHeldPart(receipt)} amount={-held} currency={currency} />}
+          {held > 0 && (
+            <YardMoneyRow label={describeHeldPart(receipt)} amount={-held} currency={currency} />
+          )}
         </Preview>
       </ReversalFields>
       {inTheWay.map(({ paymentId, invoiceId, invoiceNumber }) => (

@@ -1,4 +1,12 @@
-import { formatDay, formatMoney, joined, type Allocation, type FieldProblems, type OpenInvoice, type ShareForm } from '@rigyard/core';
+import {
+  formatDay,
+  formatMoney,
+  joined,
+  type Allocation,
+  type FieldProblems,
+  type OpenInvoice,
+  type ShareForm,
+} from '@rigyard/core';
 import { useState, type ReactElement } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
@@ -9,11 +17,16 @@ import { YardCard, YardLink, YardSection, YardText } from '@/components/ui';
 const ROWS_AT_A_TIME = 12;
 
 /** For the form's `check`. An invoice that was paid meanwhile can take nothing. */
-export function shareProblems(shares: readonly ShareForm[] = [], invoices: readonly OpenInvoice[], currency: string): FieldProblems {
+export function shareProblems(
+  shares: readonly ShareForm[] = [],
+  invoices: readonly OpenInvoice[],
+  currency: string,
+): FieldProblems {
   const problems: FieldProblems = {};
   for (const [index, { invoiceId, amount = 0 }] of shares.entries()) {
     const most = invoices.find(({ id }) => id === invoiceId)?.payable ?? 0;
-    if (amount > most) problems[`shares.${index}.amount`] = `Only ${formatMoney(most, currency)} is left to pay.`;
+    if (amount > most)
+      problems[`shares.${index}.amount`] = `Only ${formatMoney(most, currency)} is left to pay.`;
   }
   return problems;
 }
@@ -34,12 +47,16 @@ export function SharesField({ invoices, allocations, currency }: Props): ReactEl
   const [most, setMost] = useState(ROWS_AT_A_TIME);
   const listed = isAdjusted ? adjustable : invoices;
   const money = (amount: number): string => formatMoney(amount, currency);
-  const shareOf = (id: string): number => allocations.find(({ invoiceId }) => invoiceId === id)?.amount ?? 0;
+  const shareOf = (id: string): number =>
+    allocations.find(({ invoiceId }) => invoiceId === id)?.amount ?? 0;
   const due = ({ dueDate }: OpenInvoice): string | null => dueDate && `Due ${formatDay(dueDate)}`;
 
   function adjust(): void {
     setAdjustable(invoices);
-    setValue('shares', invoices.map(({ id }) => ({ invoiceId: id, amount: shareOf(id) || null })));
+    setValue(
+      'shares',
+      invoices.map(({ id }) => ({ invoiceId: id, amount: shareOf(id) || null })),
+    );
   }
 
   function row(invoice: OpenInvoice): ReactElement {
@@ -47,7 +64,12 @@ export function SharesField({ invoices, allocations, currency }: Props): ReactEl
     const left = invoice.payable - amount;
     return (
       <View key={invoice.id} className="gap-0.5">
-        <NameAndAmount name={invoice.number} amount={amount} currency={currency} uncounted={amount === 0} />
+        <NameAndAmount
+          name={invoice.number}
+          amount={amount}
+          currency={currency}
+          uncounted={amount === 0}
+        />
         <YardText variant="caption" tabular>
           {joined(due(invoice), left > 0 ? `${money(left)} left to pay` : 'Nothing left to pay')}
         </YardText>
@@ -56,17 +78,33 @@ export function SharesField({ invoices, allocations, currency }: Props): ReactEl
   }
 
   const field = (invoice: OpenInvoice, index: number): ReactElement => (
-    <YardMoneyField key={invoice.id} name={`shares.${index}.amount`} label={invoice.number} hint={joined(due(invoice), `${money(invoice.payable)} owed`)} currency={currency} />
+    <YardMoneyField
+      key={invoice.id}
+      name={`shares.${index}.amount`}
+      label={invoice.number}
+      hint={joined(due(invoice), `${money(invoice.payable)} owed`)}
+      currency={currency}
+    />
   );
 
   if (listed.length === 0) return null;
   return (
     <YardSection
       title="Open invoices"
-      action={isAdjusted ? { label: 'Start again', onPress: () => setValue('shares', null) } : { label: 'Adjust', onPress: adjust }}
+      action={
+        isAdjusted
+          ? { label: 'Start again', onPress: () => setValue('shares', null) }
+          : { label: 'Adjust', onPress: adjust }
+      }
     >
-      {isAdjusted ? listed.slice(0, most).map(field) : <YardCard>{listed.slice(0, most).map(row)}</YardCard>}
-      {listed.length > most && <YardLink label={`Show more (${listed.length - most})`} onPress={() => setMost(most * 2)} />}
+      {isAdjusted ? (
+        listed.slice(0, most).map(field)
+      ) : (
+        <YardCard>{listed.slice(0, most).map(row)}</YardCard>
+      )}
+      {listed.length > most && (
+        <YardLink label={`Show more (${listed.length - most})`} onPress={() => setMost(most * 2)} />
+      )}
     </YardSection>
   );
 }

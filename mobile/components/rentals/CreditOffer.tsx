@@ -2,13 +2,8 @@ import { formatMoney, TakeCreditOfferRequest, type Rental } from '@rigyard/core'
 import { useState, type ReactElement } from 'react';
 import { SheetButton } from '@/components/actions/SheetButton';
 import { WriteSheet } from '@/components/actions/WriteSheet';
-import {
-  useRequestForm,
-  YardForm,
-  YardSubmit,
-  YardTextField,
-  YardToggleField,
-} from '@/components/form';
+import { useRequestForm, YardForm, YardSubmit, YardTextField } from '@/components/form';
+import { ToCreditField } from '@/components/payments/PaymentFields';
 import { YardButton, YardGrid, YardMoneyRow, YardNotice, YardText } from '@/components/ui';
 import { useRentalStep } from '@/hooks/rentals';
 
@@ -31,7 +26,7 @@ function GiveCreditForm({ rental, onDone }: Props & { onDone: () => void }): Rea
         It comes off the invoices that billed it, with its tax. Any of it that was paid is refunded
         the way it was paid.
       </YardText>
-      {invoiced > owed && <YardToggleField name="toCredit" label="Leave a refund on account" />}
+      {invoiced > owed && <ToCreditField />}
       <YardTextField
         name="reason"
         label="Reason"

@@ -1,16 +1,32 @@
-import { BUSINESS, cannedApi, meAs, openApp, pageOf, press, refuse, screen, sentTo, type, YARD } from '../support';
+import {
+  BUSINESS,
+  cannedApi,
+  meAs,
+  openApp,
+  pageOf,
+  press,
+  refuse,
+  screen,
+  sentTo,
+  type,
+  YARD,
+} from '../support';
 import { INVOICE_ID, paid, paymentOf, sent } from './records';
 
 const PATH = `/invoices/${INVOICE_ID}`;
 const bodiesOf = (route: string) => sentTo(route).map(({ body }) => body);
 
 const openInvoice = ({ invoice, entries }, api = {}) =>
-  openApp(PATH, { api: { [`GET ${PATH}`]: invoice, [`GET ${PATH}/history`]: pageOf(...entries), ...api } });
+  openApp(PATH, {
+    api: { [`GET ${PATH}`]: invoice, [`GET ${PATH}/history`]: pageOf(...entries), ...api },
+  });
 
 test('a mistake names the month that it changes, and is counted today once that is closed', async () => {
   const payment = paymentOf(30000, { receivedOn: '2027-02-20' });
   const route = `POST /payments/${payment.id}/reverse`;
-  await openInvoice(paid(sent(), payment), { [route]: () => refuse('period_closed', 'The books are closed.') });
+  await openInvoice(paid(sent(), payment), {
+    [route]: () => refuse('period_closed', 'The books are closed.'),
+  });
   await press('Reverse');
   await press('Entered by mistake');
   await type('Reason', 'Typo');
@@ -28,7 +44,10 @@ test('a mistake names the month that it changes, and is counted today once that 
 
 test('Send questions a due date before the invoice date', async () => {
   const unsent = { state: 'draft', issuedAt: null, issuedOn: null, seal: null, entryCount: 0 };
-  await openInvoice({ invoice: { ...sent({ dueDate: '2027-03-01' }).invoice, ...unsent }, entries: [] });
+  await openInvoice({
+    invoice: { ...sent({ dueDate: '2027-03-01' }).invoice, ...unsent },
+    entries: [],
+  });
   await press('Send');
   expect(screen.getByText(/due on 1 Mar 2027, before its own date/)).toBeTruthy();
   expect(screen.getByRole('button', { name: 'Send invoice anyway' })).toBeTruthy();
@@ -42,5 +61,7 @@ test('a discount is sent below zero, with no minus key', async () => {
   await type('Description', 'Goodwill');
   await type('Unit price', '50');
   await press('Save draft');
-  expect(bodiesOf(route)[0].lines).toEqual([{ kind: 'charge', description: 'Goodwill', qty: 1, unitPrice: -5000 }]);
+  expect(bodiesOf(route)[0].lines).toEqual([
+    { kind: 'charge', description: 'Goodwill', qty: 1, unitPrice: -5000 },
+  ]);
 });

@@ -98,7 +98,10 @@ export class InvoiceHistoryService {
   private async store(steps: Step[]): Promise<void> {
     await this.history.append(steps);
     const bills = steps
-      .filter(({ before, invoice }) => invoice.state !== before.state || invoice.credited !== before.credited)
+      .filter(
+        ({ before, invoice }) =>
+          invoice.state !== before.state || invoice.credited !== before.credited,
+      )
       .map(({ invoice }) => invoice)
       .filter(({ sourceType }) => sourceType === 'rental');
     if (bills.length > 0) await this.events.publish(new BillsMoved(bills));

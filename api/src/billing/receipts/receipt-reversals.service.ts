@@ -1,5 +1,15 @@
 import { Injectable } from '@nestjs/common';
-import { cashMovement, formatMoney, heldIn, reversalDay, sealOfReversal, type AppliedPayment, type Money, type Receipt, type ReversePaymentRequest } from '@rigyard/core';
+import {
+  cashMovement,
+  formatMoney,
+  heldIn,
+  reversalDay,
+  sealOfReversal,
+  type AppliedPayment,
+  type Money,
+  type Receipt,
+  type ReversePaymentRequest,
+} from '@rigyard/core';
 import type { Actor } from '../../common/access/actor';
 import { ApiError, wrongState } from '../../common/api-error';
 import { Events } from '../../common/events';

@@ -69,7 +69,9 @@ const BOOKS = qb
 
 const BY_ID = compileOnce((p: Params<{ id: string }>) => BOOKS.where('c.id', '=', p.id));
 
-const BY_IDS = compileOnce((p: Params<{ ids: string[] }>) => BOOKS.where('c.id', '=', sql<string>`ANY(${p.ids})`));
+const BY_IDS = compileOnce((p: Params<{ ids: string[] }>) =>
+  BOOKS.where('c.id', '=', sql<string>`ANY(${p.ids})`),
+);
 
 /** A contract with all that its billing follows from, and what was last derived from that. */
 export type Books = RowOf<typeof BOOKS>;
@@ -85,11 +87,23 @@ export class BooksRepository {
   }
 
   async lockOfBills(invoiceIds: string[]): Promise<Books[]> {
-    const billed = qb.selectFrom('contract_bills').select('contract_id').where('invoice_id', '=', anyOf(invoiceIds));
-    const locked = await this.db.rows(qb.selectFrom('contracts').select('id').where('id', 'in', billed).orderBy('id').forNoKeyUpdate());
+    const billed = qb
+      .selectFrom('contract_bills')
+      .select('contract_id')
+      .where('invoice_id', '=', anyOf(invoiceIds));
+    const locked = await this.db.rows(
+      qb
+        .selectFrom('contracts')
+        .select('id')
+        .where('id', 'in', billed)
+        .orderBy('id')
+        .forNoKeyUpdate(),
+    );
     const [first, second] = locked;
     // For one contract, the usual case, the statement keeps its plan.
-    return this.db.rows(first && !second ? BY_ID(first) : BY_IDS({ ids: locked.map(({ id }) => id) }));
+    return this.db.rows(
+      first && !second ? BY_ID(first) : BY_IDS({ ids: locked.map(({ id }) => id) }),
+    );
   }
 
   /** Walks every contract of every business. */

@@ -5,6 +5,7 @@ import { BookkeeperDashboard } from '@/components/dashboard/BookkeeperDashboard'
 import { CrewDashboard } from '@/components/dashboard/CrewDashboard';
 import { OfficeDashboard } from '@/components/dashboard/OfficeDashboard';
 import { Bills, OwnRentals, RentalsToRate } from '@/components/dashboard/RenterLists';
+import { HeldForMe } from '@/components/held/HeldSummaries';
 import { NotificationBell } from '@/components/notifications/NotificationBell';
 import { YardChip, YardNotice, YardScreen } from '@/components/ui';
 import { useRefreshAll } from '@/hooks/dashboard';
@@ -40,6 +41,7 @@ export default function DashboardScreen(): ReactElement {
       {!business && (
         <>
           <Bills />
+          <HeldForMe />
           <RentalsToRate />
           <OwnRentals />
         </>

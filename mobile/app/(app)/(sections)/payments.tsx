@@ -3,7 +3,13 @@ import { CustomerList } from '@/components/ledger/CustomerList';
 import { ExportButton } from '@/components/ledger/ExportButton';
 import { Ledger, ledgerQueryOf } from '@/components/ledger/Ledger';
 import { MonthEnd } from '@/components/ledger/MonthEnd';
-import { YardIconButton, YardInset, YardNotPermitted, YardScreen, YardSegments } from '@/components/ui';
+import {
+  YardIconButton,
+  YardInset,
+  YardNotPermitted,
+  YardScreen,
+  YardSegments,
+} from '@/components/ui';
 import { useLedgerScope } from '@/hooks/invoices';
 import { NO_FILTERS, useMoneyFilters } from '@/hooks/use-money-filters';
 import { useBusiness } from '@/hooks/use-session';
@@ -42,9 +48,21 @@ export default function PaymentsScreen(): ReactElement {
       scroll={false}
       actions={
         view === 'ledger' && (
-<>
-          {can('money.manage') && <YardIconButton primary icon="add" label="Receive money" onPress={() => router.push('/receipts/new')} />}
-          <ExportButton businessId={business.id} records="ledger" query={ledgerQueryOf(filters)} /></>
+          <>
+            {can('money.manage') && (
+              <YardIconButton
+                primary
+                icon="add"
+                label="Receive money"
+                onPress={() => router.push('/receipts/new')}
+              />
+            )}
+            <ExportButton
+              businessId={business.id}
+              records="ledger"
+              query={ledgerQueryOf(filters)}
+            />
+          </>
         )
       }
     >

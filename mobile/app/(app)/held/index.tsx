@@ -5,7 +5,10 @@ import { YardList, YardScreen } from '@/components/ui';
 import { useHeldList } from '@/hooks/held';
 import { useBusiness } from '@/hooks/use-session';
 
-const EMPTY = { title: 'Nothing is held', message: 'Deposits that you take, and what customers overpay, show here.' };
+const EMPTY = {
+  title: 'Nothing is held',
+  message: 'Deposits that you take, and what customers overpay, show here.',
+};
 
 function HeldListScreen(): ReactElement {
   const { business } = useBusiness();

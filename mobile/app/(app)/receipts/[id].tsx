@@ -27,16 +27,30 @@ export default function ReceiptScreen(): ReactElement {
       subtitle={isStaff ? receipt.customerName : receipt.seller.name}
       onRefresh={query.refresh}
       refreshing={query.isRefreshing}
-      footer={<YardButton icon="print-outline" label="Print or save as PDF" onPress={() => setTask('print')} />}
+      footer={
+        <YardButton
+          icon="print-outline"
+          label="Print or save as PDF"
+          onPress={() => setTask('print')}
+        />
+      }
     >
       <HistoryWarning {...receipt} check={checkReceipt(receipt)} />
-      {receipt.reversal && <YardNotice tone="amber" title={`Reversed by ${receipt.reversal.actorName}`} message={describeReversal(receipt.reversal)} />}
+      {receipt.reversal && (
+        <YardNotice
+          tone="amber"
+          title={`Reversed by ${receipt.reversal.actorName}`}
+          message={describeReversal(receipt.reversal)}
+        />
+      )}
       <ReceiptFacts receipt={receipt} />
       <ReceiptShares receipt={receipt} />
       {can('money.manage') && !receipt.reversal && (
         <YardButton small variant="outline" label="Reverse" onPress={() => setTask('reverse')} />
       )}
-      {task === 'print' && <DocumentSheet document={accountReceiptDocument(receipt)} onClose={close} />}
+      {task === 'print' && (
+        <DocumentSheet document={accountReceiptDocument(receipt)} onClose={close} />
+      )}
       {task === 'reverse' && <ReverseReceiptSheet receipt={receipt} onClose={close} />}
     </YardScreen>
   );
