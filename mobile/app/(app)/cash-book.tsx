@@ -24,8 +24,10 @@ import { orMonthOf } from '@/lib/periods';
 
 const TABLE: Table<CashBookRow> = {
   label: 'Cash book',
-  hrefOf: ({ invoiceId, customerId }) =>
-    invoiceId ? `/invoices/${invoiceId}` : `/customers/${customerId}`,
+  hrefOf({ receiptId, invoiceId, customerId }) {
+    if (receiptId) return `/receipts/${receiptId}`;
+    return invoiceId ? `/invoices/${invoiceId}` : `/held/${customerId}`;
+  },
   columns: [
     {
       title: 'Customer',

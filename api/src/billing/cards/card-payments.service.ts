@@ -153,10 +153,13 @@ export class CardPaymentsService implements OnApplicationBootstrap, OnModuleDest
   /** Only for promptness. The sweep finds whatever this misses. */
   private followUpIn(delayMs: number, charge: PendingCharge): void {
     if (this.stopped || this.timers.has(charge.key)) return;
-    const timer = setTimeout(() => {
-      this.timers.delete(charge.key);
-      this.db.afterCommit(() => this.followUp(charge));
-    }, delayMs + TIMER_MARGIN_MS).unref();
+    const timer = setTimeout(
+      () => {
+        this.timers.delete(charge.key);
+        this.db.afterCommit(() => this.followUp(charge));
+      },
+      Math.min(delayMs, EXPIRES_AFTER_MS) + TIMER_MARGIN_MS,
+    ).unref();
     this.timers.set(charge.key, timer);
   }
 
