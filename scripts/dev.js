@@ -3,6 +3,7 @@ const { spawn } = require('node:child_process');
 const { once } = require('node:events');
 const { createServer } = require('node:http');
 const { watch } = require('chokidar');
+const { context } = require('esbuild');
 const { createProxyServer } = require('http-proxy-3');
 const { freePort } = require('./postgres');
 
@@ -78,12 +79,15 @@ async function develop() {
     { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
     { cwd: 'mobile' },
   ).on('exit', (code) => code && quit(code));
+  // A link's page is judged by its script, so the two must be of the same sources.
+  const script = { entryPoints: ['scripts/link-page.ts'], outfile: 'api/data/page/verify.js' };
+  await (await context({ ...script, bundle: true })).watch();
   const whenServing = keepServing(apiPort);
 
   const to = (port) => ({ target: `http://127.0.0.1:${port}` });
   const proxy = createProxyServer().on('error', (_error, _request, answer) => answer.destroy());
   const front = createServer(async (request, response) => {
-    if (!request.url.startsWith('/api/')) return proxy.web(request, response, to(metroPort));
+    if (!/^\/(api|s)\//.test(request.url)) return proxy.web(request, response, to(metroPort));
     // Held during a restart, or the app would think itself offline.
     await whenServing();
     proxy.web(request, response, to(apiPort));

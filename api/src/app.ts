@@ -3,6 +3,7 @@ import { join } from 'node:path';
 import { ConsoleLogger, Logger, type INestApplication } from '@nestjs/common';
 import { NestFactory } from '@nestjs/core';
 import type { NestExpressApplication } from '@nestjs/platform-express';
+import { LINK_PAGES } from '@rigyard/core';
 import type { RequestHandler } from 'express';
 import helmet from 'helmet';
 import { AppModule } from './app.module';
@@ -10,6 +11,7 @@ import { ExpressServer } from './common/http/express-server';
 import { serveOpenApi } from './common/http/openapi';
 import { markAsOurs, webApp } from './common/http/web-app';
 import type { Surroundings } from './common/platform.module';
+import { LinkPages } from './links/link-pages';
 
 const WEB_BUILD = join(__dirname, '../../mobile/dist/web');
 
@@ -55,7 +57,9 @@ export async function createApp(
   );
   app.set('etag', false).set('trust proxy', TRUSTED_PROXIES).disable('x-powered-by');
   if (front) app.use(front);
-  app.use(securityHeaders, markAsOurs, webApp(WEB_BUILD), noStore);
+  app.use(securityHeaders, markAsOurs);
+  app.use(LINK_PAGES, noStore, app.get(LinkPages).router);
+  app.use(webApp(WEB_BUILD), noStore);
   prefixRoutes(app);
   serveOpenApi(app);
   await app.init();

@@ -6,6 +6,8 @@
 const CACHE = 'rigyard-app';
 const PAGE = '/';
 const PAGE_WAIT_MS = 3000;
+/** The API, and the pages that shared links open. */
+const NOT_THE_APP = /^\/(?:api|s)\//;
 /** These names hold a hash of their content, so a kept copy is never out of date. */
 const APP_FILE = /^\/(?:_expo\/static|assets)\//;
 const NAMED_FILES = /(?<=")\/(?:_expo\/static|assets)\/[^"\\]+\.\w+(?=")/g;
@@ -78,7 +80,7 @@ self.addEventListener('activate', (event) => event.waitUntil(self.clients.claim(
 self.addEventListener('fetch', (event) => {
   const { request } = event;
   const { origin, pathname } = new URL(request.url);
-  if (origin !== self.location.origin || pathname.startsWith('/api/')) return;
+  if (origin !== self.location.origin || NOT_THE_APP.test(pathname)) return;
   if (APP_FILE.test(pathname)) {
     event.respondWith(
       caches

@@ -33,6 +33,7 @@ const RECEIPT: AccessTarget = {
 
 const ALLOWED = {
   office: { permission: 'money.manage' },
+  readers: { permission: 'money.view' },
   customer: { party: true },
   /** For reads alone, since it lets a bookkeeper in. */
   both: { permission: 'money.view', party: true },

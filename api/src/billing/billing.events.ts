@@ -1,4 +1,15 @@
-import type { Invoice } from '@rigyard/core';
+import type { Invoice, MailRequest } from '@rigyard/core';
+import type { BusinessActor } from '../common/access/actor';
+
+/** Published for an invoice that has just been sent. A listener refuses by throwing. */
+export class InvoiceToMail {
+  constructor(
+    readonly actor: BusinessActor,
+    readonly invoiceId: string,
+    readonly request: MailRequest,
+    readonly calledAt: string,
+  ) {}
+}
 
 /** Published, with them locked, for the contracts' invoices that one action credited or moved to another state. */
 export class BillsMoved {

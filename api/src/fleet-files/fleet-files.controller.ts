@@ -1,12 +1,4 @@
-import {
-  Controller,
-  Get,
-  Post,
-  Query,
-  Req,
-  UploadedFile,
-  type StreamableFile,
-} from '@nestjs/common';
+import { Controller, Get, Post, Query, UploadedFile, type StreamableFile } from '@nestjs/common';
 import {
   FleetImportQuery,
   LabelQuery,
@@ -14,17 +6,14 @@ import {
   type MachineLabel,
   type Page,
 } from '@rigyard/core';
-import type { Request } from 'express';
 import { InBusiness } from '../common/access/access';
 import { Caller, type BusinessActor } from '../common/access/actor';
+import { CalledAt } from '../common/http/called-at';
 import { Committer, type Commit } from '../common/writes/staged';
 import { Import } from '../imports/import.interceptor';
 import { ExportService } from './export.service';
 import { ImportService } from './import.service';
 import { LabelsService } from './labels.service';
-
-/** The longest that a host name and its port can be. */
-const LONGEST_HOST = 260;
 
 @Controller('businesses/:businessId')
 export class FleetFilesController {
@@ -63,12 +52,8 @@ export class FleetFilesController {
   labelPage(
     @Caller() actor: BusinessActor,
     @Query() query: LabelQuery,
-    @Req() request: Request,
+    @CalledAt() calledAt: string,
   ): Promise<Page<MachineLabel>> {
-    return this.labels.page(
-      actor,
-      query,
-      `${request.protocol}://${String(request.host).slice(0, LONGEST_HOST)}`,
-    );
+    return this.labels.page(actor, query, calledAt);
   }
 }

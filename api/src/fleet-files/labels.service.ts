@@ -10,6 +10,7 @@ import {
 import { toString as drawCode } from 'qrcode';
 import type { BusinessActor } from '../common/access/actor';
 import { notFound } from '../common/api-error';
+import { originOf } from '../common/http/called-at';
 import { Settings } from '../common/settings';
 import { MachineListService } from '../machines/fleet/machine-list.service';
 import { MachinesService } from '../machines/machines.service';
@@ -28,7 +29,7 @@ export class LabelsService {
     { machineId, machineIds = machineId ? [machineId] : undefined, ...paging }: LabelQuery,
     calledAt: string,
   ): Promise<Page<MachineLabel>> {
-    const origin = (this.settings.PUBLIC_URL ?? calledAt).replace(/\/$/, '');
+    const origin = originOf(this.settings, calledAt);
     const { items, nextCursor } = machineIds
       ? { items: await this.chosen(actor, machineIds), nextCursor: null }
       : await this.list.page(actor.business, { ...paging, sort: 'name' });

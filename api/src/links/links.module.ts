@@ -4,17 +4,37 @@ import { CustomersModule } from '../customers/customers.module';
 import { MessagesModule } from '../messages/messages.module';
 import { RatingsModule } from '../ratings/ratings.module';
 import { ReportsModule } from '../reports/reports.module';
+import { LinkPages } from './link-pages';
 import { LinksController } from './links.controller';
 import { LinksRepository } from './links.repository';
 import { LinksService } from './links.service';
+import { DebtsRepository } from './mail/debts.repository';
+import { DocumentMailService } from './mail/documents.service';
+import { CustomerMailController } from './mail/mail.controller';
+import { PostService } from './mail/post.service';
+import { RemindersController } from './reminders/reminders.controller';
+import { RemindersRepository } from './reminders/reminders.repository';
+import { RemindersService } from './reminders/reminders.service';
+import { ReminderScheduleService } from './reminders/schedule.service';
 import { SharedController } from './shared.controller';
 import { SharedRepository } from './shared.repository';
 import { SharedService } from './shared.service';
 
 @Module({
   imports: [BillingModule, CustomersModule, MessagesModule, RatingsModule, ReportsModule],
-  controllers: [LinksController, SharedController],
-  providers: [LinksRepository, LinksService, SharedRepository, SharedService],
-  exports: [LinksService],
+  controllers: [CustomerMailController, LinksController, RemindersController, SharedController],
+  providers: [
+    DebtsRepository,
+    DocumentMailService,
+    LinkPages,
+    LinksRepository,
+    LinksService,
+    PostService,
+    ReminderScheduleService,
+    RemindersRepository,
+    RemindersService,
+    SharedRepository,
+    SharedService,
+  ],
 })
 export class LinksModule {}

@@ -7,6 +7,7 @@ import { Jobs } from '../common/jobs';
 import { Settings } from '../common/settings';
 import { Database } from '../database/database';
 import { Metrics } from '../metrics/metrics';
+import type { Demand, MailContent } from './mail';
 import { MailCipher } from './mail-cipher';
 import { MailQueueRepository, type ClaimedMail, type Lane } from './mail-queue.repository';
 import { SEND_DEADLINE_MS, Smtp, type SmtpFailure } from './smtp';
@@ -24,11 +25,18 @@ const RESTORED: SmtpFailure = {
   problem: 'It was waiting when this server’s backup was made, and may not have gone out.',
 };
 
+const SETTLED: SmtpFailure = {
+  isFinal: true,
+  problem: 'Nothing was owed any more when it was to go.',
+};
+
 const pauseAfter = (tries: number): number => Math.min(FIRST_PAUSE_MS * 2 ** (tries - 1), HOUR_MS);
 
 /** Carries the queue to the mail server. Any number of processes may do so at once. */
 @Injectable()
 export class Courier implements OnModuleDestroy {
+  /** Set by the feature that writes reminders. It gives nothing once nothing is owed. */
+  restate!: (demand: Demand) => Promise<MailContent | undefined>;
   private readonly lanes = { codes: pLimit(1), others: pLimit(1) };
   private isWorking: boolean;
 
@@ -84,10 +92,20 @@ export class Courier implements OnModuleDestroy {
 
   private async deliver({ id, recipient, content, tries }: ClaimedMail): Promise<void> {
     const opened = this.cipher.open(content);
-    const failure = opened ? await this.smtp.send(id, recipient, opened) : RESTORED;
+    const failure = opened ? await this.send(id, recipient, opened) : RESTORED;
     if (!failure) await this.queue.finish(id, 'sent', null);
     else if (failure.isFinal) await this.queue.finish(id, 'failed', failure.problem);
     else await this.queue.putOff(id, this.fromNow(pauseAfter(tries)), failure.problem);
+  }
+
+  private async send(
+    id: string,
+    to: string,
+    { demand, ...content }: MailContent,
+  ): Promise<SmtpFailure | undefined> {
+    if (!demand) return this.smtp.send(id, to, content);
+    const current = await this.restate(demand);
+    return current ? this.smtp.send(id, to, { ...content, ...current }) : SETTLED;
   }
 
   /** Mail to customers stays, as part of their invoices' records. */

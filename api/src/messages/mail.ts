@@ -3,11 +3,19 @@ import type { BusinessMailKind } from '@rigyard/core';
 export type CodeMailKind = 'resetCode' | 'verificationCode';
 export type MailKind = BusinessMailKind | CodeMailKind | 'notice';
 
+/** What a reminder asks to have paid, from which it is written again as it leaves. */
+export interface Demand {
+  businessId: string;
+  invoiceIds: string[];
+  url: string;
+}
+
 export interface MailContent {
   subject: string;
   text: string;
   html?: string;
   replyTo?: { name: string; address: string };
+  demand?: Demand;
 }
 
 export interface Mail extends MailContent {

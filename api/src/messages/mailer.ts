@@ -93,13 +93,18 @@ export class Mailer {
     });
   }
 
-  /** Queues all of them, or refuses all. */
-  async queueToCustomers(sender: Sender, mails: BusinessMail<CustomerMailKind>[]): Promise<void> {
+  /** Refuses whoever cannot mail customers. */
+  async requireSender(sender: Sender): Promise<void> {
     if (this.delivery === 'none') throw wrongState('This server cannot send mail.');
     const needsProof = this.installation.mode === 'live';
     if (needsProof && sender.userId && !(await this.log.hasVerifiedEmail(sender.userId))) {
       throw notPermitted('Verify your email address in Settings before you mail customers.');
     }
+  }
+
+  /** Queues all of them, or refuses all. */
+  async queueToCustomers(sender: Sender, mails: BusinessMail<CustomerMailKind>[]): Promise<void> {
+    await this.requireSender(sender);
     await this.queueFrom(sender, mails, {
       kinds: CUSTOMER_MAIL_KINDS,
       sender,

@@ -21,6 +21,6 @@ import { TrialConsole } from './trial-console';
     Texter,
     TrialConsole,
   ],
-  exports: [Mailer, Texter],
+  exports: [Courier, Mailer, Texter],
 })
 export class MessagesModule {}

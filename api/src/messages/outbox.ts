@@ -64,10 +64,10 @@ export class Outbox {
     };
   }
 
-  private contentOf({ subject, text, html, replyTo, link }: Mail): MailContent {
+  private contentOf({ subject, text, html, replyTo, demand, link }: Mail): MailContent {
     const { PUBLIC_URL } = this.settings;
     const ending = link && PUBLIC_URL ? `\n\n${new URL(link, PUBLIC_URL).href}` : '';
-    return { subject, text: text + ending, html, replyTo };
+    return { subject, text: text + ending, html, replyTo, demand };
   }
 
   private print(mail: Mail): void {

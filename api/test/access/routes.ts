@@ -94,7 +94,12 @@ const BY_CALLERS: [string[], string][] = [
      GET /businesses/:business/xero-invoices.csv?dates=day_first
      GET /businesses/:business/account-names
      GET /businesses/:business/statement?customer=:customerKey
+     GET /businesses/:business/overdue-customers
+     GET /businesses/:business/reminders
      GET /customers/:customerRecord
+     GET /customers/:customerRecord/mail
+     GET /customers/:customerRecord/reminders
+     GET /invoices/:invoice/mail
      GET /invoices/:draft
      GET /invoices/:draft/history
      GET /invoices/:draft/payments`,
@@ -198,6 +203,14 @@ const BY_CALLERS: [string[], string][] = [
      POST /invoices/:invoice/send
      POST,DELETE /invoices/:invoice/link
      POST,DELETE /customers/:customerRecord/link
+     POST /invoices/:invoice/mail
+     POST /invoices/:invoice/remind
+     POST /receipts/:receipt/mail
+     POST /customers/:customerRecord/mail
+     PUT /customers/:customerRecord/reminders
+     POST /businesses/:business/mail-statements
+     POST /businesses/:business/remind
+     PUT /businesses/:business/reminders
      POST /invoices/:invoice/void
      POST /invoices/:invoice/reissue
      POST /invoices/:invoice/payments

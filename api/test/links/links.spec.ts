@@ -1,8 +1,8 @@
 import { checkHistory } from '@rigyard/core';
 import { openAccount } from '../billing/accounts';
-import { draftInvoice, payCash } from '../billing/fixtures';
+import { draftInvoice, line, payCash } from '../billing/fixtures';
 import { ok, refusal, signUpOwner, useServer } from '../support';
-import { linkTo, visit } from './fixtures';
+import { hireBill, linkTo, visit } from './fixtures';
 
 const server = useServer();
 const open = (path) => visit(server, `/api/v1/shared/${path}`);
@@ -90,5 +90,124 @@ describe('a link', () => {
     for (let count = 0; count < 120; count++) expect((await guess(count)).status).toBe(404);
     expect(await refusal(guess(token))).toEqual([429, 'too_many_requests']);
     await ok(open(token));
+  });
+});
+
+describe('what a link shows', () => {
+  // Anyone who holds a link reads these. Add a field only if the customer may see it.
+  const SELLER = 'name address taxNumber howToPay phone terms';
+  const PUBLIC_FIELDS = {
+    '': 'invoice history hire statement unpaid',
+    invoice: `id businessId businessName number customerId customerUserId accountUserId customerName
+      sourceType sourceId state currency subtotal taxRatePct tax total paid credited writtenOff
+      creditedSubtotal pending balance depositToSettle dueDate overdue issuedAt issuedOn lines note
+      customerDetails customerKey daysToPay seller timeZone payments replaces replacedBy voidedAt
+      voidReason seal entryCount createdAt`,
+    'invoice.lines': 'kind description qty unitPrice',
+    'invoice.seller': SELLER,
+    'invoice.payments': `id invoiceId receiptId amount currency method status processorRef receivedOn
+      reference refunded reversedAt failureReason testCard createdAt`,
+    history: `position kind date amount tax deposit balance paymentId method testCard reference
+      receiptId mistake creditNumber reason actorName createdAt seal cardRefund`,
+    hire: 'number depositHeld canBeRated',
+    statement: `seller customerName customerDetails currency from to asOf opening closing rows credit
+      deposits heldRows`,
+    'statement.seller': SELLER,
+    'statement.rows': `kind date invoiceId invoiceNumber creditNumber broughtForward method testCard
+      reference amount balance seal`,
+    'statement.heldRows': `kind date amount contractId contractNumber receiptNumber invoiceNumber
+      method reference seal balance`,
+    unpaid: 'id number dueDate balance',
+  };
+  const below = (path, name) => (path ? `${path}.${name}` : name);
+  const fieldsIn = (value, path = '') =>
+    Array.isArray(value)
+      ? value.flatMap((item) => fieldsIn(item, path))
+      : Object.entries(typeof value === 'object' ? (value ?? {}) : {}).flatMap(([name, inner]) => [
+          below(path, name),
+          ...fieldsIn(inner, below(path, name)),
+        ]);
+  const page = (path) => visit(server, `/s/${path}`);
+
+  it('is these fields and no others, with nothing private in any', async () => {
+    await ok(owner.patch(owner.yard, { phone: '555 0100', terms: 'Net 14' }));
+    await ok(owner.patch(acme.path, { notes: 'SECRET slow payer', contactName: 'SECRET' }));
+    await (await openAccount(owner, 'SECRET rival')).bill(500);
+    await draftInvoice(owner, { customerId: acme.id, note: 'SECRET draft' });
+    const bill = await hireBill(owner, acme);
+    await server.sql(`UPDATE machines SET notes = 'SECRET' WHERE business_id = $1`, [
+      owner.business.id,
+    ]);
+    await ok(acme.receive(50000, { contractId: bill.contractId }));
+    await ok(payCash(owner, bill, 1000));
+    await ok(owner.post(`/invoices/${bill.id}/credits`, { amount: 500, reason: 'Rain' }));
+
+    const { token } = await linkTo(owner, acme.path);
+    const paths = [token, `${token}/invoices/${bill.id}`, (await invoiceLink(bill)).token];
+    const answers = await Promise.all(paths.map((path) => ok(open(path))));
+    expect([...new Set(fieldsIn(answers))].sort()).toEqual(
+      Object.entries(PUBLIC_FIELDS)
+        .flatMap(([path, names]) => names.split(/\s+/).map((name) => below(path, name)))
+        .sort(),
+    );
+    const pages = await Promise.all(
+      paths.map(async (path) => (await page(path.replace('/invoices', ''))).text),
+    );
+    expect(pages[0]).toContain(`href="/s/${token}/${bill.id}"`);
+    expect(pages[2]).toMatch(/\$500\.00\s+is\s+held/);
+    expect(JSON.stringify([answers, pages])).not.toMatch(
+      new RegExp(`SECRET|${owner.email}|${owner.id}`, 'i'),
+    );
+  });
+
+  it('is void once voided, and names its replacement only once that is sent to them', async () => {
+    const { token } = await invoiceLink();
+    await ok(owner.post(`/invoices/${invoice.id}/void`));
+    const { id, number } = await ok(owner.post(`/invoices/${invoice.id}/reissue`));
+    const { text } = await page(token);
+    expect(text).toContain('Void, nothing to pay');
+    expect(text).not.toContain(number);
+    await ok(owner.post(`/invoices/${id}/send`));
+    expect((await ok(open(token))).invoice.replacedBy).toEqual({ id, number });
+  });
+
+  it('is a page that keeps text as text, and itself from caches, referrers and search engines', async () => {
+    const markup = '"></div></style><script>alert(1)</script>';
+    const { url, token } = await invoiceLink(
+      await acme.bill(0, { lines: [line(1, 700, markup)], note: markup }),
+    );
+    expect(url).toBe(`${server.url}/s/${token}`);
+    const { text, headers } = await page(token);
+    expect(text).toContain('$7.70 due by 24 Mar 2027');
+    expect(text).not.toMatch(/<script>alert|History verified/);
+    expect(headers).toMatchObject({
+      'cache-control': 'no-store',
+      'referrer-policy': 'no-referrer',
+      'x-robots-tag': 'noindex, nofollow',
+    });
+  });
+
+  it('is the same for a revoked link as for an unknown or mangled one', async () => {
+    const { token } = await invoiceLink();
+    await ok(owner.delete(`/invoices/${invoice.id}/link`));
+    const { text } = await page(token);
+    expect(text).toContain('Ask the business that sent it');
+    for (const path of [token, 'unknown', '%E0%A4%A', 'a/b/c', '']) {
+      expect(await page(path)).toMatchObject({ status: 404, text });
+    }
+  });
+
+  it('stays under 100 KB for a long statement, which leads to its earlier rows', async () => {
+    const old = await acme.bill(100, { dueDate: '2027-04-01' });
+    server.setClock('2027-03-11T12:00:00Z');
+    for (let count = 0; count < 201; count++) await ok(payCash(owner, invoice, 1));
+    const { token } = await linkTo(owner, acme.path);
+    const [newest, script] = [await page(token), await page('verify.js')];
+    const sizes = [newest, script].map(({ headers }) => Number(headers['content-length']));
+    expect(script.status).toBe(200);
+    expect(sizes[0] + sizes[1]).toBeLessThan(100_000);
+    expect(newest.text).toContain('href="?to=2027-03-10"');
+    const { statement } = await ok(open(`${token}?to=2027-03-10`));
+    expect(statement.rows.map(({ invoiceId }) => invoiceId)).toEqual([invoice.id, old.id]);
   });
 });

@@ -4,17 +4,14 @@ import { readFileSync, rmSync } from 'node:fs';
 import { createServer, globalAgent } from 'node:https';
 import { join } from 'node:path';
 import { gunzipSync } from 'node:zlib';
-import { NestFactory } from '@nestjs/core';
-import { AppModule } from '../../src/app.module';
 import { backUp } from '../../src/backups/backup';
-import { Clock } from '../../src/common/clock';
-import { Settings } from '../../src/common/settings';
 import { Database } from '../../src/database/database';
 import { Courier } from '../../src/messages/courier';
 import { Mailer } from '../../src/messages/mailer';
 import { needsTls, Smtp } from '../../src/messages/smtp';
 import { Texter } from '../../src/messages/texter';
 import { clientOf, NOW, ok, refusal, signUp, signUpOwner, useServer } from '../support';
+import { anotherProcess } from '../support/another-process';
 import { codeIn, markVerified, newPhone } from './fixtures';
 import { selfSigned, startMailServer, useOutsideServers } from './outside-servers';
 
@@ -46,16 +43,6 @@ function stall(matches) {
   });
   return stalled;
 }
-
-const anotherProcess = () =>
-  NestFactory.createApplicationContext(
-    AppModule.around({
-      settings: server.app.get(Settings),
-      db: server.app.get(Database),
-      clock: server.app.get(Clock),
-    }),
-    { logger: false },
-  );
 
 afterEach(() => settled().then(() => server.sql('DELETE FROM mails')));
 
@@ -174,7 +161,7 @@ describe('the mail queue', () => {
   });
 
   it('is shared by two processes, which send each mail once', async () => {
-    const [owner, second] = [await signUpOwner(server), await anotherProcess()];
+    const [owner, second] = [await signUpOwner(server), await anotherProcess(server)];
     outside.smtp.reply = () => 451;
     const addresses = Array.from({ length: 12 }, (_, index) => `crew${index}@example.com`);
     for (const address of addresses) await invite(owner, address);
@@ -187,7 +174,7 @@ describe('the mail queue', () => {
   });
 
   it('lets a process stop behind a silent mail server, and another sends its mail', async () => {
-    const [owner, stopping] = [await signUpOwner(server), await anotherProcess()];
+    const [owner, stopping] = [await signUpOwner(server), await anotherProcess(server)];
     const stalled = stall(() => true);
     const mail = { to: owner.email, subject: 'Kept', text: 'Kept' };
     await stopping.get(Mailer).queueNotices(owner.business.id, [mail]);

@@ -1,7 +1,5 @@
 import fc from 'fast-check';
 import { runTask } from '../../src/cli/tasks';
-import { Database } from '../../src/database/database';
-import { NewRatingsService } from '../../src/ratings/new-ratings.service';
 import { problemsFound } from '../billing/books';
 import { addListing, counterOf, rentalIn } from '../rentals/fixtures';
 import { ok, refusal, signUp, signUpMember, signUpOwner, useServer } from '../support';
@@ -397,14 +395,11 @@ describe('a counter rating', () => {
       await signUpMember(server, owner, 'mechanic'),
       await signUp(server),
     ];
-    const rateBill = ({ id: userId }, invoiceId) =>
-      server.app
-        .get(Database)
-        .transaction(() =>
-          server.app.get(NewRatingsService).rateBill({ userId }, invoiceId, { stars: 5 }),
-        );
-    const codeOf = (account, invoiceId) =>
-      rateBill(account, invoiceId).catch(({ body }) => body.code);
+    const through = async (invoiceId) =>
+      `/shared/${(await ok(owner.post(`/invoices/${invoiceId}/link`))).token}/rating`;
+    const rateBill = async (account, invoiceId) =>
+      (await account.post(await through(invoiceId), { stars: 5 })).body;
+    const codeOf = async (account, invoiceId) => (await rateBill(account, invoiceId)).code;
     const { bill, pay, rentals } = await counterHire(owner);
     expect(await codeOf(holder, bill.id)).toBe('wrong_state');
     await pay();
@@ -413,6 +408,7 @@ describe('a counter rating', () => {
     expect(await codeOf(holder, (await complete()).invoiceId)).toBe('not_permitted');
 
     const { id } = await rateBill(holder, bill.id);
+    expect((await ok(holder.get(await through(bill.id)))).ratingId).toBe(id);
     expect(await codeOf(renter, bill.id)).toBe('already_rated');
     await ok(holder.patch(`/ratings/${id}`, { stars: 3 }));
     for (const path of [`/invoices/${bill.id}`, `/rentals/${rentals[0].id}`]) {

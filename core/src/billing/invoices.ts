@@ -15,6 +15,7 @@ import {
 } from '../models';
 import type { Money } from '../numbers/money';
 import { IsCustomerKey } from '../customers';
+import { MailRequest } from '../links/mailing';
 import type { Payment } from './payments';
 
 export const INVOICE_STATES = ['draft', 'sent', 'partially_paid', 'paid', 'void'] as const;
@@ -177,7 +178,11 @@ export class CreateInvoiceRequest {
 
 export class UpdateInvoiceRequest extends PartialOf(CreateInvoiceRequest) {}
 
-export class SendInvoiceRequest {
+export class SendInvoiceRequest extends MailRequest {
+  /** Mails it too. If that is refused, the invoice stays a draft. */
+  @IsFlag({ optional: true })
+  mail?: boolean;
+
   /** Dates the invoice in the past. */
   @IsDay({ optional: true })
   issuedOn?: Day;

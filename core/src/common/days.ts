@@ -97,6 +97,9 @@ export function isTimeZone(name: string): boolean {
 /** The day that a wall calendar in this time zone shows at that moment. */
 export const dayIn = (timeZone: string, at: Date | Instant): Day => wallClock(timeZone, at).day;
 
+export const hourIn = (timeZone: string, at: Date | Instant): number =>
+  Number(wallClock(timeZone, at).time.slice(0, 2));
+
 /** "31 Mar 2027, 23:30", on the wall clock of that time zone. */
 export function formatInstant(at: Date | Instant, timeZone: string): string {
   const { day, time } = wallClock(timeZone, at);

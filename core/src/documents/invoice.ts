@@ -5,10 +5,11 @@ import { invoiceLabel, TEST_CARD_NOTE } from '../billing/labels';
 import { owedBy } from '../billing/movements';
 import type { HistoryEntry } from '../billing/seal';
 import { formatDay } from '../common/days';
+import type { SharedLink } from '../links/links';
 import { groupThousands } from '../numbers/decimals';
 import { formatMoney } from '../numbers/money';
 import { lineAmount } from '../numbers/totals';
-import { html, type Markup } from './html';
+import { html, trustedMarkup, type Markup } from './html';
 import { describeMovement, invoiceSums, joined, remarksOn } from './money-words';
 import { block, moneyDocument, sealBlock, sums, termsBlock, type MoneyDocument } from './parts';
 
@@ -77,7 +78,19 @@ const historyTable = (entries: HistoryEntry[], currency: string): Markup =>
     </tbody>
   </table>`;
 
-export function invoiceDocument({ invoice, entries, check }: InvoiceWithHistory): MoneyDocument {
+const linkBlock = ({ qr = '', url }: SharedLink): Markup =>
+  html`<div class="block keep online">
+    ${trustedMarkup(qr)}
+    <div>
+      <div class="caption">See it as it stands today</div>
+      <div class="code">${url}</div>
+    </div>
+  </div>`;
+
+export function invoiceDocument(
+  { invoice, entries, check }: InvoiceWithHistory,
+  link?: SharedLink,
+): MoneyDocument {
   const { currency, state, depositToSettle } = invoice;
   const isOpen = isOpenInvoice(state);
   const restsOnTestCard = invoice.payments.some(
@@ -106,6 +119,7 @@ export function invoiceDocument({ invoice, entries, check }: InvoiceWithHistory)
       block('Deposit to settle', depositToSettle > 0 ? deposit : ''),
       block('Note', invoice.note),
       entries.length > 1 && historyTable(entries, currency),
+      link && linkBlock(link),
       termsBlock(invoice.seller.terms),
       sealBlock(invoice.seal, check),
     ]}`,

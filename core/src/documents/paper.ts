@@ -27,17 +27,18 @@ interface Sheet {
   title: string;
   body: Markup;
   css?: string;
+  head?: Markup;
 }
 
 /** A whole document, black on white. */
-export const paper = ({ title, body, css = '' }: Sheet): Markup =>
+export const paper = ({ title, body, css = '', head }: Sheet): Markup =>
   html`<!doctype html>
     <html lang="en">
       <head>
         <meta charset="utf-8" />
         <meta name="viewport" content="width=device-width, initial-scale=1" />
         <title>${title}</title>
-        ${trustedMarkup(`<style>${STYLES}${css}</style>`)}
+        ${head} ${trustedMarkup(`<style>${STYLES}${css}</style>`)}
       </head>
       <body>
         ${body}

@@ -10,6 +10,10 @@ export interface MoneyDocument {
   /** Also the name of its file. */
   title: string;
   markup: Markup;
+  /** What `markup` has in its body, for a link's page. */
+  content: Markup;
+  /** What it was made from, for its mail. */
+  layout: Layout;
 }
 
 const CSS = `
@@ -36,6 +40,8 @@ th, td { padding-top: 4pt; padding-bottom: 4pt; }
 .sums .result { border-top: 1px solid #000; font-weight: 700; }
 .sums .result:last-child { font-size: 12pt; }
 .block { margin-top: 22px; }
+.online { display: flex; align-items: center; gap: 16px; }
+.online svg { flex: none; width: 26mm; height: 26mm; }
 .day { white-space: nowrap; }
 .sums, .seal { break-before: avoid; }
 .seal { margin-top: 22px; padding-top: 10px; border-top: 1px solid #ccc; font-size: 8pt; color: #555; }
@@ -51,6 +57,8 @@ const footer = (title: string): string => `@page {
   @bottom-left { content: "${asCssText(title)}"; font: 8pt sans-serif; color: #555; }
   @bottom-right { content: "Page " counter(page) " of " counter(pages); font: 8pt sans-serif; color: #555; }
 }`;
+
+export const documentCss = (title: string): string => CSS + footer(title);
 
 interface Layout {
   kind: string;
@@ -116,7 +124,7 @@ export function sealBlock(
 export function moneyDocument(layout: Layout): MoneyDocument {
   const { kind, number, mark, seller, addressedAs, customer, facts, headline, body } = layout;
   const { title = `${kind} ${number}` } = layout;
-  const page = html`<div class="letterhead">
+  const content = html`<div class="letterhead">
       <div>
         ${seller.logo && html`<img class="logo" alt="" src="${seller.logo.url}" />`}
         <div class="name written">${seller.name}</div>
@@ -146,5 +154,10 @@ export function moneyDocument(layout: Layout): MoneyDocument {
     </div>
     <div class="headline">${headline}</div>
     ${body}`;
-  return { title, markup: paper({ title, body: page, css: CSS + footer(title) }) };
+  return {
+    title,
+    content,
+    layout,
+    markup: paper({ title, body: content, css: documentCss(title) }),
+  };
 }

@@ -50,7 +50,10 @@ function heldPart(statement: Statement): Markup | null {
   </div>`;
 }
 
-export function statementDocument(statement: Statement): MoneyDocument {
+export function statementDocument(
+  statement: Statement,
+  hrefOf?: (invoiceId: string) => string,
+): MoneyDocument {
   const { currency, from, to, asOf, opening, closing, rows, seller } = statement;
   const shortName = [...statement.customerName].slice(0, NAME_IN_TITLE).join('').trim();
   return moneyDocument({
@@ -87,7 +90,7 @@ export function statementDocument(statement: Statement): MoneyDocument {
             return html`<tr>
               <td class="day">${formatDay(row.date)}</td>
               <td class="day">
-                ${row.invoiceNumber}
+                ${hrefOf ? html`<a href="${hrefOf(row.invoiceId)}">${row.invoiceNumber}</a>` : row.invoiceNumber}
                 <div class="muted code">${shortSeal(row.seal)}</div>
               </td>
               <td>

@@ -14,7 +14,10 @@ import {
 } from '@rigyard/core';
 import { InBusiness } from '../../common/access/access';
 import { Caller, type BusinessActor } from '../../common/access/actor';
+import { Events } from '../../common/events';
+import { CalledAt } from '../../common/http/called-at';
 import { OnInvoice } from '../billing.access';
+import { InvoiceToMail } from '../billing.events';
 import { CreditsService } from '../payments/credits.service';
 import { WriteOffsService } from '../payments/write-offs.service';
 import { InvoiceHistoryService } from '../history/invoice-history.service';
@@ -29,6 +32,7 @@ export class InvoicesController {
     private readonly credits: CreditsService,
     private readonly entries: InvoiceHistoryService,
     private readonly writeOffs: WriteOffsService,
+    private readonly events: Events,
   ) {}
 
   @Post('businesses/:businessId/invoices')
@@ -58,12 +62,15 @@ export class InvoicesController {
   @Post('invoices/:id/send')
   @HttpCode(200)
   @OnInvoice('office')
-  send(
+  async send(
     @Caller() actor: BusinessActor,
     @Param('id') id: string,
     @Body() request: SendInvoiceRequest,
+    @CalledAt() calledAt: string,
   ): Promise<Invoice> {
-    return this.invoices.send(actor, id, request);
+    const sent = await this.invoices.send(actor, id, request);
+    if (request.mail) await this.events.publish(new InvoiceToMail(actor, id, request, calledAt));
+    return sent;
   }
 
   @Post('invoices/:id/void')

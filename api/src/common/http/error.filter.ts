@@ -12,7 +12,7 @@ import type { ApiRequest } from '../access/actor';
 import { ApiError, notFound, wrongState } from '../api-error';
 import { Idempotency } from '../writes/idempotency';
 
-function toApiError(error: unknown): ApiError {
+export function toApiError(error: unknown): ApiError {
   if (error instanceof ApiError) return error;
   if (error instanceof HttpException && error.getStatus() < 500) {
     return error.getStatus() === 404
@@ -40,11 +40,26 @@ function toApiError(error: unknown): ApiError {
   return new ApiError('internal', 'Something went wrong on the server.');
 }
 
+const logger = new Logger('Request');
+
+// Messages can quote what was sent, so only the kind of error and its place are logged.
+export function logFailure(error: unknown, request: ApiRequest): void {
+  const { name, stack = '' } = error instanceof Error ? error : new Error();
+  const route = (request.route as { path?: string } | undefined)?.path;
+  const frames = stack.split('\n').filter((line) => line.startsWith('    at '));
+  logger.error({
+    method: request.method,
+    route,
+    error: name,
+    sqlState: sqlStateOf(error),
+    frames,
+  });
+  logger.debug(String(error));
+}
+
 /** Gives every failure the one error shape. */
 @Catch()
 export class ErrorFilter implements ExceptionFilter {
-  private readonly logger = new Logger('Request');
-
   constructor(private readonly idempotency: Idempotency) {}
 
   async catch(error: unknown, host: ArgumentsHost): Promise<void> {
@@ -53,7 +68,7 @@ export class ErrorFilter implements ExceptionFilter {
     let refusal = toApiError(error);
     // On the way down, the database closes once no caller is left waiting.
     if (refusal.status === 503 && request.socket.destroyed) return;
-    if (refusal.status >= 500) this.log(error, request);
+    if (refusal.status >= 500) logFailure(error, request);
     if (response.headersSent) return void response.destroy();
 
     try {
@@ -66,20 +81,5 @@ export class ErrorFilter implements ExceptionFilter {
       refusal = toApiError(lookupError);
     }
     response.status(refusal.status).json(refusal.body);
-  }
-
-  // Messages can quote what was sent, so only the kind of error and its place are logged.
-  private log(error: unknown, request: ApiRequest): void {
-    const { name, stack = '' } = error instanceof Error ? error : new Error();
-    const route = (request.route as { path?: string } | undefined)?.path;
-    const frames = stack.split('\n').filter((line) => line.startsWith('    at '));
-    this.logger.error({
-      method: request.method,
-      route,
-      error: name,
-      sqlState: sqlStateOf(error),
-      frames,
-    });
-    this.logger.debug(String(error));
   }
 }

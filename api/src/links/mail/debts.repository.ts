@@ -1,0 +1,92 @@
+import { Injectable } from '@nestjs/common';
+import { rolesThatCan, type Day } from '@rigyard/core';
+import { creditHeld } from '../../billing/held/held.sql';
+import { SELLER_TODAY } from '../../billing/invoices/invoice.sql';
+import { Database } from '../../database/database';
+import { allOf, anyOf, isTrue, lit, oneOf, qb, type RowOf } from '../../database/sql';
+import type { Sender } from '../../messages/mail';
+import { UNPAID } from '../unpaid.sql';
+
+const creditorOf = ({ businessId, userId }: Sender) =>
+  qb
+    .selectFrom('businesses as b')
+    .select(({ selectFrom }) => [
+      SELLER_TODAY.as('seller'),
+      'b.currency',
+      'b.time_zone as timeZone',
+      selectFrom('memberships as m')
+        .innerJoin('users as u', 'u.id', 'm.user_id')
+        .select('u.email')
+        .whereRef('m.business_id', '=', 'b.id')
+        .where('m.status', '=', lit('active'))
+        .where('m.role', 'in', oneOf(rolesThatCan('money.manage')))
+        .where('u.email', 'is not', null)
+        .orderBy((eb) => isTrue(eb('u.id', '=', userId)), 'desc')
+        .orderBy((eb) => isTrue(eb('m.role', '=', lit('owner'))), 'desc')
+        .orderBy('m.seq')
+        .limit(lit(1))
+        .as('replyTo'),
+    ])
+    .where('b.id', '=', businessId);
+
+/** The business as its mail shows it. Replies go to the sender, or else to an owner. */
+export type Creditor = RowOf<ReturnType<typeof creditorOf>>;
+
+const DEBTS = UNPAID.select(['i.customer_id as customerId', 'i.pending']);
+
+const DEBTORS = qb
+  .selectFrom('customers as c')
+  .select(({ ref }) => [
+    'c.id',
+    'c.name as customerName',
+    'c.email',
+    creditHeld(ref('c.id')).as('credit'),
+  ]);
+
+export type Debtor = RowOf<typeof DEBTORS> & { invoices: RowOf<typeof DEBTS>[] };
+
+export interface DebtFilter {
+  customerIds?: string[];
+  invoiceIds?: string[];
+  dueBefore?: Day;
+}
+
+@Injectable()
+export class DebtsRepository {
+  constructor(private readonly db: Database) {}
+
+  creditor(sender: Sender): Promise<Creditor> {
+    return this.db.one(creditorOf(sender));
+  }
+
+  /** Those who have such an invoice open, by name. */
+  async debtors(
+    businessId: string,
+    { customerIds, invoiceIds, dueBefore }: DebtFilter,
+  ): Promise<Debtor[]> {
+    const debts = await this.db.rows(
+      DEBTS.where('i.business_id', '=', businessId).where((eb) =>
+        allOf(
+          customerIds && eb('i.customer_id', '=', anyOf(customerIds)),
+          invoiceIds && eb('i.id', '=', anyOf(invoiceIds)),
+          dueBefore && eb('i.due_date', '<', dueBefore),
+        ),
+      ),
+    );
+    const ids = [...new Set(debts.flatMap(({ customerId }) => customerId ?? []))];
+    const customers = await this.db.rows(
+      DEBTORS.where('c.id', '=', anyOf(ids)).orderBy('c.folded_name'),
+    );
+    const byId = new Map<string | null, Debtor>(
+      customers.map((each) => [each.id, { ...each, invoices: [] }]),
+    );
+    for (const debt of debts) byId.get(debt.customerId)?.invoices.push(debt);
+    return [...byId.values()];
+  }
+
+  /** Whether or not they owe anything. */
+  async customer(businessId: string, id: string): Promise<Debtor> {
+    const [owing] = await this.debtors(businessId, { customerIds: [id] });
+    return owing ?? { ...(await this.db.one(DEBTORS.where('c.id', '=', id))), invoices: [] };
+  }
+}

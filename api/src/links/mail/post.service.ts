@@ -1,0 +1,94 @@
+import { Injectable } from '@nestjs/common';
+import type { CustomerMail, CustomerMailKind, MailRun, Owing } from '@rigyard/core';
+import type { BusinessActor } from '../../common/access/actor';
+import { refusalAt } from '../../common/api-error';
+import { Clock } from '../../common/clock';
+import type { Sender } from '../../messages/mail';
+import { Mailer } from '../../messages/mailer';
+import type { LinkTarget } from '../links.repository';
+import { LinksService } from '../links.service';
+import { DebtsRepository, type Creditor, type Debtor } from './debts.repository';
+
+/** Who mails, and where they reached the server. */
+export interface Poster extends Sender {
+  calledAt: string;
+}
+
+type Letterhead = Creditor & Pick<Owing, 'today'>;
+
+export interface Envelope {
+  kind: CustomerMailKind;
+  to: string;
+  customerId: string;
+  invoiceIds: string[];
+  opens: LinkTarget;
+  write: (url: string, from: Letterhead) => CustomerMail;
+}
+
+export const posterOf = ({ business, userId }: BusinessActor, calledAt: string): Poster => ({
+  businessId: business.id,
+  userId,
+  calledAt,
+});
+
+export function addressOf(name: string, email: string, typed?: string): string {
+  const address = typed || email;
+  if (!address) throw refusalAt('invalid', 'mailTo', `Enter an email address for ${name}.`);
+  return address;
+}
+
+/** Gives each mail to a customer a link of its own, and queues it. */
+@Injectable()
+export class PostService {
+  constructor(
+    private readonly debts: DebtsRepository,
+    private readonly links: LinksService,
+    private readonly mailer: Mailer,
+    private readonly clock: Clock,
+  ) {}
+
+  async letterhead(sender: Sender): Promise<Letterhead> {
+    const creditor = await this.debts.creditor(sender);
+    return { ...creditor, today: this.clock.today(creditor.timeZone) };
+  }
+
+  async send({ calledAt, ...sender }: Poster, envelopes: Envelope[]): Promise<void> {
+    if (envelopes.length === 0) return;
+    const { businessId } = sender;
+    const from = await this.letterhead(sender);
+    const replyTo = from.replyTo ? { name: from.seller.name, address: from.replyTo } : undefined;
+    const linked = envelopes.map((each) => ({
+      ...each,
+      link: this.links.draw(each.opens, calledAt),
+    }));
+    await this.links.store(
+      businessId,
+      linked.map(({ link }) => link),
+    );
+    await this.mailer.queueToCustomers(
+      sender,
+      linked.map(({ kind, to, customerId, invoiceIds, write, link: { url } }) => ({
+        ...write(url, from),
+        kind,
+        to: to.toLowerCase(),
+        about: [customerId, ...invoiceIds],
+        replyTo,
+        demand: kind === 'reminder' ? { businessId, invoiceIds, url } : undefined,
+      })),
+    );
+  }
+
+  /** Leaves out those who have no address. */
+  async sendToEach(
+    poster: Poster,
+    debtors: Debtor[],
+    envelopeOf: (debtor: Debtor) => Envelope,
+  ): Promise<MailRun> {
+    const reached = debtors.filter(({ email }) => email);
+    await this.send(poster, reached.map(envelopeOf));
+    return {
+      queued: reached.length,
+      withoutAddress: debtors.flatMap(({ email, customerName }) => (email ? [] : customerName)),
+    };
+  }
+}

@@ -1,0 +1,116 @@
+import { Injectable, Logger } from '@nestjs/common';
+import {
+  addDays,
+  dayIn,
+  hourIn,
+  REMINDER_HOUR,
+  sumOf,
+  type CustomerReminders,
+  type Day,
+  type ReminderSchedule,
+  type UnpaidInvoice,
+} from '@rigyard/core';
+import { Clock } from '../../common/clock';
+import { Events } from '../../common/events';
+import { Jobs } from '../../common/jobs';
+import { Turns } from '../../common/turns/turns';
+import { CustomerRecords } from '../../customers/customer-records.service';
+import { CustomersMerging } from '../../customers/customer.events';
+import { Database } from '../../database/database';
+import { Mailer } from '../../messages/mailer';
+import { DebtsRepository, type Debtor } from '../mail/debts.repository';
+import { PostService, type Poster } from '../mail/post.service';
+import { RemindersRepository, type Schedule } from './reminders.repository';
+import { reminderTo } from './reminders.service';
+
+const LOOK_EVERY_MS = 10 * 60_000;
+
+/** Credit on account and a card payment under way are money that they have already paid. */
+const hasMoreToPay = ({ invoices, credit }: Debtor): boolean =>
+  sumOf(invoices.map(({ balance, pending }) => balance - pending)) > credit;
+
+/** Automatic reminders: once a day for each business that has chosen days for them. */
+@Injectable()
+export class ReminderScheduleService {
+  private readonly logger = new Logger(ReminderScheduleService.name);
+
+  constructor(
+    private readonly reminders: RemindersRepository,
+    private readonly debts: DebtsRepository,
+    private readonly post: PostService,
+    private readonly customers: CustomerRecords,
+    private readonly mailer: Mailer,
+    private readonly turns: Turns,
+    private readonly db: Database,
+    private readonly clock: Clock,
+    jobs: Jobs,
+    events: Events,
+  ) {
+    if (mailer.delivery !== 'none') jobs.every('reminders', LOOK_EVERY_MS, () => this.runDue());
+    events.on(CustomersMerging, async ({ mergedId, survivorId }) => {
+      if ((await reminders.exemptAmong([mergedId])).size > 0)
+        await reminders.setExempt(survivorId, true);
+    });
+  }
+
+  async get(businessId: string): Promise<ReminderSchedule> {
+    return { days: await this.reminders.days(businessId) };
+  }
+
+  async set(poster: Poster, { days }: ReminderSchedule): Promise<ReminderSchedule> {
+    if (days.length > 0) await this.mailer.requireSender(poster);
+    await this.reminders.setDays(poster.businessId, days, poster.calledAt);
+    return { days };
+  }
+
+  async ofCustomer(businessId: string, customerId: string): Promise<CustomerReminders> {
+    const { id } = await this.customers.get(businessId, customerId);
+    return { automatic: (await this.reminders.exemptAmong([id])).size === 0 };
+  }
+
+  async setOfCustomer(
+    businessId: string,
+    customerId: string,
+    { automatic }: CustomerReminders,
+  ): Promise<CustomerReminders> {
+    const { id } = await this.customers.lock(businessId, customerId);
+    await this.reminders.setExempt(id, !automatic);
+    return { automatic };
+  }
+
+  async runDue(): Promise<void> {
+    const now = this.clock.now();
+    for (const schedule of await this.reminders.running()) {
+      const { businessId, timeZone, lastRunOn } = schedule;
+      const today = dayIn(timeZone, now);
+      if (lastRunOn === today || hourIn(timeZone, now) < REMINDER_HOUR) continue;
+      // A business that is over its limit for mail must not hold up the others.
+      await this.turns.writes
+        .run(businessId, () => this.db.transaction(() => this.run(schedule, today)))
+        .catch((error: unknown) =>
+          this.logger.warn(`Reminders of ${businessId} wait: ${String(error)}`),
+        );
+    }
+  }
+
+  /** The day is claimed in the transaction that queues its mail, so it happens once or not at all. */
+  private async run({ businessId, timeZone, days, calledAt }: Schedule, today: Day): Promise<void> {
+    if (!(await this.reminders.claim(businessId, today))) return;
+    const debtors = await this.debts.debtors(businessId, { dueBefore: today });
+    const exempt = await this.reminders.exemptAmong(debtors.map(({ id }) => id));
+    const latest = await this.mailer.latestAbout(
+      'reminder',
+      debtors.flatMap(({ invoices }) => invoices.map(({ id }) => id)),
+    );
+    // Any chosen day since its last reminder counts, so a day on which the server was off is made up.
+    const isDue = ({ id, dueDate }: UnpaidInvoice): boolean => {
+      const last = latest.get(id);
+      const since = last ? dayIn(timeZone, last.createdAt) : dueDate;
+      return days.map((late) => addDays(dueDate, late)).some((day) => day > since && day <= today);
+    };
+    const due = debtors.filter(
+      (each) => !exempt.has(each.id) && hasMoreToPay(each) && each.invoices.some(isDue),
+    );
+    await this.post.sendToEach({ businessId, userId: null, calledAt }, due, reminderTo);
+  }
+}
