@@ -6,6 +6,7 @@ import { BusinessesModule } from './businesses/businesses.module';
 import { CustomersModule } from './customers/customers.module';
 import { DashboardModule } from './dashboard/dashboard.module';
 import { FleetFilesModule } from './fleet-files/fleet-files.module';
+import { HandoversModule } from './handovers/handovers.module';
 import { HealthModule } from './health/health.module';
 import { LinksModule } from './links/links.module';
 import { ListingsModule } from './listings/listings.module';
@@ -30,6 +31,7 @@ import { WorkOrdersModule } from './work-orders/work-orders.module';
     CustomersModule,
     DashboardModule,
     FleetFilesModule,
+    HandoversModule,
     HealthModule,
     LinksModule,
     ListingsModule,

@@ -4,6 +4,7 @@ export * from './common';
 export * from './customers';
 export * from './dashboard';
 export * from './documents';
+export * from './handovers';
 export * from './links';
 export * from './machines';
 export * from './models';

@@ -1,5 +1,6 @@
 import type { Contract, Customer, Invoice, Machine } from '@rigyard/core';
 import type { Demo, Topic } from '../demo';
+import { signedOut, takenBack } from './handovers';
 import { sendAndCollect } from './money';
 
 const REGULARS = [
@@ -35,7 +36,7 @@ async function hire(demo: Demo, customers: Customer[], machines: Machine[]): Pro
   const path = `/contracts/${contract.id}`;
   const rentals = contract.rentals.map(({ id }) => ({ rentalId: id }));
   if (contract.deposit > 0) holdDeposit(demo, contract, days);
-  demo.after(2, () => manager.post(`${path}/check-out`, { rentals }));
+  demo.after(2, () => manager.post(`${path}/check-out`, signedOut(rentals)));
   // The office gets to each four weeks' bill three days late.
   for (let billed = 28; billed + 3 < days; billed += 28) {
     demo.after(billed + 4, async () => {
@@ -44,7 +45,7 @@ async function hire(demo: Demo, customers: Customer[], machines: Machine[]): Pro
     });
   }
   demo.after(days + 1, async () => {
-    const { invoices } = await manager.post<Contract>(`${path}/return`, { rentals });
+    const { invoices } = await manager.post<Contract>(`${path}/return`, takenBack(rentals, days));
     sendAndCollect(demo, `/invoices/${invoices.at(-1)?.id}`);
     demo.after(demo.between(1, 6), () => hire(demo, customers, machines));
   });

@@ -3,6 +3,7 @@ import type {
   CreateWorkOrderRequest,
   Invoice,
   Page,
+  RecentWork,
   TakeOutOfServiceRequest,
   UpdateWorkOrderRequest,
   WorkOrder,
@@ -18,6 +19,9 @@ export const fetchWorkOrders = (
 ): Promise<Page<WorkOrder>> => api.get(`/businesses/${businessId}/work-orders`, query);
 
 export const fetchWorkOrder = (id: string): Promise<WorkOrder> => api.get(`/work-orders/${id}`);
+
+export const fetchRecentWork = (id: string): Promise<RecentWork> =>
+  api.get(`/work-orders/${id}/recent-work`);
 
 export const createWorkOrder = (
   businessId: string,

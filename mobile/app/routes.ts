@@ -78,6 +78,8 @@ export const SCREENS = {
     load: () => import('./(app)/machines/[id]/(tabs)/ratings'),
   },
   '/machines/:id/edit': { load: () => import('./(app)/machines/[id]/edit') },
+  '/machines/:id/next': { load: () => import('./(app)/machines/[id]/next') },
+  '/scan': { load: () => import('./(app)/scan') },
   '/maintenance/new': {
     query: ['machineId', 'type', 'planId'],
     load: () => import('./(app)/maintenance/new'),
@@ -138,7 +140,10 @@ export const SCREENS = {
     query: ['state', 'assignee', ...ORDER],
     load: () => import('./(app)/(sections)/work-orders'),
   },
-  '/work-orders/new': { query: ['machineId'], load: () => import('./(app)/work-orders/new') },
+  '/work-orders/new': {
+    query: ['machineId', 'description'],
+    load: () => import('./(app)/work-orders/new'),
+  },
   '/work-orders/:id': { load: () => import('./(app)/work-orders/[id]/index') },
   '/work-orders/:id/edit': { query: ['only'], load: () => import('./(app)/work-orders/[id]/edit') },
 

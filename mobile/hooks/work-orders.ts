@@ -3,6 +3,7 @@ import type {
   CompleteWorkOrderRequest,
   CreateWorkOrderRequest,
   Invoice,
+  RecentWork,
   TakeOutOfServiceRequest,
   UpdateWorkOrderRequest,
   WorkOrder,
@@ -12,6 +13,7 @@ import {
   completeWorkOrder,
   createWorkOrder,
   deleteWorkOrder,
+  fetchRecentWork,
   fetchWorkOrder,
   fetchWorkOrders,
   invoiceWorkOrder,
@@ -42,6 +44,9 @@ export function useWorkOrder(id: string): Loaded<WorkOrder> {
     seed: () => listRow(['work-orders'], id),
   });
 }
+
+export const useRecentWork = (orderId: string): Loaded<RecentWork> =>
+  useRecord(['recent-work', orderId], () => fetchRecentWork(orderId));
 
 const DOING: Record<WorkOrderStep, string> = {
   start: 'Starting',

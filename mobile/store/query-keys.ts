@@ -22,6 +22,7 @@ interface QueryParts {
   'held-history': [customerId: Id];
   'held-list': [businessId: Id];
   'held-totals': [businessId: Id];
+  handovers: [rentalId: Id];
   invoice: [id: Id];
   'invoice-totals': [businessId: Id, filters: object];
   invoices: [businessId: Id, filters: object];
@@ -53,6 +54,7 @@ interface QueryParts {
   readings: [machineId: Id];
   receipt: [id: Id];
   receipts: [customerId: Id, filters: object];
+  'recent-work': [orderId: Id];
   rental: [id: Id];
   rentals: [side: string, businessId: Id, machineId: Id, filters: object];
   'saved-charges': [businessId: Id];
@@ -125,6 +127,7 @@ export const VIEWS_OF = {
     'machine-figures',
     'machine-hints',
     'fleet-report',
+    'handovers',
     'machine-documents',
     'machine-history',
     'machines',
@@ -132,6 +135,7 @@ export const VIEWS_OF = {
     'maintenance-due',
     'maintenance-record',
     'readings',
+    'recent-work',
     'service-plan',
     'service-plans',
   ],

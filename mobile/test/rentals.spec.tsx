@@ -2,6 +2,7 @@ import { shownHeaderOf, type ListingDetail, type Rental, type WorkOrder } from '
 import {
   BUSINESS,
   cannedApi,
+  fireEvent,
   NOW,
   openApp,
   pageOf,
@@ -355,4 +356,38 @@ test('a contract warns of a draft that bills days after an early return', async 
   };
   await openApp(`/contracts/${ID}`, { api: { [`GET /contracts/${ID}`]: contract } });
   expect(screen.getByText(/^A draft bills Mini digger beyond its price/)).toBeTruthy();
+});
+
+test('a check-out takes the fuel level and a signature drawn with a finger', async () => {
+  const approved = { ...rental, state: 'approved', sides: ['owner'] };
+  const contract = {
+    ...approved,
+    today: '2027-03-10',
+    rentals: [approved],
+    charges: [],
+    bills: [],
+    invoices: [],
+  };
+  await openApp(`/rentals/${ID}`, {
+    api: { [`GET /rentals/${ID}`]: approved, [`GET /contracts/${ID}`]: contract },
+  });
+  for (const name of ['Check out', 'Fuel, photos and signature', 'Empty', 'Take a signature'])
+    await press(name);
+  const pad = screen.getByLabelText('Signature').parent;
+  await fireEvent(pad, 'layout', { nativeEvent: { layout: { width: 300 } } });
+  await fireEvent(pad, 'responderGrant', { nativeEvent: { locationX: 10, locationY: 20 } });
+  await fireEvent(pad, 'responderMove', { nativeEvent: { locationX: 400, locationY: -5 } });
+  for (const name of ['Use signature', 'Confirm check-out']) await press(name);
+  expect(sentTo(`POST /contracts/${ID}/check-out`)[0].body.rentals).toMatchObject([
+    { fuelPct: 0, signature: 'M20 40L20 40L600 0' },
+  ]);
+});
+
+test("a listed machine's label takes a renter to its listing", async () => {
+  await openApp(`/machines/${ID}`, {
+    as: 'renter',
+    api: { [`GET /machines/${ID}`]: refuse('not_permitted'), [`GET /listings/${ID}`]: listing },
+  });
+  await press('Request rental');
+  expect(screen).toHavePathname(`/listings/${ID}/request`);
 });

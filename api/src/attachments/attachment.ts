@@ -16,6 +16,7 @@ export const ATTACHMENT_KINDS = {
   logo: { isPublic: true, takesPdf: false },
   machine_photo: { isPublic: true, takesPdf: false },
   maintenance_photo: { isPublic: true, takesPdf: false },
+  handover_photo: { isPublic: false, takesPdf: false },
   machine_document: { isPublic: false, takesPdf: true },
 } satisfies Record<string, KindRules>;
 

@@ -89,6 +89,12 @@ export class AttachmentsService {
     return new StreamableFile(file.createReadStream(), { type: row.mediaType, length });
   }
 
+  /** Of the file as it is now. Undefined if it is gone. */
+  async hashOnDisk(owner: Owner, id: string): Promise<string | undefined> {
+    const row = (await this.attachments.ofOwner(owner)).find((each) => each.id === id);
+    return row && (await this.files.measure(row).catch(ifMissing))?.sha256;
+  }
+
   /** In a write's transaction: gives up the owner's files, or those chosen, to be erased after the commit. */
   async release(
     owner: Owner,

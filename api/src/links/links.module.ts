@@ -1,6 +1,7 @@
 import { Module } from '@nestjs/common';
 import { BillingModule } from '../billing/billing.module';
 import { CustomersModule } from '../customers/customers.module';
+import { HandoversModule } from '../handovers/handovers.module';
 import { MessagesModule } from '../messages/messages.module';
 import { RatingsModule } from '../ratings/ratings.module';
 import { ReportsModule } from '../reports/reports.module';
@@ -16,13 +17,27 @@ import { RemindersController } from './reminders/reminders.controller';
 import { RemindersRepository } from './reminders/reminders.repository';
 import { RemindersService } from './reminders/reminders.service';
 import { ReminderScheduleService } from './reminders/schedule.service';
+import { SharedHandoversController } from './shared-handovers.controller';
 import { SharedController } from './shared.controller';
 import { SharedRepository } from './shared.repository';
 import { SharedService } from './shared.service';
 
 @Module({
-  imports: [BillingModule, CustomersModule, MessagesModule, RatingsModule, ReportsModule],
-  controllers: [CustomerMailController, LinksController, RemindersController, SharedController],
+  imports: [
+    BillingModule,
+    CustomersModule,
+    HandoversModule,
+    MessagesModule,
+    RatingsModule,
+    ReportsModule,
+  ],
+  controllers: [
+    CustomerMailController,
+    LinksController,
+    RemindersController,
+    SharedController,
+    SharedHandoversController,
+  ],
   providers: [
     DebtsRepository,
     DocumentMailService,

@@ -56,16 +56,25 @@ export class SharedService {
   /** One of the invoices behind a statement's link. */
   async openInvoice(visit: Visit, id: string): Promise<SharedInvoice> {
     const link = await this.admit(visit);
-    const isTheirs =
-      link.kind === 'customer' && isId(id) && (await this.shared.wasSentTo(link.id, id));
-    if (!isTheirs) throw closed();
+    if (!(await this.isOnStatement(link, id))) throw closed();
     return this.turns.reads.run(link.business.id, () => this.invoice(id));
+  }
+
+  /** By the invoice's own link, or by its customer's statement's. */
+  async admitToInvoice(visit: Visit, id: string): Promise<void> {
+    const link = await this.admit(visit);
+    if (!(link.kind === 'invoice' ? link.id === id : await this.isOnStatement(link, id)))
+      throw closed();
   }
 
   /** Null for a statement's link. */
   async invoiceIdOf(visit: Visit): Promise<string | null> {
     const { kind, id } = await this.admit(visit);
     return kind === 'invoice' ? id : null;
+  }
+
+  private async isOnStatement(link: OpenLink, id: string): Promise<boolean> {
+    return link.kind === 'customer' && isId(id) && (await this.shared.wasSentTo(link.id, id));
   }
 
   private async admit({ token, address }: Visit): Promise<OpenLink> {

@@ -9,12 +9,14 @@ import {
   WorkOrderQuery,
   type Invoice,
   type Page,
+  type RecentWork,
   type WorkOrder,
   type WorkOrderAction,
 } from '@rigyard/core';
 import { InBusiness, OnRecord } from '../common/access/access';
 import { Caller, type BusinessActor } from '../common/access/actor';
 import { OnMachine } from '../machines/machine.access';
+import { RecentWorkService } from './recent-work.service';
 import { WorkOrderEditsService } from './work-order-edits.service';
 import { WorkOrderStepsService } from './work-order-steps.service';
 import { WORK_ORDER } from './work-orders.access';
@@ -30,6 +32,7 @@ export class WorkOrdersController {
     private readonly orders: WorkOrdersService,
     private readonly edits: WorkOrderEditsService,
     private readonly steps: WorkOrderStepsService,
+    private readonly recent: RecentWorkService,
   ) {}
 
   @Get('businesses/:businessId/work-orders')
@@ -71,6 +74,12 @@ export class WorkOrdersController {
   @OnRecord(WORK_ORDER, { permission: 'workOrders.manage', party: 'workOrders.viewAssigned' })
   get(@Caller() actor: BusinessActor, @Param('id') id: string): Promise<WorkOrder> {
     return this.orders.get(actor, id);
+  }
+
+  @Get('work-orders/:id/recent-work')
+  @OnRecord(WORK_ORDER, { permission: 'workOrders.manage', party: 'workOrders.viewAssigned' })
+  recentWork(@Caller() actor: BusinessActor, @Param('id') id: string): Promise<RecentWork> {
+    return this.recent.before(actor, id);
   }
 
   @Patch('work-orders/:id')

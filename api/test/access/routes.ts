@@ -12,6 +12,8 @@ const BY_CALLERS: [string[], string][] = [
     `GET /health
      GET /photos/:photo
      GET /shared/:link
+     GET /shared/:link/invoices/:invoice/handovers
+     GET /shared/:link/invoices/:invoice/handovers/:rental/:handoverPhoto
      GET /shared/:statementLink/invoices/:invoice
      POST /auth/sign-up
      POST /auth/sign-in
@@ -130,6 +132,7 @@ const BY_CALLERS: [string[], string][] = [
     [...OFFICE, 'mechanic'],
     `GET /memberships/:mechanicsMembership
      GET,PATCH /work-orders/:mechanicsOrder
+     GET /work-orders/:mechanicsOrder/recent-work
      POST /work-orders/:mechanicsOrder/start
      POST /work-orders/:mechanicsOrder/complete
      POST /work-orders/:mechanicsOrder/cancel`,
@@ -167,6 +170,8 @@ const BY_CALLERS: [string[], string][] = [
      POST /rentals/:rental/decline
      POST /rentals/:rental/check-out
      POST /rentals/:rental/return
+     POST /rentals/:rental/handovers/notes
+     POST /rentals/:rental/handovers/photos?direction=out
      POST /rentals/:rental/generate-invoice
      POST /rentals/:rental/extend
      POST /rentals/:rental/swap
@@ -242,6 +247,8 @@ const BY_CALLERS: [string[], string][] = [
   [
     [...READERS, 'customer'],
     `GET /rentals/:rental
+     GET /rentals/:rental/handovers
+     GET /rentals/:rental/handovers/photos/:handoverPhoto
      GET /contracts/:contract
      GET /invoices/:invoice
      GET /customers/:customerRecord/held

@@ -1,6 +1,7 @@
 import { photoName } from '@rigyard/core';
 import sharp from 'sharp';
 import { addMachine, addMaintenance, addPlan, sendDocument } from '../machines/fixtures';
+import { sendHandoverPhoto } from '../rentals/fixtures';
 import { clientOf, ok, signUp, signUpMember, signUpOwner } from '../support';
 
 /** Figures that only invoices and payments hold: no rate, deposit or line of work equals one. */
@@ -96,6 +97,9 @@ export async function buildYard(server) {
       )
     ).id,
     photo: photoName(photos[0]),
+    handoverPhoto: photoName(
+      (await ok(sendHandoverPhoto(owner, { id: trade.rental }, 'out', image))).photos[0],
+    ),
     maintenance: (await addMaintenance(owner, machine, { date: '2027-03-01' })).id,
     plan: (await addPlan(owner, [machine], { everyMonths: 6 })).id,
     document: (await ok(sendDocument(owner, machine))).id,

@@ -64,6 +64,11 @@ export async function counterOf(server, owner: Owner, details = {}) {
   };
 }
 
+export const sendHandoverPhoto = (who: Account, rental: { id: string }, direction, photo: Buffer) =>
+  who
+    .post(`/rentals/${rental.id}/handovers/photos?direction=${direction}`)
+    .attach('file', photo, 'photo.png');
+
 const STEPS = { approved: 'approve', active: 'check-out', returned: 'return' };
 
 /** A new rental, taken as far as `state`. A completed one is paid in cash. */

@@ -1,5 +1,6 @@
 export * from './account-receipt';
 export * from './credit-note';
+export * from './handover';
 export * from './hire-agreement';
 export * from './html';
 export * from './invoice';

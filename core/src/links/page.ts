@@ -43,6 +43,7 @@ function invoiceExtras(
           is not taken off this balance.
         </p>`,
       ),
+    hire && leadsTo(`/api/v1/shared/${token}/invoices/${invoice.id}/handovers`, 'Handover record'),
     isBehindStatement
       ? leadsTo(`${LINK_PAGES}/${token}`, 'Back to the statement')
       : hire?.canBeRated && leadsTo(`/rate?token=${token}`, 'Rate this hire'),

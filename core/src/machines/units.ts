@@ -14,3 +14,7 @@ export const describeUnit = (unitNumber: string): string =>
 /** How staff know a machine: "Unit 14 · Mini digger". */
 export const machineTitle = (machine: { name: string; unitNumber?: string | null }): string =>
   machine.unitNumber ? `${describeUnit(machine.unitNumber)} · ${machine.name}` : machine.name;
+
+/** The host is passed over, so that labels outlast a move of the server. */
+export const machineIdOnLabel = (text: string): string | undefined =>
+  /\/machines\/([\da-f-]{36})$/.exec(text.trim().toLowerCase())?.[1];

@@ -11,13 +11,13 @@ import {
   IsMoney,
   IsNested,
   IsOneOf,
-  IsQuantity,
   IsText,
   PartialOf,
 } from '../models';
 import { totalsOf, type Money, type PricedLine, type Totals } from '../numbers';
 import type { Billable, Charge } from './bills';
 import { DatesRequest, hireDateProblems } from './bookings';
+import { ChargeRequest } from './charge-request';
 import { hirePrice, rentalDays, type Rates } from './pricing';
 import type { Rental } from './rentals';
 import type { RentalSide } from './states';
@@ -87,21 +87,6 @@ export class HireMachineRequest {
   /** With the contract's `checkOut`. */
   @IsNested(CheckOutRequest, { optional: true })
   handover?: CheckOutRequest;
-}
-
-export class ChargeRequest {
-  /** Of a charge that the contract already has. */
-  @IsId({ optional: true })
-  id?: string;
-
-  @IsText({ max: 500, whenMissing: 'Say what this charge is for.' })
-  description!: string;
-
-  @IsQuantity({ whenMissing: 'Enter a quantity.' })
-  qty!: number;
-
-  @IsMoney({ whenMissing: 'Enter a price.' })
-  unitPrice!: Money;
 }
 
 export class CreateContractRequest extends DatesRequest {

@@ -1,5 +1,6 @@
 export * from './bills';
 export * from './bookings';
+export * from './charge-request';
 export * from './chart';
 export * from './contracts';
 export * from './hires';

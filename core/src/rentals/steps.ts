@@ -1,7 +1,9 @@
 import { CreditRequest } from '../billing';
 import type { Day } from '../common/days';
 import { LIMITS } from '../common/limits';
+import { HANDOVER_LIMITS, IsSignature } from '../handovers';
 import { IsDay, IsFlag, IsId, IsListOf, IsNested, IsText, IsWhole, PartialOf } from '../models';
+import { ChargeRequest } from './charge-request';
 import { MeterRequest } from './meter-request';
 
 /** What is noted as a machine leaves or comes back. */
@@ -9,11 +11,18 @@ export class HandoverRequest extends MeterRequest {
   @IsWhole({ min: 0, max: 100, optional: true })
   fuelPct?: number;
 
-  @IsText({ max: 2000, optional: true })
+  @IsText({ max: HANDOVER_LIMITS.noteCharacters, optional: true })
   condition?: string;
 
   @IsText({ max: 200, optional: true })
   signedBy?: string;
+
+  @IsSignature()
+  signature?: string;
+
+  /** `sealOfTerms` of what the signer read. The signature is refused if the terms now differ. */
+  @IsText({ max: 100, optional: true })
+  termsSeal?: string;
 }
 
 class DatedHandoverRequest extends HandoverRequest {
@@ -93,6 +102,10 @@ export class ReturnContractRequest {
 
   @IsListOf(RentalComingBack, RENTALS)
   rentals!: RentalComingBack[];
+
+  /** For fuel or damage. They join the contract's charges before its last bill is drafted. */
+  @IsListOf(ChargeRequest, { max: LIMITS.lines, noun: 'charge', optional: true })
+  charges?: ChargeRequest[];
 }
 
 export class ExtendContractRequest extends ExtendRequest {

@@ -7,6 +7,7 @@ import {
   MAX_PLANS,
   type DueItem,
   type MaintenanceType,
+  type MaintenanceRecord,
 } from '../machines';
 import {
   IsDay,
@@ -87,6 +88,11 @@ export interface WorkOrder {
   invoiced?: boolean;
   archived: boolean;
   createdAt: Instant;
+}
+
+/** The latest maintenance of an order's machine, without its cost. Empty once the order is over. */
+export interface RecentWork {
+  records: Pick<MaintenanceRecord, 'id' | 'date' | 'type' | 'description' | 'hourMeter'>[];
 }
 
 export class TakeOutOfServiceRequest {

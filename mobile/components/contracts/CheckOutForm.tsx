@@ -8,6 +8,7 @@ import {
 } from '@rigyard/core';
 import type { ReactElement } from 'react';
 import { useFieldValue, useRequestForm, YardDateField, YardForm } from '@/components/form';
+import { placesOfChosen, sendHandovers } from '@/components/handovers/send-handovers';
 import { HandoverFields, HandoverSubmit } from '@/components/rentals/HandoverFields';
 import { YardNotice } from '@/components/ui';
 import { useContractStep } from '@/hooks/contracts';
@@ -43,7 +44,10 @@ export function CheckOutForm({ contract, rentals, onDone }: StepProps): ReactEle
     model: CheckOutContractRequest,
     values: allOf(rentals),
     check: noneChosen,
-    onSubmit: (request) => meter.sendEach(request, checkOut.run).then(onDone),
+    onSubmit: (request): Promise<void> =>
+      sendHandovers(form.getValues(), placesOfChosen(request.rentals, rentals, 'out'), () =>
+        meter.sendEach(request, checkOut.run),
+      ).then(onDone),
   });
   const on = useFieldValue(form, 'on') ?? today;
   return (
@@ -59,7 +63,12 @@ export function CheckOutForm({ contract, rentals, onDone }: StepProps): ReactEle
                 currency={currency}
               />
             )}
-            <HandoverFields direction="out" at={at} machineId={rental.machineId} />
+            <HandoverFields
+              direction="out"
+              at={at}
+              rentalId={rental.id}
+              machineId={rental.machineId}
+            />
           </>
         )}
       </ChosenRentalsField>

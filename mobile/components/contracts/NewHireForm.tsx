@@ -6,11 +6,13 @@ import {
   sumOf,
   totalRows,
   type Business,
+  type Contract,
   type Day,
 } from '@rigyard/core';
 import type { ReactElement } from 'react';
 import { CustomerField } from '@/components/customers/CustomerField';
 import { useFieldValue, useRequestForm, YardForm, YardSubmit } from '@/components/form';
+import { sendHandovers } from '@/components/handovers/send-handovers';
 import { Sums } from '@/components/ledger/Sums';
 import { MeterQuestion } from '@/components/machines/MeterQuestion';
 import {
@@ -64,7 +66,15 @@ export function NewHireForm({ business, customerId, machineId, from }: Props): R
     },
     check: (request) => newContractProblems(withoutBlankHandovers(request)),
     async onSubmit(request): Promise<void> {
-      const { id } = await meter.sendEach(withoutBlankHandovers(request), book.run);
+      const { id } = await sendHandovers<Contract>(
+        form.getValues(),
+        request.machines.map((_line, index) => ({
+          at: `machines.${index}.handover.`,
+          direction: 'out',
+          rentalOf: ({ rentals }) => rentals[index],
+        })),
+        () => meter.sendEach(withoutBlankHandovers(request), book.run),
+      );
       router.replace(`/contracts/${id}`);
     },
   });

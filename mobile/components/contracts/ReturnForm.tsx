@@ -14,12 +14,16 @@ import {
 } from '@rigyard/core';
 import type { ReactElement } from 'react';
 import {
+  isPriced,
   useFieldValue,
   useRequestForm,
   YardDateField,
   YardForm,
+  YardLinesField,
   YardToggleField,
 } from '@/components/form';
+import { placesOfChosen, sendHandovers } from '@/components/handovers/send-handovers';
+import { MoreFields } from '@/components/machines/MoreFields';
 import { HandoverFields, HandoverSubmit } from '@/components/rentals/HandoverFields';
 import { YardGrid, YardMoneyRow, YardText } from '@/components/ui';
 import { useContractStep } from '@/hooks/contracts';
@@ -35,17 +39,23 @@ export function ReturnForm({ contract, rentals, onDone }: StepProps): ReactEleme
     model: ReturnContractRequest,
     values: allOf(rentals),
     check: noneChosen,
-    onSubmit: (request): Promise<void> => meter.sendEach(request, takeBack.run).then(onDone),
+    onSubmit: (request): Promise<void> =>
+      sendHandovers(form.getValues(), placesOfChosen(request.rentals, rentals, 'back'), () =>
+        meter.sendEach(request, takeBack.run),
+      ).then(onDone),
   });
   const entered = {
     on: useFieldValue(form, 'on') ?? today,
     billThrough: useFieldValue(form, 'billThrough'),
     chargeExtraDays: useFieldValue(form, 'chargeExtraDays'),
   };
+  const added = (useFieldValue(form, 'charges') ?? [])
+    .filter(isPriced)
+    .map((charge, index) => ({ ...charge, id: `new ${index}` }));
   const after = (useFieldValue(form, 'rentals') ?? []).reduce<Billable>(
     (before, { rentalId }) =>
       withRental(before, rentalId, returnChanges(hireOf(before, rentalId), entered, today)),
-    contract,
+    { ...contract, charges: [...contract.charges, ...added] },
   );
   const bill = closingBill(after, today);
   const takeBack = useContractStep(contract, 'return', { billTotal: bill?.total ?? 0 });
@@ -70,7 +80,7 @@ export function ReturnForm({ contract, rentals, onDone }: StepProps): ReactEleme
                   currency={currency}
                 />
               )}
-              <HandoverFields direction="back" at={at} machineId={machineId} />
+              <HandoverFields direction="back" at={at} rentalId={id} machineId={machineId} />
               {!isCounter && extraDays > 0 && (
                 <YardToggleField
                   name="chargeExtraDays"
@@ -82,6 +92,14 @@ export function ReturnForm({ contract, rentals, onDone }: StepProps): ReactEleme
           );
         }}
       </ChosenRentalsField>
+      <MoreFields label="Charge for fuel or damage" names={[]}>
+        <YardLinesField
+          name="charges"
+          label="Fuel or damage"
+          addLabel="Add a charge"
+          currency={currency}
+        />
+      </MoreFields>
       <YardGrid minWidth={150}>
         <YardDateField name="on" label="Came back" placeholder="Today" max={today} clearable />
         <YardDateField

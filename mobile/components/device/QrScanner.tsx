@@ -5,7 +5,7 @@ import { YardButton, YardNotice } from '@/components/ui';
 import { QrCamera, type CameraProblem } from '@/lib/device/qr-camera';
 import { CameraOff } from './CameraOff';
 
-const OTHERWISE = 'scan the label with your phone’s own camera app';
+const OTHERWISE = 'type the unit number or scan the label with your phone’s own camera app';
 
 const PROBLEMS = {
   insecure: `A browser shares its camera only over HTTPS. For now, ${OTHERWISE}.`,

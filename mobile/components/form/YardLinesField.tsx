@@ -52,7 +52,7 @@ interface Props {
   taxRatePct?: number;
 }
 
-const isPriced = (line: Partial<PricedLine> | undefined): line is PricedLine =>
+export const isPriced = (line: Partial<PricedLine> | undefined): line is PricedLine =>
   typeof line?.qty === 'number' && typeof line.unitPrice === 'number';
 
 function LineAmount({ path, currency }: { path: string; currency: string }): ReactElement {

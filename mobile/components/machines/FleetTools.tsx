@@ -18,6 +18,13 @@ export function FleetTools({ onSelect }: { onSelect: () => void }): ReactElement
         onPress={() => setOpen(true)}
       />
       <YardSheet open={open} title="Fleet tools" onClose={() => setOpen(false)}>
+        <YardRow
+          plain
+          icon="qr-code-outline"
+          title="Scan a label"
+          subtitle="Or type a unit number, for a machine’s next step"
+          onPress={closing(() => router.push('/scan'))}
+        />
         {can('machines.manage') && (
           <YardRow
             plain

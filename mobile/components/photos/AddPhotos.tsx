@@ -7,7 +7,7 @@ import { toFailure } from '@/lib/server/failure';
 import { pickPhotos, type PhotoSource } from '@/lib/photos/pick-photos';
 
 interface Props {
-  /** How many more the machine can take. */
+  /** How many more there is room for. */
   room: number;
   onAdd: (uris: string[]) => Promise<void> | void;
   onBusyChange?: (isBusy: boolean) => void;
@@ -62,7 +62,7 @@ export function AddPhotos({ room, onAdd, onBusyChange }: Props): ReactElement | 
       {isDenied && (
         <CameraOff
           purpose="photograph this machine for your team and renters"
-          otherwise="save the machine without photos"
+          otherwise="go on without photos"
         />
       )}
       {problems.length > 0 && (

@@ -1,20 +1,22 @@
 import type { ReactElement } from 'react';
 import { YardSubmit } from '@/components/form';
+import { ConditionFields, type ConditionProps } from '@/components/handovers/ConditionFields';
 import { MeterField } from '@/components/machines/MeterField';
 import { MeterQuestion } from '@/components/machines/MeterQuestion';
+import { MoreFields } from '@/components/machines/MoreFields';
 import { OverrideField } from '@/components/maintenance/OverrideField';
 import { useMachine } from '@/hooks/machines';
 import type { MeterCheck } from '@/hooks/use-meter-question';
 
-interface Props {
-  /** What the paths of its fields start with, such as `rentals.0.`. */
-  at: string;
+const FOLDED = ['fuelPct', 'photos', 'condition', 'signedBy', 'signature'];
+
+interface Props extends ConditionProps {
   machineId: string | null;
-  direction: 'out' | 'back';
 }
 
 /** What is noted as one machine leaves or comes back. */
-export function HandoverFields({ at, machineId, direction }: Props): ReactElement {
+export function HandoverFields({ machineId, ...handover }: Props): ReactElement {
+  const { at, direction } = handover;
   const machine = useMachine(machineId ?? undefined).data;
   return (
     <>
@@ -22,6 +24,9 @@ export function HandoverFields({ at, machineId, direction }: Props): ReactElemen
       {direction === 'out' && (
         <OverrideField machineId={machine?.id} name={`${at}overrideReason`} />
       )}
+      <MoreFields label="Fuel, photos and signature" names={FOLDED.map((name) => at + name)}>
+        <ConditionFields {...handover} />
+      </MoreFields>
     </>
   );
 }

@@ -8,6 +8,7 @@ import {
   type Rental,
 } from '@rigyard/core';
 import type { ReactElement } from 'react';
+import { HandoverSection } from '@/components/handovers/HandoverSection';
 import { DueWarning } from '@/components/maintenance/DueWarning';
 import { RentalRatingCard } from '@/components/ratings/RentalRatingCard';
 import { RenterFactsCard } from '@/components/ratings/TrackRecord';
@@ -141,6 +142,11 @@ export function RentalOverview({
             )}
           </YardSection>
           <BilledCard rental={rental} />
+          {isAgreed && (
+            <YardLater>
+              <HandoverSection rental={rental} />
+            </YardLater>
+          )}
         </>
       }
       side={

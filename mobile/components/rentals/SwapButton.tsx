@@ -17,6 +17,7 @@ import {
   YardDateField,
   YardForm,
 } from '@/components/form';
+import { sendHandovers } from '@/components/handovers/send-handovers';
 import { DueWarning } from '@/components/maintenance/DueWarning';
 import { FieldNote, toast, YardPickerBox, YardRow, YardSection, YardText } from '@/components/ui';
 import { useMachine } from '@/hooks/machines';
@@ -61,8 +62,16 @@ function SwapForm({ rental, today, onDone }: FormProps & { rental: Rental }): Re
   const meter = useMeterQuestion();
   const form = useRequestForm({
     model: SwapRequest,
-    async onSubmit(request) {
-      toast(`${(await meter.sendEach(request, swap.run)).machineName} is out`);
+    async onSubmit(request): Promise<void> {
+      const { machineName } = await sendHandovers<Rental>(
+        form.getValues(),
+        [
+          { at: '', direction: 'out', rentalOf: (successor) => successor },
+          { at: 'returned.', direction: 'back', rentalOf: () => rental },
+        ],
+        () => meter.sendEach(request, swap.run),
+      );
+      toast(`${machineName} is out`);
       onDone();
     },
   });
@@ -88,7 +97,12 @@ function SwapForm({ rental, today, onDone }: FormProps & { rental: Rental }): Re
       </YardSection>
       <YardSection title="Comes back">
         <YardText variant="strong">{rentalTitle(rental)}</YardText>
-        <HandoverFields at="returned." direction="back" machineId={rental.machineId} />
+        <HandoverFields
+          at="returned."
+          direction="back"
+          rentalId={rental.id}
+          machineId={rental.machineId}
+        />
       </YardSection>
       <HandoverSubmit label="Confirm swap" meter={meter} />
     </YardForm>

@@ -10,6 +10,7 @@ export * from './YardChoices';
 export * from './YardConfirmSheet';
 export * from './YardFigures';
 export * from './YardFilterChips';
+export * from './YardFullScreen';
 export * from './YardIcon';
 export * from './YardInput';
 export * from './YardLayout';

@@ -3,11 +3,13 @@ import {
   formatDay,
   formatHours,
   machineTitle,
+  UNFINISHED_WORK_STATES,
   workOrderAllows,
   type Role,
   type WorkOrder,
 } from '@rigyard/core';
 import type { ReactElement } from 'react';
+import { DocumentList } from '@/components/machine-documents/DocumentList';
 import {
   YardButton,
   YardCard,
@@ -19,6 +21,7 @@ import {
   YardValueRow,
 } from '@/components/ui';
 import { router } from '@/lib/navigation';
+import { RecentWorkCard } from './RecentWorkCard';
 import { WorkLinesCard } from './WorkLinesCard';
 import { WorkOrderChips } from './WorkOrderCard';
 import { WorkOrderOptions } from './WorkOrderOptions';
@@ -36,37 +39,47 @@ export function WorkOrderOverview({
       <WorkOrderChips order={order} />
       <YardColumns
         main={
-          <YardCard>
-            <YardRow
-              plain
-              icon="construct-outline"
-              title={machineTitle(machine)}
-              subtitle={[
-                machine.serial && `Serial ${machine.serial}`,
-                machine.hourMeter > 0 && formatHours(machine.hourMeter),
-              ]
-                .filter(Boolean)
-                .join(' · ')}
-              onPress={
-                can(role, 'machines.view') ? () => router.push(`/machines/${machineId}`) : undefined
-              }
-            />
-            <YardDivider />
-            <YardValueRow label="Assignee" value={order.assigneeName ?? 'Unassigned'} />
-            {!!dueDate && (
-              <YardValueRow
-                label="Due"
-                value={formatDay(dueDate)}
-                color={order.overdue ? 'red' : undefined}
+          <>
+            <YardCard>
+              <YardRow
+                plain
+                icon="construct-outline"
+                title={machineTitle(machine)}
+                subtitle={[
+                  machine.serial && `Serial ${machine.serial}`,
+                  machine.hourMeter > 0 && formatHours(machine.hourMeter),
+                ]
+                  .filter(Boolean)
+                  .join(' · ')}
+                onPress={
+                  can(role, 'machines.view')
+                    ? () => router.push(`/machines/${machineId}`)
+                    : undefined
+                }
               />
-            )}
-            {!!description && (
+              <YardDivider />
+              <YardValueRow label="Assignee" value={order.assigneeName ?? 'Unassigned'} />
+              {!!dueDate && (
+                <YardValueRow
+                  label="Due"
+                  value={formatDay(dueDate)}
+                  color={order.overdue ? 'red' : undefined}
+                />
+              )}
+              {!!description && (
+                <>
+                  <YardDivider />
+                  <YardText>{description}</YardText>
+                </>
+              )}
+            </YardCard>
+            {UNFINISHED_WORK_STATES.includes(order.state) && (
               <>
-                <YardDivider />
-                <YardText>{description}</YardText>
+                <RecentWorkCard orderId={id} />
+                <DocumentList machineId={machineId} />
               </>
             )}
-          </YardCard>
+          </>
         }
         side={
           <>

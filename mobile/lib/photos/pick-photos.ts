@@ -1,4 +1,4 @@
-import { countOf, LIMITS, MAX_PHOTOS, PHOTO_SIZE } from '@rigyard/core';
+import { countOf, LIMITS, PHOTO_SIZE } from '@rigyard/core';
 import {
   getPendingResultAsync,
   launchCameraAsync,
@@ -81,7 +81,7 @@ export async function pickPhotos(source: PhotoSource, room: number): Promise<Pic
     const name = asset.fileName ?? 'That photo';
     if (picked.uris.length === room) {
       const rest = countOf(assets.length - index, 'photo');
-      picked.problems.push(`${rest} left out: a machine can have at most ${MAX_PHOTOS}.`);
+      picked.problems.push(`${rest} left out: there was room for ${room} more.`);
       break;
     }
     if (asset.width * asset.height > LIMITS.photoPixels) {

@@ -1,5 +1,6 @@
 import type {
   Day,
+  HandoverKey,
   Instant,
   MachineChanges,
   MachineFields,
@@ -42,6 +43,7 @@ export type Edit =
       seen: MaintenanceRecord;
     } & MeterAnswer)
   | ({ kind: 'deleteRecord'; recordId: string; seen: MaintenanceRecord } & Deletion)
+  | ({ kind: 'addHandoverPhoto'; photo: PhotoRef } & HandoverKey)
   | ({ kind: 'addPhoto'; photo: PhotoRef } & PhotoOwner)
   | ({ kind: 'removePhoto'; photo: PhotoRef } & PhotoOwner)
   | ({ kind: 'orderPhotos'; photos: PhotoRef[] } & PhotoOwner);

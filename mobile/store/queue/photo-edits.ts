@@ -39,9 +39,29 @@ async function queuePhotoEdits(
 }
 
 /**
- * Turns the photos that were seen into those wanted. New ones are copied to lasting storage
- * before `saveFields` runs, so that a save either keeps everything or leaves the form as it was.
+ * Copies picked photos to lasting storage before `save` runs, so that a save either keeps
+ * everything or leaves the form as it was.
  */
+export async function keepingPhotos<Saved>(
+  uris: readonly string[],
+  save: () => Promise<Saved>,
+): Promise<{ saved: Saved; kept: PhotoRef[] }> {
+  const { userId } = openedQueue();
+  const kept: PhotoRef[] = [];
+  try {
+    for (const uri of uris) {
+      const photo = devicePhoto(newId());
+      kept.push(photo);
+      await keepPhoto(userId, photo, uri).catch(() => Promise.reject(NO_ROOM));
+    }
+    return { saved: await save(), kept };
+  } catch (error) {
+    await Promise.allSettled(kept.map((photo) => dropPhoto(userId, photo)));
+    throw error;
+  }
+}
+
+/** Turns the photos that were seen into those wanted. */
 export async function savePhotos<Saved>(
   subject: Subject & PhotoOwner,
   seen: readonly string[],
@@ -49,25 +69,10 @@ export async function savePhotos<Saved>(
   saveFields?: () => Promise<Saved>,
 ): Promise<Saved | undefined> {
   if (wanted.length > Math.max(MAX_PHOTOS, seen.length)) throw TOO_MANY;
-  const { userId } = openedQueue();
   const refOf = (uri: string): PhotoRef => knownRef(uri) ?? uri;
-  const after: PhotoRef[] = [];
-  const kept: PhotoRef[] = [];
-  let saved: Saved | undefined;
-  try {
-    for (const uri of wanted) {
-      const isNew = !seen.includes(uri) && !knownRef(uri);
-      const photo = isNew ? devicePhoto(newId()) : refOf(uri);
-      after.push(photo);
-      if (!isNew) continue;
-      kept.push(photo);
-      await keepPhoto(userId, photo, uri).catch(() => Promise.reject(NO_ROOM));
-    }
-    saved = await saveFields?.();
-  } catch (error) {
-    await Promise.allSettled(kept.map((photo) => dropPhoto(userId, photo)));
-    throw error;
-  }
+  const picked = wanted.filter((uri) => !seen.includes(uri) && !knownRef(uri));
+  const { saved, kept } = await keepingPhotos(picked, async () => saveFields?.());
+  const after = wanted.map((uri) => (picked.includes(uri) && kept.shift()) || refOf(uri));
   await queuePhotoEdits(subject, seen.map(refOf), after);
   return saved;
 }

@@ -1,4 +1,4 @@
-import type { Machine, MaintenanceRecord, Page } from '@rigyard/core';
+import type { Machine, MaintenanceRecord, Page, RentalHandovers } from '@rigyard/core';
 import type { InfiniteData, QueryKey } from '@tanstack/react-query';
 import { changeFleet, findInFleets, noteSent, withoutMachine, withRows } from '../fleet-copy';
 import { accountKey, queryClient } from '../query-client';
@@ -10,6 +10,7 @@ export const KEYS = {
   due: (businessId?: string) => ['maintenance-due', businessId] as const,
   machine: (id?: string) => ['machine', id] as const,
   records: (machineId: string) => ['maintenance', machineId] as const,
+  handovers: (rentalId: string) => ['handovers', rentalId] as const,
   record: (id?: string) => ['maintenance-record', id] as const,
 };
 
@@ -40,6 +41,12 @@ function setRow<Row extends { id: string }>(queryKey: QueryKey, id: string, row?
 export async function settle(userId: string, item: QueueItem, answer: unknown): Promise<void> {
   const { businessId, machineId } = item;
   const own = (key: QueryKey): QueryKey => accountKey(userId, key);
+  if (item.kind === 'addHandoverPhoto') {
+    queryClient.setQueryData<RentalHandovers>(own(KEYS.handovers(item.rentalId)), (known) =>
+      known && answer ? { ...known, [item.direction]: answer } : undefined,
+    );
+    return;
+  }
   const lists = own(KEYS.machineLists(businessId));
   const records = own(KEYS.records(machineId));
   noteSent();

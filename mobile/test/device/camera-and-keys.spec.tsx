@@ -104,7 +104,7 @@ describe('picking photos', () => {
       problems: [
         expect.stringMatching(/^broken could not be read/),
         'vast is larger than 100 megapixels.',
-        '1 photo left out: a machine can have at most 6.',
+        '1 photo left out: there was room for 2 more.',
       ],
     });
   });

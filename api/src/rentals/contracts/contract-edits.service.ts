@@ -65,10 +65,17 @@ export class ContractEditsService {
     const { reference = before.reference, site = before.site, note = before.note } = request;
     await this.repository.update(id, { reference, site, note });
     await this.standing.refresh(id);
-    const after = await this.contracts.get(actor, id);
-    if (after.total > Math.max(LIMITS.amount, before.total))
-      throw invalid({ [charges ? 'charges' : 'endDate']: OVER_AMOUNT_LIMIT });
-    return after;
+    return this.withinLimit(actor, before, charges ? 'charges' : 'endDate');
+  }
+
+  /** For a contract whose locks are held. The caller goes on to `closeIfFinished`. */
+  async addCharges(actor: BusinessActor, id: string, added: ChargeRequest[]): Promise<void> {
+    const before = await this.contracts.get(actor, id);
+    await this.saveCharges(before, [
+      ...before.charges,
+      ...added.map(({ id: _id, ...charge }) => charge),
+    ]);
+    await this.withinLimit(actor, before, 'charges');
   }
 
   /** Takes it off Today. The money stays held. */
@@ -77,6 +84,17 @@ export class ContractEditsService {
     if (!depositToReturn) throw wrongState('This contract has no deposit waiting to go back.');
     await this.repository.update(id, { deposit_dismissed: true });
     return this.contracts.get(actor, id);
+  }
+
+  private async withinLimit(
+    actor: BusinessActor,
+    before: Contract,
+    field: string,
+  ): Promise<Contract> {
+    const after = await this.contracts.get(actor, before.id);
+    if (after.total > Math.max(LIMITS.amount, before.total))
+      throw invalid({ [field]: OVER_AMOUNT_LIMIT });
+    return after;
   }
 
   private async giveTo(

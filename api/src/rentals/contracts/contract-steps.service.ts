@@ -10,6 +10,7 @@ import { invalid } from '../../common/api-error';
 import { BillsService } from '../bills/bills.service';
 import { MachineMovesService } from '../machine-moves.service';
 import { RentalStepsService } from '../rental-steps.service';
+import { ContractEditsService } from './contract-edits.service';
 import { ContractLocks } from './contract-locks.service';
 import { ContractsService } from './contracts.service';
 import { namingMachine } from './naming-machine';
@@ -21,6 +22,7 @@ const SHARED_FIELDS = ['on', 'billThrough', 'endDate'];
 export class ContractStepsService {
   constructor(
     private readonly contracts: ContractsService,
+    private readonly edits: ContractEditsService,
     private readonly locks: ContractLocks,
     private readonly moves: MachineMovesService,
     private readonly steps: RentalStepsService,
@@ -41,11 +43,12 @@ export class ContractStepsService {
   async return(
     actor: BusinessActor,
     id: string,
-    { rentals, ...shared }: ReturnContractRequest,
+    { rentals, charges = [], ...shared }: ReturnContractRequest,
   ): Promise<Contract> {
     const { today } = await this.forEach(actor, id, rentals, ({ rentalId, ...handover }) =>
       this.moves.returnUnbilled(actor, rentalId, { ...handover, ...shared }),
     );
+    if (charges.length > 0) await this.edits.addCharges(actor, id, charges);
     await this.bills.closeIfFinished(id, today);
     return this.contracts.get(actor, id);
   }

@@ -7,6 +7,7 @@ import { OfficeDashboard } from '@/components/dashboard/OfficeDashboard';
 import { Bills, OwnRentals, RentalsToRate } from '@/components/dashboard/RenterLists';
 import { HeldForMe } from '@/components/held/HeldSummaries';
 import { NotificationBell } from '@/components/notifications/NotificationBell';
+import { ScanButton } from '@/components/scan/ScanButton';
 import { YardChip, YardNotice, YardScreen } from '@/components/ui';
 import { useRefreshAll } from '@/hooks/dashboard';
 import { useBusiness, useHealth, useSession, useUser } from '@/hooks/use-session';
@@ -29,6 +30,7 @@ export default function DashboardScreen(): ReactElement {
       actions={
         <>
           {health?.mode === 'trial' && <YardChip tone="amber" label="Trial" />}
+          {(can('machines.view') || can('workOrders.workAssigned')) && <ScanButton />}
           <NotificationBell />
         </>
       }

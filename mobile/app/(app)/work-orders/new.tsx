@@ -10,12 +10,12 @@ import { useCreateWorkOrder } from '@/hooks/work-orders';
 import { router, useParams } from '@/lib/navigation';
 
 function NewWorkOrderScreen(): ReactElement {
-  const { machineId } = useParams<'/work-orders/new'>();
+  const { machineId, description } = useParams<'/work-orders/new'>();
   const { business } = useBusiness();
   const create = useCreateWorkOrder(business);
   const form = useRequestForm({
     model: CreateWorkOrderRequest,
-    values: { machineId, lines: [] },
+    values: { machineId, description, lines: [] },
     onSubmit: (request) =>
       create.run(request).then(({ id }) => router.replace(`/work-orders/${id}`)),
   });

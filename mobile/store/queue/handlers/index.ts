@@ -2,6 +2,7 @@ import type { Machine, MaintenanceRecord } from '@rigyard/core';
 import type { Request } from '../../../api/transport';
 import type { Edit, PhotoRef, QueueItem } from '../items';
 import type { Handler, Handlers } from './handler';
+import { HANDOVER_HANDLERS } from './handovers';
 import { MACHINE_HANDLERS } from './machines';
 import { PHOTO_HANDLERS } from './photos';
 import { RECORD_HANDLERS } from './records';
@@ -10,6 +11,7 @@ export const HANDLERS: Handlers<Edit['kind']> = {
   ...MACHINE_HANDLERS,
   ...RECORD_HANDLERS,
   ...PHOTO_HANDLERS,
+  ...HANDOVER_HANDLERS,
 };
 
 export const handlerOf = ({ kind }: Edit): Handler => HANDLERS[kind];

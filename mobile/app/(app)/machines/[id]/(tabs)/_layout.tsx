@@ -1,17 +1,18 @@
 import { describeModel, MACHINE_CATEGORY_LABELS, machineTitle } from '@rigyard/core';
 import type { ReactElement } from 'react';
+import { PendingMachine } from '@/components/machines/PendingMachine';
 import { ShownMachineContext } from '@/components/machines/shown-machine';
-import { PendingScreen } from '@/components/navigation/PendingScreen';
 import { YardButton, YardScreen } from '@/components/ui';
 import { useCanChange, useMachine } from '@/hooks/machines';
 import { router, useParams, type LayoutProps } from '@/lib/navigation';
 
 export default function MachineLayout({ children }: LayoutProps): ReactElement {
-  const query = useMachine(useParams<'/machines/:id'>().id);
+  const { id } = useParams<'/machines/:id'>();
+  const query = useMachine(id);
   const machine = query.data;
   const canEdit = useCanChange(machine);
 
-  if (!machine) return <PendingScreen back="/machines" title="Machine" query={query} />;
+  if (!machine) return <PendingMachine id={id} query={query} />;
   const edit = (): void => router.push(`/machines/${machine.id}/edit`);
   return (
     <ShownMachineContext value={machine}>

@@ -1,0 +1,3 @@
+export * from './handovers';
+export * from './seal';
+export * from './signature';
