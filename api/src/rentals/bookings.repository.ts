@@ -38,9 +38,9 @@ const BOOKINGS = compileOnce(
     const booked = qb
       .selectFrom('bookings as k')
       .select((eb) => {
-        const renter = eb
+        const customer = eb
           .selectFrom('rentals as r')
-          .select('r.renter_user_id')
+          .select('r.customer_id')
           .whereRef('r.id', '=', 'k.rental_id');
         const heldThrough = onlyIf(
           eb('k.rental_id', '=', out.select('r.id')),
@@ -52,9 +52,9 @@ const BOOKINGS = compileOnce(
           'k.reason',
           'k.rental_id as rentalId',
           eb
-            .selectFrom('users as u')
-            .select('u.display_name')
-            .where('u.id', '=', renter)
+            .selectFrom('customers as u')
+            .select('u.name')
+            .where('u.id', '=', customer)
             .as('renterName'),
           eb.fn<Day>('greatest', ['k.end_date', heldThrough]).as('endDate'),
         ];

@@ -12,6 +12,7 @@ import { BillsService } from './bills/bills.service';
 import { BooksRepository } from './bills/books.repository';
 import { CreditOffersService } from './bills/credit-offers.service';
 import { StandingService } from './bills/standing.service';
+import { AddedMachinesService } from './contracts/added-machines.service';
 import { ContractEditsService } from './contracts/contract-edits.service';
 import { ContractListRepository } from './contracts/contract-list.repository';
 import { ContractLocks } from './contracts/contract-locks.service';
@@ -54,6 +55,7 @@ import { RentalsService } from './rentals.service';
     BooksRepository,
     CreditOffersService,
     StandingService,
+    AddedMachinesService,
     ContractEditsService,
     ContractListRepository,
     ContractLocks,

@@ -81,6 +81,34 @@ describe('a counter hire', () => {
     expect(await subtotals(contract)).toEqual([30000, 50000, 60000]);
   });
 
+  it('is reissued past a later invoice that is void too, but never beside it', async () => {
+    const contract = await at.out(42);
+    const voided = async (through) => ok(invoice(await ok(at.bill(contract, through)), 'void'));
+    const [first, second] = [await voided(9), await voided(10)];
+    await ok(invoice(first, 'reissue'));
+    expect(await refusal(invoice(second, 'reissue'))).toEqual(WRONG_STATE);
+    await at.back(contract.rentals[0], 10);
+    expect(await subtotals(contract)).toEqual([50000, 10000]);
+  });
+
+  it('drafts what is left when its last rental is cancelled, at the figure shown', async () => {
+    const machines = [await at.machine(), await at.machine()];
+    const contract = await ok(at.ask(machines, 9, { charges: [DELIVERY] }));
+    const [used, unwanted] = contract.rentals;
+    await ok(at.act(used, 'check-out'));
+    await at.back(used, 2);
+    const cancel = (shown) => at.act(unwanted, 'cancel').set('If-Shown', `billTotal=${shown}`);
+    expect(await refusal(cancel(0))).toEqual([409, 'edit_conflict']);
+    expect(await subtotals(contract)).toEqual([]);
+    await ok(cancel(33000));
+    expect(await subtotals(contract)).toEqual([30000]);
+    await at.pay(await billOf(await at.rental(used)));
+    expect((await at.contract(contract)).rentals).toMatchObject([
+      { state: 'completed' },
+      { state: 'cancelled', invoiced: 0 },
+    ]);
+  });
+
   it('completes with no draft when nothing is left', async () => {
     const contract = await at.out(28);
     const prepaid = await ok(at.bill(contract, 21));
@@ -264,6 +292,17 @@ describe('a marketplace rental', () => {
     await ok(at.bill(contract, 3));
     const returned = await at.back(active, 9, { chargeExtraDays: true });
     expect([returned.subtotal, await subtotals(contract)]).toEqual([70000, [30000, 40000]]);
+  });
+
+  it('that is prepaid in full is not due to bill, and completes with no bill for its deposit', async () => {
+    const active = await rent('active', CARD);
+    const contract = { id: active.contractId };
+    await ok(at.act(active, 'extend', { endDate: day(7) }));
+    await at.pay(await ok(at.bill(contract, 4)));
+    at.onDay(40);
+    expect(await listed('dueToBill')).toEqual([]);
+    expect((await at.back(active, 40)).state).toBe('completed');
+    expect(await subtotals(contract)).toEqual([30000]);
   });
 
   it('bills its deposit less the receipts that stand, and what is held waits on Today', async () => {

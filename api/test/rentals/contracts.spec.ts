@@ -98,6 +98,38 @@ describe('booking at the counter', () => {
     expect(await refusal(edit(contract, days(2, 4)))).toEqual(WRONG_STATE);
   });
 
+  it('takes more machines for the rest of the hire, all or none, until it is finished', async () => {
+    const contract = await at.out(9);
+    const own = { machineId: contract.rentals[0].machineId };
+    const extra = { machineId: (await at.machine({ deposit: 500 })).id, dailyRate: 7000 };
+    const taken = { machineId: (await at.out(9)).rentals[0].machineId };
+    const foreign = await (await counterOf(server, await signUpOwner(server))).machine();
+    const add = (...machines) => edit(contract, { machines });
+    at.onDay(8);
+    expect(await refusal(add(extra, taken))).toEqual(CONFLICT);
+    expect(await refusal(add(extra, { ...own, dailyRate: 1 }))).toEqual(WRONG_STATE);
+    for (const machines of [[], [extra, extra], [{ machineId: foreign.id }]])
+      expect(await refusal(add(...machines))).toEqual(INVALID);
+
+    await ok(add(extra));
+    const { rentals } = await ok(add(own, extra));
+    expect(rentals).toMatchObject([
+      { ...own, ...days(1, 9), state: 'active' },
+      { ...extra, ...days(8, 9), state: 'approved', deposit: 500, subtotal: 14000 },
+    ]);
+    await ok(at.act(rentals[1], 'check-out'));
+    for (const rental of rentals) await at.back(rental, 9);
+    expect((await at.contract(contract)).invoices).toMatchObject([{ subtotal: 64000 }]);
+    expect(await refusal(add(extra))).toEqual(WRONG_STATE);
+  });
+
+  it("names its customer among the machine's bookings", async () => {
+    const [{ machineId }] = (await at.out(9)).rentals;
+    expect((await ok(owner.get(`/machines/${machineId}/bookings`))).bookings).toMatchObject([
+      { renterName: 'Acme Paving' },
+    ]);
+  });
+
   it('shows in the account that its customer is merged with, without drafts', async () => {
     const renter = await signUp(server);
     const { customerId } = await rentalIn('approved', owner, renter, await addListing(owner));

@@ -1,5 +1,5 @@
 import type { InvoiceSummary } from '../billing';
-import type { Day, DayRange, Instant } from '../common/days';
+import { earlierOf, laterOf, type Day, type DayRange, type Instant } from '../common/days';
 import type { FieldProblems } from '../common/errors';
 import { LIMITS } from '../common/limits';
 import { PageQuery } from '../common/paging';
@@ -20,7 +20,7 @@ import { DatesRequest, hireDateProblems } from './bookings';
 import { ChargeRequest } from './charge-request';
 import { hirePrice, rentalDays, type Rates } from './pricing';
 import type { Rental } from './rentals';
-import type { RentalSide } from './states';
+import { isRentalBooked, type RentalSide } from './states';
 import { CheckOutRequest } from './steps';
 
 /** A machine takes up to three lines of a bill, so these keep a bill within an invoice's lines. */
@@ -93,6 +93,7 @@ export class CreateContractRequest extends DatesRequest {
   @IsId({ whenMissing: 'Choose a customer.' })
   customerId!: string;
 
+  /** In a PATCH, those that are not booked on it yet are added. None is taken off. */
   @IsListOf(HireMachineRequest, { max: CONTRACT_LIMITS.machines, noun: 'machine' })
   machines!: HireMachineRequest[];
 
@@ -114,10 +115,7 @@ export class CreateContractRequest extends DatesRequest {
   checkOut?: boolean;
 }
 
-export class UpdateContractRequest extends PartialOf(CreateContractRequest, [
-  'machines',
-  'checkOut',
-]) {}
+export class UpdateContractRequest extends PartialOf(CreateContractRequest, ['checkOut']) {}
 
 export class BillContractRequest {
   @IsDay({ whenMissing: 'Choose the last day to bill.' })
@@ -190,12 +188,27 @@ export const counterQuote = (
     taxRatePct,
   );
 
-export function newContractProblems(request: CreateContractRequest): FieldProblems | undefined {
+/** The days of a machine that is added: the rest of the hire. Only a running counter hire has any. */
+export function daysToJoin(contract: Billable, today: Day): DayRange | undefined {
+  const booked = contract.rentals.filter(({ state }) => isRentalBooked(state));
+  if (contract.origin !== 'counter' || booked.length === 0) return undefined;
+  const first = booked.map(({ startDate }) => startDate).reduce(earlierOf);
+  const hasBegun = contract.rentals.some(({ checkedOutOn }) => checkedOutOn);
+  const startDate = hasBegun ? laterOf(first, today) : first;
+  return { startDate, endDate: booked.map(({ endDate }) => endDate).reduce(laterOf, startDate) };
+}
+
+export function chosenMachineProblems(
+  request: Pick<CreateContractRequest, 'machines' | 'checkOut'>,
+): FieldProblems | undefined {
   const ids = request.machines.map(({ machineId }) => machineId);
   if (ids.length === 0) return { machines: 'Choose a machine.' };
   const twin = ids.findIndex((id, index) => ids.indexOf(id) < index);
   if (twin >= 0) return { [`machines.${twin}.machineId`]: 'This machine is on the hire twice.' };
   const early = request.checkOut ? -1 : request.machines.findIndex(({ handover }) => handover);
-  if (early >= 0) return { [`machines.${early}.handover`]: 'A handover goes with a check-out.' };
-  return hireDateProblems(request);
+  if (early < 0) return undefined;
+  return { [`machines.${early}.handover`]: 'A handover goes with a check-out.' };
 }
+
+export const newContractProblems = (request: CreateContractRequest): FieldProblems | undefined =>
+  chosenMachineProblems(request) ?? hireDateProblems(request);

@@ -179,8 +179,9 @@ export const isSettled = (contract: Billable, hire: Hire): boolean =>
 
 function dueToBillOn(contract: Billable, hire: Hire): Day | null {
   if (hire.last.state !== 'active' || hirePrice(hire.first, 1) === 0) return null;
-  const { days } = billedFor(contract, hire);
-  if (hire.origin === 'marketplace' && days >= daysIn([hire.first])) return null;
+  const { days, amount } = billedFor(contract, hire);
+  if (hire.origin === 'marketplace' && amount >= hirePrice(hire.first, daysIn([hire.first])))
+    return null;
   return addDays(firstChargedDay(hire), days + BLOCK_DAYS.monthlyRate - 1);
 }
 

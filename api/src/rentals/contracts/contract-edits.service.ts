@@ -18,6 +18,7 @@ import { StandingService } from '../bills/standing.service';
 import { BookingsService } from '../bookings.service';
 import { wasEverApproved } from '../rental.mapper';
 import { dateColumns, RentalsRepository } from '../rentals.repository';
+import { AddedMachinesService } from './added-machines.service';
 import { chargesAfter } from './charges';
 import { ContractLocks, type LockedMachines } from './contract-locks.service';
 import { ContractsRepository } from './contracts.repository';
@@ -31,6 +32,7 @@ export class ContractEditsService {
     private readonly rentals: RentalsRepository,
     private readonly contracts: ContractsService,
     private readonly locks: ContractLocks,
+    private readonly added: AddedMachinesService,
     private readonly calendar: BookingsService,
     private readonly standing: StandingService,
     private readonly customers: CustomerRecords,
@@ -41,7 +43,7 @@ export class ContractEditsService {
     id: string,
     request: UpdateContractRequest,
   ): Promise<Contract> {
-    const { customerId, charges, startDate, endDate } = request;
+    const { customerId, charges, machines, startDate, endDate } = request;
     const businessId = actor.business.id;
     const business = await this.repository.lockBusiness(
       businessId,
@@ -52,7 +54,8 @@ export class ContractEditsService {
       customerId && customerId !== present.id
         ? await this.customers.lockChosen(businessId, customerId)
         : present;
-    const locked = await this.locks.lockMachinesOf(businessId, id);
+    const machineIds = machines?.map(({ machineId }) => machineId);
+    const locked = await this.locks.lockMachinesOf(businessId, id, machineIds);
     const before = await this.contracts.lockAsShown(actor, id);
 
     if (chosen.id !== present.id) await this.giveTo(before, chosen, business.taxRatePct);
@@ -62,10 +65,11 @@ export class ContractEditsService {
       ...(endDate && endDate !== before.endDate && { endDate }),
     };
     if (dates.startDate || dates.endDate) await this.move(before, dates, locked);
+    if (machines) await this.added.book(actor, await this.contracts.get(actor, id), machines, locked);
     const { reference = before.reference, site = before.site, note = before.note } = request;
     await this.repository.update(id, { reference, site, note });
     await this.standing.refresh(id);
-    return this.withinLimit(actor, before, charges ? 'charges' : 'endDate');
+    return this.withinLimit(actor, before, machines ? 'machines' : charges ? 'charges' : 'endDate');
   }
 
   /** For a contract whose locks are held. The caller goes on to `closeIfFinished`. */

@@ -30,9 +30,10 @@ export class ContractLocks {
     );
   }
 
-  /** Those that it has booked, with its customer locked. */
-  async lockMachinesOf(businessId: string, contractId: string): Promise<LockedMachines> {
-    return this.lockMachines(businessId, await this.contracts.bookedMachines(contractId));
+  /** Those that it has booked or is about to, with its customer locked. */
+  async lockMachinesOf(businessId: string, contractId: string, added: string[] = []): Promise<LockedMachines> {
+    const booked = await this.contracts.bookedMachines(contractId);
+    return this.lockMachines(businessId, [...booked, ...added]);
   }
 
   /** Always in the order of their ids. */
