@@ -117,10 +117,10 @@ test('a known customer takes a machine within eight taps, and the chart shows it
   await button(page, 'What is free').click();
   await expect(button(page, /^Mini digger: Out · Acme/)).toBeInViewport({ ratio: 1 });
   await button(page, 'Later days').click();
-  await button(page, /Start a hire$/)
-    .first()
-    .click();
-  await expect(button(page, `First day: ${formatDay(addDays(TODAY, 7))}`)).toBeVisible();
+  const gap = button(page, /Start a hire$/).first();
+  expect((await gap.boundingBox()).width).toBeGreaterThanOrEqual(44);
+  await gap.click();
+  await expect(button(page, `First day: ${formatDay(addDays(TODAY, 6))}`)).toBeVisible();
   await expect(button(page, 'Remove Mini digger')).toBeVisible();
 });
 

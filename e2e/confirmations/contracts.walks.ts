@@ -35,6 +35,13 @@ async function overBilled(owner, server) {
   return { at, changed: { by, says: 'The credit is now $200.00' } };
 }
 
+async function withSpare(owner, server) {
+  const { at, rental } = await hire(owner, server);
+  await addListing(owner, { name: 'Spare' });
+  const by = () => ok(owner.post(`${rental}/extend`, { endDate: '2027-03-14' }));
+  return { at, by, fill: (page) => button(page, /^Spare/).click() };
+}
+
 export default {
   async useBookHire(owner, server) {
     const { customer, machine } = await yard(owner, server);
@@ -57,6 +64,18 @@ export default {
       confirm: 'Replace with mine',
     };
     return { at: `${at}/edit`, fill: { Site: 'Mill Lane' }, confirm: 'Save', changed };
+  },
+
+  async 'useUpdateContract machines'(owner, server) {
+    const { at, fill, by } = await withSpare(owner, server);
+    const changed = { by, says: '14 Mar 2027. Check it' };
+    return { at, opens: ['Add a machine'], fill, confirm: 'Add to the hire', changed };
+  },
+
+  async 'useRentalStep swap'(owner, server) {
+    const { at, fill, by } = await withSpare(owner, server);
+    const changed = { by, says: 'This rental has changed' };
+    return { at, opens: ['Swap'], fill, confirm: 'Confirm swap', changed };
   },
 
   async 'useContractStep check-out'(owner, server) {

@@ -14,7 +14,7 @@ import {
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { washOf, YardIcon, YardPressable, YardText, type IconName } from '@/components/ui';
-import { COLORS, type Tone } from '@/constants/theme';
+import { COLORS, LAYOUT, type Tone } from '@/constants/theme';
 import { useIsDesktop } from '@/hooks/use-is-desktop';
 import { router, type Href } from '@/lib/navigation';
 
@@ -40,12 +40,23 @@ export function ChartKey(): ReactElement {
   );
 }
 
+const NAME_WIDTH = 190;
+const THUMB = 44;
+
+/** Whole weeks where they fit, with each day wide enough for a thumb. A wide window has four. */
+export function daysThatFit(width: number): number {
+  if (width >= LAYOUT.wide) return 28;
+  const beside = width >= LAYOUT.desktop ? LAYOUT.drawer + NAME_WIDTH : 0;
+  const days = Math.max(1, Math.floor((width - beside - 2 * LAYOUT.margin) / THUMB));
+  return days < 7 ? days : days - (days % 7);
+}
+
 /** A name beside its days on a desktop, and above them on a phone. */
 function Band({ name, children }: { name?: ReactNode; children: ReactNode }): ReactElement {
   const isDesktop = useIsDesktop();
   return (
     <View className={isDesktop ? 'flex-row items-center' : ''}>
-      <View className={isDesktop ? 'w-[190px] pr-3' : ''}>{name}</View>
+      <View style={isDesktop && { width: NAME_WIDTH, paddingRight: LAYOUT.gap }}>{name}</View>
       <View className={`flex-row ${isDesktop ? 'flex-1' : ''}`}>{children}</View>
     </View>
   );

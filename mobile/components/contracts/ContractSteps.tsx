@@ -4,6 +4,7 @@ import { SwapButton } from '@/components/rentals/SwapButton';
 import { YardButton, YardGrid } from '@/components/ui';
 import type { Loaded } from '@/hooks/use-record';
 import { router } from '@/lib/navigation';
+import { AddMachinesButton } from './AddMachinesButton';
 import { AgreementButton } from './AgreementButton';
 import { BillButton } from './BillForm';
 import { draftsOf, dueToBill } from './contract-words';
@@ -42,6 +43,7 @@ export function OtherSteps({ contract, query }: Props): ReactElement {
       )}
       {isRunning && <StepButton {...MINOR} step="extend" query={query} />}
       {out.length > 0 && <SwapButton rentals={out} today={contract.today} />}
+      <AddMachinesButton contract={contract} />
       {isRunning && <BillButton {...MINOR} contract={contract} />}
       <AgreementButton contract={contract} />
     </YardGrid>

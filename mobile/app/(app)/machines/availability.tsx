@@ -7,7 +7,7 @@ import {
 } from '@rigyard/core';
 import type { ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
-import { ChartHead, ChartKey, ChartRow } from '@/components/availability/ChartRow';
+import { ChartHead, ChartKey, ChartRow, daysThatFit } from '@/components/availability/ChartRow';
 import { ChoiceFilter, Filter } from '@/components/filters/Filter';
 import { FilterBar } from '@/components/filters/FilterBar';
 import { optionsOf } from '@/components/machines/options';
@@ -21,14 +21,9 @@ import {
   YardSearch,
   YardSheet,
 } from '@/components/ui';
-import { LAYOUT } from '@/constants/theme';
 import { useAvailability } from '@/hooks/availability';
 import { useBusiness, useToday } from '@/hooks/use-session';
 import { router, useParams } from '@/lib/navigation';
-
-/** As many whole weeks as leave each day wide enough to tap. */
-const daysThatFit = (width: number): number =>
-  width >= LAYOUT.wide ? 28 : width >= LAYOUT.form ? 14 : 7;
 
 function AvailabilityScreen(): ReactElement {
   const canHire = useBusiness().can('rentals.manage');
