@@ -1,6 +1,6 @@
 import { addCustomer } from '../../api/test/customers/fixtures';
 import { addListing } from '../../api/test/rentals/fixtures';
-import { button, ok } from '../support';
+import { button, expect, ok } from '../support';
 import type { Walks } from './walk';
 
 async function yard(owner, server) {
@@ -127,6 +127,7 @@ export default {
   'useRentalStep credit': async (owner, server) => ({
     ...(await overBilled(owner, server)),
     opens: ['Give credit'],
+    fill: (page) => expect(page.getByRole('dialog')).toContainText('Credit note, with tax$330.00'),
     confirm: 'Confirm credit',
   }),
 

@@ -5,6 +5,7 @@ import type {
   CreateBlockRequest,
   CreateRentalRequest,
   Invoice,
+  OfferedCredits,
   Page,
   Rental,
   RentalQuery,
@@ -35,6 +36,9 @@ export const fetchRentals = (
   api.get(businessId ? `/businesses/${businessId}/rentals` : '/rentals', query);
 
 export const fetchRental = (id: string): Promise<Rental> => api.get(`/rentals/${id}`);
+
+export const fetchCreditOffer = (id: string): Promise<OfferedCredits> =>
+  api.get(`/rentals/${id}/credit-offer`);
 
 export const createRental = (request: CreateRentalRequest): WriteRequest<Rental> =>
   write.post('/rentals', request);

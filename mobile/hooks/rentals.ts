@@ -6,6 +6,7 @@ import type {
   Invoice,
   Listing,
   Money,
+  OfferedCredits,
   Rental,
   RentalQuery,
   RentalSide,
@@ -17,6 +18,7 @@ import {
   deleteBlock,
   deleteRental,
   fetchBookings,
+  fetchCreditOffer,
   fetchRental,
   fetchRentals,
   invoiceRental,
@@ -50,6 +52,10 @@ export function useRental(id: string): Loaded<Rental> {
   return useRecord(['rental', id], () => fetchRental(id), { seed: () => listRow(['rentals'], id) });
 }
 
+/** Filed under the figures that taking it is held to, so that an older preview is never confirmed. */
+export const useCreditOffer = ({ id, creditOffer, owed }: Rental): Loaded<OfferedCredits> =>
+  useRecord(['credit-offer', id, { creditOffer, owed }], () => fetchCreditOffer(id));
+
 interface StepDeclaration {
   doing: string;
   shown: (keyof Rental)[] | null;
@@ -61,7 +67,11 @@ const TERMS: (keyof Rental)[] = ['state', 'startDate', 'endDate', 'total'];
 const STEPS: Record<keyof RentalSteps, StepDeclaration> = {
   approve: { doing: 'Approving', shown: [...TERMS, 'note'], touches: VIEWS_OF.bookings },
   decline: { doing: 'Declining', shown: TERMS, touches: [] },
-  cancel: { doing: 'Cancelling', shown: TERMS, touches: VIEWS_OF.bookings },
+  cancel: {
+    doing: 'Cancelling',
+    shown: TERMS,
+    touches: [...VIEWS_OF.bookings, ...VIEWS_OF.invoices],
+  },
   swap: { doing: 'Swapping', shown: TERMS, touches: [...VIEWS_OF.machines, ...VIEWS_OF.bookings] },
   'credit-offer/take': {
     doing: 'Crediting',
@@ -110,7 +120,7 @@ export const useRentalStep = <Step extends keyof RentalSteps>(
     request: (request) => stepRental(rental.id, step, request),
     shown: STEPS[step].shown && pick(rental, ...STEPS[step].shown),
     preview,
-    touches: [['rental', rental.id], ...VIEWS_OF.rentals, ...STEPS[step].touches],
+    touches: ['rental', ...VIEWS_OF.rentals, ...STEPS[step].touches],
   });
 
 export const useDeleteRental = ({ id, machineName }: Rental): Write =>

@@ -13,6 +13,7 @@ interface QueryParts {
   closings: [businessId: Id];
   contract: [id: Id];
   contracts: [businessId: Id, filters: object];
+  'credit-offer': [rentalId: Id, figures: object];
   customer: [id: Id];
   customers: [businessId: Id, filters: object];
   dashboard: [businessId: Id];
@@ -98,6 +99,7 @@ export const VIEWS_OF = {
     'balances',
     'cash-book',
     'cash-book-totals',
+    'credit-offer',
     'customer',
     'customers',
     'held',

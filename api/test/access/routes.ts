@@ -68,6 +68,7 @@ const BY_CALLERS: [string[], string][] = [
      GET /businesses/:business/today
      GET /businesses/:business/rentals
      GET /businesses/:business/contracts
+     GET /rentals/:rental/credit-offer
      GET /businesses/:business/invoices
      GET /businesses/:business/invoices.csv
      GET /businesses/:business/invoice-totals

@@ -195,6 +195,9 @@ describe('what was billed beyond the price', () => {
       [160000, 30000],
       [early.id],
     ]);
+    expect((await ok(owner.get(`/rentals/${early.id}/credit-offer`))).credits).toMatchObject([
+      { invoice: { id: contract.bill.id, paid: 176000 }, amount: 50000 },
+    ]);
     expect(await ok(at.act(early, 'credit-offer/take'))).toMatchObject({
       overBilled: 50000,
       creditOffer: 0,

@@ -1,4 +1,10 @@
-import { creditsOnSales, salesByKind, type InvoiceLine, type Movement } from '../billing';
+import {
+  creditsOnSales,
+  salesByKind,
+  type Invoice,
+  type InvoiceLine,
+  type Movement,
+} from '../billing';
 import { addDays, laterOf, type Day } from '../common/days';
 import { lineAmount, apportion, sumOf, type Money } from '../numbers';
 import {
@@ -72,6 +78,11 @@ export interface Earning {
 export interface OfferedCredit {
   invoiceId: string;
   amount: Money;
+}
+
+/** The credit notes that taking an offer would make. Amounts are before tax. */
+export interface OfferedCredits {
+  credits: { invoice: Invoice; amount: Money }[];
 }
 
 type SentBill = InvoicedBill & { issuedOn: Day };

@@ -1,6 +1,5 @@
 import {
   chosenMachineProblems,
-  daysToJoin,
   formatDayRange,
   UpdateContractRequest,
   type Contract,
@@ -15,13 +14,12 @@ import { useUpdateContract } from '@/hooks/contracts';
 import { useKnownFleet } from '@/hooks/machines';
 import { HireMachinesField, typedRates } from './HireMachinesField';
 
-interface FormProps {
+interface Props {
   contract: Contract;
   days: DayRange;
-  onDone: () => void;
 }
 
-function AddMachinesForm({ contract, days, onDone }: FormProps): ReactElement {
+function AddMachinesForm({ contract, days, onDone }: Props & { onDone: () => void }): ReactElement {
   const update = useUpdateContract(contract);
   const fleet = useKnownFleet().machines;
   function atRatesShown(line: HireMachineRequest): HireMachineRequest {
@@ -47,12 +45,10 @@ function AddMachinesForm({ contract, days, onDone }: FormProps): ReactElement {
   );
 }
 
-export function AddMachinesButton({ contract }: { contract: Contract }): ReactElement | null {
-  const days = daysToJoin(contract, contract.today);
-  if (!days) return null;
+export function AddMachinesButton(props: Props): ReactElement {
   return (
     <SheetButton small variant="outline" label="Add a machine">
-      {(close) => <AddMachinesForm contract={contract} days={days} onDone={close} />}
+      {(close) => <AddMachinesForm {...props} onDone={close} />}
     </SheetButton>
   );
 }

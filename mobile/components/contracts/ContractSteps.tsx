@@ -1,4 +1,4 @@
-import { sideThatMay, type Contract } from '@rigyard/core';
+import { daysToJoin, sideThatMay, type Contract } from '@rigyard/core';
 import type { ReactElement } from 'react';
 import { SwapButton } from '@/components/rentals/SwapButton';
 import { YardButton, YardGrid } from '@/components/ui';
@@ -35,6 +35,7 @@ const MINOR = { small: true, variant: 'outline' } as const;
 
 export function OtherSteps({ contract, query }: Props): ReactElement {
   const out = contract.rentals.filter((rental) => sideThatMay('swap', rental));
+  const daysLeft = daysToJoin(contract, contract.today);
   const isRunning = canTake('extend', contract);
   return (
     <YardGrid minWidth={150}>
@@ -43,7 +44,7 @@ export function OtherSteps({ contract, query }: Props): ReactElement {
       )}
       {isRunning && <StepButton {...MINOR} step="extend" query={query} />}
       {out.length > 0 && <SwapButton rentals={out} today={contract.today} />}
-      <AddMachinesButton contract={contract} />
+      {daysLeft && <AddMachinesButton contract={contract} days={daysLeft} />}
       {isRunning && <BillButton {...MINOR} contract={contract} />}
       <AgreementButton contract={contract} />
     </YardGrid>

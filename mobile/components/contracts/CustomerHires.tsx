@@ -1,15 +1,13 @@
 import type { Customer } from '@rigyard/core';
 import type { ReactElement } from 'react';
 import { RentalRow } from '@/components/rentals/rental-table';
-import { YardButton, YardError, YardLink, YardSection, YardText } from '@/components/ui';
+import { YardError, YardLink, YardSection, YardText } from '@/components/ui';
 import { useRentals } from '@/hooks/rentals';
-import { useBusiness } from '@/hooks/use-session';
 import { router } from '@/lib/navigation';
 
-/** What a customer has out or booked, and the way to hire them more. */
+/** What a customer has out or booked. */
 export function CustomerHires({ customer }: { customer: Customer }): ReactElement {
-  const { id, listed, archived } = customer;
-  const canHire = useBusiness().can('rentals.manage') && listed && !archived;
+  const { id } = customer;
   const list = useRentals('owner', { customerId: id, view: 'running', limit: 10 });
   return (
     <YardSection
@@ -27,14 +25,6 @@ export function CustomerHires({ customer }: { customer: Customer }): ReactElemen
         <YardText color="muted">Nothing is out or booked.</YardText>
       )}
       {list.hasMore && <YardLink label="Show more" onPress={list.loadMore} />}
-      {canHire && (
-        <YardButton
-          variant="outline"
-          icon="add"
-          label="New hire"
-          onPress={() => router.push(`/contracts/new?customerId=${id}`)}
-        />
-      )}
     </YardSection>
   );
 }

@@ -72,16 +72,16 @@ export function TodaySection({ businessId, figures }: Props): ReactElement {
       <YardSection title="Today">
         {isHiring && <YardError error={failure} />}
         <WorkTiles {...figures}>
-          {today &&
-            tiles.map(({ count, label, tone, open }) => (
-              <YardTile
-                key={count}
-                label={label}
-                value={today[count]}
-                tone={today[count] > 0 ? tone : undefined}
-                onPress={open}
-              />
-            ))}
+          {/* Drawn before their counts arrive, so that no tile moves under a finger. */}
+          {tiles.map((tile) => (
+            <YardTile
+              key={tile.count}
+              label={tile.label}
+              value={today?.[tile.count] ?? '–'}
+              tone={hasAny(tile) ? tile.tone : undefined}
+              onPress={tile.open}
+            />
+          ))}
         </WorkTiles>
       </YardSection>
     </>

@@ -8,6 +8,7 @@ import {
 import type { ReactElement } from 'react';
 import { BillPreview } from '@/components/contracts/BillPreview';
 import { useRequestForm, YardForm, YardSubmit, YardTextField } from '@/components/form';
+import { YardText } from '@/components/ui';
 import { useRentalStep } from '@/hooks/rentals';
 import { SheetButton } from '@/components/actions/SheetButton';
 
@@ -41,6 +42,9 @@ function CallOffForm({
         multiline
       />
       {bill && <BillPreview contract={contract} bill={bill} />}
+      {!!bill?.chargeIds.length && (
+        <YardText variant="caption">To waive a charge, take it off the contract first.</YardText>
+      )}
       <YardSubmit
         variant="danger"
         label={step === 'decline' ? 'Decline request' : 'Confirm cancellation'}

@@ -1,38 +1,61 @@
-import { formatMoney, TakeCreditOfferRequest, type Rental } from '@rigyard/core';
+import {
+  creditEffect,
+  formatMoney,
+  TakeCreditOfferRequest,
+  whyNotCredit,
+  type Rental,
+} from '@rigyard/core';
 import { useState, type ReactElement } from 'react';
 import { SheetButton } from '@/components/actions/SheetButton';
 import { WriteSheet } from '@/components/actions/WriteSheet';
-import { useRequestForm, YardForm, YardSubmit, YardTextField } from '@/components/form';
+import {
+  useFieldValue,
+  useRequestForm,
+  YardForm,
+  YardSubmit,
+  YardTextField,
+} from '@/components/form';
+import { CreditPreview } from '@/components/payments/CreditPreview';
 import { ToCreditField } from '@/components/payments/PaymentFields';
-import { YardButton, YardGrid, YardMoneyRow, YardNotice, YardText } from '@/components/ui';
-import { useRentalStep } from '@/hooks/rentals';
+import { YardButton, YardGrid, YardNotice, YardQuery, YardSection } from '@/components/ui';
+import { useCreditOffer, useRentalStep } from '@/hooks/rentals';
 
 interface Props {
   rental: Rental;
 }
 
 function GiveCreditForm({ rental, onDone }: Props & { onDone: () => void }): ReactElement {
-  const { creditOffer, invoiced, owed, currency } = rental;
+  const offer = useCreditOffer(rental);
   const give = useRentalStep(rental, 'credit-offer/take');
   const form = useRequestForm({
     model: TakeCreditOfferRequest,
     onSubmit: (request) => give.run(request).then(onDone),
   });
+  const toCredit = useFieldValue(form, 'toCredit');
+  const notes = (offer.data?.credits ?? []).map(({ invoice, amount }) => {
+    const refusal = whyNotCredit(invoice, amount);
+    return { invoice, refusal, effect: refusal ? undefined : creditEffect(invoice, amount) };
+  });
+  const refunds = notes.flatMap(({ effect }) => effect?.refunds ?? []);
   return (
     <YardForm form={form}>
-      <YardMoneyRow strong label="Credit, before tax" amount={creditOffer} currency={currency} />
-      <YardMoneyRow label="Owed now" amount={owed} currency={currency} />
-      <YardText color="muted">
-        It comes off the invoices that billed it, with its tax. Any of it that was paid is refunded
-        the way it was paid.
-      </YardText>
-      {invoiced > owed && <ToCreditField />}
+      <YardQuery query={offer}>
+        {() =>
+          notes.map(({ invoice, refusal, effect }) => (
+            <YardSection key={invoice.id} title={`Off ${invoice.number}`}>
+              {refusal && <YardNotice tone="amber" message={refusal.message} />}
+              {effect && <CreditPreview invoice={invoice} effect={effect} toCredit={toCredit} />}
+            </YardSection>
+          ))
+        }
+      </YardQuery>
+      {refunds.some(({ payment }) => payment.method !== 'held') && <ToCreditField />}
       <YardTextField
         name="reason"
         label="Reason"
         hint="Optional. It is printed on the credit note."
       />
-      <YardSubmit label="Confirm credit" />
+      <YardSubmit label="Confirm credit" disabled={!offer.data} />
     </YardForm>
   );
 }

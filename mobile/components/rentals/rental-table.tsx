@@ -33,6 +33,8 @@ const DATES: Column<Rental, RentalSort> = {
   place: 'detail',
   share: 1.7,
   text: formatDayRange,
+  inRow: (rental) =>
+    rental.returnedOn ? `Back on ${formatDay(rental.returnedOn)}` : formatDayRange(rental),
 };
 
 /** Beside a name, a phone has room for only the day that matters. */

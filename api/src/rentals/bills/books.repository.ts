@@ -83,6 +83,10 @@ export class BooksRepository {
   /** The lock is a statement of its own, so that the reading sees whatever it waited for. */
   async lock(id: string): Promise<Books> {
     await this.db.run(LOCK_CONTRACT({ id }));
+    return this.read(id);
+  }
+
+  read(id: string): Promise<Books> {
     return this.db.one(BY_ID({ id }));
   }
 

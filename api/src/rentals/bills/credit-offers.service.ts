@@ -4,9 +4,11 @@ import {
   formatMoney,
   hireOf,
   type OfferedCredit,
+  type OfferedCredits,
   type Rental,
   type TakeCreditOfferRequest,
 } from '@rigyard/core';
+import { InvoicesService } from '../../billing/invoices/invoices.service';
 import { CreditsService } from '../../billing/payments/credits.service';
 import type { BusinessActor } from '../../common/access/actor';
 import { wrongState } from '../../common/api-error';
@@ -30,7 +32,16 @@ export class CreditOffersService {
     private readonly locks: ContractLocks,
     private readonly standing: StandingService,
     private readonly credits: CreditsService,
+    private readonly invoices: InvoicesService,
   ) {}
+
+  async get(actor: BusinessActor, id: string): Promise<OfferedCredits> {
+    const books = await this.books.read((await this.rentals.get(actor, id)).contractId);
+    const credits: OfferedCredits['credits'] = [];
+    for (const { invoiceId, amount } of creditOffersOf(books).get(id) ?? [])
+      credits.push({ invoice: await this.invoices.get(invoiceId), amount });
+    return { credits };
+  }
 
   async take(actor: BusinessActor, id: string, request: TakeCreditOfferRequest): Promise<Rental> {
     const { books, offer } = await this.close(actor, id);

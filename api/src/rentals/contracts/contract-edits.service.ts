@@ -65,7 +65,8 @@ export class ContractEditsService {
       ...(endDate && endDate !== before.endDate && { endDate }),
     };
     if (dates.startDate || dates.endDate) await this.move(before, dates, locked);
-    if (machines) await this.added.book(actor, await this.contracts.get(actor, id), machines, locked);
+    if (machines)
+      await this.added.book(actor, await this.contracts.get(actor, id), machines, locked);
     const { reference = before.reference, site = before.site, note = before.note } = request;
     await this.repository.update(id, { reference, site, note });
     await this.standing.refresh(id);

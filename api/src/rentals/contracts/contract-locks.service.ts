@@ -31,7 +31,11 @@ export class ContractLocks {
   }
 
   /** Those that it has booked or is about to, with its customer locked. */
-  async lockMachinesOf(businessId: string, contractId: string, added: string[] = []): Promise<LockedMachines> {
+  async lockMachinesOf(
+    businessId: string,
+    contractId: string,
+    added: string[] = [],
+  ): Promise<LockedMachines> {
     const booked = await this.contracts.bookedMachines(contractId);
     return this.lockMachines(businessId, [...booked, ...added]);
   }

@@ -12,6 +12,7 @@ import {
   type Contract,
   type DraftedBills,
   type Invoice,
+  type OfferedCredits,
   type Page,
   type Rental,
 } from '@rigyard/core';
@@ -117,6 +118,12 @@ export class ContractsController {
   @OnRecord(CONTRACT, { permission: 'money.manage' })
   dismissDeposit(@Caller() actor: BusinessActor, @Param('id') id: string): Promise<Contract> {
     return this.edits.dismissDeposit(actor, id);
+  }
+
+  @Get('rentals/:id/credit-offer')
+  @OnRecord(RENTAL, { permission: 'money.view' })
+  offer(@Caller() actor: BusinessActor, @Param('id') id: string): Promise<OfferedCredits> {
+    return this.offers.get(actor, id);
   }
 
   @Post('rentals/:id/credit-offer/take')

@@ -17,6 +17,7 @@ function CustomerScreen(): ReactElement {
   const customer = query.data;
   if (!customer || !business)
     return <PendingScreen title="Customer" back="/customers" query={query} />;
+  const canHire = can('rentals.manage') && customer.listed && !customer.archived;
   const about = { customer, business };
   return (
     <YardScreen
@@ -25,6 +26,14 @@ function CustomerScreen(): ReactElement {
       back="/customers"
       onRefresh={query.refresh}
       refreshing={query.isRefreshing}
+      footer={
+        canHire && (
+          <YardButton
+            label="New hire"
+            onPress={() => router.push(`/contracts/new?customerId=${customer.id}`)}
+          />
+        )
+      }
       actions={
         can('customers.manage') && (
           <YardButton
