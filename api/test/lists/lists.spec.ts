@@ -126,6 +126,8 @@ describe('searching', () => {
     ['odell paving', [2]],
     ['INV-1', [1, 13, 12, 11, 10]],
     ['inv 00012', [12]],
+    ['INV-000', [13, 12, 11, 10, 9, 8, 7, 6, 5, 4, 3, 2, 1]],
+    ['INV-14', []],
     ['ACME', [3, 6]],
     ['#', [7]],
     ['_', []],
@@ -134,6 +136,25 @@ describe('searching', () => {
     expect(found.map(({ number }) => Number(number.slice(4)))).toEqual(numbers);
     const { byCurrency } = await ok(owner.get(`${owner.yard}/invoice-totals`).query({ q }));
     expect(byCurrency[0]?.count ?? 0).toBe(numbers.length);
+  });
+
+  it.each([
+    [98, 'INV-9', [99, 98]],
+    [98, 'INV-10', [101, 100]],
+    [150, 'INV-1', [153, 152, 151, 150]],
+    [99_998, 'INV-1', [100_001, 100_000]],
+  ])('finds numbers that began at %i by "%s", either way', async (first, q, numbers) => {
+    const yard = await signUpOwner(server);
+    await ok(yard.patch(yard.yard, { nextInvoiceNumber: first }));
+    for (let n = 0; n < 4; n++) await draftInvoice(yard, { customerName: 'Kelvin V9' });
+    const found = async (query) =>
+      (await allPages(yard, `${yard.yard}/invoices`, { q, limit: 1, ...query })).map(({ number }) =>
+        Number(number.slice(4)),
+      );
+    expect(await found({})).toEqual(numbers);
+    expect(await found({ direction: 'asc' })).toEqual([...numbers].reverse());
+    const { byCurrency } = await ok(yard.get(`${yard.yard}/invoice-totals`).query({ q }));
+    expect(byCurrency[0].count).toBe(numbers.length);
   });
 
   it("finds a customer's own bills by number or seller", async () => {

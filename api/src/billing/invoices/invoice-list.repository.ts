@@ -15,12 +15,13 @@ import {
   type Order,
   type Slice,
 } from '../../common/keyset';
-import { isFound, phraseValues, type Match, type SearchValues } from '../../common/search';
+import { isFound, type Match, type SearchValues } from '../../common/search';
 import { compileOnce, type Params } from '../../database/compile-once';
 import { Database } from '../../database/database';
 import {
   aliased,
   allOf,
+  anyOf,
   json,
   lit,
   oneOf,
@@ -36,6 +37,7 @@ import {
 } from '../../database/sql';
 import { inScope, inPeriod, ofCustomer, type LedgerScope } from '../ledger-scope';
 import { BUSINESS_NAME, INVOICES, IS_OPEN, OWED } from './invoice.sql';
+import { invoiceSearchValues, numberRuns } from './number-search';
 
 export interface InvoiceSearch {
   scope: LedgerScope;
@@ -59,7 +61,7 @@ const filtersOf = ({ scope, query, today }: InvoiceSearch, match?: Match): Filte
   customer: query.customer || undefined,
   from: query.from,
   to: query.to,
-  ...phraseValues(query.q, match),
+  ...invoiceSearchValues(query.q, match),
   ...(typeof today === 'string' ? { today } : { todayByZone: json(today) }),
   ...scope,
 });
@@ -125,7 +127,9 @@ function matching(p: Params<Filters>, [unpaid, overdue, depositToSettle]: Flags)
 const isSummed = ({ scope, query }: InvoiceSearch): boolean =>
   'businessId' in scope && !query.q && !query.customer && query.depositToSettle === undefined;
 
-type PageValues = Filters & KeysetValues & { first?: number; last?: number };
+/** Bounds on `seq`, both or neither. */
+type Span = { first?: number; last?: number };
+type PageValues = Filters & KeysetValues & Span;
 
 const PAGE = compileOnce((p: Params<PageValues>, order: Order<InvoiceSort>, ...flags: Flags) => {
   const keys = invoiceKeysOf(p);
@@ -182,9 +186,17 @@ export class InvoiceListRepository {
     search: InvoiceSearch,
     { order, match, after, take }: Slice<InvoiceSort>,
   ): Promise<RowOf<typeof PAGE>[]> {
-    const span = await this.spanOfDates(search);
-    const values = { after, take, ...span, ...filtersOf(search, match) };
-    return this.db.rows(PAGE(values, order, ...flagsOf(search)), { isSearch: !!search.query.q });
+    const isInRuns = order.startsWith('newest') && match !== 'exact';
+    const runs = isInRuns ? await this.spansOfNumbers(search) : [];
+    if (order === 'newest desc') runs.reverse();
+    const rows: RowOf<typeof PAGE>[] = [];
+    for (const span of runs.length > 0 ? runs : [await this.spanOfDates(search)]) {
+      const values = { after, take: take - rows.length, ...span, ...filtersOf(search, match) };
+      const query = PAGE(values, order, ...flagsOf(search));
+      rows.push(...(await this.db.rows(query, { isSearch: !!search.query.q })));
+      if (rows.length === take) break;
+    }
+    return rows;
   }
 
   totals(search: InvoiceSearch): Promise<InvoiceTotals[]> {
@@ -205,6 +217,26 @@ export class InvoiceListRepository {
         .where('id', 'in', billing),
     );
     return rows.map(({ timeZone }) => timeZone);
+  }
+
+  /**
+   * Numbers that start alike lie in runs, and a list would read all the invoices between them.
+   * Numbers have no gaps and rise with `seq`, so a run's ends bound it.
+   */
+  private async spansOfNumbers({ scope, query }: InvoiceSearch): Promise<Span[]> {
+    const runs = numberRuns(query.q);
+    if (runs.length === 0 || !('businessId' in scope)) return [];
+    const ends = await this.db.rows(
+      qb
+        .selectFrom('invoices')
+        .select(['number', 'seq'])
+        .where('business_id', '=', scope.businessId)
+        .where('number', '=', anyOf(runs.flat())),
+    );
+    return runs
+      .map((run) => run.map((end) => ends.find(({ number }) => number === end)?.seq))
+      .filter(([first, last]) => first ?? last)
+      .map(([first = 1, last = Number.MAX_SAFE_INTEGER]) => ({ first, last }));
   }
 
   /** A list goes by `seq`, so a filter by date would otherwise read every newer invoice first. */
