@@ -50,6 +50,7 @@ for (const [name, prepare] of Object.entries(WALKS)) {
       fill = {},
       confirm,
       changed,
+      farewell,
     } = await prepare(owner, server);
     // Only the app sends keys, and a key is stored with whatever its request saved.
     const saved = async () =>
@@ -80,7 +81,7 @@ for (const [name, prepare] of Object.entries(WALKS)) {
     await button(page, changed?.confirm ?? confirm)
       .last()
       .dblclick();
-    await expect(text(page, 'went through as sent')).toBeVisible();
+    await expect(text(page, farewell ?? 'went through as sent')).toBeVisible();
     expect(await saved()).toBe(1);
     expect(sendsWhatWasShown, 'A write with `shown` is walked with `changed`').toBe(!!changed);
   });

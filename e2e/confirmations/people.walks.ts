@@ -105,6 +105,12 @@ export default {
       await page.getByText('The stand-in refused this.').waitFor();
     })(),
 
+  useDeleteAccount: async (_, server) => ({
+    ...(await inSettings('Delete my account', 'Delete for good', { 'Your password': PASSWORD })()),
+    as: await signUp(server),
+    farewell: 'Your account has been deleted.',
+  }),
+
   useRequestEmailCode: 'A second code only replaces the first.',
 
   useMarkRead: 'Reading a notification twice does no harm.',

@@ -15,6 +15,8 @@ export interface Walk {
   confirm: Label;
   /** Someone else's change, and what the form must then say. Needed unless `shown` is null. */
   changed?: { by: () => Promise<unknown>; says: Label; confirm?: Label };
+  /** What is said once the outcome is known, if the write ends the sign-in. */
+  farewell?: Label;
 }
 
 /**

@@ -58,5 +58,5 @@ export const attachPhone = (request: AttachPhoneRequest): WriteRequest<User> =>
 
 export const detachPhone = (): WriteRequest<User> => write.delete('/me/phone');
 
-export const deleteAccount = (request: DeleteAccountRequest): Promise<void> =>
-  send(write.post('/me/delete', request));
+export const deleteAccount = (request: DeleteAccountRequest): WriteRequest =>
+  write.post('/me/delete', request);

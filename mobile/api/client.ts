@@ -2,7 +2,7 @@ import { toFailure } from '@/lib/server/failure';
 import { API_URL } from '@/lib/server/server-url';
 import { uploadForm, type UploadFile } from '@/lib/server/upload-form';
 import { setReachable } from '@/store/connection';
-import { expireSession, useSessionStore } from '@/store/session';
+import { expireSession, noteAccountDeleted, useSessionStore } from '@/store/session';
 import { createTransport, type Request } from './transport';
 
 const transport = createTransport(API_URL);
@@ -22,7 +22,8 @@ export async function send<Answer>(request: WriteRequest<Answer>): Promise<Answe
   } catch (error) {
     const { code, message, details } = toFailure(error);
     setReachable(code !== 'offline');
-    if (code === 'unauthenticated' && token)
+    if (details?.accountDeleted && token === useSessionStore.getState().token) noteAccountDeleted();
+    else if (code === 'unauthenticated' && token)
       await expireSession(token, details?.suspended ? message : undefined);
     throw error;
   }

@@ -8,7 +8,7 @@ import type {
   VerifyEmailRequest,
 } from '@rigyard/core';
 import * as account from '@/api/account';
-import { signOut } from './use-session';
+import { noteAccountDeleted } from '@/store/session';
 import { useWrite, type Write } from './use-write';
 
 export const useUpdateProfile = (): Write<UpdateProfileRequest, User> =>
@@ -62,7 +62,11 @@ export const useDetachPhone = (): Write<void, User> =>
     touches: ['me', 'team'],
   });
 
-export async function deleteAccount(request: DeleteAccountRequest): Promise<void> {
-  await account.deleteAccount(request);
-  await signOut();
-}
+export const useDeleteAccount = (): Write<DeleteAccountRequest> =>
+  useWrite({
+    what: 'Deleting your account',
+    request: account.deleteAccount,
+    shown: null,
+    touches: [],
+    onSaved: noteAccountDeleted,
+  });

@@ -20,13 +20,14 @@ export { chooseBusiness, signOut, skipSetup, startSession } from '@/store/accoun
 
 export const useSession = (): Pick<
   SessionState,
-  'status' | 'expired' | 'suspension' | 'offerSetup'
+  'status' | 'expired' | 'suspension' | 'isDeleted' | 'offerSetup'
 > =>
   useSessionStore(
-    useShallow(({ status, expired, suspension, offerSetup }) => ({
+    useShallow(({ status, expired, suspension, isDeleted, offerSetup }) => ({
       status,
       expired,
       suspension,
+      isDeleted,
       offerSetup,
     })),
   );

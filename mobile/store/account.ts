@@ -45,6 +45,9 @@ function forgetLostAccess({ me }: SessionState, { me: before }: SessionState): v
 }
 
 useSessionStore.subscribe(forgetLostAccess);
+useSessionStore.subscribe(({ isDeleted }, before) => {
+  if (isDeleted && !before.isDeleted) void signOut();
+});
 
 /** Puts one account's cache and queue in memory, in place of any other's. */
 async function openAccount(userId: string | null): Promise<void> {
@@ -97,6 +100,7 @@ export async function startSession(
   const businessId =
     membershipIn({ me }, useSessionStore.getState().businessId)?.businessId ?? null;
   await replaceSession(token, { ...NO_ACCOUNT, me, businessId, offerSetup });
+  useSessionStore.setState({ isDeleted: undefined });
 }
 
 // Answers may arrive out of order.

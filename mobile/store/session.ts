@@ -20,6 +20,8 @@ export interface SessionState extends Account {
   token: string | null;
   /** What the server said, if it ended the last sign-in because the account is suspended. */
   suspension?: string;
+  /** The last account here no longer exists. */
+  isDeleted?: boolean;
 }
 
 export const NO_ACCOUNT: Account = {
@@ -68,6 +70,8 @@ export async function replaceSession(token: string | null, account: Account): Pr
   await writeDurably(SESSION_KEY, account);
   useSessionStore.setState({ ...account, token, status: token ? 'signedIn' : 'signedOut' });
 }
+
+export const noteAccountDeleted = (): void => useSessionStore.setState({ isDeleted: true });
 
 /** A late 401 for an earlier token must not end the session that replaced it. */
 export async function expireSession(token: string, suspension?: string): Promise<void> {

@@ -9,6 +9,7 @@ import {
   openApp,
   pageOf,
   press,
+  refuse,
   screen,
   sentTo,
   settle,
@@ -118,6 +119,17 @@ it('follows an invitation’s mail, and says that it failed', async () => {
   expect(screen.getByText(/not mailed to crew@example.com. Refused \(550\)/)).toBeTruthy();
 });
 
+it('verifies an email address by its code', async () => {
+  const user = { ...USER, emailVerified: true };
+  await openApp('/settings', { api: { 'POST /me/email/request': {}, 'POST /me/email/verify': user } });
+  await press('Verify your email');
+  cannedApi.answers['GET /me'] = { ...meAs('owner'), user };
+  await settle(1000);
+  await type('Code', '123456');
+  expect(bodyOf('POST /me/email/verify')).toEqual({ code: '123456' });
+  expect(screen.queryByText('Verify your email')).toBeNull();
+});
+
 it('asks before a manager demotes themselves', async () => {
   const change = 'PATCH /memberships/membership';
   const team = pageOf({ ...meAs('manager').memberships[0], displayName: 'Me' });
@@ -168,6 +180,13 @@ describe('what an office has seen', () => {
     await act(refreshMe);
     expect(await stored()).not.toContain('$715.00');
     expect(screen.queryByText('$715.00')).toBeNull();
+  });
+
+  it('leaves the device when the account is deleted on another', async () => {
+    cannedApi.answers['GET /me'] = refuse('unauthenticated', 'Gone.', { details: { accountDeleted: true } });
+    await act(refreshMe);
+    expect(await stored()).not.toContain(USER.id);
+    expect(screen.getByText('Your account has been deleted.')).toBeTruthy();
   });
 
   it('leaves the device with the sign-in, and the next person starts at the Dashboard', async () => {

@@ -200,7 +200,7 @@ describe('deleting an account', () => {
     await erase(member, 'a guess').expect(400);
     await member.post('/me/delete').expect(400);
     await erase(member).expect(204);
-    await member.get('/me').expect(401);
+    expect((await member.get('/me').expect(401)).body.details).toEqual({ accountDeleted: true });
     expect(await ok(owner.get(`/memberships/${member.membership.id}`))).toMatchObject({
       status: 'removed',
       displayName: 'Deleted account',
@@ -208,6 +208,8 @@ describe('deleting an account', () => {
     });
     const again = { email: member.email, password: PASSWORD, displayName: 'Again' };
     await clientOf(server).post('/auth/sign-up', again).expect(201);
+    await ok(owner.post('/auth/sign-out'));
+    expect((await owner.get('/me').expect(401)).body.details).toBeUndefined();
   });
 
   it('tells a sole owner what to do first', async () => {

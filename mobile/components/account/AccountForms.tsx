@@ -13,7 +13,7 @@ import {
   YardTextField,
 } from '@/components/form';
 import { YardText } from '@/components/ui';
-import { deleteAccount, useChangeEmail, useChangePassword } from '@/hooks/account';
+import { useChangeEmail, useChangePassword, useDeleteAccount } from '@/hooks/account';
 import { NewPasswordField } from './NewPasswordField';
 
 interface Props {
@@ -58,7 +58,8 @@ export function PasswordForm({ onSaved }: Pick<Props, 'onSaved'>): ReactElement 
 }
 
 export function DeleteAccountForm({ user }: Pick<Props, 'user'>): ReactElement {
-  const form = useRequestForm({ model: DeleteAccountRequest, onSubmit: deleteAccount });
+  const deletion = useDeleteAccount();
+  const form = useRequestForm({ model: DeleteAccountRequest, onSubmit: deletion.run });
   return (
     <YardForm form={form}>
       <YardText color="muted">

@@ -20,7 +20,8 @@ function SignedOutNotice(): ReactElement {
 
 /** Says why someone who was heading elsewhere is asked to sign in. */
 export function ArrivalNotice(): ReactElement | null {
-  const { expired, suspension } = useSession();
+  const { expired, suspension, isDeleted } = useSession();
+  if (isDeleted) return <YardNotice tone="blue" message="Your account has been deleted." />;
   if (expired && suspension) return <YardNotice tone="amber" message={suspension} />;
   if (isHeadingToJoin()) {
     return <YardNotice tone="blue" message="Sign in or sign up to accept your invitation." />;

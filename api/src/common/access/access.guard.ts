@@ -14,6 +14,12 @@ const NO_RECORD = '00000000-0000-0000-0000-000000000000';
 
 const signedOut = (): ApiError => new ApiError('unauthenticated', 'Sign in to continue.');
 
+/** It is how a device learns of a deletion whose reply it never had. */
+const accountDeleted = (): ApiError =>
+  new ApiError('unauthenticated', 'This account has been deleted.', {
+    details: { accountDeleted: true },
+  });
+
 /** Every route passes here, and one that declares no access lets nobody in. */
 @Injectable()
 export class AccessGuard extends AuthGuard('jwt') {
@@ -36,13 +42,13 @@ export class AccessGuard extends AuthGuard('jwt') {
     await this.limit.count(sub);
 
     if (rule.kind === 'signedIn') {
-      request.actor = await this.admit(await this.access.actor(sid));
+      request.actor = await this.admit(sub, await this.access.actor(sid));
       return true;
     }
 
     const id = request.params[rule.param];
     const recordId = isId(id) ? id : NO_RECORD;
-    const found = await this.admit(await this.access.actorOn(sid, rule.target, recordId));
+    const found = await this.admit(sub, await this.access.actorOn(sid, rule.target, recordId));
     request.actor = found;
     if (!found.business) throw notFound(rule.target.noun);
     if (!isAllowed(rule.allowed, found.role, found.isParty)) throw notPermitted();
@@ -60,8 +66,8 @@ export class AccessGuard extends AuthGuard('jwt') {
   }
 
   /** A sign-in that is in use is never swept as idle. */
-  private async admit<Found extends Actor>(actor: Found | undefined): Promise<Found> {
-    if (!actor) throw signedOut();
+  private async admit<Found extends Actor>(userId: string, actor: Found | undefined): Promise<Found> {
+    if (!actor) throw (await this.access.isDeleted(userId)) ? accountDeleted() : signedOut();
     refuseSuspendedAccount(actor);
     const now = this.clock.now();
     if (now.getTime() - Date.parse(actor.seenAt) > DAY_MS) {

@@ -63,6 +63,12 @@ export class AccessRepository {
     return this.db.row(ACTOR({ sessionId: idOfSecret(secret) }));
   }
 
+  isDeleted(userId: string): Promise<boolean> {
+    return this.db.any(
+      qb.selectFrom('users').select('id').where('id', '=', userId).where('deleted_at', 'is not', null),
+    );
+  }
+
   markSeen(sessionId: string, now: Date): Promise<void> {
     return this.db.run(
       qb.updateTable('sessions').set({ seen_at: now }).where('id', '=', sessionId),
