@@ -6,7 +6,7 @@ import {
   listDocuments,
   updateDocument,
   type NewDocument,
-} from '@/api/upkeep';
+} from '@/api/machine-documents';
 import { handOverFile } from '@/lib/files/hand-over';
 import { VIEWS_OF } from '@/store/query-keys';
 import { useFileTask, type FileTask } from './fleet-files';

@@ -15,7 +15,7 @@ import {
   listPlans,
   orderPlannedWork,
   updatePlan,
-} from '@/api/upkeep';
+} from '@/api/service-plans';
 import { refreshFleet } from '@/store/fleet-copy';
 import { VIEWS_OF } from '@/store/query-keys';
 import { usePagedList, type PagedList } from './use-paged-list';
