@@ -149,6 +149,20 @@ test('a seal stored by itself still counts, and a history that fails its seals c
   expect(screen.queryByText('It was a restored backup')).toBeNull();
 });
 
+test('a bank transfer has a button of its own', async () => {
+  await openInvoice(sent({ issuedOn: '2020-01-01' }), 'owner', { [`POST ${PATH}/payments`]: paymentOf(71500) });
+  await press('Record transfer or cheque');
+  await press('Record payment');
+  expect(sentTo(`POST ${PATH}/payments`)[0].body.method).toBe('bank_transfer');
+});
+
+test('a discarded draft does not speak of sending', async () => {
+  const unsent = { state: 'void', issuedAt: null, issuedOn: null, seal: null, entryCount: 0 };
+  await openInvoice({ invoice: { ...sent().invoice, ...unsent }, entries: [] }, 'owner');
+  expect(await screen.findByText('This draft was discarded.')).toBeTruthy();
+  expect(screen.queryByText(/sending|is sent/i)).toBeNull();
+});
+
 test('a kind of entry from a newer server asks for an update, and raises no alarm', async () => {
   const newer = paid(sent(), paymentOf(30000));
   Object.assign(newer.entries[1], { kind: 'from_the_future' });
