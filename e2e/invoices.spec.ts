@@ -193,7 +193,7 @@ test('the list, ledger, export, month end and statement agree', async ({ server,
   await button(page, 'State: Overdue').click();
   await button(page, 'All states').click();
   await expect(shown(page, 'totals')).toContainText('Outstanding$465.002 invoices');
-  await field(page, 'Search by number or name').fill('bore');
+  await field(page, 'Search invoices').fill('bore');
   await expect(shown(page, 'totals')).toContainText('Outstanding$50.001 invoice');
 
   await page.goto('/payments');

@@ -121,7 +121,9 @@ it('follows an invitation’s mail, and says that it failed', async () => {
 
 it('verifies an email address by its code', async () => {
   const user = { ...USER, emailVerified: true };
-  await openApp('/settings', { api: { 'POST /me/email/request': {}, 'POST /me/email/verify': user } });
+  await openApp('/settings', {
+    api: { 'POST /me/email/request': {}, 'POST /me/email/verify': user },
+  });
   await press('Verify your email');
   cannedApi.answers['GET /me'] = { ...meAs('owner'), user };
   await settle(1000);
@@ -183,7 +185,9 @@ describe('what an office has seen', () => {
   });
 
   it('leaves the device when the account is deleted on another', async () => {
-    cannedApi.answers['GET /me'] = refuse('unauthenticated', 'Gone.', { details: { accountDeleted: true } });
+    cannedApi.answers['GET /me'] = refuse('unauthenticated', 'Gone.', {
+      details: { accountDeleted: true },
+    });
     await act(refreshMe);
     expect(await stored()).not.toContain(USER.id);
     expect(screen.getByText('Your account has been deleted.')).toBeTruthy();

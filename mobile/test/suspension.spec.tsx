@@ -9,7 +9,9 @@ it('says that sign-ups are closed before anything is typed', async () => {
 });
 
 it('signs a suspended account out, and says why', async () => {
-  const refused = refuse('unauthenticated', 'Suspended for spam.', { details: { suspended: true } });
+  const refused = refuse('unauthenticated', 'Suspended for spam.', {
+    details: { suspended: true },
+  });
   await openApp('/notifications', { api: { 'GET /notifications': refused } });
   await settle(500);
   expect(screen).toHavePathname('/sign-in');

@@ -9,7 +9,7 @@ export const NOT_TRADING =
 const explained =
   (what: string) =>
   (reason: string): string =>
-    `${what} ${reason && `The reason given: “${reason}”. `}Ask whoever runs this server to restore it.`;
+    `${what} ${reason && `The reason given: “${reason.replace(/\.$/, '')}”. `}Ask whoever runs this server to restore it.`;
 
 export const accountSuspendedWords = explained(
   'This account is suspended. Nothing has been deleted.',

@@ -95,7 +95,7 @@ export function InvoiceList({ businessId }: { businessId: string | null }): Reac
 
   const search = (
     <YardSearch
-      label="Search by number or name"
+      label="Search invoices"
       value={filters.q ?? ''}
       onChange={(q) => filters.change({ q })}
     />

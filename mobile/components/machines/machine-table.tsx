@@ -50,7 +50,7 @@ export function machineTable(today: Day): Table<ShownMachine, MachineSort> {
         title: 'Status',
         place: 'status',
         sort: 'status',
-        share: 1.3,
+        share: 1.7,
         chips: ({ status, takenDownFor, unsent }) => (
           <>
             <MachineStatusChip status={status} />

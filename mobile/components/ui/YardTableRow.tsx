@@ -1,5 +1,5 @@
 import { Fragment, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { router } from '@/lib/navigation';
 import type { Column } from './table';
 import { RowTick, type RowProps } from './TableTicks';
@@ -7,9 +7,15 @@ import { SmallChipsContext } from './YardChip';
 import { YardPressable } from './YardPressable';
 import { YardText } from './YardText';
 
+/** On a narrower screen, a thumbnail would leave a name only a few letters. */
+const ROOM_FOR_THUMBNAIL = 360;
+
 /** A record as a phone lists it: a thumbnail, two lines, a status and a figure. */
 export function YardTableRow<Item>(props: RowProps<Item>): ReactElement {
   const { table, item, isTicked, onTick } = props;
+  const { width } = useWindowDimensions();
+  const thumbnail =
+    !onTick && width >= ROOM_FOR_THUMBNAIL && table.thumbnail?.(item, 'h-11 w-11 rounded-xl');
   const columnsAt = (wanted: Column<Item>['place']): Column<Item>[] =>
     table.columns.filter(({ place }) => place === wanted);
   const wordsAt = (place: Column<Item>['place'], variant: 'strong' | 'caption'): ReactElement[] =>
@@ -36,9 +42,9 @@ export function YardTableRow<Item>(props: RowProps<Item>): ReactElement {
       <RowTick {...props} />
       <YardPressable
         onPress={() => router.push(table.hrefOf(item))}
-        className={`min-h-[60px] flex-1 flex-row items-center gap-2.5 rounded-control py-2 pr-3 ${onTick ? 'pl-0' : table.thumbnail ? 'pl-2' : 'pl-3'}`}
+        className={`min-h-[60px] flex-1 flex-row items-center gap-2.5 rounded-control py-2 pr-3 ${onTick ? 'pl-0' : thumbnail ? 'pl-2' : 'pl-3'}`}
       >
-        {!onTick && table.thumbnail?.(item, 'h-11 w-11 rounded-xl')}
+        {thumbnail}
         {/* A figure or a status is never cut. Where it cannot fit, it takes a line of its own. */}
         <View className="flex-1 gap-0.5">
           <View className="flex-row flex-wrap justify-end gap-x-2">

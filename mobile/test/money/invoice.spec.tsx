@@ -150,7 +150,9 @@ test('a seal stored by itself still counts, and a history that fails its seals c
 });
 
 test('a bank transfer has a button of its own', async () => {
-  await openInvoice(sent({ issuedOn: '2020-01-01' }), 'owner', { [`POST ${PATH}/payments`]: paymentOf(71500) });
+  await openInvoice(sent({ issuedOn: '2020-01-01' }), 'owner', {
+    [`POST ${PATH}/payments`]: paymentOf(71500),
+  });
   await press('Record transfer or cheque');
   await press('Record payment');
   expect(sentTo(`POST ${PATH}/payments`)[0].body.method).toBe('bank_transfer');

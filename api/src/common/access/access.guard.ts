@@ -66,7 +66,10 @@ export class AccessGuard extends AuthGuard('jwt') {
   }
 
   /** A sign-in that is in use is never swept as idle. */
-  private async admit<Found extends Actor>(userId: string, actor: Found | undefined): Promise<Found> {
+  private async admit<Found extends Actor>(
+    userId: string,
+    actor: Found | undefined,
+  ): Promise<Found> {
     if (!actor) throw (await this.access.isDeleted(userId)) ? accountDeleted() : signedOut();
     refuseSuspendedAccount(actor);
     const now = this.clock.now();

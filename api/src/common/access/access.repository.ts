@@ -65,7 +65,11 @@ export class AccessRepository {
 
   isDeleted(userId: string): Promise<boolean> {
     return this.db.any(
-      qb.selectFrom('users').select('id').where('id', '=', userId).where('deleted_at', 'is not', null),
+      qb
+        .selectFrom('users')
+        .select('id')
+        .where('id', '=', userId)
+        .where('deleted_at', 'is not', null),
     );
   }
 
