@@ -23,6 +23,14 @@ const routeOf = (path: string) => path.split('?')[0].replace(/[\da-f-]{36}/, ':i
 /** An address, then the buttons there that open a sheet. */
 type Visit = [path: string, ...sheets: (string | RegExp)[]];
 
+/** For a moment, only Close works in a new sheet. Several rules pass over what is disabled. */
+async function sheetTakesTaps(page: Page) {
+  const sheet = page.getByRole('dialog');
+  const allWorking = sheet.filter({ hasNot: page.locator('[aria-disabled=true]') });
+  const anotherButton = sheet.getByRole('button', { disabled: false }).nth(1);
+  await expect(allWorking.or(anotherButton).first()).toBeVisible();
+}
+
 async function faultsOf(page: Page, visits: Visit[]) {
   const faults: string[] = [];
   await page.evaluate(axe.source);
@@ -46,6 +54,7 @@ async function faultsOf(page: Page, visits: Visit[]) {
     await check(path);
     for (const name of sheets) {
       await button(page, name).first().click();
+      await sheetTakesTaps(page);
       await check(`${path}, ${name}`, '[role=dialog]');
       await page.keyboard.press('Escape');
       await expect(page.getByRole('dialog')).toHaveCount(0);

@@ -1,7 +1,7 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import type { Walks } from './confirmations/walk';
-import { button, expect, field, signIn, signUpOwner, test, text } from './support';
+import { button, expect, field, signUpOwner, test, text } from './support';
 
 const filesIn = (folder: string, pattern: RegExp) =>
   readdirSync(join(__dirname, folder), { recursive: true, encoding: 'utf8' })
@@ -36,8 +36,6 @@ function watchButtons() {
   new MutationObserver(note).observe(document, { childList: true, subtree: true });
 }
 
-test.describe.configure({ mode: 'parallel' });
-
 for (const [name, prepare] of Object.entries(WALKS)) {
   if (typeof prepare === 'string') continue;
 
@@ -57,9 +55,7 @@ for (const [name, prepare] of Object.entries(WALKS)) {
       (await server.sql('SELECT FROM idempotency_keys WHERE user_id = $1 AND status > 0', [as.id]))
         .length;
 
-    const page = await openApp(undefined, at);
-    await page.evaluate(watchButtons);
-    await signIn(page, as);
+    const page = await openApp(as, at, { beforeLoad: watchButtons });
     let sendsWhatWasShown = false;
     page.on('request', (request) => (sendsWhatWasShown ||= 'if-shown' in request.headers()));
 
@@ -75,12 +71,13 @@ for (const [name, prepare] of Object.entries(WALKS)) {
       await button(page, confirm).last().dblclick();
       await expect(text(page, changed.says)).toBeVisible();
     }
+    const confirming = button(page, changed?.confirm ?? confirm).last();
+    // An import is still previewing again, and that reply is not the one to lose.
+    await expect(confirming).toBeEnabled();
     expect(await saved()).toBe(0);
 
     await server.setSwitches({ loseReplies: 99, only: '^(?!.*request-outcomes)' });
-    await button(page, changed?.confirm ?? confirm)
-      .last()
-      .dblclick();
+    await confirming.dblclick();
     await expect(text(page, farewell ?? 'went through as sent')).toBeVisible();
     expect(await saved()).toBe(1);
     expect(sendsWhatWasShown, 'A write with `shown` is walked with `changed`').toBe(!!changed);

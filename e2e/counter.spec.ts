@@ -1,14 +1,14 @@
 import { addDays, formatDay } from '@rigyard/core';
 import { addCustomer } from '../api/test/customers/fixtures';
 import { addListing } from '../api/test/rentals/fixtures';
-import { button, expect, field, ok, signUpOwner, test, text } from './support';
+import { appFilesKept, button, expect, field, ok, signUpOwner, test, text } from './support';
 
-const TODAY = new Date().toISOString().slice(0, 10);
+const today = () => new Date().toISOString().slice(0, 10);
 const RATES = { dailyRate: 10000, weeklyRate: 30000, monthlyRate: 90000, listed: false };
 
 /** In a calendar that opens on this month. */
 async function pickDay(page, daysAhead: number) {
-  const day = addDays(TODAY, daysAhead);
+  const day = addDays(today(), daysAhead);
   const sheet = page.getByRole('dialog').last();
   await expect(button(sheet, 'Next month')).toBeEnabled();
   const cell = button(sheet, formatDay(day, 'dddd D MMMM YYYY'));
@@ -71,7 +71,7 @@ test('a new walk-in goes from the first call to a completed hire', async ({ serv
     await press('Confirm return');
     await expect(page.getByRole('dialog')).toHaveCount(0);
     await press('Return', /^Charge up to/);
-    await press(formatDay(TODAY, 'dddd D MMMM YYYY'));
+    await press(formatDay(today(), 'dddd D MMMM YYYY'));
     await expect(page.getByRole('dialog')).toContainText('Draft invoice$275.00');
     await press('Confirm return');
   });
@@ -120,7 +120,7 @@ test('a known customer takes a machine within eight taps, and the chart shows it
   const gap = button(page, /Start a hire$/).first();
   expect((await gap.boundingBox()).width).toBeGreaterThanOrEqual(44);
   await gap.click();
-  await expect(button(page, `First day: ${formatDay(addDays(TODAY, 7))}`)).toBeVisible();
+  await expect(button(page, `First day: ${formatDay(addDays(today(), 7))}`)).toBeVisible();
   await expect(button(page, 'Remove Mini digger')).toBeVisible();
 });
 
@@ -131,7 +131,7 @@ test('Today and a running contract are read offline, where booking and billing w
   const owner = await signUpOwner(server);
   const [customer, machine] = [await addCustomer(owner), await addListing(owner, RATES)];
   await addListing(owner, { name: 'Idle roller' });
-  const dates = { startDate: addDays(TODAY, -30), endDate: addDays(TODAY, -1) };
+  const dates = { startDate: addDays(today(), -30), endDate: addDays(today(), -1) };
   await ok(
     owner.post(`${owner.yard}/contracts`, {
       ...dates,
@@ -142,11 +142,12 @@ test('Today and a running contract are read offline, where booking and billing w
     }),
   );
 
-  const page = await openApp(owner, '/machines');
+  const page = await openApp(owner, '/machines', { serviceWorkers: 'allow' });
+  await appFilesKept(page);
   for (const name of [
     'Filters',
     'Free on',
-    formatDay(TODAY, 'dddd D MMMM YYYY'),
+    formatDay(today(), 'dddd D MMMM YYYY'),
     'Show free machines',
   ])
     await button(page, name).click();

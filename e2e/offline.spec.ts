@@ -1,7 +1,9 @@
 import type { Page } from '@playwright/test';
 import sharp from 'sharp';
 import { addMachine } from '../api/test/machines/fixtures';
-import { button, expect, field, ok, signIn, signUpOwner, test, text } from './support';
+import { appFilesKept, button, expect, field, ok, signIn, signUpOwner, test, text } from './support';
+
+test.use({ serviceWorkers: 'allow' });
 
 const maintenanceTab = (page: Page) => page.getByRole('tab', { name: 'Maintenance' });
 
@@ -18,7 +20,7 @@ const stored = (page: Page) => page.evaluate(() => JSON.stringify(localStorage))
 
 /** Waits until the app's files and a machine of the fleet are on the device. */
 async function readyForNoSignal(page: Page, name: string) {
-  await page.evaluate(async () => void (await navigator.serviceWorker.ready));
+  await appFilesKept(page);
   await expect.poll(() => stored(page)).toContain(name);
 }
 

@@ -8,7 +8,7 @@ import {
   sendDocument,
 } from '../api/test/machines/fixtures';
 import { LABOUR } from '../api/test/work-orders/fixtures';
-import { button, expect, field, ok, signUpOwner, test, text } from './support';
+import { appFilesKept, button, expect, field, ok, signUpOwner, test, text } from './support';
 
 const tick = (page, name) => page.getByRole('checkbox', { name });
 
@@ -35,7 +35,7 @@ test('a small job settles nothing unasked, and ticks and photos wait for a signa
 }) => {
   const { owner, path, due } = await overdueMachine(server);
   const latest = async () => (await ok(owner.get(`${path}/maintenance`))).items[0];
-  const page = await openApp(owner, `${path}/maintenance`);
+  const page = await openApp(owner, `${path}/maintenance`, { serviceWorkers: 'allow' });
   await button(page, 'Add record').click();
   await field(page, 'Description').fill('Greased pins');
   await expect(tick(page, /^Oil service overdue/)).not.toBeChecked();
@@ -43,6 +43,7 @@ test('a small job settles nothing unasked, and ticks and photos wait for a signa
   await expect.poll(async () => (await latest()).description).toBe('Greased pins');
   expect(await due()).toEqual(['Oil service', 'service']);
 
+  await appFilesKept(page);
   await page.context().setOffline(true);
   await button(page, 'Add record').click();
   await field(page, 'Description').fill('Changed the oil');

@@ -2,7 +2,9 @@ import { once } from 'node:events';
 import { createServer, request } from 'node:http';
 import sharp from 'sharp';
 import { addMachine } from '../api/test/machines/fixtures';
-import { button, expect, signUpOwner, test, text } from './support';
+import { appFilesKept, button, expect, signUpOwner, test, text } from './support';
+
+test.use({ serviceWorkers: 'allow' });
 
 const heading = (page) => page.getByRole('heading', { level: 1 });
 
@@ -35,7 +37,7 @@ test('the web app installs, outlasts a Wi-Fi portal and offers an upgrade', asyn
     expect(await sharp(await icon.body()).metadata()).toMatchObject({ width: side, height: side });
   }
 
-  await page.evaluate(async () => void (await navigator.serviceWorker.ready));
+  await appFilesKept(page);
   network.page = '<h1>Accept the terms to go online</h1>';
   for (const [path, title] of [
     ['/settings', 'Settings'],

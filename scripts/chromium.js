@@ -1,7 +1,8 @@
 const { existsSync } = require('node:fs');
 const { delimiter, join } = require('node:path');
 
-const NAMES = ['chromium', 'chromium-browser', 'google-chrome', 'chrome.exe'];
+// The shell is Chromium without windows, which take a third of a short test's time to open.
+const NAMES = ['chromium-headless-shell', 'chromium', 'chromium-browser', 'google-chrome', 'chrome.exe'];
 
 const onPath = (names) =>
   process.env.PATH.split(delimiter)
@@ -15,7 +16,7 @@ function chromiumOptions() {
 
 if (require.main === module && !chromiumOptions().executablePath) {
   console.error(
-    'The browser tests need Chromium. Install it (sudo apt-get install chromium), or set CHROMIUM_PATH.',
+    'The browser tests need Chromium. Install it (sudo apt-get install chromium-headless-shell), or set CHROMIUM_PATH.',
   );
   process.exit(1);
 }

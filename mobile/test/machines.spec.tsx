@@ -92,14 +92,15 @@ describe('fleet files', () => {
     const route = `POST ${YARD}/machines/import`;
     const answer = ({ params }) => ({
       ...{ saved: !params.preview, machines: [DIGGER], problems, skipped: [], warnings: [] },
+      differences: [],
       columns: [{ heading: 'Price', field: null, example: '84,000' }],
-      counts: { machines: 1, problems: problems.length, skipped: 0, warnings: 0 },
+      counts: { machines: 1, problems: problems.length, skipped: 0, differences: 0, warnings: 0 },
     });
     await openApp('/machines/import', { api: { [route]: answer } });
     await press('Choose a file');
     expect(append).toHaveBeenCalledWith('file', { ...file, type: 'application/octet-stream' });
     expect(screen.getByText('Row 3')).toBeOnTheScreen();
-    expect(screen.getByText('Ignored')).toBeOnTheScreen();
+    expect(screen.getByText('Left out')).toBeOnTheScreen();
     expect(screen.queryByText('Import 1 machine')).toBeNull();
 
     problems = [];

@@ -145,7 +145,7 @@ describe('other apps', () => {
 });
 
 describe("files, through React Native's own XMLHttpRequest", () => {
-  let api, saveServerFile, request;
+  let send, write, saveServerFile, request;
 
   beforeAll(() => {
     global.FormData = NativeFormData;
@@ -156,7 +156,7 @@ describe("files, through React Native's own XMLHttpRequest", () => {
     let axios;
     jest.isolateModules(() => (axios = require('axios')));
     jest.doMock('axios', () => axios);
-    ({ api } = require('@/api/client'));
+    ({ send, write } = require('@/api/client'));
     ({ saveServerFile } = require('@/lib/files/save-file'));
     jest.useFakeTimers();
   });
@@ -176,7 +176,8 @@ describe("files, through React Native's own XMLHttpRequest", () => {
   async function startImport() {
     getDocumentAsync.mockResolvedValue({ assets: [{ uri: 'file:///cache/a', name: 'fleet.csv' }] });
     const onProgress = jest.fn();
-    const outcome = api.upload('/import', await pickSpreadsheet(), { onProgress }).catch((e) => e);
+    const upload = await write.upload('/import', await pickSpreadsheet(), { onProgress });
+    const outcome = send(upload).catch((failure) => failure);
     await wait(0);
     return { outcome, onProgress };
   }
