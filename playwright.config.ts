@@ -9,7 +9,11 @@ export default defineConfig({
   expect: { timeout: 15_000 },
   forbidOnly: true,
   reporter: 'list',
-  use: { launchOptions: chromiumOptions(), actionTimeout: 20_000, screenshot: 'only-on-failure',
-// The service worker fetches the whole app, so only the tests that need it allow it.
-serviceWorkers: 'block' },
+  use: {
+    launchOptions: chromiumOptions(),
+    actionTimeout: 20_000,
+    screenshot: 'only-on-failure',
+    // The service worker fetches the whole app, so only the tests that need it allow it.
+    serviceWorkers: 'block',
+  },
 });

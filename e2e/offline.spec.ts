@@ -1,7 +1,17 @@
 import type { Page } from '@playwright/test';
 import sharp from 'sharp';
 import { addMachine } from '../api/test/machines/fixtures';
-import { appFilesKept, button, expect, field, ok, signIn, signUpOwner, test, text } from './support';
+import {
+  appFilesKept,
+  button,
+  expect,
+  field,
+  ok,
+  signIn,
+  signUpOwner,
+  test,
+  text,
+} from './support';
 
 test.use({ serviceWorkers: 'allow' });
 

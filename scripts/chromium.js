@@ -2,7 +2,13 @@ const { existsSync } = require('node:fs');
 const { delimiter, join } = require('node:path');
 
 // The shell is Chromium without windows, which take a third of a short test's time to open.
-const NAMES = ['chromium-headless-shell', 'chromium', 'chromium-browser', 'google-chrome', 'chrome.exe'];
+const NAMES = [
+  'chromium-headless-shell',
+  'chromium',
+  'chromium-browser',
+  'google-chrome',
+  'chrome.exe',
+];
 
 const onPath = (names) =>
   process.env.PATH.split(delimiter)

@@ -2,7 +2,7 @@ import { formatDay, formatMoney, monthEnd, monthStart, type Dashboard } from '@r
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { HeldForMe, HeldTile } from '@/components/held/HeldSummaries';
-import { InvoiceCard } from '@/components/invoices/InvoiceCard';
+import { DEPOSIT_ROWS } from '@/components/invoices/invoice-table';
 import { LedgerRow } from '@/components/ledger/LedgerRow';
 import { RatingsTile } from '@/components/ratings/RatingsTile';
 import { RentalRow } from '@/components/rentals/rental-table';
@@ -14,6 +14,7 @@ import {
   YardQuery,
   YardSection,
   YardText,
+  YardTableRow,
 } from '@/components/ui';
 import { useDashboard } from '@/hooks/dashboard';
 import { useInvoices } from '@/hooks/invoices';
@@ -98,7 +99,7 @@ export function OfficeDashboard({ businessId }: { businessId: string }): ReactEl
                 title="Deposits to settle"
                 list={deposits}
                 all="/invoices?side=business&state=deposit"
-                renderItem={(invoice) => <InvoiceCard invoice={invoice} />}
+                renderItem={(invoice) => <YardTableRow table={DEPOSIT_ROWS} item={invoice} />}
               />
               <Bills />
               <HeldForMe />

@@ -74,3 +74,25 @@ const tableFor = (side: MoneySide): Table<InvoiceSummary, InvoiceSort> => ({
 });
 
 export const INVOICE_TABLES = { business: tableFor('business'), mine: tableFor('mine') };
+
+/** For a list of deposits. A usual row has no room for their amount. */
+export const DEPOSIT_ROWS: Table<InvoiceSummary, InvoiceSort> = {
+  ...INVOICE_TABLES.business,
+  columns: [
+    { title: 'Customer', place: 'title', text: ({ customerName }) => customerName },
+    { title: 'Number', place: 'figure', numeric: false, text: ({ number }) => number },
+    {
+      title: 'Deposit',
+      place: 'detail',
+      text: ({ depositToSettle, currency }) =>
+        `Deposit ${formatMoney(depositToSettle, currency)}, before tax`,
+    },
+    {
+      title: 'State',
+      place: 'status',
+      chips: (invoice) => (
+        <InvoiceChips invoice={{ ...invoice, depositToSettle: 0 }} side="business" />
+      ),
+    },
+  ],
+};
