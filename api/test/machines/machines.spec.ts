@@ -85,6 +85,7 @@ describe('the form', () => {
     const hints = (query) => ok(owner.get(`${owner.yard}/machine-hints`).query(query));
     expect(await hints({ serial: 'vl60 88214' })).toEqual({
       makes: ['Volvo', 'Genie'],
+      typeNames: [],
       locations: [{ locationText: 'Quarry', pin: null }],
       sameSerial: [{ id: twin.id, name: twin.name }],
     });

@@ -232,7 +232,11 @@ it('keeps a record’s photos, and erases files with what they belong to', async
       -1,
     );
   const urls = [await addTo(first), await addTo(first), await addTo(second)];
-  const statuses = () => Promise.all(urls.map(async (url) => (await owner.get(below(url))).status));
+  async function statuses() {
+    // Files are erased after the commit.
+    await server.printed();
+    return Promise.all(urls.map(async (url) => (await owner.get(below(url))).status));
+  }
   const privateFiles = () => readdirSync(join(server.dataDir, 'files')).length;
   await ok(sendDocument(owner, machine));
   const before = privateFiles();
