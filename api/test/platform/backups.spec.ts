@@ -84,9 +84,9 @@ it('opens a version 1 backup whole', async () => {
   expect(await app.get(VerifyService).verify()).toMatchObject({ invoices: 2, problems: [] });
   expect(await db.prisma.machine.count()).toBe(3);
   expect(await db.prisma.rental.findMany({ orderBy: { seq: 'asc' } })).toMatchObject([
-    { state: 'completed', invoiceSent: true, rated: true },
-    { state: 'returned', invoiceSent: true, rated: false },
-    { state: 'active', invoiceSent: false, rated: false },
+    { state: 'completed', toInvoice: false, rated: true },
+    { state: 'returned', toInvoice: false, rated: false },
+    { state: 'active', toInvoice: false, rated: false },
   ]);
   expect(fs.readdirSync(photos)).toHaveLength(2);
   await app.get(Jobs).runDue();
