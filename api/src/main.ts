@@ -29,6 +29,7 @@ function explain(error: unknown): unknown {
 program
   .name('rigyard')
   .description('The Rigyard server.')
+  .showSuggestionAfterError(false)
   .addHelpText(
     'after',
     `\nSettings, from the environment (see ${resolve(__dirname, '../../docs/operations.md')}):\n  ${[...fieldsOf(Settings).keys()].join('\n  ')}`,
