@@ -1,5 +1,11 @@
 import { RequestMethod, type Type } from '@nestjs/common';
-import { HTTP_CODE_METADATA, METHOD_METADATA, PATH_METADATA } from '@nestjs/common/constants';
+import {
+  HTTP_CODE_METADATA,
+  METHOD_METADATA,
+  PATH_METADATA,
+  ROUTE_ARGS_METADATA,
+} from '@nestjs/common/constants';
+import { RouteParamtypes } from '@nestjs/common/enums/route-paramtypes.enum';
 import {
   ApiBearerAuth,
   ApiBody,
@@ -26,6 +32,17 @@ function describeModel(model: Model): void {
     const options = { ...schema, ...type, required: !optional, nullable } as ApiPropertyOptions;
     ApiProperty(options)(model.prototype as object, name);
   }
+}
+
+function bodyOf(controller: Type, name: string): Model | undefined {
+  const [, parameter] =
+    Object.entries<{ index: number }>(
+      Reflect.getMetadata(ROUTE_ARGS_METADATA, controller, name) ?? {},
+    ).find(([key]) => key.startsWith(`${RouteParamtypes.BODY}:`)) ?? [];
+  return (
+    parameter &&
+    Reflect.getMetadata('design:paramtypes', controller.prototype, name)[parameter.index]
+  );
 }
 
 function answersOf(controller: Type, name: string, types: ReturnTypes): ApiResponseOptions[] {
@@ -63,12 +80,16 @@ export function describeRoute(controller: Type, name: string, types: ReturnTypes
       add(ApiHeader({ name: 'Idempotency-Key', required: false }));
   }
   const upload = Reflect.getMetadata(UPLOAD, method.value) as UploadRules | undefined;
+  const body = bodyOf(controller, name);
   if (upload) {
     const fields = upload.fields ? [...fieldsOf(upload.fields)] : [];
     const required = ['file', ...fields.flatMap(([field, rule]) => (rule.optional ? [] : field))];
     const texts = Object.fromEntries(fields.map(([field, rule]) => [field, rule.schema]));
     add(ApiConsumes('multipart/form-data'));
     add(ApiBody({ schema: { type: 'object', required, properties: { file: FILE, ...texts } } }));
+  } else if (body) {
+    const required = [...fieldsOf(body).values()].some(({ optional }) => !optional);
+    add(ApiBody({ type: body, required }));
   }
   // Nest would miss an id that only the guard reads.
   const path = [controller, method.value].map((part) => Reflect.getMetadata(PATH_METADATA, part));
