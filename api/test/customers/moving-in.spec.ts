@@ -5,7 +5,7 @@ import request from 'supertest';
 import { HeldRecordsService } from '../../src/billing/held/held-records.service';
 import { wrongState } from '../../src/common/api-error';
 import { problemsFound, summaryOf } from '../billing/books';
-import { historyOf, payCash, reload, sentInvoice } from '../billing/fixtures';
+import { historyOf, line, payCash, reload, sentInvoice } from '../billing/fixtures';
 import { allPages } from '../machines/fixtures';
 import { ok, refusal, signUpMember, signUpOwner, useServer } from '../support';
 import { addCustomer, merge } from './fixtures';
@@ -135,6 +135,18 @@ describe('importing customers', () => {
       number: 'INV-00502',
     });
     expect(await problemsFound(server)).toEqual([]);
+  });
+
+  it('keeps a reissued balance untaxed, and as old as it was', async () => {
+    const owner = await signUpOwner(server);
+    await ok(send(owner, 'Name,Balance,Balance date\nAcme,300,2026-12-31'));
+    const [wrong] = await allPages(owner, `${owner.yard}/invoices`);
+    await ok(owner.post(`/invoices/${wrong.id}/void`));
+    const path = `/invoices/${(await ok(owner.post(`/invoices/${wrong.id}/reissue`))).id}`;
+    expect(await refusal(owner.patch(path, { taxRatePct: 10 }))).toEqual([400, 'invalid']);
+    await ok(owner.patch(path, { lines: [line(1, 35000)] }));
+    expect(await ok(owner.post(`${path}/send`))).toMatchObject({ dueDate: '2026-12-31', overdue: true });
+    expect(await summaryOf(owner)).toMatchObject({ broughtForward: 35000, outstanding: 35000, tax: 0 });
   });
 
   it('doubles nothing: at the same moment, after a rename or merge, or with a detail corrected', async () => {

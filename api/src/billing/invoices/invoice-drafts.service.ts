@@ -11,6 +11,7 @@ import {
   type Totals,
   type UpdateInvoiceRequest,
 } from '@rigyard/core';
+import { invalid } from '../../common/api-error';
 import { Clock } from '../../common/clock';
 import { Counters } from '../../common/counters';
 import { Events } from '../../common/events';
@@ -105,9 +106,11 @@ export class InvoiceDraftsService {
     const standing = last?.state === 'void' ? undefined : last;
     if (isBill) await this.events.publish(new BillReissuing(id, standing?.id));
     if (standing) return this.invoices.get(standing.id);
+    // A debt that was brought forward is no younger for being corrected.
+    const dueDate = old.sourceType === 'opening_balance' ? old.dueDate : null;
     const draft = await this.insert(
       { ...old, replacesId: last?.id ?? id },
-      contentOf({ ...old, ...filing, dueDate: null }),
+      contentOf({ ...old, ...filing, dueDate }),
     );
     if (isBill) await this.events.publish(new BillReissued(id, draft.id));
     return draft;
@@ -126,6 +129,9 @@ export class InvoiceDraftsService {
       lines: changes.lines ? linesOf(changes.lines, before.lines) : before.lines,
     });
     refuseIf(whyNotEditInvoice(before));
+    if (before.sourceType === 'opening_balance' && draft.taxRatePct > 0) {
+      throw invalid({ taxRatePct: 'An opening balance is no sale, so its tax rate must be 0.' });
+    }
     this.customers.requireAllowed(before, draft, choice);
     await this.invoices.requireAsShown(id);
     await this.repository.updateDraft(id, draft);

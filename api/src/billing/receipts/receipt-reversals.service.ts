@@ -21,8 +21,11 @@ import { PaymentsRepository } from '../payments/payments.repository';
 import { OpenInvoicesRepository } from './open-invoices.repository';
 import { ReceiptsRepository } from './receipts.repository';
 
-/** Names the newest payments that would put enough back. */
-function alreadyUsed(receipt: Receipt, shortfall: Money, applied: AppliedPayment[]): ApiError {
+/**
+ * Names the newest payments that would put enough back. Before a mistake they are mistakes too, or
+ * past days would show money applied that never came.
+ */
+function alreadyUsed(receipt: Receipt, shortfall: Money, applied: AppliedPayment[], mistake: boolean): ApiError {
   const money = (amount: Money): string => formatMoney(amount, receipt.currency);
   const payments: AppliedPayment[] = [];
   let missing = shortfall;
@@ -35,7 +38,7 @@ function alreadyUsed(receipt: Receipt, shortfall: Money, applied: AppliedPayment
   const sentences = [
     `This receipt left ${money(receipt.held)} as ${receipt.contractId ? 'a deposit' : 'credit'}, and ${money(shortfall)} of that is no longer held.`,
     named.length > 0 &&
-      `First reverse the ${named.length > 1 ? 'payments' : 'payment'} of ${named.join(', ')}.`,
+      `First reverse the ${named.length > 1 ? 'payments' : 'payment'} of ${named.join(', ')}${mistake ? ', also as entered by mistake' : ''}.`,
     missing > 0 && `${money(missing)} was handed back, and must be received again first.`,
   ];
   return new ApiError('wrong_state', sentences.filter(Boolean).join(' '), {
@@ -60,7 +63,7 @@ export class ReceiptReversalsService {
     id: string,
     { reason, mistake = false }: ReversePaymentRequest,
   ): Promise<Receipt> {
-    const { held, receipt } = await this.lockReversible(id);
+    const { held, receipt } = await this.lockReversible(id, mistake);
     const { payments, contractId, method, reference } = receipt;
     const invoices = await this.invoices.lockNamed(
       held,
@@ -110,7 +113,7 @@ export class ReceiptReversalsService {
   }
 
   /** A receipt changes only under its customer's lock, so it is read again once that is held. */
-  private async lockReversible(id: string): Promise<{ held: LockedHeld; receipt: Receipt }> {
+  private async lockReversible(id: string, mistake: boolean): Promise<{ held: LockedHeld; receipt: Receipt }> {
     const { businessId, customerId } = await this.receipts.get(id);
     const held = await this.records.lock(businessId, customerId);
     const receipt = await this.receipts.get(id);
@@ -121,6 +124,7 @@ export class ReceiptReversalsService {
         receipt,
         shortfall,
         await this.held.appliedFrom(held.customerId, receipt.contractId),
+        mistake,
       );
     }
     return { held, receipt };
