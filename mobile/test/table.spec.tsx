@@ -19,7 +19,7 @@ function Machines({ names }: { names: string[] }) {
     <YardTable
       table={{
         label: 'Machines',
-        hrefOf: () => '/machines',
+        hrefOf: ({ id }) => (id === 'Private' ? undefined : '/machines'),
         columns: [{ title: 'Name', place: 'title', text: ({ id }) => id }],
       }}
       list={{ ...LOADED, items }}
@@ -41,4 +41,10 @@ it('selects only rows that are in the list', async () => {
   await screen.rerender(<Machines names={['Digger', 'Roller']} />);
   expect(screen.getByText('1 selected')).toBeOnTheScreen();
   expect(screen.getByLabelText('Select Digger')).toBeChecked();
+});
+
+it('makes no button of a row that cannot be opened', async () => {
+  await render(<Machines names={['Crane', 'Private']} />);
+  expect(screen.getByRole('button', { name: /Crane/ })).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: /Private/ })).toBeNull();
 });

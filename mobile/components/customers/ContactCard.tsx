@@ -37,7 +37,7 @@ export function ContactCard({ customer }: CustomerProps): ReactElement {
           </YardText>
         )}
         {!phone && !email && (
-          <YardText variant="caption">No phone or email yet. Edit adds them.</YardText>
+          <YardText variant="caption">No phone or email yet.</YardText>
         )}
       </YardCard>
     </YardSection>

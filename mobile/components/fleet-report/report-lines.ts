@@ -22,16 +22,16 @@ export interface ReportLine extends FleetFigures {
   id: string;
   title: string;
   detail: string;
-  href: Href;
+  href?: Href;
 }
 
-export const machineLines = (rows: FleetReportRow[]): ReportLine[] =>
+export const machineLines = (rows: FleetReportRow[], mayOpen = false): ReportLine[] =>
   rows.map((row) => ({
     ...row,
     id: row.machineId,
     title: machineTitle(row),
     detail: row.kind,
-    href: `/machines/${row.machineId}`,
+    href: mayOpen ? `/machines/${row.machineId}` : undefined,
   }));
 
 export const kindLines = (rows: FleetReportRow[], period: PeriodQuery = {}): ReportLine[] =>

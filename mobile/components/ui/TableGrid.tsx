@@ -126,14 +126,16 @@ function CellContent<Item>({ column, item }: { column: Column<Item>; item: Item 
 /** A click anywhere opens the record. Keyboards and screen readers use the button in its title. */
 export function GridRow<Item>(props: RowProps<Item>): ReactElement {
   const { table, item, isTicked, onTick } = props;
-  const open = (): void => router.push(table.hrefOf(item));
+  const href = table.hrefOf(item);
+  const opens = href && { onPress: (): void => router.push(href) };
+  const Title = href ? YardPressable : View;
   return (
     <Pressable
       role="row"
       accessible={false}
       tabIndex={-1}
-      onPress={open}
-      className={`flex-row items-center border-x border-b border-line px-2 py-1.5 hover:bg-raised active:opacity-60 ${isTicked ? 'bg-raised' : 'bg-card'}`}
+      {...opens}
+      className={`flex-row items-center border-x border-b border-line px-2 py-1.5 ${href ? 'hover:bg-raised active:opacity-60' : 'cursor-auto'} ${isTicked ? 'bg-raised' : 'bg-card'}`}
     >
       {onTick && (
         <View role="cell">
@@ -143,10 +145,10 @@ export function GridRow<Item>(props: RowProps<Item>): ReactElement {
       {table.columns.map((column) => (
         <View key={column.title} role="cell" style={widthOf(column)}>
           {column.place === 'title' ? (
-            <YardPressable onPress={open} className="min-h-[44px] flex-row items-center">
+            <Title {...opens} className="min-h-[44px] flex-row items-center">
               {table.thumbnail?.(item, 'ml-2 mr-1 h-10 w-10 rounded-xl')}
               <CellContent column={column} item={item} />
-            </YardPressable>
+            </Title>
           ) : (
             <CellContent column={column} item={item} />
           )}

@@ -16,6 +16,8 @@ export function YardTableRow<Item>(props: RowProps<Item>): ReactElement {
   const { width } = useWindowDimensions();
   const thumbnail =
     !onTick && width >= ROOM_FOR_THUMBNAIL && table.thumbnail?.(item, 'h-11 w-11 rounded-xl');
+  const href = table.hrefOf(item);
+  const Body = href ? YardPressable : View;
   const columnsAt = (wanted: Column<Item>['place']): Column<Item>[] =>
     table.columns.filter(({ place }) => place === wanted);
   const wordsAt = (place: Column<Item>['place'], variant: 'strong' | 'caption'): ReactElement[] =>
@@ -40,8 +42,8 @@ export function YardTableRow<Item>(props: RowProps<Item>): ReactElement {
       className={`flex-row items-center rounded-control border bg-card ${isTicked ? 'border-ink' : 'border-line'}`}
     >
       <RowTick {...props} />
-      <YardPressable
-        onPress={() => router.push(table.hrefOf(item))}
+      <Body
+        {...(href && { onPress: () => router.push(href) })}
         className={`min-h-[60px] flex-1 flex-row items-center gap-2.5 rounded-control py-2 pr-3 ${onTick ? 'pl-0' : thumbnail ? 'pl-2' : 'pl-3'}`}
       >
         {thumbnail}
@@ -64,7 +66,7 @@ export function YardTableRow<Item>(props: RowProps<Item>): ReactElement {
             </SmallChipsContext>
           </View>
         </View>
-      </YardPressable>
+      </Body>
     </View>
   );
 }

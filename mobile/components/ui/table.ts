@@ -30,7 +30,8 @@ export interface Table<Item, Sort extends string = string> {
   /** Names the table for a screen reader. */
   label: string;
   columns: Column<Item, Sort>[];
-  hrefOf: (item: Item) => Href;
+  /** Undefined for a record that this person cannot open. */
+  hrefOf: (item: Item) => Href | undefined;
   /** `className` gives its size and corners. */
   thumbnail?: (item: Item, className: string) => ReactNode;
 }

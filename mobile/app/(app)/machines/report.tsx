@@ -1,6 +1,7 @@
 import { addDays, addMonths, FLEET_SORTS, fold, wasInFleet } from '@rigyard/core';
 import { useMemo, type ReactElement } from 'react';
 import { View } from 'react-native';
+import { MONTH_END } from '@/components/books/withBooks';
 import { FilterRow } from '@/components/filters/Filter';
 import { OrderFilter } from '@/components/filters/OrderFilter';
 import { FileButton } from '@/components/fleet-files/FileButtons';
@@ -41,7 +42,9 @@ const WHOLE_LIST = { hasMore: false, isLoadingMore: false, loadMore: (): void =>
 
 function FleetReportScreen(): ReactElement {
   const params = useParams<'/machines/report'>();
-  const { id = '', name, currency = '' } = useBusiness().business ?? {};
+  const { business, can } = useBusiness();
+  const { id = '', name, currency = '' } = business ?? {};
+  const seesMachines = can('machines.view');
   const today = useToday();
   const { to = today, from = addDays(addMonths(to, -12), 1) } = periodIn(params);
   const period = periodIn({ from, to });
@@ -76,7 +79,7 @@ function FleetReportScreen(): ReactElement {
     <YardScreen
       title="Fleet report"
       eyebrow={kind ?? name}
-      back="/machines"
+      back={seesMachines ? '/machines' : MONTH_END}
       scroll={false}
       actions={!kind && <FileButton small task={csv} icon="download-outline" label="Export CSV" />}
     >
@@ -100,7 +103,7 @@ function FleetReportScreen(): ReactElement {
             ...report,
             ...WHOLE_LIST,
             items: inOrder(
-              view === 'types' ? kindLines(rows, period) : machineLines(rows),
+              view === 'types' ? kindLines(rows, period) : machineLines(rows, seesMachines),
               sorting,
             ),
           }}
