@@ -28,6 +28,8 @@ export interface Submission {
   submit: () => Promise<void>;
   /** Why the last attempt failed, unless a field on screen already says so. */
   refusal: string | undefined;
+  /** For a part of the form that says the same, with a way out. */
+  dropRefusal: () => void;
   /** The fields on screen, which can show their own errors. */
   shownFields: Set<string>;
 }
@@ -98,7 +100,7 @@ export function useRequestForm<Request extends FieldValues>({
     }
   }
 
-  return { ...form, submit: () => submitWith({}), submitWith, refusal, shownFields };
+  return { ...form, submit: () => submitWith({}), submitWith, refusal, dropRefusal: () => setRefusal(undefined), shownFields };
 }
 
 /** A field's value as it is typed. Undefined while it is blank or not a number. */

@@ -22,6 +22,7 @@ import {
 } from '@/components/payments/MoneySheet';
 import { toast, YardFilterChips, YardMoneyRow, YardNotice } from '@/components/ui';
 import { useApplyHeld, useHeld } from '@/hooks/held';
+import { useOpenInvoices } from '@/hooks/receipts';
 
 /** On an invoice that money held for its customer could pay. */
 export function HeldOffer({
@@ -46,8 +47,9 @@ export function HeldOffer({
 function ApplyForm({
   invoice,
   held,
+  ownContractId,
   onClose,
-}: MoneySheetProps & { held: HeldMoney }): ReactElement {
+}: MoneySheetProps & { held: HeldMoney; ownContractId?: string | null }): ReactElement {
   const { currency } = invoice;
   const apply = useApplyHeld(held, invoice);
   const shown = useSteady(invoice, apply);
@@ -59,13 +61,14 @@ function ApplyForm({
       label: describeHeldPart(deposit),
     })),
   ];
+  const first = before.credit > 0 ? undefined : (sources.find(({ value }) => value === ownContractId) ?? sources[0])?.value;
   const mostFrom = (source?: string): number => Math.min(heldIn(held, source), payableOn(invoice));
   const form = useRequestForm({
     model: ApplyHeldRequest,
     values: {
       invoiceId: invoice.id,
-      contractId: sources[0]?.value,
-      amount: mostFrom(sources[0]?.value),
+      contractId: first,
+      amount: mostFrom(first),
     },
     check: ({ amount, contractId }) =>
       besideField(whyNotDraw(held, amount, contractId) ?? whyNotPay(invoice, amount)),
@@ -113,7 +116,13 @@ function ApplyForm({
   );
 }
 
+/** It starts with credit, or else with the deposit of the invoice's own contract. */
 export function ApplyHeldSheet(props: MoneySheetProps): ReactElement | null {
-  const held = useHeld(props.invoice.customerId).data;
-  return held ? <ApplyForm {...props} held={held} /> : null;
+  const { id, customerId } = props.invoice;
+  const held = useHeld(customerId).data;
+  const hasSeveral = !!held && held.deposits.length > 1;
+  const open = useOpenInvoices(hasSeveral ? held.customerId : undefined);
+  if (!held || (hasSeveral && open.isLoading)) return null;
+  const own = open.data?.invoices.find((invoice) => invoice.id === id);
+  return <ApplyForm {...props} held={held} ownContractId={own?.contractId} />;
 }

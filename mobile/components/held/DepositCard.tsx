@@ -72,6 +72,7 @@ export function DepositCard({ contract }: { contract: Contract }): ReactElement 
         <SettleHeldSheet
           customerId={customerId}
           contractId={id}
+          cameBy={receipts.items.find(({ reversal }) => !reversal)?.method}
           returnsRest={!isRunning && !draft}
           onClose={close}
         >

@@ -8,6 +8,7 @@ import {
   type Allocation,
   type HeldMoney,
   type OpenInvoice,
+  type RecordedMethod,
   type ShareForm,
 } from '@rigyard/core';
 import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
@@ -32,6 +33,8 @@ interface Props {
   contractId?: string;
   /** Suggests handing back what the invoices do not take. */
   returnsRest?: boolean;
+  /** How the money came, which is how it usually goes back. */
+  cameBy?: RecordedMethod;
   onClose: () => void;
 }
 
@@ -40,6 +43,7 @@ function SettleForm({
   open,
   contractId,
   returnsRest,
+  cameBy = 'cash',
   onClose,
 }: Props & { held: HeldMoney; open: OpenInvoice[] }): ReactElement {
   const { currency } = held;
@@ -53,7 +57,7 @@ function SettleForm({
     shares ? allocationsIn(shares) : shareOut(available, own);
   const form = useRequestForm({
     model: SettleHeldForm,
-    values: { method: 'cash' },
+    values: { method: cameBy },
     check({ shares, returned = 0 }) {
       const tooMuch = whyNotDraw(held, sumAllocated(allocate(shares)) + returned, contractId);
       return {
@@ -61,7 +65,7 @@ function SettleForm({
         ...(tooMuch && { returned: tooMuch.message }),
       };
     },
-    async onSubmit({ shares, returned = 0, method = 'cash', reference }) {
+    async onSubmit({ shares, returned = 0, method = cameBy, reference }) {
       await settle.run({ allocations: allocate(shares), returned, method, reference });
       toast(contractId ? 'Deposit settled' : 'Credit settled');
       onClose();

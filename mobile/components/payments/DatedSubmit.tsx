@@ -1,7 +1,7 @@
 import { describeEarlierMonth, whyNotCountOn, type Day, type DayChanges } from '@rigyard/core';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { useFormContext } from 'react-hook-form';
-import { YardSubmit } from '@/components/form';
+import { useSubmission, YardSubmit } from '@/components/form';
 import { YardNotice, type ButtonProps } from '@/components/ui';
 import { useBusiness, useToday } from '@/hooks/use-session';
 
@@ -29,6 +29,11 @@ export function DatedSubmit({
   const today = useToday();
   const closed = day && business && whyNotCountOn(day, business.closedThrough);
   const earlier = day && business && describeEarlierMonth(day, today, changes, business.currency);
+  const { refusal, dropRefusal } = useSubmission();
+  const isSaidTwice = !!closed && refusal === closed.message;
+  useEffect(() => {
+    if (isSaidTwice) dropRefusal();
+  }, [isSaidTwice, dropRefusal]);
   return (
     <>
       {closed ? (

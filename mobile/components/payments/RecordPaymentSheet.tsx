@@ -42,8 +42,16 @@ export function RecordPaymentSheet({
   const shown = useSteady(invoice, record);
 
   function receiveInstead(): void {
+    const params = {
+      customerId: invoice.customerId ?? undefined,
+      invoiceId: invoice.id,
+      amount: String(amount),
+      method: form.getValues('method'),
+      receivedOn: day,
+      reference: form.getValues('reference') || undefined,
+    };
     onClose();
-    router.push(`/receipts/new?customerId=${invoice.customerId}`);
+    router.push({ pathname: '/receipts/new', params });
   }
 
   return (

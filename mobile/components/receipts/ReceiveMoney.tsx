@@ -11,6 +11,7 @@ import {
   type Business,
   type Money,
   type OpenInvoice,
+  type RecordPaymentRequest,
   type ShareForm,
 } from '@rigyard/core';
 import { useEffect, useState, type ReactElement } from 'react';
@@ -34,11 +35,17 @@ interface Props {
   business: Business;
   /** Whom the form starts with. */
   customerId?: string;
+  /** A payment that turned out too large for its invoice. */
+  typed?: RecordPaymentRequest;
+  /** That invoice, which is paid before the others. */
+  invoiceId?: string;
 }
 
 export function ReceiveMoney({
   business: { id, name, currency },
   customerId,
+  typed,
+  invoiceId: firstId,
 }: Props): ReactElement {
   const [payerId, setPayerId] = useState(customerId);
   const open = useOpenInvoices(payerId);
@@ -46,10 +53,11 @@ export function ReceiveMoney({
     payerId ?? '',
     open.data ? { currency, payable: sumPayable(open.data.invoices) } : null,
   );
-  const invoices = useSteady(open.data, receive)?.invoices ?? [];
+  const byDue = useSteady(open.data, receive)?.invoices ?? [];
+  const invoices = [...new Set([...byDue.filter((invoice) => invoice.id === firstId), ...byDue])];
   const form = useRequestForm({
     model: ReceiptForm,
-    values: { customerId, method: 'bank_transfer' },
+    values: { customerId, method: 'bank_transfer', ...typed },
     check: ({ amount, shares }) => ({
       ...shareProblems(shares, invoices, currency),
       ...besideField(
