@@ -155,7 +155,10 @@ export const SCREENS = {
   '/invoices/new': { query: ['customerId'], load: () => import('./(app)/invoices/new') },
   '/invoices/:id': { load: () => import('./(app)/invoices/[id]/index') },
   '/invoices/:id/edit': { load: () => import('./(app)/invoices/[id]/edit') },
-  '/receipts/new': { query: ['customerId', 'invoiceId', 'amount', 'method', 'receivedOn', 'reference'], load: () => import('./(app)/receipts/new') },
+  '/receipts/new': {
+    query: ['customerId', 'invoiceId', 'amount', 'method', 'receivedOn', 'reference'],
+    load: () => import('./(app)/receipts/new'),
+  },
   '/receipts/:id': { load: () => import('./(app)/receipts/[id]') },
   '/held': { load: () => import('./(app)/held/index') },
   '/held/:id': { load: () => import('./(app)/held/[id]') },

@@ -152,6 +152,10 @@ export async function expectBooksToAgree(owner, period: { from: string; to: stri
   ]);
   const sent = invoices.filter(({ issuedAt }) => issuedAt);
   expect(await report('ageing')).toEqual(ageing);
+  expect(await report('held/totals')).toMatchObject({
+    credit: sum(customers, 'credit'),
+    deposits: sum(customers, 'deposits'),
+  });
   expect(sum(ledger)).toBe(sum(sent, 'paid'));
   expect(summary).toMatchObject({
     collected: dashboard.collectedThisMonth,

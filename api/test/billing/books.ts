@@ -29,13 +29,13 @@ export const problemsFound = async (server) =>
   (await server.app.get(VerifyService).verify()).problems;
 
 /** Each row is a name, a balance and its date. */
-export const importBalances = (owner, ...rows: string[]) =>
-  ok(
-    owner
-      .post(`${owner.yard}/customers/import`)
-      .attach(
-        'file',
-        Buffer.from(['Name,Balance,Balance date', ...rows].join('\n')),
-        'customers.csv',
-      ),
-  );
+export const sendBalances = (owner, ...rows: string[]) =>
+  owner
+    .post(`${owner.yard}/customers/import`)
+    .attach(
+      'file',
+      Buffer.from(['Name,Balance,Balance date', ...rows].join('\n')),
+      'customers.csv',
+    );
+
+export const importBalances = (owner, ...rows: string[]) => ok(sendBalances(owner, ...rows));

@@ -111,7 +111,10 @@ describe('a receipt', () => {
       message: expect.stringContaining('First reverse the payment of $10.00 on INV-00002'),
       details: { payments: [{ paymentId: applied.id }] },
     });
-    const asMistake = owner.post(`/receipts/${cheque.id}/reverse`, { reason: 'Typo', mistake: true });
+    const asMistake = owner.post(`/receipts/${cheque.id}/reverse`, {
+      reason: 'Typo',
+      mistake: true,
+    });
     expect((await asMistake).body.message).toContain('INV-00002, also as entered by mistake.');
     await ok(reverse(owner, applied));
     expect((await ok(bounce(cheque))).reversal).toMatchObject({

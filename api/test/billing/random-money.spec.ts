@@ -11,7 +11,7 @@ import {
   reportsOf,
   sum,
 } from './agreement';
-import { importBalances, problemsFound, yardWithCustomer } from './books';
+import { importBalances, problemsFound, sendBalances, yardWithCustomer } from './books';
 import {
   deposit,
   draftInvoice,
@@ -71,6 +71,17 @@ const ACTIONS = {
     ofDeposit(s, 'receipts', { amount: s.amount, method: s.method, receivedOn: s.date }),
   applyDeposit: (s) => ofDeposit(s, 'held/apply', { invoiceId: s.hirers.id, amount: s.amount }),
   returnDeposit: (s) => ofDeposit(s, 'held/return', { amount: s.amount, method: s.method }),
+  settleHeld: (s) =>
+    ofDeposit(s, 'held/settle', {
+      allocations: [{ invoiceId: s.hirers.id, amount: Math.ceil(s.amount / 4) }],
+      returned: s.flag ? Math.ceil(s.amount / 2) : 0,
+      method: s.method,
+    }),
+  bringForward: (s) =>
+    sendBalances(
+      s.owner,
+      `Late ${s.target % 2},${s.flag ? '-' : ''}${(s.amount / 100).toFixed(2)},${s.date}`,
+    ),
   merge: (s) =>
     s.owner.post(`/customers/${s.contract.customerId}/merge`, { intoId: s.accountsRecord }),
   close: (s) => s.owner.post(`${s.owner.yard}/close-books`, { through: addDays(s.today, -3) }),
@@ -79,7 +90,7 @@ const ACTIONS = {
 const PAYING = ['pay', 'card', 'declinedCard', 'apply', 'applyDeposit'];
 const RECEIVING = ['receive', 'shareOut', 'takeDeposit'];
 
-const [ROUNDS, RACERS] = [11, 4];
+const [ROUNDS, RACERS] = [12, 4];
 
 // A run tries every action twice, in some order.
 const order = fc.shuffledSubarray([...Object.keys(ACTIONS), ...Object.keys(ACTIONS)], {
@@ -133,11 +144,21 @@ async function openYard() {
   };
 }
 
+/** A settlement answers with the chain's end, so its payment is the last one applied by then. */
+async function paymentBehind(owner, { customerId, chains }) {
+  const records = await allPages(owner, `/customers/${customerId}/held`);
+  return records
+    .filter(({ chainId }) => chainId === customerId)
+    .slice(0, chains.find(({ id }) => id === customerId).length)
+    .findLast(({ kind }) => kind === 'applied').paymentId;
+}
+
 const succeeded = new Set();
 
 async function perform(yard, invoices, today, { name, target, amount, daysBack, flag, repeated }) {
   const oneOf = (items) => items[target % items.length];
-  const { contract } = yard;
+  const isMerged = !invoices.some((i) => i.customerId === yard.contract.customerId);
+  const hirerId = isMerged ? yard.accountsRecord : yard.contract.customerId;
   const among = (wanted) => oneOf(invoices.filter(wanted)) ?? oneOf(invoices);
   const ratherOpen = (wanted) =>
     oneOf(invoices.filter((i) => wanted(i) && i.balance)) ?? among(wanted);
@@ -149,7 +170,7 @@ async function perform(yard, invoices, today, { name, target, amount, daysBack, 
     among,
     invoice,
     own: ratherOpen((i) => i.issuedAt && i.accountUserId),
-    hirers: ratherOpen((i) => i.issuedAt && i.customerName === contract.customerName),
+    hirers: ratherOpen((i) => i.issuedAt && i.customerId === hirerId),
     payment: oneOf(yard.payments),
     receipt: oneOf(yard.receipts),
     method: oneOf(RECORDED_METHODS),
@@ -170,6 +191,7 @@ async function perform(yard, invoices, today, { name, target, amount, daysBack, 
     yard.receipts.push(made);
     yard.payments.push(...made.payments);
   }
+  if (name === 'settleHeld') yard.payments.push({ id: await paymentBehind(yard.owner, made) });
   // At once, so that a write that slipped in behind the closing shows as a change.
   if (name === 'close')
     yard.closed = [made.closedThrough, await figuresThrough(yard.owner, made.closedThrough)];
@@ -196,26 +218,23 @@ async function expectRecordsToHold({ owner, customer, payments }) {
   expect(await report('invoice-totals')).toEqual(await report('invoice-totals', { q: 'INV' }));
 }
 
-it('keeps every report agreeing, and closed days still, under random actions repeated and raced', async () => {
-  const rounds = fc.array(round, { minLength: ROUNDS, maxLength: ROUNDS });
-  const property = fc.asyncProperty(order, rounds, async (names, steps) => {
-    const yard = await openYard();
-    const { owner } = yard;
-    for (const [index, { race, daysBack, reopens }] of steps.entries()) {
-      const today = day(2 + 6 * index);
-      server.setClock(`${today}T12:00:00Z`);
-      if (reopens && yard.closed) {
-        await ok(
-          owner.post(`${owner.yard}/close-books`, { through: addDays(yard.closed[0], -20) }),
-        );
-        yard.closed = undefined;
-      }
+/** The books are checked after each step, which is `atOnce` actions raced. */
+async function play(names, rounds, atOnce) {
+  const yard = await openYard();
+  const { owner } = yard;
+  for (const [index, { race, daysBack, reopens }] of rounds.entries()) {
+    const today = day(2 + 6 * index);
+    server.setClock(`${today}T12:00:00Z`);
+    if (reopens && yard.closed) {
+      await ok(owner.post(`${owner.yard}/close-books`, { through: addDays(yard.closed[0], -20) }));
+      yard.closed = undefined;
+    }
+    const waiting = race.map((step, at) => ({ ...step, name: names[index * RACERS + at] }));
+    while (waiting.length > 0) {
       const invoices = await reportsOf(owner).list('invoices');
       await Promise.all([
         server.runJobs(),
-        ...race.map((step, at) =>
-          perform(yard, invoices, today, { ...step, name: names[index * RACERS + at] }),
-        ),
+        ...waiting.splice(0, atOnce).map((step) => perform(yard, invoices, today, step)),
       ]);
       await expectBooksToAgree(owner, {
         from: addDays(today, -2 * daysBack),
@@ -223,19 +242,25 @@ it('keeps every report agreeing, and closed days still, under random actions rep
       });
       if (yard.closed) expect(await figuresThrough(owner, yard.closed[0])).toEqual(yard.closed[1]);
     }
-    // Slow cards go through before the next run turns the clock back.
-    server.setClock(`${day(70)}T12:00:00Z`);
-    await server.runJobs();
-    await expectRecordsToHold(yard);
-    await expectHledgerToAgree(owner);
-  });
-  const { SEED = 715, RUNS = 3 } = process.env;
-  await fc.assert(property, {
-    seed: Number(SEED),
-    numRuns: Number(RUNS),
-    endOnFailure: true,
-    unbiased: true,
-  });
+  }
+  // Slow cards go through before the next run turns the clock back.
+  server.setClock(`${day(70)}T12:00:00Z`);
+  await server.runJobs();
+  await expectRecordsToHold(yard);
+  await expectHledgerToAgree(owner);
+}
+
+it('keeps every report agreeing, and closed days still, under random actions repeated and raced', async () => {
+  const { SEED = 715, RUNS = 1 } = process.env;
+  const rounds = fc.array(round, { minLength: ROUNDS, maxLength: ROUNDS });
+  for (const [index, atOnce] of [1, RACERS, RACERS].entries()) {
+    await fc.assert(fc.asyncProperty(order, rounds, fc.constant(atOnce), play), {
+      seed: Number(SEED) + index,
+      numRuns: Number(RUNS),
+      endOnFailure: true,
+      unbiased: true,
+    });
+  }
   expect(Object.keys(ACTIONS).filter((name) => !succeeded.has(name))).toEqual([]);
   expect(await problemsFound(server)).toEqual([]);
 }, 600_000);

@@ -145,8 +145,15 @@ describe('importing customers', () => {
     const path = `/invoices/${(await ok(owner.post(`/invoices/${wrong.id}/reissue`))).id}`;
     expect(await refusal(owner.patch(path, { taxRatePct: 10 }))).toEqual([400, 'invalid']);
     await ok(owner.patch(path, { lines: [line(1, 35000)] }));
-    expect(await ok(owner.post(`${path}/send`))).toMatchObject({ dueDate: '2026-12-31', overdue: true });
-    expect(await summaryOf(owner)).toMatchObject({ broughtForward: 35000, outstanding: 35000, tax: 0 });
+    expect(await ok(owner.post(`${path}/send`))).toMatchObject({
+      dueDate: '2026-12-31',
+      overdue: true,
+    });
+    expect(await summaryOf(owner)).toMatchObject({
+      broughtForward: 35000,
+      outstanding: 35000,
+      tax: 0,
+    });
   });
 
   it('doubles nothing: at the same moment, after a rename or merge, or with a detail corrected', async () => {

@@ -71,8 +71,8 @@ export function MonthSummary({ summary }: { summary: MoneySummary }): ReactEleme
             currency={currency}
           />
           <YardText variant="caption" color="faint">
-            Invoiced is with tax, less voids. Tax is less voids and credits. Deposits to settle are those billed on invoices, as of
-            today, before tax.
+            Invoiced is with tax, less voids. Tax is less voids and credits. Deposits to settle are
+            those billed on invoices, as of today, before tax.
           </YardText>
         </View>
       </YardCard>

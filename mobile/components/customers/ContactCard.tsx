@@ -36,9 +36,7 @@ export function ContactCard({ customer }: CustomerProps): ReactElement {
             {address}
           </YardText>
         )}
-        {!phone && !email && (
-          <YardText variant="caption">No phone or email yet.</YardText>
-        )}
+        {!phone && !email && <YardText variant="caption">No phone or email yet.</YardText>}
       </YardCard>
     </YardSection>
   );

@@ -100,7 +100,14 @@ export function useRequestForm<Request extends FieldValues>({
     }
   }
 
-  return { ...form, submit: () => submitWith({}), submitWith, refusal, dropRefusal: () => setRefusal(undefined), shownFields };
+  return {
+    ...form,
+    submit: () => submitWith({}),
+    submitWith,
+    refusal,
+    dropRefusal: () => setRefusal(undefined),
+    shownFields,
+  };
 }
 
 /** A field's value as it is typed. Undefined while it is blank or not a number. */

@@ -61,7 +61,10 @@ function ApplyForm({
       label: describeHeldPart(deposit),
     })),
   ];
-  const first = before.credit > 0 ? undefined : (sources.find(({ value }) => value === ownContractId) ?? sources[0])?.value;
+  const first =
+    before.credit > 0
+      ? undefined
+      : (sources.find(({ value }) => value === ownContractId) ?? sources[0])?.value;
   const mostFrom = (source?: string): number => Math.min(heldIn(held, source), payableOn(invoice));
   const form = useRequestForm({
     model: ApplyHeldRequest,

@@ -50,8 +50,18 @@ test('a sum too large for its invoice goes on account as typed, and pays that in
   const route = `POST /customers/${CUSTOMER_ID}/receipts`;
   const record = sent({ customerId: CUSTOMER_ID });
   await openInvoice(record, {
-    [`GET /customers/${CUSTOMER_ID}`]: { id: CUSTOMER_ID, businessId: BUSINESS.id, name: 'Acme', address: '' },
-    [`GET /customers/${CUSTOMER_ID}/open-invoices`]: { invoices: [{ id: OLDER, number: 'INV-00000', payable: 80000 }, { id: INVOICE_ID, number: 'INV-00001', payable: 71500 }] },
+    [`GET /customers/${CUSTOMER_ID}`]: {
+      id: CUSTOMER_ID,
+      businessId: BUSINESS.id,
+      name: 'Acme',
+      address: '',
+    },
+    [`GET /customers/${CUSTOMER_ID}/open-invoices`]: {
+      invoices: [
+        { id: OLDER, number: 'INV-00000', payable: 80000 },
+        { id: INVOICE_ID, number: 'INV-00001', payable: 71500 },
+      ],
+    },
   });
   await press('Record cash payment');
   await type('Amount', '900');
@@ -61,15 +71,34 @@ test('a sum too large for its invoice goes on account as typed, and pays that in
   cannedApi.answers[route] = () => refuse('wrong_state', 'Not now.');
   await press('Record receipt');
   expect(bodiesOf(route)).toEqual([
-    { amount: 90000, method: 'cash', reference: 'Till 2', allocations: [{ invoiceId: INVOICE_ID, amount: 71500 }, { invoiceId: OLDER, amount: 18500 }] },
+    {
+      amount: 90000,
+      method: 'cash',
+      reference: 'Till 2',
+      allocations: [
+        { invoiceId: INVOICE_ID, amount: 71500 },
+        { invoiceId: OLDER, amount: 18500 },
+      ],
+    },
   ]);
 });
 
 test('a bill is paid from its own contract’s deposit', async () => {
-  const deposits = [1, 2].map((n) => ({ contractId: `k${n}`, contractNumber: `RC-0000${n}`, amount: n * 10000 }));
+  const deposits = [1, 2].map((n) => ({
+    contractId: `k${n}`,
+    contractNumber: `RC-0000${n}`,
+    amount: n * 10000,
+  }));
   await openInvoice(sent({ customerId: CUSTOMER_ID }), {
-    [`GET /customers/${CUSTOMER_ID}/held/balance`]: { customerId: CUSTOMER_ID, currency: 'USD', credit: 0, deposits },
-    [`GET /customers/${CUSTOMER_ID}/open-invoices`]: { invoices: [{ id: INVOICE_ID, contractId: 'k2' }] },
+    [`GET /customers/${CUSTOMER_ID}/held/balance`]: {
+      customerId: CUSTOMER_ID,
+      currency: 'USD',
+      credit: 0,
+      deposits,
+    },
+    [`GET /customers/${CUSTOMER_ID}/open-invoices`]: {
+      invoices: [{ id: INVOICE_ID, contractId: 'k2' }],
+    },
   });
   await press('Apply deposit');
   expect(await screen.findByText('$200.00 is held.')).toBeTruthy();

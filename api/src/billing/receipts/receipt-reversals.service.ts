@@ -25,7 +25,12 @@ import { ReceiptsRepository } from './receipts.repository';
  * Names the newest payments that would put enough back. Before a mistake they are mistakes too, or
  * past days would show money applied that never came.
  */
-function alreadyUsed(receipt: Receipt, shortfall: Money, applied: AppliedPayment[], mistake: boolean): ApiError {
+function alreadyUsed(
+  receipt: Receipt,
+  shortfall: Money,
+  applied: AppliedPayment[],
+  mistake: boolean,
+): ApiError {
   const money = (amount: Money): string => formatMoney(amount, receipt.currency);
   const payments: AppliedPayment[] = [];
   let missing = shortfall;
@@ -113,7 +118,10 @@ export class ReceiptReversalsService {
   }
 
   /** A receipt changes only under its customer's lock, so it is read again once that is held. */
-  private async lockReversible(id: string, mistake: boolean): Promise<{ held: LockedHeld; receipt: Receipt }> {
+  private async lockReversible(
+    id: string,
+    mistake: boolean,
+  ): Promise<{ held: LockedHeld; receipt: Receipt }> {
     const { businessId, customerId } = await this.receipts.get(id);
     const held = await this.records.lock(businessId, customerId);
     const receipt = await this.receipts.get(id);

@@ -7,9 +7,24 @@ import { useParams } from '@/lib/navigation';
 
 function ReceiveMoneyScreen(): ReactElement | null {
   const { business } = useBusiness();
-  const { customerId, invoiceId, amount, method, receivedOn, reference } = useParams<'/receipts/new'>();
-  const typed = checkModel(RecordPaymentRequest, { amount: Number(amount), method, receivedOn, reference });
-  return business && <ReceiveMoney business={business} customerId={customerId} invoiceId={invoiceId} typed={typed.ok ? typed.value : undefined} />;
+  const { customerId, invoiceId, amount, method, receivedOn, reference } =
+    useParams<'/receipts/new'>();
+  const typed = checkModel(RecordPaymentRequest, {
+    amount: Number(amount),
+    method,
+    receivedOn,
+    reference,
+  });
+  return (
+    business && (
+      <ReceiveMoney
+        business={business}
+        customerId={customerId}
+        invoiceId={invoiceId}
+        typed={typed.ok ? typed.value : undefined}
+      />
+    )
+  );
 }
 
 export default withPermission('money.manage', ReceiveMoneyScreen);
