@@ -48,8 +48,15 @@ export const alphabetical = (words: Expression<string>): KeyPart => [
 type Key = (string | number)[];
 
 export interface Keyed {
-  sortKey: Key;
+  /** JSON, of which only the last row's is read. */
+  sortKey: string;
 }
+
+const keyOf = ({ sortKey }: Keyed): Key => JSON.parse(sortKey) as Key;
+
+/** JSON leaves out what is undefined. Copying a wide row takes longer than decoding it. */
+const withoutKey = <Row extends Keyed>(row: Row): Omit<Row, 'sortKey'> =>
+  Object.assign<Row, object>(row, { sortKey: undefined });
 
 /** A sort and its direction, as a variant for `compileOnce`. */
 export type Order<Name extends string> = `${Name} ${Direction}`;
@@ -115,9 +122,9 @@ export class Keyset<Name extends string> {
   }
 
   /** The column that the next cursor is made from. */
-  key(order: Order<Name>): AliasedRawBuilder<Key, 'sortKey'> {
+  key(order: Order<Name>): AliasedRawBuilder<string, 'sortKey'> {
     const values = this.steps(order).map(({ value }) => value);
-    return sql<Key>`json_build_array(${sql.join(values)})`.as('sortKey');
+    return sql<string>`json_build_array(${sql.join(values)})::text`.as('sortKey');
   }
 
   async page<Row extends Keyed, Item>(
@@ -130,8 +137,8 @@ export class Keyset<Name extends string> {
     return pageOf(
       await fetch({ order, after: window.after && json(window.after), take: window.take }),
       window,
-      ({ sortKey }) => sortKey,
-      ({ sortKey, ...row }) => toItem(row),
+      keyOf,
+      (row) => toItem(withoutKey(row)),
     );
   }
 
@@ -157,8 +164,8 @@ export class Keyset<Name extends string> {
     return pageOf(
       found,
       { after: undefined, take },
-      ({ match, row }) => [match, ...row.sortKey],
-      ({ row: { sortKey, ...row } }) => toItem(row),
+      ({ match, row }) => [match, ...keyOf(row)],
+      ({ row }) => toItem(withoutKey(row)),
     );
   }
 

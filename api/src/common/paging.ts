@@ -60,8 +60,7 @@ export function pageOf<Row, Item, Key extends unknown[]>(
   toItem: (row: Row) => Item,
 ): Page<Item> {
   const last = rows.length >= take ? rows[take - 2] : undefined;
-  return {
-    items: rows.slice(0, take - 1).map(toItem),
-    nextCursor: last ? Buffer.from(JSON.stringify(keyOf(last))).toString('base64url') : null,
-  };
+  // Before `toItem`, which may clear a row's key.
+  const nextCursor = last ? Buffer.from(JSON.stringify(keyOf(last))).toString('base64url') : null;
+  return { items: rows.slice(0, take - 1).map(toItem), nextCursor };
 }

@@ -88,6 +88,10 @@ type PageValues = KeysetValues &
 
 const PAGE = compileOnce(
   (p: Params<PageValues>, order: Order<CustomerSort>, owing?: boolean, linked?: boolean) => {
+    const byBalance = order.startsWith('balance');
+    const owes = byBalance
+      ? sql<boolean>`owed.balance IS NOT NULL`
+      : eb.exists(OPEN_INVOICES.select('i.id'));
     const matching = RECORDS.where(
       allOf(
         eb('c.business_id', '=', p.businessId),
@@ -95,10 +99,10 @@ const PAGE = compileOnce(
         p.archived && eb('c.archived', '=', p.archived),
         isFound(eb.ref('c.search_text'), eb.ref('c.name'), p),
         p.clues && eb('c.search_text', 'like', sql<string>`ANY(${p.clues})`),
-        owing && eb.exists(OPEN_INVOICES.select('i.id')),
+        owing && owes,
         linked && eb('c.user_id', 'is not', null),
       ),
-    ).$if(order.startsWith('balance'), (all) =>
+    ).$if(byBalance, (all) =>
       all.leftJoin(owedByEach(p.businessId).as('owed'), 'owed.customer_id', 'c.id'),
     );
     return withBalances(CUSTOMER_KEYS.cut(matching, order, p), p.today)

@@ -26,6 +26,7 @@ import {
   type Condition,
   type Expression,
   type RawBuilder,
+  type Subquery,
 } from '../database/sql';
 
 const eb = aliased<{ s: 'movement_sums' }>();
@@ -67,7 +68,9 @@ const through = (p: Params<Values>) =>
 
 const within = (p: Params<Values>) => through(p).where('s.date', '>=', p.from);
 
-const ON_ACCOUNT = compileOnce((p: Params<Values>) =>
+export const onAccount = (
+  p: Params<Values>,
+): Subquery<Pick<MoneySummary, 'broughtForward' | 'heldOpening' | 'heldImported' | 'held'>> =>
   through(p)
     .select([
       sql<number>`${within(p)
@@ -79,8 +82,7 @@ const ON_ACCOUNT = compileOnce((p: Params<Values>) =>
       ),
       total(HELD.times(AMOUNT)).as('held'),
     ])
-    .where(HELD.applies),
-);
+    .where(HELD.applies);
 
 const TAX_BY_RATE = compileOnce((p: Params<Values>) =>
   within(p)
@@ -107,13 +109,6 @@ const CASH_BY_METHOD = compileOnce((p: Params<Values>) =>
 @Injectable()
 export class MovementSumsRepository {
   constructor(private readonly db: Database) {}
-
-  onAccount(
-    businessId: string,
-    period: Period,
-  ): Promise<Pick<MoneySummary, 'broughtForward' | 'heldOpening' | 'heldImported' | 'held'>> {
-    return this.db.one(ON_ACCOUNT(valuesOf(businessId, period)));
-  }
 
   taxByRate(businessId: string, period: Period): Promise<TaxSummary['rates']> {
     return this.db.rows(TAX_BY_RATE(valuesOf(businessId, period)));

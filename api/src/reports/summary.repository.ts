@@ -4,8 +4,11 @@ import type { Period } from '../billing/ledger-scope';
 import { compileOnce, type Params } from '../database/compile-once';
 import { Database } from '../database/database';
 import { calc, qb, sql, total, type RowOf } from '../database/sql';
+import { onAccount } from './movement-sums.repository';
 
-const PERIOD = compileOnce((p: Params<{ businessId: string; from: Day; to: Day }>) =>
+type PeriodParams = Params<{ businessId: string; from: Day; to: Day }>;
+
+const onInvoices = (p: PeriodParams) =>
   qb
     .selectFrom('money_days')
     .select(({ eb, ref }) => {
@@ -21,7 +24,11 @@ const PERIOD = compileOnce((p: Params<{ businessId: string; from: Day; to: Day }
         total(ref('deposits')).as('depositsToSettle'),
       ];
     })
-    .where('business_id', '=', p.businessId),
+    .where('business_id', '=', p.businessId);
+
+// One statement, so that all the figures are of the same moment.
+const PERIOD = compileOnce((p: PeriodParams) =>
+  qb.selectFrom([onInvoices(p).as('invoices'), onAccount(p).as('account')]).selectAll(),
 );
 
 export type PeriodSums = RowOf<typeof PERIOD>;

@@ -30,10 +30,8 @@ export class SummaryService {
     checkPeriod(period);
     const sums = await this.sums.period(id, period);
     const outstanding = sums.opening + sums.invoiced - sums.credited - sums.collected;
-    const onAccount = await this.movements.onAccount(id, period);
-    const { held, heldOpening, heldImported } = onAccount;
-    const received = sums.collected + held - heldOpening - heldImported;
-    return { currency, ...sums, outstanding, ...onAccount, received };
+    const received = sums.collected + sums.held - sums.heldOpening - sums.heldImported;
+    return { currency, ...sums, outstanding, received };
   }
 
   async chart({ id, currency, timeZone }: BusinessContext): Promise<MoneyChart> {

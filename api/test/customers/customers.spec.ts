@@ -194,6 +194,8 @@ describe('an invoice', () => {
       limit: 1,
     });
     expect(byBalance.map(({ balance }) => balance)).toEqual([71500, 70000, 0]);
+    const owing = { sort: 'balance', owing: true, limit: 1 };
+    expect(await allPages(owner, `${owner.yard}/customers`, owing)).toEqual(byBalance.slice(0, 2));
     expect(await refusedAt(send(owner, await draftInvoice(owner)))).toEqual([400, 'customerName']);
   });
 

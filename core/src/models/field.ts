@@ -25,13 +25,21 @@ export interface FieldRule extends Presence {
   model?: Model;
 }
 
+// class-validator looks through every model to find one's fields.
+const knownFields = new WeakMap<Model, ReadonlyMap<string, FieldRule>>();
+
 /** The fields of a model, inherited ones included. */
-export const fieldsOf = (model: Model): ReadonlyMap<string, FieldRule> =>
-  new Map(
-    getMetadataStorage()
-      .getTargetValidationMetadatas(model, '', false, false)
-      .map(({ propertyName, constraints }) => [propertyName, constraints[0] as FieldRule]),
-  );
+export function fieldsOf(model: Model): ReadonlyMap<string, FieldRule> {
+  const fields =
+    knownFields.get(model) ??
+    new Map(
+      getMetadataStorage()
+        .getTargetValidationMetadatas(model, '', false, false)
+        .map(({ propertyName, constraints }) => [propertyName, constraints[0] as FieldRule]),
+    );
+  knownFields.set(model, fields);
+  return fields;
+}
 
 function problemOf(rule: FieldRule, value: unknown): string | undefined {
   if (value === undefined && rule.optional) return undefined;

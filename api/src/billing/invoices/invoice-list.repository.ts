@@ -1,5 +1,6 @@
 import { Injectable } from '@nestjs/common';
 import {
+  DEFAULT_PAGE_ROWS,
   INVOICE_SORTS,
   type Day,
   type InvoiceListQuery,
@@ -127,9 +128,15 @@ function matching(p: Params<Filters>, [unpaid, overdue, depositToSettle]: Flags)
 const isSummed = ({ scope, query }: InvoiceSearch): boolean =>
   'businessId' in scope && !query.q && !query.customer && query.depositToSettle === undefined;
 
+/** PostgreSQL plans this list afresh when LIMIT is a parameter. Only a filter gains by that. */
+const isPlain = ({
+  query: { limit = DEFAULT_PAGE_ROWS, cursor, ...choices },
+}: InvoiceSearch): boolean =>
+  limit === DEFAULT_PAGE_ROWS && Object.values(choices).every((choice) => choice === undefined);
+
 /** Bounds on `seq`, both or neither. */
 type Span = { first?: number; last?: number };
-type PageValues = Filters & KeysetValues & Span;
+type PageValues = Filters & Partial<KeysetValues> & Span;
 
 const PAGE = compileOnce((p: Params<PageValues>, order: Order<InvoiceSort>, ...flags: Flags) => {
   const keys = invoiceKeysOf(p);
@@ -137,7 +144,8 @@ const PAGE = compileOnce((p: Params<PageValues>, order: Order<InvoiceSort>, ...f
     matching(p, flags),
     p.first && p.last && eb.between('i.seq', p.first, p.last),
   );
-  return keys.cut(INVOICES.where(wanted), order, p).select(keys.key(order));
+  const { after, take = lit(DEFAULT_PAGE_ROWS + 1) } = p;
+  return keys.cut(INVOICES.where(wanted), order, { after, take }).select(keys.key(order));
 });
 
 const TOTALS = compileOnce((p: Params<Filters>, summed: boolean, ...flags: Flags) => {
@@ -191,7 +199,8 @@ export class InvoiceListRepository {
     if (order === 'newest desc') runs.reverse();
     const rows: RowOf<typeof PAGE>[] = [];
     for (const span of runs.length > 0 ? runs : [await this.spanOfDates(search)]) {
-      const values = { after, take: take - rows.length, ...span, ...filtersOf(search, match) };
+      const left = isPlain(search) ? undefined : take - rows.length;
+      const values = { after, take: left, ...span, ...filtersOf(search, match) };
       const query = PAGE(values, order, ...flagsOf(search));
       rows.push(...(await this.db.rows(query, { isSearch: !!search.query.q })));
       if (rows.length === take) break;

@@ -27,6 +27,7 @@ import {
   lit,
   onlyIf,
   qb,
+  sql,
   type RowOf,
   type RawBuilder,
 } from '../../database/sql';
@@ -95,6 +96,18 @@ const PAGE = compileOnce(
   },
 );
 
+/**
+ * Most searches have none, which this tells far sooner than a page is planned. The subquery hides
+ * the words from the planner, so that it keeps one plan.
+ */
+const EXACT_MATCHES = compileOnce((p: Params<{ businessId: string; pattern: string }>) =>
+  qb
+    .selectFrom('machines')
+    .select(countAll().as('count'))
+    .where('business_id', '=', p.businessId)
+    .where('search_text', 'like', sql<string>`(SELECT ${p.pattern}::text)`),
+);
+
 const SUGGESTIONS = 50;
 
 const HINTS = compileOnce(
@@ -136,7 +149,7 @@ const HINTS = compileOnce(
 export class MachineListRepository {
   constructor(private readonly db: Database) {}
 
-  page(
+  async page(
     { businessId, q, status, category, due, freeFrom, freeTo = freeFrom, today }: ListRequest,
     { order, match, after, take }: Slice<MachineSort>,
   ): Promise<RowOf<typeof PAGE>[]> {
@@ -150,6 +163,12 @@ export class MachineListRepository {
       ...(due && dueLimits(today(), due)),
       ...(freeTo && { from: freeFrom ?? freeTo, to: freeTo, today: today() }),
     };
+    if (match === 'exact' && values.mainPattern) {
+      const { count } = await this.db.one(
+        EXACT_MATCHES({ businessId, pattern: values.mainPattern }),
+      );
+      if (count === 0) return [];
+    }
     return this.db.rows(PAGE(values, order, !status), { isSearch: !!q });
   }
 
