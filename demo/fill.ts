@@ -2,6 +2,7 @@ import { addDays, type Day } from '@rigyard/core';
 import { Demo, type Stage, type Topic } from './demo';
 import { accounts } from './topics/accounts';
 import { books } from './topics/books';
+import { chasing } from './topics/chasing';
 import { counter } from './topics/counter';
 import { fleet } from './topics/fleet';
 import { haulage } from './topics/haulage';
@@ -20,6 +21,7 @@ const TOPICS: Topic[] = [
   haulage,
   accounts,
   books,
+  chasing,
 ];
 
 /** Makes the demo yard through the API, with so many days of trade behind it. */

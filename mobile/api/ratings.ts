@@ -7,6 +7,7 @@ import type {
   RatedMachineQuery,
   RateRequest,
   Rating,
+  RatingOffer,
   RatingPage,
   RatingTrend,
   RenterFacts,
@@ -51,3 +52,11 @@ export const reportRating = (id: string, request: ReportRatingRequest): WriteReq
 
 export const fetchRenterFacts = (rentalId: string): Promise<RenterFacts> =>
   api.get(`/rentals/${rentalId}/renter`);
+
+const throughLink = (token: string): string => `/shared/${encodeURIComponent(token)}/rating`;
+
+export const fetchRatingOffer = (token: string): Promise<RatingOffer> =>
+  api.get(throughLink(token));
+
+export const rateThroughLink = (token: string, request: RateRequest): WriteRequest<Rating> =>
+  write.post(throughLink(token), request);

@@ -39,6 +39,7 @@ export const SCREENS = {
   '/notifications': { in: 'sections', load: () => import('./(app)/(sections)/notifications') },
   '/ratings': { query: ['from'], load: () => import('./(app)/ratings') },
   '/ratings/:id': { load: () => import('./(app)/ratings/[id]') },
+  '/rate': { query: ['token'], load: () => import('./(app)/rate') },
   '/waiting': { load: () => import('./(app)/waiting') },
 
   '/machines': {
@@ -168,6 +169,7 @@ export const SCREENS = {
     load: () => import('./(app)/(sections)/payments'),
   },
   '/cash-book': { query: ['from', 'to', 'method'], load: () => import('./(app)/cash-book') },
+  '/chasing': { load: () => import('./(app)/chasing') },
   '/balances': { query: ['on'], load: () => import('./(app)/balances') },
   '/accountant': { query: ['from', 'to'], load: () => import('./(app)/accountant') },
   '/close-books': { query: ['through'], load: () => import('./(app)/close-books') },

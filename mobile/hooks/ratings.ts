@@ -3,6 +3,7 @@ import type {
   RatedMachineQuery,
   RateRequest,
   Rating,
+  RatingOffer,
   RatingPage,
   RatingTrend,
   Rental,
@@ -14,10 +15,12 @@ import {
   editRating,
   fetchRatedMachines,
   fetchRating,
+  fetchRatingOffer,
   fetchRatings,
   fetchRatingTrend,
   fetchRenterFacts,
   rateRental,
+  rateThroughLink,
   replyToRating,
   reportRating,
   withdrawRating,
@@ -64,7 +67,13 @@ export const useRatedMachines = (
   );
 
 // A counter rating is that of every rental on its contract.
-const TOUCHED_BY_RATING: Touched[] = ['rental', 'rentals', 'rating', ...VIEWS_OF.ratings];
+const TOUCHED_BY_RATING: Touched[] = [
+  'rental',
+  'rentals',
+  'rating',
+  'rating-offer',
+  ...VIEWS_OF.ratings,
+];
 
 /** Gives the rental its rating, or changes the one that is passed. */
 export const useSaveRating = (rentalId: string, given?: Rating): Write<RateRequest, Rating> =>
@@ -97,4 +106,15 @@ export const useReportRating = (id: string): Write<ReportRatingRequest> =>
     request: (request) => reportRating(id, request),
     shown: null,
     touches: [],
+  });
+
+export const useRatingOffer = (token: string): Loaded<RatingOffer> =>
+  useRecord(['rating-offer', token], () => fetchRatingOffer(token));
+
+export const useRateThroughLink = (token: string): Write<RateRequest, Rating> =>
+  useWrite({
+    what: 'Saving your rating',
+    request: (request) => rateThroughLink(token, request),
+    shown: null,
+    touches: TOUCHED_BY_RATING,
   });

@@ -9,7 +9,7 @@ import { fleetKey, refreshFleet } from './fleet-copy';
 import { closeIntents, eraseIntents, openIntents } from './intents';
 import { accountKey, queryClient, refetchVisible } from './query-client';
 import { closeQueue, eraseQueue, flushQueue, openQueue } from './queue/store';
-import { isHeadingToJoin, returnAddress } from './return-address';
+import { isHeadingToJoin, isHeadingToRate, returnAddress } from './return-address';
 import {
   membershipIn,
   membershipOf,
@@ -93,7 +93,8 @@ export async function startSession(
 ): Promise<void> {
   const me = await getMe(token);
   // The address where the last person was signed out may hold their search or their customer.
-  if (opened && opened.userId !== me.user.id && !isHeadingToJoin()) returnAddress.href = null;
+  if (opened && opened.userId !== me.user.id && !isHeadingToJoin() && !isHeadingToRate())
+    returnAddress.href = null;
   await openAccount(me.user.id);
   const offerSetup = isNew && me.memberships.length === 0;
   // A forced sign-out leaves the business that was open.

@@ -15,6 +15,7 @@ interface QueryParts {
   contracts: [businessId: Id, filters: object];
   'credit-offer': [rentalId: Id, figures: object];
   customer: [id: Id];
+  'customer-reminders': [id: Id];
   customers: [businessId: Id, filters: object];
   dashboard: [businessId: Id];
   fleet: [businessId: Id];
@@ -48,14 +49,17 @@ interface QueryParts {
   'notification-settings': [];
   notifications: [];
   'open-invoices': [customerId: Id];
+  'overdue-customers': [businessId: Id];
   'rated-machines': [businessId: Id, filters: object];
   rating: [id: Id];
+  'rating-offer': [token: Id];
   'rating-trend': [businessId: Id];
   ratings: [subject: object, filters: object];
   readings: [machineId: Id];
   receipt: [id: Id];
   receipts: [customerId: Id, filters: object];
   'recent-work': [orderId: Id];
+  'reminder-schedule': [businessId: Id];
   rental: [id: Id];
   rentals: [side: string, businessId: Id, machineId: Id, filters: object];
   'saved-charges': [businessId: Id];
@@ -63,6 +67,7 @@ interface QueryParts {
   'renter-facts': [rentalId: Id];
   'service-plan': [id: Id];
   'service-plans': [businessId: Id];
+  sharing: [recordId: Id];
   statement: [businessId: Id, filters: object];
   'still-open': [businessId: Id, day: object];
   'tax-summary': [businessId: Id, period: object];
@@ -112,11 +117,13 @@ export const VIEWS_OF = {
     'money-chart',
     'money-summary',
     'open-invoices',
+    'overdue-customers',
     'receipt',
     'receipts',
     'statement',
     'tax-summary',
   ],
+  mail: ['sharing', 'overdue-customers'],
   bookings: ['availability', 'bookings', 'listing', 'listings'],
   rentals: ['rentals', 'contract', 'contracts', 'today', 'customers', 'dashboard'],
   workOrders: ['work-orders', 'dashboard'],

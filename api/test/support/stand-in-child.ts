@@ -1,6 +1,6 @@
 import { startStandIn } from './stand-in';
 
-void startStandIn().then((standIn) => {
+void startStandIn(JSON.parse(process.argv[2])).then((standIn) => {
   process.on('message', async ({ id, method, args }) => {
     try {
       process.send({ id, result: await standIn[method](...args) });

@@ -12,9 +12,9 @@ export type RemoteStandIn = Pick<StandIn, 'url' | 'close'> & {
 };
 
 /** The stand-in in a process of its own, for test runners that cannot load the server's code. */
-export async function spawnStandIn(): Promise<RemoteStandIn> {
+export async function spawnStandIn(settings = {}): Promise<RemoteStandIn> {
   const root = join(__dirname, '../../..');
-  const child = fork(join(__dirname, 'stand-in-child.ts'), {
+  const child = fork(join(__dirname, 'stand-in-child.ts'), [JSON.stringify(settings)], {
     cwd: root,
     execArgv: ['--require', '@swc-node/register'],
     env: { ...process.env, NODE_OPTIONS: '' },

@@ -1,6 +1,7 @@
 import type { Day } from '../common/days';
-import { IsDay, IsId, IsListOf, IsMoney, PartialOf } from '../models';
+import { IsDay, IsFlag, IsId, IsListOf, IsMoney, PartialOf } from '../models';
 import type { Money } from '../numbers/money';
+import { IsContactEmail } from '../people/fields';
 import { SettleHeldRequest } from './held';
 import { UpdateInvoiceRequest } from './invoices';
 import { RecordPaymentRequest } from './payments';
@@ -11,6 +12,12 @@ import { MOST_ALLOCATIONS, type Allocation } from './receipts';
 export class SendInvoiceForm extends UpdateInvoiceRequest {
   @IsDay({ optional: true })
   issuedOn?: Day;
+
+  @IsFlag({ optional: true })
+  mail?: boolean;
+
+  @IsContactEmail()
+  mailTo?: string;
 }
 
 /** An invoice's share of a sum, which may be left empty. */

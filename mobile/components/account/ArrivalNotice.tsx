@@ -3,7 +3,7 @@ import { YardNotice } from '@/components/ui';
 import { useSession } from '@/hooks/use-session';
 import { useStrandedItems } from '@/hooks/waiting';
 import { changesWaiting, needsDecision } from '@/lib/server/outcome';
-import { isHeadingToJoin } from '@/store/return-address';
+import { isHeadingToJoin, isHeadingToRate } from '@/store/return-address';
 
 function SignedOutNotice(): ReactElement {
   const unsent = useStrandedItems();
@@ -25,6 +25,9 @@ export function ArrivalNotice(): ReactElement | null {
   if (expired && suspension) return <YardNotice tone="amber" message={suspension} />;
   if (isHeadingToJoin()) {
     return <YardNotice tone="blue" message="Sign in or sign up to accept your invitation." />;
+  }
+  if (isHeadingToRate()) {
+    return <YardNotice tone="blue" message="Sign in or sign up to rate your hire." />;
   }
   return expired ? <SignedOutNotice /> : null;
 }

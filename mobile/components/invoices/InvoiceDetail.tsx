@@ -1,6 +1,7 @@
 import { isOpenInvoice } from '@rigyard/core';
 import { useState, type ReactElement } from 'react';
 import { HeldOffer } from '@/components/held/ApplyHeldSheet';
+import { SharingCard } from '@/components/links/SharingCard';
 import { CardAttempts, CardNotice } from '@/components/payments/CardAttempts';
 import { useCardOutcome } from '@/components/payments/use-card-outcome';
 import {
@@ -43,7 +44,6 @@ export function InvoiceDetail({ record, load, back }: Props): ReactElement {
   const health = useHealth();
   const paysElsewhere =
     isCustomer && isOpenInvoice(invoice.state) && !!health && !tokenizerFor(health);
-  const needsPaper = invoice.state === 'sent' && !invoice.accountUserId;
 
   async function share(): Promise<void> {
     const outcome = await shareLink(appLink(`/invoices/${invoice.id}`), invoice.number);
@@ -60,12 +60,6 @@ export function InvoiceDetail({ record, load, back }: Props): ReactElement {
       {entries.length === 0 && !!invoice.voidReason && (
         <YardNotice title="Why it is void" message={invoice.voidReason} />
       )}
-      {needsPaper && (
-        <YardNotice
-          message="This customer has no linked account, so nothing reaches them by itself."
-          action={{ label: 'Give them a copy', onPress: () => setTask({ name: 'print' }) }}
-        />
-      )}
       {paysElsewhere && (
         <YardNotice
           title="How to pay"
@@ -74,6 +68,15 @@ export function InvoiceDetail({ record, load, back }: Props): ReactElement {
       )}
       {isDesktop && main}
       {others}
+      {isSeller && !!invoice.issuedAt && (
+        <SharingCard
+          record={{ kind: 'invoice', id: invoice.id }}
+          title={`Invoice ${invoice.number}`}
+          customerId={invoice.customerId}
+          timeZone={invoice.timeZone}
+          canRemind={invoice.overdue}
+        />
+      )}
     </>
   );
   const figures = (

@@ -1,13 +1,17 @@
-import { creditNoteDocument, invoiceDocument, receiptDocument, type Payment } from '@rigyard/core';
+import { creditNoteDocument, receiptDocument, type Payment } from '@rigyard/core';
 import type { ReactElement } from 'react';
 import { ApplyHeldSheet } from '@/components/held/ApplyHeldSheet';
 import { DocumentSheet } from '@/components/ledger/DocumentSheet';
+import { MailSheet } from '@/components/links/MailSheet';
+import { PrintInvoiceSheet } from '@/components/links/PrintInvoiceSheet';
 import { CardPaymentSheet } from '@/components/payments/CardPaymentSheet';
 import { CreditSheet } from '@/components/payments/CreditSheet';
 import { RecordPaymentSheet } from '@/components/payments/RecordPaymentSheet';
 import { ReverseSheet } from '@/components/payments/ReverseSheet';
 import { WriteOffSheet } from '@/components/payments/WriteOffSheet';
+import { YardButton } from '@/components/ui';
 import type { CheckedInvoice } from '@/hooks/invoices';
+import { useOffersMail } from '@/hooks/links';
 import { SendSheet } from './SendSheet';
 import type { InvoiceTask, StartTask } from './invoice-task';
 import { ReissueSheet, VoidSheet } from './VoidSheets';
@@ -27,6 +31,7 @@ export function InvoiceSheets({
   onClose,
   onCardTaken,
 }: Props): ReactElement {
+  const offersMail = useOffersMail();
   const sheet = { invoice: record.invoice, onClose };
   switch (task.name) {
     case 'send':
@@ -54,10 +59,31 @@ export function InvoiceSheets({
     case 'reissue':
       return <ReissueSheet {...sheet} />;
     case 'print':
-      return <DocumentSheet document={invoiceDocument(record)} onClose={onClose} />;
+      return <PrintInvoiceSheet record={record} onClose={onClose} />;
     case 'receipt':
-      return <DocumentSheet document={receiptDocument(record, task.entry)} onClose={onClose} />;
-    case 'creditNote':
-      return <DocumentSheet document={creditNoteDocument(record, task.entry)} onClose={onClose} />;
+    case 'creditNote': {
+      const documentOf = task.name === 'receipt' ? receiptDocument : creditNoteDocument;
+      return (
+        <DocumentSheet document={documentOf(record, task.entry)} onClose={onClose}>
+          {offersMail && (
+            <YardButton
+              variant="outline"
+              icon="mail-outline"
+              label="Mail it"
+              onPress={() => onStart({ ...task, name: 'mailEntry' })}
+            />
+          )}
+        </DocumentSheet>
+      );
+    }
+    case 'mailEntry':
+      return (
+        <MailSheet
+          record={{ kind: 'invoice', id: record.invoice.id, position: task.entry.position }}
+          noun={task.entry.kind === 'credit' ? 'credit note' : 'receipt'}
+          customerId={record.invoice.customerId}
+          onClose={onClose}
+        />
+      );
   }
 }

@@ -10,6 +10,7 @@ import {
 } from '@rigyard/core';
 import { useState, type ReactElement } from 'react';
 import { useFieldValue, useRequestForm, YardDateField } from '@/components/form';
+import { MailItFields } from '@/components/links/MailSheet';
 import { DatedSubmit } from '@/components/payments/DatedSubmit';
 import { MoneySheet, type MoneySheetProps } from '@/components/payments/MoneySheet';
 import { YardMoneyRow, YardText, YardValueRow } from '@/components/ui';
@@ -34,9 +35,9 @@ export function SendSheet({ invoice, onClose, onOfferCredit }: Props): ReactElem
     values: { customerName },
     check: (customer) =>
       customer.customerName ? undefined : { customerName: 'Add a customer name before sending.' },
-    async onSubmit({ issuedOn, ...customer }) {
+    async onSubmit({ issuedOn, mail, mailTo, ...customer }) {
       if (needsCustomer) await address.run(customer);
-      const { balance } = await send.run({ issuedOn });
+      const { balance } = await send.run({ issuedOn, ...(mail && { mail, mailTo }) });
       if (credit > 0 && balance > 0) onOfferCredit();
       else onClose();
     },
@@ -74,6 +75,7 @@ export function SendSheet({ invoice, onClose, onOfferCredit }: Props): ReactElem
         value={dueOn ? formatDay(dueOn) : `In ${countOf(daysToPay, 'day')}`}
       />
       <YardMoneyRow strong label="Total" amount={total} currency={currency} />
+      <MailItFields customerId={chosenId ?? invoice.customerId} />
       <YardText variant="caption">
         Once it is sent, it can no longer be edited.
         {credit > 0 && ` You can then apply their credit of ${formatMoney(credit, currency)}.`}

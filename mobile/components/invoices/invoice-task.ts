@@ -5,6 +5,6 @@ export type InvoiceTask =
   | { name: 'send' | 'record' | 'card' | 'credit' | 'deposit' | 'void' | 'reissue' | 'print' }
   | { name: 'transfer' | 'applyHeld' | 'writeOff' | 'undoWriteOff' }
   | { name: 'reverse'; payment: Payment }
-  | { name: 'receipt' | 'creditNote'; entry: HistoryEntry };
+  | { name: 'receipt' | 'creditNote' | 'mailEntry'; entry: HistoryEntry };
 
 export type StartTask = (task: InvoiceTask) => void;

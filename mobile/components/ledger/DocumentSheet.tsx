@@ -1,14 +1,19 @@
 import type { MoneyDocument } from '@rigyard/core';
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { YardButton, YardError, YardSheet } from '@/components/ui';
 import { printDocument, savePdf } from '@/lib/files/print';
 
 interface Props {
   document: MoneyDocument;
   onClose: () => void;
+  children?: ReactNode;
 }
 
-export function DocumentSheet({ document: { title, markup }, onClose }: Props): ReactElement {
+export function DocumentSheet({
+  document: { title, markup },
+  onClose,
+  children,
+}: Props): ReactElement {
   const [error, setError] = useState<unknown>();
   // Saving leaves this sheet open: on iOS, closing it would take the share sheet with it.
   return (
@@ -25,6 +30,7 @@ export function DocumentSheet({ document: { title, markup }, onClose }: Props): 
         label="Print"
         onPress={() => printDocument(markup).then(onClose, setError)}
       />
+      {children}
     </YardSheet>
   );
 }

@@ -53,6 +53,12 @@ function HandOver({ period, lastDay }: { period: PeriodQuery; lastDay?: Day }): 
       <YardCard flush className="gap-2 px-5 py-3">
         <YardRow
           plain
+          title="Chasing"
+          subtitle="Statements and reminders"
+          onPress={() => router.push('/chasing')}
+        />
+        <YardRow
+          plain
           title="For the accountant"
           subtitle="Journal and other exports"
           onPress={() => router.push({ pathname: '/accountant', params: period })}

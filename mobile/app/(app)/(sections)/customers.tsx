@@ -49,16 +49,23 @@ function CustomersScreen(): ReactElement {
       eyebrow={business?.name}
       scroll={false}
       actions={
-        can('customers.manage') && (
-          <>
-            <YardIconButton
-              icon="cloud-upload-outline"
-              label="Import customers"
-              onPress={importSheet}
-            />
-            <YardIconButton primary icon="add" label="New customer" onPress={create} />
-          </>
-        )
+        <>
+          <YardIconButton
+            icon="mail-outline"
+            label="Chasing"
+            onPress={() => router.push('/chasing')}
+          />
+          {can('customers.manage') && (
+            <>
+              <YardIconButton
+                icon="cloud-upload-outline"
+                label="Import customers"
+                onPress={importSheet}
+              />
+              <YardIconButton primary icon="add" label="New customer" onPress={create} />
+            </>
+          )}
+        </>
       }
     >
       <YardTable

@@ -2,10 +2,12 @@ import { accountReceiptDocument, checkReceipt, describeReversal } from '@rigyard
 import { useState, type ReactElement } from 'react';
 import { HistoryWarning } from '@/components/invoices/HistoryVerdict';
 import { DocumentSheet } from '@/components/ledger/DocumentSheet';
+import { MailSheet } from '@/components/links/MailSheet';
 import { PendingScreen } from '@/components/navigation/PendingScreen';
 import { ReceiptFacts, ReceiptShares } from '@/components/receipts/ReceiptCards';
 import { ReverseReceiptSheet } from '@/components/receipts/ReverseReceiptSheet';
 import { YardButton, YardNotice, YardScreen } from '@/components/ui';
+import { useOffersMail } from '@/hooks/links';
 import { useReceipt } from '@/hooks/receipts';
 import { useBusiness } from '@/hooks/use-session';
 import { useParams } from '@/lib/navigation';
@@ -13,7 +15,8 @@ import { useParams } from '@/lib/navigation';
 export default function ReceiptScreen(): ReactElement {
   const query = useReceipt(useParams<'/receipts/:id'>().id);
   const { can } = useBusiness();
-  const [task, setTask] = useState<'print' | 'reverse'>();
+  const [task, setTask] = useState<'print' | 'mail' | 'reverse'>();
+  const offersMail = useOffersMail();
   const receipt = query.data;
   if (!receipt) return <PendingScreen title="Receipt" back="/" query={query} />;
   const isStaff = can('money.view');
@@ -45,11 +48,22 @@ export default function ReceiptScreen(): ReactElement {
       )}
       <ReceiptFacts receipt={receipt} />
       <ReceiptShares receipt={receipt} />
+      {offersMail && (
+        <YardButton small variant="outline" label="Mail" onPress={() => setTask('mail')} />
+      )}
       {can('money.manage') && !receipt.reversal && (
         <YardButton small variant="outline" label="Reverse" onPress={() => setTask('reverse')} />
       )}
       {task === 'print' && (
         <DocumentSheet document={accountReceiptDocument(receipt)} onClose={close} />
+      )}
+      {task === 'mail' && (
+        <MailSheet
+          record={{ kind: 'receipt', id: receipt.id }}
+          noun="receipt"
+          customerId={receipt.customerId}
+          onClose={close}
+        />
       )}
       {task === 'reverse' && <ReverseReceiptSheet receipt={receipt} onClose={close} />}
     </YardScreen>

@@ -4,6 +4,7 @@ import { ContactCard, TermsCard } from '@/components/customers/ContactCard';
 import { CustomerOptions } from '@/components/customers/CustomerOptions';
 import { OpenInvoices, OwedCard } from '@/components/customers/OwedCard';
 import { CustomerMoney } from '@/components/held/CustomerMoney';
+import { CustomerSharing } from '@/components/links/CustomerSharing';
 import { PendingScreen } from '@/components/navigation/PendingScreen';
 import { withPermission } from '@/components/navigation/withPermission';
 import { YardButton, YardColumns, YardScreen } from '@/components/ui';
@@ -58,6 +59,7 @@ function CustomerScreen(): ReactElement {
         side={
           <>
             <ContactCard {...about} />
+            <CustomerSharing {...about} />
             <TermsCard {...about} />
             {can('customers.manage') && <CustomerOptions {...about} />}
           </>
