@@ -64,7 +64,7 @@ function column(record: HandoverRecord, timeZone: string, sourceOf: PhotoSource)
   });
   return html`<div style="flex: 1 1 240px; min-width: 0">
     <h2>${label}</h2>
-    ${[rows, notes, photos, termsBlock(facts?.terms), facts?.signature && signatureOf(facts.signature)]}
+    ${[rows, termsBlock(facts?.terms), facts?.signature && signatureOf(facts.signature), notes, photos]}
     <div class="seal keep">${describeHandoverSeal(record)}</div>
   </div>`;
 }
