@@ -88,7 +88,7 @@ export const test = base.extend<{ openApp: OpenApp }, { server: RemoteStandIn }>
       if (account) await seedSession(page, account);
       if (beforeLoad) await page.addInitScript(beforeLoad);
       await page.goto(path);
-      await page.locator('[role=heading]').first().waitFor({ state: 'attached' });
+      await page.locator('h1, [role=heading]').first().waitFor({ state: 'attached' });
       return page;
     });
     await Promise.all(pages.map((page) => page.context().close()));
