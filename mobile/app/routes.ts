@@ -86,7 +86,7 @@ export const SCREENS = {
     load: () => import('./(app)/maintenance/new'),
   },
   '/service-plans': { load: () => import('./(app)/service-plans/index') },
-  '/service-plans/new': { query: ['machineId'], load: () => import('./(app)/service-plans/new') },
+  '/service-plans/new': { query: ['machineIds'], load: () => import('./(app)/service-plans/new') },
   '/service-plans/:id': { load: () => import('./(app)/service-plans/[id]') },
   '/maintenance/:id': { load: () => import('./(app)/maintenance/[id]') },
 

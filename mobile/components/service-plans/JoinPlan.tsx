@@ -23,11 +23,7 @@ export function JoinPlan({ machineIds, onDone }: Props): ReactElement {
 
   function startPlan(): void {
     onDone();
-    router.push(
-      machineIds.length === 1
-        ? `/service-plans/new?machineId=${machineIds[0]}`
-        : '/service-plans/new',
-    );
+    router.push(`/service-plans/new?machineIds=${machineIds.join(',')}`);
   }
 
   return (

@@ -6,9 +6,8 @@ import { useBusiness } from '@/hooks/use-session';
 import { useParams } from '@/lib/navigation';
 
 function NewPlanScreen(): ReactElement {
-  const { machineId } = useParams<'/service-plans/new'>();
+  const { machineIds } = useParams<'/service-plans/new'>();
   const create = useCreatePlan(useBusiness().business?.id ?? '');
-  const machineIds = machineId ? [machineId] : [];
   return (
     <PlanForm
       title="New plan"
@@ -18,7 +17,7 @@ function NewPlanScreen(): ReactElement {
         everyMonths: null,
         everyHours: null,
         required: false,
-        machineIds,
+        machineIds: machineIds ? machineIds.split(',').sort() : [],
       }}
       onSave={create.run}
     />
