@@ -80,6 +80,23 @@ describe('a handover', () => {
       expect(text).toContain(part);
   });
 
+  it('prints what was added after the signature below it', async () => {
+    const rental = await rentalIn('approved', owner, await signUp(server), await addListing(owner));
+    await addPhoto(rental);
+    const signed = { condition: 'Spotless', signedBy: 'Site foreman', signature: SIGNATURE };
+    await ok(at.act(rental, 'check-out', { ...signed, termsSeal: sealOfTerms('') }));
+    await ok(note(rental, 'out', 'Second bucket'));
+    await addPhoto(rental);
+    await at.back(rental, 3);
+
+    const { text } = await visit(server, await linkedPage(rental));
+    const places = ['Spotless', 'photo 1', SIGNATURE, 'Second bucket', 'photo 2'].map((part) =>
+      text.indexOf(part),
+    );
+    expect(places).not.toContain(-1);
+    expect(places).toEqual(places.toSorted((a, b) => a - b));
+  });
+
   it('refuses a signature under terms that have changed, or one that is no drawing', async () => {
     const [rental] = (await ok(at.ask([await at.machine()], 3))).rentals;
     const checkOut = (body) => refusal(at.act(rental, 'check-out', body));

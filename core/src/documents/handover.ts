@@ -62,9 +62,13 @@ function column(record: HandoverRecord, timeZone: string, sourceOf: PhotoSource)
       <div class="muted">${describeHandoverEntry(entry, timeZone)}</div>
     </div>`;
   });
+  // What was added afterwards stands below the signature, which does not vouch for it.
+  const signed = record.entries.findIndex((entry) => entry.facts) + 1;
+  const signedPhotos = photoEntries(record.entries.slice(0, signed)).length;
+  const signing = [termsBlock(facts?.terms), facts?.signature && signatureOf(facts.signature)];
   return html`<div style="flex: 1 1 240px; min-width: 0">
     <h2>${label}</h2>
-    ${[rows, termsBlock(facts?.terms), facts?.signature && signatureOf(facts.signature), notes, photos]}
+    ${[rows, notes.slice(0, signed), photos.slice(0, signedPhotos), signing, notes.slice(signed), photos.slice(signedPhotos)]}
     <div class="seal keep">${describeHandoverSeal(record)}</div>
   </div>`;
 }
