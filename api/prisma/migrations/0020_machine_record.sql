@@ -10,3 +10,9 @@ ALTER TABLE machines
   ADD monthly_rate bigint CHECK (monthly_rate >= 0);
 
 CREATE UNIQUE INDEX ON machines (business_id, unit_key) WHERE unit_key <> '';
+
+-- Unit 2 before Unit 10, and machines with no number last.
+CREATE FUNCTION unit_order(unit_key text) RETURNS text LANGUAGE sql IMMUTABLE PARALLEL SAFE
+RETURN CASE WHEN unit_key = '' THEN '1' ELSE '0' ||
+  regexp_replace(regexp_replace(unit_key, '([0-9]+)', '0000000\1', 'g'), '0*([0-9]{8,})', '\1', 'g') END;
+CREATE INDEX machines_by_unit ON machines (business_id, unit_order(unit_key) COLLATE "C", seq);

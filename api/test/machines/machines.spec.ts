@@ -386,6 +386,15 @@ describe('the list', () => {
     expect(names(await list({ q: '%' }))).toEqual(['Générateur 100%']);
     expect(names(await list({ q: 'kubota DIG' }))).toEqual(['Digger 10']);
   });
+
+  it('sorts unit numbers as numbers, with unnumbered machines last', async () => {
+    for (const unitNumber of ['', 'EX-10', '100', 'ex 2', '009', '14'])
+      await addMachine(owner, { unitNumber });
+    const fleet = await allPages(owner, `${owner.yard}/machines`);
+    const sorted = await allPages(owner, `${owner.yard}/machines`, { sort: 'unit', limit: 1 });
+    expect(sorted.map((one) => one.unitNumber)).toEqual(['009', '14', '100', 'ex 2', 'EX-10', '']);
+    expect(filterMachines(fleet, { sort: 'unit' }, TODAY)).toEqual(sorted);
+  });
 });
 
 describe('places', () => {

@@ -7,12 +7,14 @@ import { IsDay, IsId, IsOneOf, IsText } from '../models';
 import { dueOf, topicOf, type DueItem } from './due';
 import { MACHINE_CATEGORIES, type Machine, type MachineCategory } from './machine';
 import { MACHINE_STATUSES, type MachineStatus } from './status';
+import { unitKey } from './units';
 
-export type MachineSort = 'newest' | 'name' | 'hours' | 'rate' | 'status';
+export type MachineSort = 'newest' | 'name' | 'unit' | 'hours' | 'rate' | 'status';
 
 export const MACHINE_SORTS: Sorts<MachineSort> = {
   newest: NEWEST_FIRST,
   name: { direction: 'asc', label: 'Name, A to Z', reversed: 'Name, Z to A' },
+  unit: { direction: 'asc', label: 'By unit number' },
   hours: { direction: 'desc', label: 'Most hours', reversed: 'Fewest hours' },
   rate: { direction: 'desc', label: 'Highest rate', reversed: 'Lowest rate' },
   status: { direction: 'asc', label: 'By status' },
@@ -84,6 +86,10 @@ export const nameSortKey = (name: string): string =>
     .replace(/\d+/g, (digits) => digits.padStart(8, '0'))
     .replace(/^(.{0,200}).*$/su, '$1');
 
+/** Unit 2 before Unit 10, and machines with no number last. The same as `unit_order` in SQL. */
+const unitOrder = (key: string): string =>
+  key ? `0${key.replace(/0*(\d+)/g, (_, digits: string) => digits.padStart(8, '0'))}` : '1';
+
 function isShown(machine: Machine, { status, category, due }: MachineFilter, today: Day): boolean {
   if (status !== 'all' && (status ? machine.status !== status : machine.status === 'archived')) {
     return false;
@@ -95,6 +101,7 @@ function isShown(machine: Machine, { status, category, due }: MachineFilter, tod
 const SORT_KEYS: Record<MachineSort, (machine: Machine) => string | number> = {
   newest: () => 0,
   name: ({ name }) => nameSortKey(name),
+  unit: ({ unitNumber }) => unitOrder(unitKey(unitNumber)),
   hours: ({ hourMeter }) => hourMeter,
   rate: ({ dailyRate }) => dailyRate,
   status: ({ status }) => status,

@@ -44,6 +44,7 @@ export const MACHINE_KEYS = new Keyset(MACHINE_SORTS, {
     [eb.ref('m.sort_name'), 'text'],
     [eb.ref('m.seq'), 'whole', 'opposed'],
   ],
+  unit: [[sql`unit_order(${eb.ref('m.unit_key')}) COLLATE "C"`, 'text'], SEQ],
   hours: [[eb.ref('m.meter_tenths'), 'whole'], SEQ],
   rate: [[eb.ref('m.daily_rate'), 'whole'], SEQ],
   status: [[eb.ref('m.status'), 'text'], SEQ],
