@@ -24,8 +24,8 @@ import { dayToDate } from '../database/sql';
 import { MachineStateService, type LockedMachine } from '../machines/machine-state.service';
 import { MeterService, refuseFutureDay } from '../machines/meter/meter.service';
 import { BillsService } from './bills/bills.service';
-import { BooksRepository } from './bills/books.repository';
-import { StandingService } from './bills/standing.service';
+import { BilledContractsRepository } from './bills/billed-contracts.repository';
+import { HireFiguresService } from './bills/hire-figures.service';
 import { BookingsRepository } from './bookings.repository';
 import { BookingsService } from './bookings.service';
 import { ClashesRepository } from './clashes.repository';
@@ -54,12 +54,12 @@ export class MachineMovesService {
     private readonly repository: RentalsRepository,
     private readonly bookings: BookingsRepository,
     private readonly clashes: ClashesRepository,
-    private readonly books: BooksRepository,
+    private readonly billedContracts: BilledContractsRepository,
     private readonly rentals: RentalsService,
     private readonly progress: RentalProgressService,
     private readonly calendar: BookingsService,
     private readonly bills: BillsService,
-    private readonly standing: StandingService,
+    private readonly hireFigures: HireFiguresService,
     private readonly machines: MachineStateService,
     private readonly meter: MeterService,
     private readonly events: Events,
@@ -86,7 +86,7 @@ export class MachineMovesService {
   ): Promise<{ contractId: string; today: Day }> {
     const { rental, machine } = await this.progress.begin(actor, id, 'return');
     const on = returnDayOf(rental, machine.today, request.on);
-    const hire = hireOf(await this.books.lock(rental.contractId), id);
+    const hire = hireOf(await this.billedContracts.lock(rental.contractId), id);
     const changes = returnChanges(hire, { ...request, on }, machine.today);
     const { billThrough, extraDaysCharged } = changes;
     const allowed = billThroughDays(hire, changes);
@@ -182,7 +182,7 @@ export class MachineMovesService {
     }
     const handover = { direction: 'out' as const, actor, machine, on, handover: request };
     await this.record(rental, handover, { checkedOutOn: dayToDate(on), warnedOf: null });
-    await this.standing.refresh(rental.contractId);
+    await this.hireFigures.refresh(rental.contractId);
   }
 
   private async takeBack(

@@ -16,7 +16,7 @@ import { ApiError, invalid, wrongState } from '../common/api-error';
 import { Clock } from '../common/clock';
 import { CustomerRecords } from '../customers/customer-records.service';
 import { MachineStateService } from '../machines/machine-state.service';
-import { StandingService } from './bills/standing.service';
+import { HireFiguresService } from './bills/hire-figures.service';
 import { BookingsRepository } from './bookings.repository';
 import { BookingsService } from './bookings.service';
 import { RentalProgressService } from './rental-progress.service';
@@ -32,7 +32,7 @@ export class RentalStepsService {
     private readonly progress: RentalProgressService,
     private readonly bookings: BookingsRepository,
     private readonly calendar: BookingsService,
-    private readonly standing: StandingService,
+    private readonly hireFigures: HireFiguresService,
     private readonly machines: MachineStateService,
     private readonly customers: CustomerRecords,
     private readonly clock: Clock,
@@ -96,7 +96,7 @@ export class RentalStepsService {
       await this.repository.update(each, dateColumns({ startDate, endDate }));
     }
     await this.machines.refreshStatus(machine.id, actor.userId);
-    await this.standing.refresh(rental.contractId);
+    await this.hireFigures.refresh(rental.contractId);
     await this.progress.tellOtherSide({ ...rental, endDate }, mover, 'extended');
     return this.rentals.get(actor, id);
   }

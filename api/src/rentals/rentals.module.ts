@@ -9,9 +9,9 @@ import { BookingsService } from './bookings.service';
 import { ClashesRepository } from './clashes.repository';
 import { BillsListener } from './bills/bills.listener';
 import { BillsService } from './bills/bills.service';
-import { BooksRepository } from './bills/books.repository';
+import { BilledContractsRepository } from './bills/billed-contracts.repository';
 import { CreditOffersService } from './bills/credit-offers.service';
-import { StandingService } from './bills/standing.service';
+import { HireFiguresService } from './bills/hire-figures.service';
 import { AddedMachinesService } from './contracts/added-machines.service';
 import { ContractEditsService } from './contracts/contract-edits.service';
 import { ContractListRepository } from './contracts/contract-list.repository';
@@ -52,9 +52,9 @@ import { RentalsService } from './rentals.service';
     ClashesRepository,
     BillsListener,
     BillsService,
-    BooksRepository,
+    BilledContractsRepository,
     CreditOffersService,
-    StandingService,
+    HireFiguresService,
     AddedMachinesService,
     ContractEditsService,
     ContractListRepository,

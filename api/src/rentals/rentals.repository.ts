@@ -4,7 +4,7 @@ import {
   type DayRange,
   type RentalState,
   type RentalStep,
-  type Standing,
+  type HireFigures,
 } from '@rigyard/core';
 import { updateMany } from '../database/bulk';
 import { compileOnce, type Params } from '../database/compile-once';
@@ -136,7 +136,7 @@ export class RentalsRepository {
     if (rows.length > 0) await this.db.run(updateMany('rentals', rows));
   }
 
-  saveStanding(id: string, { dueToBillOn, ...figures }: Standing): Promise<void> {
+  saveHireFigures(id: string, { dueToBillOn, ...figures }: HireFigures): Promise<void> {
     return this.update(id, { ...figures, dueToBillOn: dueToBillOn && dayToDate(dueToBillOn) });
   }
 }

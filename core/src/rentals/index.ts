@@ -8,7 +8,7 @@ export * from './listings';
 export * from './meter-request';
 export * from './pricing';
 export * from './rentals';
-export * from './standing';
+export * from './hire-figures';
 export * from './states';
 export * from './steps';
 export * from './today';

@@ -6,7 +6,7 @@ import { IsId, IsMoney, IsNested, IsOneOf, IsText, PartialOf } from '../models';
 import type { Money, Totals } from '../numbers';
 import { DatesRequest } from './bookings';
 import type { RentalTerms } from './pricing';
-import type { Standing } from './standing';
+import type { HireFigures } from './hire-figures';
 import { RENTAL_STATES, type RentalSide, type RentalState } from './states';
 
 export interface RentalStep {
@@ -26,7 +26,7 @@ export type RentalOrigin = 'marketplace' | 'counter';
  * Its totals are the agreed price, with any extra days that were charged. They leave out a counter
  * deposit, which is only held, and are 0 for a machine that was swapped in.
  */
-export interface Rental extends RentalTerms, Totals, Standing {
+export interface Rental extends RentalTerms, Totals, HireFigures {
   id: string;
   origin: RentalOrigin;
   contractId: string;

@@ -26,8 +26,8 @@ import { Clock } from '../../common/clock';
 import { requireAsShown } from '../../common/writes/shown';
 import { ContractLocks } from '../contracts/contract-locks.service';
 import { ContractsRepository } from '../contracts/contracts.repository';
-import { BooksRepository, type Books } from './books.repository';
-import { StandingService } from './standing.service';
+import { BilledContractsRepository, type BilledContractRow } from './billed-contracts.repository';
+import { HireFiguresService } from './hire-figures.service';
 
 const NOTHING_LEFT = 'Nothing is left to bill.';
 
@@ -37,7 +37,7 @@ const requireTotalAsShown = (billTotal: Money, currency: string): Promise<void> 
     () => `The amount to bill is now ${formatMoney(billTotal, currency)}.`,
   );
 
-function noteOf({ origin, number, reference, site }: Books): string {
+function noteOf({ origin, number, reference, site }: BilledContractRow): string {
   const lines = [
     origin === 'counter' && `Contract ${number}`,
     reference && `Order number: ${reference}`,
@@ -50,28 +50,29 @@ function noteOf({ origin, number, reference, site }: Books): string {
 @Injectable()
 export class BillsService {
   constructor(
-    private readonly books: BooksRepository,
+    private readonly billedContracts: BilledContractsRepository,
     private readonly contracts: ContractsRepository,
     private readonly locks: ContractLocks,
-    private readonly standing: StandingService,
+    private readonly hireFigures: HireFiguresService,
     private readonly drafts: InvoiceDraftsService,
     private readonly invoices: InvoicesService,
     private readonly clock: Clock,
   ) {}
 
   async billThrough(business: BusinessContext, contractId: string, through: Day): Promise<Invoice> {
-    const books = await this.lock(contractId);
+    const billedContract = await this.lock(contractId);
     const today = this.clock.today(business.timeZone);
-    if (books.rentals.some(({ state }) => state === 'requested')) {
+    if (billedContract.rentals.some(({ state }) => state === 'requested')) {
       throw wrongState(rentalRefusal('generateInvoice', 'requested'));
     }
-    if (isContractFinished(books) && !closingBill(books, today)) throw wrongState(NOTHING_LEFT);
-    const problems = billingDayProblems(books, through, today);
+    if (isContractFinished(billedContract) && !closingBill(billedContract, today))
+      throw wrongState(NOTHING_LEFT);
+    const problems = billingDayProblems(billedContract, through, today);
     if (problems) throw invalid(problems);
-    const bill = billThroughDay(books, through, today);
+    const bill = billThroughDay(billedContract, through, today);
     if (!bill) throw wrongState('Nothing is left to bill through that day.');
-    await requireTotalAsShown(bill.total, books.currency);
-    return this.draft(books, bill);
+    await requireTotalAsShown(bill.total, billedContract.currency);
+    return this.draft(billedContract, bill);
   }
 
   /** Bills what is left, or else gives the newest bill. */
@@ -80,10 +81,12 @@ export class BillsService {
     contractId: string,
     rentalId: string,
   ): Promise<Invoice> {
-    const books = await this.lock(contractId);
-    const drafted = await this.draftWhatIsDue(books, this.clock.today(business.timeZone));
+    const billedContract = await this.lock(contractId);
+    const drafted = await this.draftWhatIsDue(billedContract, this.clock.today(business.timeZone));
     if (drafted) return drafted;
-    const newest = billsFor(books, hireOf(books, rentalId)).at(-1) ?? liveBills(books).at(-1);
+    const newest =
+      billsFor(billedContract, hireOf(billedContract, rentalId)).at(-1) ??
+      liveBills(billedContract).at(-1);
     if (!newest) throw wrongState(NOTHING_LEFT);
     return this.invoices.get(newest.invoiceId);
   }
@@ -97,7 +100,7 @@ export class BillsService {
     const today = this.clock.today(business.timeZone);
     const invoices: DraftedBills['invoices'] = [];
     for (const contractId of ids) {
-      const draft = await this.draftWhatIsDue(await this.books.lock(contractId), today);
+      const draft = await this.draftWhatIsDue(await this.billedContracts.lock(contractId), today);
       if (!draft) continue;
       const { id, number, customerName, total } = draft;
       invoices.push({ id, number, customerName, total, contractId });
@@ -108,40 +111,43 @@ export class BillsService {
 
   /** After a return or a cancellation, with the customer locked. */
   async closeIfFinished(contractId: string, today: Day): Promise<void> {
-    const books = await this.books.lock(contractId);
-    const bill = closingBill(books, today);
-    await requireTotalAsShown(bill?.total ?? 0, books.currency);
-    await (bill ? this.draft(books, bill) : this.standing.refresh(contractId));
+    const billedContract = await this.billedContracts.lock(contractId);
+    const bill = closingBill(billedContract, today);
+    await requireTotalAsShown(bill?.total ?? 0, billedContract.currency);
+    await (bill ? this.draft(billedContract, bill) : this.hireFigures.refresh(contractId));
   }
 
-  private async lock(contractId: string): Promise<Books> {
+  private async lock(contractId: string): Promise<BilledContractRow> {
     await this.locks.lockCustomerOf(contractId);
-    return this.books.lock(contractId);
+    return this.billedContracts.lock(contractId);
   }
 
-  private async draftWhatIsDue(books: Books, today: Day): Promise<Invoice | undefined> {
-    const bill = billThroughDay(books, dueBillingDay(books, today), today);
-    return bill && this.draft(books, bill);
+  private async draftWhatIsDue(
+    billedContract: BilledContractRow,
+    today: Day,
+  ): Promise<Invoice | undefined> {
+    const bill = billThroughDay(billedContract, dueBillingDay(billedContract, today), today);
+    return bill && this.draft(billedContract, bill);
   }
 
-  private async draft(books: Books, bill: WorkedOutBill): Promise<Invoice> {
-    const newest = books.bills.at(-1);
+  private async draft(billedContract: BilledContractRow, bill: WorkedOutBill): Promise<Invoice> {
+    const newest = billedContract.bills.at(-1);
     const charged = bill.hire.find(({ amount }) => amount > 0);
     const invoice = await this.drafts.createFor(
       {
-        businessId: books.businessId,
+        businessId: billedContract.businessId,
         sourceType: 'rental',
-        sourceId: charged?.rentalId ?? books.rentals[0]?.id ?? books.id,
-        currency: books.currency,
-        taxRatePct: books.taxRatePct,
-        customerId: books.customerId,
+        sourceId: charged?.rentalId ?? billedContract.rentals[0]?.id ?? billedContract.id,
+        currency: billedContract.currency,
+        taxRatePct: billedContract.taxRatePct,
+        customerId: billedContract.customerId,
         lines: bill.lines,
-        note: noteOf(books),
+        note: noteOf(billedContract),
       },
       newest?.state === 'void' && newest.through === bill.through ? newest.invoiceId : null,
     );
-    await this.books.addBill(books, invoice.id, bill, false);
-    await this.standing.refresh(books.id);
+    await this.billedContracts.addBill(billedContract, invoice.id, bill, false);
+    await this.hireFigures.refresh(billedContract.id);
     return invoice;
   }
 }

@@ -16,8 +16,8 @@ import { requireAsShown } from '../../common/writes/shown';
 import { ContractLocks } from '../contracts/contract-locks.service';
 import { RentalsRepository } from '../rentals.repository';
 import { RentalsService } from '../rentals.service';
-import { BooksRepository, type Books } from './books.repository';
-import { StandingService } from './standing.service';
+import { BilledContractsRepository, type BilledContractRow } from './billed-contracts.repository';
+import { HireFiguresService } from './hire-figures.service';
 
 const describeChange = ({ creditOffer, owed, currency }: Rental): string =>
   `The credit is now ${formatMoney(creditOffer, currency)} before tax, and ${formatMoney(owed, currency)} is owed.`;
@@ -26,31 +26,33 @@ const describeChange = ({ creditOffer, owed, currency }: Rental): string =>
 @Injectable()
 export class CreditOffersService {
   constructor(
-    private readonly books: BooksRepository,
+    private readonly billedContracts: BilledContractsRepository,
     private readonly repository: RentalsRepository,
     private readonly rentals: RentalsService,
     private readonly locks: ContractLocks,
-    private readonly standing: StandingService,
+    private readonly hireFigures: HireFiguresService,
     private readonly credits: CreditsService,
     private readonly invoices: InvoicesService,
   ) {}
 
   async get(actor: BusinessActor, id: string): Promise<OfferedCredits> {
-    const books = await this.books.read((await this.rentals.get(actor, id)).contractId);
+    const billedContract = await this.billedContracts.read(
+      (await this.rentals.get(actor, id)).contractId,
+    );
     const credits: OfferedCredits['credits'] = [];
-    for (const { invoiceId, amount } of creditOffersOf(books).get(id) ?? [])
+    for (const { invoiceId, amount } of creditOffersOf(billedContract).get(id) ?? [])
       credits.push({ invoice: await this.invoices.get(invoiceId), amount });
     return { credits };
   }
 
   async take(actor: BusinessActor, id: string, request: TakeCreditOfferRequest): Promise<Rental> {
-    const { books, offer } = await this.close(actor, id);
-    const { first } = hireOf(books, id);
+    const { billedContract, offer } = await this.close(actor, id);
+    const { first } = hireOf(billedContract, id);
     const reason = request.reason || `${first.machineName} was billed beyond its price.`;
-    for (const { invoiceId, hire } of books.bills) {
+    for (const { invoiceId, hire } of billedContract.bills) {
       const amount = offer.find((credit) => credit.invoiceId === invoiceId)?.amount;
       if (!amount) continue;
-      await this.books.noteCredits(
+      await this.billedContracts.noteCredits(
         invoiceId,
         hire.map((part) => (part.rentalId === first.id ? { ...part, credited: amount } : part)),
       );
@@ -60,23 +62,23 @@ export class CreditOffersService {
   }
 
   async dismiss(actor: BusinessActor, id: string): Promise<Rental> {
-    const { books } = await this.close(actor, id);
-    await this.standing.refresh(books.id);
+    const { billedContract } = await this.close(actor, id);
+    await this.hireFigures.refresh(billedContract.id);
     return this.rentals.get(actor, id);
   }
 
   private async close(
     actor: BusinessActor,
     id: string,
-  ): Promise<{ books: Books; offer: OfferedCredit[] }> {
+  ): Promise<{ billedContract: BilledContractRow; offer: OfferedCredit[] }> {
     const { contractId } = await this.rentals.get(actor, id);
     await this.locks.lockCustomerOf(contractId);
-    await this.books.lockInvoices(contractId);
-    const books = await this.books.lock(contractId);
-    const offer = creditOffersOf(books).get(id) ?? [];
+    await this.billedContracts.lockInvoices(contractId);
+    const billedContract = await this.billedContracts.lock(contractId);
+    const offer = creditOffersOf(billedContract).get(id) ?? [];
     if (offer.length === 0) throw wrongState('No credit is on offer for this rental.');
     await requireAsShown(() => this.rentals.get(actor, id), describeChange);
     await this.repository.update(id, { offerClosed: true });
-    return { books, offer };
+    return { billedContract, offer };
   }
 }

@@ -14,7 +14,7 @@ import type { BusinessActor } from '../../common/access/actor';
 import { invalid, refusalAt, wrongState } from '../../common/api-error';
 import { CustomerRecords } from '../../customers/customer-records.service';
 import { json } from '../../database/sql';
-import { StandingService } from '../bills/standing.service';
+import { HireFiguresService } from '../bills/hire-figures.service';
 import { BookingsService } from '../bookings.service';
 import { wasEverApproved } from '../rental.mapper';
 import { dateColumns, RentalsRepository } from '../rentals.repository';
@@ -34,7 +34,7 @@ export class ContractEditsService {
     private readonly locks: ContractLocks,
     private readonly added: AddedMachinesService,
     private readonly calendar: BookingsService,
-    private readonly standing: StandingService,
+    private readonly hireFigures: HireFiguresService,
     private readonly customers: CustomerRecords,
   ) {}
 
@@ -69,7 +69,7 @@ export class ContractEditsService {
       await this.added.book(actor, await this.contracts.get(actor, id), machines, locked);
     const { reference = before.reference, site = before.site, note = before.note } = request;
     await this.repository.update(id, { reference, site, note });
-    await this.standing.refresh(id);
+    await this.hireFigures.refresh(id);
     return this.withinLimit(actor, before, machines ? 'machines' : charges ? 'charges' : 'endDate');
   }
 

@@ -57,7 +57,7 @@ const EARNINGS = ITS_RENTALS.innerJoin('hire_earnings as h', 'h.rental_id', 'r.i
 ]);
 
 // One statement, so that it is all of one moment.
-const BOOKS = qb
+const BILLED_CONTRACTS = qb
   .selectFrom('contracts as c')
   .select(CONTRACT_COLUMNS)
   .select([
@@ -67,30 +67,30 @@ const BOOKS = qb
     arrayOf(ITS_RENTALS.select('r.id').where('r.offer_closed', 'is', true)).as('closedOffers'),
   ]);
 
-const BY_ID = compileOnce((p: Params<{ id: string }>) => BOOKS.where('c.id', '=', p.id));
+const BY_ID = compileOnce((p: Params<{ id: string }>) => BILLED_CONTRACTS.where('c.id', '=', p.id));
 
 const BY_IDS = compileOnce((p: Params<{ ids: string[] }>) =>
-  BOOKS.where('c.id', '=', sql<string>`ANY(${p.ids})`),
+  BILLED_CONTRACTS.where('c.id', '=', sql<string>`ANY(${p.ids})`),
 );
 
 /** A contract with all that its billing follows from, and what was last derived from that. */
-export type Books = RowOf<typeof BOOKS>;
+export type BilledContractRow = RowOf<typeof BILLED_CONTRACTS>;
 
 @Injectable()
-export class BooksRepository {
+export class BilledContractsRepository {
   constructor(private readonly db: Database) {}
 
   /** The lock is a statement of its own, so that the reading sees whatever it waited for. */
-  async lock(id: string): Promise<Books> {
+  async lock(id: string): Promise<BilledContractRow> {
     await this.db.run(LOCK_CONTRACT({ id }));
     return this.read(id);
   }
 
-  read(id: string): Promise<Books> {
+  read(id: string): Promise<BilledContractRow> {
     return this.db.one(BY_ID({ id }));
   }
 
-  async lockOfBills(invoiceIds: string[]): Promise<Books[]> {
+  async lockOfBills(invoiceIds: string[]): Promise<BilledContractRow[]> {
     const billed = qb
       .selectFrom('contract_bills')
       .select('contract_id')
@@ -111,8 +111,8 @@ export class BooksRepository {
   }
 
   /** Walks every contract of every business. */
-  async *all(): AsyncGenerator<Books> {
-    const first = BOOKS.orderBy('c.id').limit(200);
+  async *all(): AsyncGenerator<BilledContractRow> {
+    const first = BILLED_CONTRACTS.orderBy('c.id').limit(200);
     let page = await this.db.rows(first);
     for (let last = page.at(-1); last; last = page.at(-1)) {
       yield* page;
@@ -143,12 +143,17 @@ export class BooksRepository {
     );
   }
 
-  addBill(books: Books, invoiceId: string, claim: Claim, isReissue: boolean): Promise<void> {
+  addBill(
+    billedContract: BilledContractRow,
+    invoiceId: string,
+    claim: Claim,
+    isReissue: boolean,
+  ): Promise<void> {
     return this.db.run(
       qb.insertInto('contract_bills').values({
         invoice_id: invoiceId,
-        contract_id: books.id,
-        position: books.bills.length + 1,
+        contract_id: billedContract.id,
+        position: billedContract.bills.length + 1,
         through: claim.through,
         hire: json(claim.hire.map((part) => ({ ...part, credited: 0 }))),
         rental_ids: claim.hire.filter(({ amount }) => amount > 0).map(({ rentalId }) => rentalId),
@@ -159,15 +164,18 @@ export class BooksRepository {
     );
   }
 
-  noteVoid(books: Books, invoiceId: string): Promise<void> {
-    return this.updateBill(invoiceId, { voided_after: books.bills.length });
+  noteVoid(billedContract: BilledContractRow, invoiceId: string): Promise<void> {
+    return this.updateBill(invoiceId, { voided_after: billedContract.bills.length });
   }
 
   noteCredits(invoiceId: string, hire: InvoicedBill['hire']): Promise<void> {
     return this.updateBill(invoiceId, { hire: json(hire) });
   }
 
-  async saveEarnings({ businessId, rentals }: Books, earnings: Earning[]): Promise<void> {
+  async saveEarnings(
+    { businessId, rentals }: BilledContractRow,
+    earnings: Earning[],
+  ): Promise<void> {
     const machines = new Map(rentals.map(({ id, machineId }) => [id, machineId]));
     await this.db.run(
       qb.deleteFrom('hire_earnings').where('rental_id', '=', anyOf([...machines.keys()])),

@@ -39,14 +39,14 @@ export interface InvoicedBill extends Bill {
   credits: Movement[];
 }
 
-export interface ContractBooks extends Billable {
+export interface BilledContract extends Billable {
   bills: InvoicedBill[];
   /** The rentals whose credit offer was taken or dismissed. */
   closedOffers: string[];
 }
 
 /** How a hire's billing stands. It is kept on the hire's last rental. Amounts are before tax. */
-export interface Standing {
+export interface HireFigures {
   /** Of a hire that is back: its price less what its bills worked out. */
   toBill: Money;
   /** What its bills worked out beyond its final price. */
@@ -59,7 +59,7 @@ export interface Standing {
   dueToBillOn: Day | null;
 }
 
-export const NOTHING_OUTSTANDING: Standing = {
+export const NOTHING_OUTSTANDING: HireFigures = {
   toBill: 0,
   overBilled: 0,
   creditOffer: 0,
@@ -87,8 +87,8 @@ export interface OfferedCredits {
 
 type SentBill = InvoicedBill & { issuedOn: Day };
 
-const sentBills = (books: ContractBooks): SentBill[] =>
-  liveBills(books).filter((bill): bill is SentBill => bill.issuedOn !== null);
+const sentBills = (billedContract: BilledContract): SentBill[] =>
+  liveBills(billedContract).filter((bill): bill is SentBill => bill.issuedOn !== null);
 
 /** A hire's share of an invoice's hire lines, after its discounts and that much credit. */
 function shareOf({ first }: Hire, bill: InvoicedBill, credited: Money): Money {
@@ -122,13 +122,13 @@ function earningsOfHire(hire: Hire, sent: SentBill[]): Earning[] {
 }
 
 /** What each machine has earned on each sent invoice. */
-export const earningsOf = (books: ContractBooks): Earning[] =>
-  hiresOf(books).flatMap((hire) => earningsOfHire(hire, sentBills(books)));
+export const earningsOf = (billedContract: BilledContract): Earning[] =>
+  hiresOf(billedContract).flatMap((hire) => earningsOfHire(hire, sentBills(billedContract)));
 
 /** Above 0 if a hire that is over was billed too much, and below if too little. */
-const excessOf = (books: Billable, hire: Hire): Money =>
+const excessOf = (billedContract: Billable, hire: Hire): Money =>
   isOver(hire)
-    ? billedFor(books, hire).amount - hirePrice(hire.first, daysIn(chargedPeriods(hire)))
+    ? billedFor(billedContract, hire).amount - hirePrice(hire.first, daysIn(chargedPeriods(hire)))
     : 0;
 
 function takeOut(amounts: Money[], amount: Money): boolean {
@@ -140,8 +140,8 @@ function takeOut(amounts: Money[], amount: Money): boolean {
  * The credits on offer, by each hire's last rental, newest invoice first. What was given back for
  * one hire does not lessen another's offer, and an ordinary credit of the very amount settles one.
  */
-export function creditOffersOf(books: ContractBooks): Map<string, OfferedCredit[]> {
-  const bills = sentBills(books)
+export function creditOffersOf(billedContract: BilledContract): Map<string, OfferedCredit[]> {
+  const bills = sentBills(billedContract)
     .reverse()
     .map((bill) => {
       const ordinary = creditsOnSales(bill.credits);
@@ -149,9 +149,9 @@ export function creditOffersOf(books: ContractBooks): Map<string, OfferedCredit[
       for (const { credited } of bill.hire) takeOut(ordinary, credited);
       return { bill, ordinary, creditable };
     });
-  const unsettled = hiresOf(books)
-    .map((hire) => ({ hire, excess: excessOf(books, hire) }))
-    .filter(({ hire, excess }) => excess > 0 && !books.closedOffers.includes(hire.last.id))
+  const unsettled = hiresOf(billedContract)
+    .map((hire) => ({ hire, excess: excessOf(billedContract, hire) }))
+    .filter(({ hire, excess }) => excess > 0 && !billedContract.closedOffers.includes(hire.last.id))
     .filter(
       ({ hire, excess }) =>
         !bills.some(
@@ -197,21 +197,21 @@ function dueToBillOn(contract: Billable, hire: Hire): Day | null {
 }
 
 /** By each hire's last rental. */
-export function standingsOf(books: ContractBooks): Map<string, Standing> {
-  const offers = creditOffersOf(books);
-  const chargesWait = isContractFinished(books) && hasChargesToBill(books);
+export function hireFiguresOf(billedContract: BilledContract): Map<string, HireFigures> {
+  const offers = creditOffersOf(billedContract);
+  const chargesWait = isContractFinished(billedContract) && hasChargesToBill(billedContract);
   return new Map(
-    hiresOf(books).map((hire) => {
-      const excess = excessOf(books, hire);
-      const hasDraft = billsFor(books, hire).some(({ state }) => state === 'draft');
-      const standing: Standing = {
+    hiresOf(billedContract).map((hire) => {
+      const excess = excessOf(billedContract, hire);
+      const hasDraft = billsFor(billedContract, hire).some(({ state }) => state === 'draft');
+      const hireFigures: HireFigures = {
         toBill: Math.max(0, -excess),
         overBilled: Math.max(0, excess),
         creditOffer: sumOf((offers.get(hire.last.id) ?? []).map(({ amount }) => amount)),
         toInvoice: isBack(hire) && (excess < 0 || hasDraft || chargesWait),
-        dueToBillOn: dueToBillOn(books, hire),
+        dueToBillOn: dueToBillOn(billedContract, hire),
       };
-      return [hire.last.id, standing];
+      return [hire.last.id, hireFigures];
     }),
   );
 }
