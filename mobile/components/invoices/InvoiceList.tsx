@@ -18,10 +18,11 @@ import { TotalsCard } from '@/components/ledger/TotalsCard';
 import { YardSearch, YardTable, type EmptyProps } from '@/components/ui';
 import { useInvoices, useInvoiceTotals } from '@/hooks/invoices';
 import { useMoneyFilters, type MoneyFilters } from '@/hooks/use-money-filters';
+import { useIsDesktop } from '@/hooks/use-is-desktop';
 import { useBusiness } from '@/hooks/use-session';
 import { useSorting } from '@/hooks/use-sorting';
 import { router, useParams } from '@/lib/navigation';
-import { INVOICE_TABLES } from './invoice-table';
+import { DEPOSIT_ROWS, INVOICE_TABLES } from './invoice-table';
 
 const VIEWS: { value: string; label: string; query: InvoiceListQuery }[] = [
   { value: 'unpaid', label: 'Unpaid', query: { unpaid: true } },
@@ -87,6 +88,7 @@ export function InvoiceList({ businessId }: { businessId: string | null }): Reac
   const sorting = useSorting(INVOICE_SORTS, useParams<'/invoices'>());
   const list = useInvoices(businessId, { ...query, ...sorting.query });
   const totals = useInvoiceTotals(businessId, query);
+  const showsDeposits = !useIsDesktop() && businessId && query.depositToSettle;
   const isFiltered = Object.values(query).some(Boolean);
   const isUnused = !isFiltered && !list.isLoading && list.items.length === 0;
   const views = VIEWS.filter(({ value }) => businessId || value !== 'draft');
@@ -121,7 +123,7 @@ export function InvoiceList({ businessId }: { businessId: string | null }): Reac
   );
   return (
     <YardTable
-      table={INVOICE_TABLES[businessId ? 'business' : 'mine']}
+      table={showsDeposits ? DEPOSIT_ROWS : INVOICE_TABLES[businessId ? 'business' : 'mine']}
       sorting={sorting}
       list={withTotals(list, totals)}
       header={isUnused ? undefined : header}

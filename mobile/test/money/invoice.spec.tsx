@@ -165,6 +165,18 @@ test('a discarded draft does not speak of sending', async () => {
   expect(screen.queryByText(/sending|is sent/i)).toBeNull();
 });
 
+test('a list of deposits to settle gives the amount of each', async () => {
+  const invoice = { ...sent().invoice, depositToSettle: 20000 };
+  const yard = `/businesses/${invoice.businessId}`;
+  await openApp('/invoices?state=deposit', {
+    api: {
+      [`GET ${yard}/invoices`]: pageOf(invoice),
+      [`GET ${yard}/invoice-totals`]: { byCurrency: [] },
+    },
+  });
+  expect(await screen.findByText('Deposit $200.00, before tax')).toBeTruthy();
+});
+
 test('a kind of entry from a newer server asks for an update, and raises no alarm', async () => {
   const newer = paid(sent(), paymentOf(30000));
   Object.assign(newer.entries[1], { kind: 'from_the_future' });
