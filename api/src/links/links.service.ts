@@ -87,7 +87,6 @@ export class LinksService {
 
   private async remove(target: LinkTarget): Promise<void> {
     await this.links.remove(target);
-    const kind = target.kind === 'invoice' ? 'invoice' : 'statement';
-    await this.mailer.withdraw(kind, [target.id], 'Its link was revoked before it went.');
+    await this.mailer.withdraw([target.id], 'Its link was revoked before it went.');
   }
 }

@@ -77,7 +77,7 @@ export class InvitationsService {
       throw refusalAt('already_exists', 'code', `You are already on the team of ${businessName}.`);
     }
     await this.memberships.update(id, { userId, status: 'active' });
-    await this.mailer.withdraw('invitation', [id], 'The invitation was accepted first.');
+    await this.mailer.withdraw([id], 'The invitation was accepted first.');
     return this.team.get(id);
   }
 

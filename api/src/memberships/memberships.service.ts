@@ -128,7 +128,7 @@ export class MembershipsService {
     roles: Role[] = [...ROLES],
   ): Promise<void> {
     const ids = await this.memberships.withdrawInvitations(businessId, which, roles);
-    await this.mailer.withdraw('invitation', ids, 'The invitation was withdrawn.');
+    await this.mailer.withdraw(ids, 'The invitation was withdrawn.');
   }
 
   private invitationMails(rows: MembershipRow[]): Promise<Map<string, MailRecord>> {

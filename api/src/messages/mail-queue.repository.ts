@@ -2,7 +2,7 @@ import { Injectable } from '@nestjs/common';
 import type { Instant, MailStatus } from '@rigyard/core';
 import { insertMany } from '../database/bulk';
 import { Database } from '../database/database';
-import { anyOf, arrayOf, countAll, lit, qb, val } from '../database/sql';
+import { anyOf, arrayOf, countAll, lit, qb, sql, val } from '../database/sql';
 import { CODE_RANK, type MailKind } from './mail';
 
 export type Lane = 'codes' | 'others';
@@ -93,9 +93,11 @@ export class MailQueueRepository {
     return this.db.run(failing(problem).where('expires_at', '<=', now.toISOString()));
   }
 
-  failAbout(kind: MailKind, recordIds: string[], problem: string): Promise<void> {
+  failAbout(recordIds: string[], problem: string): Promise<void> {
     return this.db.run(
-      failing(problem).where('kind', '=', kind).where('about', '&&', val(recordIds)),
+      failing(problem)
+        .where('about', '&&', val(recordIds))
+        .where(({ eb, ref }) => eb(sql<string>`${ref('about')}[1]`, '=', anyOf(recordIds))),
     );
   }
 

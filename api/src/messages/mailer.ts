@@ -23,7 +23,7 @@ import { Outbox } from './outbox';
 
 export interface BusinessMail<Kind = BusinessMailKind> extends Mail {
   kind: Kind;
-  /** The ids of the records that are to show it. */
+  /** The ids of the records that are to show it. It is withdrawn by the first. */
   about: string[];
 }
 
@@ -113,8 +113,8 @@ export class Mailer {
   }
 
   /** Stops waiting mail that is no longer true. Its sender sees it as failed, with this reason. */
-  async withdraw(kind: BusinessMailKind, recordIds: string[], reason: string): Promise<void> {
-    if (recordIds.length > 0) await this.queue.failAbout(kind, recordIds, reason);
+  async withdraw(recordIds: string[], reason: string): Promise<void> {
+    if (recordIds.length > 0) await this.queue.failAbout(recordIds, reason);
   }
 
   /** Newest first. */

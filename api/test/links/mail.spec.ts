@@ -1,3 +1,4 @@
+import { reminderMail } from '@rigyard/core';
 import { ReminderScheduleService } from '../../src/links/reminders/schedule.service';
 import { openAccount } from '../billing/accounts';
 import { draftInvoice, line, payCash, reload } from '../billing/fixtures';
@@ -98,6 +99,21 @@ describe('mail to a customer', () => {
     await ok(owner.delete(`${path}/link`));
     expect(await mailed(path)).toMatchObject({ items: [{ status: 'failed' }], openLinks: 0 });
   });
+
+  it('of any kind is stopped by revoking its own link, and by no other', async () => {
+    const invoice = await acme.bill(10000, LATE);
+    const path = `/invoices/${invoice.id}`;
+    const receipt = await ok(acme.receive(900));
+    outside.smtp.reply = () => 451;
+    await ok(owner.post(`${path}/remind`));
+    await ok(owner.post(`/receipts/${receipt.id}/mail`));
+    const afterRevoking = async (record) => {
+      await ok(owner.delete(`${record}/link`));
+      return (await mailed(path)).items.map(({ kind, status }) => `${kind} ${status}`);
+    };
+    expect(await afterRevoking(path)).toEqual(['receipt queued', 'reminder failed']);
+    expect(await afterRevoking(acme.path)).toEqual(['receipt failed', 'reminder failed']);
+  });
 });
 
 describe('chasing', () => {
@@ -115,6 +131,27 @@ describe('chasing', () => {
     expect(mails[0].raw).not.toContain('110.00');
     expect((await mailed(`/invoices/${whole.id}`)).items[0].problem).toContain('Nothing was owed');
     expect(await refusal(owner.post(`/invoices/${whole.id}/remind`))).toEqual([409, 'wrong_state']);
+  });
+
+  it('does not ask for money that has arrived and is held as credit', async () => {
+    const path = `/invoices/${(await acme.bill(10000, LATE)).id}`;
+    outside.smtp.reply = () => 451;
+    await ok(owner.post(`${path}/remind`));
+    await received();
+    await ok(acme.receive(11000, { allocations: [] }));
+    outside.smtp.reply = () => undefined;
+    expect(await runAt('2027-03-10T12:01:00Z')).toEqual([]);
+    expect((await mailed(path)).items[0].status).toBe('failed');
+    expect(await refusal(owner.post(`${path}/remind`))).toEqual([409, 'wrong_state']);
+    const run = await ok(owner.post(`${owner.yard}/remind`, { customerIds: [acme.id] }));
+    expect(run.queued).toBe(0);
+  });
+
+  it('tells of a card payment that is under way', async () => {
+    const invoice = await acme.bill(10000);
+    const invoices = [{ ...invoice, pending: 4000 }];
+    const { text } = reminderMail({ ...invoice, invoices, credit: 0, today: '2027-03-10' }, '');
+    expect(text).toContain('$40.00 is under way');
   });
 
   it('lists the overdue, largest first, and mails each of them once', async () => {

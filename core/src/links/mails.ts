@@ -82,7 +82,7 @@ export function receiptMail(receipt: Receipt, url: string): CustomerMail {
 /** What a customer owes today, on all their invoices or on some. */
 export interface Owing extends Pick<Letter, 'seller' | 'customerName' | 'currency'> {
   today: Day;
-  invoices: UnpaidInvoice[];
+  invoices: (UnpaidInvoice & { pending: Money })[];
   credit: Money;
 }
 
@@ -95,6 +95,8 @@ function owingMail(owing: Owing, words: Pick<Letter, 'title' | 'action' | 'url'>
   const { invoices, credit, currency, today, seller } = owing;
   const [balance, rest] = [sumUnpaid(invoices), invoices.slice(MOST_NAMED)];
   const unapplied = `We hold ${formatMoney(credit, currency)} for you, which is not yet taken off this balance.`;
+  const pending = sumOf(invoices.map((each) => each.pending));
+  const underWay = `${formatMoney(pending, currency)} is under way, and not yet taken off this balance.`;
   return mailOf({
     ...owing,
     ...words,
@@ -111,6 +113,7 @@ function owingMail(owing: Owing, words: Pick<Letter, 'title' | 'action' | 'url'>
     ],
     notes: [
       ['Credit', credit > 0 ? unapplied : ''],
+      ['Card payment', pending > 0 ? underWay : ''],
       ['How to pay', balance > 0 ? seller.howToPay : ''],
     ],
   });

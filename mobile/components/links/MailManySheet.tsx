@@ -32,7 +32,7 @@ export function MailManySheet({ businessId, customerIds, onDone, onClose }: Prop
       title={title}
       message={
         customerIds
-          ? 'Each gets one mail, with what is overdue and how to pay.'
+          ? 'Each gets one mail, with what is overdue and how to pay. Anyone whose credit or card payment covers it is left out.'
           : 'Everyone who owes you something gets one mail, with their unpaid invoices as of today and a link to their statement.'
       }
       confirmLabel="Send mail"

@@ -67,11 +67,11 @@ export class PostService {
     );
     await this.mailer.queueToCustomers(
       sender,
-      linked.map(({ kind, to, customerId, invoiceIds, write, link: { url } }) => ({
+      linked.map(({ kind, to, customerId, invoiceIds, opens, write, link: { url } }) => ({
         ...write(url, from),
         kind,
         to: to.toLowerCase(),
-        about: [customerId, ...invoiceIds],
+        about: [...new Set([opens.id, customerId, ...invoiceIds])],
         replyTo,
         demand: kind === 'reminder' ? { businessId, invoiceIds, url } : undefined,
       })),

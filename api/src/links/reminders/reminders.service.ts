@@ -1,6 +1,7 @@
 import { Injectable } from '@nestjs/common';
 import {
   reminderMail,
+  sumOf,
   type CustomerMail,
   type MailRequest,
   type MailRun,
@@ -18,6 +19,10 @@ import { Mailer } from '../../messages/mailer';
 import { DebtsRepository, type Debtor } from '../mail/debts.repository';
 import { addressOf, PostService, type Envelope, type Poster } from '../mail/post.service';
 import { RemindersRepository } from './reminders.repository';
+
+/** Credit on account and a card payment under way are money that they have already paid. */
+export const hasMoreToPay = ({ invoices, credit }: Debtor): boolean =>
+  sumOf(invoices.map(({ balance, pending }) => balance - pending)) > credit;
 
 export function reminderTo(debtor: Debtor): Envelope {
   const [first, second] = debtor.invoices;
@@ -67,6 +72,13 @@ export class RemindersService {
   async remindOf(poster: Poster, invoiceId: string, { mailTo }: MailRequest): Promise<void> {
     const [debtor] = await this.debts.debtors(poster.businessId, { invoiceIds: [invoiceId] });
     if (!debtor) throw wrongState('Nothing is owed on this invoice.');
+    if (!hasMoreToPay(debtor)) {
+      throw wrongState(
+        debtor.credit > 0
+          ? 'Their credit covers this invoice. Apply it before you remind them.'
+          : 'A card payment for this invoice is under way.',
+      );
+    }
     const email = addressOf(debtor.customerName, debtor.email, mailTo);
     await this.post.send(poster, [reminderTo({ ...debtor, email })]);
   }
@@ -74,11 +86,8 @@ export class RemindersService {
   /** One mail each, for all that is overdue. Anyone who has paid meanwhile gets none. */
   async remind(poster: Poster, timeZone: string, customerIds: string[]): Promise<MailRun> {
     const filter = { customerIds, dueBefore: this.clock.today(timeZone) };
-    return this.post.sendToEach(
-      poster,
-      await this.debts.debtors(poster.businessId, filter),
-      reminderTo,
-    );
+    const debtors = await this.debts.debtors(poster.businessId, filter);
+    return this.post.sendToEach(poster, debtors.filter(hasMoreToPay), reminderTo);
   }
 
   private async restate({
@@ -87,7 +96,7 @@ export class RemindersService {
     url,
   }: Demand): Promise<CustomerMail | undefined> {
     const [debtor] = await this.debts.debtors(businessId, { invoiceIds });
-    if (!debtor) return undefined;
+    if (!debtor || !hasMoreToPay(debtor)) return undefined;
     return reminderMail(
       { ...(await this.post.letterhead({ businessId, userId: null })), ...debtor },
       url,

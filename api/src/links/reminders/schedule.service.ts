@@ -4,7 +4,6 @@ import {
   dayIn,
   hourIn,
   REMINDER_HOUR,
-  sumOf,
   type CustomerReminders,
   type Day,
   type ReminderSchedule,
@@ -18,16 +17,12 @@ import { CustomerRecords } from '../../customers/customer-records.service';
 import { CustomersMerging } from '../../customers/customer.events';
 import { Database } from '../../database/database';
 import { Mailer } from '../../messages/mailer';
-import { DebtsRepository, type Debtor } from '../mail/debts.repository';
+import { DebtsRepository } from '../mail/debts.repository';
 import { PostService, type Poster } from '../mail/post.service';
 import { RemindersRepository, type Schedule } from './reminders.repository';
-import { reminderTo } from './reminders.service';
+import { hasMoreToPay, reminderTo } from './reminders.service';
 
 const LOOK_EVERY_MS = 10 * 60_000;
-
-/** Credit on account and a card payment under way are money that they have already paid. */
-const hasMoreToPay = ({ invoices, credit }: Debtor): boolean =>
-  sumOf(invoices.map(({ balance, pending }) => balance - pending)) > credit;
 
 /** Automatic reminders: once a day for each business that has chosen days for them. */
 @Injectable()
