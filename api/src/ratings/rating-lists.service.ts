@@ -75,9 +75,10 @@ export class RatingListsService {
       await this.tallies.machines(businessId, query, window),
       window,
       ({ score, id }): [number, string] => [score, id],
-      ({ id, name, count, starSum }) => ({
+      ({ id, name, unitNumber, count, starSum }) => ({
         id,
         name,
+        unitNumber,
         ratingAvg: averageOf(starSum, count),
         ratingCount: count,
       }),

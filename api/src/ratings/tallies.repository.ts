@@ -25,7 +25,7 @@ interface Sum {
 }
 
 export type MonthRow = Sum & { month: Day; unanswered: number };
-export type MachineRow = Sum & { id: string; name: string; score: number };
+export type MachineRow = Sum & { id: string; name: string; unitNumber: string; score: number };
 
 const { ref } = aliased<{ t: 'rating_tallies' }>();
 
@@ -137,7 +137,14 @@ export class TalliesRepository {
       qb
         .selectFrom('machines as m')
         .innerJoin('rating_tallies as t', 't.subject_id', 'm.id')
-        .select(['m.id', 'm.name', 't.count', 't.star_sum as starSum', score.as('score')])
+        .select([
+          'm.id',
+          'm.name',
+          'm.unit_number as unitNumber',
+          't.count',
+          't.star_sum as starSum',
+          score.as('score'),
+        ])
         .where('m.business_id', '=', businessId)
         .where('t.count', '>', lit(0))
         .where((eb) =>

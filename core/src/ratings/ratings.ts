@@ -64,6 +64,7 @@ export interface RatingTrend {
 export interface RatedMachine {
   id: string;
   name: string;
+  unitNumber: string;
   ratingAvg: number;
   ratingCount: number;
 }

@@ -1,4 +1,4 @@
-import { countOf, formatAverage, formatDay } from '@rigyard/core';
+import { countOf, formatAverage, formatDay, machineTitle } from '@rigyard/core';
 import { useState, type ReactElement } from 'react';
 import {
   YardBarChart,
@@ -43,9 +43,9 @@ export function RatingsTrend({ businessId }: { businessId: string }): ReactEleme
           </>
         )
       }
-      renderItem={({ id, name, ratingAvg, ratingCount }) => (
+      renderItem={({ id, ratingAvg, ratingCount, ...machine }) => (
         <YardRow
-          title={name}
+          title={machineTitle(machine)}
           right={<YardStars average={ratingAvg} count={ratingCount} />}
           onPress={() => router.push(`/machines/${id}/ratings`)}
         />
