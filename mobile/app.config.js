@@ -32,7 +32,7 @@ const allowPlainHttpServer = (config) =>
 module.exports = allowPlainHttpServer({
   name: 'Rigyard',
   slug: 'rigyard',
-  version: '1.1.0',
+  version: '2.0.0',
   scheme: 'rigyard',
   userInterfaceStyle: 'dark',
   backgroundColor: BLACK,
