@@ -158,7 +158,8 @@ export class Keyset<Name extends string> {
     for (const match of part === 'other' ? (['other'] as const) : (['exact', 'other'] as const)) {
       if (found.length === take) break;
       const after = match === part ? json<Key>(key) : undefined;
-      const rows = await fetch({ order, match, after, take: take - found.length });
+      // Asked for only the row or two that fill the page, the planner walks the table to find them.
+      const rows = await fetch({ order, match, after, take });
       found.push(...rows.map((row) => ({ match, row })));
     }
     return pageOf(
