@@ -32,15 +32,13 @@ export class ActsRepository {
 
   add({ name, reason, by }: Act, subjectId: string | undefined, now: Date): Promise<void> {
     return this.db.run(
-      qb
-        .insertInto('operator_acts')
-        .values({
-          command: name,
-          subject_id: subjectId ?? null,
-          reason,
-          system_user_name: by,
-          created_at: now,
-        }),
+      qb.insertInto('operator_acts').values({
+        command: name,
+        subject_id: subjectId ?? null,
+        reason,
+        system_user_name: by,
+        created_at: now,
+      }),
     );
   }
 

@@ -21,18 +21,16 @@ describe('a live server with mail and texts', () => {
   beforeAll(async () => void (businessId = (await signUpOwner(server)).business.id));
   const signUpVerified = async () => markVerified(server, await signUp(server));
   const notify = (content) =>
-    server.app
-      .get(Events)
-      .publish(
-        new Notice({
-          kind: 'payment',
-          businessId,
-          title: 'Paid',
-          body: '$1.00',
-          link: '/',
-          ...content,
-        }),
-      );
+    server.app.get(Events).publish(
+      new Notice({
+        kind: 'payment',
+        businessId,
+        title: 'Paid',
+        body: '$1.00',
+        link: '/',
+        ...content,
+      }),
+    );
 
   it('tells each side of a rental, from request to reply, and the assignee of their work', async () => {
     const [owner, renter] = [await signUpOwner(server), await signUpVerified()];

@@ -20,15 +20,13 @@ export class ClosingsRepository {
     { through, previous, actorName, createdAt }: Omit<ClosingRow, 'id'>,
   ): Promise<void> {
     return this.db.run(
-      qb
-        .insertInto('book_closings')
-        .values({
-          business_id: businessId,
-          through,
-          previous,
-          actor_name: actorName,
-          created_at: createdAt,
-        }),
+      qb.insertInto('book_closings').values({
+        business_id: businessId,
+        through,
+        previous,
+        actor_name: actorName,
+        created_at: createdAt,
+      }),
     );
   }
 

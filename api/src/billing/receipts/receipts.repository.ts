@@ -150,15 +150,13 @@ export class ReceiptsRepository {
     { actorName, createdAt, ...reversal }: ReceiptReversal,
   ): Promise<void> {
     return this.db.run(
-      qb
-        .insertInto('receipt_reversals')
-        .values({
-          ...reversal,
-          receipt_id: id,
-          business_id: businessId,
-          actor_name: actorName,
-          created_at: createdAt,
-        }),
+      qb.insertInto('receipt_reversals').values({
+        ...reversal,
+        receipt_id: id,
+        business_id: businessId,
+        actor_name: actorName,
+        created_at: createdAt,
+      }),
     );
   }
 }
