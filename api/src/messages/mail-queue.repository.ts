@@ -101,6 +101,15 @@ export class MailQueueRepository {
     );
   }
 
+  addAbout(recordId: string, otherId: string): Promise<void> {
+    return this.db.run(
+      qb
+        .updateTable('mails')
+        .set(({ fn }) => ({ about: fn<string[]>('array_append', ['about', val(otherId)]) }))
+        .where('about', '&&', val<string[]>([recordId])),
+    );
+  }
+
   removeWaiting(kind: MailKind, recipient: string): Promise<void> {
     return this.db.run(
       qb.deleteFrom('mails').where((eb) => eb.and({ kind, recipient, status: 'queued' })),

@@ -117,6 +117,11 @@ export class Mailer {
     if (recordIds.length > 0) await this.queue.failAbout(recordIds, reason);
   }
 
+  /** Shows a record's mail on another too. */
+  alsoAbout(recordId: string, otherId: string): Promise<void> {
+    return this.queue.addAbout(recordId, otherId);
+  }
+
   /** Newest first. */
   async listAbout(recordId: string, query: PageQuery): Promise<Page<MailRecord>> {
     const window = windowOf(query, 'whole');

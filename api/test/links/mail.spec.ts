@@ -177,6 +177,11 @@ describe('chasing', () => {
 
     expect((await ok(owner.post(`${owner.yard}/mail-statements`))).queued).toBe(2);
     expect((await received()).find(({ to }) => to[0] === acme.email).raw).toContain('$330.00 owed');
+
+    await ok(owner.post(`${acme.path}/merge`, { intoId: silent.id }));
+    expect((await list('')).items).toMatchObject([
+      { id: silent.id, overdue: 121000, lastReminder: { status: 'sent' } },
+    ]);
   });
 });
 

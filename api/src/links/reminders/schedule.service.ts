@@ -45,6 +45,7 @@ export class ReminderScheduleService {
     events.on(CustomersMerging, async ({ mergedId, survivorId }) => {
       if ((await reminders.exemptAmong([mergedId])).size > 0)
         await reminders.setExempt(survivorId, true);
+      await mailer.alsoAbout(mergedId, survivorId);
     });
   }
 
