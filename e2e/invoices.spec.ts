@@ -79,6 +79,8 @@ test('a rental is invoiced, mistyped, corrected, paid by card and its deposit re
   await test.step('the deposit goes back with its tax', async () => {
     await yard.goto('/');
     await button(yard, /Deposit \$200.00, before tax/).click();
+    // The cached invoice shows first, and a sheet opened on that one rightly asks again.
+    await expect(shown(yard, 'history')).toContainText('Test card, no money moved');
     await button(yard, 'Settle deposit').click();
     await expect(shown(yard, 'effect')).toContainText('Refund · Card$220.00');
     await button(yard, 'Confirm settlement').click();
