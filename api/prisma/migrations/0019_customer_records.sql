@@ -161,24 +161,32 @@ BEGIN
   RETURN is_referred;
 END $$;
 
--- Files one customer's records under another, and opens the invoices of both to the account.
-CREATE FUNCTION refile_customer(merged uuid, survivor uuid, account uuid)
+-- Files invoices under another customer, and opens them to the account.
+CREATE FUNCTION refile_invoices(moved uuid[], merged uuid, survivor uuid, account uuid)
 RETURNS void LANGUAGE plpgsql AS $$
-DECLARE
-  filed regclass;
-  opened uuid[];
 BEGIN
   PERFORM set_config('rigyard.allowed', 'UPDATE', true);
+  -- A draft may have gone to a third customer since it was chosen. As text, the test uses no index.
   WITH changed AS (
-    UPDATE invoices SET account_user_id = account
-    WHERE customer_id IN (merged, survivor)
-      AND account IS NOT NULL AND account_user_id IS DISTINCT FROM account
+    UPDATE invoices SET customer_id = survivor, account_user_id = coalesce(account, account_user_id)
+    WHERE id = ANY(moved) AND customer_id::text IN (merged::text, survivor::text)
     RETURNING id)
-  SELECT array_agg(id) INTO opened FROM changed;
+  SELECT array_agg(id) INTO moved FROM changed;
+  UPDATE invoice_entries SET customer_id = survivor, customer_user_id = coalesce(account, customer_user_id)
+  WHERE invoice_id = ANY(moved);
+  UPDATE payments SET customer_user_id = account WHERE invoice_id = ANY(moved) AND account IS NOT NULL;
+  UPDATE owed_spans SET customer_id = survivor WHERE invoice_id = ANY(moved);
+  PERFORM set_config('rigyard.allowed', '', true);
+END $$;
+
+-- Files all of one customer's records under another.
+CREATE FUNCTION refile_customer(merged uuid, survivor uuid) RETURNS void LANGUAGE plpgsql AS $$
+DECLARE
+  filed regclass;
+BEGIN
+  PERFORM set_config('rigyard.allowed', 'UPDATE', true);
   FOR filed IN SELECT tables_filed_by_customer() LOOP
     EXECUTE format('UPDATE %s SET customer_id = $2 WHERE customer_id = $1', filed) USING merged, survivor;
   END LOOP;
-  UPDATE payments SET customer_user_id = account WHERE invoice_id = ANY(opened);
-  UPDATE invoice_entries SET customer_user_id = account WHERE invoice_id = ANY(opened);
   PERFORM set_config('rigyard.allowed', '', true);
 END $$;

@@ -14,7 +14,7 @@ CREATE INDEX ON saved_charges (business_id);
 
 CREATE INDEX invoices_brought_forward ON invoices (customer_id) WHERE source_type = 'opening_balance';
 
--- The money of an import that never finished is the only money that is ever deleted.
+-- The money of a write that never finished is the only money that is ever deleted.
 ALTER FUNCTION undo_import_slice RENAME TO undo_imported_rows;
 CREATE FUNCTION undo_import_slice(note import_undo) RETURNS void LANGUAGE plpgsql AS $$
 DECLARE
@@ -22,7 +22,7 @@ DECLARE
   h held_records;
 BEGIN
   PERFORM set_config('rigyard.allowed', 'DELETE', true);
-  IF note.table_name = 'invoices' THEN
+  IF note.table_name = 'invoices' AND note.old_rows = '[]' THEN
     DELETE FROM invoice_entries WHERE invoice_id = ANY(note.ids);
     DELETE FROM owed_spans WHERE invoice_id = ANY(note.ids);
     FOR i IN DELETE FROM invoices WHERE id = ANY(note.ids) RETURNING * LOOP
@@ -41,7 +41,23 @@ BEGIN
     FOR h IN DELETE FROM held_records WHERE customer_id = ANY(note.ids) AND kind = 'imported' RETURNING * LOOP
       PERFORM add_to_movement_sums(h.business_id, h.kind, h.date, h.method, 0, false, -h.amount, 0);
     END LOOP;
+  ELSIF note.table_name = 'contract_bills' THEN
+    FOR i IN
+      WITH drafted AS (
+        DELETE FROM contract_bills WHERE contract_id = ANY(note.ids)
+          AND invoice_id NOT IN (SELECT invoice_id FROM jsonb_populate_recordset(NULL::contract_bills, note.old_rows))
+        RETURNING invoice_id)
+      DELETE FROM invoices WHERE id = ANY(ARRAY(SELECT invoice_id FROM drafted)) RETURNING *
+    LOOP
+      PERFORM add_to_invoice_sums(i, -1, -i.total, 0, 0);
+      UPDATE counters SET value = value - 1 WHERE business_id = i.business_id AND name = 'INV';
+    END LOOP;
+  ELSIF note.table_name = 'counters' THEN
+    -- Only that of invoices: a request from the marketplace may have taken a contract's number meanwhile.
+    DELETE FROM counters WHERE business_id = note.business_id AND name = 'INV';
+    INSERT INTO counters SELECT * FROM jsonb_populate_recordset(NULL::counters, note.old_rows) WHERE name = 'INV';
   ELSE
+    PERFORM set_config('rigyard.allowed', 'UPDATE', true);
     PERFORM undo_imported_rows(note);
   END IF;
   DELETE FROM movement_sums

@@ -78,17 +78,6 @@ AFTER UPDATE OF listed, status, name, category, type_name, make, model, descript
   latitude, longitude, daily_rate, weekly_rate, monthly_rate, deposit ON machines
 FOR EACH ROW WHEN (OLD.listed OR NEW.listed) EXECUTE FUNCTION enter_on_market();
 
--- An entry changes only under its machine's lock.
-CREATE FUNCTION enter_fleet_on_market() RETURNS trigger LANGUAGE plpgsql AS $$
-BEGIN
-  PERFORM FROM machines WHERE business_id = NEW.id ORDER BY id FOR NO KEY UPDATE;
-  UPDATE machines SET listed = listed WHERE business_id = NEW.id AND listed;
-  RETURN NULL;
-END $$;
-CREATE TRIGGER changes_on_the_market AFTER UPDATE OF name, currency ON businesses
-FOR EACH ROW WHEN ((OLD.name, OLD.currency) <> (NEW.name, NEW.currency))
-EXECUTE FUNCTION enter_fleet_on_market();
-
 CREATE FUNCTION rank_on_market() RETURNS trigger LANGUAGE plpgsql AS $$
 BEGIN
   UPDATE market_entries SET score = rating_score(NEW.star_sum, NEW.count)

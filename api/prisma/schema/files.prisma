@@ -15,12 +15,13 @@ model Attachment {
 }
 
 model ImportUndo {
-  seq        BigInt   @id @default(autoincrement())
-  businessId String   @map("business_id") @db.Uuid
-  tableName  String   @map("table_name")
-  columnName String   @map("column_name")
-  ids        String[] @db.Uuid
-  oldRows    Json     @map("old_rows")
+  seq         BigInt   @id @default(autoincrement())
+  businessId  String   @map("business_id") @db.Uuid
+  tableName   String   @map("table_name")
+  columnName  String   @map("column_name")
+  ids         String[] @db.Uuid
+  oldRows     Json     @map("old_rows")
+  staysInView Boolean  @map("stays_in_view")
 
   @@map("import_undo")
 }

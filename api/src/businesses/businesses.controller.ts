@@ -2,6 +2,7 @@ import { Body, Controller, Get, Patch, Post } from '@nestjs/common';
 import { CreateBusinessRequest, UpdateBusinessRequest, type BusinessDetails } from '@rigyard/core';
 import { InBusiness, SignedIn } from '../common/access/access';
 import { Caller, type Actor, type BusinessActor } from '../common/access/actor';
+import { Sliced } from '../common/turns/sliced.interceptor';
 import { BusinessesService } from './businesses.service';
 
 @Controller('businesses')
@@ -22,6 +23,7 @@ export class BusinessesController {
 
   @Patch(':businessId')
   @InBusiness('business.manage')
+  @Sliced()
   update(
     @Caller() actor: BusinessActor,
     @Body() request: UpdateBusinessRequest,

@@ -1,7 +1,7 @@
 import { Injectable } from '@nestjs/common';
 import { compileOnce, type Params } from '../database/compile-once';
 import { Database } from '../database/database';
-import { isTrue, lit, oneOf, qb, type RowOf } from '../database/sql';
+import { anyOf, countAll, isTrue, lit, oneOf, qb, type RowOf } from '../database/sql';
 import type { Prisma } from '../database/generated/client';
 import { TALLY_COLUMNS } from '../ratings/tally.sql';
 
@@ -83,6 +83,37 @@ export class BusinessesRepository {
 
   async update(id: string, data: Prisma.BusinessUpdateManyMutationInput): Promise<void> {
     await this.db.prisma.business.updateMany({ where: { id }, data });
+  }
+
+  /** In the order in which they are locked. */
+  async machineIds(id: string): Promise<string[]> {
+    const machines = qb.selectFrom('machines').select('id').where('business_id', '=', id);
+    return (await this.db.rows(machines.orderBy('id'))).map((machine) => machine.id);
+  }
+
+  /** Has the trigger write their market entries again. The lock waits for one that is just being listed. */
+  async relist(machineIds: string[]): Promise<void> {
+    const ids = anyOf(machineIds);
+    await this.db.run(
+      qb.selectFrom('machines').select('id').where('id', '=', ids).orderBy('id').forNoKeyUpdate(),
+    );
+    await this.db.run(
+      qb
+        .updateTable('machines')
+        .set({ listed: true })
+        .where('id', '=', ids)
+        .where('listed', '=', true),
+    );
+  }
+
+  async countOwnedBy(userId: string): Promise<number> {
+    const owned = qb
+      .selectFrom('memberships')
+      .select(countAll().as('count'))
+      .where('user_id', '=', userId)
+      .where('role', '=', lit('owner'))
+      .where('status', '=', lit('active'));
+    return (await this.db.one(owned)).count;
   }
 
   async replaceOwner(id: string, fromUserId: string, toUserId: string): Promise<void> {

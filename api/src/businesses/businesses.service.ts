@@ -13,13 +13,17 @@ import {
   type User,
 } from '@rigyard/core';
 import type { Actor, BusinessActor } from '../common/access/actor';
-import { ApiError, invalid, refusalAt } from '../common/api-error';
+import { ApiError, invalid, refusalAt, wrongState } from '../common/api-error';
 import { Clock } from '../common/clock';
 import { Counters } from '../common/counters';
+import { Slices } from '../common/turns/slices';
 import { requireAsShown } from '../common/writes/shown';
 import { toBusiness, toOwnMembership } from './business.mapper';
 import { BusinessesRepository } from './businesses.repository';
 import { PricesRepository } from './prices.repository';
+
+/** Each is sent whole whenever the app starts. */
+const MOST_OWNED = 100;
 
 const NUMBERING_LOCKED = 'The first number cannot change once an invoice exists.';
 const CURRENCY_LOCKED = 'The currency cannot change once a rental, an invoice or a receipt exists.';
@@ -30,6 +34,7 @@ export class BusinessesService {
     private readonly businesses: BusinessesRepository,
     private readonly prices: PricesRepository,
     private readonly counters: Counters,
+    private readonly slices: Slices,
     private readonly clock: Clock,
   ) {}
 
@@ -37,6 +42,9 @@ export class BusinessesService {
     { userId }: Actor,
     { nextInvoiceNumber, ...request }: CreateBusinessRequest,
   ): Promise<BusinessDetails> {
+    if ((await this.businesses.countOwnedBy(userId)) >= MOST_OWNED) {
+      throw wrongState(`An account can own ${MOST_OWNED} businesses. Close or leave one first.`);
+    }
     const id = await this.businesses.createWithOwner({
       ...request,
       timeZone: request.timeZone ?? 'UTC',
@@ -68,15 +76,29 @@ export class BusinessesService {
       () => this.get(id),
       () => 'Someone else has changed these details.',
     );
-    const to = request.currency ?? from;
-    if (to !== from && (await this.businesses.hasTraded(id))) {
-      throw refusalAt('wrong_state', 'currency', CURRENCY_LOCKED);
-    }
+    const old = await this.businesses.byId(id);
+    const { name = old.name, currency = from } = request;
+    await this.requireCurrencyFree(id, from, currency);
     if (request.timeZone) await this.requireTodayOpenIn(request.timeZone, id);
-    await this.businesses.update(id, { ...request });
-    if (to !== from) await this.restatePrices(id, from, to);
-    await this.startNumbersAt(id, nextInvoiceNumber);
-    return this.get(id);
+    // First, since it takes the machines off the marketplace until the write is whole.
+    if (currency !== from) await this.restatePrices(id, from, currency);
+    if (currency !== from || name !== old.name) {
+      await this.slices.save(
+        { touched: { businesses: ['id', 'name', 'currency'] } },
+        [id],
+        async () => {
+          // A machine may have been asked for before its turn came.
+          await this.requireCurrencyFree(id, from, currency);
+          await this.businesses.update(id, { name, currency });
+        },
+      );
+      await this.relistFleet(id);
+    }
+    return this.slices.finish(async () => {
+      await this.businesses.update(id, { ...request });
+      await this.startNumbersAt(id, nextInvoiceNumber);
+      return this.get(id);
+    });
   }
 
   async startNumbersAt(id: string, first: number | undefined): Promise<void> {
@@ -112,6 +134,21 @@ export class BusinessesService {
     }
     if (held)
       throw new ApiError('in_use', 'Hand back the credit and deposits that you hold first.');
+  }
+
+  private async requireCurrencyFree(id: string, from: string, to: string): Promise<void> {
+    if (to !== from && (await this.businesses.hasTraded(id))) {
+      throw refusalAt('wrong_state', 'currency', CURRENCY_LOCKED);
+    }
+  }
+
+  /** The marketplace finds a machine by its business's name and currency too. */
+  private async relistFleet(id: string): Promise<void> {
+    await this.slices.save(
+      { touched: { market_entries: 'machine_id' }, staysInView: true },
+      await this.businesses.machineIds(id),
+      (ids) => this.businesses.relist(ids),
+    );
   }
 
   private async requireTodayOpenIn(timeZone: string, id: string): Promise<void> {

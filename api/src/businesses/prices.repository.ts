@@ -1,7 +1,8 @@
 import { Injectable } from '@nestjs/common';
 import { totalsOf, type Instant, type Money } from '@rigyard/core';
+import { Slices } from '../common/turns/slices';
 import { Database } from '../database/database';
-import { json, sql, type Row, type Tables } from '../database/sql';
+import { anyOf, json, sql, type Row, type Tables } from '../database/sql';
 
 export interface Restating {
   /** An amount in the new currency, refused if it would be over the limit. */
@@ -50,26 +51,36 @@ const PRICED: PricedColumns = {
 
 @Injectable()
 export class PricesRepository {
-  constructor(private readonly db: Database) {}
+  constructor(
+    private readonly db: Database,
+    private readonly slices: Slices,
+  ) {}
 
   async restate(businessId: string, restating: Restating): Promise<void> {
     for (const [table, rules] of Object.entries(PRICED)) {
-      await this.restateTable(table, rules as Record<string, Rule<unknown>>, businessId, restating);
+      const rows = await this.db.unchecked<{ id: string }>(
+        sql`SELECT id FROM ${sql.table(table)} WHERE business_id = ${businessId} ORDER BY id`,
+      );
+      await this.slices.save(
+        { touched: { [table]: ['id', ...Object.keys(rules)] } },
+        rows.map(({ id }) => id),
+        (ids) => this.restateRows(table, rules as Record<string, Rule<unknown>>, ids, restating),
+      );
     }
   }
 
   /** The names come from `PRICED`, where they are checked. */
-  private async restateTable(
+  private async restateRows(
     name: string,
     rules: Record<string, Rule<unknown>>,
-    businessId: string,
+    ids: string[],
     restating: Restating,
   ): Promise<void> {
     const table = sql.table(name);
     const columns = sql.join(Object.keys(rules).map((column) => sql.ref(column)));
     const restated = sql.join(Object.keys(rules).map((column) => sql.ref(`restated.${column}`)));
     const rows = await this.db.unchecked<Record<string, unknown>>(sql`
-      SELECT id, ${columns} FROM ${table} WHERE business_id = ${businessId} FOR NO KEY UPDATE`);
+      SELECT id, ${columns} FROM ${table} WHERE id = ${anyOf(ids)} ORDER BY id FOR NO KEY UPDATE`);
     for (const row of rows) {
       for (const [column, rule] of Object.entries(rules)) {
         if (row[column] !== null) row[column] = rule(row[column], restating);
@@ -78,6 +89,6 @@ export class PricesRepository {
     await this.db.unchecked(sql`
       UPDATE ${table} SET (${columns}) = ROW(${restated})
       FROM json_populate_recordset(NULL::${table}, ${json(rows)}) restated
-      WHERE ${table}.id = restated.id`);
+      WHERE ${table}.id = restated.id AND ${table}.id = ${anyOf(ids)}`);
   }
 }

@@ -8,7 +8,7 @@ type Refusal = 'too large' | 'unreadable';
 const MOST_MEMORY = 160 * 1024 * 1024;
 const HEAP = ['--max-old-space-size=96', '--max-semi-space-size=2'];
 
-// One at a time, so that the memory they take does not add up. No business has two in this line.
+// One at a time, so that the memory they take does not add up. Nobody has two in this line.
 const inTurn = pLimit(1);
 
 function refusalFor(error: ExecFileException): Refusal {

@@ -17,8 +17,10 @@ import { Installation } from './installation';
 import { Jobs } from './jobs';
 import { Printer } from './printer';
 import { Settings } from './settings';
+import { Slices } from './turns/slices';
 import { Turns } from './turns/turns';
 import { TurnsInterceptor } from './turns/turns.interceptor';
+import { UndoRepository } from './turns/undo.repository';
 import { Idempotency } from './writes/idempotency';
 import { OutcomesController } from './writes/outcomes.controller';
 import { StoredAnswers } from './writes/stored-answers';
@@ -52,6 +54,7 @@ export class PlatformModule {
       Events,
       Jobs,
       Metrics,
+      Slices,
       Turns,
     ];
     return {
@@ -66,6 +69,7 @@ export class PlatformModule {
         RequestLimit,
         StoredAnswers,
         TokenStrategy,
+        UndoRepository,
         Uploads,
         { provide: APP_GUARD, useClass: AccessGuard },
         { provide: APP_INTERCEPTOR, useClass: WriteInterceptor },

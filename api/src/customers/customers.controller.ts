@@ -12,6 +12,7 @@ import {
 } from '@rigyard/core';
 import { InBusiness } from '../common/access/access';
 import { Caller, type BusinessActor } from '../common/access/actor';
+import { Sliced } from '../common/turns/sliced.interceptor';
 import { CustomerListService } from './customer-list.service';
 import { OnCustomer } from './customer.access';
 import { CustomersService } from './customers.service';
@@ -80,6 +81,7 @@ export class CustomersController {
 
   @Post('customers/:id/merge')
   @OnCustomer('customers.manage')
+  @Sliced()
   merge(
     @Caller() actor: BusinessActor,
     @Param('id') id: string,

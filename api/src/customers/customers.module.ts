@@ -5,10 +5,12 @@ import { CustomerRecords } from './customer-records.service';
 import { CustomersController } from './customers.controller';
 import { CustomersRepository } from './customers.repository';
 import { CustomersService } from './customers.service';
+import { RefilingRepository } from './refiling.repository';
 
 @Module({
   controllers: [CustomersController],
   providers: [
+    RefilingRepository,
     CustomerListRepository,
     CustomerListService,
     CustomerRecords,

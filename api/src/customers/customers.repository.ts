@@ -105,14 +105,10 @@ export class CustomersRepository {
   }
 
   /** Moves all that refers to a customer, and leaves only an alias of it. */
-  async mergeInto(
-    merged: CustomerRecord,
-    survivorId: string,
-    userId: string | null,
-  ): Promise<void> {
+  async mergeInto(merged: CustomerRecord, survivorId: string): Promise<void> {
     const { id, businessId, key } = merged;
     const { customerAlias } = this.db.prisma;
-    await this.db.unchecked(sql`SELECT refile_customer(${id}, ${survivorId}, ${userId})`);
+    await this.db.unchecked(sql`SELECT refile_customer(${id}, ${survivorId})`);
     await customerAlias.updateMany({ where: { survivorId: id }, data: { survivorId } });
     await customerAlias.createMany({ data: { id, businessId, key, survivorId } });
     await this.delete(id);

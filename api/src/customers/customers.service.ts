@@ -11,11 +11,13 @@ import type { BusinessContext } from '../common/access/actor';
 import { invalid, refusalAt } from '../common/api-error';
 import { Clock } from '../common/clock';
 import { Events } from '../common/events';
+import { Slices } from '../common/turns/slices';
 import { requireAsShown } from '../common/writes/shown';
 import { CustomerListService } from './customer-list.service';
 import { CustomerRecords } from './customer-records.service';
 import { CustomersMerging } from './customer.events';
 import { CustomersRepository } from './customers.repository';
+import { RefilingRepository } from './refiling.repository';
 
 /** The survivor keeps its name and terms, and takes whatever else it lacks. */
 const combined = (merged: CustomerRecord, survivor: CustomerRecord) => ({
@@ -34,9 +36,11 @@ const combined = (merged: CustomerRecord, survivor: CustomerRecord) => ({
 export class CustomersService {
   constructor(
     private readonly repository: CustomersRepository,
+    private readonly refiling: RefilingRepository,
     private readonly records: CustomerRecords,
     private readonly list: CustomerListService,
     private readonly events: Events,
+    private readonly slices: Slices,
     private readonly clock: Clock,
   ) {}
 
@@ -82,8 +86,19 @@ export class CustomersService {
       () => ({ account: kept.userId }),
       () => 'One of these customers has been linked to an account.',
     );
+    await this.refiling.moveInvoices(merged.id, survivor.id, kept.userId);
+    await this.refiling.moveContracts(merged.id, survivor.id);
+    return this.slices.finish(() => this.finishMerge(business, merged, survivor));
+  }
+
+  private async finishMerge(
+    business: BusinessContext,
+    merged: CustomerRecord,
+    survivor: CustomerRecord,
+  ): Promise<Customer> {
+    const kept = combined(merged, survivor);
     await this.events.publish(new CustomersMerging(business.id, merged.id, survivor.id));
-    await this.repository.mergeInto(merged, survivor.id, kept.userId);
+    await this.repository.mergeInto(merged, survivor.id);
     await this.repository.update(survivor.id, kept);
     return this.list.get(business, survivor.id);
   }

@@ -1,5 +1,4 @@
 import { Module } from '@nestjs/common';
-import { ImportsModule } from '../imports/imports.module';
 import { MachinesModule } from '../machines/machines.module';
 import { ExportService } from './export.service';
 import { FleetFilesController } from './fleet-files.controller';
@@ -8,7 +7,7 @@ import { ImportService } from './import.service';
 import { LabelsService } from './labels.service';
 
 @Module({
-  imports: [ImportsModule, MachinesModule],
+  imports: [MachinesModule],
   controllers: [FleetFilesController],
   providers: [ExportService, ImportRepository, ImportService, LabelsService],
 })

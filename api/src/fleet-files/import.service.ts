@@ -9,9 +9,9 @@ import {
 import type { BusinessActor, BusinessContext } from '../common/access/actor';
 import { wrongState } from '../common/api-error';
 import { Clock } from '../common/clock';
+import { Slices } from '../common/turns/slices';
 import { requireAsShown } from '../common/writes/shown';
 import type { Commit } from '../common/writes/staged';
-import { ImportWriter } from '../imports/import-writer';
 import { toMachine } from '../machines/machine.mapper';
 import { MachinesService } from '../machines/machines.service';
 import { compareRow, type Compared } from './compare-row';
@@ -28,8 +28,6 @@ interface Plan {
 
 const BULK_ROWS = 100;
 const COMPARED_AT_ONCE = 500;
-/** An edit takes several statements, where a hundred new machines take one. */
-const EDITS_A_SLICE = 10;
 
 const WRITTEN_BY_AN_EDIT = {
   machines: 'id',
@@ -78,7 +76,7 @@ function resultOf(
 export class ImportService {
   constructor(
     private readonly imports: ImportRepository,
-    private readonly writer: ImportWriter,
+    private readonly slices: Slices,
     private readonly machines: MachinesService,
     private readonly clock: Clock,
   ) {}
@@ -140,16 +138,14 @@ export class ImportService {
 
   /** Deleting a machine takes its first reading and its history with it. */
   private add(actor: BusinessActor, fresh: Machine[]): Promise<void> {
-    return this.writer.inSlices(
-      { businessId: actor.business.id, touched: { machines: 'id' } },
-      fresh,
-      (slice) => this.machines.addImported(slice, actor),
+    return this.slices.save({ touched: { machines: 'id' } }, fresh, (slice) =>
+      this.machines.addImported(slice, actor),
     );
   }
 
   private edit(actor: BusinessActor, known: Compared[]): Promise<void> {
-    return this.writer.inSlices(
-      { businessId: actor.business.id, touched: WRITTEN_BY_AN_EDIT, size: EDITS_A_SLICE },
+    return this.slices.save(
+      { touched: WRITTEN_BY_AN_EDIT },
       known.flatMap(({ id, difference }) => (difference ? { id, edit: difference.edit } : [])),
       async (slice) => {
         for (const { id, edit } of slice) await this.machines.update(actor, id, edit);

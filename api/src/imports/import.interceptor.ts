@@ -10,23 +10,23 @@ import { LIMITS } from '@rigyard/core';
 import pLimit from 'p-limit';
 import { from, lastValueFrom, type Observable } from 'rxjs';
 import { Upload } from '../common/http/uploads';
+import { Slices } from '../common/turns/slices';
 import { dropIfCallerLeft } from '../common/turns/turns';
 import { Staged, type Commit, type StagedRequest } from '../common/writes/staged';
-import { ImportWriter } from './import-writer';
 
-// An import holds all its rows in memory. No business has two in this line.
+// An import holds all its rows in memory. No account or business has two in this line.
 const inTurn = pLimit(1);
 
 @Injectable()
 class ImportInterceptor implements NestInterceptor {
-  constructor(private readonly writer: ImportWriter) {}
+  constructor(private readonly slices: Slices) {}
 
   intercept(context: ExecutionContext, next: CallHandler): Observable<unknown> {
     const request = context.switchToHttp().getRequest<StagedRequest & { commit: Commit }>();
-    const { commit } = request;
+    const commit = this.slices.commitOf(request, request.commit);
     request.commit = (work) => {
       dropIfCallerLeft(request);
-      return this.writer.allOrNothing(request, commit, work);
+      return commit(work);
     };
     return from(
       inTurn(() => {
@@ -37,10 +37,7 @@ class ImportInterceptor implements NestInterceptor {
   }
 }
 
-/**
- * The route takes a spreadsheet, and its module imports `ImportsModule`. It is `@Staged()`, and
- * within its commit it writes only through `ImportWriter.inSlices`.
- */
+/** The route takes a spreadsheet. It is `@Staged()`, and within its commit it writes only through `Slices`. */
 export const Import = (): MethodDecorator =>
   applyDecorators(
     Upload({ noun: 'an import', maxBytes: LIMITS.importBytes }),

@@ -18,8 +18,8 @@ export interface OpenLink extends LinkTarget {
 export class LinksRepository {
   constructor(private readonly db: Database) {}
 
-  add(businessId: string, links: (LinkTarget & { hash: string })[]): Promise<void> {
-    const rows = links.map(({ hash, kind, id }) => ({
+  add(businessId: string, links: { id: string; opens: LinkTarget }[]): Promise<void> {
+    const rows = links.map(({ id: hash, opens: { kind, id } }) => ({
       id: hash,
       business_id: businessId,
       invoice_id: kind === 'invoice' ? id : null,

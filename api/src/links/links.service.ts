@@ -9,6 +9,7 @@ import { originOf } from '../common/http/called-at';
 import { isLoopback } from '../common/installation';
 import { idOfSecret } from '../common/secrets';
 import { Settings } from '../common/settings';
+import { Slices } from '../common/turns/slices';
 import { CustomerRecords } from '../customers/customer-records.service';
 import { CustomersMerging } from '../customers/customer.events';
 import { Mailer } from '../messages/mailer';
@@ -26,6 +27,7 @@ export class LinksService {
     private readonly invoices: InvoicesService,
     private readonly customers: CustomerRecords,
     private readonly mailer: Mailer,
+    private readonly slices: Slices,
     private readonly settings: Settings,
     events: Events,
   ) {
@@ -67,8 +69,15 @@ export class LinksService {
   }
 
   store(businessId: string, links: NewLink[]): Promise<void> {
-    const hashed = links.map(({ kind, id, token }) => ({ kind, id, hash: idOfSecret(token) }));
-    return this.links.add(businessId, hashed);
+    const hashed = links.map(({ kind, id, token }) => ({
+      id: idOfSecret(token),
+      opens: { kind, id },
+    }));
+    return this.slices.save(
+      { touched: { shared_links: 'id' }, staysInView: true },
+      hashed,
+      (slice) => this.links.add(businessId, slice),
+    );
   }
 
   count(target: LinkTarget): Promise<number> {

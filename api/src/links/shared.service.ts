@@ -48,7 +48,7 @@ export class SharedService {
 
   async open(visit: Visit, query: SharedQuery): Promise<Shared> {
     const link = await this.admit(visit);
-    return this.turns.reads.run<Shared>(link.business.id, () =>
+    return this.turns.reads.run<Shared>([link.business.id], () =>
       link.kind === 'invoice' ? this.invoice(link.id) : this.statement(link, query),
     );
   }
@@ -57,7 +57,7 @@ export class SharedService {
   async openInvoice(visit: Visit, id: string): Promise<SharedInvoice> {
     const link = await this.admit(visit);
     if (!(await this.isOnStatement(link, id))) throw closed();
-    return this.turns.reads.run(link.business.id, () => this.invoice(id));
+    return this.turns.reads.run([link.business.id], () => this.invoice(id));
   }
 
   /** By the invoice's own link, or by its customer's statement's. */

@@ -2,7 +2,7 @@ import { Injectable } from '@nestjs/common';
 import { compileOnce, type Params } from '../database/compile-once';
 import { Database } from '../database/database';
 import { aliased, isTrue, lit, qb, type RowOf } from '../database/sql';
-import { IDS_BEING_IMPORTED } from '../imports/unfinished.sql';
+import { UNFINISHED_IDS } from '../common/turns/unfinished.sql';
 import { ON_MARKET } from '../machines/machine.sql';
 import { TALLY_COLUMNS } from '../ratings/tally.sql';
 import { WORKSHOP_DUE } from '../rentals/free.sql';
@@ -41,7 +41,7 @@ const LISTINGS = qb
     eb.fn.coalesce('bt.star_sum', lit(0)).as('businessStarSum'),
   ])
   .where(ON_MARKET)
-  .where('m.id', 'not in', IDS_BEING_IMPORTED);
+  .where('m.id', 'not in', UNFINISHED_IDS);
 
 const BY_IDS = compileOnce((p: Params<{ ids: string[] }>) =>
   LISTINGS.where('m.id', '=', eb.fn.any(p.ids)),

@@ -15,7 +15,7 @@ import {
   type Condition,
   type Expression,
 } from '../database/sql';
-import { IDS_BEING_IMPORTED } from '../imports/unfinished.sql';
+import { UNFINISHED_IDS } from '../common/turns/unfinished.sql';
 import { ON_MARKET } from '../machines/machine.sql';
 import { isFree } from '../rentals/free.sql';
 import type { Point } from './globe';
@@ -109,7 +109,7 @@ function isOffered(entry: Entry, { days }: MarketSearch): Condition {
       .innerJoin('businesses as b', 'b.id', 'm.business_id')
       .select(isTrue(allOf(ON_MARKET, free)).as('offered'))
       .where('m.id', '=', eb.ref(`${entry}.machine_id`))
-      .where('m.id', 'not in', IDS_BEING_IMPORTED)
+      .where('m.id', 'not in', UNFINISHED_IDS)
       .$asScalar(),
   );
 }

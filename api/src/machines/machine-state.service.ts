@@ -8,8 +8,6 @@ import { MachinesRepository } from './machines.repository';
 import { meterAndScheduleOf } from './schedule/meter-and-schedule';
 import { ScheduleRepository } from './schedule/schedule.repository';
 
-const REFRESHED_AT_ONCE = 200;
-
 /** A machine as it was when locked, with its business's day. */
 export interface LockedMachine extends Machine {
   today: Day;
@@ -60,10 +58,9 @@ export class MachineStateService {
 
   /** The machines must be locked. */
   async refreshSchedules(machineIds: string[]): Promise<void> {
-    for (let at = 0; at < machineIds.length; at += REFRESHED_AT_ONCE) {
-      const facts = await this.schedules.facts(machineIds.slice(at, at + REFRESHED_AT_ONCE));
+    const facts = await this.schedules.facts(machineIds);
+    if (facts.length > 0)
       await this.schedules.save(facts.map(meterAndScheduleOf), this.clock.now());
-    }
   }
 
   private async settleStatus(

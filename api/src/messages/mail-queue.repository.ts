@@ -1,5 +1,6 @@
 import { Injectable } from '@nestjs/common';
 import type { Instant, MailStatus } from '@rigyard/core';
+import { UNFINISHED_IDS } from '../common/turns/unfinished.sql';
 import { insertMany } from '../database/bulk';
 import { Database } from '../database/database';
 import { anyOf, arrayOf, countAll, lit, qb, sql, val } from '../database/sql';
@@ -8,6 +9,7 @@ import { CODE_RANK, type MailKind } from './mail';
 export type Lane = 'codes' | 'others';
 
 export interface NewMail {
+  id: string;
   kind: MailKind;
   recipient: string;
   businessId: string | null;
@@ -58,6 +60,7 @@ export class MailQueueRepository {
       .where('rank', lane === 'codes' ? '=' : '>', lit(CODE_RANK))
       .where('next_try_at', '<=', now.toISOString())
       .where('expires_at', '>', now.toISOString())
+      .where('id', 'not in', UNFINISHED_IDS)
       .orderBy('rank')
       .orderBy('seq')
       .limit(lit(most))

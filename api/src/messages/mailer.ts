@@ -22,6 +22,7 @@ import { MailQueueRepository } from './mail-queue.repository';
 import { Outbox } from './outbox';
 
 export interface BusinessMail<Kind = BusinessMailKind> extends Mail {
+  id?: string;
   kind: Kind;
   /** The ids of the records that are to show it. It is withdrawn by the first. */
   about: string[];
@@ -102,6 +103,18 @@ export class Mailer {
     }
   }
 
+  /** Gives how much of the quota is used. */
+  async requireQuota(sender: Sender, wanted: number): Promise<number> {
+    const used = await this.log.count({ kinds: BUSINESS_MAIL_KINDS, sender }, this.dayAgo());
+    const left = Math.max(MAIL_LIMITS.fromSender - used, 0);
+    if (wanted <= left) return used;
+    throw new ApiError(
+      'too_many_requests',
+      `The limit is ${countOf(MAIL_LIMITS.fromSender, 'mail')} a day from one business or account, ` +
+        `which leaves room for ${countOf(left, 'mail')}. Nothing was mailed. Try again tomorrow.`,
+    );
+  }
+
   /** Queues all of them, or refuses all. */
   async queueToCustomers(sender: Sender, mails: BusinessMail<CustomerMailKind>[]): Promise<void> {
     await this.requireSender(sender);
@@ -145,6 +158,7 @@ export class Mailer {
     const placed = await this.placeAtRecipients(mails, counted);
     await this.outbox.post(
       placed.map(({ mail, place }, index) => ({
+        id: mail.id,
         mail,
         kind: mail.kind,
         about: mail.about,
@@ -153,18 +167,6 @@ export class Mailer {
         rank: used + index + 1,
         refusal: place > most ? tooMany : undefined,
       })),
-    );
-  }
-
-  /** Gives how much of the quota is used. */
-  private async requireQuota(sender: Sender, wanted: number): Promise<number> {
-    const used = await this.log.count({ kinds: BUSINESS_MAIL_KINDS, sender }, this.dayAgo());
-    const left = Math.max(MAIL_LIMITS.fromSender - used, 0);
-    if (wanted <= left) return used;
-    throw new ApiError(
-      'too_many_requests',
-      `The limit is ${countOf(MAIL_LIMITS.fromSender, 'mail')} a day from one business or account, ` +
-        `which leaves room for ${countOf(left, 'mail')}. Nothing was mailed. Try again tomorrow.`,
     );
   }
 

@@ -1,7 +1,9 @@
+import { randomUUID } from 'node:crypto';
 import { Injectable } from '@nestjs/common';
 import { DAY_MS, type Delivery } from '@rigyard/core';
 import { Clock } from '../common/clock';
 import { Settings } from '../common/settings';
+import { Slices } from '../common/turns/slices';
 import { Database } from '../database/database';
 import { Courier } from './courier';
 import { CODE_RANK, type Mail, type MailContent } from './mail';
@@ -10,6 +12,7 @@ import { MailQueueRepository, type NewMail } from './mail-queue.repository';
 import { TrialConsole } from './trial-console';
 
 export interface Posting extends Pick<NewMail, 'kind' | 'rank'> {
+  id?: string;
   mail: Mail;
   businessId?: string;
   byUserId?: string | null;
@@ -33,6 +36,7 @@ export class Outbox {
     private readonly trialConsole: TrialConsole,
     private readonly settings: Settings,
     private readonly db: Database,
+    private readonly slices: Slices,
     private readonly clock: Clock,
   ) {
     this.delivery = trialConsole.deliveryBy(settings.SMTP_URL);
@@ -41,16 +45,24 @@ export class Outbox {
   async post(postings: Posting[]): Promise<void> {
     if (this.delivery === 'none' || postings.length === 0) return;
     await this.queue.add(postings.map((posting) => this.rowOf(posting)));
-    for (const { mail, rank } of postings.filter(({ refusal }) => !refusal)) {
-      if (this.delivery === 'sent') this.courier.wake(rank === CODE_RANK ? 'codes' : 'others');
-      else this.db.afterCommit(async () => this.print(mail));
-    }
+    const departures = postings
+      .filter(({ refusal }) => !refusal)
+      .map((each) => this.departureOf(each));
+    this.slices.onceWhole(() => departures.forEach((depart) => depart()));
   }
 
-  private rowOf({ mail, refusal, expiresAt, ...filing }: Posting): NewMail {
+  private departureOf({ mail, rank }: Posting): () => void {
+    if (this.delivery === 'sent')
+      return () => this.courier.wake(rank === CODE_RANK ? 'codes' : 'others');
+    const line = `Mail to ${mail.to}: ${mail.subject}. ${this.contentOf(mail).text}`;
+    return () => this.db.afterCommit(async () => this.trialConsole.print(line));
+  }
+
+  private rowOf({ id = randomUUID(), mail, refusal, expiresAt, ...filing }: Posting): NewMail {
     const now = this.clock.now();
     const status = refusal ? 'failed' : this.delivery === 'sent' ? 'queued' : 'printed';
     return {
+      id,
       businessId: null,
       byUserId: null,
       about: [],
@@ -68,9 +80,5 @@ export class Outbox {
     const { PUBLIC_URL } = this.settings;
     const ending = link && PUBLIC_URL ? `\n\n${new URL(link, PUBLIC_URL).href}` : '';
     return { subject, text: text + ending, html, replyTo, demand };
-  }
-
-  private print(mail: Mail): void {
-    this.trialConsole.print(`Mail to ${mail.to}: ${mail.subject}. ${this.contentOf(mail).text}`);
   }
 }

@@ -14,9 +14,9 @@ import { BusinessesService } from '../businesses/businesses.service';
 import type { BusinessActor, BusinessContext } from '../common/access/actor';
 import { wrongState } from '../common/api-error';
 import { Clock } from '../common/clock';
+import { Slices } from '../common/turns/slices';
 import { requireAsShown } from '../common/writes/shown';
 import type { Commit } from '../common/writes/staged';
-import { ImportWriter } from '../imports/import-writer';
 import { CustomerImportRepository } from './customer-import.repository';
 import { CustomerMatcher, type Arrival } from './match-customers';
 import { readCustomers, type CustomerSheet } from './read-customers';
@@ -29,7 +29,7 @@ const inRowOrder = (...notes: RowNote[][]): RowNote[] => notes.flat().sort((a, b
 export class CustomerImportService {
   constructor(
     private readonly imports: CustomerImportRepository,
-    private readonly writer: ImportWriter,
+    private readonly slices: Slices,
     private readonly businesses: BusinessesService,
     private readonly balances: OpeningBalancesService,
     private readonly held: HeldRecordsService,
@@ -60,7 +60,9 @@ export class CustomerImportService {
       );
       if (result.counts.problems > 0) return result;
       await this.imports.lock(arrivals.flatMap(({ id, isNew }) => (isNew ? [] : id)));
-      await this.businesses.startNumbersAt(business.id, query.nextInvoiceNumber);
+      await this.slices.save({ touched: { counters: 'business_id' } }, [business], () =>
+        this.businesses.startNumbersAt(business.id, query.nextInvoiceNumber),
+      );
       await this.addCustomers(business.id, arrivals);
       await this.bringForward(actor, arrivals);
       return { ...result, saved: true };
@@ -106,13 +108,13 @@ export class CustomerImportService {
 
   private async addCustomers(businessId: string, arrivals: Arrival[]): Promise<void> {
     const now = this.clock.now().toISOString();
-    await this.writer.inSlices(
-      { businessId, touched: { customers: 'id' } },
+    await this.slices.save(
+      { touched: { customers: 'id' } },
       arrivals.filter(({ isNew }) => isNew),
       (slice) => this.imports.add(businessId, slice, now),
     );
-    await this.writer.inSlices(
-      { businessId, touched: { customer_aliases: 'id' } },
+    await this.slices.save(
+      { touched: { customer_aliases: 'id' } },
       arrivals.flatMap(({ id, key, isNew }) =>
         isNew ? [] : { id: randomUUID(), business_id: businessId, key, survivor_id: id },
       ),
@@ -122,17 +124,15 @@ export class CustomerImportService {
 
   /** Undoing a slice of invoices or held records also takes it out of the sums that triggers keep. */
   private async bringForward(actor: BusinessActor, arrivals: Arrival[]): Promise<void> {
-    const businessId = actor.business.id;
-    await this.writer.inSlices(
-      { businessId, touched: { invoices: 'id' } },
+    await this.slices.save(
+      { touched: { invoices: 'id' } },
       arrivals.flatMap(({ id, balance, balanceOn }) =>
         balance > 0 ? { id: randomUUID(), customerId: id, amount: balance, date: balanceOn } : [],
       ),
       (slice) => this.balances.add(actor, slice),
     );
-    await this.writer.inSlices(
+    await this.slices.save(
       {
-        businessId,
         touched: {
           held_chains: 'customer_id',
           held_balances: 'customer_id',

@@ -50,6 +50,8 @@ export class RentalRequestsService {
     const { machineId, startDate, endDate, note, expectedTotal } = request;
     const business = await this.repository.lockBusinessOf(machineId);
     if (!business) throw notFound('machine');
+    if (business.isChanging)
+      throw wrongState('This listing is being changed. Try again in a moment.');
     const customer = await this.customers.lockOfAccount(business.id, userId);
     const machine = await this.machines.lock(machineId);
     if (await this.repository.isMember(userId, machine.businessId)) {

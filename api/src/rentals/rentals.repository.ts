@@ -6,11 +6,12 @@ import {
   type RentalStep,
   type HireFigures,
 } from '@rigyard/core';
+import { UNFINISHED_IDS } from '../common/turns/unfinished.sql';
 import { updateMany } from '../database/bulk';
 import { compileOnce, type Params } from '../database/compile-once';
 import { Database } from '../database/database';
 import type { Prisma } from '../database/generated/client';
-import { aliased, allOf, dayToDate, lit, qb, sql } from '../database/sql';
+import { aliased, allOf, dayToDate, isTrue, lit, qb, sql } from '../database/sql';
 import { RENTAL_DETAILS, RENTALS, RUNNING, type RentalRow } from './rental.sql';
 
 export type RentalChanges = Prisma.RentalUpdateManyMutationInput;
@@ -85,12 +86,15 @@ export class RentalsRepository {
   /** Holds the business's row, so that its currency cannot change while a request copies it. */
   lockBusinessOf(
     machineId: string,
-  ): Promise<{ id: string; taxRatePct: number; suspendedFor: string | null } | undefined> {
+  ): Promise<
+    { id: string; taxRatePct: number; suspendedFor: string | null; isChanging: boolean } | undefined
+  > {
     return this.db.row(
       qb
         .selectFrom('businesses as b')
         .innerJoin('machines as m', 'm.business_id', 'b.id')
         .select(['b.id', 'b.tax_rate_pct as taxRatePct', 'b.suspended_for as suspendedFor'])
+        .select((eb) => isTrue(eb('m.id', 'in', UNFINISHED_IDS)).as('isChanging'))
         .where('m.id', '=', machineId)
         .forShare('b'),
     );

@@ -1,9 +1,9 @@
 import { setTimeout } from 'node:timers/promises';
 import { wrongState } from '../../src/common/api-error';
 import { FairQueue } from '../../src/common/turns/fair-queue';
+import { Slices } from '../../src/common/turns/slices';
 import { Turns } from '../../src/common/turns/turns';
-import { ImportWriter } from '../../src/imports/import-writer';
-import { UndoRepository } from '../../src/imports/undo.repository';
+import { UndoRepository } from '../../src/common/turns/undo.repository';
 import { MachinesService } from '../../src/machines/machines.service';
 import { addMachine, addMaintenance, allPages } from '../machines/fixtures';
 import { ok, refusal, signUpOwner, useServer } from '../support';
@@ -33,7 +33,7 @@ function gate() {
 /** Takes the owner's turn in a queue, and returns the function that gives it up. */
 function occupy(queue: FairQueue) {
   const { open, opened } = gate();
-  void queue.run(owner.yard.split('/').at(-1), () => opened);
+  void queue.run([owner.yard.split('/').at(-1)], () => opened);
   return open;
 }
 
@@ -45,11 +45,20 @@ it('takes businesses in turn, and bounds each line', async () => {
   const limits = { atOnce: { each: 1, all: 1 }, places: { each: 3, all: 5 } };
   const [queue, order] = [new FairQueue('jobs', limits), []];
   const run = (business) =>
-    queue.run(business, () => setTimeout(1).then(() => order.push(business)));
+    queue.run([business], () => setTimeout(1).then(() => order.push(business)));
   const results = await Promise.allSettled([...'aaaabbc'].map(run));
   expect(order.join('')).toBe('ababa');
   expect(results.flatMap(({ status }, at) => (status === 'rejected' ? at : []))).toEqual([3, 6]);
   expect(queue.size).toBe(0);
+});
+
+it('gives one account no more turns for having many businesses', async () => {
+  const limits = { atOnce: { each: 1, all: 1 }, places: { each: 3, all: 9 } };
+  const [queue, order] = [new FairQueue('jobs', limits), []];
+  const run = (sharer) =>
+    queue.run([...sharer], () => setTimeout(1).then(() => order.push(sharer)));
+  await Promise.allSettled(['Xa', 'Xb', 'Xc', 'Xd', 'Ye'].map(run));
+  expect(order).toEqual(['Xa', 'Ye', 'Xb', 'Xc']);
 });
 
 it("refuses a business's 65th upload, serves the next business, and drops those who left", async () => {
@@ -58,6 +67,9 @@ it("refuses a business's 65th upload, serves the next business, and drops those 
   for (const call of waiting) call.end(() => undefined);
   await until(() => turns.uploads.size === 65);
   expect(await refusal(sendImport(owner))).toEqual([429, 'too_many_requests']);
+  const second = await ok(owner.post('/businesses', { name: 'B', currency: 'USD', taxRatePct: 0 }));
+  const inSecond = sendImport({ ...owner, yard: `/businesses/${second.id}` });
+  expect(await refusal(inSecond)).toEqual([429, 'too_many_requests']);
   for (const call of waiting) call.abort();
   await ok(sendImport(neighbour));
   free();
@@ -95,9 +107,9 @@ describe('an import', () => {
   });
 
   it('holds nobody else up, and is seen by nobody until it is whole', async () => {
-    const writer = server.app.get(ImportWriter);
-    const [save, saved, finish] = [writer.inSlices.bind(writer), gate(), gate()];
-    jest.spyOn(writer, 'inSlices').mockImplementation(async (target, rows, write) => {
+    const writer = server.app.get(Slices);
+    const [save, saved, finish] = [writer.save.bind(writer), gate(), gate()];
+    jest.spyOn(writer, 'save').mockImplementation(async (target, rows, write) => {
       await save(target, rows.slice(0, 100), write);
       saved.open();
       await finish.opened;
@@ -142,10 +154,10 @@ describe('an import', () => {
         ),
       );
     const before = await stored();
-    await server.app.get(UndoRepository).note(machine.businessId, touched, [machine.id]);
+    await server.app.get(UndoRepository).note(machine.businessId, { touched }, [machine.id]);
     await ok(owner.patch(`/machines/${machine.id}`, { name: 'Changed', hourMeter: 11, pin: null }));
     await ok(owner.delete(`/maintenance/${record.id}`));
-    await server.app.get(ImportWriter).onModuleInit();
+    await server.app.get(Slices).onModuleInit();
     expect(await stored()).toEqual(before);
   });
 });

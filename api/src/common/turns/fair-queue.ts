@@ -1,13 +1,17 @@
 import pLimit, { type Limit } from 'p-limit';
 import { ApiError } from '../api-error';
+import { thenGivingWay } from './batches';
 
-/** For one business, and for all of them together. */
+/** The shares that a piece of work counts against: an account's, a business's, or both in that order. */
+export type Sharer = readonly string[];
+
+/** For one account or business, and for all of them together. */
 export interface Share {
   each: number;
   all: number;
 }
 
-/** Counts what each business holds of something, and refuses more than its share. */
+/** Counts what each holds of something, and refuses more than its share. */
 export class Allowance {
   private readonly held = new Map<string, number>();
   total = 0;
@@ -18,31 +22,34 @@ export class Allowance {
   ) {}
 
   /** Returns the function that gives it back. */
-  take(business: string, amount = 1): () => void {
-    if (this.heldBy(business) + amount > this.most.each || this.total + amount > this.most.all) {
+  take(sharer: Sharer, amount = 1): () => void {
+    const isOver = (share: string): boolean => this.heldBy(share) + amount > this.most.each;
+    if (sharer.some(isOver) || this.total + amount > this.most.all) {
       throw new ApiError(
         'too_many_requests',
         `Too many ${this.noun} are waiting. Try again shortly.`,
       );
     }
-    this.add(business, amount);
-    return () => this.add(business, -amount);
+    this.add(sharer, amount);
+    return () => this.add(sharer, -amount);
   }
 
-  heldBy(business: string): number {
-    return this.held.get(business) ?? 0;
+  heldBy(share: string): number {
+    return this.held.get(share) ?? 0;
   }
 
-  private add(business: string, amount: number): void {
+  private add(sharer: Sharer, amount: number): void {
     this.total += amount;
-    this.held.set(business, this.heldBy(business) + amount);
-    if (this.heldBy(business) === 0) this.held.delete(business);
+    for (const share of sharer) {
+      this.held.set(share, this.heldBy(share) + amount);
+      if (this.heldBy(share) === 0) this.held.delete(share);
+    }
   }
 }
 
 /**
- * Work waits in its business's own line, and only the front of each line joins the common one. So
- * businesses go in turn, however much one of them has waiting.
+ * Work waits in its account's line and then in its business's, and only the front of a line joins the
+ * next. So businesses go in turn, however much one of them, or one account in many, has waiting.
  */
 export class FairQueue {
   private readonly lines = new Map<string, Limit>();
@@ -62,15 +69,23 @@ export class FairQueue {
     return this.places.total;
   }
 
-  async run<Result>(business: string, work: () => Promise<Result>): Promise<Result> {
-    const leave = this.places.take(business);
-    const line = this.lines.get(business) ?? pLimit(this.limits.atOnce.each);
-    this.lines.set(business, line);
+  async run<Result>(sharer: Sharer, work: () => Promise<Result>): Promise<Result> {
+    const leave = this.places.take(sharer);
+    const join = ([share, ...later]: Sharer): Promise<Result> =>
+      share === undefined
+        ? this.common(() => thenGivingWay(work))
+        : this.lineOf(share)(() => join(later));
     try {
-      return await line(() => this.common(work));
+      return await join(sharer);
     } finally {
       leave();
-      if (this.places.heldBy(business) === 0) this.lines.delete(business);
+      for (const share of sharer) if (this.places.heldBy(share) === 0) this.lines.delete(share);
     }
+  }
+
+  private lineOf(share: string): Limit {
+    const line = this.lines.get(share) ?? pLimit(this.limits.atOnce.each);
+    this.lines.set(share, line);
+    return line;
   }
 }

@@ -3,11 +3,14 @@ import { Database } from '../../database/database';
 import { Metrics } from '../../metrics/metrics';
 import type { ApiRequest, BusinessActor } from '../access/actor';
 import { ApiError } from '../api-error';
-import { FairQueue } from './fair-queue';
+import { FairQueue, type Sharer } from './fair-queue';
 
-/** Whose share a request uses: that of the business it is about, or else its caller's own. */
-export const sharerOf = ({ actor }: ApiRequest): string =>
-  (actor as Partial<BusinessActor> | undefined)?.business?.id ?? actor?.userId ?? '';
+/** Whose shares a request uses: its caller's, and that of the business that it is about. */
+export function sharerOf({ actor }: ApiRequest): Sharer {
+  const { userId = '', business, role } = (actor ?? {}) as Partial<BusinessActor>;
+  // Kept apart, so that waiting for a busy supplier does not hold up the caller's own yard.
+  return business ? [`${userId} as ${role ? 'staff' : 'customer'}`, business.id] : [userId];
+}
 
 export function dropIfCallerLeft({ socket }: ApiRequest): void {
   if (socket.destroyed) throw new ApiError('unavailable', 'The caller has left.');
@@ -19,7 +22,7 @@ const eachBusiness = (noun: string, atOnce: number, places: number): FairQueue =
     places: { each: places, all: Infinity },
   });
 
-/** The queues that keep one business from holding up the others, in this process. */
+/** The queues that keep one business or account from holding up the others, in this process. */
 @Injectable()
 export class Turns {
   readonly writes: FairQueue;
@@ -38,7 +41,7 @@ export class Turns {
   ) {
     const { embedded } = db.connection;
     // Of PostgreSQL's 16 connections, a business whose work is stuck always leaves some to the rest.
-    // On the embedded database's one, a single line also keeps readers from seeing half an import.
+    // On the embedded database's one, a single line also keeps readers from seeing half a write.
     this.writes = eachBusiness('requests', embedded ? 1 : 8, 2000);
     this.reads = embedded ? this.writes : eachBusiness('requests', 6, 2000);
     for (const name of ['writes', 'reads', 'uploads', 'exports'] as const) {

@@ -1,9 +1,10 @@
 import { Injectable } from '@nestjs/common';
 import { rolesThatCan, type Day } from '@rigyard/core';
 import { creditHeld } from '../../billing/held/held.sql';
-import { SELLER_TODAY } from '../../billing/invoices/invoice.sql';
+import { IS_OPEN, SELLER_TODAY } from '../../billing/invoices/invoice.sql';
+import { readInBatches } from '../../common/turns/batches';
 import { Database } from '../../database/database';
-import { allOf, anyOf, isTrue, lit, oneOf, qb, type RowOf } from '../../database/sql';
+import { aliased, allOf, anyOf, isTrue, lit, oneOf, qb, type RowOf } from '../../database/sql';
 import type { Sender } from '../../messages/mail';
 import { UNPAID } from '../unpaid.sql';
 
@@ -64,24 +65,36 @@ export class DebtsRepository {
     businessId: string,
     { customerIds, invoiceIds, dueBefore }: DebtFilter,
   ): Promise<Debtor[]> {
-    const debts = await this.db.rows(
-      DEBTS.where('i.business_id', '=', businessId).where((eb) =>
-        allOf(
-          customerIds && eb('i.customer_id', '=', anyOf(customerIds)),
-          invoiceIds && eb('i.id', '=', anyOf(invoiceIds)),
-          dueBefore && eb('i.due_date', '<', dueBefore),
-        ),
-      ),
+    const eb = aliased<{ i: 'invoices' }>();
+    const isWanted = allOf(
+      eb('i.business_id', '=', businessId),
+      customerIds && eb('i.customer_id', '=', anyOf(customerIds)),
+      invoiceIds && eb('i.id', '=', anyOf(invoiceIds)),
+      dueBefore && eb('i.due_date', '<', dueBefore),
     );
-    const ids = [...new Set(debts.flatMap(({ customerId }) => customerId ?? []))];
-    const customers = await this.db.rows(
-      DEBTORS.where('c.id', '=', anyOf(ids)).orderBy('c.folded_name'),
+    const owing = qb
+      .selectFrom('invoices as i')
+      .select('i.customer_id')
+      .where(IS_OPEN)
+      .where(isWanted);
+    const byName = await this.db.rows(
+      qb.selectFrom('customers').select('id').where('id', 'in', owing).orderBy('folded_name'),
     );
-    const byId = new Map<string | null, Debtor>(
-      customers.map((each) => [each.id, { ...each, invoices: [] }]),
-    );
-    for (const debt of debts) byId.get(debt.customerId)?.invoices.push(debt);
-    return [...byId.values()];
+    return readInBatches(byName, async (batch) => {
+      const ids = anyOf(batch.map(({ id }) => id));
+      const customers = await this.db.rows(
+        DEBTORS.where('c.id', '=', ids).orderBy('c.folded_name'),
+      );
+      const byId = new Map<string | null, Debtor>(
+        customers.map((each) => [each.id, { ...each, invoices: [] }]),
+      );
+      for (const debt of await this.db.rows(
+        DEBTS.where(isWanted).where('i.customer_id', '=', ids),
+      )) {
+        byId.get(debt.customerId)?.invoices.push(debt);
+      }
+      return [...byId.values()].filter(({ invoices }) => invoices.length > 0);
+    });
   }
 
   /** Whether or not they owe anything. */

@@ -10,6 +10,7 @@ import { OnCustomersMoney, OnInvoice, OnReceipt } from '../../billing/billing.ac
 import { InBusiness } from '../../common/access/access';
 import { Caller, type BusinessActor } from '../../common/access/actor';
 import { CalledAt } from '../../common/http/called-at';
+import { Sliced } from '../../common/turns/sliced.interceptor';
 import { DocumentMailService } from './documents.service';
 import { posterOf } from './post.service';
 
@@ -52,6 +53,7 @@ export class CustomerMailController {
 
   @Post('businesses/:businessId/mail-statements')
   @InBusiness('money.manage')
+  @Sliced()
   statements(@Caller() actor: BusinessActor, @CalledAt() calledAt: string): Promise<MailRun> {
     return this.mail.statements(posterOf(actor, calledAt));
   }

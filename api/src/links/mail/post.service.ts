@@ -1,8 +1,10 @@
+import { randomUUID } from 'node:crypto';
 import { Injectable } from '@nestjs/common';
 import type { CustomerMail, CustomerMailKind, MailRun, Owing } from '@rigyard/core';
 import type { BusinessActor } from '../../common/access/actor';
 import { refusalAt } from '../../common/api-error';
 import { Clock } from '../../common/clock';
+import { Slices } from '../../common/turns/slices';
 import type { Sender } from '../../messages/mail';
 import { Mailer } from '../../messages/mailer';
 import type { LinkTarget } from '../links.repository';
@@ -44,6 +46,7 @@ export class PostService {
     private readonly debts: DebtsRepository,
     private readonly links: LinksService,
     private readonly mailer: Mailer,
+    private readonly slices: Slices,
     private readonly clock: Clock,
   ) {}
 
@@ -52,29 +55,14 @@ export class PostService {
     return { ...creditor, today: this.clock.today(creditor.timeZone) };
   }
 
-  async send({ calledAt, ...sender }: Poster, envelopes: Envelope[]): Promise<void> {
+  async send(poster: Poster, envelopes: Envelope[]): Promise<void> {
     if (envelopes.length === 0) return;
-    const { businessId } = sender;
-    const from = await this.letterhead(sender);
-    const replyTo = from.replyTo ? { name: from.seller.name, address: from.replyTo } : undefined;
-    const linked = envelopes.map((each) => ({
-      ...each,
-      link: this.links.draw(each.opens, calledAt),
-    }));
-    await this.links.store(
-      businessId,
-      linked.map(({ link }) => link),
-    );
-    await this.mailer.queueToCustomers(
-      sender,
-      linked.map(({ kind, to, customerId, invoiceIds, opens, write, link: { url } }) => ({
-        ...write(url, from),
-        kind,
-        to: to.toLowerCase(),
-        about: [...new Set([opens.id, customerId, ...invoiceIds])],
-        replyTo,
-        demand: kind === 'reminder' ? { businessId, invoiceIds, url } : undefined,
-      })),
+    await this.mailer.requireQuota(poster, envelopes.length);
+    const from = await this.letterhead(poster);
+    await this.slices.save(
+      { touched: { mails: 'id' } },
+      envelopes.map((envelope) => ({ ...envelope, id: randomUUID() })),
+      (slice) => this.queue(poster, from, slice),
     );
   }
 
@@ -90,5 +78,34 @@ export class PostService {
       queued: reached.length,
       withoutAddress: debtors.flatMap(({ email, customerName }) => (email ? [] : customerName)),
     };
+  }
+
+  private async queue(
+    { calledAt, ...sender }: Poster,
+    from: Letterhead,
+    envelopes: (Envelope & { id: string })[],
+  ): Promise<void> {
+    const { businessId } = sender;
+    const replyTo = from.replyTo ? { name: from.seller.name, address: from.replyTo } : undefined;
+    const linked = envelopes.map((each) => ({
+      ...each,
+      link: this.links.draw(each.opens, calledAt),
+    }));
+    await this.links.store(
+      businessId,
+      linked.map(({ link }) => link),
+    );
+    await this.mailer.queueToCustomers(
+      sender,
+      linked.map(({ id, kind, to, customerId, invoiceIds, opens, write, link: { url } }) => ({
+        ...write(url, from),
+        id,
+        kind,
+        to: to.toLowerCase(),
+        about: [...new Set([opens.id, customerId, ...invoiceIds])],
+        replyTo,
+        demand: kind === 'reminder' ? { businessId, invoiceIds, url } : undefined,
+      })),
+    );
   }
 }

@@ -15,6 +15,7 @@ import { OnCustomersMoney, OnInvoice } from '../../billing/billing.access';
 import { InBusiness } from '../../common/access/access';
 import { Caller, type BusinessActor } from '../../common/access/actor';
 import { CalledAt } from '../../common/http/called-at';
+import { Sliced } from '../../common/turns/sliced.interceptor';
 import { posterOf } from '../mail/post.service';
 import { RemindersService } from './reminders.service';
 import { ReminderScheduleService } from './schedule.service';
@@ -48,6 +49,7 @@ export class RemindersController {
 
   @Post('businesses/:businessId/remind')
   @InBusiness('money.manage')
+  @Sliced()
   remind(
     @Caller() actor: BusinessActor,
     @Body() { customerIds }: RemindRequest,

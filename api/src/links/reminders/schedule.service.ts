@@ -12,12 +12,12 @@ import {
 import { Clock } from '../../common/clock';
 import { Events } from '../../common/events';
 import { Jobs } from '../../common/jobs';
-import { Turns } from '../../common/turns/turns';
+import { readInBatches } from '../../common/turns/batches';
+import { Slices } from '../../common/turns/slices';
 import { CustomerRecords } from '../../customers/customer-records.service';
 import { CustomersMerging } from '../../customers/customer.events';
-import { Database } from '../../database/database';
 import { Mailer } from '../../messages/mailer';
-import { DebtsRepository } from '../mail/debts.repository';
+import { DebtsRepository, type Debtor } from '../mail/debts.repository';
 import { PostService, type Poster } from '../mail/post.service';
 import { RemindersRepository, type Schedule } from './reminders.repository';
 import { hasMoreToPay, reminderTo } from './reminders.service';
@@ -35,8 +35,7 @@ export class ReminderScheduleService {
     private readonly post: PostService,
     private readonly customers: CustomerRecords,
     private readonly mailer: Mailer,
-    private readonly turns: Turns,
-    private readonly db: Database,
+    private readonly slices: Slices,
     private readonly clock: Clock,
     jobs: Jobs,
     events: Events,
@@ -81,18 +80,36 @@ export class ReminderScheduleService {
       const today = dayIn(timeZone, now);
       if (lastRunOn === today || hourIn(timeZone, now) < REMINDER_HOUR) continue;
       // A business that is over its limit for mail must not hold up the others.
-      await this.turns.writes
-        .run(businessId, () => this.db.transaction(() => this.run(schedule, today)))
+      await this.slices
+        .inTurnOf(businessId, () => this.run(schedule, today))
         .catch((error: unknown) =>
           this.logger.warn(`Reminders of ${businessId} wait: ${String(error)}`),
         );
     }
   }
 
-  /** The day is claimed in the transaction that queues its mail, so it happens once or not at all. */
-  private async run({ businessId, timeZone, days, calledAt }: Schedule, today: Day): Promise<void> {
-    if (!(await this.reminders.claim(businessId, today))) return;
+  /** The day is claimed in the write that queues its mail, so it happens once or not at all. */
+  private async run(schedule: Schedule, today: Day): Promise<void> {
+    const { businessId, calledAt } = schedule;
+    let isClaimed = false;
+    await this.slices.save(
+      { touched: { reminder_schedules: 'business_id' } },
+      [businessId],
+      async () => {
+        isClaimed = await this.reminders.claim(businessId, today);
+      },
+    );
+    if (!isClaimed) return;
     const debtors = await this.debts.debtors(businessId, { dueBefore: today });
+    const due = await readInBatches(debtors, (batch) => this.dueAmong(batch, schedule, today));
+    await this.post.sendToEach({ businessId, userId: null, calledAt }, due, reminderTo);
+  }
+
+  private async dueAmong(
+    debtors: Debtor[],
+    { timeZone, days }: Schedule,
+    today: Day,
+  ): Promise<Debtor[]> {
     const exempt = await this.reminders.exemptAmong(debtors.map(({ id }) => id));
     const latest = await this.mailer.latestAbout(
       'reminder',
@@ -104,9 +121,8 @@ export class ReminderScheduleService {
       const since = last ? dayIn(timeZone, last.createdAt) : dueDate;
       return days.map((late) => addDays(dueDate, late)).some((day) => day > since && day <= today);
     };
-    const due = debtors.filter(
+    return debtors.filter(
       (each) => !exempt.has(each.id) && hasMoreToPay(each) && each.invoices.some(isDue),
     );
-    await this.post.sendToEach({ businessId, userId: null, calledAt }, due, reminderTo);
   }
 }

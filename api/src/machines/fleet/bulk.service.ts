@@ -9,11 +9,19 @@ import {
 import type { BusinessActor } from '../../common/access/actor';
 import { invalid } from '../../common/api-error';
 import { Clock } from '../../common/clock';
+import { readInBatches } from '../../common/turns/batches';
+import { Slices } from '../../common/turns/slices';
+import type { Touched } from '../../common/turns/undo.repository';
 import { requireCurrencyAsShown } from '../../common/writes/shown';
 import { MachineHistoryService } from '../history/machine-history.service';
 import { LateEditsRepository } from '../late-edits/late-edits.repository';
 import { toMachine } from '../machine.mapper';
 import { MachinesRepository } from '../machines.repository';
+
+const OFFERS: Touched = {
+  machines: ['id', 'daily_rate', 'weekly_rate', 'monthly_rate', 'deposit', 'listed', 'updated_at'],
+  machine_changes: 'machine_id',
+};
 
 export function requireAllFound(machineIds: string[], found: { id: string }[]): void {
   const ids = new Set(found.map(({ id }) => id));
@@ -29,6 +37,7 @@ export class BulkService {
     private readonly machines: MachinesRepository,
     private readonly history: MachineHistoryService,
     private readonly business: LateEditsRepository,
+    private readonly slices: Slices,
     private readonly clock: Clock,
   ) {}
 
@@ -38,18 +47,24 @@ export class BulkService {
   ): Promise<BulkChangeResult> {
     const currency = await this.business.holdCurrency(business.id);
     await requireCurrencyAsShown(currency);
-    const rows = await this.machines.lockAll(business.id, request.machineIds);
-    requireAllFound(request.machineIds, rows);
     const today = this.clock.today(business.timeZone);
-    const edits = rows
-      .map((row) => ({ ...toMachine(row, currency), today }))
-      .map((before) => ({ before, after: withBulkChange(before, request) }))
-      .filter(({ before, after }) => !isSameValue(before, after));
-    const changed = edits.map(({ after }) => after);
-    const problems = bulkProblems(changed);
+    const edits = await readInBatches(request.machineIds, async (ids) => {
+      const rows = await this.machines.lockAll(business.id, ids);
+      requireAllFound(ids, rows);
+      return rows
+        .map((row) => ({ ...toMachine(row, currency), today }))
+        .map((before) => ({ id: before.id, before, after: withBulkChange(before, request) }))
+        .filter(({ before, after }) => !isSameValue(before, after));
+    });
+    const problems = bulkProblems(edits.map(({ after }) => after));
     if (problems) throw invalid(problems);
-    if (changed.length > 0) await this.machines.saveOffers(changed, this.clock.now());
-    await this.history.recordAll(edits, userId);
-    return { changed: changed.length };
+    await this.slices.save({ touched: OFFERS }, edits, async (slice) => {
+      await this.machines.saveOffers(
+        slice.map(({ after }) => after),
+        this.clock.now(),
+      );
+      await this.history.recordAll(slice, userId);
+    });
+    return { changed: edits.length };
   }
 }

@@ -14,6 +14,7 @@ import {
 } from '@rigyard/core';
 import { InBusiness } from '../../common/access/access';
 import { Caller, type BusinessActor } from '../../common/access/actor';
+import { Sliced } from '../../common/turns/sliced.interceptor';
 import { BulkService } from './bulk.service';
 import { FleetSummaryService } from './fleet-summary.service';
 import { MachineListService } from './machine-list.service';
@@ -46,6 +47,7 @@ export class FleetController {
 
   @Post('machines/bulk-change')
   @InBusiness('machines.manage')
+  @Sliced()
   changeMany(
     @Caller() actor: BusinessActor,
     @Body() request: BulkChangeRequest,

@@ -9,6 +9,7 @@ import {
 } from '@rigyard/core';
 import { InBusiness, OnRecord } from '../../common/access/access';
 import { Caller, type BusinessActor } from '../../common/access/actor';
+import { Sliced } from '../../common/turns/sliced.interceptor';
 import { SERVICE_PLAN } from '../machine.access';
 import { PlansService } from './plans.service';
 
@@ -24,6 +25,7 @@ export class PlansController {
 
   @Post('businesses/:businessId/service-plans')
   @InBusiness('machines.manage')
+  @Sliced()
   create(
     @Caller() actor: BusinessActor,
     @Body() request: CreateServicePlanRequest,
@@ -39,6 +41,7 @@ export class PlansController {
 
   @Patch('service-plans/:id')
   @OnRecord(SERVICE_PLAN, { permission: 'machines.manage' })
+  @Sliced()
   update(
     @Caller() actor: BusinessActor,
     @Param('id') id: string,
@@ -49,6 +52,7 @@ export class PlansController {
 
   @Post('service-plans/:id/machines')
   @OnRecord(SERVICE_PLAN, { permission: 'machines.manage' })
+  @Sliced()
   addMachines(
     @Caller() actor: BusinessActor,
     @Param('id') id: string,
@@ -59,6 +63,7 @@ export class PlansController {
 
   @Delete('service-plans/:id')
   @OnRecord(SERVICE_PLAN, { permission: 'machines.manage' })
+  @Sliced()
   delete(@Caller() actor: BusinessActor, @Param('id') id: string): Promise<void> {
     return this.plans.delete(actor.business, id);
   }

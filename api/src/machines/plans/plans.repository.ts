@@ -82,15 +82,17 @@ export class PlansRepository {
     return this.db.run(qb.updateTable('service_plans').set({ deleted: true }).where('id', '=', id));
   }
 
-  /** Those already on it keep the day and meter at which they joined. */
-  async setMachines(id: string, machines: MachineRow[], today: Day): Promise<void> {
-    const staying = anyOf(machines.map((machine) => machine.id));
-    await this.db.run(
+  removeMachines(id: string, machineIds: string[]): Promise<void> {
+    return this.db.run(
       qb
         .deleteFrom('plan_machines')
         .where('plan_id', '=', id)
-        .where((row) => row.not(row('machine_id', '=', staying))),
+        .where('machine_id', '=', anyOf(machineIds)),
     );
+  }
+
+  /** Those already on it keep the day and meter at which they joined. */
+  async addMachines(id: string, machines: MachineRow[], today: Day): Promise<void> {
     if (machines.length === 0) return;
     const rows = machines.map((machine) => ({
       plan_id: id,

@@ -16,12 +16,19 @@ import type { BusinessContext } from '../../common/access/actor';
 import { invalid, notFound, wrongState } from '../../common/api-error';
 import { Clock } from '../../common/clock';
 import { pageOf, windowOf } from '../../common/paging';
+import { Slices } from '../../common/turns/slices';
 import { requireAsShown } from '../../common/writes/shown';
 import { requireAllFound } from '../fleet/bulk.service';
 import { LateEditsRepository } from '../late-edits/late-edits.repository';
 import { MachineStateService } from '../machine-state.service';
 import { MachinesRepository } from '../machines.repository';
+import { WRITTEN_BY_A_REFRESH } from '../schedule/schedule.repository';
 import { PlansRepository } from './plans.repository';
+
+const OF_ITS_MACHINES = {
+  touched: { plan_machines: 'machine_id', ...WRITTEN_BY_A_REFRESH },
+  staysInView: true,
+} as const;
 
 @Injectable()
 export class PlansService {
@@ -30,6 +37,7 @@ export class PlansService {
     private readonly machines: MachinesRepository,
     private readonly state: MachineStateService,
     private readonly business: LateEditsRepository,
+    private readonly slices: Slices,
     private readonly clock: Clock,
   ) {}
 
@@ -80,7 +88,7 @@ export class PlansService {
   async delete(business: BusinessContext, id: string): Promise<void> {
     const before = await this.lock(business, id);
     await this.save(business, { ...before, machineIds: [] }, before);
-    await this.plans.markDeleted(id);
+    await this.slices.finish(() => this.plans.markDeleted(id));
   }
 
   /** Work may name a plan that its machine has left, or that is gone, since it may have waited offline. */
@@ -91,7 +99,7 @@ export class PlansService {
   }
 
   private async lock(business: BusinessContext, id: string): Promise<ServicePlan> {
-    // A change of currency locks the whole fleet in no order, so it must not run meanwhile.
+    // A change of currency locks the whole fleet, so it must not run meanwhile.
     await this.business.holdCurrency(business.id);
     const plan = await this.plans.lock(id);
     if (!plan) throw notFound('service plan');
@@ -110,19 +118,29 @@ export class PlansService {
   ): Promise<ServicePlan> {
     const problems = intervalProblems(plan);
     if (problems) throw invalid(problems);
-    const touched = await this.machines.lockAll(business.id, [
-      ...plan.machineIds,
-      ...(before?.machineIds ?? []),
-    ]);
-    requireAllFound(plan.machineIds, touched);
-    const members = new Set(plan.machineIds);
-    await this.plans.save(plan);
-    await this.plans.setMachines(
-      plan.id,
-      touched.filter(({ id }) => members.has(id)),
-      this.clock.today(business.timeZone),
+    await this.slices.save({ touched: { service_plans: 'id' } }, [plan], () =>
+      this.plans.save(plan),
     );
-    await this.state.refreshSchedules(touched.map(({ id }) => id));
+    const members = new Set(plan.machineIds);
+    const today = this.clock.today(business.timeZone);
+    const inLockOrder = [...new Set([...members, ...(before?.machineIds ?? [])])].sort();
+    await this.slices.save(OF_ITS_MACHINES, inLockOrder, async (ids) => {
+      const found = await this.machines.lockAll(business.id, ids);
+      requireAllFound(
+        ids.filter((id) => members.has(id)),
+        found,
+      );
+      await this.plans.removeMachines(
+        plan.id,
+        ids.filter((id) => !members.has(id)),
+      );
+      await this.plans.addMachines(
+        plan.id,
+        found.filter(({ id }) => members.has(id)),
+        today,
+      );
+      await this.state.refreshSchedules(found.map(({ id }) => id));
+    });
     return plan;
   }
 }

@@ -1,5 +1,6 @@
 import { Injectable } from '@nestjs/common';
 import { toTenths, type Scheduled } from '@rigyard/core';
+import type { Touched } from '../../common/turns/undo.repository';
 import { insertMany, updateMany } from '../../database/bulk';
 import { Database } from '../../database/database';
 import {
@@ -84,6 +85,20 @@ export const SCHEDULE_FACTS = qb
   ]);
 
 export type ScheduleFacts = RowOf<typeof SCHEDULE_FACTS>;
+
+export const WRITTEN_BY_A_REFRESH: Touched = {
+  machines: [
+    'id',
+    'meter_tenths',
+    'meter_read_on',
+    'hours_per_day',
+    'schedule',
+    'plans',
+    'expiries',
+    'updated_at',
+  ],
+  maintenance_plans: 'machine_id',
+};
 
 /** The meter and the schedule that a machine's row carries. */
 @Injectable()

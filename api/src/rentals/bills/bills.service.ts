@@ -23,6 +23,9 @@ import { InvoicesService } from '../../billing/invoices/invoices.service';
 import type { BusinessContext } from '../../common/access/actor';
 import { invalid, wrongState } from '../../common/api-error';
 import { Clock } from '../../common/clock';
+import { readInBatches } from '../../common/turns/batches';
+import { Slices } from '../../common/turns/slices';
+import type { Touched } from '../../common/turns/undo.repository';
 import { requireAsShown } from '../../common/writes/shown';
 import { ContractLocks } from '../contracts/contract-locks.service';
 import { ContractsRepository } from '../contracts/contracts.repository';
@@ -30,6 +33,15 @@ import { BilledContractsRepository, type BilledContractRow } from './billed-cont
 import { HireFiguresService } from './hire-figures.service';
 
 const NOTHING_LEFT = 'Nothing is left to bill.';
+
+/** Undoing a bill takes its draft, and its number, with it. */
+const WRITTEN_BY_A_BILL: Touched = {
+  rentals: 'contract_id',
+  contract_bills: 'contract_id',
+};
+
+const dueBillOf = (billedContract: BilledContractRow, today: Day): WorkedOutBill | undefined =>
+  billThroughDay(billedContract, dueBillingDay(billedContract, today), today);
 
 const requireTotalAsShown = (billTotal: Money, currency: string): Promise<void> =>
   requireAsShown(
@@ -56,6 +68,7 @@ export class BillsService {
     private readonly hireFigures: HireFiguresService,
     private readonly drafts: InvoiceDraftsService,
     private readonly invoices: InvoicesService,
+    private readonly slices: Slices,
     private readonly clock: Clock,
   ) {}
 
@@ -82,8 +95,8 @@ export class BillsService {
     rentalId: string,
   ): Promise<Invoice> {
     const billedContract = await this.lock(contractId);
-    const drafted = await this.draftWhatIsDue(billedContract, this.clock.today(business.timeZone));
-    if (drafted) return drafted;
+    const due = dueBillOf(billedContract, this.clock.today(business.timeZone));
+    if (due) return this.draft(billedContract, due);
     const newest =
       billsFor(billedContract, hireOf(billedContract, rentalId)).at(-1) ??
       liveBills(billedContract).at(-1);
@@ -98,14 +111,22 @@ export class BillsService {
     if (stray >= 0)
       throw invalid({ [`contracts.${stray}.contractId`]: 'Choose a contract of this business.' });
     const today = this.clock.today(business.timeZone);
+    const due = await readInBatches([...new Set(ids)], async (batch) => {
+      const contracts: BilledContractRow[] = [];
+      for (const id of batch) contracts.push(await this.billedContracts.lock(id));
+      return contracts.flatMap((contract) => {
+        const bill = dueBillOf(contract, today);
+        return bill ? { ...contract, bill } : [];
+      });
+    });
+    await requireTotalAsShown(sumOf(due.map(({ bill }) => bill.total)), business.currency);
     const invoices: DraftedBills['invoices'] = [];
-    for (const contractId of ids) {
-      const draft = await this.draftWhatIsDue(await this.billedContracts.lock(contractId), today);
-      if (!draft) continue;
-      const { id, number, customerName, total } = draft;
-      invoices.push({ id, number, customerName, total, contractId });
-    }
-    await requireTotalAsShown(sumOf(invoices.map(({ total }) => total)), business.currency);
+    await this.slices.save({ touched: WRITTEN_BY_A_BILL }, due, async (slice) => {
+      for (const contract of slice) {
+        const { id, number, customerName, total } = await this.draft(contract, contract.bill);
+        invoices.push({ id, number, customerName, total, contractId: contract.id });
+      }
+    });
     return { invoices };
   }
 
@@ -120,14 +141,6 @@ export class BillsService {
   private async lock(contractId: string): Promise<BilledContractRow> {
     await this.locks.lockCustomerOf(contractId);
     return this.billedContracts.lock(contractId);
-  }
-
-  private async draftWhatIsDue(
-    billedContract: BilledContractRow,
-    today: Day,
-  ): Promise<Invoice | undefined> {
-    const bill = billThroughDay(billedContract, dueBillingDay(billedContract, today), today);
-    return bill && this.draft(billedContract, bill);
   }
 
   private async draft(billedContract: BilledContractRow, bill: WorkedOutBill): Promise<Invoice> {

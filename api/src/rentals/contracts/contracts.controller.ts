@@ -18,6 +18,7 @@ import {
 } from '@rigyard/core';
 import { InBusiness, OnRecord } from '../../common/access/access';
 import { Caller, type BusinessActor } from '../../common/access/actor';
+import { Sliced } from '../../common/turns/sliced.interceptor';
 import { BillsService } from '../bills/bills.service';
 import { CreditOffersService } from '../bills/credit-offers.service';
 import { CONTRACT, RENTAL } from '../rentals.access';
@@ -51,6 +52,7 @@ export class ContractsController {
 
   @Post('businesses/:businessId/contracts/bill')
   @InBusiness('money.manage')
+  @Sliced()
   billMany(
     @Caller() actor: BusinessActor,
     @Body() request: BillContractsRequest,

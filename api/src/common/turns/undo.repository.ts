@@ -1,18 +1,33 @@
 import { Injectable } from '@nestjs/common';
-import { Database } from '../database/database';
-import { qb, sql, type Row, type Tables } from '../database/sql';
+import { Database } from '../../database/database';
+import { qb, sql, type Row, type Tables } from '../../database/sql';
 
-/** The tables that an import writes to, parents first, each with the column that holds its rows' ids. */
-export type Touched = { [Table in keyof Tables]?: keyof Row<Table> };
+/**
+ * The tables that a slice writes to, parents first, each with the column that holds the slice's ids.
+ * To note less than whole rows, list after that column the primary key and the columns that change.
+ */
+export type Touched = {
+  [Table in keyof Tables]?: keyof Row<Table> | readonly (keyof Row<Table>)[];
+};
+
+export interface Slicing {
+  touched: Touched;
+  /** Otherwise its machines are off the marketplace, and its mail waits, until the write is whole. */
+  staysInView?: boolean;
+}
 
 @Injectable()
 export class UndoRepository {
   constructor(private readonly db: Database) {}
 
-  async note(businessId: string, touched: Touched, ids: string[]): Promise<void> {
-    for (const [table, column] of Object.entries(touched)) {
+  async note(
+    businessId: string,
+    { touched, staysInView = false }: Slicing,
+    ids: string[],
+  ): Promise<void> {
+    for (const [table, given] of Object.entries<string | readonly string[]>(touched)) {
       await this.db.unchecked(
-        sql`SELECT note_import_slice(${businessId}, ${table}, ${column}, ${ids})`,
+        sql`SELECT note_import_slice(${businessId}, ${table}, ${[given].flat()}, ${ids}, ${staysInView})`,
       );
     }
   }
