@@ -9,6 +9,7 @@ import helmet from 'helmet';
 import { AppModule } from './app.module';
 import { ExpressServer } from './common/http/express-server';
 import { serveOpenApi } from './common/http/openapi';
+import { keepRequestsShortLived } from './common/http/short-lived';
 import { markAsOurs, webApp } from './common/http/web-app';
 import type { Surroundings } from './common/platform.module';
 import { LinkPages } from './links/link-pages';
@@ -45,6 +46,7 @@ export async function createApp(
   front?: RequestHandler,
 ): Promise<NestExpressApplication> {
   const { LOG_LEVEL, TRUSTED_PROXIES } = surroundings.settings;
+  keepRequestsShortLived();
   const app = await NestFactory.create<NestExpressApplication>(
     AppModule.around(surroundings),
     new ExpressServer(),

@@ -1,3 +1,4 @@
+import { AsyncLocalStorage, AsyncResource } from 'node:async_hooks';
 import { randomUUID } from 'node:crypto';
 import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
@@ -20,6 +21,22 @@ it('makes requests and responses with the prototypes that Express would give the
   expect(born.map(([made, prototype]) => Object.getPrototypeOf(made) === prototype)).toEqual([
     true,
     true,
+  ]);
+});
+
+it('binds a callback to its context, its object and its arguments as Node does', () => {
+  const context = new AsyncLocalStorage();
+  function read(...args) {
+    return [context.getStore(), this.name, ...args];
+  }
+  const [free, fixed] = context.run('first', () => [
+    AsyncResource.bind(read),
+    AsyncResource.bind(read, 'test', { name: 'fixed' }),
+  ]);
+  const caller = { name: 'caller', free, fixed };
+  expect(context.run('second', () => [caller.free(1, 2), caller.fixed()])).toEqual([
+    ['first', 'caller', 1, 2],
+    ['first', 'fixed'],
   ]);
 });
 

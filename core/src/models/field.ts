@@ -25,21 +25,28 @@ export interface FieldRule extends Presence {
   model?: Model;
 }
 
-// class-validator looks through every model to find one's fields.
-const knownFields = new WeakMap<Model, ReadonlyMap<string, FieldRule>>();
+function oncePerModel<Result>(work: (model: Model) => Result): (model: Model) => Result {
+  const known = new WeakMap<Model, Result>();
+  return (model) => {
+    if (!known.has(model)) known.set(model, work(model));
+    return known.get(model) as Result;
+  };
+}
+
+// At each check, class-validator would look through every model to find this one's fields: about a
+// twentieth of a short request. No model has groups or a schema, so the answer never varies.
+const storage = getMetadataStorage();
+const findConstraints = storage.getTargetValidationMetadatas.bind(storage);
+const constraintsOf = oncePerModel((model) => findConstraints(model, '', false, false));
+storage.getTargetValidationMetadatas = (model) => constraintsOf(model as Model);
 
 /** The fields of a model, inherited ones included. */
-export function fieldsOf(model: Model): ReadonlyMap<string, FieldRule> {
-  const fields =
-    knownFields.get(model) ??
+export const fieldsOf = oncePerModel(
+  (model): ReadonlyMap<string, FieldRule> =>
     new Map(
-      getMetadataStorage()
-        .getTargetValidationMetadatas(model, '', false, false)
-        .map(({ propertyName, constraints }) => [propertyName, constraints[0] as FieldRule]),
-    );
-  knownFields.set(model, fields);
-  return fields;
-}
+      constraintsOf(model).map(({ propertyName, constraints }) => [propertyName, constraints[0]]),
+    ),
+);
 
 function problemOf(rule: FieldRule, value: unknown): string | undefined {
   if (value === undefined && rule.optional) return undefined;
