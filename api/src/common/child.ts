@@ -2,6 +2,7 @@ import { execFile, type ExecFileException } from 'node:child_process';
 import { promisify } from 'node:util';
 import pLimit from 'p-limit';
 import { ApiError } from './api-error';
+import { makeRoomForChild } from './child-room';
 
 type Refusal = 'too large' | 'unreadable';
 
@@ -30,10 +31,11 @@ function refusalFor(error: ExecFileException): Refusal {
  * thread, a process gives all its memory back, and a file that crashes it leaves the server standing.
  */
 export const runChild = (script: string, job: object): Promise<Buffer | Refusal> =>
-  inTurn(() =>
-    promisify(execFile)(
+  inTurn(async () => {
+    await makeRoomForChild();
+    return promisify(execFile)(
       process.execPath,
       [...HEAP, script, JSON.stringify(job), String(MOST_MEMORY)],
       { encoding: 'buffer', maxBuffer: 24 * 1024 * 1024, timeout: 30_000 },
-    ).then(({ stdout }) => stdout, refusalFor),
-  );
+    ).then(({ stdout }) => stdout, refusalFor);
+  });

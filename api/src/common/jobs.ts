@@ -1,7 +1,7 @@
 import { Injectable, Logger, type OnModuleDestroy } from '@nestjs/common';
-import { insertSelect } from '../database/bulk';
+import { insertSelect, recordsOf } from '../database/bulk';
 import { Database } from '../database/database';
-import { qb, val } from '../database/sql';
+import { json, qb } from '../database/sql';
 import { Clock } from './clock';
 
 interface Job {
@@ -16,7 +16,7 @@ const POLL_MS = 2_000;
 export class Jobs implements OnModuleDestroy {
   private readonly logger = new Logger(Jobs.name);
   private readonly jobs = new Map<string, Job>();
-  private readonly running = new Map<string, Promise<void>>();
+  private readonly running = new Map<string, Promise<unknown>>();
   private timer?: NodeJS.Timeout;
 
   constructor(
@@ -35,9 +35,11 @@ export class Jobs implements OnModuleDestroy {
   }
 
   async runDue(): Promise<void> {
-    for (const [name, job] of this.jobs) {
-      if (this.running.has(name)) continue;
-      const turn = this.takeTurn(name, job)
+    const idle = [...this.jobs].filter(([name]) => !this.running.has(name));
+    let claimed: Promise<string[]> | undefined;
+    for (const [name, { run }] of idle) {
+      const turn = (claimed ??= this.claim(idle))
+        .then((names) => names.includes(name) && run())
         .catch((error: unknown) => this.logger.error(`Job ${name} failed: ${String(error)}`))
         .finally(() => this.running.delete(name));
       this.running.set(name, turn);
@@ -50,26 +52,30 @@ export class Jobs implements OnModuleDestroy {
     await Promise.all(this.running.values());
   }
 
-  private async takeTurn(name: string, { everyMs, run }: Job): Promise<void> {
+  /** Takes the turns of those that are due, in one statement and so on one connection. */
+  private async claim(jobs: [string, Job][]): Promise<string[]> {
     const now = this.clock.now();
-    const next = new Date(now.getTime() + everyMs);
+    const turns = jobs.map(([name, { everyMs }]) => ({
+      name,
+      next_run_at: new Date(now.getTime() + everyMs).toISOString(),
+    }));
     const notYet = qb
       .selectFrom('scheduled_jobs')
       .select('name')
-      .where('name', '=', name)
       .where('next_run_at', '>', now.toISOString());
-    const claim = insertSelect(qb.insertInto('scheduled_jobs'), ({ not, exists }) =>
-      qb
-        .selectNoFrom([val(name).as('name'), val(next).as('next_run_at')])
-        .where(not(exists(notYet))),
+    const claim = insertSelect(qb.insertInto('scheduled_jobs'), ({ selectFrom }) =>
+      selectFrom(recordsOf('scheduled_jobs', json(turns)).as('turn'))
+        .select(['turn.name', 'turn.next_run_at'])
+        .where('turn.name', 'not in', notYet)
+        .orderBy('turn.name'),
     )
       .onConflict((conflict) =>
         conflict
           .column('name')
-          .doUpdateSet({ next_run_at: next })
+          .doUpdateSet(({ ref }) => ({ next_run_at: ref('excluded.next_run_at') }))
           .where('scheduled_jobs.next_run_at', '<=', now.toISOString()),
       )
       .returning('name');
-    if (await this.db.any(claim)) await run();
+    return (await this.db.rows(claim)).map(({ name }) => name);
   }
 }

@@ -39,6 +39,7 @@ export async function migrate(
   const applied = await appliedMigrations(client);
   refuseUnknownMigrations(applied);
   const steps = migrationNames().slice(applied.length).slice(0, count);
+  if (steps.length === 0) return;
   const announce = (message: string): void => {
     const step = steps.findIndex((name) => message.includes(`MIGRATION ${name} `)) + 1;
     // An empty database is set up in a moment.

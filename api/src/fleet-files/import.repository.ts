@@ -1,6 +1,7 @@
 import { Injectable } from '@nestjs/common';
 import { Database } from '../database/database';
-import { anyOf, jsonArrayFrom, qb, sql } from '../database/sql';
+import { anyOf, jsonArrayFrom, qb } from '../database/sql';
+import { analyzeAfterCommit } from '../imports/analyze';
 import type { MachineRow } from '../machines/machine.mapper';
 import { MACHINES } from '../machines/machine.sql';
 import type { Identity } from './match-fleet';
@@ -50,12 +51,7 @@ export class ImportRepository {
     return this.db.rows(MACHINES.where('m.id', '=', anyOf(ids)));
   }
 
-  /** Tells the planner the new sizes, a table at a time so that other requests get in between. */
   analyzeAfterCommit(): void {
-    this.db.afterCommit(async () => {
-      await this.db.unchecked(sql`ANALYZE machines`);
-      await this.db.unchecked(sql`ANALYZE meter_readings`);
-      await this.db.unchecked(sql`ANALYZE machine_changes`);
-    });
+    analyzeAfterCommit(this.db, ['machines', 'meter_readings', 'machine_changes']);
   }
 }

@@ -26,7 +26,7 @@ interface Match {
   unless?: Mark[];
 }
 
-const BETWEEN_PAUSES = 1000;
+const BETWEEN_PAUSES = 200;
 /** Bounds the work where thousands of machines share a name. */
 const MOST_NAMESAKES_TRIED = 20;
 

@@ -2,7 +2,8 @@ import { Injectable } from '@nestjs/common';
 import type { Instant } from '@rigyard/core';
 import { insertMany, type NewRow } from '../database/bulk';
 import { Database } from '../database/database';
-import { anyOf, arrayOf, lit, qb, sql, type RowOf } from '../database/sql';
+import { anyOf, arrayOf, lit, qb, type RowOf } from '../database/sql';
+import { analyzeAfterCommit } from '../imports/analyze';
 import type { Arrival, KnownCustomer } from './match-customers';
 
 const PAGE_ROWS = 500;
@@ -87,11 +88,7 @@ export class CustomerImportRepository {
     );
   }
 
-  /** Tells the planner the new sizes. */
   analyzeAfterCommit(): void {
-    this.db.afterCommit(async () => {
-      await this.db.unchecked(sql`ANALYZE customers`);
-      await this.db.unchecked(sql`ANALYZE invoices`);
-    });
+    analyzeAfterCommit(this.db, ['customers', 'invoices']);
   }
 }

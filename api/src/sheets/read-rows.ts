@@ -36,7 +36,8 @@ export interface ReadRows<Field extends string, Entry> {
   columns: ImportColumn<Field>[];
 }
 
-const ROWS_BETWEEN_PAUSES = 100;
+/** Another request waits for this many at each of its trips to the database. */
+const ROWS_BETWEEN_PAUSES = 10;
 /** A problem in every cell would make an answer several times the size of the file. */
 const MOST_PROBLEMS = LIMITS.importRows;
 

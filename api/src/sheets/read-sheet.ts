@@ -1,6 +1,6 @@
 import { stat } from 'node:fs/promises';
-import { setImmediate } from 'node:timers/promises';
 import { LIMITS, type DecimalMark, type RowNote } from '@rigyard/core';
+import { giveWay } from '../common/turns/batches';
 import { leftOutOf } from './left-out';
 import { readCsv } from './read-csv';
 import {
@@ -84,7 +84,7 @@ export async function readSheet<Field>(path: string, layout: Layout<Field>): Pro
       }))
       .sort(bestFirst);
     if (best?.fit) found.push(best);
-    await setImmediate();
+    await giveWay();
   }
   const [chosen, ...others] = found.sort(bestFirst);
   if (!chosen) throw unreadable(layout.noHeadings);

@@ -179,6 +179,15 @@ it('names its database, and records who acted and why', async () => {
   ]);
 });
 
+it('serves metrics on their own port', async () => {
+  await server.stop();
+  const METRICS_PORT = `${await freePort()}`;
+  server = await startServer({ ...target, METRICS_PORT });
+  await ok(asOwner().get('/me'));
+  const metrics = await (await fetch(`http://127.0.0.1:${METRICS_PORT}/metrics`)).text();
+  expect(metrics).toContain('_count{method="GET",route="/api/v1/me",status="200"} 1');
+});
+
 it('goes live only after the trial is ended, and never goes back', async () => {
   const live = { ...target, TRIAL: '0', PUBLIC_URL: 'https://yard.example.com' };
   await server.stop();

@@ -89,6 +89,12 @@ it("makes an export wait for its own business's, and for no other's", async () =
   expect(await waiting).toContain('Added meanwhile');
 });
 
+it('lets an account own 100 businesses', async () => {
+  const open = () => owner.post('/businesses', { name: 'B', currency: 'USD', taxRatePct: 0 });
+  for (let owned = 1; owned < 100; owned++) await ok(open());
+  expect(await refusal(open())).toEqual([409, 'wrong_state']);
+});
+
 describe('an import', () => {
   function failAtThirdSlice() {
     const machines = server.app.get(MachinesService);

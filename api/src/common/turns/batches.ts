@@ -1,4 +1,5 @@
 import { setImmediate } from 'node:timers/promises';
+import pLimit from 'p-limit';
 
 /** How long one piece of work may keep everyone else waiting. */
 const SLICE_MS = 60;
@@ -6,10 +7,14 @@ const ROWS = { first: 8, most: 400, growth: 3 };
 /** An ordinary request takes a turn of the event loop for each trip to the database. */
 const LOOP_TURNS = 8;
 
+// One pause at a time, so that there is one between any two pieces of long work.
+const inTurn = pLimit(1);
+
 /** Lets the requests that are waiting run to their end. It costs nothing when there are none. */
-export async function giveWay(): Promise<void> {
-  for (let turn = 0; turn < LOOP_TURNS; turn++) await setImmediate();
-}
+export const giveWay = (): Promise<void> =>
+  inTurn(async () => {
+    for (let turn = 0; turn < LOOP_TURNS; turn++) await setImmediate();
+  });
 
 /** After long work, so that others do not wait for one such piece at each trip to the database. */
 export async function thenGivingWay<Result>(work: () => Promise<Result>): Promise<Result> {

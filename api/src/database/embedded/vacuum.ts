@@ -1,6 +1,7 @@
 import { Logger } from '@nestjs/common';
 import type { Pool } from 'pg';
 import { isBackupRunning } from '../../common/backup-lock';
+import { giveWay } from '../../common/turns/batches';
 
 const EVERY_MS = 30_000;
 
@@ -10,8 +11,11 @@ export async function vacuum(pool: Pool): Promise<void> {
   const { rows } = await pool.query<{ name: string }>(`
     SELECT relid::regclass::text AS name FROM pg_stat_user_tables JOIN pg_class ON oid = relid
     WHERE n_mod_since_analyze > 200 + reltuples / 10`);
-  for (const { name } of rows) await pool.query(`VACUUM (ANALYZE) ${name}`);
-  await pool.query('CHECKPOINT');
+  const steps = rows.flatMap(({ name }) => [`VACUUM ${name}`, `ANALYZE ${name}`]);
+  for (const step of [...steps, 'CHECKPOINT']) {
+    await giveWay();
+    await pool.query(step);
+  }
 }
 
 /** Returns the function that stops it. */
