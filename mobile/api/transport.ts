@@ -77,7 +77,8 @@ async function untilStalled<Answer>(
 
 /** Sends requests to the API at this address. Every failure is an `ApiFailure`. */
 export function createTransport(baseURL: string): Transport {
-  const http = axios.create({ baseURL, validateStatus: null });
+  // The server sets no cookie, and looking for one stops the page at every request.
+  const http = axios.create({ baseURL, validateStatus: null, withXSRFToken: false });
 
   return async <Answer>(request: Request): Promise<Answer> => {
     const { method, path, params = {}, body, token, key, shown, timeout = TIMEOUT_MS } = request;

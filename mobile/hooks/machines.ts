@@ -33,7 +33,7 @@ export {
 export type { ShownMachine, Unsent } from '@/store/queue/overlay';
 
 const useFleetCopy = (businessId?: string): FleetCopy | undefined =>
-  useQuery<FleetCopy>({ ...useScreenQuery(fleetKey(businessId)), queryFn: skipToken }).data;
+  useQuery<FleetCopy>({ ...useScreenQuery(fleetKey(businessId)).options, queryFn: skipToken }).data;
 
 /** The server says which machines match. Until it does, and offline, the device's copy answers. */
 export function useMachines(filter: MachineFilter): PagedList<ShownMachine> {

@@ -17,7 +17,8 @@ function oldestOnScreen(): number | null {
   if (!useConnectionStore.getState().isOffline) return null;
   const times = cache
     .getAll()
-    .filter((query) => query.getObserversCount() > 0 && query.state.data !== undefined)
+    .filter(({ observers }) => observers.some(({ options }) => options.meta?.isShown))
+    .filter(({ state }) => state.data !== undefined)
     .map(({ state }) => state.dataUpdatedAt);
   return times.length > 0 ? Math.min(...times) : null;
 }

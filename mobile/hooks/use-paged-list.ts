@@ -26,23 +26,23 @@ export function usePagedList<Answer extends Page<unknown>>(
   fetchPage: (cursor: Cursor) => Promise<Answer>,
   { enabled }: { enabled?: boolean } = {},
 ): PagedList<Answer['items'][number], Answer> {
-  const screen = useScreenQuery(key, enabled);
+  const { isEnabled, options } = useScreenQuery(key, enabled);
   const query = useInfiniteQuery<Answer, ApiFailure, InfiniteData<Answer>, QueryKey, Cursor>({
-    ...screen,
+    ...options,
     // Storage turns the first page's missing cursor into null.
     queryFn: ({ pageParam }) => fetchPage(pageParam ?? undefined),
     initialPageParam: undefined,
     getNextPageParam: (page) => page.nextCursor,
     placeholderData: (previous, before) =>
-      differInFilters(screen.queryKey, before?.queryKey) ? previous : undefined,
+      differInFilters(options.queryKey, before?.queryKey) ? previous : undefined,
   });
   const pages = hidesRecord(query.error) ? undefined : query.data?.pages;
   const items = useMemo(() => pages?.flatMap((page) => page.items) ?? [], [pages]);
   const { hasNextPage, isFetchingNextPage, isPlaceholderData, fetchNextPage } = query;
   return {
-    ...useLoadState(query, pages !== undefined),
+    ...useLoadState(query, pages !== undefined, isEnabled),
     items,
-    identity: hashKey(screen.queryKey),
+    identity: hashKey(options.queryKey),
     first: pages?.[0],
     isOutdated: isPlaceholderData,
     hasMore: hasNextPage,

@@ -25,17 +25,17 @@ export function useRecord<Data>(
   fetch: () => Promise<Data>,
   { enabled, seed, pollMs, keepPrevious }: RecordOptions<Data> = {},
 ): Loaded<Data> {
-  const screen = useScreenQuery(key, enabled);
+  const { isEnabled, options } = useScreenQuery(key, enabled);
   const query = useQuery<Data>({
-    ...screen,
+    ...options,
     queryFn: () => fetch(),
     refetchInterval: pollMs && (({ state }) => pollMs(state.data)),
     placeholderData: (previous, before) =>
-      keepPrevious && differInFilters(screen.queryKey, before?.queryKey) ? previous : undefined,
+      keepPrevious && differInFilters(options.queryKey, before?.queryKey) ? previous : undefined,
   });
   let data = hidesRecord(query.error) ? undefined : query.data;
-  if (data === undefined && screen.enabled && !hidesRecord(query.error)) data = seed?.();
-  return { data, ...useLoadState(query, data !== undefined) };
+  if (data === undefined && isEnabled && !hidesRecord(query.error)) data = seed?.();
+  return { data, ...useLoadState(query, data !== undefined, isEnabled) };
 }
 
 /** Finds a row in the cached lists whose keys start with a prefix, newest list first. */

@@ -1,6 +1,6 @@
 import { NavigationContext } from '@react-navigation/native';
-import { hashKey, type QueryKey } from '@tanstack/react-query';
-import { useCallback, useContext, useEffect, useState } from 'react';
+import { hashKey, type QueryKey, type QueryMeta } from '@tanstack/react-query';
+import { useCallback, useContext, useEffect, useReducer, useState } from 'react';
 import { afterPaint } from '@/lib/device/after-paint';
 import { OFFLINE, toFailure, type ApiFailure } from '@/lib/server/failure';
 import { refreshMe, refreshMeNowAndThen } from '@/store/account';
@@ -8,41 +8,56 @@ import { useConnectionStore } from '@/store/connection';
 import { accountKey, queryClient } from '@/store/query-client';
 import { userIdOf, useSessionStore } from '@/store/session';
 
-/**
- * True outside a navigator too, where the drawer and the banner are. It changes only once the new
- * screen is painted, since rendering both screens again before that would double a tap's time.
- */
-function useIsShown(queryKey: QueryKey): boolean {
-  const navigation = useContext(NavigationContext);
-  const [isShown, setIsShown] = useState(
-    // With nothing to show yet, the request must not wait for the paint.
-    () => !navigation || (navigation.isFocused() && !queryClient.getQueryData(queryKey)),
-  );
-  useEffect(() => {
-    if (!navigation) return;
-    const follow = (): void => afterPaint(() => setIsShown(navigation.isFocused()));
-    const stops = [navigation.addListener('focus', follow), navigation.addListener('blur', follow)];
-    follow();
-    return () => stops.forEach((stop) => stop());
-  }, [navigation]);
-  return isShown;
-}
-
 interface ScreenQuery {
-  queryKey: QueryKey;
-  enabled: boolean;
-  subscribed: boolean;
+  isEnabled: boolean;
+  options: { queryKey: QueryKey; enabled: () => boolean; meta: QueryMeta };
 }
 
-/** A covered screen stays mounted. It stops listening, and fetches again when it is shown. */
-export function useScreenQuery(key: QueryKey, enabled = true): ScreenQuery {
+/**
+ * A covered screen stays mounted. It asks for nothing, and fetches again once it is shown and
+ * painted. Whether it is shown is not state, since each tap would then render two screens again.
+ */
+export function useScreenQuery(key: QueryKey, isWanted = true): ScreenQuery {
+  const navigation = useContext(NavigationContext);
   const userId = useSessionStore(userIdOf);
   const queryKey = accountKey(userId, key);
-  const subscribed = useIsShown(queryKey);
+  const hash = hashKey(queryKey);
+  const isEnabled = isWanted && userId !== null;
+  const [, rejoinCache] = useReducer((count: number) => count + 1, 0);
+  const [meta] = useState(() => ({
+    // The drawer and the banner are in no navigator. With nothing to show, no paint is waited for.
+    isShown: !navigation || (navigation.isFocused() && !queryClient.getQueryData(queryKey)),
+  }));
+
   useEffect(() => {
-    if (subscribed) refreshMeNowAndThen();
-  }, [subscribed]);
-  return { queryKey, enabled: enabled && userId !== null, subscribed };
+    if (meta.isShown) refreshMeNowAndThen();
+    if (!navigation) return;
+    let isCurrent = true;
+    const catchUp = (): void => {
+      if (!isCurrent || meta.isShown === navigation.isFocused()) return;
+      meta.isShown = navigation.isFocused();
+      const cache = queryClient.getQueryCache();
+      const query = cache.get(hash);
+      if (query) cache.notify({ type: 'observerResultsUpdated', query });
+      if (!meta.isShown) return;
+      refreshMeNowAndThen();
+      // A screen is not told when its entry is removed.
+      if (!query?.observers.some(({ options }) => options.meta === meta)) rejoinCache();
+      else if (isEnabled) {
+        const own = { predicate: (each: unknown) => each === query };
+        void queryClient.refetchQueries(own, { cancelRefetch: false });
+      }
+    };
+    const follow = (): void => afterPaint(catchUp);
+    const stops = [navigation.addListener('focus', follow), navigation.addListener('blur', follow)];
+    follow();
+    return () => {
+      isCurrent = false;
+      stops.forEach((stop) => stop());
+    };
+  }, [navigation, meta, hash, isEnabled]);
+
+  return { isEnabled, options: { queryKey, meta, enabled: () => isEnabled && meta.isShown } };
 }
 
 /** Whether two keys differ only in their filters, which are an object at the end. */
@@ -64,11 +79,14 @@ export const SHOWN = { failure: null, isLoading: false } as const;
 
 interface Fetching {
   error: unknown;
-  isEnabled: boolean;
   refetch: () => Promise<unknown>;
 }
 
-export function useLoadState({ error, isEnabled, refetch }: Fetching, hasData: boolean): LoadState {
+export function useLoadState(
+  { error, refetch }: Fetching,
+  hasData: boolean,
+  isEnabled = true,
+): LoadState {
   const isWaiting = isEnabled && !hasData;
   const isCutOff = useConnectionStore(({ isOffline }) => isOffline && isWaiting);
   const [isRefreshing, setRefreshing] = useState(false);

@@ -56,7 +56,7 @@ export function useWaitingList(): PagedList<Waiting> {
     [waiting],
   );
   return {
-    ...useLoadState({ error: null, isEnabled: true, refetch: recheckQueue }, true),
+    ...useLoadState({ error: null, refetch: recheckQueue }, true),
     items,
     first: { items, nextCursor: null },
     hasMore: false,

@@ -5,6 +5,7 @@ import type { Touched } from './query-keys';
 declare module '@tanstack/react-query' {
   interface Register {
     defaultError: ApiFailure;
+    queryMeta: { isShown: boolean };
   }
 }
 

@@ -1,6 +1,7 @@
 import { fireEvent } from '@testing-library/react-native';
 import { DeviceEventEmitter, Platform } from 'react-native';
 import { router } from '@/lib/navigation';
+import { queryClient, refetchVisible } from '@/store/query-client';
 import {
   act,
   BUSINESS,
@@ -57,6 +58,21 @@ describe('the shell', () => {
     expect(screen.getByText('Not permitted')).toBeOnTheScreen();
     expect(sentTo(`GET ${YARD}/ratings`)).toEqual([]);
   });
+
+  test.each(['kept', 'removed'])(
+    'a covered screen asks for nothing, and once when it is shown again with its entry %s',
+    async (entry) => {
+      await openApp('/notifications', { api: { 'GET /notifications': pageOf() } });
+      act(() => router.push('/waiting'));
+      await settle();
+      await act(refetchVisible);
+      if (entry === 'removed') act(() => queryClient.removeQueries());
+      await settle();
+      expect(sentTo('GET /notifications')).toHaveLength(1);
+      await press('Back');
+      expect(sentTo('GET /notifications')).toHaveLength(2);
+    },
+  );
 
   test('a deep link opens after signing in, and Back then leads to its section', async () => {
     const api = { 'POST /auth/sign-in': { token: 'token', user: USER }, 'GET /me': meAs('renter') };

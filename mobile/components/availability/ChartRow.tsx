@@ -110,12 +110,8 @@ function Run({ run, machine, canHire, ...days }: Props & { run: ChartRun }): Rea
       style={{ width: `${(100 * length) / rentalDays(days)}%` }}
     >
       <View
-        className="flex-1 flex-row items-center justify-center gap-1 overflow-hidden rounded-lg border px-1"
-        style={
-          kind
-            ? { backgroundColor: washOf(kind.tone), borderColor: COLORS[kind.tone] }
-            : { backgroundColor: COLORS.raised, borderColor: COLORS.line }
-        }
+        className="flex-1 flex-row items-center justify-center gap-1 overflow-hidden rounded-lg border border-line bg-raised px-1"
+        style={kind && { backgroundColor: washOf(kind.tone), borderColor: COLORS[kind.tone] }}
       >
         {kind && <YardIcon name={kind.icon} color={kind.tone} size={14} />}
         {kind && length > 1 && (

@@ -5,7 +5,7 @@ import { InvoiceCard } from '@/components/invoices/InvoiceCard';
 import { CreditOffer } from '@/components/rentals/CreditOffer';
 import { RentalRow } from '@/components/rentals/rental-table';
 import { isYardSide } from '@/components/rentals/rental-words';
-import { YardChip, YardColumns, YardNotice, YardSection } from '@/components/ui';
+import { YardChip, YardColumns, YardLater, YardNotice, YardSection } from '@/components/ui';
 import type { Loaded } from '@/hooks/use-record';
 import { contractStatus, overDrafted } from './contract-words';
 import { ChargesCard, ContractFacts } from './ContractFacts';
@@ -48,7 +48,7 @@ export function ContractOverview({ contract, query }: Props): ReactElement {
         </>
       }
       side={
-        <>
+        <YardLater>
           <ContractFacts contract={contract} />
           <ChargesCard contract={contract} />
           {invoices.length > 0 && (
@@ -62,7 +62,7 @@ export function ContractOverview({ contract, query }: Props): ReactElement {
               ))}
             </YardSection>
           )}
-        </>
+        </YardLater>
       }
     />
   );

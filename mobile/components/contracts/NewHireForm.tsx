@@ -18,6 +18,7 @@ import { MeterQuestion } from '@/components/machines/MeterQuestion';
 import {
   YardButton,
   YardCard,
+  YardLater,
   YardMoneyRow,
   YardNotice,
   YardScreen,
@@ -134,7 +135,9 @@ export function NewHireForm({ business, customerId, machineId, from }: Props): R
         <CustomerField businessId={business.id} />
         <HireDatesFields />
         <HireMachinesField dates={dates} isPriced={isPriced} canGoOut={canGoOut} />
-        <PaperworkFields currency={currency} />
+        <YardLater>
+          <PaperworkFields currency={currency} />
+        </YardLater>
         {hasPrice && (
           <YardCard>
             <Sums rows={totalRows(quote, taxRatePct)} currency={currency} />

@@ -20,7 +20,10 @@ import { ContentWidthContext, refreshControlFor } from './YardScroll';
 import { YardEmpty, YardFailure, YardLoading, type EmptyProps } from './YardStates';
 
 const HALF_GAP = LAYOUT.gap / 2;
-const DRAWN_BEYOND_VIEW = 250;
+const DRAWN_BEYOND_VIEW = 240;
+const DRAWN_A_FRAME = 60;
+/** FlashList would fill the view two rows at a time, and lay the page out after each pair. */
+const FIRST_ROWS = { initialDrawBatchSize: 12 };
 
 export interface ListProps<Item> {
   list: Omit<PagedList<Item>, 'first'>;
@@ -48,8 +51,13 @@ function Rows<Item>({
   spacing = 'cards',
 }: ListProps<Item> & { isRefreshing: boolean }): ReactElement {
   const frame = useRef<View>(null);
-  // The rows in view are painted before any beyond it are drawn.
+  // The rows in view are painted first. Those beyond follow a few at a time, to hold up no touch.
+  const [isLoaded, setIsLoaded] = useState(false);
   const [drawDistance, setDrawDistance] = useState(0);
+  useEffect(() => {
+    if (!isLoaded || drawDistance >= DRAWN_BEYOND_VIEW) return;
+    afterPaint(() => setDrawDistance(drawDistance + DRAWN_A_FRAME));
+  }, [isLoaded, drawDistance]);
   const { width } = useWindowDimensions();
   const widest = useContext(ContentWidthContext);
   const room = width - (width >= LAYOUT.desktop ? LAYOUT.drawer : 0) - 2 * LAYOUT.margin;
@@ -97,7 +105,8 @@ function Rows<Item>({
         ListFooterComponent={end}
         drawDistance={drawDistance}
         onCommitLayoutEffect={() => orderRows(frame.current)}
-        onLoad={() => afterPaint(() => setDrawDistance(DRAWN_BEYOND_VIEW))}
+        onLoad={() => setIsLoaded(true)}
+        overrideProps={spacing === 'cards' ? undefined : FIRST_ROWS}
         onEndReached={list.loadMore}
         onEndReachedThreshold={1}
         // Otherwise a row added at the top arrives out of sight.

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Platform, Text, type TextProps } from 'react-native';
+import { Platform, StyleSheet, Text, type TextProps } from 'react-native';
 import { COLORS, type Color } from '@/constants/theme';
 
 const VARIANTS = {
@@ -15,6 +15,12 @@ const VARIANTS = {
   eyebrow: ['font-semibold text-[12px] leading-[16px] tracking-[2px] uppercase', 'faint'],
   label: ['font-semibold text-[11px] leading-[14px] tracking-[1px] uppercase', 'faint'],
 } as const satisfies Record<string, [string, Color]>;
+
+// On the web these become classes, where an inline style is worked out for each text afresh.
+const INKS = StyleSheet.create(
+  Object.fromEntries(Object.entries(COLORS).map(([name, color]) => [name, { color }])),
+);
+const DIGITS = StyleSheet.create({ tabular: { fontVariant: ['tabular-nums'] } });
 
 interface Props extends TextProps {
   variant?: keyof typeof VARIANTS;
@@ -41,11 +47,7 @@ export function YardText({
       maxFontSizeMultiplier={variant === 'title' ? 1.3 : 1.6}
       {...(fits && Platform.OS !== 'web' && { numberOfLines: 1, adjustsFontSizeToFit: true })}
       className={`${classes} ${className}`}
-      style={[
-        { color: COLORS[color ?? usualColor] },
-        tabular && { fontVariant: ['tabular-nums'] },
-        style,
-      ]}
+      style={[INKS[color ?? usualColor], tabular && DIGITS.tabular, style]}
       {...rest}
     />
   );

@@ -7,7 +7,7 @@ import { CustomerMoney } from '@/components/held/CustomerMoney';
 import { CustomerSharing } from '@/components/links/CustomerSharing';
 import { PendingScreen } from '@/components/navigation/PendingScreen';
 import { withPermission } from '@/components/navigation/withPermission';
-import { YardButton, YardColumns, YardScreen } from '@/components/ui';
+import { YardButton, YardColumns, YardLater, YardScreen } from '@/components/ui';
 import { useCustomer } from '@/hooks/customers';
 import { useBusiness } from '@/hooks/use-session';
 import { router, useParams } from '@/lib/navigation';
@@ -57,12 +57,12 @@ function CustomerScreen(): ReactElement {
           </>
         }
         side={
-          <>
+          <YardLater>
             <ContactCard {...about} />
             <CustomerSharing {...about} />
             <TermsCard {...about} />
             {can('customers.manage') && <CustomerOptions {...about} />}
-          </>
+          </YardLater>
         }
       />
     </YardScreen>
