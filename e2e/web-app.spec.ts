@@ -2,7 +2,7 @@ import { once } from 'node:events';
 import { createServer, request } from 'node:http';
 import sharp from 'sharp';
 import { addMachine } from '../api/test/machines/fixtures';
-import { appFilesKept, button, expect, signUpOwner, test, text } from './support';
+import { appFilesKept, button, expect, signIn, signUpOwner, test, text } from './support';
 
 test.use({ serviceWorkers: 'allow' });
 
@@ -57,6 +57,26 @@ test('the web app installs, outlasts a Wi-Fi portal and offers an upgrade', asyn
   await Promise.all([page.waitForEvent('load'), button(page, 'Reload').click()]);
   await expect(heading(page)).toHaveText('New machine');
   await expect(button(page, 'Reload')).toBeHidden();
+});
+
+test('lasting storage is asked for once signed in, and its failure stops nothing', async ({
+  server,
+  openApp,
+}) => {
+  const page = await openApp(undefined, '/machines', {
+    beforeLoad: () => {
+      navigator.storage.persist = async () => {
+        sessionStorage.asked = Number(sessionStorage.asked ?? 0) + 1;
+        throw new TypeError('Storage is turned off');
+      };
+    },
+  });
+  const timesAsked = () => page.evaluate(() => Number(sessionStorage.asked ?? 0));
+  expect(await timesAsked()).toBe(0);
+  await signIn(page, await signUpOwner(server));
+  await button(page, 'Add machine').click();
+  await expect(heading(page)).toHaveText('New machine');
+  expect(await timesAsked()).toBe(1);
 });
 
 test('a photo is turned upright and shrunk, and what is transparent becomes white', async ({

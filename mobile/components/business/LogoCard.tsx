@@ -1,10 +1,10 @@
 import type { Business } from '@rigyard/core';
-import { Image } from 'expo-image';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { WriteSheet } from '@/components/actions/WriteSheet';
 import { FieldNote, YardButton } from '@/components/ui';
 import { useRemoveLogo, useSetLogo } from '@/hooks/businesses';
+import { Picture } from '@/lib/device/picture';
 import { pickPhotos, type PickedPhotos } from '@/lib/photos/pick-photos';
 import { absoluteUrl } from '@/lib/server/server-url';
 
@@ -12,12 +12,9 @@ import { absoluteUrl } from '@/lib/server/server-url';
 function Logo({ uri }: { uri: string }): ReactElement {
   return (
     <View className="rounded-control bg-ink p-4">
-      <Image
-        source={{ uri }}
-        accessibilityLabel="Logo"
-        contentFit="contain"
-        style={{ height: 64 }}
-      />
+      <View className="h-16">
+        <Picture uri={uri} label="Logo" fit="contain" />
+      </View>
     </View>
   );
 }

@@ -1,8 +1,8 @@
 import { MAX_SIGNATURE_CHARACTERS, SIGNATURE_BOX } from '@rigyard/core';
 import { useState, type ReactElement } from 'react';
 import { View, type GestureResponderEvent } from 'react-native';
-import Svg, { Path } from 'react-native-svg';
 import { COLORS } from '@/constants/theme';
+import { Path, Svg } from '@/lib/device/svg';
 
 const { width, height } = SIGNATURE_BOX;
 

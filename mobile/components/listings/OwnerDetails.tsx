@@ -1,19 +1,17 @@
 import type { YardProfile } from '@rigyard/core';
-import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import { TrackRecordCard } from '@/components/ratings/TrackRecord';
 import { toast, YardCard, YardRow, YardSection, YardText } from '@/components/ui';
 import { call } from '@/lib/device/contact';
+import { Picture } from '@/lib/device/picture';
 import { absoluteUrl } from '@/lib/server/server-url';
 
 export function OwnerLogo({ url }: { url: string }): ReactElement {
   return (
-    <Image
-      source={{ uri: absoluteUrl(url) }}
-      accessibilityLabel="Logo"
-      contentFit="contain"
-      style={{ width: 64, height: 44, borderRadius: 12, backgroundColor: 'white' }}
-    />
+    <View className="h-11 w-16 overflow-hidden rounded-xl bg-ink">
+      <Picture uri={absoluteUrl(url)} label="Logo" fit="contain" />
+    </View>
   );
 }
 

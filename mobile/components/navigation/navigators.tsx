@@ -6,7 +6,6 @@ import { Platform, View } from 'react-native';
 import { YardInset, YardSegments } from '@/components/ui';
 import { heldBy, ROOT, type NavigatorEntry, type RouteTable } from '@/lib/navigation/table';
 import { ScreenScope, SectionScope } from './BusinessScope';
-import { onDemand } from './on-demand';
 
 const Stack = createNativeStackNavigator();
 const Tabs = createBottomTabNavigator();
@@ -80,13 +79,10 @@ function inBusiness(
   Screen: ComponentType,
 ): ComponentType {
   const Scope = holdsSections(table, holder) ? SectionScope : holder === 'signedIn' && ScreenScope;
-  if (!Scope || !path) return Screen;
+  // One element for good, so that a navigator's own renders stop short of the screen.
+  const screen = <Screen />;
   return function Scoped() {
-    return (
-      <Scope path={path}>
-        <Screen />
-      </Scope>
-    );
+    return Scope && path ? <Scope path={path}>{screen}</Scope> : screen;
   };
 }
 
@@ -99,9 +95,9 @@ export function declareNavigator(table: RouteTable, navigator = ROOT): Component
       name,
       component: inBusiness(table, navigator, path, declareNavigator(table, name)),
     })),
-    ...heldBy(navigator, table.screens).map(([name, { load, tab }]) => ({
+    ...heldBy(navigator, table.screens).map(([name, { screen, tab }]) => ({
       name,
-      component: inBusiness(table, navigator, name, onDemand(load)),
+      component: inBusiness(table, navigator, name, screen),
       options: { title: tab },
     })),
   ]);

@@ -1,9 +1,9 @@
 import { formatPin, type Pin } from '@rigyard/core';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import Svg, { Circle, G, Path, Text } from 'react-native-svg';
 import { COLORS, FONTS } from '@/constants/theme';
 import { usePlaceMap } from '@/hooks/places';
+import { Circle, G, Path, Svg, Text } from '@/lib/device/svg';
 
 const LETTERING = { fill: COLORS.muted, fontFamily: FONTS.regular, fontSize: 11 };
 

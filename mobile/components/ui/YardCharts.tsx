@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import Svg, { Circle, Line, Polyline } from 'react-native-svg';
 import { COLORS, type Color } from '@/constants/theme';
+import { Circle, Line, Polyline, Svg } from '@/lib/device/svg';
 import { YardText } from './YardText';
 
 export interface ChartPoint {

@@ -1,10 +1,10 @@
 import type { MachineCategory } from '@rigyard/core';
-import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import Svg, { Path } from 'react-native-svg';
+import { View } from 'react-native';
 import { COLORS } from '@/constants/theme';
 import { usePhotoSource } from '@/hooks/use-photo-source';
+import { Picture } from '@/lib/device/picture';
+import { Path, Svg } from '@/lib/device/svg';
 import { absoluteUrl } from '@/lib/server/server-url';
 
 const wheel = (x: number, y: number, r: number): string =>
@@ -50,16 +50,12 @@ export function YardMachinePhoto({
   return (
     <View className={`items-center justify-center overflow-hidden ${ground} ${className}`}>
       {source ? (
-        <Image
-          source={{ uri: absoluteUrl(source) }}
-          // On the web, a source that is also the placeholder never reports its failure.
-          placeholder={preview && preview !== source ? absoluteUrl(preview) : undefined}
-          placeholderContentFit={fit}
-          recyclingKey={source}
-          accessibilityLabel={label ?? ''}
-          contentFit={fit}
+        <Picture
+          uri={absoluteUrl(source)}
+          preview={preview && preview !== source ? absoluteUrl(preview) : undefined}
+          label={label ?? ''}
+          fit={fit}
           onError={onError}
-          style={StyleSheet.absoluteFill}
         />
       ) : (
         <View aria-hidden className="absolute h-[64%] max-h-[120px] w-[64%]">

@@ -13,7 +13,7 @@ export interface ScreenEntry<Navigator = string> {
   tab?: string;
   /** The names that may follow the `?` in its address. */
   query?: readonly string[];
-  load: () => Promise<{ default: ComponentType }>;
+  screen: ComponentType;
 }
 
 export interface NavigatorEntry extends Pick<ScreenEntry, 'in'> {

@@ -4,8 +4,6 @@ import { getLinkingURL } from 'expo-linking';
 import { createElement } from 'react';
 import { Dimensions, Linking } from 'react-native';
 import RootLayout from '@/app/_layout';
-import { SCREENS } from '@/app/routes';
-import { loadScreen } from '@/components/navigation/on-demand';
 import { SEEN_MS } from '@/components/ui';
 import { addressOf, container, pathnameOf } from '@/lib/navigation/router';
 import { signOut, startSession } from '@/store/account';
@@ -91,7 +89,6 @@ export async function openApp(
     jest.mocked(getLinkingURL).mockReturnValue(`rigyard:/${path}`);
     jest.mocked(Linking.getInitialURL).mockResolvedValue(`rigyard:/${path}`);
   }
-  await Promise.all(Object.values(SCREENS).map(({ load }) => loadScreen(load)));
   render(createElement(RootLayout));
   // The first link is read before any screen is shown.
   await settle(0);

@@ -1,0 +1,1 @@
+export { Circle, G, Line, Path, Polyline, Svg, Text } from 'react-native-svg';
