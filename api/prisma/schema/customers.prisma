@@ -30,3 +30,24 @@ model CustomerAlias {
 
   @@map("customer_aliases")
 }
+
+model CustomerSum {
+  id         String @id @db.Uuid
+  businessId String @map("business_id") @db.Uuid
+  balance    BigInt @default(0)
+  payment    BigInt @default(0)
+  reversal   BigInt @default(0)
+  refund     BigInt @default(0)
+  foldedName String @map("folded_name")
+
+  @@map("customer_sums")
+}
+
+model CustomerDue {
+  owedBy  String   @map("owed_by") @db.Uuid
+  dueDate DateTime @map("due_date") @db.Date
+  balance BigInt
+
+  @@id([owedBy, dueDate])
+  @@map("customer_dues")
+}

@@ -8,7 +8,6 @@ import {
   type Day,
 } from '@rigyard/core';
 import { creditHeld, depositsHeld } from '../billing/held/held.sql';
-import { IS_OPEN, OWED } from '../billing/invoices/invoice.sql';
 import { Keyset, type KeyPart, type KeysetValues, type Order, type Slice } from '../common/keyset';
 import { isFound, searchValues, type SearchValues } from '../common/search';
 import { compileOnce, type Params } from '../database/compile-once';
@@ -16,38 +15,40 @@ import { Database } from '../database/database';
 import {
   aliased,
   allOf,
+  calc,
+  lit,
   qb,
   sql,
   total,
-  type Row,
   type RowOf,
   type Subquery,
   type Value,
 } from '../database/sql';
 import { CUSTOMER_COLUMNS, customerOf } from './customer.sql';
 
-const eb = aliased<{ c: 'customers'; i: 'invoices' }>();
+const eb = aliased<{ c: 'customers'; s: 'customer_sums' }>();
 
-const RECORDS = qb.selectFrom('customers as c').selectAll();
+const RECORDS = qb
+  .selectFrom('customers as c')
+  .innerJoin('customer_sums as s', 's.id', 'c.id')
+  .selectAll('c')
+  .select('s.balance');
 
-const OPEN_INVOICES = eb
-  .selectFrom('invoices as i')
-  .whereRef('i.business_id', '=', 'c.business_id')
-  .whereRef('i.customer_id', '=', 'c.id')
-  .where(IS_OPEN);
+/** The days still to come are few, however long a customer has owed. */
+const notYetDue = (today: Value<Day>) =>
+  eb
+    .selectFrom('customer_dues as d')
+    .select(({ ref }) => total(ref('d.balance')).as('balance'))
+    .whereRef('d.owed_by', '=', 'c.id')
+    .where('d.due_date', '>=', today)
+    .$asScalar();
 
-/** Adds up the invoices of the chosen customers alone. */
-const withBalances = (chosen: Subquery<Row<'customers'>>, today: Value<Day>) =>
+const withBalances = (chosen: Subquery<RowOf<typeof RECORDS>>, today: Value<Day>) =>
   qb
     .selectFrom(chosen.as('c'))
-    .crossJoinLateral(
-      OPEN_INVOICES.select([
-        total(OWED).as('balance'),
-        total(OWED, eb('i.due_date', '<', today)).as('overdue'),
-      ]).as('owed'),
-    )
-    .select([...CUSTOMER_COLUMNS, 'owed.balance', 'owed.overdue'])
+    .select([...CUSTOMER_COLUMNS, 'c.balance'])
     .select(({ ref }) => [
+      calc`${ref('c.balance')} - ${notYetDue(today)}`.as('overdue'),
       creditHeld(ref('c.id')).as('credit'),
       depositsHeld(ref('c.id')).as('deposits'),
     ])
@@ -62,50 +63,39 @@ const ONE = compileOnce((p: Params<{ businessId: string; id: string; today: Day 
   withBalances(RECORDS.where('c.id', '=', customerOf(p.businessId, p.id)), p.today),
 );
 
-const BY_NAME: KeyPart[] = [
-  [eb.ref('c.folded_name'), 'text'],
-  [eb.ref('c.id'), 'id'],
+/** Both tables hold the name, each for its own index. */
+const byName = (table: 'c' | 's', way?: 'opposed'): KeyPart[] => [
+  [eb.ref(`${table}.folded_name`), 'text', way],
+  [eb.ref(`${table}.id`), 'id', way],
 ];
 
-export const CUSTOMER_KEYS = new Keyset(CUSTOMER_SORTS, {
-  name: BY_NAME,
-  balance: [
-    [sql`coalesce(owed.balance, 0)`, 'whole'],
-    ...BY_NAME.map(([value, kind]): KeyPart => [value, kind, 'opposed']),
-  ],
-});
+const keysWith = (sums: 'c' | 's'): Keyset<CustomerSort> =>
+  new Keyset(CUSTOMER_SORTS, {
+    name: byName('c'),
+    balance: [[sql.ref(`${sums}.balance`), 'whole'], ...byName(sums, 'opposed')],
+  });
 
-const owedByEach = (businessId: Value<string>) =>
-  qb
-    .selectFrom('invoices as i')
-    .select(['i.customer_id', total(OWED).as('balance')])
-    .where('i.business_id', '=', businessId)
-    .where(IS_OPEN)
-    .groupBy('i.customer_id');
+/** Of the rows that a page has chosen, which carry their balance. */
+export const CUSTOMER_KEYS = keysWith('c');
 
 type PageValues = KeysetValues &
   SearchValues & { businessId: string; today: Day; archived?: boolean; clues?: string[] };
 
 const PAGE = compileOnce(
   (p: Params<PageValues>, order: Order<CustomerSort>, owing?: boolean, linked?: boolean) => {
-    const byBalance = order.startsWith('balance');
-    const owes = byBalance
-      ? sql<boolean>`owed.balance IS NOT NULL`
-      : eb.exists(OPEN_INVOICES.select('i.id'));
     const matching = RECORDS.where(
       allOf(
         eb('c.business_id', '=', p.businessId),
+        eb('s.business_id', '=', p.businessId),
         eb.ref('c.listed'),
         p.archived && eb('c.archived', '=', p.archived),
         isFound(eb.ref('c.search_text'), eb.ref('c.name'), p),
         p.clues && eb('c.search_text', 'like', sql<string>`ANY(${p.clues})`),
-        owing && owes,
+        owing && eb('s.balance', '>', lit(0)),
         linked && eb('c.user_id', 'is not', null),
       ),
-    ).$if(byBalance, (all) =>
-      all.leftJoin(owedByEach(p.businessId).as('owed'), 'owed.customer_id', 'c.id'),
     );
-    return withBalances(CUSTOMER_KEYS.cut(matching, order, p), p.today)
+    return withBalances(keysWith('s').cut(matching, order, p), p.today)
       .select(CUSTOMER_KEYS.key(order))
       .orderBy(CUSTOMER_KEYS.by(order));
   },

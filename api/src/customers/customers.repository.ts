@@ -113,4 +113,9 @@ export class CustomersRepository {
     await customerAlias.createMany({ data: { id, businessId, key, survivorId } });
     await this.delete(id);
   }
+
+  /** A payment takes this lock while it holds all its others, so take none after it. */
+  async mergeSums(mergedId: string, survivorId: string): Promise<void> {
+    await this.db.unchecked(sql`SELECT merge_customer_sums(${mergedId}, ${survivorId})`);
+  }
 }

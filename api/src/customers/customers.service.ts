@@ -100,6 +100,7 @@ export class CustomersService {
     await this.events.publish(new CustomersMerging(business.id, merged.id, survivor.id));
     await this.repository.mergeInto(merged, survivor.id);
     await this.repository.update(survivor.id, kept);
+    await this.repository.mergeSums(merged.id, survivor.id);
     return this.list.get(business, survivor.id);
   }
 

@@ -89,6 +89,6 @@ export class CustomerImportRepository {
   }
 
   analyzeAfterCommit(): void {
-    analyzeAfterCommit(this.db, ['customers', 'invoices']);
+    analyzeAfterCommit(this.db, ['customers', 'customer_sums', 'invoices']);
   }
 }

@@ -12,6 +12,7 @@ import { entryAdds } from '../billing/history/entry.sql';
 import { SELLER_NAME } from '../billing/invoices/invoice.sql';
 import { inScope, inPeriod, ofCustomer, type LedgerScope } from '../billing/ledger-scope';
 import { Keyset, type KeyPart, type KeysetValues, type Order, type Slice } from '../common/keyset';
+import { customerOf } from '../customers/customer.sql';
 import { compileOnce, type Params } from '../database/compile-once';
 import { Database } from '../database/database';
 import {
@@ -27,6 +28,7 @@ import {
   type Row,
   type RowOf,
   type Subquery,
+  type Value,
 } from '../database/sql';
 
 type Filters = LedgerScope & Pick<LedgerQuery, 'from' | 'to' | 'kind' | 'method' | 'customer'>;
@@ -165,13 +167,30 @@ const PAGE = compileOnce(
 
 const summed = aliased<{ e: 'movement_sums' }>();
 
-/** A business's own totals are ready by day. Those of one customer are added up from their entries. */
-function totalsByKind(
-  p: Params<Filters>,
-): Subquery<Pick<Row<'invoice_entries'>, 'business_id' | 'kind' | 'amount'>> {
+type TotalsByKind = Subquery<Pick<Row<'invoice_entries'>, 'business_id' | 'kind' | 'amount'>>;
+
+const wholeLedgerOf = (businessId: Value<string>, customer: Value<string>): TotalsByKind =>
+  qb
+    .selectFrom('customer_sums as s')
+    .crossJoinLateral(({ ref }) =>
+      unionAll(
+        ...COLLECTED_KINDS.map((kind) =>
+          qb.selectNoFrom([lit(kind).as('kind'), ref(`s.${kind}`).as('amount')]),
+        ),
+      ).as('k'),
+    )
+    .select(['s.business_id', 'k.kind', 'k.amount'])
+    .where('s.id', '=', customerOf(businessId, customer))
+    .where('k.amount', '>', lit(0));
+
+/** A business's totals are ready by day, and each customer's as a whole. Any others are added up. */
+function totalsByKind(p: Params<Filters>): TotalsByKind {
   const group = ['e.business_id', 'e.kind'] as const;
   const columns = [...group, total(eb.ref('e.amount')).as('amount')];
-  if (p.customer || !('businessId' in p)) return entries(p).select(columns).groupBy(group);
+  const addedUp = entries(p).select(columns).groupBy(group);
+  if (!('businessId' in p)) return addedUp;
+  if (p.customer)
+    return p.from || p.to || p.kind || p.method ? addedUp : wholeLedgerOf(p.businessId, p.customer);
   return qb
     .selectFrom('movement_sums as e')
     .select(columns)

@@ -1,6 +1,6 @@
 import { execFileSync } from 'node:child_process';
 import { join } from 'node:path';
-import { AGEING_BUCKETS, ageingKeyOf, daysBetween, monthStart, sumOf } from '@rigyard/core';
+import { AGEING_BUCKETS, daysBetween, monthStart, sumOf } from '@rigyard/core';
 import { parse } from 'papaparse';
 import { allPages } from '../machines/fixtures';
 import { ok } from '../support';
@@ -8,6 +8,9 @@ import { csvRows, summaryOf } from './books';
 
 export const sum = (rows, field = 'amount') => sumOf(rows.map((row) => row[field]));
 export const cents = (text) => Math.round(Number(text) * 100);
+
+const ageingKeyOf = (daysLate) =>
+  AGEING_BUCKETS.findLast(({ fromDaysLate }) => daysLate >= fromDaysLate)?.key ?? 'current';
 
 export function reportsOf(owner) {
   const file = (name, query = {}) =>
@@ -157,6 +160,14 @@ export async function expectBooksToAgree(owner, period: { from: string; to: stri
     deposits: sum(customers, 'deposits'),
   });
   expect(sum(ledger)).toBe(sum(sent, 'paid'));
+  for (const { id, balance, overdue } of customers) {
+    const theirs = sent.filter(({ customerId }) => customerId === id);
+    const late = theirs.filter((invoice) => invoice.overdue);
+    expect([balance, overdue]).toEqual([sum(theirs, 'balance'), sum(late, 'balance')]);
+    expect(await report('ledger-totals', { customer: id })).toEqual(
+      await report('ledger-totals', { customer: id, to: dashboard.today }),
+    );
+  }
   expect(summary).toMatchObject({
     collected: dashboard.collectedThisMonth,
     outstanding: sum(sent, 'balance'),

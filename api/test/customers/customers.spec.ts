@@ -72,6 +72,28 @@ describe('a customer', () => {
     expect(await similar({ name: 'F' })).toEqual([]);
   });
 
+  it('is paged by balance either way, and then by its present name', async () => {
+    const owner = await signUpOwner(server);
+    const owing = async (customerName, balance) => {
+      const invoice = await sentInvoice(owner, { customerName });
+      await ok(payCash(owner, invoice, invoice.total - balance));
+      return invoice.customerId;
+    };
+    const renamed = await owing('Alder', 500);
+    await owing('Birch', 500);
+    await owing('Cedar', 0);
+    await owing('Oak', 900);
+    await addCustomer(owner, { name: 'Ash' });
+    await ok(owner.patch(`/customers/${renamed}`, { name: 'Yew' }));
+    const paged = async (query) =>
+      (
+        await allPages(owner, `${owner.yard}/customers`, { sort: 'balance', limit: 2, ...query })
+      ).map(({ name }) => name);
+    expect(await paged({})).toEqual(['Oak', 'Birch', 'Yew', 'Ash', 'Cedar']);
+    expect(await paged({ direction: 'asc' })).toEqual(['Cedar', 'Ash', 'Yew', 'Birch', 'Oak']);
+    expect(await paged({ owing: true })).toEqual(['Oak', 'Birch', 'Yew']);
+  });
+
   it('refuses bad details beside their fields', async () => {
     const owner = await signUpOwner(server);
     const bad = { name: ' ', email: 'nobody', daysToPay: -1, taxRatePct: 31 };

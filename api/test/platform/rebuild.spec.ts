@@ -1,5 +1,6 @@
 import { Checks } from '../../src/common/checks';
 import { problemsFound } from '../billing/books';
+import { sentInvoice } from '../billing/fixtures';
 import { addMaintenance } from '../machines/fixtures';
 import { addListing, rentalIn } from '../rentals/fixtures';
 import { ok, signUp, signUpOwner, useServer } from '../support';
@@ -20,6 +21,7 @@ beforeAll(async () => {
   const withdrawn = await rate(await addListing(owner, { name: 'Roller' }), 1);
   await ok(renter.delete(`/ratings/${withdrawn.id}`));
   await rentalIn('active', owner, renter, machine);
+  await sentInvoice(owner);
   const views = [
     'machines',
     'maintenance-due',
@@ -55,6 +57,8 @@ it.each([
   ['DELETE FROM movement_sums', 'The totals by method and tax rate do not match'],
   ['DELETE FROM invoice_sums', 'The invoice totals do not match'],
   ['UPDATE customers SET invoice_count = 9', 'The list of customers does not match'],
+  ['DELETE FROM customer_sums', 'The customers’ balances do not match'],
+  ['DELETE FROM customer_dues', 'What customers have overdue does not match'],
 ])('after %s, verify names the fault and rebuild puts it right', async (damage, finding) => {
   const before = await seenByOwner();
   expect(await problemsFound(server)).toEqual([]);

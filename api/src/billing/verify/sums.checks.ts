@@ -1,7 +1,8 @@
-import { MOVEMENT_SUMS, type MovementSum } from '@rigyard/core';
+import { COLLECTED_KINDS, MOVEMENT_SUMS, type MovementSum } from '@rigyard/core';
 import { foundBy, mismatches, refill, rewrite, type Check } from '../../common/checks';
 import { aliased, countAll, lit, qb, sql, total } from '../../database/sql';
 import { dayColumnOf, entryAdds } from '../history/entry.sql';
+import { IS_OPEN, OWED } from '../invoices/invoice.sql';
 
 function moneyDays(): Check {
   const day = ['business_id', 'date'] as const;
@@ -82,5 +83,70 @@ function customers(): Check {
   };
 }
 
+function customerSums(): Check {
+  const customer = ['c.id', 'c.business_id', 'c.folded_name'] as const;
+  const stored = qb
+    .selectFrom('customer_sums as c')
+    .select([...customer, 'balance', ...COLLECTED_KINDS]);
+  const expected = qb
+    .selectFrom('customers as c')
+    .leftJoin('invoice_entries as e', 'e.customer_id', 'c.id')
+    .select(customer)
+    .select(({ selectFrom }) =>
+      selectFrom('invoices as i')
+        .select(total(OWED).as('owed'))
+        .whereRef('i.customer_id', '=', 'c.id')
+        .where(IS_OPEN)
+        .$asScalar()
+        .$notNull()
+        .as('balance'),
+    )
+    .select(({ eb, ref }) =>
+      COLLECTED_KINDS.map((kind) => total(ref('e.amount'), eb('e.kind', '=', lit(kind))).as(kind)),
+    )
+    .groupBy('c.id');
+  const problem = lit('The customers’ balances do not match the ledger.').as('problem');
+  return {
+    find: foundBy(
+      qb.selectFrom(mismatches(stored, expected).as('wrong')).select(['business_id', problem]),
+    ),
+    rebuild: refill('customer_sums', expected),
+  };
+}
+
+function customerDues(): Check {
+  const stored = qb
+    .selectFrom('customer_dues')
+    .select(['owed_by', 'due_date', 'balance'])
+    .where('balance', '<>', 0);
+  const expected = qb
+    .selectFrom('invoices as i')
+    .select(({ ref }) => [
+      ref('i.customer_id').$notNull().as('owed_by'),
+      ref('i.due_date').$notNull().as('due_date'),
+      total(OWED).as('balance'),
+    ])
+    .where(IS_OPEN)
+    .groupBy(['i.customer_id', 'i.due_date']);
+  return {
+    find: foundBy(
+      qb
+        .selectFrom(mismatches(stored, expected).as('wrong'))
+        .leftJoin('customers as c', 'c.id', 'wrong.owed_by')
+        .select([
+          'c.business_id',
+          lit('What customers have overdue does not match the invoices.').as('problem'),
+        ]),
+    ),
+    rebuild: refill('customer_dues', expected),
+  };
+}
+
 /** The tables that triggers keep, each against the records that it sums. */
-export const SUM_CHECKS: Check[] = [moneyDays(), invoiceSums(), customers()];
+export const SUM_CHECKS: Check[] = [
+  moneyDays(),
+  invoiceSums(),
+  customers(),
+  customerSums(),
+  customerDues(),
+];
