@@ -1,5 +1,5 @@
 import { Injectable } from '@nestjs/common';
-import type { Day, Money } from '@rigyard/core';
+import { AGEING_BUCKETS, type Day, type Money } from '@rigyard/core';
 import { IS_OPEN, OWED } from '../../billing/invoices/invoice.sql';
 import type { PageWindow } from '../../common/paging';
 import { compileOnce, type Params } from '../../database/compile-once';
@@ -7,33 +7,43 @@ import { Database } from '../../database/database';
 import {
   aliased,
   allOf,
+  cast,
   countAll,
   jsonArrayFrom,
   lit,
   qb,
   sql,
   total,
+  type Expression,
   type RowOf,
   type Value,
 } from '../../database/sql';
 import { isOwedOn } from './owed.sql';
 
-export interface OwedByDueDate {
-  dueDate: Day;
+export interface OwedByAge {
+  /** A place in `AGEING_BUCKETS`. */
+  bucket: number;
   count: number;
   balance: Money;
 }
 
-const byDueDate = (day: Value<Day>) =>
+const LATE_FROM = AGEING_BUCKETS.slice(1).map(({ fromDaysLate }) => lit(fromDaysLate));
+
+const bucketOn = (day: Value<Day>, dueDate: Expression<Day | null>) =>
+  sql<number>`width_bucket(${cast(day, 'date')} - ${dueDate}, ARRAY[${sql.join(LATE_FROM)}])`.as(
+    'bucket',
+  );
+
+const byAge = (day: Value<Day>) =>
   qb
     .selectFrom('owed_spans as o')
     .where(isOwedOn(day))
     .select(({ eb, ref }) => [
-      'o.due_date as dueDate',
+      bucketOn(day, ref('o.due_date')),
       countAll(eb('o.balance', '>', lit(0))).as('count'),
       total(ref('o.balance')).as('balance'),
     ])
-    .groupBy('o.due_date');
+    .groupBy('bucket');
 
 const eb = aliased<{ c: 'customers' }>();
 
@@ -80,7 +90,7 @@ const CUSTOMERS = compileOnce((p: Params<PageValues>) => {
       'c.name',
       'c.folded_name as foldedName',
       held.as('held'),
-      jsonArrayFrom(byDueDate(p.on).where('o.customer_id', '=', eb.ref('c.id'))).as('owed'),
+      jsonArrayFrom(byAge(p.on).where('o.customer_id', '=', eb.ref('c.id'))).as('owed'),
     ])
     .orderBy('c.folded_name')
     .orderBy('c.id');
@@ -93,20 +103,20 @@ const openSums = (businessId: string) =>
 export class AgeingRepository {
   constructor(private readonly db: Database) {}
 
-  now(businessId: string): Promise<OwedByDueDate[]> {
+  now(businessId: string, today: Day): Promise<OwedByAge[]> {
     return this.db.rows(
       openSums(businessId)
         .select(({ ref }) => [
-          ref('i.due_date').$notNull().as('dueDate'),
+          bucketOn(today, ref('i.due_date')),
           total(ref('i.count')).as('count'),
           total(OWED).as('balance'),
         ])
-        .groupBy('i.due_date'),
+        .groupBy('bucket'),
     );
   }
 
-  on(businessId: string, day: Day): Promise<OwedByDueDate[]> {
-    return this.db.rows(byDueDate(day).where('o.business_id', '=', businessId));
+  on(businessId: string, day: Day): Promise<OwedByAge[]> {
+    return this.db.rows(byAge(day).where('o.business_id', '=', businessId));
   }
 
   customers(

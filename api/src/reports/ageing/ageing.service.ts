@@ -1,14 +1,11 @@
 import { Injectable, type StreamableFile } from '@nestjs/common';
 import {
   AGEING_BUCKETS,
-  ageingKeyOf,
-  daysBetween,
   sumOf,
   type Ageing,
   type AsOfQuery,
   type BalancesQuery,
   type CustomerBalance,
-  type Day,
   type Money,
   type Page,
 } from '@rigyard/core';
@@ -16,23 +13,15 @@ import type { BusinessContext } from '../../common/access/actor';
 import { Clock } from '../../common/clock';
 import { pageOf, windowOf } from '../../common/paging';
 import { figure, listAsCsv, type Columns } from '../list-as-csv';
-import { AgeingRepository, type OwedByDueDate } from './ageing.repository';
+import { AgeingRepository, type OwedByAge } from './ageing.repository';
 
 const balanceOf = (rows: { balance: Money }[]): Money => sumOf(rows.map(({ balance }) => balance));
 
-/** Due dates repeat from customer to customer, so each one's bucket is worked out once. */
-function bucketsOn(asOf: Day): (owed: OwedByDueDate[]) => Ageing['buckets'] {
-  const keys = new Map<Day, string>();
-  return (owed) => {
-    for (const { dueDate } of owed) {
-      if (!keys.has(dueDate)) keys.set(dueDate, ageingKeyOf(daysBetween(dueDate, asOf)));
-    }
-    return AGEING_BUCKETS.map(({ key, label }) => {
-      const rows = owed.filter(({ dueDate }) => keys.get(dueDate) === key);
-      return { key, label, count: sumOf(rows.map(({ count }) => count)), balance: balanceOf(rows) };
-    });
-  };
-}
+const bucketsOf = (owed: OwedByAge[]): Ageing['buckets'] =>
+  AGEING_BUCKETS.map(({ key, label }, at) => {
+    const { count = 0, balance = 0 } = owed.find(({ bucket }) => bucket === at) ?? {};
+    return { key, label, count, balance };
+  });
 
 const COLUMNS: Columns<CustomerBalance> = {
   Customer: ({ name }) => name,
@@ -56,8 +45,8 @@ export class AgeingService {
 
   async ageing({ id, currency, timeZone }: BusinessContext, { on }: AsOfQuery): Promise<Ageing> {
     const asOf = on ?? this.clock.today(timeZone);
-    const owed = await (on ? this.owed.on(id, on) : this.owed.now(id));
-    return { currency, asOf, total: balanceOf(owed), buckets: bucketsOn(asOf)(owed) };
+    const owed = await (on ? this.owed.on(id, on) : this.owed.now(id, asOf));
+    return { currency, asOf, total: balanceOf(owed), buckets: bucketsOf(owed) };
   }
 
   async balances(
@@ -66,7 +55,6 @@ export class AgeingService {
   ): Promise<Page<CustomerBalance>> {
     const { on = this.clock.today(timeZone) } = query;
     const window = windowOf(query, 'text', 'id');
-    const bucketsOf = bucketsOn(on);
     return pageOf(
       await this.owed.customers(businessId, on, window),
       window,
