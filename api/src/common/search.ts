@@ -32,16 +32,21 @@ export function searchValues(q: string | undefined, match?: Match): SearchValues
 export const phraseValues = (q: string | undefined, match?: Match): SearchValues =>
   searchValues(q?.replace(/\s/g, ''), match);
 
-/** `text` is a `search_text`, and `name` is the record's name as it was typed. */
-export const isFound = (
+/** `text` is a `search_text`. */
+export const hasWords = (
   text: Expression<string>,
-  name: Expression<string>,
-  p: Params<SearchValues>,
+  p: SearchValues | Params<SearchValues>,
 ): Condition =>
   allOf(
     // A trigram index serves a plain LIKE, but not LIKE ALL.
     p.mainPattern && sql`${text} LIKE ${p.mainPattern}`,
     p.otherPatterns && sql`${text} LIKE ALL(${p.otherPatterns})`,
     p.exceptPattern && sql`${text} NOT LIKE ${p.exceptPattern}`,
-    p.symbolPattern && sql`${name} LIKE ${p.symbolPattern}`,
   );
+
+/** `name` is the record's name as it was typed, for a search that has only symbols. */
+export const isFound = (
+  text: Expression<string>,
+  name: Expression<string>,
+  p: Params<SearchValues>,
+): Condition => allOf(hasWords(text, p), p.symbolPattern && sql`${name} LIKE ${p.symbolPattern}`);

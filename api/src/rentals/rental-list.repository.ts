@@ -9,13 +9,13 @@ import {
   type RentalView,
 } from '@rigyard/core';
 import { Keyset, type KeyPart, type KeysetValues, type Order, type Slice } from '../common/keyset';
-import type { Match } from '../common/search';
+import { hasWords, phraseValues } from '../common/search';
 import { compileOnce, type Params } from '../database/compile-once';
 import { Database } from '../database/database';
 import {
   aliased,
   allOf,
-  containing,
+  arrayOf,
   qb,
   sql,
   unionAll,
@@ -23,8 +23,8 @@ import {
   type RowOf,
   type Value,
 } from '../database/sql';
+import { HireSearchRepository, type Leads } from './hire-search.repository';
 import { detailsOf, RENTAL_DETAILS, RENTALS, VIEWS, type RentalRow } from './rental.sql';
-import { matchesOf, phraseOf, waysFor } from './search.sql';
 
 const eb = aliased<{ r: 'rentals' }>();
 
@@ -41,40 +41,49 @@ interface Filter extends Pick<RentalQuery, 'state' | 'machineId' | 'customerId'>
 
 type Given = { [Name in keyof Filter]: Value<NonNullable<Filter[Name]>> };
 
+const VIEWS_OF_A_DAY: RentalView[] = ['goingOut', 'dueBack', 'overdue', 'dueToBill'];
+
+/** A day's few are gathered first, so that the planner does not walk every later booking to meet them. */
+function inView(view: keyof typeof VIEWS, ofParty: Condition, today: Value<Day>): Condition {
+  const isShown = VIEWS[view](today);
+  if (!VIEWS_OF_A_DAY.includes(view)) return isShown;
+  const ids = RENTALS.select('r.id').where(ofParty).where(isShown);
+  return eb('r.id', '=', sql<string>`ANY(${arrayOf(ids)})`);
+}
+
 function wanted(p: Given, side: RentalSide, view?: RentalView): Condition {
   const { party, archived } = SIDES[side];
+  const ofParty = eb(party, '=', p.partyId);
   return allOf(
-    eb(party, '=', p.partyId),
+    ofParty,
     side === 'renter' && eb.not('r.deleted_by_renter'),
-    view && view !== 'archived' ? VIEWS[view](p.today) : eb(archived, '=', view === 'archived'),
+    view && view !== 'archived'
+      ? inView(view, ofParty, p.today)
+      : eb(archived, '=', view === 'archived'),
     p.state && eb('r.state', '=', p.state),
     p.machineId && eb('r.machine_id', '=', p.machineId),
     p.customerId && eb('r.customer_id', '=', p.customerId),
   );
 }
 
-/** The ways in which a search can find a rental. A renter's looks only at what they are shown. */
-function waysToMatch(side: RentalSide, partyId: string, q: string, match?: Match): Condition[] {
-  if (side === 'owner') {
-    const { contracts, customers, machines } = matchesOf(partyId, q, match);
-    return [
-      eb('r.contract_id', 'in', contracts),
-      eb('r.customer_id', 'in', customers),
-      eb('r.machine_id', 'in', machines),
-    ];
-  }
-  const words = eb
-    .selectFrom('contracts as c')
-    .innerJoin('businesses as b', 'b.id', 'c.business_id')
-    .leftJoin('machines as m', 'm.id', 'r.machine_id')
-    .select(({ ref, fn }) =>
-      sql<string>`concat_ws(' ', ${ref('c.search_text')}, fold(${ref('b.name')}), fold(${fn.coalesce('m.name', 'r.machine_name')}), '')`.as(
-        'words',
-      ),
-    )
-    .whereRef('c.id', '=', 'r.contract_id');
-  return [eb(words, 'like', containing(phraseOf(q, match)))];
-}
+const LEADS: Leads = {
+  contracts: (ids) => eb('r.contract_id', '=', ids),
+  customers: (ids) => eb('r.customer_id', '=', ids),
+  machines: (ids) => eb('r.machine_id', '=', ids),
+};
+
+/** A renter's search looks only at what they are shown. */
+const SHOWN_TO_RENTER = eb
+  .selectFrom('contracts as c')
+  .innerJoin('businesses as b', 'b.id', 'c.business_id')
+  .leftJoin('machines as m', 'm.id', 'r.machine_id')
+  .select(({ ref, fn }) =>
+    sql<string>`concat_ws(' ', ${ref('c.search_text')}, fold(${ref('b.name')}), fold(${fn.coalesce('m.name', 'r.machine_name')}), '')`.as(
+      'words',
+    ),
+  )
+  .whereRef('c.id', '=', 'r.contract_id')
+  .$asScalar();
 
 const SEQ: KeyPart = [eb.ref('r.seq'), 'whole'];
 
@@ -111,7 +120,10 @@ const OF_CONTRACTS = compileOnce((p: Params<{ ids: string[] }>) =>
 
 @Injectable()
 export class RentalListRepository {
-  constructor(private readonly db: Database) {}
+  constructor(
+    private readonly db: Database,
+    private readonly search: HireSearchRepository,
+  ) {}
 
   async page(
     side: RentalSide,
@@ -126,7 +138,11 @@ export class RentalListRepository {
       order,
       paging,
     );
-    const ways = waysFor(match, (part) => waysToMatch(side, partyId, q, part));
+    const ways =
+      side === 'owner'
+        ? await this.search.ways(partyId, q, LEADS, match)
+        : [hasWords(SHOWN_TO_RENTER, phraseValues(q, match))];
+    if (ways.length === 0) return [];
     const found = unionAll(...ways.map((way) => first.where(way)));
     const rows = await this.db.rows(qb.selectFrom(found.as('found')).select('id'), {
       isSearch: true,

@@ -22,6 +22,7 @@ import { ContractsRepository } from './contracts/contracts.repository';
 import { ContractsService } from './contracts/contracts.service';
 import { CounterBookingService } from './contracts/counter-booking.service';
 import { MachineMovesService } from './machine-moves.service';
+import { HireSearchRepository } from './hire-search.repository';
 import { RentalListRepository } from './rental-list.repository';
 import { OverdueNoticesService } from './today/overdue-notices.service';
 import { OverdueRepository } from './today/overdue.repository';
@@ -65,6 +66,7 @@ import { RentalsService } from './rentals.service';
     CounterBookingService,
     MachineMovesService,
     RentalListRepository,
+    HireSearchRepository,
     OverdueNoticesService,
     OverdueRepository,
     TodayRepository,

@@ -329,6 +329,26 @@ it('finds contracts and rentals by customer, machine, number, order number and s
     expect([await ids('contracts', { q }), await ids('rentals', { q })]).toEqual([[], []]);
 });
 
+it('finds each hire once, exact matches first, however many customers match', async () => {
+  const hire = async (name, machineName) => {
+    const counter = await counterOf(server, owner, { name });
+    return ok(counter.ask([await at.machine({ name: machineName })], 3));
+  };
+  const exact = await hire('Rollers Ltd', 'Roller');
+  const byCustomer = await hire('Rollerton', 'Lift');
+  await hire('Birch', 'Dumper');
+  const byMachine = await hire('Oak', 'Trench roller');
+  const expected = [exact, byMachine, byCustomer];
+  for (const namesakes of [0, 600]) {
+    await server.sql(`INSERT INTO customers (business_id, name, created_at)
+      SELECT '${exact.businessId}', 'Roller ' || n, now() FROM generate_series(1, ${namesakes}) n`);
+    expect(await ids('contracts', { q: 'roller' })).toEqual(expected.map(({ id }) => id));
+    expect(await ids('rentals', { q: 'roller' })).toEqual(
+      expected.map(({ rentals }) => rentals[0].id),
+    );
+  }
+});
+
 describe('a renter', () => {
   it('is quoted their own tax rate at that yard', async () => {
     const [renter, machine] = [await signUp(server), await addListing(owner)];

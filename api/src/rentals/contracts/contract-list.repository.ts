@@ -15,8 +15,8 @@ import {
   type Condition,
   type RowOf,
 } from '../../database/sql';
+import { HireSearchRepository, type Leads } from '../hire-search.repository';
 import { RENTALS, VIEWS } from '../rental.sql';
-import { matchesOf, waysFor } from '../search.sql';
 import {
   CLAIM_COLUMNS,
   CONTRACT_COLUMNS,
@@ -80,9 +80,19 @@ const CONTRACT_VIEWS: Record<ContractView, (businessId: string, today: Day) => C
     ),
 };
 
+const LEADS: Leads = {
+  contracts: (ids) => eb('c.id', '=', ids),
+  customers: (ids) => eb('c.customer_id', '=', ids),
+  machines: (ids) =>
+    eb('c.id', 'in', RENTALS.select('r.contract_id').where('r.machine_id', '=', ids)),
+};
+
 @Injectable()
 export class ContractListRepository {
-  constructor(private readonly db: Database) {}
+  constructor(
+    private readonly db: Database,
+    private readonly search: HireSearchRepository,
+  ) {}
 
   byId(id: string): Promise<ContractRow | undefined> {
     return this.db.row(BY_ID({ id }));
@@ -105,14 +115,8 @@ export class ContractListRepository {
     const key = CONTRACT_KEYS.key(order);
     if (!q) return this.db.rows(detailsOf(page).select(key));
     if (!fold(q)) return [];
-    const ways = waysFor(match, (part) => {
-      const { contracts, customers, machines } = matchesOf(businessId, q, part);
-      return [
-        eb('c.id', 'in', contracts),
-        eb('c.customer_id', 'in', customers),
-        eb('c.id', 'in', RENTALS.select('r.contract_id').where('r.machine_id', 'in', machines)),
-      ];
-    });
+    const ways = await this.search.ways(businessId, q, LEADS, match);
+    if (ways.length === 0) return [];
     const found = unionAll(...ways.map((way) => page.select('c.id').where(way)));
     return this.db.rows(detailsOf(newest.where(isAmong(found))).select(key), { isSearch: true });
   }
