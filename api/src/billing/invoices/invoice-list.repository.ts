@@ -16,7 +16,7 @@ import {
   type Order,
   type Slice,
 } from '../../common/keyset';
-import { isFound, type Match, type SearchValues } from '../../common/search';
+import { isFound, type Match } from '../../common/search';
 import { compileOnce, type Params } from '../../database/compile-once';
 import { Database } from '../../database/database';
 import {
@@ -38,7 +38,12 @@ import {
 } from '../../database/sql';
 import { inScope, inPeriod, ofCustomer, type LedgerScope } from '../ledger-scope';
 import { BUSINESS_NAME, INVOICES, IS_OPEN, OWED } from './invoice.sql';
-import { invoiceSearchValues, numberRuns } from './number-search';
+import {
+  invoiceSearchValues,
+  numberRuns,
+  wholeNameIn,
+  type InvoiceSearchValues,
+} from './invoice-search';
 
 export interface InvoiceSearch {
   scope: LedgerScope;
@@ -48,7 +53,7 @@ export interface InvoiceSearch {
 }
 
 type Filters = LedgerScope &
-  SearchValues &
+  InvoiceSearchValues &
   Pick<InvoiceListQuery, 'state' | 'customer' | 'from' | 'to'> & {
     today?: Day;
     todayByZone?: JsonText<Record<string, Day>>;
@@ -62,7 +67,8 @@ const filtersOf = ({ scope, query, today }: InvoiceSearch, match?: Match): Filte
   customer: query.customer || undefined,
   from: query.from,
   to: query.to,
-  ...invoiceSearchValues(query.q, match),
+  ...(('businessId' in scope && wholeNameIn(query.q, match)) ||
+    invoiceSearchValues(query.q, match)),
   ...(typeof today === 'string' ? { today } : { todayByZone: json(today) }),
   ...scope,
 });
@@ -116,6 +122,7 @@ function matching(p: Params<Filters>, [unpaid, overdue, depositToSettle]: Flags)
     isOwn
       ? isFound(eb.ref('i.search_text'), eb.ref('i.customer_name'), p)
       : isFound(BILL_TEXT, BUSINESS_NAME, p),
+    p.exactName && sql`sort_text(${eb.ref('i.customer_name')}) = ${p.exactName}`,
     flagged(unpaid, IS_OPEN),
     flagged(overdue, isOverdue(p)),
     flagged(depositToSettle, eb('i.deposit_to_settle', '>', lit(0))),
@@ -197,10 +204,13 @@ export class InvoiceListRepository {
     const isInRuns = order.startsWith('newest') && match !== 'exact';
     const runs = isInRuns ? await this.spansOfNumbers(search) : [];
     if (order === 'newest desc') runs.reverse();
+    const filters = filtersOf(search, match);
+    // All of a run match. Given the pattern too, the planner would fetch and sort the whole run.
+    if (runs.length > 0) filters.mainPattern = undefined;
     const rows: RowOf<typeof PAGE>[] = [];
     for (const span of runs.length > 0 ? runs : [await this.spanOfDates(search)]) {
       const left = isPlain(search) ? undefined : take - rows.length;
-      const values = { after, take: left, ...span, ...filtersOf(search, match) };
+      const values = { after, take: left, ...span, ...filters };
       const query = PAGE(values, order, ...flagsOf(search));
       rows.push(...(await this.db.rows(query, { isSearch: !!search.query.q })));
       if (rows.length === take) break;

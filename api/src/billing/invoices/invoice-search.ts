@@ -4,9 +4,23 @@ import { phraseValues, type Match, type SearchValues } from '../../common/search
 
 const PADDED_DIGITS = 5;
 const MOST_DIGITS = 10;
+/** Where `sort_text` cuts a name. */
+const SORT_TEXT_LENGTH = 100;
 
 /** The digits of a search such as "INV-1", which a great many numbers start with. */
 const startOfNumber = (q = ''): string | undefined => /^inv(\d{1,3})$/.exec(fold(q))?.[1];
+
+export interface InvoiceSearchValues extends SearchValues {
+  /** A whole name, folded. */
+  exactName?: string;
+}
+
+/** What is no number can match exactly only as the name, which an index has in the list's order. */
+export function wholeNameIn(q = '', match?: Match): InvoiceSearchValues | undefined {
+  const exactName = fold(q);
+  const isName = !/^(inv\d+)?$/.test(exactName) && exactName.length < SORT_TEXT_LENGTH;
+  return match === 'exact' && isName ? { exactName } : undefined;
+}
 
 /** The start of a number is not looked for in the last field, which is the name. */
 export function invoiceSearchValues(q: string | undefined, match?: Match): SearchValues {
