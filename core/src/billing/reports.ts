@@ -146,9 +146,6 @@ export const AGEING_BUCKETS = [
 ] as const;
 export type AgeingKey = (typeof AGEING_BUCKETS)[number]['key'];
 
-export const ageingKeyOf = (daysLate: number): AgeingKey =>
-  AGEING_BUCKETS.filter(({ fromDaysLate }) => daysLate >= fromDaysLate).at(-1)?.key ?? 'current';
-
 export interface Ageing {
   currency: string;
   asOf: Day;
