@@ -5,6 +5,9 @@ import { Clock } from '../common/clock';
 import type { ActResult } from './acts.service';
 import { SignUpsRepository } from './sign-ups.repository';
 
+const NOT_INVITED =
+  'This server is closed to new accounts, and that address has no open invitation. Check it, or ask for a new one.';
+
 @Injectable()
 export class SignUpsService {
   constructor(
@@ -25,6 +28,6 @@ export class SignUpsService {
   async admit(email?: string): Promise<void> {
     if (await this.areOpen()) return;
     if (email && (await this.signUps.isInvited(email, this.clock.now()))) return;
-    throw new ApiError('sign_ups_closed', SIGN_UPS_CLOSED);
+    throw new ApiError('sign_ups_closed', email ? NOT_INVITED : SIGN_UPS_CLOSED);
   }
 }
