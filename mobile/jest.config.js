@@ -11,10 +11,39 @@ const SOURCE_PACKAGES = [
   'standard-navigation',
 ];
 
+// The preset's Babel takes 100 s to compile React Native and the app, and again for each platform.
+const swc = (platform, parser) => [
+  '@swc/jest',
+  {
+    jsc: {
+      target: 'es2022',
+      parser,
+      transform: {
+        react: { runtime: 'automatic', importSource: 'nativewind' },
+        useDefineForClassFields: false,
+        optimizer: {
+          simplify: false,
+          globals: { vars: { 'process.env.EXPO_OS': `'${platform}'` } },
+        },
+      },
+    },
+  },
+];
+
 const project = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
   testMatch: ['<rootDir>/test/**/*.spec.{ts,tsx}'],
+  transform: {
+    '\\.tsx?$': swc(platform, { syntax: 'typescript', tsx: true }),
+    '\\.jsx?$': swc(platform, {
+      syntax: 'flow',
+      jsx: true,
+      all: true,
+      components: true,
+      enums: true,
+    }),
+  },
   transformIgnorePatterns: [`/node_modules/(?!${SOURCE_PACKAGES.join('|')})`, '/core/dist/'],
   moduleNameMapper: {
     '^@/(.*)$': '<rootDir>/$1',
