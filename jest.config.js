@@ -4,8 +4,6 @@ const SWC = {
     parser: { syntax: 'typescript', decorators: true },
     transform: { legacyDecorator: true, decoratorMetadata: true, useDefineForClassFields: false },
   },
-  // `import()` stays as it is, to load packages that are only ES modules.
-  module: { ignoreDynamic: true },
 };
 
 const project = (name) => ({
@@ -21,5 +19,8 @@ module.exports = {
   maxWorkers: '100%',
   // An embedded database never gives its WebAssembly memory back.
   workerIdleMemoryLimit: '2GB',
-  projects: [project('core'), project('api')],
+  projects: [
+    project('core'),
+    { ...project('api'), runtime: require.resolve('./api/test/support/jest-runtime') },
+  ],
 };

@@ -1,0 +1,20 @@
+// Jest loads and warms up every module anew for each spec file, which for the server takes longer
+// than the tests do. So only the tests' own files run in its sandbox: Node loads the rest, once a worker.
+require('@swc-node/register');
+const { createRequire } = require('node:module');
+const { join } = require('node:path');
+
+// The app's tests have an older Jest, whose packages come first.
+const { default: Runtime } = createRequire(require.resolve('jest'))('jest-runtime');
+
+const isSandboxed = (file) =>
+  file.startsWith(join(__dirname, '..')) && file !== join(__dirname, 'stand-in.ts');
+
+module.exports = class extends Runtime {
+  requireModuleOrMock(from, name) {
+    const nodeRequire = createRequire(from);
+    return isSandboxed(nodeRequire.resolve(name))
+      ? super.requireModuleOrMock(from, name)
+      : nodeRequire(name);
+  }
+};
