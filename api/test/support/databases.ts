@@ -28,6 +28,9 @@ async function migratedTemplate() {
     const engine = await startEngine({});
     const connection = connectToEngine(engine);
     await withClient(connection, migrate);
+    // PostgreSQL's own templates are half of the files that each start would unpack.
+    await engine.exec('UPDATE pg_database SET datistemplate = false');
+    for (const name of ['template0', 'template1']) await engine.exec(`DROP DATABASE ${name}`);
     await engine.exec('CHECKPOINT');
     const dump = await engine.dumpDataDir('none');
     await connection.close();
