@@ -1,10 +1,13 @@
 import { button, expect, field, signUp, signUpOwner, test, text } from './support';
 
 async function openSection(page, name) {
-  await expect(async () => {
-    if (await button(page, 'Back').isVisible()) await button(page, 'Back').click();
-    await button(page, 'Open menu').click({ timeout: 1000 });
-  }).toPass();
+  const corner = button(page, /^(Back|Open menu)$/).last();
+  while ((await corner.getAttribute('aria-label')) === 'Back') {
+    const left = page.url();
+    await corner.click();
+    await expect(page).not.toHaveURL(left);
+  }
+  await button(page, 'Open menu').click();
   await page.getByRole('link', { name }).click();
 }
 
