@@ -3,10 +3,11 @@ import { chromiumOptions } from './scripts/chromium';
 
 export default defineConfig({
   testDir: 'e2e',
-  workers: '100%',
+  // A test often waits, as for a button that has only just appeared.
+  workers: '150%',
   fullyParallel: true,
   timeout: 180_000,
-  expect: { timeout: 15_000 },
+  expect: { timeout: 15_000, toPass: { timeout: 30_000 } },
   forbidOnly: true,
   reporter: 'list',
   use: {

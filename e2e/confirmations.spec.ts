@@ -38,8 +38,9 @@ function watchButtons() {
 
 for (const [name, prepare] of Object.entries(WALKS)) {
   if (typeof prepare === 'string') continue;
+  const title = `${name}: a double tap, a changed record and a lost reply`;
 
-  test(`${name}: a double tap, a changed record and a lost reply`, async ({ server, openApp }) => {
+  test(title, { tag: '@faults' }, async ({ server, openApp }) => {
     const owner = await signUpOwner(server);
     const {
       as = owner,
