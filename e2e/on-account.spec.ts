@@ -39,6 +39,8 @@ test('a deposit, one transfer and its credit, checked on the customer’s own de
   await ok(owner.post(`${rental}/check-out`));
   await ok(owner.post(`/invoices/${(await ok(owner.post(`${rental}/return`))).invoiceId}/send`));
   await page.goto(`/contracts/${contract.id}`);
+  // The cached contract shows first, with no invoice for the deposit to pay.
+  await expect(button(page, 'Open invoice')).toBeVisible();
   await button(page, 'Settle deposit').click();
   await expect(field(page, 'Hand back')).toHaveValue('390.00');
   await field(page, 'Hand back').fill('350');
