@@ -1,10 +1,12 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
 import { chromiumOptions } from './scripts/chromium';
 
 export default defineConfig({
   testDir: 'e2e',
   // A test often waits, as for a button that has only just appeared.
-  workers: '150%',
+  // A percentage would also count the cores that this process may not use.
+  workers: Math.ceil(availableParallelism() * 1.5),
   fullyParallel: true,
   timeout: 180_000,
   expect: { timeout: 15_000, toPass: { timeout: 30_000 } },
