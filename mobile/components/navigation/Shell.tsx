@@ -1,11 +1,19 @@
 import { useCallback, useRef, useState, type ReactElement, type ReactNode } from 'react';
-import { Keyboard, View } from 'react-native';
+import { Keyboard, Platform, View } from 'react-native';
 import { Drawer } from 'react-native-drawer-layout';
 import { OpenMenuContext } from '@/components/ui';
 import { COLORS, LAYOUT } from '@/constants/theme';
 import { useIsDesktop } from '@/hooks/use-is-desktop';
 import { Menu } from './Menu';
 import { useOpenDrawer } from './use-open-drawer';
+
+const DRAWER = { width: LAYOUT.drawer, backgroundColor: COLORS.card };
+
+// The web drawer would ease away slowly, over the screen just chosen. This starts it half-way out.
+const QUICK_EXIT = Platform.OS === 'web' && {
+  ...DRAWER,
+  transition: 'transform 0.2s ease-out -0.08s',
+};
 
 interface Props {
   hasMenu: boolean;
@@ -40,7 +48,7 @@ export function Shell({ hasMenu, children }: Props): ReactElement {
       // A swipe from the edge means Back.
       swipeEnabled={isOpen}
       overlayAccessibilityLabel="Close menu"
-      drawerStyle={{ width: LAYOUT.drawer, backgroundColor: COLORS.card }}
+      drawerStyle={(!isOpen && QUICK_EXIT) || DRAWER}
       // A closed drawer is only moved aside, where keyboards and screen readers would still find it.
       renderDrawerContent={() =>
         (isUsable || isSlidOut) && (
