@@ -119,7 +119,8 @@ it("stops a suspended business's trade, and leaves both sides their records", as
     body: { code: 'suspended', message: expect.stringContaining('Fraud') },
   });
   expect((await ok(owner.get('/me'))).memberships[0].business.suspendedFor).toBe('Fraud');
-  for (const side of [owner, renter]) await ok(side.get(`/invoices/${id}`));
+  for (const side of [owner, renter])
+    expect((await ok(side.get(`/invoices/${id}`))).sellerSuspended).toBe(true);
   const paid = await renter.post(`/invoices/${id}/card-payments`, {
     amount: 100,
     cardToken: 'test_ok',
@@ -133,6 +134,7 @@ it("stops a suspended business's trade, and leaves both sides their records", as
   await run('restore-business', owner.business.id);
   expect(await offered()).toEqual([1, 200]);
   await ok(rename());
+  expect(await ok(renter.get(`/invoices/${id}`))).not.toHaveProperty('sellerSuspended');
 });
 
 it('keeps a listing down whatever its owner sets', async () => {

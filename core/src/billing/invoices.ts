@@ -104,6 +104,8 @@ export interface Invoice extends InvoiceSummary {
   /** On a draft: the customer's own terms, which set the due date if it has none. */
   daysToPay: number | null;
   seller: Seller;
+  /** Present while the business is suspended, and so takes no cards. */
+  sellerSuspended?: boolean;
   timeZone: string;
   /** Newest first, with pending and failed card attempts. */
   payments: Payment[];

@@ -1,4 +1,4 @@
-import { isOpenInvoice } from '@rigyard/core';
+import { isOpenInvoice, NOT_TRADING } from '@rigyard/core';
 import { useState, type ReactElement } from 'react';
 import { HeldOffer } from '@/components/held/ApplyHeldSheet';
 import { SharingCard } from '@/components/links/SharingCard';
@@ -42,8 +42,8 @@ export function InvoiceDetail({ record, load, back }: Props): ReactElement {
   const followCard = useCardOutcome(invoice);
   const isDesktop = useIsDesktop();
   const health = useHealth();
-  const paysElsewhere =
-    isCustomer && isOpenInvoice(invoice.state) && !!health && !tokenizerFor(health);
+  const owes = isCustomer && isOpenInvoice(invoice.state);
+  const paysElsewhere = owes && !!health && !tokenizerFor(health);
 
   async function share(): Promise<void> {
     const outcome = await shareLink(appLink(`/invoices/${invoice.id}`), invoice.number);
@@ -59,6 +59,9 @@ export function InvoiceDetail({ record, load, back }: Props): ReactElement {
       {manages && <HeldOffer invoice={invoice} onApply={() => setTask({ name: 'applyHeld' })} />}
       {entries.length === 0 && !!invoice.voidReason && (
         <YardNotice title="Why it is void" message={invoice.voidReason} />
+      )}
+      {owes && invoice.sellerSuspended && (
+        <YardNotice title="No card payments" message={NOT_TRADING} />
       )}
       {paysElsewhere && (
         <YardNotice

@@ -23,7 +23,7 @@ export interface InvoiceActions {
 
 export function useInvoiceActions(invoice: Invoice, onStart: StartTask): InvoiceActions {
   const { manages, isCustomer } = useInvoiceRoles(invoice);
-  const takesCards = !!tokenizerFor(useHealth());
+  const takesCards = !!tokenizerFor(useHealth()) && !invoice.sellerSuspended;
   const opens = (label: string, task: InvoiceTask): ButtonProps => ({
     label,
     onPress: () => onStart(task),

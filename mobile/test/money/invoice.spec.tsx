@@ -64,6 +64,12 @@ test('a card is asked for 71500 yen, and its number is neither sent nor stored',
   expect(JSON.stringify([cannedApi.sent, stored.mock.calls])).not.toMatch(/4242 ?4242 ?4242/);
 });
 
+test("a suspended yard's customer is told so, and is not asked for a card", async () => {
+  await openInvoice(bill({ sellerSuspended: true }), 'renter');
+  expect(screen.getByText(/This business is suspended/)).toBeTruthy();
+  expect(screen.queryByText('Pay by card')).toBeNull();
+});
+
 test('a mistyped number, a real card in a trial and an expired card never leave the device', async () => {
   await openInvoice(bill(), 'renter');
   await payWith('4242 4242 4242 4241');

@@ -52,6 +52,7 @@ export const toInvoice = (row: InvoiceDetailRow, today: Day, customerUserId?: st
     customerKey: row.customerKey,
     daysToPay: row.daysToPay,
     seller: row.seller,
+    sellerSuspended: row.sellerSuspended ? true : undefined,
     timeZone: row.timeZone,
     payments: row.payments,
     replaces: toLink(row.replaces, customerUserId),

@@ -79,6 +79,7 @@ const DETAILS = WITH_CHAIN.select((eb) => [
   'i.void_reason as voidReason',
   'i.created_at as createdAt',
   eb.fn.coalesce('i.seller', eb.cast<Seller>(SELLER_TODAY, 'jsonb')).as('seller'),
+  eb('b.suspended_for', 'is not', null).as('sellerSuspended'),
   LINKED.whereRef('l.id', '=', 'i.replaces_id').as('replaces'),
   LINKED.whereRef('l.replaces_id', '=', 'i.id').where('i.state', '=', lit('void')).as('replacedBy'),
   jsonArrayFrom(
