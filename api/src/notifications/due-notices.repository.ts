@@ -3,7 +3,7 @@ import type { Day } from '@rigyard/core';
 import { insertSelect, recordsOf } from '../database/bulk';
 import { compileOnce, type Params } from '../database/compile-once';
 import { Database } from '../database/database';
-import { aliased, calc, json, qb, type RowOf } from '../database/sql';
+import { aliased, calc, json, qb, sql, type RowOf } from '../database/sql';
 import { SCHEDULE_COLUMNS } from '../machines/machine.sql';
 import { dueLimits, isDue, type DueLimits } from '../machines/schedule/due.repository';
 
@@ -19,13 +19,23 @@ const ANNOUNCEMENT = eb
   .whereRef('n.next_due_date', 'is not distinct from', 'p.next_due_date')
   .where('n.next_due_tenths', 'is not distinct from', NEXT_DUE_TENTHS);
 
-const UNANNOUNCED = compileOnce((limits: Params<DueLimits>) =>
+const MACHINES_DUE = compileOnce((limits: Params<DueLimits>) =>
+  qb
+    .selectFrom('maintenance_plans as p')
+    .select(({ ref }) => [
+      'p.business_id as businessId',
+      sql<string[]>`json_agg(DISTINCT ${ref('p.machine_id')})`.as('machineIds'),
+    ])
+    .where(isDue(limits))
+    .groupBy('p.business_id'),
+);
+
+const UNANNOUNCED = compileOnce((p: Params<DueLimits & { machineIds: string[] }>) =>
   qb
     .selectFrom('maintenance_plans as p')
     .innerJoin('machines as m', 'm.id', 'p.machine_id')
     .innerJoin('businesses as b', 'b.id', 'p.business_id')
     .select([
-      'p.business_id as businessId',
       'b.time_zone as timeZone',
       'm.id as machineId',
       'm.name',
@@ -35,7 +45,8 @@ const UNANNOUNCED = compileOnce((limits: Params<DueLimits>) =>
       'p.next_due_date as nextDueDate',
       NEXT_DUE_TENTHS.as('nextDueTenths'),
     ])
-    .where(isDue(limits))
+    .where('p.machine_id', '=', sql<string>`ANY(${p.machineIds})`)
+    .where(isDue(p))
     .where(eb.not(eb.exists(ANNOUNCEMENT))),
 );
 
@@ -45,9 +56,14 @@ export type PlanRow = RowOf<typeof UNANNOUNCED>;
 export class DueNoticesRepository {
   constructor(private readonly db: Database) {}
 
-  /** What is overdue or due soon on that day, and has not been announced. */
-  unannounced(day: Day): Promise<PlanRow[]> {
-    return this.db.rows(UNANNOUNCED(dueLimits(day, 'any')));
+  /** Those with something overdue or due soon on that day. */
+  machinesDue(day: Day): Promise<RowOf<typeof MACHINES_DUE>[]> {
+    return this.db.rows(MACHINES_DUE(dueLimits(day, 'any')));
+  }
+
+  /** What of that has not been announced. */
+  unannounced(machineIds: string[], day: Day): Promise<PlanRow[]> {
+    return this.db.rows(UNANNOUNCED({ machineIds, ...dueLimits(day, 'any') }));
   }
 
   /** Leaves out a machine that has been deleted since it was read. */

@@ -1,19 +1,20 @@
 import { Injectable } from '@nestjs/common';
 import {
   addDays,
-  dayIn,
   describeDue,
   dueOf,
   HOUR_MS,
   machineTitle,
   topicOf,
+  type Day,
   type DueItem,
 } from '@rigyard/core';
 import { Clock } from '../common/clock';
 import { Events } from '../common/events';
 import { Jobs } from '../common/jobs';
 import { Notice, type NoticeContent } from '../common/notice';
-import { Database } from '../database/database';
+import { readInBatches } from '../common/turns/batches';
+import { Slices } from '../common/turns/slices';
 import { toScheduled } from '../machines/machine.mapper';
 import { DueNoticesRepository, type PlanRow } from './due-notices.repository';
 
@@ -23,6 +24,7 @@ interface Due {
 }
 
 const MOST_NAMED = 5;
+const MARKS = { touched: { maintenance_notices: 'machine_id' }, staysInView: true } as const;
 
 function wordsFor(due: Due[]): Pick<NoticeContent, 'title' | 'body' | 'link'> {
   const lines = due
@@ -43,7 +45,7 @@ export class DueNoticesService {
   constructor(
     private readonly plans: DueNoticesRepository,
     private readonly events: Events,
-    private readonly db: Database,
+    private readonly slices: Slices,
     private readonly clock: Clock,
     jobs: Jobs,
   ) {
@@ -52,32 +54,34 @@ export class DueNoticesService {
   }
 
   private async announce(): Promise<void> {
-    for (const [businessId, due] of await this.newlyDue()) {
-      due.sort((a, b) => a.item.slack - b.item.slack);
-      await this.db.transaction(async () => {
-        await this.plans.markAnnounced(due.map(({ plan }) => plan));
-        await this.events.publish(
-          new Notice({ kind: 'maintenance', businessId, to: { office: true }, ...wordsFor(due) }),
-        );
+    // Some time zones are a day ahead of UTC.
+    const horizon = addDays(this.clock.today('UTC'), 1);
+    for (const { businessId, machineIds } of await this.plans.machinesDue(horizon)) {
+      // In its turn, so that nothing is told of a plan that is then undone.
+      await this.slices.inTurnOf(businessId, async () => {
+        const due = await readInBatches(machineIds, (batch) => this.newlyDue(batch, horizon));
+        if (due.length > 0) await this.tell(businessId, due);
       });
     }
   }
 
-  private async newlyDue(): Promise<Map<string, Due[]>> {
-    const now = this.clock.now();
-    // Some time zones are a day ahead of UTC.
-    const horizon = addDays(dayIn('UTC', now), 1);
-    const byBusiness = new Map<string, Due[]>();
-    for (const plan of await this.plans.unannounced(horizon)) {
-      const { topic, timeZone, businessId } = plan;
-      const item = dueOf(toScheduled(plan), dayIn(timeZone, now)).find(
-        (due) => topicOf(due) === topic,
+  private async newlyDue(machineIds: string[], horizon: Day): Promise<Due[]> {
+    return (await this.plans.unannounced(machineIds, horizon)).flatMap((plan) => {
+      const item = dueOf(toScheduled(plan), this.clock.today(plan.timeZone)).find(
+        (due) => topicOf(due) === plan.topic,
       );
-      if (!item) continue;
-      const due = byBusiness.get(businessId) ?? [];
-      due.push({ plan, item });
-      byBusiness.set(businessId, due);
-    }
-    return byBusiness;
+      return item ? { plan, item } : [];
+    });
+  }
+
+  private async tell(businessId: string, due: Due[]): Promise<void> {
+    const plans = due.map(({ plan }) => ({ ...plan, id: plan.machineId }));
+    await this.slices.save(MARKS, plans, (slice) => this.plans.markAnnounced(slice));
+    const words = wordsFor(due.sort((a, b) => a.item.slack - b.item.slack));
+    await this.slices.finish(() =>
+      this.events.publish(
+        new Notice({ kind: 'maintenance', businessId, to: { office: true }, ...words }),
+      ),
+    );
   }
 }

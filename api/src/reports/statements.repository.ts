@@ -1,16 +1,18 @@
 import { Injectable } from '@nestjs/common';
 import {
   printedDetailsOf,
+  STATEMENT_ROW_LIMIT,
   type Day,
   type Statement,
   type StatementHeldRow,
   type StatementRow,
 } from '@rigyard/core';
 import { SELLER_TODAY } from '../billing/invoices/invoice.sql';
+import { giveWay } from '../common/turns/batches';
 import { customerOf } from '../customers/customer.sql';
-import { compileOnce, type Params } from '../database/compile-once';
+import { compileOnce, type Params, type Statement as Query } from '../database/compile-once';
 import { Database } from '../database/database';
-import { cast, isTrue, lit, lookUp, qb, sql, total, type RowOf } from '../database/sql';
+import { allOf, cast, isTrue, lit, lookUp, qb, sql, total, type RowOf } from '../database/sql';
 import { isOwedOn } from './ageing/owed.sql';
 
 interface Dates {
@@ -41,6 +43,16 @@ const HEAD = compileOnce((p: Params<Dates & { businessId: string; customer: stri
         .where('h.date', '<=', p.to)
         .as('held'),
     )
+    .select(({ exists, selectFrom, or }) => {
+      const beyondLimit = (['invoice_entries', 'held_records'] as const).map((table) =>
+        selectFrom(table)
+          .select('date')
+          .whereRef('customer_id', '=', 'c.id')
+          .where((eb) => eb.between('date', p.from, p.to))
+          .offset(lit(STATEMENT_ROW_LIMIT)),
+      );
+      return isTrue(or(beyondLimit.map((rows) => exists(rows)))).as('isTooLong');
+    })
     .select(({ selectFrom }) => [
       SELLER_TODAY.as('seller'),
       'c.id as customerId',
@@ -61,15 +73,24 @@ const HEAD = compileOnce((p: Params<Dates & { businessId: string; customer: stri
 );
 
 type Head = Pick<Statement, 'seller' | 'customerName' | 'customerDetails'> &
-  Pick<RowOf<typeof HEAD>, 'customerId' | 'opening' | 'heldOpening' | 'credit' | 'deposits'>;
+  Pick<
+    RowOf<typeof HEAD>,
+    'customerId' | 'isTooLong' | 'opening' | 'heldOpening' | 'credit' | 'deposits'
+  >;
 
-type Rows = Dates & { customerId: string; take: number };
+type Rows = Dates & { customerId: string };
 
-const ENTRIES = compileOnce((p: Params<Rows>) =>
+/** With `afterSeq`, it goes on after that row of the day `from`. */
+type Batch = Rows & { afterSeq?: number };
+
+const BATCH_ROWS = 500;
+
+const ENTRIES = compileOnce((p: Params<Batch>) =>
   qb
     .selectFrom('invoice_entries as e')
     .crossJoinLateral(({ ref }) => lookUp('invoices', 'id', ref('e.invoice_id')).as('i'))
     .select((eb) => [
+      'e.seq',
       'e.kind',
       'e.date',
       'i.id as invoiceId',
@@ -84,15 +105,19 @@ const ENTRIES = compileOnce((p: Params<Rows>) =>
     ])
     .where('e.customer_id', '=', p.customerId)
     .where((eb) => eb.between('e.date', p.from, p.to))
+    .where((eb) =>
+      allOf(p.afterSeq && eb(eb.refTuple('e.date', 'e.seq'), '>', eb.tuple(p.from, p.afterSeq))),
+    )
     .orderBy('e.date')
     .orderBy('e.seq')
-    .limit(p.take),
+    .limit(lit(BATCH_ROWS)),
 );
 
-const HELD = compileOnce((p: Params<Rows>) =>
+const HELD = compileOnce((p: Params<Batch>) =>
   qb
     .selectFrom('held_records as h')
     .select(({ selectFrom }) => [
+      'h.seq',
       'h.kind',
       'h.date',
       'h.amount',
@@ -115,9 +140,12 @@ const HELD = compileOnce((p: Params<Rows>) =>
     ])
     .where('h.customer_id', '=', p.customerId)
     .where((eb) => eb.between('h.date', p.from, p.to))
+    .where((eb) =>
+      allOf(p.afterSeq && eb(eb.refTuple('h.date', 'h.seq'), '>', eb.tuple(p.from, p.afterSeq))),
+    )
     .orderBy('h.date')
     .orderBy('h.seq')
-    .limit(p.take),
+    .limit(lit(BATCH_ROWS)),
 );
 
 @Injectable()
@@ -138,10 +166,22 @@ export class StatementsRepository {
 
   /** Oldest first, with amounts that have no sign yet. */
   entries(rows: Rows): Promise<Omit<StatementRow, 'balance'>[]> {
-    return this.db.rows(ENTRIES(rows));
+    return this.all(ENTRIES, rows);
   }
 
   held(rows: Rows): Promise<Omit<StatementHeldRow, 'balance'>[]> {
-    return this.db.rows(HELD(rows));
+    return this.all(HELD, rows);
+  }
+
+  private async all<Found extends { seq: number; date: Day }>(
+    query: (batch: Batch) => Query<Found>,
+    batch: Batch,
+  ): Promise<Omit<Found, 'seq'>[]> {
+    const found = await this.db.rows(query(batch));
+    const rows = found.map(({ seq: _seq, ...row }) => row);
+    const last = found[BATCH_ROWS - 1];
+    if (!last) return rows;
+    await giveWay();
+    return [...rows, ...(await this.all(query, { ...batch, from: last.date, afterSeq: last.seq }))];
   }
 }

@@ -38,18 +38,18 @@ export class StatementsService {
     const dates = { from: from ?? '-infinity', to };
     const head = await this.statements.head(id, customer, dates);
     if (!head) throw notFound('customer');
-    const { customerId, heldOpening, ...figures } = head;
-    const wanted = { ...dates, customerId, take: STATEMENT_ROW_LIMIT + 1 };
-    const [entries, held] = [
-      await this.statements.entries(wanted),
-      await this.statements.held(wanted),
-    ];
-    if (Math.max(entries.length, held.length) > STATEMENT_ROW_LIMIT) {
+    const { customerId, heldOpening, isTooLong, ...figures } = head;
+    if (isTooLong) {
       throw new ApiError(
         'too_large',
         `The limit for a statement is ${countOf(STATEMENT_ROW_LIMIT, 'row')}. Choose a shorter period.`,
       );
     }
+    const wanted = { ...dates, customerId };
+    const [entries, held] = [
+      await this.statements.entries(wanted),
+      await this.statements.held(wanted),
+    ];
     const rows = withBalances(
       head.opening,
       entries.map((entry) => ({ ...entry, amount: owedBy(entry) })),

@@ -1,5 +1,6 @@
 import { Injectable } from '@nestjs/common';
 import type { Day, Money } from '@rigyard/core';
+import { readInBatches } from '../../common/turns/batches';
 import { compileOnce, type Params } from '../../database/compile-once';
 import { Database } from '../../database/database';
 import { lit, onlyIf, qb, sql, total, type RowOf } from '../../database/sql';
@@ -28,7 +29,7 @@ const EARNINGS = compileOnce((p: Params<Period & { machineId: string }>) =>
 );
 
 const FLEET = compileOnce(
-  (p: Params<Period & { businessId: string; after: number; take: number }>) =>
+  (p: Params<Period & { businessId: string; first: number; last: number }>) =>
     qb
       .selectFrom('machines as m')
       .select((eb) => [
@@ -50,9 +51,8 @@ const FLEET = compileOnce(
         maintenanceCost(p).as('maintenanceCost'),
       ])
       .where('m.business_id', '=', p.businessId)
-      .where('m.seq', '>', p.after)
-      .orderBy('m.seq')
-      .limit(p.take),
+      .where((eb) => eb.between('m.seq', p.first, p.last))
+      .orderBy('m.seq'),
 );
 
 export type FleetRow = RowOf<typeof FLEET>;
@@ -71,8 +71,28 @@ export class FiguresRepository {
     );
   }
 
-  fleet(businessId: string, period: Period, after: number, take: number): Promise<FleetRow[]> {
-    return this.db.rows(FLEET({ businessId, after, take, ...period }));
+  async fleet(
+    businessId: string,
+    period: Period,
+    after: number,
+    take: number,
+  ): Promise<FleetRow[]> {
+    const machines = await this.db.rows(
+      qb
+        .selectFrom('machines')
+        .select('seq')
+        .where('business_id', '=', businessId)
+        .where('seq', '>', after)
+        .orderBy('seq')
+        .limit(take),
+    );
+    return readInBatches(
+      machines.map(({ seq }) => seq),
+      (seqs) =>
+        this.db.rows(
+          FLEET({ businessId, first: Math.min(...seqs), last: Math.max(...seqs), ...period }),
+        ),
+    );
   }
 
   earnings(machineId: string, from: Day, to: Day): Promise<Earnings> {
