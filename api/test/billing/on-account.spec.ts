@@ -41,14 +41,23 @@ describe('a receipt', () => {
     expect(await movements()).toEqual([]);
   });
 
-  it('reaches more invoices than are locked at once', async () => {
+  it('pays at most 200 invoices, and keeps the rest as credit', async () => {
+    const bills = [];
     await Promise.all(
-      Array.from({ length: 6 }, async () => {
-        for (let count = 0; count < 11; count += 1) await account.bill(100);
+      Array.from({ length: 3 }, async () => {
+        for (let count = 0; count < 67; count += 1) bills.push(await account.bill(100));
       }),
     );
-    const { payments, held } = await ok(account.receive(66 * 110 + 5));
-    expect([payments.length, payments.at(-1).invoiceNumber, held]).toEqual([66, 'INV-00066', 5]);
+    const allocations = bills.map((bill) => share(bill, 110));
+    expect(await refusal(account.receive(201 * 110, { allocations }))).toEqual(INVALID);
+    const { id, payments, held } = await ok(account.receive(201 * 110 + 5));
+    expect([payments.length, payments.at(-1).invoiceNumber, held]).toEqual([200, 'INV-00200', 115]);
+
+    // Its statement is then longer than is read at once.
+    await ok(bounce({ id }));
+    const { rows, closing } = await ok(owner.get(`${owner.yard}/statement?customer=${account.id}`));
+    expect([rows.length, new Set(rows.map(({ seal }) => seal)).size]).toEqual([601, 601]);
+    expect(closing).toBe(201 * 110);
   });
 
   it('completes the rentals of every contract that it settles', async () => {

@@ -5,7 +5,7 @@ import { IsContactEmail } from '../people/fields';
 import { SettleHeldRequest } from './held';
 import { UpdateInvoiceRequest } from './invoices';
 import { RecordPaymentRequest } from './payments';
-import { MOST_ALLOCATIONS, type Allocation } from './receipts';
+import { MOST_OPEN_INVOICES, type Allocation } from './receipts';
 
 // Forms that hold more, or other, than the request that they send.
 
@@ -30,7 +30,7 @@ export class ShareForm {
 }
 
 const IsShares = (): PropertyDecorator =>
-  IsListOf(ShareForm, { optional: true, max: MOST_ALLOCATIONS, noun: 'invoice' });
+  IsListOf(ShareForm, { optional: true, max: MOST_OPEN_INVOICES, noun: 'invoice' });
 
 export const allocationsIn = (shares: readonly ShareForm[]): Allocation[] =>
   shares.flatMap(({ invoiceId, amount }) =>

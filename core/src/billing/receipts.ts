@@ -7,7 +7,10 @@ import type { InvoiceSummary, Seller } from './invoices';
 import { RecordPaymentRequest, type Payment, type RecordedMethod } from './payments';
 import type { MoneyRefusal } from './refusals';
 
-export const MOST_ALLOCATIONS = 1000;
+/** Payments are sealed, so those of one sum cannot be written in slices while others go on. */
+export const MOST_ALLOCATIONS = 200;
+/** How many of a customer's open invoices are offered to choose from. */
+export const MOST_OPEN_INVOICES = 1000;
 
 export interface ReceiptReversal {
   /** The business's day that it counts on. */
@@ -97,17 +100,18 @@ export class ReceiptListQuery extends PageQuery {
   contractId?: string;
 }
 
-/** Pays the invoices in the order given, until the sum runs out. */
+/** Pays the invoices in the order given, until the sum runs out or it has paid as many as one sum may. */
 export function shareOut(
   sum: Money,
   invoices: readonly Pick<OpenInvoice, 'id' | 'payable'>[],
 ): Allocation[] {
   let left = sum;
-  return invoices.flatMap(({ id, payable }) => {
+  const shares = invoices.flatMap(({ id, payable }) => {
     const amount = Math.min(left, payable);
     left -= amount;
     return amount > 0 ? { invoiceId: id, amount } : [];
   });
+  return shares.slice(0, MOST_ALLOCATIONS);
 }
 
 export const sumAllocated = (allocations: readonly { amount: Money }[]): Money =>

@@ -2,6 +2,7 @@ import {
   formatDay,
   formatMoney,
   joined,
+  MOST_ALLOCATIONS,
   type Allocation,
   type FieldProblems,
   type OpenInvoice,
@@ -97,6 +98,11 @@ export function SharesField({ invoices, allocations, currency }: Props): ReactEl
           : { label: 'Adjust', onPress: adjust }
       }
     >
+      {allocations.length >= MOST_ALLOCATIONS && listed.length > MOST_ALLOCATIONS && (
+        <YardText variant="caption">
+          {`At most ${MOST_ALLOCATIONS} invoices are paid at a time. Apply what is left afterwards.`}
+        </YardText>
+      )}
       {isAdjusted ? (
         listed.slice(0, most).map(field)
       ) : (

@@ -3,6 +3,7 @@ import {
   cashMovement,
   formatMoney,
   MOST_ALLOCATIONS,
+  MOST_OPEN_INVOICES,
   payableOn,
   shareOut,
   sumOf,
@@ -81,7 +82,7 @@ export class SharesService {
   ) {}
 
   open(debtor: Debtor): Promise<OpenInvoice[]> {
-    return this.invoices.list(debtor, MOST_ALLOCATIONS);
+    return this.invoices.list(debtor, MOST_OPEN_INVOICES);
   }
 
   /** `payable` is what the open invoices were shown to add up to. */
@@ -101,7 +102,9 @@ export class SharesService {
   /** Locks only about as many as the sum reaches. */
   async lockEarliest(debtor: Debtor, sum: Money): Promise<Share[]> {
     const locked: LockedInvoice[] = [];
-    while (sumOf(locked.map(payableOn)) < sum) {
+    const isEnough = (payable: Money[]): boolean =>
+      sumOf(payable) >= sum || payable.filter(Boolean).length >= MOST_ALLOCATIONS;
+    while (!isEnough(locked.map(payableOn))) {
       const next = await this.invoices.lockNext(debtor, locked.at(-1));
       if (next.length === 0) break;
       locked.push(...next);
