@@ -26,6 +26,11 @@ export async function thenGivingWay<Result>(work: () => Promise<Result>): Promis
   }
 }
 
+let batchesDone = 0;
+
+/** It rises for as long as long work goes on. */
+export const countOfBatches = (): number => batchesDone;
+
 /** Sizes each batch by how long the last took, since a row may cost a hundred times another's. */
 export async function inBatches<Row>(
   rows: readonly Row[],
@@ -34,7 +39,10 @@ export async function inBatches<Row>(
 ): Promise<void> {
   let size = ROWS.first;
   for (let from = 0; from < rows.length;) {
-    if (from > 0) await giveWay();
+    if (from > 0) {
+      batchesDone++;
+      await giveWay();
+    }
     const batch = rows.slice(from, (from += size));
     await around(async () => {
       const start = performance.now();
