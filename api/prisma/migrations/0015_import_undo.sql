@@ -40,7 +40,7 @@ BEGIN
 
   steps := ARRAY[
     'DELETE FROM %1$I t WHERE %2$I = ANY($1) AND NOT EXISTS (SELECT FROM was WHERE %3$s)',
-    'UPDATE %1$I t SET (%4$s) = (SELECT %4$s FROM was WHERE %3$s) WHERE %2$I = ANY($1)',
+    'UPDATE %1$I t SET (%4$s) = (SELECT %4$s FROM (SELECT was.*) noted) FROM was WHERE %3$s AND t.%2$I = ANY($1)',
     'INSERT INTO %1$I (%4$s) SELECT %4$s FROM was ON CONFLICT DO NOTHING'
   ];
   -- Where there were no rows, it only added. Where some columns were noted, it only changed those.

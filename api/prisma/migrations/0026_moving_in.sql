@@ -57,6 +57,10 @@ BEGIN
     DELETE FROM counters WHERE business_id = note.business_id AND name = 'INV';
     INSERT INTO counters SELECT * FROM jsonb_populate_recordset(NULL::counters, note.old_rows) WHERE name = 'INV';
   ELSE
+    IF note.table_name = 'machines' THEN
+      -- The operator waits in no line, and may have taken a listing down meanwhile.
+      note.old_rows := to_jsonb(ARRAY(SELECT jsonb_array_elements(note.old_rows) - 'taken_down_for'));
+    END IF;
     PERFORM set_config('rigyard.allowed', 'UPDATE', true);
     PERFORM undo_imported_rows(note);
   END IF;

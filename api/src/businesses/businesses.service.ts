@@ -145,7 +145,7 @@ export class BusinessesService {
   /** The marketplace finds a machine by its business's name and currency too. */
   private async relistFleet(id: string): Promise<void> {
     await this.slices.save(
-      { touched: { market_entries: 'machine_id' }, staysInView: true },
+      { touched: { market_entries: ['machine_id', 'currency', 'words'] }, staysInView: true },
       await this.businesses.machineIds(id),
       (ids) => this.businesses.relist(ids),
     );

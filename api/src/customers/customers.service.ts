@@ -8,7 +8,7 @@ import {
   type UpdateCustomerRequest,
 } from '@rigyard/core';
 import type { BusinessContext } from '../common/access/actor';
-import { invalid, refusalAt } from '../common/api-error';
+import { ApiError, invalid, refusalAt } from '../common/api-error';
 import { Clock } from '../common/clock';
 import { Events } from '../common/events';
 import { Slices } from '../common/turns/slices';
@@ -96,6 +96,14 @@ export class CustomersService {
     merged: CustomerRecord,
     survivor: CustomerRecord,
   ): Promise<Customer> {
+    // Deleting an account does not wait in the business's line.
+    for (const { id, userId } of [merged, survivor]) {
+      if ((await this.records.lock(business.id, id)).userId !== userId)
+        throw new ApiError(
+          'edit_conflict',
+          'The account of one of these customers has just been deleted. Try again.',
+        );
+    }
     const kept = combined(merged, survivor);
     await this.events.publish(new CustomersMerging(business.id, merged.id, survivor.id));
     await this.repository.mergeInto(merged, survivor.id);

@@ -46,31 +46,45 @@ export class SharedService {
     private readonly clock: Clock,
   ) {}
 
-  async open(visit: Visit, query: SharedQuery): Promise<Shared> {
-    const link = await this.admit(visit);
-    return this.turns.reads.run<Shared>([link.business.id], () =>
+  open(visit: Visit, query: SharedQuery): Promise<Shared> {
+    return this.read<Shared>(visit, (link) =>
       link.kind === 'invoice' ? this.invoice(link.id) : this.statement(link, query),
     );
   }
 
   /** One of the invoices behind a statement's link. */
-  async openInvoice(visit: Visit, id: string): Promise<SharedInvoice> {
-    const link = await this.admit(visit);
-    if (!(await this.isOnStatement(link, id))) throw closed();
-    return this.turns.reads.run([link.business.id], () => this.invoice(id));
+  openInvoice(visit: Visit, id: string): Promise<SharedInvoice> {
+    return this.read(visit, async (link) => {
+      if (!(await this.isOnStatement(link, id))) throw closed();
+      return this.invoice(id);
+    });
   }
 
   /** By the invoice's own link, or by its customer's statement's. */
-  async admitToInvoice(visit: Visit, id: string): Promise<void> {
-    const link = await this.admit(visit);
-    if (!(link.kind === 'invoice' ? link.id === id : await this.isOnStatement(link, id)))
-      throw closed();
+  admitToInvoice(visit: Visit, id: string): Promise<void> {
+    return this.read(visit, async (link) => {
+      if (!(link.kind === 'invoice' ? link.id === id : await this.isOnStatement(link, id)))
+        throw closed();
+    });
   }
 
   /** Null for a statement's link. */
   async invoiceIdOf(visit: Visit): Promise<string | null> {
     const { kind, id } = await this.admit(visit);
     return kind === 'invoice' ? id : null;
+  }
+
+  private async read<Result>(
+    visit: Visit,
+    work: (link: OpenLink) => Promise<Result>,
+  ): Promise<Result> {
+    const link = await this.admit(visit);
+    return this.turns.reads.run([link.business.id], async () => {
+      const result = await work(link);
+      // A merge that ended meanwhile has revoked it, and brought in another customer's invoices.
+      if (link.kind === 'customer') await this.find(visit.token);
+      return result;
+    });
   }
 
   private async isOnStatement(link: OpenLink, id: string): Promise<boolean> {
@@ -81,6 +95,10 @@ export class SharedService {
     await this.visits.consume(address).catch(() => {
       throw new ApiError('too_many_requests', 'Too many links were opened. Try again in a minute.');
     });
+    return this.find(token);
+  }
+
+  private async find(token: string): Promise<OpenLink> {
     const link = await this.links.find(idOfSecret(token));
     if (!link) throw closed();
     return link;

@@ -1,13 +1,19 @@
 import { setTimeout } from 'node:timers/promises';
+import { TrialGateway } from '../../src/billing/cards/trial-gateway';
+import { runTask } from '../../src/cli/tasks';
+import { wrongState } from '../../src/common/api-error';
 import { inBatches } from '../../src/common/turns/batches';
 import { Slices } from '../../src/common/turns/slices';
+import { Turns } from '../../src/common/turns/turns';
+import { UndoRepository } from '../../src/common/turns/undo.repository';
 import { problemsFound } from '../billing/books';
-import { payCash, sentInvoice } from '../billing/fixtures';
+import { payByCard, payCash, reload, sentInvoice } from '../billing/fixtures';
 import { addCustomer, merge } from '../customers/fixtures';
-import { addPlan } from '../machines/fixtures';
+import { linkTo, visit } from '../links/fixtures';
+import { addPlan, allPages } from '../machines/fixtures';
 import { useOutsideServers } from '../people/outside-servers';
 import { addListing, counterOf, day } from '../rentals/fixtures';
-import { ok, refusal, signUp, signUpOwner, useServer } from '../support';
+import { ok, PASSWORD, refusal, signUp, signUpOwner, useServer } from '../support';
 import { SERVER_URL } from '../support/databases';
 
 const outside = useOutsideServers();
@@ -33,6 +39,9 @@ const importDebtors = (query = {}) => {
     .query(query)
     .attach('file', Buffer.from(['Name,Email,Balance,Balance date', ...rows].join('\n')), 'c.csv');
 };
+
+const linkToAccount = (customer, { id }) =>
+  server.sql('UPDATE customers SET user_id = $1, key = $2 WHERE id = $3', [id, id, customer.id]);
 
 /** Each sets its scene, and gives the function that sends its request. */
 const WRITES = {
@@ -74,12 +83,7 @@ const WRITES = {
       ok(payCash(owner, await sentInvoice(owner, { customerId: customer.id }), 1)),
     );
     const survivor = await addCustomer(owner);
-    const { id } = await signUp(server);
-    await server.sql('UPDATE customers SET user_id = $1, key = $2 WHERE id = $3', [
-      id,
-      id,
-      survivor.id,
-    ]);
+    await linkToAccount(survivor, await signUp(server));
     return () => merge(owner, customer, survivor);
   },
 };
@@ -127,6 +131,115 @@ it('makes batches of slow rows smaller, and misses no row', async () => {
       .spyOn(slices, 'finish')
       .mockImplementationOnce((work) => meanwhile().then(() => finish(work)));
   }
+
+  async function undone(write, meanwhile) {
+    beforeTheEnd(async () => {
+      await meanwhile();
+      throw wrongState('No.');
+    });
+    expect((await write).body.message).toBe('No.');
+  }
+
+  /** Returns once the call has ended, or is waiting behind the write. */
+  async function startBehind(call) {
+    let hasEnded = false;
+    const answer = Promise.resolve(call).finally(() => (hasEnded = true));
+    while (!hasEnded && server.app.get(Turns).writes.size < 2) await setTimeout(5);
+    return { answer };
+  }
+
+  async function accountWithBill() {
+    const account = await signUp(server);
+    const customer = await addCustomer(owner, { name: 'With account' });
+    await linkToAccount(customer, account);
+    return { account, customer, bill: await sentInvoice(owner, { customerId: customer.id }) };
+  }
+
+  it('a card that is answered late is kept, though the merge is undone', async () => {
+    const { account, customer, bill } = await accountWithBill();
+    const charge = jest.spyOn(server.app.get(TrialGateway), 'charge');
+    charge.mockResolvedValue({ status: 'pending' });
+    await ok(payByCard(account, bill, 100));
+    charge.mockResolvedValue({ status: 'succeeded', processorRef: 'ref' });
+    let sweep;
+    await undone(merge(owner, customer, await addCustomer(owner)), async () => {
+      sweep = await startBehind(server.runJobs());
+    });
+    await sweep.answer;
+    expect(await reload(owner, bill)).toMatchObject({ customerId: customer.id, paid: 100 });
+    expect(await problemsFound(server)).toEqual([]);
+  });
+
+  it('a merge that is undone opens no invoice to the other account', async () => {
+    const { account, customer } = await accountWithBill();
+    const other = await addCustomer(owner);
+    const { id } = await sentInvoice(owner, { customerId: other.id });
+    let read;
+    await undone(merge(owner, other, customer), async () => {
+      read = await startBehind(account.get(`/invoices/${id}`));
+    });
+    expect((await read.answer).status).toBe(403);
+  });
+
+  it('a merge does not bring back an account that was deleted meanwhile', async () => {
+    const [account, merged] = [await signUp(server), await addCustomer(owner, { name: 'Old' })];
+    await linkToAccount(merged, account);
+    const survivor = await addCustomer(owner);
+    beforeTheEnd(() => ok(account.post('/me/delete', { password: PASSWORD })));
+    expect(await refusal(merge(owner, merged, survivor))).toEqual([409, 'edit_conflict']);
+    expect(await ok(merge(owner, merged, survivor))).toMatchObject({ userId: null });
+  });
+
+  it("a statement's link that waits for a merge does not show the other's invoices", async () => {
+    const [{ customer }, survivor] = [await accountWithBill(), await addCustomer(owner)];
+    const { token } = await linkTo(owner, `/customers/${survivor.id}`);
+    const open = () => visit(server, `/api/v1/shared/${token}`);
+    await ok(open());
+    let read;
+    beforeTheEnd(async () => (read = await startBehind(open())));
+    await ok(merge(owner, customer, survivor));
+    expect((await read.answer).status).toBe(404);
+  });
+
+  it('undoing bills does not have a late rental told of twice', async () => {
+    const counter = await counterOf(server, owner);
+    const contracts = [{ contractId: (await counter.out(35)).id }];
+    counter.onDay(40);
+    await undone(owner.post(`${owner.yard}/contracts/bill`, { contracts }), () => server.runJobs());
+    await server.runJobs();
+    const titles = (await allPages(owner, '/notifications')).map(({ title }) => title);
+    expect(titles).toEqual(['Rental overdue']);
+  });
+
+  it('undoing an import leaves a listing taken down', async () => {
+    const { id, dailyRate } = await addListing(owner, { unitNumber: 'U1' });
+    const sheet = Buffer.from('Unit number,Name,Daily rate\nU1,Digger,9');
+    const importing = owner
+      .post(`${owner.yard}/machines/import?update=true`)
+      .attach('file', sheet, 'f.csv');
+    await undone(importing, () =>
+      runTask(server.app, {
+        name: 'take-down-listing',
+        argument: id,
+        reason: 'Stolen',
+        by: 'admin',
+      }),
+    );
+    expect(await ok(owner.get(`/machines/${id}`))).toMatchObject({
+      dailyRate,
+      takenDownFor: 'Stolen',
+    });
+  });
+
+  it('an undoing that fails is tried again before the business goes on', async () => {
+    const { id, dailyRate } = await addListing(owner);
+    await undone(owner.patch(owner.yard, { currency: 'JPY' }), async () => {
+      jest
+        .spyOn(server.app.get(UndoRepository), 'undoLatest')
+        .mockRejectedValueOnce(new Error('Busy'));
+    });
+    expect(await ok(owner.get(`/machines/${id}`))).toMatchObject({ dailyRate, currency: 'USD' });
+  });
 
   it('nobody can ask for a machine at a price that may yet be undone', async () => {
     const [{ id }, renter] = [await addListing(owner), await signUp(server)];

@@ -61,6 +61,17 @@ it('gives one account no more turns for having many businesses', async () => {
   expect(order).toEqual(['Xa', 'Ye', 'Xb', 'Xc']);
 });
 
+it("looks up only a few of one account's crowd of requests at a time", async () => {
+  const { open, opened } = gate();
+  const find = jest.fn(() => opened);
+  const crowd = Array.from({ length: 100 }, () => turns.admit(owner.id, find));
+  await addMachine(neighbour);
+  expect(find).toHaveBeenCalledTimes(16);
+  open();
+  await Promise.all(crowd);
+  expect(find).toHaveBeenCalledTimes(100);
+});
+
 it("refuses a business's 65th upload, serves the next business, and drops those who left", async () => {
   const free = occupy(turns.uploads);
   const waiting = Array.from({ length: 64 }, () => sendImport(owner));

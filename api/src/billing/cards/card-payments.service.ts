@@ -7,6 +7,7 @@ import { wrongState } from '../../common/api-error';
 import { Clock } from '../../common/clock';
 import { Events } from '../../common/events';
 import { Jobs } from '../../common/jobs';
+import { Turns } from '../../common/turns/turns';
 import type { Commit } from '../../common/writes/staged';
 import { Database } from '../../database/database';
 import { InvoiceHistoryService } from '../history/invoice-history.service';
@@ -43,6 +44,7 @@ export class CardPaymentsService implements OnApplicationBootstrap, OnModuleDest
     private readonly payments: PaymentsService,
     private readonly history: InvoiceHistoryService,
     private readonly events: Events,
+    private readonly turns: Turns,
     private readonly clock: Clock,
     jobs: Jobs,
   ) {
@@ -72,6 +74,7 @@ export class CardPaymentsService implements OnApplicationBootstrap, OnModuleDest
     const testCard = offered === 'test';
     const chargeOf = ({ id, currency, createdAt }: Payment): PendingCharge => ({
       key: id,
+      businessId: actor.business.id,
       amount,
       currency,
       token: cardToken,
@@ -98,7 +101,7 @@ export class CardPaymentsService implements OnApplicationBootstrap, OnModuleDest
 
     const charge = chargeOf(pending);
     const outcome = await this.ask(charge);
-    return outcome ? this.finish(charge, outcome, { late: false }) : pending;
+    return outcome ? this.finishInTurn(charge, outcome, { late: false }) : pending;
   }
 
   /** Frees what the payment reserved, and counts it if it succeeded. The first outcome stands. */
@@ -133,6 +136,15 @@ export class CardPaymentsService implements OnApplicationBootstrap, OnModuleDest
     });
   }
 
+  /** An answer may come at any time, and must not land between the slices of a long write. */
+  private finishInTurn(
+    charge: PendingCharge,
+    outcome: FinalOutcome,
+    how: { late: boolean },
+  ): Promise<Payment> {
+    return this.turns.writes.run([charge.businessId], () => this.finish(charge, outcome, how));
+  }
+
   /** Undefined while the payment stays pending. */
   private async ask(charge: PendingCharge): Promise<FinalOutcome | undefined> {
     const expired = this.clock.now().getTime() - Date.parse(charge.createdAt) >= EXPIRES_AFTER_MS;
@@ -147,7 +159,7 @@ export class CardPaymentsService implements OnApplicationBootstrap, OnModuleDest
 
   private async followUp(charge: PendingCharge): Promise<void> {
     const outcome = await this.ask(charge);
-    if (outcome) await this.finish(charge, outcome, { late: true });
+    if (outcome) await this.finishInTurn(charge, outcome, { late: true });
   }
 
   /** Only for promptness. The sweep finds whatever this misses. */

@@ -9,6 +9,7 @@ import { PAYMENTS, toPaymentRow } from '../payments/payments.repository';
 import type { CardCharge, CardRefund } from './card-gateway';
 
 export interface PendingCharge extends CardCharge {
+  businessId: string;
   testCard: boolean;
   payerName: string;
 }
@@ -42,6 +43,7 @@ export class CardsRepository {
     return this.db.rows(
       PAYMENTS.select([
         'p.id as key',
+        'p.business_id as businessId',
         'p.amount',
         'i.currency',
         'p.card_token as token',

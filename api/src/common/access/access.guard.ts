@@ -3,8 +3,10 @@ import { AuthGuard } from '@nestjs/passport';
 import { DAY_MS, isId } from '@rigyard/core';
 import { ApiError, notFound, notPermitted } from '../api-error';
 import { Clock } from '../clock';
-import { ACCESS, isAllowed, type AccessRule } from './access';
-import { AccessRepository } from './access.repository';
+import { Slices } from '../turns/slices';
+import { Turns } from '../turns/turns';
+import { ACCESS, isAllowed, type AccessRule, type AccessTarget } from './access';
+import { AccessRepository, type RecordAccess } from './access.repository';
 import type { Actor, ApiRequest } from './actor';
 import { RequestLimit } from './request-limit';
 import { isOpenToSuspended, refuseSuspendedAccount, refuseSuspendedBusiness } from './suspension';
@@ -26,6 +28,8 @@ export class AccessGuard extends AuthGuard('jwt') {
   constructor(
     private readonly access: AccessRepository,
     private readonly limit: RequestLimit,
+    private readonly turns: Turns,
+    private readonly slices: Slices,
     private readonly clock: Clock,
   ) {
     super();
@@ -42,13 +46,16 @@ export class AccessGuard extends AuthGuard('jwt') {
     await this.limit.count(sub);
 
     if (rule.kind === 'signedIn') {
-      request.actor = await this.admit(sub, await this.access.actor(sid));
+      request.actor = await this.admit(
+        sub,
+        await this.turns.admit(sub, () => this.access.actor(sid)),
+      );
       return true;
     }
 
     const id = request.params[rule.param];
     const recordId = isId(id) ? id : NO_RECORD;
-    const found = await this.admit(sub, await this.access.actorOn(sid, rule.target, recordId));
+    const found = await this.admit(sub, await this.actorOn({ sub, sid }, rule.target, recordId));
     request.actor = found;
     if (!found.business) throw notFound(rule.target.noun);
     if (!isAllowed(rule.allowed, found.role, found.isParty)) throw notPermitted();
@@ -63,6 +70,21 @@ export class AccessGuard extends AuthGuard('jwt') {
   override handleRequest<Claims>(error: unknown, claims: Claims | false): Claims {
     if (error || !claims) throw signedOut();
     return claims;
+  }
+
+  /** What was read between the slices of a long write may be undone, so it is read again after that. */
+  private async actorOn(
+    { sub, sid }: TokenClaims,
+    target: AccessTarget,
+    id: string,
+  ): Promise<RecordAccess | undefined> {
+    const find = (): Promise<RecordAccess | undefined> => this.access.actorOn(sid, target, id);
+    const found = await this.turns.admit(sub, find);
+    const businessId = found?.business?.id;
+    // A stranger is refused at once, and takes no place in the business's line.
+    const waits =
+      businessId && (found.role || found.isParty) && this.slices.isUnderWayIn(businessId);
+    return waits ? this.turns.reads.run([businessId], find) : found;
   }
 
   /** A sign-in that is in use is never swept as idle. */

@@ -6,7 +6,7 @@ import { idOfSecret } from '../secrets';
 import type { AccessTarget } from './access';
 import type { Actor, BusinessActor, BusinessContext } from './actor';
 
-type RecordAccess = Omit<BusinessActor, 'business'> & { business: BusinessContext | null };
+export type RecordAccess = Omit<BusinessActor, 'business'> & { business: BusinessContext | null };
 
 const ACTORS = qb
   .selectFrom('sessions as s')

@@ -1,5 +1,6 @@
 import { AsyncLocalStorage, AsyncResource } from 'node:async_hooks';
-import { Injectable, type OnModuleInit } from '@nestjs/common';
+import { setTimeout } from 'node:timers/promises';
+import { Injectable, Logger, type OnModuleInit } from '@nestjs/common';
 import { Database } from '../../database/database';
 import type { ApiRequest, BusinessActor } from '../access/actor';
 import type { Commit } from '../writes/staged';
@@ -14,6 +15,8 @@ interface SlicedWrite {
   afterwards: (() => void)[];
 }
 
+const RETRY_MS = 1000;
+
 /**
  * On PostgreSQL a long write is one transaction. That would hold the embedded database's only
  * connection, so there each slice commits by itself, with a note of how to undo it. The business's
@@ -21,6 +24,7 @@ interface SlicedWrite {
  */
 @Injectable()
 export class Slices implements OnModuleInit {
+  private readonly logger = new Logger(Slices.name);
   private readonly storage = new AsyncLocalStorage<SlicedWrite>();
   private readonly underWay = new Set<SlicedWrite>();
 
@@ -86,21 +90,26 @@ export class Slices implements OnModuleInit {
     else task();
   }
 
+  /** If so, what is read of the business outside its line may be half of a write. */
+  isUnderWayIn(businessId: string): boolean {
+    return [...this.underWay].some((write) => write.businessId === businessId);
+  }
+
   private async allOrNothing<Answer>(
     businessId: string,
     commit: Commit,
     work: () => Promise<Answer>,
   ): Promise<Answer> {
     if (!this.db.connection.embedded) return commit(work);
-    // An earlier undoing may itself have failed.
-    await this.undoSlices(businessId);
     const write: SlicedWrite = { businessId, commit, isSaved: false, afterwards: [] };
     const answer = await this.during(write, async () => {
-      const result = await work();
-      return write.isSaved ? result : this.finish(async () => result);
-    }).catch(async (error: unknown) => {
-      await this.undoSlices(businessId);
-      throw error;
+      try {
+        const result = await work();
+        return write.isSaved ? result : await this.finish(async () => result);
+      } catch (error) {
+        await this.undoInTurn(businessId);
+        throw error;
+      }
     });
     for (const task of write.afterwards) await giveWay().then(task);
     return answer;
@@ -118,6 +127,18 @@ export class Slices implements OnModuleInit {
   private get current(): SlicedWrite | undefined {
     const write = this.storage.getStore();
     return write && this.underWay.has(write) ? write : undefined;
+  }
+
+  /** Keeps the turn until it succeeds, since a later undoing would erase what was written meanwhile. */
+  private async undoInTurn(businessId: string): Promise<void> {
+    for (;;) {
+      try {
+        return await this.undoSlices(businessId);
+      } catch (error) {
+        this.logger.error(`Undoing a write of ${businessId} failed: ${String(error)}`);
+        await setTimeout(RETRY_MS, undefined, { ref: false });
+      }
+    }
   }
 
   private async undoSlices(businessId: string): Promise<void> {

@@ -16,6 +16,8 @@ export function dropIfCallerLeft({ socket }: ApiRequest): void {
   if (socket.destroyed) throw new ApiError('unavailable', 'The caller has left.');
 }
 
+const ADMITTED_AT_ONCE = 8;
+
 const eachBusiness = (noun: string, atOnce: number, places: number): FairQueue =>
   new FairQueue(noun, {
     atOnce: { each: atOnce, all: Infinity },
@@ -33,6 +35,8 @@ export class Turns {
     atOnce: { each: 1, all: 16 },
     places: { each: 32, all: 512 },
   });
+  private readonly admissions = eachBusiness('requests', ADMITTED_AT_ONCE, 2000);
+  private readonly beingAdmitted = new Map<string, number>();
   private readonly writing = new WeakSet<ApiRequest>();
 
   constructor(
@@ -46,6 +50,19 @@ export class Turns {
     this.reads = embedded ? this.writes : eachBusiness('requests', 6, 2000);
     for (const name of ['writes', 'reads', 'uploads', 'exports'] as const) {
       metrics.gauge(`${name}_queued`, `Running and waiting ${name}`, () => this[name].size);
+    }
+  }
+
+  /** For the query that finds out whose request it is. Only a crowd of one account's has to queue. */
+  async admit<Found>(userId: string, find: () => Promise<Found>): Promise<Found> {
+    const others = this.beingAdmitted.get(userId) ?? 0;
+    this.beingAdmitted.set(userId, others + 1);
+    try {
+      return await (others < ADMITTED_AT_ONCE ? find() : this.admissions.run([userId], find));
+    } finally {
+      const left = (this.beingAdmitted.get(userId) ?? 1) - 1;
+      if (left > 0) this.beingAdmitted.set(userId, left);
+      else this.beingAdmitted.delete(userId);
     }
   }
 

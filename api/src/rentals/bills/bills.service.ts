@@ -36,7 +36,18 @@ const NOTHING_LEFT = 'Nothing is left to bill.';
 
 /** Undoing a bill takes its draft, and its number, with it. */
 const WRITTEN_BY_A_BILL: Touched = {
-  rentals: 'contract_id',
+  // Not whole rows: a rating, or a warning that it is overdue, may mark a rental meanwhile.
+  rentals: [
+    'contract_id',
+    'id',
+    'state',
+    'timeline',
+    'to_bill',
+    'over_billed',
+    'credit_offer',
+    'to_invoice',
+    'due_to_bill_on',
+  ],
   contract_bills: 'contract_id',
 };
 
