@@ -74,9 +74,11 @@ END $$;
 CREATE TRIGGER enters_the_market AFTER INSERT ON machines
 FOR EACH ROW WHEN (NEW.listed) EXECUTE FUNCTION enter_on_market();
 CREATE TRIGGER changes_on_the_market
-AFTER UPDATE OF listed, status, name, category, type_name, make, model, description, location_text,
+AFTER UPDATE OF listed, name, category, type_name, make, model, description, location_text,
   latitude, longitude, daily_rate, weekly_rate, monthly_rate, deposit ON machines
 FOR EACH ROW WHEN (OLD.listed OR NEW.listed) EXECUTE FUNCTION enter_on_market();
+CREATE TRIGGER archived_or_restored AFTER UPDATE OF status ON machines
+FOR EACH ROW WHEN (NEW.listed AND 'archived' IN (OLD.status, NEW.status)) EXECUTE FUNCTION enter_on_market();
 
 CREATE FUNCTION rank_on_market() RETURNS trigger LANGUAGE plpgsql AS $$
 BEGIN

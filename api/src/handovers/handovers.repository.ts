@@ -7,8 +7,9 @@ import {
   type HandoverRecord,
   type RentalHandovers,
 } from '@rigyard/core';
+import { insertMany } from '../database/bulk';
 import { Database } from '../database/database';
-import { allOf, anyOf, json, qb, type RowOf } from '../database/sql';
+import { allOf, anyOf, qb, type RowOf } from '../database/sql';
 
 const RENTALS = qb
   .selectFrom('rentals as r')
@@ -64,8 +65,10 @@ export class HandoversRepository {
   }
 
   /** The rental's lock covers its handovers. */
-  lock(id: string): Promise<void> {
-    return this.db.run(qb.selectFrom('rentals').select('id').where('id', '=', id).forNoKeyUpdate());
+  lock(...ids: string[]): Promise<void> {
+    return this.db.run(
+      qb.selectFrom('rentals').select('id').where('id', '=', anyOf(ids)).forNoKeyUpdate(),
+    );
   }
 
   rentalsAfter(id: string | undefined, take: number): Promise<HandedRental[]> {
@@ -123,20 +126,19 @@ export class HandoversRepository {
     return (await this.recordsOf([key.rentalId]))(key);
   }
 
-  insert({ rentalId, direction }: HandoverKey, entry: HandoverEntry): Promise<void> {
-    return this.db.run(
-      qb.insertInto('handover_entries').values({
-        rental_id: rentalId,
-        direction,
-        position: entry.position,
-        facts: entry.facts && json(entry.facts),
-        note: entry.note,
-        photo_id: entry.photoId,
-        photo_sha256: entry.photoSha256,
-        actor_name: entry.actorName,
-        created_at: entry.createdAt,
-        seal: entry.seal,
-      }),
-    );
+  insert(entries: (HandoverKey & HandoverEntry)[]): Promise<void> {
+    const rows = entries.map((entry) => ({
+      rental_id: entry.rentalId,
+      direction: entry.direction,
+      position: entry.position,
+      facts: entry.facts,
+      note: entry.note,
+      photo_id: entry.photoId,
+      photo_sha256: entry.photoSha256,
+      actor_name: entry.actorName,
+      created_at: entry.createdAt,
+      seal: entry.seal,
+    }));
+    return this.db.run(insertMany('handover_entries', rows));
   }
 }

@@ -19,12 +19,28 @@ import { notFound, refusalAt, wrongState } from '../common/api-error';
 import { Clock } from '../common/clock';
 import { Events } from '../common/events';
 import type { Commit } from '../common/writes/staged';
-import { MachineHandedOver, type Handover } from '../rentals/rental.events';
+import { judgeEach } from '../machines/naming-machine';
+import { MachinesHandedOver, type Handover } from '../rentals/rental.events';
 import { bothRecords, HandoversRepository } from './handovers.repository';
 
 type Content = Partial<Pick<HandoverEntry, 'facts' | 'note' | 'photoId' | 'photoSha256'>>;
 
 export const filesOf = (rentalId: string): Owner => ({ kind: 'handover_photo', id: rentalId });
+
+const isSigned = ({ handover }: Handover): boolean => !!(handover.signedBy || handover.signature);
+
+function contentOf({ on, handover }: Handover, terms: string): Content {
+  const { hourMeter = null, fuelPct = null, signedBy = '', signature = '' } = handover;
+  const { condition: note = '', termsSeal } = handover;
+  if (signature && termsSeal && termsSeal !== sealOfTerms(terms)) {
+    throw refusalAt(
+      'edit_conflict',
+      'signature',
+      'The terms have changed since this was signed. Have it signed again.',
+    );
+  }
+  return { facts: { on, hourMeter, fuelPct, signedBy, signature, terms }, note };
+}
 
 @Injectable()
 export class HandoversService implements OnModuleInit {
@@ -36,7 +52,7 @@ export class HandoversService implements OnModuleInit {
   ) {}
 
   onModuleInit(): void {
-    this.events.on(MachineHandedOver, ({ content }) => this.record(content));
+    this.events.on(MachinesHandedOver, (event) => this.record(event));
   }
 
   async get({ business, role }: BusinessActor, rentalId: string): Promise<RentalHandovers> {
@@ -58,7 +74,8 @@ export class HandoversService implements OnModuleInit {
 
   async addNote(actor: Actor, key: HandoverKey, note: string): Promise<HandoverRecord> {
     await this.handovers.lock(key.rentalId);
-    await this.append(actor, await this.withRoomFor('notes', key), { note });
+    const record = await this.withRoomFor('notes', key);
+    await this.handovers.insert([this.nextEntry(actor, record, { note })]);
     return this.handovers.record(key);
   }
 
@@ -74,34 +91,26 @@ export class HandoversService implements OnModuleInit {
     return this.attachments.store(file, commit, async ({ id, sha256 }) => {
       await this.handovers.lock(key.rentalId);
       const record = await this.withRoomFor('photos', key);
-      await this.append(actor, record, { photoId: id, photoSha256: sha256 });
+      await this.handovers.insert([
+        this.nextEntry(actor, record, { photoId: id, photoSha256: sha256 }),
+      ]);
       return this.handovers.record(key);
     });
   }
 
-  private async record({
-    rentalId,
-    direction,
-    machine,
-    on,
-    handover,
-    actor,
-  }: Handover): Promise<void> {
-    const { hourMeter = null, fuelPct = null, signedBy = '', signature = '' } = handover;
-    const { condition: note = '', termsSeal } = handover;
-    const terms = signedBy || signature ? await this.handovers.termsOf(machine.businessId) : '';
-    if (signature && termsSeal && termsSeal !== sealOfTerms(terms)) {
-      throw refusalAt(
-        'edit_conflict',
-        'signature',
-        'The terms have changed since this was signed. Have it signed again.',
-      );
-    }
-    await this.handovers.lock(rentalId);
-    await this.append(actor, await this.handovers.record({ rentalId, direction }), {
-      facts: { on, hourMeter, fuelPct, signedBy, signature, terms },
-      note,
-    });
+  private async record({ actor, direction, handovers }: MachinesHandedOver): Promise<void> {
+    const terms = handovers.some(isSigned) ? await this.handovers.termsOf(actor.business.id) : '';
+    const rentalIds = handovers.map(({ rental }) => rental.id);
+    await this.handovers.lock(...rentalIds);
+    const recordOf = await this.handovers.recordsOf(rentalIds);
+    const entries = await judgeEach(handovers, (each) =>
+      this.nextEntry(
+        actor,
+        recordOf({ rentalId: each.rental.id, direction }),
+        contentOf(each, isSigned(each) ? terms : ''),
+      ),
+    );
+    await this.handovers.insert(entries);
   }
 
   private async withRoomFor(kind: 'photos' | 'notes', key: HandoverKey): Promise<HandoverRecord> {
@@ -116,7 +125,11 @@ export class HandoversService implements OnModuleInit {
     throw wrongState(`A handover can have ${HANDOVER_LIMITS[kind]} ${kind}.`);
   }
 
-  private append(actor: Actor, record: HandoverRecord, content: Content): Promise<void> {
+  private nextEntry(
+    actor: Actor,
+    record: HandoverRecord,
+    content: Content,
+  ): HandoverKey & HandoverEntry {
     const previous = record.entries.at(-1);
     const entry = {
       facts: null,
@@ -128,9 +141,7 @@ export class HandoversService implements OnModuleInit {
       actorName: actor.displayName,
       createdAt: this.clock.now().toISOString(),
     };
-    return this.handovers.insert(record, {
-      ...entry,
-      seal: sealOfHandoverEntry(record, previous, entry),
-    });
+    const { rentalId, direction } = record;
+    return { ...entry, rentalId, direction, seal: sealOfHandoverEntry(record, previous, entry) };
   }
 }

@@ -4,7 +4,7 @@ import { notFound, wrongState } from '../common/api-error';
 import { Clock } from '../common/clock';
 import { MachineHistoryService } from './history/machine-history.service';
 import { toMachine } from './machine.mapper';
-import { MachinesRepository } from './machines.repository';
+import { MachinesRepository, type LockedRow } from './machines.repository';
 import { meterAndScheduleOf } from './schedule/meter-and-schedule';
 import { ScheduleRepository } from './schedule/schedule.repository';
 
@@ -31,14 +31,36 @@ export class MachineStateService {
   async lock(machineId: string): Promise<LockedMachine> {
     const row = await this.machines.lock(machineId);
     if (!row) throw notFound('machine');
-    const { currency, timeZone } = row;
-    return { ...toMachine(row, currency), timeZone, today: this.clock.today(timeZone) };
+    return this.toLocked(row);
+  }
+
+  /** Those of them that the business has. */
+  async lockAll(businessId: string, ids: string[]): Promise<Map<string | null, LockedMachine>> {
+    const rows = await this.machines.lockAll(businessId, ids);
+    return new Map(rows.map((row) => [row.id, this.toLocked(row)]));
   }
 
   /** After a rental or work order of the machine has changed state. */
   async refreshStatus(machineId: string, actorUserId: string): Promise<void> {
-    const machine = await this.lock(machineId);
-    await this.settleStatus(machine, machine.status === 'archived', actorUserId);
+    await this.settleStatuses([await this.lock(machineId)], actorUserId);
+  }
+
+  /** The same for machines whose status is still as it was when they were locked. */
+  async settleStatuses(
+    machines: LockedMachine[],
+    actorUserId: string,
+    archived?: boolean,
+  ): Promise<void> {
+    const holdersOf = await this.machines.holders(machines.map(({ id }) => id));
+    const edits = machines.map((before) => {
+      const facts = { archived: archived ?? before.status === 'archived', ...holdersOf(before.id) };
+      return { before, after: { ...before, ...deriveStatus(facts) } };
+    });
+    await this.machines.saveStatuses(
+      edits.map(({ after }) => after),
+      this.clock.now(),
+    );
+    await this.history.recordAll(edits, actorUserId);
   }
 
   /** After a change to something that deleting the machine would take with it. */
@@ -47,7 +69,7 @@ export class MachineStateService {
   }
 
   async setArchived(machine: LockedMachine, archived: boolean, actorUserId: string): Promise<void> {
-    await this.settleStatus(machine, archived, actorUserId);
+    await this.settleStatuses([machine], actorUserId, archived);
     await this.refreshMeterAndSchedule(machine);
   }
 
@@ -63,13 +85,8 @@ export class MachineStateService {
       await this.schedules.save(facts.map(meterAndScheduleOf), this.clock.now());
   }
 
-  private async settleStatus(
-    machine: LockedMachine,
-    archived: boolean,
-    actorUserId: string,
-  ): Promise<void> {
-    const derived = deriveStatus({ archived, ...(await this.machines.holders(machine.id)) });
-    await this.machines.saveStatus(machine.id, derived, this.clock.now());
-    await this.history.record(machine, { ...machine, ...derived }, actorUserId);
+  private toLocked(row: LockedRow): LockedMachine {
+    const { currency, timeZone } = row;
+    return { ...toMachine(row, currency), timeZone, today: this.clock.today(timeZone) };
   }
 }

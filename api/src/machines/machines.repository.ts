@@ -16,6 +16,7 @@ import {
   json,
   lit,
   qb,
+  sql,
   unionAll,
   val,
   type Changes,
@@ -26,11 +27,26 @@ import { MACHINES, STATUS_FACTS } from './machine.sql';
 
 const BY_ID = compileOnce((p: Params<{ id: string }>) => MACHINES.where('m.id', '=', p.id));
 
-const LOCK = compileOnce((p: Params<{ id: string }>) =>
-  MACHINES.innerJoin('businesses as b', 'b.id', 'm.business_id')
-    .select(['b.currency', 'b.time_zone as timeZone'])
-    .where('m.id', '=', p.id)
-    .forNoKeyUpdate('m'),
+const LOCKED = MACHINES.innerJoin('businesses as b', 'b.id', 'm.business_id')
+  .select(['b.currency', 'b.time_zone as timeZone'])
+  .forNoKeyUpdate('m');
+
+export type LockedRow = RowOf<typeof LOCKED>;
+
+const LOCK = compileOnce((p: Params<{ id: string }>) => LOCKED.where('m.id', '=', p.id));
+
+const LOCK_ALL = compileOnce((p: Params<{ businessId: string; ids: string[] }>) =>
+  LOCKED.where('m.business_id', '=', p.businessId)
+    .where('m.id', '=', sql<string>`ANY(${p.ids})`)
+    .orderBy('m.id'),
+);
+
+const HOLDERS = compileOnce((p: Params<{ ids: string[] }>) =>
+  qb
+    .selectFrom('machines as m')
+    .select('m.id')
+    .select(STATUS_FACTS)
+    .where('m.id', '=', sql<string>`ANY(${p.ids})`),
 );
 
 @Injectable()
@@ -41,18 +57,13 @@ export class MachinesRepository {
     return this.db.row(BY_ID({ id }));
   }
 
-  lock(id: string): Promise<RowOf<typeof LOCK> | undefined> {
+  lock(id: string): Promise<LockedRow | undefined> {
     return this.db.row(LOCK({ id }));
   }
 
   /** Those of them that the business has. In the order of their ids, so that two callers cannot deadlock. */
-  lockAll(businessId: string, ids: string[]): Promise<MachineRow[]> {
-    return this.db.rows(
-      MACHINES.where('m.business_id', '=', businessId)
-        .where('m.id', '=', anyOf(ids))
-        .orderBy('m.id')
-        .forNoKeyUpdate('m'),
-    );
+  lockAll(businessId: string, ids: string[]): Promise<LockedRow[]> {
+    return this.db.rows(LOCK_ALL({ businessId, ids }));
   }
 
   withUnitKey(
@@ -145,12 +156,14 @@ export class MachinesRepository {
     return this.db.run(updateMany('machines', rows));
   }
 
-  saveStatus(id: string, { status, statusReason }: DerivedStatus, now: Date): Promise<void> {
-    return this.update(id, {
+  saveStatuses(machines: (DerivedStatus & { id: string })[], now: Date): Promise<void> {
+    const rows = machines.map(({ id, status, statusReason }) => ({
+      id,
       status,
-      status_reason: statusReason && json(statusReason),
-      updated_at: now,
-    });
+      status_reason: statusReason,
+      updated_at: now.toISOString(),
+    }));
+    return this.db.run(updateMany('machines', rows));
   }
 
   savePhotos(id: string, photos: string[], now: Date): Promise<void> {
@@ -165,8 +178,11 @@ export class MachinesRepository {
     await this.db.prisma.machine.delete({ where: { id }, select: { id: true } });
   }
 
-  holders(id: string): Promise<Omit<StatusFacts, 'archived'>> {
-    return this.db.one(qb.selectFrom('machines as m').select(STATUS_FACTS).where('m.id', '=', id));
+  /** Gives what holds each of them. */
+  async holders(ids: string[]): Promise<(id: string) => Omit<StatusFacts, 'archived'>> {
+    const rows = await this.db.rows(HOLDERS({ ids }));
+    return (id) =>
+      rows.find((row) => row.id === id) ?? { activeRental: null, orderInProgress: null };
   }
 
   /** A void invoice counts too, since invoices are kept for good. */

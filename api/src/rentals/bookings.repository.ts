@@ -1,16 +1,32 @@
 import { Injectable } from '@nestjs/common';
 import type { Block, Booking, Day, DayRange } from '@rigyard/core';
 import type { PageWindow } from '../common/paging';
+import { insertMany, recordsOf } from '../database/bulk';
 import { compileOnce, type Params } from '../database/compile-once';
 import { Database } from '../database/database';
-import { allOf, cast, dayToDate, lit, onlyIf, qb, sql } from '../database/sql';
+import {
+  allOf,
+  anyOf,
+  cast,
+  json,
+  lit,
+  onlyIf,
+  qb,
+  sql,
+  type Expression,
+  type Subquery,
+} from '../database/sql';
 
 export type BookingRow = Omit<Booking, 'kind'>;
 export type BlockRow = Block & { seq: number };
 
 interface NewBooking extends DayRange {
   machineId: string;
-  rentalId?: string;
+  rentalId: string;
+}
+
+interface NewBlock extends DayRange {
+  machineId: string;
   reason?: string;
   createdAt: Date;
 }
@@ -25,53 +41,48 @@ const BLOCK = [
   'created_at as createdAt',
 ] as const;
 
-/**
- * A machine's bookings that reach `from`; with `to`, the first that starts by then. One still out
- * past its end holds the calendar through today.
- */
-const BOOKINGS = compileOnce(
-  (p: Params<{ machineId: string; today: Day; from: Day; to?: Day; exceptRentalId?: string }>) => {
-    const out = qb
-      .selectFrom('rentals as r')
-      .where('r.machine_id', '=', p.machineId)
-      .where('r.state', '=', lit('active'));
-    const booked = qb
-      .selectFrom('bookings as k')
-      .select((eb) => {
-        const customer = eb
-          .selectFrom('rentals as r')
-          .select('r.customer_id')
-          .whereRef('r.id', '=', 'k.rental_id');
-        const heldThrough = onlyIf(
-          eb('k.rental_id', '=', out.select('r.id')),
-          cast(p.today, 'date'),
-        );
-        return [
-          'k.id',
-          'k.start_date as startDate',
-          'k.reason',
-          'k.rental_id as rentalId',
-          eb
-            .selectFrom('customers as u')
-            .select('u.name')
-            .where('u.id', '=', customer)
-            .as('renterName'),
-          eb.fn<Day>('greatest', ['k.end_date', heldThrough]).as('endDate'),
-        ];
-      })
-      .where('k.machine_id', '=', p.machineId)
-      .where((eb) =>
-        allOf(p.exceptRentalId && eb('k.rental_id', 'is distinct from', p.exceptRentalId)),
-      )
-      .where('k.end_date', '>=', sql<Day>`least(${p.from}::date, ${out.select('r.end_date')})`)
-      .orderBy('k.end_date');
-    const reaching = qb
-      .selectFrom(booked.as('booked'))
-      .selectAll()
-      .where('endDate', '>=', p.from)
-      .orderBy('startDate');
-    return p.to ? reaching.where('startDate', '<=', p.to).limit(lit(1)) : reaching;
-  },
+/** A machine's bookings that may reach `from`. One still out past its end holds the calendar through today. */
+export function bookingsFrom(p: {
+  machineId: Expression<string>;
+  today: Expression<Day>;
+  from: Expression<Day>;
+}): Subquery<BookingRow> {
+  const out = qb
+    .selectFrom('rentals as r')
+    .where('r.machine_id', '=', p.machineId)
+    .where('r.state', '=', lit('active'));
+  return qb
+    .selectFrom('bookings as k')
+    .select((eb) => {
+      const customer = eb
+        .selectFrom('rentals as r')
+        .select('r.customer_id')
+        .whereRef('r.id', '=', 'k.rental_id');
+      const heldThrough = onlyIf(eb('k.rental_id', '=', out.select('r.id')), cast(p.today, 'date'));
+      return [
+        'k.id',
+        'k.start_date as startDate',
+        'k.reason',
+        'k.rental_id as rentalId',
+        eb
+          .selectFrom('customers as u')
+          .select('u.name')
+          .where('u.id', '=', customer)
+          .as('renterName'),
+        eb.fn<Day>('greatest', ['k.end_date', heldThrough]).as('endDate'),
+      ];
+    })
+    .where('k.machine_id', '=', p.machineId)
+    .where('k.end_date', '>=', sql<Day>`least(${p.from}::date, ${out.select('r.end_date')})`)
+    .orderBy('k.end_date');
+}
+
+const FROM_TODAY = compileOnce((p: Params<{ machineId: string; today: Day }>) =>
+  qb
+    .selectFrom(bookingsFrom({ ...p, from: p.today }).as('booked'))
+    .selectAll()
+    .where('endDate', '>=', p.today)
+    .orderBy('startDate'),
 );
 
 @Injectable()
@@ -79,18 +90,7 @@ export class BookingsRepository {
   constructor(private readonly db: Database) {}
 
   fromToday(machineId: string, today: Day): Promise<BookingRow[]> {
-    return this.db.rows(BOOKINGS({ machineId, today, from: today }));
-  }
-
-  firstOverlap(
-    machineId: string,
-    today: Day,
-    dates: DayRange,
-    exceptRentalId?: string,
-  ): Promise<BookingRow | undefined> {
-    return this.db.row(
-      BOOKINGS({ machineId, today, from: dates.startDate, to: dates.endDate, exceptRentalId }),
-    );
+    return this.db.rows(FROM_TODAY({ machineId, today }));
   }
 
   blocks(machineId: string, { after, take }: PageWindow<[number]>): Promise<BlockRow[]> {
@@ -106,20 +106,12 @@ export class BookingsRepository {
     );
   }
 
-  add({
-    machineId,
-    rentalId,
-    startDate,
-    endDate,
-    reason = '',
-    createdAt,
-  }: NewBooking): Promise<BlockRow> {
+  addBlock({ machineId, startDate, endDate, reason = '', createdAt }: NewBlock): Promise<BlockRow> {
     return this.db.one(
       qb
         .insertInto('bookings')
         .values({
           machine_id: machineId,
-          rental_id: rentalId ?? null,
           start_date: startDate,
           end_date: endDate,
           reason,
@@ -129,24 +121,45 @@ export class BookingsRepository {
     );
   }
 
-  async moveStart(rentalId: string, day: Day): Promise<void> {
-    await this.db.prisma.booking.updateMany({
-      where: { rentalId },
-      data: { startDate: dayToDate(day) },
-    });
+  async removeBlock(id: string): Promise<void> {
+    await this.db.prisma.booking.deleteMany({ where: { id } });
   }
 
-  extend(rentalId: string, day: Day): Promise<void> {
+  add(bookings: NewBooking[], now: Date): Promise<void> {
+    const rows = bookings.map(({ machineId, rentalId, startDate, endDate }) => ({
+      machine_id: machineId,
+      rental_id: rentalId,
+      start_date: startDate,
+      end_date: endDate,
+      created_at: now.toISOString(),
+    }));
+    return this.db.run(insertMany('bookings', rows));
+  }
+
+  async moveStarts(moved: { rentalId: string; day: Day }[]): Promise<void> {
+    if (moved.length === 0) return;
+    const rows = moved.map(({ rentalId, day }) => ({ rental_id: rentalId, start_date: day }));
+    await this.db.run(
+      qb
+        .updateTable('bookings as k')
+        .from(recordsOf('bookings', json(rows)).as('moved'))
+        .set(({ ref }) => ({ start_date: ref('moved.start_date') }))
+        .whereRef('k.rental_id', '=', 'moved.rental_id')
+        .where('k.rental_id', '=', anyOf(moved.map(({ rentalId }) => rentalId))),
+    );
+  }
+
+  extend(rentalIds: string[], day: Day): Promise<void> {
     return this.db.run(
       qb
         .updateTable('bookings')
         .set({ end_date: day })
-        .where('rental_id', '=', rentalId)
+        .where('rental_id', '=', anyOf(rentalIds))
         .where('end_date', '<', day),
     );
   }
 
-  async remove(where: { id: string } | { rentalId: string }): Promise<void> {
-    await this.db.prisma.booking.deleteMany({ where });
+  remove(rentalIds: string[]): Promise<void> {
+    return this.db.run(qb.deleteFrom('bookings').where('rental_id', '=', anyOf(rentalIds)));
   }
 }

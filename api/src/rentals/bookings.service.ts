@@ -19,9 +19,14 @@ import { Events } from '../common/events';
 import { Notice } from '../common/notice';
 import { pageOf, windowOf } from '../common/paging';
 import { MachineStateService, type LockedMachine } from '../machines/machine-state.service';
+import { judgeEach, type Named } from '../machines/naming-machine';
 import { toBlock, toBookedDates, toBooking } from './booking.mapper';
 import { BookingsRepository } from './bookings.repository';
-import { ClashesRepository } from './clashes.repository';
+import { ClashesRepository, type Wanted } from './clashes.repository';
+
+export interface Claim extends Wanted, Named {
+  machine: LockedMachine;
+}
 
 @Injectable()
 export class BookingsService {
@@ -57,62 +62,63 @@ export class BookingsService {
     const machine = await this.machines.lock(machineId);
     const problems = blockDateProblems(request, machine.today);
     if (problems) throw invalid(problems);
-    await this.claim(machine, request);
-    return toBlock(await this.bookings.add({ ...request, machineId, createdAt: this.clock.now() }));
+    await this.claim([{ machine, days: request }]);
+    return toBlock(
+      await this.bookings.addBlock({ ...request, machineId, createdAt: this.clock.now() }),
+    );
   }
 
   unblock(id: string): Promise<void> {
-    return this.bookings.remove({ id });
+    return this.bookings.removeBlock(id);
   }
 
-  /** Gives a rental these days, in place of any that it had. */
-  async book(
-    machine: LockedMachine,
-    rentalId: string,
-    { startDate, endDate }: DayRange,
-  ): Promise<void> {
-    await this.claim(machine, { startDate, endDate }, rentalId);
-    await this.bookings.remove({ rentalId });
-    await this.bookings.add({
-      machineId: machine.id,
-      rentalId,
-      startDate,
-      endDate,
-      createdAt: this.clock.now(),
-    });
+  /** Gives each rental its days, in place of any that it had. */
+  async book(claims: (Claim & { rentalId: string })[]): Promise<void> {
+    await this.claim(claims);
+    await this.bookings.remove(claims.map(({ rentalId }) => rentalId));
+    await this.bookings.add(
+      claims.map(({ machine, days, rentalId }) => ({ ...days, machineId: machine.id, rentalId })),
+      this.clock.now(),
+    );
   }
 
   /** Comes before any booking of days: refuses taken ones, and tells whoever else has asked for them. */
-  async claim(
-    machine: LockedMachine,
-    dates: DayRange,
-    forRentalId?: string,
-    field?: string,
-  ): Promise<void> {
-    await this.requireFree(machine, dates, forRentalId, field);
-    for (const request of await this.clashes.openRequests(machine.id, machine.today, dates)) {
-      if (request.id === forRentalId) continue;
-      await this.events.publish(
-        new Notice({
-          kind: 'rental',
-          businessId: machine.businessId,
-          to: { customer: request.renterUserId },
-          title: 'Your dates have been taken',
-          body: `${machine.name} is no longer free for ${formatDayRange(request)}. Change your request’s dates, or cancel it.`,
-          link: `/rentals/${request.id}`,
-        }),
-      );
+  async claim(claims: Claim[], field?: string): Promise<void> {
+    await this.requireFree(claims, field);
+    const requests = await this.clashes.openRequests(claims);
+    for (const [index, { machine }] of claims.entries()) {
+      for (const request of requests[index] ?? []) {
+        await this.events.publish(
+          new Notice({
+            kind: 'rental',
+            businessId: machine.businessId,
+            to: { customer: request.renterUserId },
+            title: 'Your dates have been taken',
+            body: `${machine.name} is no longer free for ${formatDayRange(request)}. Change your request’s dates, or cancel it.`,
+            link: `/rentals/${request.id}`,
+          }),
+        );
+      }
     }
   }
 
-  /** The machine must be locked, so that the dates stay free until the transaction ends. */
-  async requireFree(
-    machine: { id: string; today: Day },
-    dates: DayRange,
-    forRentalId?: string,
-    field = 'endDate',
-  ): Promise<void> {
-    const clash = await this.bookings.firstOverlap(machine.id, machine.today, dates, forRentalId);
-    if (clash) throw refusalAt('date_conflict', field, dateConflictMessage(clash));
+  /** The machines must be locked, so that the days stay free until the transaction ends. */
+  async requireFree(claims: Claim[], field = 'endDate'): Promise<void> {
+    const clashes = await this.clashes.firstBooking(claims);
+    await judgeEach(claims, (_, index) => {
+      const clash = clashes[index]?.[0];
+      if (clash) throw refusalAt('date_conflict', field, dateConflictMessage(clash));
+    });
+  }
+
+  /** A returned rental has no booking, but still had its days. */
+  async requireNotOut(claims: Claim[]): Promise<void> {
+    const others = await this.clashes.firstTimeOut(claims);
+    await judgeEach(claims, ({ machine }, index) => {
+      const other = others[index]?.[0];
+      if (!other) return;
+      const message = `${machine.name} was out on another rental for ${formatDayRange(other)}.`;
+      throw refusalAt('date_conflict', 'on', message);
+    });
   }
 }

@@ -11,30 +11,63 @@ import {
   returnChanges,
   type CheckOutRequest,
   type Day,
-  type DayRange,
   type Rental,
   type ReturnRequest,
   type SwapRequest,
 } from '@rigyard/core';
 import type { BusinessActor } from '../common/access/actor';
-import { invalid, refusalAt, wrongState } from '../common/api-error';
+import { invalid, wrongState } from '../common/api-error';
 import { Clock } from '../common/clock';
 import { Events } from '../common/events';
-import { dayToDate } from '../database/sql';
 import { MachineStateService, type LockedMachine } from '../machines/machine-state.service';
 import { MeterService, refuseFutureDay } from '../machines/meter/meter.service';
+import { judgeEach, namingMachine, type Named } from '../machines/naming-machine';
 import { BillsService } from './bills/bills.service';
 import { BilledContractsRepository } from './bills/billed-contracts.repository';
 import { HireFiguresService } from './bills/hire-figures.service';
 import { BookingsRepository } from './bookings.repository';
-import { BookingsService } from './bookings.service';
-import { ClashesRepository } from './clashes.repository';
-import { namingMachine } from './contracts/naming-machine';
+import { BookingsService, type Claim } from './bookings.service';
 import { RentalProgressService } from './rental-progress.service';
-import { MachineHandedOver, type Handover } from './rental.events';
+import { MachinesHandedOver } from './rental.events';
 import type { RentalRow } from './rental.sql';
 import { RentalsRepository, type RentalChanges } from './rentals.repository';
 import { RentalsService } from './rentals.service';
+
+interface Leaving extends Named {
+  rental: Pick<RentalRow, 'id' | 'startDate' | 'endDate' | 'timeline'>;
+  machine: LockedMachine;
+  handover: CheckOutRequest;
+}
+
+interface Returning extends Leaving {
+  rental: RentalRow;
+  handover: ReturnRequest;
+}
+
+type Judged<Move> = Move & { on: Day; changes: RentalChanges };
+
+const claimOf = ({ rental, machine, naming }: Leaving, startDate: Day, endDate: Day): Claim => ({
+  machine,
+  naming,
+  rentalId: rental.id,
+  days: { startDate, endDate },
+});
+
+function checkOutDayOf({ rental, machine, handover: { on = machine.today } }: Leaving): Day {
+  refuseFutureDay('on', on, machine.today);
+  if (on < earlierOf(machine.today, addDays(rental.endDate, 1 - LONGEST_RENTAL_DAYS))) {
+    throw invalid({ on: `A rental may last at most ${LONGEST_RENTAL_DAYS} days.` });
+  }
+  if (machine.status === 'rented') {
+    throw wrongState(`${machine.name} is still out on another rental. Return that one first.`);
+  }
+  if (machine.status === 'maintenance') {
+    throw wrongState(
+      `${machine.name} is in the workshop. Complete or cancel its work order first.`,
+    );
+  }
+  return on;
+}
 
 function returnDayOf({ checkedOutOn }: RentalRow, today: Day, on = today): Day {
   refuseFutureDay('on', on, today);
@@ -53,7 +86,6 @@ export class MachineMovesService {
   constructor(
     private readonly repository: RentalsRepository,
     private readonly bookings: BookingsRepository,
-    private readonly clashes: ClashesRepository,
     private readonly billedContracts: BilledContractsRepository,
     private readonly rentals: RentalsService,
     private readonly progress: RentalProgressService,
@@ -68,37 +100,38 @@ export class MachineMovesService {
 
   async checkOut(actor: BusinessActor, id: string, request: CheckOutRequest): Promise<Rental> {
     const { rental, machine } = await this.progress.begin(actor, id, 'checkOut');
-    await this.handOut(actor, rental, machine, request);
+    await this.handOut(actor, rental.contractId, [{ rental, machine, handover: request }]);
     return this.rentals.get(actor, id);
   }
 
   async return(actor: BusinessActor, id: string, request: ReturnRequest): Promise<Rental> {
-    const { contractId, today } = await this.returnUnbilled(actor, id, request);
-    await this.bills.closeIfFinished(contractId, today);
+    const { rental, machine } = await this.progress.begin(actor, id, 'return');
+    await this.returnUnbilled(actor, rental.contractId, [{ rental, machine, handover: request }]);
+    await this.bills.closeIfFinished(rental.contractId, machine.today);
     return this.rentals.get(actor, id);
   }
 
-  /** The caller goes on to `closeIfFinished`. */
+  /** For rentals that have been admitted. The caller goes on to `closeIfFinished`. */
   async returnUnbilled(
     actor: BusinessActor,
-    id: string,
-    request: ReturnRequest,
-  ): Promise<{ contractId: string; today: Day }> {
-    const { rental, machine } = await this.progress.begin(actor, id, 'return');
-    const on = returnDayOf(rental, machine.today, request.on);
-    const hire = hireOf(await this.billedContracts.lock(rental.contractId), id);
-    const changes = returnChanges(hire, { ...request, on }, machine.today);
-    const { billThrough, extraDaysCharged } = changes;
-    const allowed = billThroughDays(hire, changes);
-    if (billThrough && (billThrough < allowed.startDate || billThrough > allowed.endDate)) {
-      throw invalid({ billThrough: `Choose a day within ${formatDayRange(allowed)}.` });
-    }
-    await this.takeBack(
-      rental,
-      { actor, machine, on, handover: request },
-      { extraDaysCharged, billThrough: billThrough && dayToDate(billThrough) },
-    );
-    return { contractId: rental.contractId, today: machine.today };
+    contractId: string,
+    returning: Returning[],
+  ): Promise<void> {
+    const contract = await this.billedContracts.lock(contractId);
+    const moves = await judgeEach(returning, (move) => {
+      const { rental, machine, handover } = move;
+      const on = returnDayOf(rental, machine.today, handover.on);
+      const hire = hireOf(contract, rental.id);
+      const returned = returnChanges(hire, { ...handover, on }, machine.today);
+      const { billThrough, extraDaysCharged } = returned;
+      const allowed = billThroughDays(hire, returned);
+      if (billThrough && (billThrough < allowed.startDate || billThrough > allowed.endDate)) {
+        throw invalid({ billThrough: `Choose a day within ${formatDayRange(allowed)}.` });
+      }
+      const changes = { extra_days_charged: extraDaysCharged, bill_through: billThrough };
+      return { ...move, on, changes };
+    });
+    await this.takeBack(actor, moves);
   }
 
   async swap(actor: BusinessActor, id: string, request: SwapRequest): Promise<Rental> {
@@ -120,129 +153,104 @@ export class MachineMovesService {
       pricedWithId: rental.pricedWithId ?? id,
     };
     const days = { startDate: on, endDate: laterOf(on, endDate) };
-    const successor = await namingMachine(
-      next,
-      () => 'machineId',
-      () => this.progress.addApproved(next, terms, days),
-    );
-    await namingMachine(
-      machine,
-      (field = 'on') => (field === 'on' ? field : `returned.${field}`),
-      () =>
-        this.takeBack(
-          rental,
-          { actor, machine, on, handover: { ...returned, reason: request.reason } },
-          { swappedForId: successor.id },
-        ),
-    );
-    await namingMachine(
-      next,
-      (field = 'machineId') => field,
-      () => this.handOut(actor, successor, next, { ...handover, on }),
-    );
-    await this.progress.tellOtherSide(rental, mover, 'changed', `${next.name} takes its place.`);
-    return this.rentals.get(actor, successor.id);
-  }
-
-  /** Checks out an approved rental whose locks are held. */
-  async handOut(
-    actor: BusinessActor,
-    rental: RentalRow,
-    machine: LockedMachine,
-    request: CheckOutRequest,
-  ): Promise<void> {
-    const { on = machine.today } = request;
-    refuseFutureDay('on', on, machine.today);
-    if (on < earlierOf(machine.today, addDays(rental.endDate, 1 - LONGEST_RENTAL_DAYS))) {
-      throw invalid({ on: `A rental may last at most ${LONGEST_RENTAL_DAYS} days.` });
-    }
-    if (machine.status === 'rented') {
-      throw wrongState(`${machine.name} is still out on another rental. Return that one first.`);
-    }
-    if (machine.status === 'maintenance') {
-      throw wrongState(
-        `${machine.name} is in the workshop. Complete or cancel its work order first.`,
-      );
-    }
-    await this.requireNotOut(machine, {
-      startDate: on,
-      endDate: on > rental.endDate ? machine.today : rental.endDate,
-    });
-    // A machine that leaves outside the agreed dates must not take days that are someone else's.
-    if (on < rental.startDate) {
-      await this.calendar.claim(
+    const successor = { rental: this.progress.approved(next, terms), machine: next };
+    await this.progress.addApproved([
+      { ...successor, days, naming: namingMachine(next, () => 'machineId') },
+    ]);
+    await this.takeBack(actor, [
+      {
+        rental,
         machine,
-        { startDate: on, endDate: addDays(rental.startDate, -1) },
-        rental.id,
-        'on',
-      );
-      await this.bookings.moveStart(rental.id, on);
-    } else if (on > rental.endDate) {
-      await this.calendar.claim(machine, { startDate: on, endDate: on }, rental.id, 'on');
-    }
-    const handover = { direction: 'out' as const, actor, machine, on, handover: request };
-    await this.record(rental, handover, { checkedOutOn: dayToDate(on), warnedOf: null });
-    await this.hireFigures.refresh(rental.contractId);
+        on,
+        handover: { ...returned, reason: request.reason },
+        changes: { swapped_for_id: successor.rental.id },
+        naming: namingMachine(machine, (field = 'on') =>
+          field === 'on' ? field : `returned.${field}`,
+        ),
+      },
+    ]);
+    const naming = namingMachine(next, (field = 'machineId') => field);
+    await this.handOut(actor, rental.contractId, [
+      { ...successor, handover: { ...handover, on }, naming },
+    ]);
+    await this.progress.tellOtherSide(rental, mover, 'changed', `${next.name} takes its place.`);
+    return this.rentals.get(actor, successor.rental.id);
   }
 
-  private async takeBack(
-    rental: RentalRow,
-    handover: Omit<Handover, 'direction' | 'rentalId'>,
-    changes: RentalChanges,
-  ): Promise<void> {
-    const { machine, on } = handover;
-    await this.requireNotOut(machine, { startDate: rental.checkedOutOn ?? on, endDate: on });
-    await this.bookings.remove({ rentalId: rental.id });
-    await this.record(
-      rental,
-      { ...handover, direction: 'back' },
-      { ...changes, returnedOn: dayToDate(on) },
+  /** Checks out approved rentals whose locks are held. */
+  async handOut(actor: BusinessActor, contractId: string, leaving: Leaving[]): Promise<void> {
+    const moves = await judgeEach(leaving, (move) => {
+      const on = checkOutDayOf(move);
+      return { ...move, on, changes: { checked_out_on: on, warned_of: null } };
+    });
+    const early = moves.filter(({ rental, on }) => on < rental.startDate);
+    const late = moves.filter(({ rental, on }) => on > rental.endDate);
+    await this.calendar.requireNotOut(
+      moves.map((move) =>
+        claimOf(move, move.on, late.includes(move) ? move.machine.today : move.rental.endDate),
+      ),
     );
+    // A machine that leaves outside the agreed dates must not take days that are someone else's.
+    const outside = [
+      ...early.map((move) => claimOf(move, move.on, addDays(move.rental.startDate, -1))),
+      ...late.map((move) => claimOf(move, move.on, move.on)),
+    ];
+    await this.calendar.claim(outside, 'on');
+    await this.bookings.moveStarts(
+      early.map(({ rental, on }) => ({ rentalId: rental.id, day: on })),
+    );
+    await this.record(actor, 'out', moves);
+    await this.hireFigures.refresh(contractId);
   }
 
-  private async requireNotOut(machine: LockedMachine, days: DayRange): Promise<void> {
-    const other = await this.clashes.timeOut(machine.id, days);
-    if (!other) return;
-    throw refusalAt(
-      'date_conflict',
-      'on',
-      `${machine.name} was out on another rental for ${formatDayRange(other)}.`,
+  private async takeBack(actor: BusinessActor, moves: Judged<Returning>[]): Promise<void> {
+    await this.calendar.requireNotOut(
+      moves.map((move) => claimOf(move, move.rental.checkedOutOn ?? move.on, move.on)),
     );
+    await this.bookings.remove(moves.map(({ rental }) => rental.id));
+    const dated = moves.map((move) => ({
+      ...move,
+      changes: { ...move.changes, returned_on: move.on },
+    }));
+    await this.record(actor, 'back', dated);
   }
 
   private async record(
-    rental: RentalRow,
-    given: Omit<Handover, 'rentalId'>,
-    changes: RentalChanges,
+    actor: BusinessActor,
+    direction: 'out' | 'back',
+    moves: Judged<Leaving>[],
   ): Promise<void> {
-    const { direction, machine, on, actor } = given;
-    const {
-      hourMeter,
-      readOn = earlierOf(on, machine.today),
-      confirmMeter,
-      meterReplaced,
-      reason,
-      overrideReason,
-    } = given.handover;
-    if (hourMeter !== undefined) {
-      const source = direction === 'out' ? 'check_out' : 'return';
-      await this.meter.record(machine, {
-        source,
-        sourceId: rental.id,
-        hourMeter,
-        readOn,
-        confirmMeter,
-        meterReplaced,
-      });
-    }
-    await this.events.publish(new MachineHandedOver({ ...given, rentalId: rental.id }));
-    const state = direction === 'out' ? 'active' : 'returned';
-    await this.repository.advance(
-      rental,
-      { state, by: 'owner', reason, hourMeter, overrideReason: overrideReason || undefined },
-      this.clock.now(),
-      changes,
+    const [source, state] =
+      direction === 'out' ? (['check_out', 'active'] as const) : (['return', 'returned'] as const);
+    await this.meter.recordAll(
+      moves.flatMap(({ rental, machine, on, handover, naming }) => {
+        const { hourMeter, readOn = earlierOf(on, machine.today) } = handover;
+        if (hourMeter === undefined) return [];
+        return {
+          machine,
+          naming,
+          given: { ...handover, hourMeter, readOn, source, sourceId: rental.id },
+        };
+      }),
     );
-    await this.machines.refreshStatus(machine.id, actor.userId);
+    await this.events.publish(new MachinesHandedOver(actor, direction, moves));
+    await this.repository.advance(
+      moves.map(({ rental, changes, handover: { reason, hourMeter, overrideReason } }) => ({
+        rental,
+        changes,
+        step: {
+          state,
+          by: 'owner',
+          reason,
+          hourMeter,
+          overrideReason: overrideReason || undefined,
+        },
+      })),
+      this.clock.now(),
+    );
+    await this.machines.settleStatuses(
+      moves.map(({ machine }) => machine),
+      actor.userId,
+    );
   }
 }

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { Injectable } from '@nestjs/common';
 import {
   countOf,
@@ -10,7 +11,6 @@ import {
   type Rental,
   type RentalAction,
   type RentalSide,
-  type RentalTerms,
 } from '@rigyard/core';
 import type { BusinessActor } from '../common/access/actor';
 import { notFound, wrongState } from '../common/api-error';
@@ -19,32 +19,40 @@ import { Events } from '../common/events';
 import { Notice } from '../common/notice';
 import { requireAsShown } from '../common/writes/shown';
 import { refuseArchived, type LockedMachine } from '../machines/machine-state.service';
+import { judgeEach, type Named } from '../machines/naming-machine';
 import { BillsService } from './bills/bills.service';
 import { BookingsRepository } from './bookings.repository';
 import { BookingsService } from './bookings.service';
 import { ContractLocks, type LockedMachines } from './contracts/contract-locks.service';
 import { ContractsRepository } from './contracts/contracts.repository';
+import { RentalListRepository } from './rental-list.repository';
 import { sidesOf, toRental } from './rental.mapper';
 import type { RentalRow } from './rental.sql';
-import { dateColumns, RentalsRepository } from './rentals.repository';
+import { RentalsRepository, type HireTerms, type NewRental } from './rentals.repository';
 
 export interface Mover {
   side: RentalSide;
   userId: string;
 }
 
-interface Step {
+/** A rental whose locks are held, and that allows the action. */
+export interface Admitted extends Named {
   rental: RentalRow;
   machine: LockedMachine;
-  customer: CustomerRecord;
   mover: Mover;
+}
+
+interface Step extends Admitted {
+  customer: CustomerRecord;
   locked: LockedMachines;
 }
 
-type NewRental = RentalTerms &
-  Pick<Rental, 'origin' | 'contractId' | 'customerId' | 'renterUserId' | 'currency'> & {
-    pricedWithId?: string;
-  };
+interface Approval extends Named {
+  rental: NewRental;
+  machine: LockedMachine;
+  /** To book, if they are not the rental's own. */
+  days?: DayRange;
+}
 
 export function requireAllowed(
   actor: BusinessActor,
@@ -67,6 +75,7 @@ function describeChange(rental: Rental): string {
 export class RentalProgressService {
   constructor(
     private readonly rentals: RentalsRepository,
+    private readonly lists: RentalListRepository,
     private readonly bookings: BookingsRepository,
     private readonly contracts: ContractsRepository,
     private readonly locks: ContractLocks,
@@ -96,7 +105,11 @@ export class RentalProgressService {
     return row;
   }
 
-  /** Takes the locks. The rental must allow the action and be as it was shown. */
+  rowsOf(contractId: string): Promise<RentalRow[]> {
+    return this.lists.ofContracts([contractId]);
+  }
+
+  /** Takes the locks, and admits the rental. */
   async begin(
     actor: BusinessActor,
     id: string,
@@ -104,36 +117,49 @@ export class RentalProgressService {
     otherMachineId?: string,
   ): Promise<Step> {
     const { rental, customer, locked } = await this.lock(actor.business.id, id, otherMachineId);
+    return { ...(await this.admit(actor, rental, action, locked)), customer, locked };
+  }
+
+  /** The rental must allow the action and be as it was shown. */
+  async admit(
+    actor: BusinessActor,
+    rental: RentalRow,
+    action: RentalAction,
+    locked: LockedMachines,
+  ): Promise<Admitted> {
     const mover = requireAllowed(actor, action, rental);
     const machine = locked(rental.machineId);
     await requireAsShown(() => toRental(rental, sidesOf(actor), machine.today), describeChange);
-    return { rental, machine, customer, mover, locked };
+    return { rental, machine, mover };
   }
 
-  /** A rental that staff make for a locked machine. It books its own dates, unless `days` differ. */
-  async addApproved(
-    machine: LockedMachine,
-    terms: NewRental,
-    days: DayRange = terms,
-  ): Promise<RentalRow> {
-    refuseArchived(machine);
-    const { origin, contractId, customerId, renterUserId, pricedWithId, currency, taxRatePct } =
-      terms;
-    const { dailyRate, weeklyRate, monthlyRate, deposit } = terms;
-    const now = this.clock.now();
-    const id = await this.rentals.create({
-      ...{ origin, contractId, customerId, renterUserId, pricedWithId, currency, taxRatePct },
-      ...{ dailyRate, weeklyRate, monthlyRate, deposit },
-      ...dateColumns(terms),
+  /** A rental that staff make, for `addApproved`. */
+  approved(machine: LockedMachine, terms: HireTerms): NewRental {
+    const at = this.clock.now().toISOString();
+    return {
+      ...terms,
+      id: randomUUID(),
       machineId: machine.id,
       machineName: machine.name,
       ownerBusinessId: machine.businessId,
+      note: '',
       state: 'approved',
-      timeline: [{ state: 'approved', by: 'owner', at: now.toISOString() }],
-      createdAt: now,
-    });
-    await this.calendar.book(machine, id, days);
-    return this.row(id);
+      timeline: [{ state: 'approved', by: 'owner', at }],
+      createdAt: at,
+    };
+  }
+
+  async addApproved(approvals: Approval[]): Promise<void> {
+    await judgeEach(approvals, ({ machine }) => refuseArchived(machine));
+    await this.rentals.add(approvals.map(({ rental }) => rental));
+    await this.calendar.book(
+      approvals.map(({ rental, days = rental, machine, naming }) => ({
+        machine,
+        naming,
+        days,
+        rentalId: rental.id,
+      })),
+    );
   }
 
   async callOff(
@@ -142,8 +168,11 @@ export class RentalProgressService {
     mover: Mover,
     reason?: string,
   ): Promise<void> {
-    await this.bookings.remove({ rentalId: rental.id });
-    await this.rentals.advance(rental, { state, by: mover.side, reason }, this.clock.now());
+    await this.bookings.remove([rental.id]);
+    await this.rentals.advance(
+      [{ rental, step: { state, by: mover.side, reason } }],
+      this.clock.now(),
+    );
     await this.bills.closeIfFinished(rental.contractId, this.clock.today(rental.timeZone));
     await this.tellOtherSide(rental, mover, state, reason);
   }

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { Injectable } from '@nestjs/common';
 import {
   formatMoney,
@@ -22,7 +23,7 @@ import { BookingsService } from './bookings.service';
 import { ContractsRepository } from './contracts/contracts.repository';
 import { RentalProgressService } from './rental-progress.service';
 import { toRental } from './rental.mapper';
-import { dateColumns, RentalsRepository } from './rentals.repository';
+import { RentalsRepository } from './rentals.repository';
 import { RentalsService } from './rentals.service';
 
 function requireWithinLimits(terms: RentalTerms, today: Day): void {
@@ -47,7 +48,7 @@ export class RentalRequestsService {
   ) {}
 
   async create({ userId }: Actor, request: CreateRentalRequest): Promise<Rental> {
-    const { machineId, startDate, endDate, note, expectedTotal } = request;
+    const { machineId, startDate, endDate, note = '', expectedTotal } = request;
     const business = await this.repository.lockBusinessOf(machineId);
     if (!business) throw notFound('machine');
     if (business.isChanging)
@@ -66,7 +67,7 @@ export class RentalRequestsService {
     if (!machine.listed || machine.status === 'archived' || isBarred) {
       throw wrongState('This machine is not on the marketplace.');
     }
-    await this.bookings.requireFree(machine, terms);
+    await this.bookings.requireFree([{ machine, days: terms }]);
     const { total } = rentalTotals(terms);
     const newPrice = (): string =>
       `The price has changed: these dates now cost ${formatMoney(total, currency)}.`;
@@ -84,21 +85,25 @@ export class RentalRequestsService {
       charges: [],
       createdAt: now,
     });
-    const id = await this.repository.create({
-      contractId,
-      customerId: customer.id,
-      ...terms,
-      ...dateColumns(terms),
-      machineId,
-      machineName: machine.name,
-      ownerBusinessId: machine.businessId,
-      renterUserId: userId,
-      currency,
-      note,
-      state: 'requested',
-      timeline: [{ state: 'requested', by: 'renter', at: now.toISOString() }],
-      createdAt: now,
-    });
+    const id = randomUUID();
+    await this.repository.add([
+      {
+        id,
+        origin: 'marketplace',
+        contractId,
+        customerId: customer.id,
+        ...terms,
+        machineId,
+        machineName: machine.name,
+        ownerBusinessId: machine.businessId,
+        renterUserId: userId,
+        currency,
+        note,
+        state: 'requested',
+        timeline: [{ state: 'requested', by: 'renter', at: now.toISOString() }],
+        createdAt: now.toISOString(),
+      },
+    ]);
     const rental = await this.progress.row(id);
     await this.progress.tellOtherSide(rental, { side: 'renter', userId }, 'requested', note);
     return toRental(rental, ['renter'], today);
@@ -114,7 +119,7 @@ export class RentalRequestsService {
     const hasMoved = changed.startDate !== rental.startDate || changed.endDate !== rental.endDate;
     if (hasMoved) {
       requireWithinLimits(changed, machine.today);
-      await this.bookings.requireFree(machine, changed);
+      await this.bookings.requireFree([{ machine, days: changed }]);
     }
     if (note !== undefined && note !== rental.note) {
       const remark = note ? `The note is now: ${note}` : 'The note was removed.';
@@ -122,7 +127,8 @@ export class RentalRequestsService {
     } else if (hasMoved) {
       await this.progress.tellOtherSide(changed, mover, 'changed');
     }
-    await this.repository.update(id, { ...dateColumns(changed), note });
+    await this.repository.saveDates([changed]);
+    await this.repository.update(id, { note });
     return this.rentals.get(actor, id);
   }
 }

@@ -7,6 +7,7 @@ import {
   OVER_AMOUNT_LIMIT,
   rentalTotals,
   type ApproveRentalRequest,
+  type Day,
   type ExtendRequest,
   type Rental,
   type RentalReasonRequest,
@@ -16,11 +17,12 @@ import { ApiError, invalid, wrongState } from '../common/api-error';
 import { Clock } from '../common/clock';
 import { CustomerRecords } from '../customers/customer-records.service';
 import { MachineStateService } from '../machines/machine-state.service';
+import { judgeEach } from '../machines/naming-machine';
 import { HireFiguresService } from './bills/hire-figures.service';
 import { BookingsRepository } from './bookings.repository';
 import { BookingsService } from './bookings.service';
-import { RentalProgressService } from './rental-progress.service';
-import { dateColumns, RentalsRepository } from './rentals.repository';
+import { RentalProgressService, type Admitted } from './rental-progress.service';
+import { RentalsRepository } from './rentals.repository';
 import { RentalsService } from './rentals.service';
 
 /** The steps that take a machine's days or give them up. */
@@ -55,11 +57,10 @@ export class RentalStepsService {
     if (customer.userId && (await this.repository.isMember(customer.userId, customer.businessId))) {
       throw wrongState('The renter has joined your team, and members cannot rent its machines.');
     }
-    await this.calendar.book(machine, id, rental);
+    await this.calendar.book([{ machine, rentalId: id, days: rental }]);
     await this.customers.list(customer);
     await this.repository.advance(
-      rental,
-      { state: 'approved', by: 'owner', reason: request.reason },
+      [{ rental, step: { state: 'approved', by: 'owner', reason: request.reason } }],
       this.clock.now(),
     );
     await this.progress.tellOtherSide(rental, mover, 'approved', request.reason);
@@ -83,21 +84,45 @@ export class RentalStepsService {
   }
 
   async extend(actor: BusinessActor, id: string, { endDate }: ExtendRequest): Promise<Rental> {
-    const { rental, machine, mover } = await this.progress.begin(actor, id, 'extend');
-    // After a swap, the first rental still has the agreed dates.
-    const first = rental.pricedWithId ? await this.progress.row(rental.pricedWithId) : rental;
-    const problems = extensionProblems(first, endDate);
-    if (problems) throw invalid(problems);
-    if (rentalTotals({ ...first, endDate }).total > LIMITS.amount)
-      throw invalid({ endDate: OVER_AMOUNT_LIMIT });
-    await this.calendar.claim(machine, { startDate: addDays(rental.endDate, 1), endDate }, id);
-    await this.bookings.extend(id, endDate);
-    for (const { id: each, startDate } of new Set([first, rental])) {
-      await this.repository.update(each, dateColumns({ startDate, endDate }));
-    }
-    await this.machines.refreshStatus(machine.id, actor.userId);
-    await this.hireFigures.refresh(rental.contractId);
-    await this.progress.tellOtherSide({ ...rental, endDate }, mover, 'extended');
+    const admitted = await this.progress.begin(actor, id, 'extend');
+    await this.extendAll(actor, admitted.rental.contractId, [admitted], endDate);
     return this.rentals.get(actor, id);
+  }
+
+  async extendAll(
+    actor: BusinessActor,
+    contractId: string,
+    admitted: Admitted[],
+    endDate: Day,
+  ): Promise<void> {
+    const redated = await judgeEach(admitted, async ({ rental }) => {
+      // After a swap, the first rental still has the agreed dates.
+      const first = rental.pricedWithId ? await this.progress.row(rental.pricedWithId) : rental;
+      const problems = extensionProblems(first, endDate);
+      if (problems) throw invalid(problems);
+      if (rentalTotals({ ...first, endDate }).total > LIMITS.amount)
+        throw invalid({ endDate: OVER_AMOUNT_LIMIT });
+      return [...new Set([first, rental])].map(({ id, startDate }) => ({ id, startDate, endDate }));
+    });
+    await this.calendar.claim(
+      admitted.map(({ rental, machine, naming }) => ({
+        machine,
+        naming,
+        rentalId: rental.id,
+        days: { startDate: addDays(rental.endDate, 1), endDate },
+      })),
+    );
+    await this.bookings.extend(
+      admitted.map(({ rental }) => rental.id),
+      endDate,
+    );
+    await this.repository.saveDates(redated.flat());
+    await this.machines.settleStatuses(
+      admitted.map(({ machine }) => machine),
+      actor.userId,
+    );
+    await this.hireFigures.refresh(contractId);
+    for (const { rental, mover } of admitted)
+      await this.progress.tellOtherSide({ ...rental, endDate }, mover, 'extended');
   }
 }

@@ -1,21 +1,24 @@
 import type { CheckOutRequest, Day } from '@rigyard/core';
-import type { Actor } from '../common/access/actor';
+import type { BusinessActor } from '../common/access/actor';
 import type { LockedMachine } from '../machines/machine-state.service';
+import type { Named } from '../machines/naming-machine';
 
-export interface Handover {
-  direction: 'out' | 'back';
-  rentalId: string;
+export interface Handover extends Named {
+  rental: { id: string };
   /** As it was before the handover's reading. */
   machine: LockedMachine;
   on: Day;
   handover: CheckOutRequest;
-  actor: Actor;
 }
 
 /**
- * Published for every check-out and return, a swap's too, with the machine and the rental locked
- * and the meter read. A listener refuses by throwing.
+ * Published for every check-out and return, a swap's too, with the machines and their contract locked
+ * and the meters read. A listener refuses by throwing, within `judgeEach`.
  */
-export class MachineHandedOver {
-  constructor(readonly content: Handover) {}
+export class MachinesHandedOver {
+  constructor(
+    readonly actor: BusinessActor,
+    readonly direction: 'out' | 'back',
+    readonly handovers: Handover[],
+  ) {}
 }

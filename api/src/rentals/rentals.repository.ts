@@ -2,24 +2,49 @@ import { Injectable } from '@nestjs/common';
 import {
   rentalDays,
   type DayRange,
-  type RentalState,
   type RentalStep,
+  type RentalTerms,
   type HireFigures,
 } from '@rigyard/core';
 import { UNFINISHED_IDS } from '../common/turns/unfinished.sql';
-import { updateMany } from '../database/bulk';
+import { insertMany, updateMany } from '../database/bulk';
 import { compileOnce, type Params } from '../database/compile-once';
 import { Database } from '../database/database';
 import type { Prisma } from '../database/generated/client';
-import { aliased, allOf, dayToDate, isTrue, lit, qb, sql } from '../database/sql';
+import { aliased, allOf, isTrue, lit, qb, sql, type Row } from '../database/sql';
 import { RENTAL_DETAILS, RENTALS, RUNNING, type RentalRow } from './rental.sql';
 
-export type RentalChanges = Prisma.RentalUpdateManyMutationInput;
+export type HireTerms = RentalTerms &
+  Pick<RentalRow, 'origin' | 'contractId' | 'customerId' | 'renterUserId' | 'currency'> &
+  Partial<Pick<RentalRow, 'pricedWithId'>>;
 
-export const dateColumns = (dates: DayRange): { startDate: Date; endDate: Date; days: number } => ({
-  startDate: dayToDate(dates.startDate),
-  endDate: dayToDate(dates.endDate),
-  days: rentalDays(dates),
+export type NewRental = HireTerms &
+  Pick<
+    RentalRow,
+    | 'id'
+    | 'machineId'
+    | 'machineName'
+    | 'ownerBusinessId'
+    | 'note'
+    | 'state'
+    | 'timeline'
+    | 'createdAt'
+  >;
+
+export type RentalChanges = Partial<Omit<Row<'rentals'>, 'id' | 'state' | 'timeline'>>;
+
+interface Advance {
+  rental: Pick<RentalRow, 'id' | 'timeline'>;
+  step: Omit<RentalStep, 'at'>;
+  /** Of the same columns for all that advance together. */
+  changes?: RentalChanges;
+}
+
+const dateColumns = (rental: DayRange & { id: string }) => ({
+  id: rental.id,
+  start_date: rental.startDate,
+  end_date: rental.endDate,
+  days: rentalDays(rental),
 });
 
 const eb = aliased<{ r: 'rentals' }>();
@@ -111,36 +136,58 @@ export class RentalsRepository {
     );
   }
 
-  async create(data: Prisma.RentalCreateManyInput & { state: RentalState }): Promise<string> {
-    return (await this.db.prisma.rental.create({ data, select: { id: true } })).id;
+  add(rentals: NewRental[]): Promise<void> {
+    const rows = rentals.map((rental) => ({
+      ...dateColumns(rental),
+      origin: rental.origin,
+      contract_id: rental.contractId,
+      customer_id: rental.customerId,
+      renter_user_id: rental.renterUserId,
+      owner_business_id: rental.ownerBusinessId,
+      machine_id: rental.machineId,
+      machine_name: rental.machineName,
+      priced_with_id: rental.pricedWithId ?? null,
+      currency: rental.currency,
+      tax_rate_pct: rental.taxRatePct,
+      daily_rate: rental.dailyRate,
+      weekly_rate: rental.weeklyRate ?? null,
+      monthly_rate: rental.monthlyRate ?? null,
+      deposit: rental.deposit,
+      note: rental.note,
+      state: rental.state,
+      timeline: rental.timeline,
+      created_at: rental.createdAt,
+    }));
+    return this.db.run(insertMany('rentals', rows));
   }
 
-  async update(id: string, data: RentalChanges): Promise<void> {
+  async update(id: string, data: Prisma.RentalUpdateManyMutationInput): Promise<void> {
     await this.db.prisma.rental.updateMany({ where: { id }, data });
   }
 
-  advance(
-    rental: Pick<RentalRow, 'id' | 'timeline'>,
-    step: Omit<RentalStep, 'at'>,
-    at: Date,
-    changes: RentalChanges = {},
-  ): Promise<void> {
-    const steps = [...rental.timeline, { ...step, at: at.toISOString() }];
-    const timeline = steps.map((entry) => ({ ...entry, reason: entry.reason || undefined }));
-    return this.update(rental.id, { ...changes, state: step.state, timeline });
+  saveDates(rentals: (DayRange & { id: string })[]): Promise<void> {
+    return this.db.run(updateMany('rentals', rentals.map(dateColumns)));
   }
 
-  async complete(rentals: Pick<RentalRow, 'id' | 'timeline'>[], at: Date): Promise<void> {
-    const step: RentalStep = { state: 'completed', by: null, at: at.toISOString() };
-    const rows = rentals.map(({ id, timeline }) => ({
+  async advance(advances: Advance[], at: Date): Promise<void> {
+    const rows = advances.map(({ rental: { id, timeline }, step, changes }) => ({
+      ...changes,
       id,
       state: step.state,
-      timeline: [...timeline, step],
+      timeline: [...timeline, { ...step, reason: step.reason || undefined, at: at.toISOString() }],
     }));
     if (rows.length > 0) await this.db.run(updateMany('rentals', rows));
   }
 
-  saveHireFigures(id: string, { dueToBillOn, ...figures }: HireFigures): Promise<void> {
-    return this.update(id, { ...figures, dueToBillOn: dueToBillOn && dayToDate(dueToBillOn) });
+  async saveHireFigures(rentals: [id: string, HireFigures][]): Promise<void> {
+    const rows = rentals.map(([id, figures]) => ({
+      id,
+      to_bill: figures.toBill,
+      over_billed: figures.overBilled,
+      credit_offer: figures.creditOffer,
+      to_invoice: figures.toInvoice,
+      due_to_bill_on: figures.dueToBillOn,
+    }));
+    if (rows.length > 0) await this.db.run(updateMany('rentals', rows));
   }
 }

@@ -174,6 +174,29 @@ it('takes a step for several rentals, all or none, at the figure that was shown'
   ]);
 });
 
+it('gives each rental of one check-out its own day, reading and record, and none twice', async () => {
+  const machines = [await at.machine(), await at.machine(), await at.machine()];
+  const contract = await ok(at.ask(machines, 3, { startDate: day(2) }));
+  const rentals = [{ on: day(1), hourMeter: 1 }, { on: day(2) }, { on: day(4), hourMeter: 3 }].map(
+    (handover, index) => ({ ...handover, rentalId: contract.rentals[index].id }),
+  );
+  const checkOut = (rentals) => owner.post(`/contracts/${contract.id}/check-out`, { rentals });
+  at.onDay(4);
+  expect(await refusal(checkOut([...rentals, rentals[1]]))).toEqual(INVALID);
+  await ok(checkOut(rentals));
+  for (const [index, { rentalId, on, hourMeter = null }] of rentals.entries()) {
+    const path = `/machines/${machines[index].id}`;
+    expect(await ok(owner.get(path))).toMatchObject({
+      status: 'rented',
+      hourMeter: hourMeter ?? 0,
+    });
+    const { out } = await ok(owner.get(`/rentals/${rentalId}/handovers`));
+    expect(out.entries).toMatchObject([{ facts: { on, hourMeter } }]);
+    const { bookings } = await ok(owner.get(`${path}/bookings`));
+    expect(bookings).toMatchObject([{ startDate: day(index === 0 ? 1 : 2) }]);
+  }
+});
+
 describe('the day of a handover', () => {
   it('may be past, but not future, nor a day on which the machine was out', async () => {
     const machine = await at.machine();

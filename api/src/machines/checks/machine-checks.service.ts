@@ -71,8 +71,9 @@ export class MachineChecksService implements Check {
     const machine = await this.machines.lock(id);
     if (!machine) return;
     const now = this.clock.now();
-    const facts = { archived: machine.status === 'archived', ...(await this.machines.holders(id)) };
-    await this.machines.saveStatus(id, deriveStatus(facts), now);
+    const holdersOf = await this.machines.holders([id]);
+    const derived = deriveStatus({ archived: machine.status === 'archived', ...holdersOf(id) });
+    await this.machines.saveStatuses([{ id, ...derived }], now);
     await this.schedules.save((await this.schedules.facts([id])).map(meterAndScheduleOf), now);
   }
 }

@@ -8,7 +8,7 @@ export type Change = Pick<MachineChange, 'field' | 'from' | 'to'>;
 
 export type MachineToday = Machine & { today: Day };
 
-interface Changed {
+export interface Changed {
   machine: MachineToday;
   changes: Change[];
 }

@@ -17,6 +17,7 @@ import { pageOf, windowOf } from '../../common/paging';
 import {
   MachineHistoryRepository,
   type Change,
+  type Changed,
   type MachineToday,
 } from './machine-history.repository';
 
@@ -51,11 +52,11 @@ export class MachineHistoryService {
       machine: before,
       changes: changesBetween(before, after),
     }));
-    return this.history.add(changed, actorUserId, this.clock.now());
+    return this.add(changed, actorUserId);
   }
 
-  add(machine: MachineToday, changes: Change[], actorUserId: string): Promise<void> {
-    return this.history.add([{ machine, changes }], actorUserId, this.clock.now());
+  add(changed: Changed[], actorUserId: string): Promise<void> {
+    return this.history.add(changed, actorUserId, this.clock.now());
   }
 
   recordDeletion(
@@ -69,7 +70,7 @@ export class MachineHistoryService {
       { field: 'readingDeleted', from: deleted.hourMeter, to: deleted.readOn },
     ];
     if (to !== before.hourMeter) lines.push({ field: 'hourMeter', from: before.hourMeter, to });
-    return this.add(before, lines, actorUserId);
+    return this.add([{ machine: before, changes: lines }], actorUserId);
   }
 
   async page(machineId: string, role: Role | null, query: PageQuery): Promise<Page<MachineChange>> {

@@ -1,7 +1,8 @@
 import { Injectable } from '@nestjs/common';
 import { toTenths, type Day, type MeterReading } from '@rigyard/core';
+import { insertMany } from '../../database/bulk';
 import { Database } from '../../database/database';
-import { allOf, calc, dayToDate, qb } from '../../database/sql';
+import { allOf, anyOf, calc, qb } from '../../database/sql';
 
 export const READINGS = qb
   .selectFrom('meter_readings')
@@ -38,19 +39,30 @@ export class MeterRepository {
     );
   }
 
-  inOrderEntered(machineId: string): Promise<MeterReading[]> {
-    return this.db.rows(READINGS.where('machine_id', '=', machineId).orderBy('seq'));
+  inOrderEntered(...machineIds: string[]): Promise<MeterReading[]> {
+    return this.db.rows(READINGS.where('machine_id', '=', anyOf(machineIds)).orderBy('seq'));
   }
 
   /** A reading that is saved again keeps its place in the order entered. */
-  async save({ readOn, hourMeter, ...rest }: MeterReading): Promise<void> {
-    const data = { ...rest, readOn: dayToDate(readOn), tenths: toTenths(hourMeter) };
-    await this.db.prisma.meterReading.upsert({
-      where: { id: data.id },
-      create: data,
-      update: data,
-      select: { id: true },
-    });
+  save(readings: MeterReading[]): Promise<void> {
+    const rows = readings.map((reading) => ({
+      id: reading.id,
+      machine_id: reading.machineId,
+      read_on: reading.readOn,
+      tenths: toTenths(reading.hourMeter),
+      meter_replaced: reading.meterReplaced,
+      source: reading.source,
+      source_id: reading.sourceId,
+    }));
+    return this.db.run(
+      insertMany('meter_readings', rows).onConflict((conflict) =>
+        conflict.column('id').doUpdateSet(({ ref }) => ({
+          read_on: ref('excluded.read_on'),
+          tenths: ref('excluded.tenths'),
+          meter_replaced: ref('excluded.meter_replaced'),
+        })),
+      ),
+    );
   }
 
   async delete(id: string): Promise<void> {

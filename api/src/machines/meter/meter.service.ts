@@ -19,6 +19,7 @@ import { ApiError, invalid, notFound, wrongState } from '../../common/api-error'
 import { pageOf, windowOf } from '../../common/paging';
 import { MachineHistoryService } from '../history/machine-history.service';
 import { MachineStateService, type LockedMachine } from '../machine-state.service';
+import { judgeEach, type Named } from '../naming-machine';
 import { MeterRepository } from './meter.repository';
 
 export interface NewReading extends MeterAnswer {
@@ -29,9 +30,28 @@ export interface NewReading extends MeterAnswer {
   readOn?: Day;
 }
 
+interface Taken extends Named {
+  machine: LockedMachine;
+  given: NewReading;
+}
+
 export function refuseFutureDay(field: string, day: Day | undefined, today: Day): void {
   const problem = day && futureDayProblem(day, today);
   if (problem) throw invalid({ [field]: problem });
+}
+
+function judge({ machine, given }: Taken, known: MeterReading[]): MeterReading {
+  const { source, sourceId, hourMeter, confirmMeter, readOn = machine.today } = given;
+  refuseFutureDay('readOn', readOn, machine.today);
+  const all = known.filter(({ machineId }) => machineId === machine.id);
+  const own = all.find((old) => sourceId && old.sourceId === sourceId && old.source === source);
+  const others = all.filter((other) => other !== own);
+  const neighbours = neighboursOf({ readOn, hourMeter }, others, own && all.indexOf(own));
+  const said = { ...given, meterReplaced: given.meterReplaced ?? own?.meterReplaced };
+  const reading = { readOn, hourMeter, meterReplaced: isNewMeter(said, neighbours) };
+  const doubt = !confirmMeter && meterDoubt(reading, neighbours);
+  if (doubt) throw new ApiError(doubt.code, doubt.message, doubt);
+  return { ...reading, id: own?.id ?? randomUUID(), machineId: machine.id, source, sourceId };
 }
 
 @Injectable()
@@ -47,20 +67,17 @@ export class MeterService {
   }
 
   /** Adds a reading, or corrects the one that its source gave before. */
-  async record(machine: LockedMachine, given: NewReading): Promise<void> {
-    const { source, sourceId, hourMeter, confirmMeter, readOn = machine.today } = given;
-    refuseFutureDay('readOn', readOn, machine.today);
-    const all = await this.readings.inOrderEntered(machine.id);
-    const own = all.find((old) => sourceId && old.sourceId === sourceId && old.source === source);
-    const others = all.filter((other) => other !== own);
-    const neighbours = neighboursOf({ readOn, hourMeter }, others, own && all.indexOf(own));
-    const said = { ...given, meterReplaced: given.meterReplaced ?? own?.meterReplaced };
-    const reading = { readOn, hourMeter, meterReplaced: isNewMeter(said, neighbours) };
-    const doubt = !confirmMeter && meterDoubt(reading, neighbours);
-    if (doubt) throw new ApiError(doubt.code, doubt.message, doubt);
-    const id = own?.id ?? randomUUID();
-    await this.readings.save({ ...reading, id, machineId: machine.id, source, sourceId });
-    await this.state.refreshMeterAndSchedule(machine);
+  record(machine: LockedMachine, given: NewReading): Promise<void> {
+    return this.recordAll([{ machine, given }]);
+  }
+
+  /** At most one for each machine. */
+  async recordAll(taken: Taken[]): Promise<void> {
+    if (taken.length === 0) return;
+    const machineIds = taken.map(({ machine }) => machine.id);
+    const known = await this.readings.inOrderEntered(...machineIds);
+    await this.readings.save(await judgeEach(taken, (each) => judge(each, known)));
+    await this.state.refreshSchedules(machineIds);
   }
 
   async dropReadingOf(machine: LockedMachine, maintenanceId: string): Promise<void> {
@@ -98,7 +115,8 @@ export class MeterService {
     const at = all.findIndex(isWanted);
     const [reading, next] = [all[at], all[at + 1]];
     if (reading) await this.readings.delete(reading.id);
-    if (reading?.meterReplaced && next) await this.readings.save({ ...next, meterReplaced: true });
+    if (reading?.meterReplaced && next)
+      await this.readings.save([{ ...next, meterReplaced: true }]);
     await this.state.refreshMeterAndSchedule(machine);
     return reading !== undefined;
   }

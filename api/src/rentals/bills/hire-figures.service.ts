@@ -79,13 +79,17 @@ export class HireFiguresService implements Check {
 
   /** For contracts that are locked. One receipt can settle dozens, so they complete in one statement. */
   async keep(contracts: BilledContractRow[]): Promise<void> {
+    const figures: [string, HireFigures][] = [];
     for (const billedContract of contracts) {
       const { rentals, earnings, running } = driftOf(billedContract);
-      for (const [id, hireFigures] of rentals) await this.rentals.saveHireFigures(id, hireFigures);
+      figures.push(...rentals);
       if (earnings) await this.billedContracts.saveEarnings(billedContract, earnings);
       if (running !== undefined) await this.contracts.update(billedContract.id, { running });
     }
-    await this.rentals.complete(contracts.flatMap(readyToComplete), this.clock.now());
+    await this.rentals.saveHireFigures(figures);
+    const step = { state: 'completed', by: null } as const;
+    const completed = contracts.flatMap(readyToComplete).map((rental) => ({ rental, step }));
+    await this.rentals.advance(completed, this.clock.now());
   }
 
   async find(_db: Database, limit: number): Promise<Finding[]> {

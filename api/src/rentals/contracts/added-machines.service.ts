@@ -11,9 +11,9 @@ import {
 } from '@rigyard/core';
 import type { BusinessActor } from '../../common/access/actor';
 import { invalid, refusalAt } from '../../common/api-error';
+import { namingMachine } from '../../machines/naming-machine';
 import { RentalProgressService } from '../rental-progress.service';
 import type { LockedMachines } from './contract-locks.service';
-import { namingMachine } from './naming-machine';
 
 const TERMS = ['dailyRate', 'weeklyRate', 'monthlyRate', 'deposit'] as const;
 
@@ -57,14 +57,18 @@ export class AddedMachinesService {
 
     const renterUserId = contract.rentals[0]?.renterUserId ?? null;
     const shared = { ...contract, ...days, contractId: contract.id, renterUserId };
-    for (const { given, at } of added) {
+    const approvals = added.map(({ given, at }) => {
       const machine = locked(given.machineId, `${at}.machineId`);
-      const rental = await namingMachine(
-        machine,
-        () => `${at}.machineId`,
-        () => this.progress.addApproved(machine, { ...shared, ...counterRates(machine, given) }),
-      );
-      await this.progress.tellOtherSide(rental, { side: 'owner', userId }, 'booked');
+      const rental = this.progress.approved(machine, {
+        ...shared,
+        ...counterRates(machine, given),
+      });
+      return { rental, machine, naming: namingMachine(machine, () => `${at}.machineId`) };
+    });
+    await this.progress.addApproved(approvals);
+    for (const row of await this.progress.rowsOf(contract.id)) {
+      if (approvals.some(({ rental }) => rental.id === row.id))
+        await this.progress.tellOtherSide(row, { side: 'owner', userId }, 'booked');
     }
   }
 }

@@ -14,16 +14,16 @@ import type { BusinessActor } from '../../common/access/actor';
 import { invalid, refusalAt, wrongState } from '../../common/api-error';
 import { CustomerRecords } from '../../customers/customer-records.service';
 import { json } from '../../database/sql';
+import { namingMachine } from '../../machines/naming-machine';
 import { HireFiguresService } from '../bills/hire-figures.service';
 import { BookingsService } from '../bookings.service';
 import { wasEverApproved } from '../rental.mapper';
-import { dateColumns, RentalsRepository } from '../rentals.repository';
+import { RentalsRepository } from '../rentals.repository';
 import { AddedMachinesService } from './added-machines.service';
 import { chargesAfter } from './charges';
 import { ContractLocks, type LockedMachines } from './contract-locks.service';
 import { ContractsRepository } from './contracts.repository';
 import { ContractsService } from './contracts.service';
-import { namingMachine } from './naming-machine';
 
 @Injectable()
 export class ContractEditsService {
@@ -153,17 +153,14 @@ export class ContractEditsService {
         'Only a counter hire that has not gone out can be moved. Extend its rentals instead.',
       );
     }
-    for (const { id, machineId, startDate, endDate } of rentals) {
-      const dates = { startDate, endDate, ...changed };
-      const problems = hireDateProblems(dates);
+    const claims = rentals.map(({ id, machineId, startDate, endDate }) => {
+      const days = { startDate, endDate, ...changed };
+      const problems = hireDateProblems(days);
       if (problems) throw invalid(problems);
       const machine = locked(machineId);
-      await namingMachine(
-        machine,
-        () => field,
-        () => this.calendar.book(machine, id, dates),
-      );
-      await this.rentals.update(id, dateColumns(dates));
-    }
+      return { machine, rentalId: id, days, naming: namingMachine(machine, () => field) };
+    });
+    await this.calendar.book(claims);
+    await this.rentals.saveDates(claims.map(({ rentalId, days }) => ({ id: rentalId, ...days })));
   }
 }

@@ -45,13 +45,10 @@ export class ContractLocks {
     businessId: string,
     ids: (string | null | undefined)[],
   ): Promise<LockedMachines> {
-    const locked = new Map<string | null, LockedMachine>();
-    for (const id of await this.contracts.ownMachines(
+    const locked = await this.machines.lockAll(
       businessId,
       ids.flatMap((id) => id ?? []),
-    )) {
-      locked.set(id, await this.machines.lock(id));
-    }
+    );
     return (id, field) => {
       const machine = locked.get(id);
       if (machine) return machine;

@@ -2,18 +2,21 @@ import { Injectable } from '@nestjs/common';
 import type {
   CheckOutContractRequest,
   Contract,
+  Day,
   ExtendContractRequest,
+  RentalAction,
   ReturnContractRequest,
 } from '@rigyard/core';
 import type { BusinessActor } from '../../common/access/actor';
 import { invalid } from '../../common/api-error';
+import { judgeEach, namingMachine } from '../../machines/naming-machine';
 import { BillsService } from '../bills/bills.service';
 import { MachineMovesService } from '../machine-moves.service';
+import { RentalProgressService, type Admitted } from '../rental-progress.service';
 import { RentalStepsService } from '../rental-steps.service';
 import { ContractEditsService } from './contract-edits.service';
 import { ContractLocks } from './contract-locks.service';
 import { ContractsService } from './contracts.service';
-import { namingMachine } from './naming-machine';
 
 const SHARED_FIELDS = ['on', 'billThrough', 'endDate'];
 
@@ -24,6 +27,7 @@ export class ContractStepsService {
     private readonly contracts: ContractsService,
     private readonly edits: ContractEditsService,
     private readonly locks: ContractLocks,
+    private readonly progress: RentalProgressService,
     private readonly moves: MachineMovesService,
     private readonly steps: RentalStepsService,
     private readonly bills: BillsService,
@@ -34,9 +38,12 @@ export class ContractStepsService {
     id: string,
     { rentals, on }: CheckOutContractRequest,
   ): Promise<Contract> {
-    await this.forEach(actor, id, rentals, ({ rentalId, ...handover }) =>
-      this.moves.checkOut(actor, rentalId, { ...handover, on: handover.on ?? on }),
-    );
+    const { admitted } = await this.begin(actor, id, 'checkOut', rentals);
+    const leaving = admitted.map(({ given, ...each }) => ({
+      ...each,
+      handover: { ...given, on: given.on ?? on },
+    }));
+    await this.moves.handOut(actor, id, leaving);
     return this.contracts.get(actor, id);
   }
 
@@ -45,9 +52,12 @@ export class ContractStepsService {
     id: string,
     { rentals, charges = [], ...shared }: ReturnContractRequest,
   ): Promise<Contract> {
-    const { today } = await this.forEach(actor, id, rentals, ({ rentalId, ...handover }) =>
-      this.moves.returnUnbilled(actor, rentalId, { ...handover, ...shared }),
-    );
+    const { admitted, today } = await this.begin(actor, id, 'return', rentals);
+    const returning = admitted.map(({ given, ...each }) => ({
+      ...each,
+      handover: { ...given, ...shared },
+    }));
+    await this.moves.returnUnbilled(actor, id, returning);
     if (charges.length > 0) await this.edits.addCharges(actor, id, charges);
     await this.bills.closeIfFinished(id, today);
     return this.contracts.get(actor, id);
@@ -58,32 +68,36 @@ export class ContractStepsService {
     id: string,
     { rentals, endDate }: ExtendContractRequest,
   ): Promise<Contract> {
-    await this.forEach(actor, id, rentals, ({ rentalId }) =>
-      this.steps.extend(actor, rentalId, { endDate }),
-    );
+    const { admitted } = await this.begin(actor, id, 'extend', rentals);
+    await this.steps.extendAll(actor, id, admitted, endDate);
     return this.contracts.get(actor, id);
   }
 
-  /** It gives the contract as it was before. */
-  private async forEach<Chosen extends { rentalId: string }>(
+  private async begin<Chosen extends { rentalId: string }>(
     actor: BusinessActor,
     id: string,
+    action: RentalAction,
     chosen: Chosen[],
-    step: (each: Chosen) => Promise<unknown>,
-  ): Promise<Contract> {
+  ): Promise<{ admitted: (Admitted & { given: Chosen })[]; today: Day }> {
     if (chosen.length === 0) throw invalid({ rentals: 'Choose a machine.' });
     await this.locks.lockCustomerOf(id);
-    await this.locks.lockMachinesOf(actor.business.id, id);
-    const contract = await this.contracts.lockAsShown(actor, id);
-    for (const [index, each] of chosen.entries()) {
+    const locked = await this.locks.lockMachinesOf(actor.business.id, id);
+    const { today } = await this.contracts.lockAsShown(actor, id);
+    const rentals = await this.progress.rowsOf(id);
+    const parts = chosen.map((given, index) => {
       const placeOf = (field = 'rentalId'): string =>
         SHARED_FIELDS.includes(field) ? field : `rentals.${index}.${field}`;
-      const rental = contract.rentals.find((own) => own.id === each.rentalId);
+      const rental = rentals.find((own) => own.id === given.rentalId);
       if (!rental) throw invalid({ [placeOf()]: 'Choose a rental of this contract.' });
-      await namingMachine({ id: rental.machineId, name: rental.machineName }, placeOf, () =>
-        step(each),
-      );
-    }
-    return contract;
+      if (chosen.findIndex(({ rentalId }) => rentalId === rental.id) < index)
+        throw invalid({ [placeOf()]: `${rental.machineName} is named twice.` });
+      const naming = namingMachine({ id: rental.machineId, name: rental.machineName }, placeOf);
+      return { given, rental, naming };
+    });
+    const admitted = await judgeEach(parts, async (part) => ({
+      ...part,
+      ...(await this.progress.admit(actor, part.rental, action, locked)),
+    }));
+    return { admitted, today };
   }
 }

@@ -85,18 +85,6 @@ export class ContractsRepository {
     return rows.map((row) => row.machine_id);
   }
 
-  async ownMachines(businessId: string, ids: string[]): Promise<string[]> {
-    const rows = await this.db.rows(
-      qb
-        .selectFrom('machines')
-        .select('id')
-        .where('id', '=', anyOf(ids))
-        .where('business_id', '=', businessId)
-        .orderBy('id'),
-    );
-    return rows.map(({ id }) => id);
-  }
-
   async create({
     businessId,
     customerId,

@@ -20,13 +20,13 @@ import { Events } from '../../common/events';
 import { Notice } from '../../common/notice';
 import { requireAsShown } from '../../common/writes/shown';
 import { CustomerRecords } from '../../customers/customer-records.service';
+import { namingMachine } from '../../machines/naming-machine';
 import { MachineMovesService } from '../machine-moves.service';
 import { RentalProgressService } from '../rental-progress.service';
 import { chargesAfter } from './charges';
 import { ContractLocks } from './contract-locks.service';
 import { ContractsRepository } from './contracts.repository';
 import { ContractsService } from './contracts.service';
-import { namingMachine } from './naming-machine';
 
 /** A hire that staff book: all of its machines, or none. */
 @Injectable()
@@ -89,30 +89,23 @@ export class CounterBookingService {
       note,
       createdAt: this.clock.now(),
     });
-    for (const { machine, rates, handover, at } of chosen) {
-      const terms = {
-        ...shared,
-        ...rates,
-        contractId,
-        startDate,
-        endDate,
-        renterUserId: customer.userId,
-      };
-      const rental = await namingMachine(
+    const terms = { ...shared, contractId, startDate, endDate, renterUserId: customer.userId };
+    const approvals = chosen.map(({ rates, ...each }) => ({
+      ...each,
+      rental: this.progress.approved(each.machine, { ...terms, ...rates }),
+      naming: namingMachine(each.machine, () => `${each.at}.machineId`),
+    }));
+    await this.progress.addApproved(approvals);
+    if (request.checkOut) {
+      const leaving = approvals.map(({ rental, machine, handover, at }) => ({
+        rental,
         machine,
-        () => `${at}.machineId`,
-        () => this.progress.addApproved(machine, terms),
-      );
-      if (!request.checkOut) continue;
-      await namingMachine(
-        machine,
-        (field) => (field && field !== 'on' ? `${at}.handover.${field}` : `${at}.machineId`),
-        () =>
-          this.moves.handOut(actor, rental, machine, {
-            ...handover,
-            on: handover?.on ?? earlierOf(startDate, machine.today),
-          }),
-      );
+        handover: { ...handover, on: handover?.on ?? earlierOf(startDate, machine.today) },
+        naming: namingMachine(machine, (field) =>
+          field && field !== 'on' ? `${at}.handover.${field}` : `${at}.machineId`,
+        ),
+      }));
+      await this.moves.handOut(actor, contractId, leaving);
     }
     await this.events.publish(
       new Notice({

@@ -1,0 +1,39 @@
+import { ApiError } from '../common/api-error';
+
+type Naming = (refusal: ApiError) => ApiError;
+
+/** One machine's part of a request that may have several. */
+export interface Named {
+  naming?: Naming;
+}
+
+/** Makes a refusal name the machine that it is about, beside that one's field. */
+export const namingMachine =
+  (machine: { id: string | null; name: string }, placeOf: (field?: string) => string): Naming =>
+  ({ message, body: { code, fields, details } }) => {
+    const named = (text: string): string =>
+      text.startsWith(`${machine.name} `) ? text : `${machine.name}: ${text}`;
+    const placed = Object.entries(fields ?? {}).map(([field, text]) => [
+      placeOf(field),
+      named(text),
+    ]);
+    return new ApiError(code, named(message), {
+      fields: fields ? Object.fromEntries(placed) : { [placeOf()]: named(message) },
+      details: { ...details, machineId: machine.id },
+    });
+  };
+
+export async function judgeEach<Part extends Named, Result>(
+  parts: readonly Part[],
+  judge: (part: Part, index: number) => Result | Promise<Result>,
+): Promise<Result[]> {
+  const results: Result[] = [];
+  for (const [index, part] of parts.entries()) {
+    try {
+      results.push(await judge(part, index));
+    } catch (error) {
+      throw error instanceof ApiError && part.naming ? part.naming(error) : error;
+    }
+  }
+  return results;
+}
