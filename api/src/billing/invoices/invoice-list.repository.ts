@@ -92,8 +92,10 @@ const keysWith = (otherParty: Expression<string>): Keyset<InvoiceSort> =>
     state: [[eb.ref('i.state'), 'text'], SEQ],
   });
 
+const KEYS = { business: keysWith(eb.ref('i.customer_name')), customer: keysWith(BUSINESS_NAME) };
+
 export const invoiceKeysOf = (scope: LedgerScope | Params<LedgerScope>): Keyset<InvoiceSort> =>
-  keysWith('businessId' in scope ? eb.ref('i.customer_name') : BUSINESS_NAME);
+  'businessId' in scope ? KEYS.business : KEYS.customer;
 
 /** A customer looks for the seller's name. One person has few bills, so it is not stored. */
 const BILL_TEXT = sql<string>`search_text(${eb.ref('i.number')}, unpadded(${eb.ref('i.number')}), ${BUSINESS_NAME})`;

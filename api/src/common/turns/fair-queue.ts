@@ -71,16 +71,25 @@ export class FairQueue {
 
   async run<Result>(sharer: Sharer, work: () => Promise<Result>): Promise<Result> {
     const leave = this.places.take(sharer);
-    const join = ([share, ...later]: Sharer): Promise<Result> =>
-      share === undefined
-        ? this.common(() => thenGivingWay(work))
-        : this.lineOf(share)(() => join(later));
+    const endTurn = await this.turnFor(sharer);
     try {
-      return await join(sharer);
+      return await thenGivingWay(work);
     } finally {
+      endTurn();
       leave();
       for (const share of sharer) if (this.places.heldBy(share) === 0) this.lines.delete(share);
     }
+  }
+
+  /** The lines never hold the work or its result, since what has stood in one is slow to be collected. */
+  private turnFor(sharer: Sharer): Promise<() => void> {
+    return new Promise((begin) => {
+      const join = ([share, ...later]: Sharer): Promise<void> =>
+        share === undefined
+          ? this.common(() => new Promise<void>(begin))
+          : this.lineOf(share)(() => join(later));
+      void join(sharer);
+    });
   }
 
   private lineOf(share: string): Limit {
