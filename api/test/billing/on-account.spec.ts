@@ -140,6 +140,42 @@ describe('a receipt', () => {
     ]);
   });
 
+  describe('entered by mistake, whose credit was used', () => {
+    let cheque, applied;
+    const asMistake = () => bounce(cheque, { mistake: true });
+    const heldOn = async (to) => (await summaryOf(owner, { from: '2027-03-01', to })).held;
+
+    beforeEach(async () => {
+      cheque = await ok(account.receive(10000, { receivedOn: '2027-03-01' }));
+      applied = await ok(account.apply(await account.bill(10000), 6000));
+      server.setClock('2027-03-15T12:00:00Z');
+    });
+
+    it('cannot leave less than nothing held on the days before that payment bounced', async () => {
+      await ok(reverse(owner, applied));
+      expect((await asMistake()).body).toMatchObject({
+        code: 'wrong_state',
+        message: expect.stringMatching(/\$60.00 of that was not held on 10 Mar 2027.*as bounced/),
+      });
+      await ok(bounce(cheque));
+      expect([await heldOn('2027-03-12'), await heldOn('2027-03-15')]).toEqual([4000, 0]);
+    });
+
+    it('is not covered by money that came later', async () => {
+      await ok(account.receive(6000, { allocations: [] }));
+      expect((await asMistake()).body.details.payments).toMatchObject([{ paymentId: applied.id }]);
+      await ok(owner.post(`/payments/${applied.id}/reverse`, { reason: 'Typo', mistake: true }));
+      await ok(asMistake());
+      expect([await heldOn('2027-03-12'), await heldOn('2027-03-15')]).toEqual([0, 6000]);
+    });
+
+    it('is covered by what really came at the time', async () => {
+      await ok(account.receive(7000, { allocations: [], receivedOn: '2027-03-10' }));
+      await ok(asMistake());
+      expect([await heldOn('2027-03-09'), await heldOn('2027-03-12')]).toEqual([0, 1000]);
+    });
+  });
+
   it('leaves room for a pending card, and is told once to the account, which can verify it', async () => {
     const { owner: yard, customer, bill } = await yardWithCustomer(server);
     const [first] = [

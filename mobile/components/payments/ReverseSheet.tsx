@@ -25,6 +25,8 @@ export function ReverseSheet({
   const shown = useSteady(invoice, reverse);
   const form = useRequestForm({
     model: ReversePaymentRequest,
+    // Held money cannot bounce.
+    values: method === 'held' ? { mistake: true } : undefined,
     async onSubmit(request) {
       await reverse.run(request);
       toast(`${formatMoney(amount, currency)} reversed`);

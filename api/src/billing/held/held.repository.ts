@@ -1,10 +1,18 @@
 import { Injectable } from '@nestjs/common';
-import type { AppliedPayment, HeldMoney, HeldRecord, HeldTotals, SealedHeld } from '@rigyard/core';
+import type {
+  AppliedPayment,
+  Day,
+  HeldMoney,
+  HeldRecord,
+  HeldTotals,
+  Money,
+  SealedHeld,
+} from '@rigyard/core';
 import type { PageWindow } from '../../common/paging';
 import { insertMany } from '../../database/bulk';
 import { compileOnce, type Params } from '../../database/compile-once';
 import { Database } from '../../database/database';
-import { allOf, anyOf, jsonArrayFrom, lit, qb, total } from '../../database/sql';
+import { allOf, anyOf, jsonArrayFrom, lit, qb, sql, total } from '../../database/sql';
 import type { LedgerScope } from '../ledger-scope';
 import { creditHeld } from './held.sql';
 
@@ -173,8 +181,38 @@ export class HeldRepository {
     return applied.contract_id;
   }
 
+  /** The least that a deposit or credit held at the end of a day on which it moved, from `since` on. */
+  lowestSince(
+    customerId: string,
+    contractId: string | null,
+    since: Day,
+  ): Promise<{ date: Day; amount: Money }> {
+    const days = qb
+      .selectFrom('held_records')
+      .select(({ ref }) => [
+        'date',
+        sql<Money>`sum(${total(ref('amount'))}) OVER (ORDER BY ${ref('date')})`.as('amount'),
+      ])
+      .where('customer_id', '=', customerId)
+      .where('contract_id', 'is not distinct from', contractId)
+      .groupBy('date');
+    return this.db.one(
+      qb
+        .selectFrom(days.as('d'))
+        .selectAll()
+        .where('date', '>=', since)
+        .orderBy('amount')
+        .orderBy('date')
+        .limit(1),
+    );
+  }
+
   /** The payments that stand out of a deposit or credit, newest first. */
-  appliedFrom(customerId: string, contractId: string | null): Promise<AppliedPayment[]> {
+  appliedFrom(
+    customerId: string,
+    contractId: string | null,
+    through?: Day,
+  ): Promise<AppliedPayment[]> {
     return this.db.rows(
       qb
         .selectFrom('held_records as h')
@@ -185,6 +223,7 @@ export class HeldRepository {
         .where('h.contract_id', 'is not distinct from', contractId)
         .where('h.kind', '=', lit('applied'))
         .where('p.reversed_at', 'is', null)
+        .where((eb) => allOf(!!through && eb('h.date', '<=', through)))
         .orderBy('h.seq', 'desc'),
     );
   }

@@ -1,11 +1,13 @@
 import { Injectable } from '@nestjs/common';
 import {
   cashMovement,
+  formatDay,
   formatMoney,
   heldIn,
   reversalDay,
   sealOfReversal,
   type AppliedPayment,
+  type Day,
   type Money,
   type Receipt,
   type ReversePaymentRequest,
@@ -21,13 +23,19 @@ import { PaymentsRepository } from '../payments/payments.repository';
 import { OpenInvoicesRepository } from './open-invoices.repository';
 import { ReceiptsRepository } from './receipts.repository';
 
+/** What a receipt left that is not there to take back: now, or at the end of an earlier day. */
+interface Shortfall {
+  amount: Money;
+  on?: Day;
+}
+
 /**
  * Names the newest payments that would put enough back. Before a mistake they are mistakes too, or
  * past days would show money applied that never came.
  */
 function alreadyUsed(
   receipt: Receipt,
-  shortfall: Money,
+  { amount: shortfall, on }: Shortfall,
   applied: AppliedPayment[],
   mistake: boolean,
 ): ApiError {
@@ -41,10 +49,13 @@ function alreadyUsed(
   }
   const named = payments.map(({ amount, invoiceNumber }) => `${money(amount)} on ${invoiceNumber}`);
   const sentences = [
-    `This receipt left ${money(receipt.held)} as ${receipt.contractId ? 'a deposit' : 'credit'}, and ${money(shortfall)} of that is no longer held.`,
+    `This receipt left ${money(receipt.held)} as ${receipt.contractId ? 'a deposit' : 'credit'}, and ${money(shortfall)} of that ${on ? `was not held on ${formatDay(on)}` : 'is no longer held'}.`,
     named.length > 0 &&
       `First reverse the ${named.length > 1 ? 'payments' : 'payment'} of ${named.join(', ')}${mistake ? ', also as entered by mistake' : ''}.`,
-    missing > 0 && `${money(missing)} was handed back, and must be received again first.`,
+    missing > 0 &&
+      (on
+        ? 'Enter what really came by that day first, or reverse this receipt as bounced, which counts today.'
+        : `${money(missing)} was handed back, and must be received again first.`),
   ];
   return new ApiError('wrong_state', sentences.filter(Boolean).join(' '), {
     details: { payments },
@@ -126,15 +137,28 @@ export class ReceiptReversalsService {
     const held = await this.records.lock(businessId, customerId);
     const receipt = await this.receipts.get(id);
     if (receipt.reversal) throw wrongState('This receipt has already been reversed.');
-    const shortfall = receipt.held - heldIn(held, receipt.contractId);
-    if (shortfall > 0) {
-      throw alreadyUsed(
-        receipt,
-        shortfall,
-        await this.held.appliedFrom(held.customerId, receipt.contractId),
-        mistake,
+    const shortfall = await this.shortfallOf(held, receipt, mistake);
+    if (shortfall.amount > 0) {
+      const applied = await this.held.appliedFrom(
+        held.customerId,
+        receipt.contractId,
+        shortfall.on,
       );
+      throw alreadyUsed(receipt, shortfall, applied, mistake);
     }
     return { held, receipt };
+  }
+
+  /** A mistake is taken out of the receipt's own day, so every day since must be able to spare it. */
+  private async shortfallOf(
+    held: LockedHeld,
+    receipt: Receipt,
+    mistake: boolean,
+  ): Promise<Shortfall> {
+    const { contractId, receivedOn } = receipt;
+    const amount = receipt.held - heldIn(held, contractId);
+    if (amount > 0 || !mistake || receipt.held === 0) return { amount };
+    const lowest = await this.held.lowestSince(held.customerId, contractId, receivedOn);
+    return { amount: receipt.held - lowest.amount, on: lowest.date };
   }
 }
