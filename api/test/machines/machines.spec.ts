@@ -395,6 +395,16 @@ describe('the list', () => {
     expect(sorted.map((one) => one.unitNumber)).toEqual(['009', '14', '100', 'ex 2', 'EX-10', '']);
     expect(filterMachines(fleet, { sort: 'unit' }, TODAY)).toEqual(sorted);
   });
+
+  it('sorts machines of one name by unit number', async () => {
+    await addMachine(owner, { name: 'Lift 2', unitNumber: 'A-1' });
+    for (const unitNumber of ['SL-2', 'SL-10', 'SL-1'])
+      await addMachine(owner, { name: 'Lift', unitNumber });
+    const fleet = await allPages(owner, `${owner.yard}/machines`);
+    const sorted = await allPages(owner, `${owner.yard}/machines`, { sort: 'name', limit: 1 });
+    expect(sorted.map((one) => one.unitNumber)).toEqual(['SL-1', 'SL-2', 'SL-10', 'A-1']);
+    expect(filterMachines(fleet, { sort: 'name' }, TODAY)).toEqual(sorted);
+  });
 });
 
 describe('places', () => {

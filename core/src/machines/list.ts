@@ -90,6 +90,13 @@ export const nameSortKey = (name: string): string =>
 const unitOrder = (key: string): string =>
   key ? `0${key.replace(/0*(\d+)/g, (_, digits: string) => digits.padStart(8, '0'))}` : '1';
 
+/** Machines of one name go by unit number. Two spaces sort before any further word of a name. */
+export const machineSortName = ({
+  name,
+  unitNumber,
+}: Pick<Machine, 'name' | 'unitNumber'>): string =>
+  nameSortKey(name) + (unitNumber && `  ${unitOrder(unitKey(unitNumber))}`);
+
 function isShown(machine: Machine, { status, category, due }: MachineFilter, today: Day): boolean {
   if (status !== 'all' && (status ? machine.status !== status : machine.status === 'archived')) {
     return false;
@@ -100,7 +107,7 @@ function isShown(machine: Machine, { status, category, due }: MachineFilter, tod
 
 const SORT_KEYS: Record<MachineSort, (machine: Machine) => string | number> = {
   newest: () => 0,
-  name: ({ name }) => nameSortKey(name),
+  name: machineSortName,
   unit: ({ unitNumber }) => unitOrder(unitKey(unitNumber)),
   hours: ({ hourMeter }) => hourMeter,
   rate: ({ dailyRate }) => dailyRate,
