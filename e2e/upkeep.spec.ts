@@ -101,3 +101,22 @@ test('a document is saved to the device as it was stored', async ({ server, open
   expect(download.suggestedFilename()).toBe('Lifting certificate.pdf');
   expect(readFileSync(await download.path())).toEqual(PDF);
 });
+
+test('Select all takes the machines beyond the first page, and a new plan takes them all', async ({
+  server,
+  openApp,
+}) => {
+  const owner = await signUpOwner(server);
+  const rows = Array.from({ length: 120 }, (_, index) => `Lift ${index}`);
+  const sheet = Buffer.from(['Name', ...rows, 'Roller'].join('\n'));
+  await ok(owner.post(`${owner.yard}/machines/import`).attach('file', sheet, 'fleet.csv'));
+  const page = await openApp(owner, '/machines?q=lift');
+  for (const name of ['Fleet tools', /^Select machines/]) await button(page, name).click();
+  await tick(page, /^Select all/).click();
+  for (const name of ['Actions (120)', 'Join a service plan', 'New plan'])
+    await button(page, name).click();
+  await field(page, 'Name').fill('Annual inspection');
+  await field(page, 'Months between').fill('12');
+  await button(page, 'Save for 120 machines').click();
+  await expect(text(page, 'Annual inspection now has 120 machines')).toBeVisible();
+});

@@ -43,6 +43,20 @@ export default {
     confirm: 'Save',
   }),
 
+  async 'useCreatePlan selection'(owner) {
+    await addMachine(owner);
+    return {
+      ...SELECTING,
+      async fill(page) {
+        await selected(page, 'Join a service plan');
+        await button(page, 'New plan').click();
+        await page.getByLabel('Name', { exact: true }).fill('Oil');
+        await page.getByLabel('Hours between').fill('250');
+      },
+      confirm: 'Save for 1 machine',
+    };
+  },
+
   async useUpdatePlan(owner) {
     const { at, change } = await plan(owner);
     return {

@@ -130,7 +130,7 @@ export const SCREENS = {
   '/scan': { screen: Scan },
   '/maintenance/new': { query: ['machineId', 'type', 'planId'], screen: NewMaintenance },
   '/service-plans': { screen: ServicePlans },
-  '/service-plans/new': { query: ['machineIds'], screen: NewServicePlan },
+  '/service-plans/new': { screen: NewServicePlan },
   '/service-plans/:id': { screen: ServicePlan },
   '/maintenance/:id': { screen: MaintenanceRecord },
 
@@ -174,7 +174,7 @@ export const SCREENS = {
 
   '/invoices': { in: 'sections', query: ['side', ...MONEY_FILTERS, ...ORDER], screen: Invoices },
   '/invoices/new': { query: ['customerId'], screen: NewInvoice },
-  '/invoices/:id': { screen: Invoice },
+  '/invoices/:id': { query: ['dated'], screen: Invoice },
   '/invoices/:id/edit': { screen: EditInvoice },
   '/receipts/new': {
     query: ['customerId', 'invoiceId', 'amount', 'method', 'receivedOn', 'reference'],

@@ -23,7 +23,7 @@ function Machines({ names }: { names: string[] }) {
         columns: [{ title: 'Name', place: 'title', text: ({ id }) => id }],
       }}
       list={{ ...LOADED, items }}
-      selection={useSelection(items)}
+      selection={useSelection({ ...LOADED, items })}
       empty={{ title: 'None', message: '' }}
     />
   );

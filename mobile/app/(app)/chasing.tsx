@@ -21,7 +21,7 @@ function ChasingScreen(): ReactElement {
   const list = useOverdueCustomers(id);
   const days = useReminderSchedule(id).data?.days;
   const table = useMemo(() => overdueTable({ currency, timeZone }), [currency, timeZone]);
-  const selection = useSelection(list.items);
+  const selection = useSelection(list);
   const offersMail = useOffersMail();
   const [task, setTask] = useState<'remind' | 'statements' | 'schedule'>();
   const [run, setRun] = useState<MailRun>();
@@ -92,7 +92,7 @@ function ChasingScreen(): ReactElement {
           customerIds={task === 'remind' ? chosen : undefined}
           onDone={(done) => {
             setRun(done);
-            selection.set([]);
+            selection.clear();
           }}
           onClose={close}
         />

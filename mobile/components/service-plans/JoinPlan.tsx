@@ -1,9 +1,17 @@
-import { countOf, describeInterval } from '@rigyard/core';
+import {
+  countOf,
+  CreateServicePlanRequest,
+  describeInterval,
+  intervalProblems,
+  type ServicePlan,
+} from '@rigyard/core';
 import { useState, type ReactElement } from 'react';
 import { WriteButton } from '@/components/actions/WriteButton';
+import { useRequestForm, YardForm, YardSubmit } from '@/components/form';
 import { toast, YardButton, YardCheckRow, YardError, YardLoading, YardText } from '@/components/ui';
-import { useJoinPlan, usePlans } from '@/hooks/service-plans';
-import { router } from '@/lib/navigation';
+import { useCreatePlan, useJoinPlan, usePlans } from '@/hooks/service-plans';
+import { useBusiness } from '@/hooks/use-session';
+import { BLANK_PLAN, PlanFields } from './PlanFields';
 
 interface Props {
   machineIds: string[];
@@ -13,19 +21,41 @@ interface Props {
 export const COUNTS_FROM =
   'A plan counts from today and the meter as it is now. To count from an earlier service, tick the plan on that record.';
 
+function NewPlan({
+  machineIds,
+  onSaved,
+}: Pick<Props, 'machineIds'> & { onSaved: (plan: ServicePlan) => void }): ReactElement {
+  const create = useCreatePlan(useBusiness().business?.id ?? '');
+  const form = useRequestForm({
+    model: CreateServicePlanRequest,
+    values: BLANK_PLAN,
+    check: intervalProblems,
+    onSubmit: (request: CreateServicePlanRequest) =>
+      create.run({ ...request, machineIds }).then(onSaved),
+  });
+  return (
+    <YardForm form={form}>
+      <PlanFields />
+      <YardSubmit label={`Save for ${countOf(machineIds.length, 'machine')}`} />
+    </YardForm>
+  );
+}
+
 export function JoinPlan({ machineIds, onDone }: Props): ReactElement {
   const plans = usePlans();
   const join = useJoinPlan(machineIds);
   const [planId, setPlanId] = useState<string>();
+  const [isNew, setIsNew] = useState(false);
   const joinable = plans.items.filter((plan) =>
     machineIds.some((id) => !plan.machineIds.includes(id)),
   );
 
-  function startPlan(): void {
+  function finish(plan: ServicePlan): void {
+    toast(`${plan.name} now has ${countOf(plan.machineIds.length, 'machine')}`);
     onDone();
-    router.push(`/service-plans/new?machineIds=${machineIds.join(',')}`);
   }
 
+  if (isNew) return <NewPlan machineIds={machineIds} onSaved={finish} />;
   return (
     <>
       <YardText color="muted">{COUNTS_FROM}</YardText>
@@ -40,17 +70,20 @@ export function JoinPlan({ machineIds, onDone }: Props): ReactElement {
           onPress={() => setPlanId(plan.id)}
         />
       ))}
-      <YardButton small variant="outline" icon="add" label="New plan" onPress={startPlan} />
+      <YardButton
+        small
+        variant="outline"
+        icon="add"
+        label="New plan"
+        onPress={() => setIsNew(true)}
+      />
       {joinable.length > 0 && (
         <WriteButton
           label="Join plan"
           disabled={!planId}
           write={join}
           input={planId}
-          onDone={(plan) => {
-            toast(`${plan.name} now has ${countOf(plan.machineIds.length, 'machine')}`);
-            onDone();
-          }}
+          onDone={finish}
         />
       )}
     </>

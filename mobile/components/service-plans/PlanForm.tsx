@@ -1,23 +1,9 @@
-import {
-  CreateServicePlanRequest,
-  intervalProblems,
-  MAINTENANCE_TYPE_LABELS,
-  METER_DECIMALS,
-} from '@rigyard/core';
+import { CreateServicePlanRequest, intervalProblems } from '@rigyard/core';
 import type { ReactElement, ReactNode } from 'react';
-import {
-  useRequestForm,
-  YardDecimalField,
-  YardForm,
-  YardSelectField,
-  YardSubmit,
-  YardTextField,
-  YardToggleField,
-  YardWholeField,
-} from '@/components/form';
-import { optionsOf } from '@/components/machines/options';
-import { toast, YardGrid, YardScreen, YardText } from '@/components/ui';
+import { useRequestForm, YardForm, YardSubmit } from '@/components/form';
+import { toast, YardScreen } from '@/components/ui';
 import { goBack } from '@/lib/navigation';
+import { PlanFields } from './PlanFields';
 import { PlanMachinesField } from './PlanMachinesField';
 
 interface Props {
@@ -48,18 +34,7 @@ export function PlanForm({ values, onSave, children, ...screen }: Props): ReactE
         back="/service-plans"
         footer={<YardSubmit label="Save" />}
       >
-        <YardTextField name="name" label="Name" placeholder="Such as Oil and filters" />
-        <YardSelectField name="type" label="Type" options={optionsOf(MAINTENANCE_TYPE_LABELS)} />
-        <YardGrid>
-          <YardWholeField name="everyMonths" label="Months between" />
-          <YardDecimalField name="everyHours" label="Hours between" decimals={METER_DECIMALS} />
-        </YardGrid>
-        <YardText variant="caption">Give one or both. Whichever comes first counts.</YardText>
-        <YardToggleField
-          name="required"
-          label="Required"
-          hint="While it is overdue, checking the machine out needs a reason."
-        />
+        <PlanFields />
         <PlanMachinesField />
         {children}
       </YardScreen>

@@ -29,17 +29,18 @@ export function RowTick<Item>({
 
 interface AllProps<Item> {
   items: Item[];
+  hasMore: boolean;
   selection: Selection<Item>;
 }
 
-export function TickAll<Item>({ items, selection }: AllProps<Item>): ReactElement {
+export function TickAll<Item>({ items, hasMore, selection }: AllProps<Item>): ReactElement {
   const count = selection.selected.length;
-  const hasAll = count === items.length;
+  const hasAll = count === items.length && !hasMore;
   return (
     <YardCheckbox
-      label={`Select all ${items.length} shown`}
+      label={hasMore ? 'Select all' : `Select all ${items.length} shown`}
       checked={hasAll || (count > 0 && 'mixed')}
-      onPress={() => selection.set(hasAll ? [] : items)}
+      onPress={hasAll ? selection.clear : selection.tickAll}
     />
   );
 }

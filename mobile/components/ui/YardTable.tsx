@@ -36,9 +36,11 @@ export function YardTable<Item, Sort extends string>({
     () => ({ ...table, columns: table.columns.filter(({ optional }) => !(optional && isTight)) }),
     [table, isTight],
   );
-  const { items } = rest.list;
+  const { items, hasMore } = rest.list;
   const hasRows = items.length > 0;
-  const tickAll = selection && hasRows && <TickAll items={items} selection={selection} />;
+  const tickAll = selection && hasRows && (
+    <TickAll items={items} hasMore={hasMore} selection={selection} />
+  );
   const Row = isDesktop ? GridRow : YardTableRow;
   const renderItem = (item: Item): ReactElement => (
     <Row table={shown} item={item} isTicked={selection?.has(item)} onTick={selection?.toggle} />

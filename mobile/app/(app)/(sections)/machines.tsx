@@ -100,7 +100,7 @@ function MachinesScreen(): ReactElement {
   const machines = useMachines(filter);
   const fleet = useKnownFleet();
   const table = useMemo(() => machineTable(today), [today]);
-  const selection = useSelection(machines.items);
+  const selection = useSelection(machines);
   const [isSelecting, setIsSelecting] = useState(false);
 
   const canManage = can('machines.manage');
@@ -142,7 +142,7 @@ function MachinesScreen(): ReactElement {
     <BulkActions
       machines={selection.selected.filter(({ isLocal }) => !isLocal)}
       onDone={() => {
-        selection.set([]);
+        selection.clear();
         setIsSelecting(false);
       }}
     />

@@ -43,7 +43,7 @@ function ContractsScreen(): ReactElement {
   const shown = view ?? 'all';
   const list = useContracts({ view, q: q || undefined, customerId });
   const customer = useCustomer(customerId).data;
-  const selection = useSelection(list.items);
+  const selection = useSelection(list);
   const isBilling = canManage && view === 'dueToBill' && !list.isOutdated && list.items.length > 0;
   const hasTicks = selection.selected.length > 0;
   const newHire = (): void => router.push({ pathname: '/contracts/new', params: { customerId } });

@@ -1,27 +1,13 @@
 import type { ReactElement } from 'react';
 import { withPermission } from '@/components/navigation/withPermission';
+import { BLANK_PLAN } from '@/components/service-plans/PlanFields';
 import { PlanForm } from '@/components/service-plans/PlanForm';
 import { useCreatePlan } from '@/hooks/service-plans';
 import { useBusiness } from '@/hooks/use-session';
-import { useParams } from '@/lib/navigation';
 
 function NewPlanScreen(): ReactElement {
-  const { machineIds } = useParams<'/service-plans/new'>();
   const create = useCreatePlan(useBusiness().business?.id ?? '');
-  return (
-    <PlanForm
-      title="New plan"
-      values={{
-        name: '',
-        type: 'service',
-        everyMonths: null,
-        everyHours: null,
-        required: false,
-        machineIds: machineIds ? machineIds.split(',').sort() : [],
-      }}
-      onSave={create.run}
-    />
-  );
+  return <PlanForm title="New plan" values={BLANK_PLAN} onSave={create.run} />;
 }
 
 export default withPermission('machines.manage', NewPlanScreen);
