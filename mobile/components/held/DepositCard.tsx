@@ -1,8 +1,8 @@
-import { accountReceiptDocument, type Contract, type Receipt } from '@rigyard/core';
+import type { Contract, Receipt } from '@rigyard/core';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { DocumentSheet } from '@/components/ledger/DocumentSheet';
 import { ReceiptRows } from '@/components/receipts/ReceiptRows';
+import { ReceiptSheet } from '@/components/receipts/ReceiptSheet';
 import { YardButton, YardCard, YardMoneyRow, YardNotice, YardSection } from '@/components/ui';
 import { useReceipts } from '@/hooks/receipts';
 import { useBusiness } from '@/hooks/use-session';
@@ -65,9 +65,7 @@ export function DepositCard({ contract }: { contract: Contract }): ReactElement 
       {task === 'take' && (
         <TakeDepositSheet contract={contract} onTaken={setTask} onClose={close} />
       )}
-      {typeof task === 'object' && (
-        <DocumentSheet document={accountReceiptDocument(task)} onClose={close} />
-      )}
+      {typeof task === 'object' && <ReceiptSheet receipt={task} opensOn="print" onClose={close} />}
       {task === 'settle' && (
         <SettleHeldSheet
           customerId={customerId}

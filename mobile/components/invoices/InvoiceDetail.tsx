@@ -1,6 +1,7 @@
 import { isOpenInvoice, NOT_TRADING } from '@rigyard/core';
 import { useState, type ReactElement } from 'react';
 import { HeldOffer } from '@/components/held/ApplyHeldSheet';
+import { SharingButton } from '@/components/links/SharingButton';
 import { SharingCard } from '@/components/links/SharingCard';
 import { CardAttempts, CardNotice } from '@/components/payments/CardAttempts';
 import { useCardOutcome } from '@/components/payments/use-card-outcome';
@@ -50,6 +51,11 @@ export function InvoiceDetail({ record, load, back }: Props): ReactElement {
     if (outcome === 'copied') toast('Link copied');
   }
 
+  const shared = {
+    record: { kind: 'invoice', id: invoice.id },
+    title: `Invoice ${invoice.number}`,
+    customerId: invoice.customerId,
+  } as const;
   const standing = (
     <>
       <BalanceCard invoice={invoice}>
@@ -72,13 +78,7 @@ export function InvoiceDetail({ record, load, back }: Props): ReactElement {
       {isDesktop && main}
       {others}
       {isSeller && !!invoice.issuedAt && (
-        <SharingCard
-          record={{ kind: 'invoice', id: invoice.id }}
-          title={`Invoice ${invoice.number}`}
-          customerId={invoice.customerId}
-          timeZone={invoice.timeZone}
-          canRemind={invoice.overdue}
-        />
+        <SharingCard {...shared} timeZone={invoice.timeZone} canRemind={invoice.overdue} />
       )}
     </>
   );
@@ -108,7 +108,8 @@ export function InvoiceDetail({ record, load, back }: Props): ReactElement {
       footer={isDesktop ? null : main}
       actions={
         <>
-          {!!invoice.issuedAt && !!invoice.accountUserId && (
+          {!!invoice.issuedAt && manages && <SharingButton {...shared} />}
+          {!!invoice.issuedAt && !manages && !!invoice.accountUserId && (
             <YardIconButton icon="link-outline" label="Share link" onPress={share} />
           )}
           <YardIconButton

@@ -9,7 +9,6 @@ import { CreditSheet } from '@/components/payments/CreditSheet';
 import { RecordPaymentSheet } from '@/components/payments/RecordPaymentSheet';
 import { ReverseSheet } from '@/components/payments/ReverseSheet';
 import { WriteOffSheet } from '@/components/payments/WriteOffSheet';
-import { YardButton } from '@/components/ui';
 import type { CheckedInvoice } from '@/hooks/invoices';
 import { useOffersMail } from '@/hooks/links';
 import { SendSheet } from './SendSheet';
@@ -64,16 +63,11 @@ export function InvoiceSheets({
     case 'creditNote': {
       const documentOf = task.name === 'receipt' ? receiptDocument : creditNoteDocument;
       return (
-        <DocumentSheet document={documentOf(record, task.entry)} onClose={onClose}>
-          {offersMail && (
-            <YardButton
-              variant="outline"
-              icon="mail-outline"
-              label="Mail it"
-              onPress={() => onStart({ ...task, name: 'mailEntry' })}
-            />
-          )}
-        </DocumentSheet>
+        <DocumentSheet
+          document={documentOf(record, task.entry)}
+          onMail={offersMail ? () => onStart({ ...task, name: 'mailEntry' }) : undefined}
+          onClose={onClose}
+        />
       );
     }
     case 'mailEntry':

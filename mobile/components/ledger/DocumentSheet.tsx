@@ -6,12 +6,15 @@ import { printDocument, savePdf } from '@/lib/files/print';
 interface Props {
   document: MoneyDocument;
   onClose: () => void;
+  /** Given where it can be mailed. */
+  onMail?: () => void;
   children?: ReactNode;
 }
 
 export function DocumentSheet({
   document: { title, markup },
   onClose,
+  onMail,
   children,
 }: Props): ReactElement {
   const [error, setError] = useState<unknown>();
@@ -30,6 +33,9 @@ export function DocumentSheet({
         label="Print"
         onPress={() => printDocument(markup).then(onClose, setError)}
       />
+      {onMail && (
+        <YardButton variant="outline" icon="mail-outline" label="Mail it" onPress={onMail} />
+      )}
       {children}
     </YardSheet>
   );

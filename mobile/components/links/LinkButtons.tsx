@@ -1,8 +1,9 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { toast, YardButton, YardError, YardText } from '@/components/ui';
-import { useCreateLink, type Shareable } from '@/hooks/links';
+import { useCreateLink, useSharing, type Shareable } from '@/hooks/links';
 import { copyText, hasShareSheet, openShareSheet } from '@/lib/device/share';
+import { SHARING_WORDS } from './sharing-words';
 
 interface Props {
   record: Shareable;
@@ -13,6 +14,7 @@ interface Props {
 
 export function LinkButtons({ record, title, children }: Props): ReactElement {
   const create = useCreateLink(record);
+  const linksAreLocal = useSharing(record).data?.linksAreLocal;
   // Safari shares and copies only straight after a tap, so the link is kept for a second one.
   const [url, setUrl] = useState<string>();
 
@@ -30,6 +32,11 @@ export function LinkButtons({ record, title, children }: Props): ReactElement {
 
   return (
     <>
+      <YardText variant="caption" color={linksAreLocal ? 'amber' : undefined}>
+        {linksAreLocal
+          ? 'This server has no public address, so its links open only on this computer.'
+          : SHARING_WORDS[record.kind].opens}
+      </YardText>
       <View className="flex-row flex-wrap gap-2">
         {children}
         {hasShareSheet() && (

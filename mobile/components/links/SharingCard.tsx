@@ -7,19 +7,7 @@ import { useBusiness } from '@/hooks/use-session';
 import { LinkButtons } from './LinkButtons';
 import { MailList } from './MailList';
 import { MailSheet } from './MailSheet';
-
-const WORDS = {
-  invoice: {
-    noun: 'invoice',
-    opens: 'A link shows it as it stands, with no sign-in.',
-    stillOpen: 'A link to the customer’s statement still leads to it.',
-  },
-  customer: {
-    noun: 'statement',
-    opens: 'A link shows it and all their invoices, with no sign-in.',
-    stillOpen: 'Links to single invoices stay.',
-  },
-};
+import { SHARING_WORDS } from './sharing-words';
 
 interface Props {
   record: Shareable;
@@ -40,14 +28,14 @@ export function SharingCard({
   canRemind,
   children,
 }: Props): ReactElement | null {
-  const { items = [], openLinks = 0, linksAreLocal } = useSharing(record).data ?? {};
+  const { items = [], openLinks = 0 } = useSharing(record).data ?? {};
   const manages = useBusiness().can('money.manage');
   const offersMail = useOffersMail();
   const revoke = useRevokeLinks(record);
   const [task, setTask] = useState<'mail' | 'remind' | 'revoke'>();
   const [timesRevoked, setTimesRevoked] = useState(0);
   const close = (): void => setTask(undefined);
-  const { noun, opens, stillOpen } = WORDS[record.kind];
+  const { noun, stillOpen } = SHARING_WORDS[record.kind];
   const mails = <MailList mails={items} timeZone={timeZone} />;
   if (!manages)
     return items.length > 0 ? (
@@ -69,11 +57,6 @@ export function SharingCard({
   return (
     <YardCard className="gap-3">
       <YardText variant="strong">{`Give them the ${noun}`}</YardText>
-      <YardText variant="caption" color={linksAreLocal ? 'amber' : undefined}>
-        {linksAreLocal
-          ? 'This server has no public address, so its links open only on this computer.'
-          : opens}
-      </YardText>
       <LinkButtons key={timesRevoked} record={record} title={title}>
         {offersMail && starts('Mail', 'mail')}
         {offersMail && canRemind && starts('Remind', 'remind')}

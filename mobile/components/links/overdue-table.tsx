@@ -28,7 +28,9 @@ export function overdueTable({
       },
       {
         title: 'Due since',
+        place: 'detail',
         text: ({ dueSince }) => formatDay(dueSince),
+        inRow: ({ dueSince }) => `Due ${formatDay(dueSince)}`,
         under: ({ invoiceCount }) => countOf(invoiceCount, 'invoice'),
       },
       {

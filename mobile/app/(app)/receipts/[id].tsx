@@ -1,10 +1,9 @@
-import { accountReceiptDocument, checkReceipt, describeReversal } from '@rigyard/core';
+import { checkReceipt, describeReversal } from '@rigyard/core';
 import { useState, type ReactElement } from 'react';
 import { HistoryWarning } from '@/components/invoices/HistoryVerdict';
-import { DocumentSheet } from '@/components/ledger/DocumentSheet';
-import { MailSheet } from '@/components/links/MailSheet';
 import { PendingScreen } from '@/components/navigation/PendingScreen';
 import { ReceiptFacts, ReceiptShares } from '@/components/receipts/ReceiptCards';
+import { ReceiptSheet } from '@/components/receipts/ReceiptSheet';
 import { ReverseReceiptSheet } from '@/components/receipts/ReverseReceiptSheet';
 import { YardButton, YardNotice, YardScreen } from '@/components/ui';
 import { useOffersMail } from '@/hooks/links';
@@ -54,16 +53,8 @@ export default function ReceiptScreen(): ReactElement {
       {can('money.manage') && !receipt.reversal && (
         <YardButton small variant="outline" label="Reverse" onPress={() => setTask('reverse')} />
       )}
-      {task === 'print' && (
-        <DocumentSheet document={accountReceiptDocument(receipt)} onClose={close} />
-      )}
-      {task === 'mail' && (
-        <MailSheet
-          record={{ kind: 'receipt', id: receipt.id }}
-          noun="receipt"
-          customerId={receipt.customerId}
-          onClose={close}
-        />
+      {(task === 'print' || task === 'mail') && (
+        <ReceiptSheet receipt={receipt} opensOn={task} onClose={close} />
       )}
       {task === 'reverse' && <ReverseReceiptSheet receipt={receipt} onClose={close} />}
     </YardScreen>
