@@ -24,7 +24,7 @@ function OpenItems({ business, through }: Props): ReactElement {
   return (
     <YardSection title="Still open">
       <YardQuery query={useStillOpen(business.id, through)}>
-        {(open) => <StillOpenList open={open} />}
+        {(open) => <StillOpenList open={open} through={through} />}
       </YardQuery>
     </YardSection>
   );

@@ -1,25 +1,31 @@
-import { countOf, groupThousands, joined, type StillOpen } from '@rigyard/core';
-import type { ReactElement } from 'react';
+import {
+  countOf,
+  groupThousands,
+  joined,
+  type Day,
+  type OpenItems,
+  type StillOpen,
+} from '@rigyard/core';
+import { useState, type ReactElement } from 'react';
+import { BillSheet } from '@/components/contracts/BillForm';
 import { YardCard, YardRow, YardText } from '@/components/ui';
+import { useBusiness } from '@/hooks/use-session';
 import { router } from '@/lib/navigation';
 
 const GROUPS = [
   {
     name: 'drafts',
     noun: 'draft',
-    path: 'invoices',
     advice: 'Send those that belong to these days, with their date.',
   },
   {
     name: 'unbilledHires',
     noun: 'unbilled hire',
-    path: 'contracts',
     advice: 'Bill them through this day, or their hire counts in a later month.',
   },
   {
     name: 'pendingCards',
     noun: 'pending card payment',
-    path: 'invoices',
     advice: 'Each counts on the day that it goes through.',
   },
 ] as const;
@@ -32,8 +38,19 @@ export const describeStillOpen = (open: StillOpen): string =>
     .map(({ name, noun }) => countOf(open[name].count, noun))
     .join(', ');
 
-export function StillOpenList({ open }: { open: StillOpen }): ReactElement {
+type Item = OpenItems['first'][number];
+
+export function StillOpenList({ open, through }: { open: StillOpen; through: Day }): ReactElement {
   const groups = groupsIn(open);
+  const mayBill = useBusiness().can('money.manage');
+  const [billing, setBilling] = useState<Item>();
+
+  function start(group: keyof StillOpen, item: Item): void {
+    if (group !== 'unbilledHires') router.push(`/invoices/${item.id}`);
+    else if (mayBill) setBilling(item);
+    else router.push(`/contracts/${item.id}`);
+  }
+
   return (
     <>
       {groups.length === 0 && (
@@ -43,18 +60,18 @@ export function StillOpenList({ open }: { open: StillOpen }): ReactElement {
           subtitle="No drafts, unbilled hires or pending cards."
         />
       )}
-      {groups.map(({ name, noun, path, advice }) => {
+      {groups.map(({ name, noun, advice }) => {
         const { count, first } = open[name];
         return (
           <YardCard key={name} className="gap-1">
             <YardText variant="heading">{countOf(count, noun)}</YardText>
             <YardText variant="caption">{advice}</YardText>
-            {first.map(({ id, number, customerName }) => (
+            {first.map((item) => (
               <YardRow
                 plain
-                key={id}
-                title={joined(number, customerName)}
-                onPress={() => router.push(`/${path}/${id}`)}
+                key={item.id}
+                title={joined(item.number, item.customerName)}
+                onPress={() => start(name, item)}
               />
             ))}
             {count > first.length && (
@@ -63,6 +80,9 @@ export function StillOpenList({ open }: { open: StillOpen }): ReactElement {
           </YardCard>
         );
       })}
+      {billing && (
+        <BillSheet contract={billing} closing={through} onDone={() => setBilling(undefined)} />
+      )}
     </>
   );
 }

@@ -4,6 +4,7 @@ import {
   billingDays,
   billThroughDay,
   dueBillingDay,
+  earlierOf,
   formatDay,
   type Contract,
   type Day,
@@ -17,8 +18,8 @@ import {
   YardForm,
   YardSubmit,
 } from '@/components/form';
-import { YardNotice, type ButtonProps } from '@/components/ui';
-import { useBillContract } from '@/hooks/contracts';
+import { YardNotice, YardQuery, YardSheet, type ButtonProps } from '@/components/ui';
+import { useBillContract, useContract } from '@/hooks/contracts';
 import { router } from '@/lib/navigation';
 import { BillPreview } from './BillPreview';
 
@@ -32,17 +33,26 @@ function likelyDay(contract: Contract): Day {
   return isDue ? due : billingDays(contract, today).latest;
 }
 
-function BillForm({ contract, onDone }: { contract: Contract; onDone: () => void }): ReactElement {
+interface Props {
+  contract: Contract;
+  /** The last day of a period that is being closed, to bill through and to date the invoice. */
+  closing?: Day;
+  onDone: () => void;
+}
+
+function BillForm({ contract, closing, onDone }: Props): ReactElement {
   const { today } = contract;
   const { earliest, latest } = billingDays(contract, today);
+  const likely = closing ? earlierOf(closing, dueBillingDay(contract, today)) : likelyDay(contract);
   const form = useRequestForm({
     model: BillContractRequest,
-    values: { through: likelyDay(contract) },
+    values: { through: likely },
     check: ({ through }) => billingDayProblems(contract, through, today),
     async onSubmit(request): Promise<void> {
       const { id } = await draft.run(request);
       onDone();
-      router.push(`/invoices/${id}`);
+      if (closing) router.push(`/invoices/${id}?dated=${closing}`);
+      else router.push(`/invoices/${id}`);
     },
   });
   const bill = billThroughDay(contract, useFieldValue(form, 'through') ?? latest, today);
@@ -63,6 +73,20 @@ function BillForm({ contract, onDone }: { contract: Contract; onDone: () => void
       )}
       <YardSubmit label="Draft the invoice" disabled={!bill} />
     </YardForm>
+  );
+}
+
+interface SheetProps extends Omit<Props, 'contract'> {
+  contract: Pick<Contract, 'id' | 'number'>;
+}
+
+export function BillSheet({ contract: { id, number }, ...form }: SheetProps): ReactElement {
+  return (
+    <YardSheet open title={`Bill ${number}`} onClose={form.onDone}>
+      <YardQuery query={useContract(id)}>
+        {(contract) => <BillForm {...form} contract={contract} />}
+      </YardQuery>
+    </YardSheet>
   );
 }
 

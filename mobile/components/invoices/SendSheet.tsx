@@ -5,6 +5,7 @@ import {
   doubtDueDate,
   formatDay,
   formatMoney,
+  isDay,
   SendInvoiceForm,
   totalsOf,
 } from '@rigyard/core';
@@ -17,6 +18,7 @@ import { YardMoneyRow, YardText, YardValueRow } from '@/components/ui';
 import { useCustomer } from '@/hooks/customers';
 import { useHeld } from '@/hooks/held';
 import { useInvoiceToday, useSendInvoice, useUpdateInvoice } from '@/hooks/invoices';
+import { useParams } from '@/lib/navigation';
 import { CustomerFields } from './CustomerFields';
 
 interface Props extends MoneySheetProps {
@@ -28,11 +30,12 @@ interface Props extends MoneySheetProps {
 export function SendSheet({ invoice, onClose, onOfferCredit }: Props): ReactElement {
   const { number, customerName, dueDate, currency } = invoice;
   const [needsCustomer] = useState(!customerName);
+  const { dated } = useParams<'/invoices/:id'>();
   const address = useUpdateInvoice(invoice);
   const send = useSendInvoice(invoice, { needsCustomer });
   const form = useRequestForm({
     model: SendInvoiceForm,
-    values: { customerName },
+    values: { customerName, ...(isDay(dated) && { issuedOn: dated }) },
     check: (customer) =>
       customer.customerName ? undefined : { customerName: 'Add a customer name before sending.' },
     async onSubmit({ issuedOn, mail, mailTo, ...customer }) {
@@ -48,6 +51,7 @@ export function SendSheet({ invoice, onClose, onOfferCredit }: Props): ReactElem
   const day = useFieldValue(form, 'issuedOn');
   const today = useInvoiceToday(invoice);
   const dueOn = dueDate ?? (day && addDays(day, daysToPay));
+  const terms = daysToPay > 0 ? `In ${countOf(daysToPay, 'day')}` : 'On receipt';
   const { total, tax } = totalsOf(
     invoice.lines,
     useFieldValue(form, 'taxRatePct') ?? invoice.taxRatePct,
@@ -70,10 +74,7 @@ export function SendSheet({ invoice, onClose, onOfferCredit }: Props): ReactElem
         placeholder="Today"
         max={today}
       />
-      <YardValueRow
-        label="Due"
-        value={dueOn ? formatDay(dueOn) : `In ${countOf(daysToPay, 'day')}`}
-      />
+      <YardValueRow label="Due" value={dueOn ? formatDay(dueOn) : terms} />
       <YardMoneyRow strong label="Total" amount={total} currency={currency} />
       <MailItFields customerId={chosenId ?? invoice.customerId} />
       <YardText variant="caption">
