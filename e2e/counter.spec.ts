@@ -206,3 +206,62 @@ test('a machine with a lapsed required check goes out only with a reason', async
   await button(page, 'Book and check out').click();
   await expect(text(page, 'Contract RC-00001')).toBeVisible();
 });
+
+test('a swap offers machines of the same type, and the rest of a booking is cancelled at once', async ({
+  server,
+  openApp,
+}) => {
+  const owner = await signUpOwner(server);
+  await addListing(owner, { name: 'Air compressor' });
+  const machines = [];
+  for (const unitNumber of ['SL-1', 'SL-2', 'SL-3', 'SL-4']) {
+    const { id } = await addListing(owner, { name: 'Genie', typeName: 'Scissor lift', unitNumber });
+    machines.push({ machineId: id });
+  }
+  const { id, rentals } = await ok(
+    owner.post(`${owner.yard}/contracts`, {
+      customerId: (await addCustomer(owner)).id,
+      startDate: today(),
+      endDate: addDays(today(), 3),
+      machines: machines.slice(0, 3),
+    }),
+  );
+  await ok(owner.post(`/rentals/${rentals[0].id}/check-out`));
+  const page = await openApp(owner, `/contracts/${id}`);
+  await button(page, 'Swap').click();
+  await expect(field(page, 'Find a free machine')).toHaveValue('Scissor lift');
+  for (const name of [/^SL-4/, 'Confirm swap']) await button(page, name).click();
+  await expect(text(page, 'SL-4 · Genie is out')).toBeVisible();
+  for (const name of ['Cancel booking', 'Confirm cancellation']) await button(page, name).click();
+  for (const unit of [/^SL-2/, /^SL-3/])
+    await expect(button(page, unit)).toContainText('Cancelled');
+  await expect(button(page, /^SL-4/)).toContainText('Active');
+});
+
+test('Close the books bills a running hire through its day, and dates the invoice then', async ({
+  server,
+  openApp,
+}) => {
+  const owner = await signUpOwner(server);
+  const through = addDays(today(), -2);
+  await ok(
+    owner.post(`${owner.yard}/contracts`, {
+      customerId: (await addCustomer(owner)).id,
+      startDate: addDays(through, -1),
+      endDate: today(),
+      machines: [{ machineId: (await addListing(owner, RATES)).id }],
+      checkOut: true,
+    }),
+  );
+  const page = await openApp(owner, `/close-books?through=${through}`);
+  for (const name of [/^RC-00001/, 'Draft the invoice', 'Send', 'Send invoice'])
+    await button(page, name).click();
+  await button(page, 'Give them the invoice').click();
+  await button(page.getByRole('dialog'), 'Copy link').click();
+  await expect(text(page, `${server.url}/s/`)).toBeVisible();
+  for (const name of ['Close', 'Back']) await button(page, name).click();
+  await expect(text(page, 'No drafts, unbilled hires')).toBeVisible();
+  expect((await ok(owner.get(`${owner.yard}/invoices`))).items).toMatchObject([
+    { issuedOn: through, total: 22000 },
+  ]);
+});

@@ -88,6 +88,26 @@ export default {
     };
   },
 
+  async 'useContractStep cancel'(owner, server) {
+    const { at, charged } = await hire(owner, server, { checkOut: false });
+    return {
+      at,
+      opens: ['Cancel booking'],
+      confirm: 'Confirm cancellation',
+      changed: charged('comes to $880.00'),
+    };
+  },
+
+  async 'useBillContract closing'(owner, server) {
+    const { charged } = await hire(owner, server, { startDate: '2026-11-29' });
+    return {
+      at: '/close-books?through=2026-11-30',
+      opens: [/^RC-00001/],
+      confirm: 'Draft the invoice',
+      changed: charged('is now $385.00'),
+    };
+  },
+
   async useBillContract(owner, server) {
     const { at, charged } = await hire(owner, server);
     return {

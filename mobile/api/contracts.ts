@@ -1,6 +1,7 @@
 import type {
   BillContractRequest,
   BillContractsRequest,
+  CancelContractRequest,
   CheckOutContractRequest,
   Contract,
   ContractQuery,
@@ -19,6 +20,7 @@ export interface ContractSteps {
   'check-out': CheckOutContractRequest;
   return: ReturnContractRequest;
   extend: ExtendContractRequest;
+  cancel: CancelContractRequest;
 }
 
 export const fetchContracts = (businessId: string, query: ContractQuery): Promise<Page<Contract>> =>

@@ -60,6 +60,7 @@ const DOING: Record<keyof contracts.ContractSteps, string> = {
   'check-out': 'The check-out on',
   return: 'The return on',
   extend: 'Extending',
+  cancel: 'The cancellation on',
 };
 
 export const useContractStep = <Step extends keyof contracts.ContractSteps>(

@@ -1,3 +1,4 @@
+import { machineTitle } from '@rigyard/core';
 import { ApiError } from '../common/api-error';
 
 type Naming = (refusal: ApiError) => ApiError;
@@ -9,10 +10,18 @@ export interface Named {
 
 /** Makes a refusal name the machine that it is about, beside that one's field. */
 export const namingMachine =
-  (machine: { id: string | null; name: string }, placeOf: (field?: string) => string): Naming =>
+  (
+    machine: { id: string | null; name: string; unitNumber?: string | null },
+    placeOf: (field?: string) => string,
+  ): Naming =>
   ({ message, body: { code, fields, details } }) => {
-    const named = (text: string): string =>
-      text.startsWith(`${machine.name} `) ? text : `${machine.name}: ${text}`;
+    const title = machineTitle(machine);
+    const named = (text: string): string => {
+      if (text.startsWith(`${title}: `)) return text;
+      return text.startsWith(`${machine.name} `)
+        ? title + text.slice(machine.name.length)
+        : `${title}: ${text}`;
+    };
     const placed = Object.entries(fields ?? {}).map(([field, text]) => [
       placeOf(field),
       named(text),

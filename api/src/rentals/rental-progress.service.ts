@@ -7,6 +7,7 @@ import {
   rentalRefusal,
   sideThatMay,
   type CustomerRecord,
+  type Day,
   type DayRange,
   type Rental,
   type RentalAction,
@@ -162,19 +163,30 @@ export class RentalProgressService {
     );
   }
 
-  async callOff(
+  callOff(
     rental: RentalRow,
     state: 'declined' | 'cancelled',
     mover: Mover,
     reason?: string,
   ): Promise<void> {
-    await this.bookings.remove([rental.id]);
+    const today = this.clock.today(rental.timeZone);
+    return this.callOffAll(rental.contractId, today, [{ rental, mover }], state, reason);
+  }
+
+  async callOffAll(
+    contractId: string,
+    today: Day,
+    parts: Pick<Admitted, 'rental' | 'mover'>[],
+    state: 'declined' | 'cancelled',
+    reason?: string,
+  ): Promise<void> {
+    await this.bookings.remove(parts.map(({ rental }) => rental.id));
     await this.rentals.advance(
-      [{ rental, step: { state, by: mover.side, reason } }],
+      parts.map(({ rental, mover }) => ({ rental, step: { state, by: mover.side, reason } })),
       this.clock.now(),
     );
-    await this.bills.closeIfFinished(rental.contractId, this.clock.today(rental.timeZone));
-    await this.tellOtherSide(rental, mover, state, reason);
+    await this.bills.closeIfFinished(contractId, today);
+    for (const { rental, mover } of parts) await this.tellOtherSide(rental, mover, state, reason);
   }
 
   tellOtherSide(

@@ -184,6 +184,7 @@ const BY_CALLERS: [string[], string][] = [
      POST /contracts/:contract/check-out
      POST /contracts/:contract/return
      POST /contracts/:contract/extend
+     POST /contracts/:contract/cancel
      POST /contracts/:contract/bill
      POST /contracts/:contract/dismiss-deposit
      POST /businesses/:business/work-orders

@@ -1,5 +1,5 @@
 import { problemsFound } from '../billing/books';
-import { allPages } from '../machines/fixtures';
+import { allPages, sendDocument } from '../machines/fixtures';
 import { ok, PASSWORD, refusal, signUp, signUpMember, signUpOwner, useServer } from '../support';
 import { addWorkOrder } from '../work-orders/fixtures';
 import { addListing, CARD, counterOf, day, rentalIn } from './fixtures';
@@ -195,6 +195,39 @@ it('gives each rental of one check-out its own day, reading and record, and none
     const { bookings } = await ok(owner.get(`${path}/bookings`));
     expect(bookings).toMatchObject([{ startDate: day(index === 0 ? 1 : 2) }]);
   }
+});
+
+it('cancels several rentals, all or none, and drafts the charges once', async () => {
+  const machines = [await at.machine(), await at.machine({ name: 'Lift', unitNumber: 'SL-2' })];
+  const cancel = ({ id, rentals }) =>
+    owner.post(`/contracts/${id}/cancel`, {
+      rentals: rentals.map((rental) => ({ rentalId: rental.id })),
+      reason: 'Rained off',
+    });
+  const contract = await ok(at.ask(machines, 3, { charges: [DELIVERY] }));
+  expect(await refusal(cancel(contract).set('If-Shown', 'billTotal=0'))).toEqual([
+    409,
+    'edit_conflict',
+  ]);
+  const cancelled = { state: 'cancelled', timeline: [{}, { reason: 'Rained off' }] };
+  expect(await ok(cancel(contract).set('If-Shown', 'billTotal=11000'))).toMatchObject({
+    rentals: [cancelled, cancelled],
+    invoices: [{ total: 11000 }],
+  });
+
+  const again = await ok(at.ask(machines, 3));
+  await ok(at.act(again.rentals[1], 'check-out'));
+  expect((await cancel(again)).body.message).toBe(
+    'SL-2 · Lift: This rental is active, so it cannot be cancelled.',
+  );
+  expect((await at.rental(again.rentals[0])).state).toBe('approved');
+});
+
+it('names a machine that needs attention once, with its unit number', async () => {
+  const lift = await at.machine({ name: 'Lift', unitNumber: 'SL-2' });
+  await ok(sendDocument(owner, lift, { expiresOn: '2026-01-01', required: true }));
+  const { body } = await at.ask([lift], 3, { checkOut: true });
+  expect(body.message).toMatch(/^SL-2 · Lift: Lifting certificate expired/);
 });
 
 describe('the day of a handover', () => {

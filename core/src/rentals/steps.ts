@@ -5,6 +5,7 @@ import { HANDOVER_LIMITS, IsSignature } from '../handovers';
 import { IsDay, IsFlag, IsId, IsListOf, IsNested, IsText, IsWhole, PartialOf } from '../models';
 import { ChargeRequest } from './charge-request';
 import { MeterRequest } from './meter-request';
+import { RentalReasonRequest } from './rentals';
 
 /** What is noted as a machine leaves or comes back. */
 export class HandoverRequest extends MeterRequest {
@@ -109,6 +110,11 @@ export class ReturnContractRequest {
 }
 
 export class ExtendContractRequest extends ExtendRequest {
+  @IsListOf(ChosenRental, RENTALS)
+  rentals!: ChosenRental[];
+}
+
+export class CancelContractRequest extends RentalReasonRequest {
   @IsListOf(ChosenRental, RENTALS)
   rentals!: ChosenRental[];
 }

@@ -43,7 +43,7 @@ export function DepositStillHeld({ contract }: Props): ReactElement {
     <>
       <YardNotice
         tone="amber"
-        message={`The hire is over, and ${held} of its deposit is still held.`}
+        message={`The hire is over, and ${held} of its deposit is still held. Settle it under Deposit, below.`}
         action={{ label: 'Keep holding it', onPress: () => setIsAsking(true) }}
       />
       <WriteSheet

@@ -4,7 +4,7 @@ import { DepositCard } from '@/components/held/DepositCard';
 import { InvoiceCard } from '@/components/invoices/InvoiceCard';
 import { CreditOffer } from '@/components/rentals/CreditOffer';
 import { RentalRow } from '@/components/rentals/rental-table';
-import { isYardSide } from '@/components/rentals/rental-words';
+import { isYardSide, rentalTitle } from '@/components/rentals/rental-words';
 import { YardChip, YardColumns, YardLater, YardNotice, YardSection } from '@/components/ui';
 import type { Loaded } from '@/hooks/use-record';
 import { contractStatus, overDrafted } from './contract-words';
@@ -30,11 +30,11 @@ export function ContractOverview({ contract, query }: Props): ReactElement {
             (rental) => rental.creditOffer > 0 && <CreditOffer key={rental.id} rental={rental} />,
           )}
           {isOwner &&
-            overDrafted(contract).map(({ id, machineName }) => (
+            overDrafted(contract).map((rental) => (
               <YardNotice
-                key={id}
+                key={rental.id}
                 tone="amber"
-                message={`A draft bills ${machineName} beyond its price. Discard it and bill again.`}
+                message={`A draft bills ${rentalTitle(rental)} beyond its price. Discard it and bill again.`}
               />
             ))}
           <ContractMoney contract={contract} />

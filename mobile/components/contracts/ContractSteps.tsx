@@ -47,6 +47,7 @@ export function OtherSteps({ contract, query }: Props): ReactElement {
       {daysLeft && <AddMachinesButton contract={contract} days={daysLeft} />}
       {isRunning && <BillButton {...MINOR} contract={contract} />}
       <AgreementButton contract={contract} />
+      {canTake('cancel', contract) && <StepButton {...MINOR} step="cancel" query={query} />}
     </YardGrid>
   );
 }

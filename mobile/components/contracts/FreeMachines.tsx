@@ -18,12 +18,20 @@ interface Props {
   besides: readonly (string | null)[];
   /** Offers none until something is typed. */
   isQuiet?: boolean;
+  /** What the search starts with. */
+  like?: string;
   onChoose: (machine: Machine) => void;
 }
 
 /** Finds a machine that is free on all of these days. */
-export function FreeMachines({ dates, besides, isQuiet, onChoose }: Props): ReactElement {
-  const [q, setQ] = useState('');
+export function FreeMachines({
+  dates,
+  besides,
+  isQuiet,
+  like = '',
+  onChoose,
+}: Props): ReactElement {
+  const [q = like, setQ] = useState<string>();
   const [most, setMost] = useState(AT_A_TIME);
   const list = useMachines({
     q: q || undefined,

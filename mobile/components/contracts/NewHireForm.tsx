@@ -1,6 +1,7 @@
 import {
   counterQuote,
   CreateContractRequest,
+  formatMoney,
   hireDateProblems,
   newContractProblems,
   sumOf,
@@ -133,6 +134,12 @@ export function NewHireForm({ business, customerId, machineId, from }: Props): R
           />
         )}
         <CustomerField businessId={business.id} />
+        {!!customer?.overdue && (
+          <YardNotice
+            tone="amber"
+            message={`They have ${formatMoney(customer.overdue, currency)} overdue.`}
+          />
+        )}
         <HireDatesFields />
         <HireMachinesField dates={dates} isPriced={isPriced} canGoOut={canGoOut} />
         <YardLater>

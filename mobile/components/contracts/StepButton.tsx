@@ -3,6 +3,7 @@ import { useState, type ComponentType, type ReactElement } from 'react';
 import { SheetButton } from '@/components/actions/SheetButton';
 import { YardQuery, type ButtonProps } from '@/components/ui';
 import type { Loaded } from '@/hooks/use-record';
+import { CancelForm } from './CancelForm';
 import { CheckOutForm } from './CheckOutForm';
 import type { StepProps } from './ChosenRentalsField';
 import { ExtendForm } from './ExtendForm';
@@ -12,6 +13,7 @@ const STEPS = {
   checkOut: { label: 'Check out', Form: CheckOutForm },
   return: { label: 'Return', Form: ReturnForm },
   extend: { label: 'Extend', Form: ExtendForm },
+  cancel: { label: 'Cancel booking', Form: CancelForm },
 } satisfies Record<string, { label: string; Form: ComponentType<StepProps> }>;
 
 export type Step = keyof typeof STEPS;

@@ -1,16 +1,9 @@
-import {
-  closingBill,
-  RentalReasonRequest,
-  withRental,
-  type Contract,
-  type Rental,
-} from '@rigyard/core';
+import { RentalReasonRequest, type Contract, type Rental } from '@rigyard/core';
 import type { ReactElement } from 'react';
-import { BillPreview } from '@/components/contracts/BillPreview';
-import { useRequestForm, YardForm, YardSubmit, YardTextField } from '@/components/form';
-import { YardText } from '@/components/ui';
+import { useRequestForm, YardForm } from '@/components/form';
 import { useRentalStep } from '@/hooks/rentals';
 import { SheetButton } from '@/components/actions/SheetButton';
+import { billOnCancelling, CallOffFields } from './CallOffFields';
 
 interface Props {
   rental: Rental;
@@ -25,9 +18,7 @@ function CallOffForm({
   contract,
   onDone,
 }: Props & { onDone: () => void }): ReactElement {
-  const bill =
-    contract &&
-    closingBill(withRental(contract, rental.id, { state: 'cancelled' }), contract.today);
+  const bill = contract && billOnCancelling(contract, [rental.id]);
   const callOff = useRentalStep(rental, step, contract && { billTotal: bill?.total ?? 0 });
   const form = useRequestForm({
     model: RentalReasonRequest,
@@ -35,20 +26,7 @@ function CallOffForm({
   });
   return (
     <YardForm form={form}>
-      <YardTextField
-        name="reason"
-        label="Reason"
-        hint="Optional. The other side will see it."
-        multiline
-      />
-      {bill && <BillPreview contract={contract} bill={bill} />}
-      {!!bill?.chargeIds.length && (
-        <YardText variant="caption">To waive a charge, take it off the contract first.</YardText>
-      )}
-      <YardSubmit
-        variant="danger"
-        label={step === 'decline' ? 'Decline request' : 'Confirm cancellation'}
-      />
+      <CallOffFields step={step} contract={contract} bill={bill} />
     </YardForm>
   );
 }

@@ -29,6 +29,7 @@ import { rentalTitle } from './rental-words';
 function NewMachineField({ rental, dates }: { rental: Rental; dates: DayRange }): ReactElement {
   const { value, onChange, error } = useField('machineId');
   const machine = useMachine(value ?? undefined).data;
+  const comingBack = useMachine(rental.machineId ?? undefined).data;
   return machine ? (
     <>
       <YardPickerBox
@@ -45,6 +46,7 @@ function NewMachineField({ rental, dates }: { rental: Rental; dates: DayRange })
       <FreeMachines
         dates={dates}
         besides={[rental.machineId]}
+        like={comingBack?.typeName}
         onChoose={({ id }) => onChange(id)}
       />
       <FieldNote error={error} />
@@ -63,7 +65,7 @@ function SwapForm({ rental, today, onDone }: FormProps & { rental: Rental }): Re
   const form = useRequestForm({
     model: SwapRequest,
     async onSubmit(request): Promise<void> {
-      const { machineName } = await sendHandovers<Rental>(
+      const replacement = await sendHandovers<Rental>(
         form.getValues(),
         [
           { at: '', direction: 'out', rentalOf: (successor) => successor },
@@ -71,7 +73,7 @@ function SwapForm({ rental, today, onDone }: FormProps & { rental: Rental }): Re
         ],
         () => meter.sendEach(request, swap.run),
       );
-      toast(`${machineName} is out`);
+      toast(`${rentalTitle(replacement)} is out`);
       onDone();
     },
   });

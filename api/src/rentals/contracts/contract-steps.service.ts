@@ -1,5 +1,6 @@
 import { Injectable } from '@nestjs/common';
 import type {
+  CancelContractRequest,
   CheckOutContractRequest,
   Contract,
   Day,
@@ -73,6 +74,16 @@ export class ContractStepsService {
     return this.contracts.get(actor, id);
   }
 
+  async cancel(
+    actor: BusinessActor,
+    id: string,
+    { rentals, reason }: CancelContractRequest,
+  ): Promise<Contract> {
+    const { admitted, today } = await this.begin(actor, id, 'cancel', rentals);
+    await this.progress.callOffAll(id, today, admitted, 'cancelled', reason);
+    return this.contracts.get(actor, id);
+  }
+
   private async begin<Chosen extends { rentalId: string }>(
     actor: BusinessActor,
     id: string,
@@ -91,7 +102,8 @@ export class ContractStepsService {
       if (!rental) throw invalid({ [placeOf()]: 'Choose a rental of this contract.' });
       if (chosen.findIndex(({ rentalId }) => rentalId === rental.id) < index)
         throw invalid({ [placeOf()]: `${rental.machineName} is named twice.` });
-      const naming = namingMachine({ id: rental.machineId, name: rental.machineName }, placeOf);
+      const { machineId, machineName: name, unitNumber } = rental;
+      const naming = namingMachine({ id: machineId, name, unitNumber }, placeOf);
       return { given, rental, naming };
     });
     const admitted = await judgeEach(parts, async (part) => ({

@@ -2,6 +2,7 @@ import { Body, Controller, Get, Param, Patch, Post, Query } from '@nestjs/common
 import {
   BillContractRequest,
   BillContractsRequest,
+  CancelContractRequest,
   CheckOutContractRequest,
   ContractQuery,
   CreateContractRequest,
@@ -104,6 +105,16 @@ export class ContractsController {
     @Body() request: ExtendContractRequest,
   ): Promise<Contract> {
     return this.steps.extend(actor, id, request);
+  }
+
+  @Post('contracts/:id/cancel')
+  @OnRecord(CONTRACT, { permission: 'rentals.manage' })
+  cancel(
+    @Caller() actor: BusinessActor,
+    @Param('id') id: string,
+    @Body() request: CancelContractRequest,
+  ): Promise<Contract> {
+    return this.steps.cancel(actor, id, request);
   }
 
   @Post('contracts/:id/bill')
