@@ -5,11 +5,12 @@ import { html, trustedMarkup, type Markup } from './html';
 import { paper } from './paper';
 
 const css = `
-  .label { display: inline-flex; gap: 5mm; width: 48%; min-height: 44mm; margin: 0 1% 3mm 0; padding: 5mm;
+  .label { display: inline-flex; gap: 5mm; width: 48%; min-height: 46mm; margin: 0 1% 3mm 0; padding: 5mm;
     border: 0.5pt dashed #999; vertical-align: top; break-inside: avoid; font-size: 8.5pt; line-height: 1.25; }
   .label svg { flex: none; width: 32mm; height: 32mm; }
   .label .unit { font-size: 18pt; font-weight: 700; }
   .label .name { font-size: 12pt; font-weight: 700; }
+  .label .unit + .name { font-size: 9.5pt; }
 `;
 
 const label = (machine: MachineLabel, businessName: string): Markup =>

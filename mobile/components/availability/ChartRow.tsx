@@ -43,11 +43,11 @@ export function ChartKey(): ReactElement {
 const NAME_WIDTH = 190;
 const THUMB = 44;
 
-/** Whole weeks where they fit, with each day wide enough for a thumb. A wide window has four. */
+/** Whole weeks where they fit, with each day wide enough for a thumb. */
 export function daysThatFit(width: number): number {
-  if (width >= LAYOUT.wide) return 28;
-  const beside = width >= LAYOUT.desktop ? LAYOUT.drawer + NAME_WIDTH : 0;
-  const days = Math.max(1, Math.floor((width - beside - 2 * LAYOUT.margin) / THUMB));
+  const room =
+    width >= LAYOUT.desktop ? Math.min(width - LAYOUT.drawer, LAYOUT.content) - NAME_WIDTH : width;
+  const days = Math.max(1, Math.floor((room - 2 * LAYOUT.margin) / THUMB));
   return days < 7 ? days : days - (days % 7);
 }
 

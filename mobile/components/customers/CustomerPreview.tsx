@@ -27,7 +27,8 @@ function factsOf(customer: ImportedCustomer, currency: string): string {
     balance > 0 && `Owed ${formatMoney(balance, currency)} on ${formatDay(balanceOn)}`,
     credit > 0 && `${formatMoney(credit, currency)} in credit`,
     phone || email,
-    daysToPay !== null && `${countOf(daysToPay, 'day')} to pay`,
+    daysToPay !== null &&
+      (daysToPay > 0 ? `${countOf(daysToPay, 'day')} to pay` : 'Pays on receipt'),
     taxRatePct !== null && `${taxRatePct}% tax`,
   );
 }

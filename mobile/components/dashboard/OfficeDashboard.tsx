@@ -44,6 +44,11 @@ function FirstMachine(): ReactElement {
       <YardText variant="heading">No machines yet</YardText>
       <YardText color="muted">Add one to track its maintenance and rent it out.</YardText>
       <YardButton label="Add your first machine" onPress={() => router.push('/machines/new')} />
+      <YardButton
+        variant="outline"
+        label="Import a spreadsheet"
+        onPress={() => router.push('/machines/import')}
+      />
     </YardCard>
   );
 }

@@ -30,6 +30,7 @@ function FuelField({ name, before }: { name: string; before?: number | null }): 
         {typeof before === 'number' ? `Fuel (went out at ${before}%)` : 'Fuel'}
       </YardText>
       <YardFilterChips
+        wraps
         label="Fuel"
         options={FUEL_LEVELS}
         value={value}

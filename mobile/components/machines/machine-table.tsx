@@ -42,7 +42,7 @@ export function machineTable(today: Day): Table<ShownMachine, MachineSort> {
         title: 'Machine',
         place: 'title',
         sort: 'name',
-        share: 2.4,
+        share: 3.4,
         text: machineTitle,
         under: kindOf,
       },
@@ -50,7 +50,7 @@ export function machineTable(today: Day): Table<ShownMachine, MachineSort> {
         title: 'Status',
         place: 'status',
         sort: 'status',
-        share: 1.7,
+        share: 1.5,
         chips: ({ status, takenDownFor, unsent }) => (
           <>
             <MachineStatusChip status={status} />
@@ -63,7 +63,7 @@ export function machineTable(today: Day): Table<ShownMachine, MachineSort> {
       {
         title: 'Service',
         place: 'detail',
-        share: 1.7,
+        share: 1.5,
         text: (machine) => dueOf(machine, today).map((due) => describeDue(due))[0],
         color: (machine) => dueOf(machine, today).map((due) => dueColor(due))[0],
         under(machine) {
@@ -83,7 +83,7 @@ export function machineTable(today: Day): Table<ShownMachine, MachineSort> {
         title: 'Hours',
         sort: 'hours',
         numeric: true,
-        share: 0.7,
+        share: 0.8,
         text: ({ meterReadOn, hourMeter }) => meterReadOn && formatHours(hourMeter),
       },
       {

@@ -8,7 +8,9 @@ const METHODS = RECORDED_METHODS.map((value) => ({ value, label: PAYMENT_METHOD_
 
 export function MethodField(): ReactElement {
   const { value, onChange } = useField('method');
-  return <YardFilterChips label="Method" options={METHODS} value={value} onChange={onChange} />;
+  return (
+    <YardFilterChips wraps label="Method" options={METHODS} value={value} onChange={onChange} />
+  );
 }
 
 export function ReferenceField(): ReactElement {

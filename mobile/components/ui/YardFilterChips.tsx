@@ -9,13 +9,19 @@ import { YardText } from './YardText';
 /** Room for a focus ring, which a scrolling row would cut off. */
 const FOCUS_RING = 4;
 
+interface Props<Value> extends ChoiceProps<Value> {
+  /** For a form's few answers, which must all be in sight. */
+  wraps?: boolean;
+}
+
 /** Scrolls sideways, through the screen's margins. A mouse cannot, so on a desktop it wraps. */
 export function YardFilterChips<Value>({
   label,
   options,
   value,
   onChange,
-}: ChoiceProps<Value>): ReactElement {
+  wraps,
+}: Props<Value>): ReactElement {
   const row = useRef<ScrollView>(null);
   const chosen = useRef<View>(null);
 
@@ -44,7 +50,7 @@ export function YardFilterChips<Value>({
     );
   });
 
-  if (useIsDesktop()) {
+  if (useIsDesktop() || wraps) {
     return (
       <View role="group" aria-label={label} className="flex-row flex-wrap gap-2">
         {chips}
