@@ -73,14 +73,6 @@ export class BusinessesRepository {
     return this.db.one(BUSINESSES.where('b.id', '=', id));
   }
 
-  /** Gives the currency, which cannot change under the lock. */
-  async lock(id: string): Promise<string> {
-    const { currency } = await this.db.one(
-      qb.selectFrom('businesses').select('currency').where('id', '=', id).forNoKeyUpdate(),
-    );
-    return currency;
-  }
-
   async update(id: string, data: Prisma.BusinessUpdateManyMutationInput): Promise<void> {
     await this.db.prisma.business.updateMany({ where: { id }, data });
   }

@@ -14,6 +14,7 @@ import {
 } from '@rigyard/core';
 import type { Actor, BusinessActor } from '../common/access/actor';
 import { ApiError, invalid, refusalAt, wrongState } from '../common/api-error';
+import { BusinessLocks } from '../common/business-locks';
 import { Clock } from '../common/clock';
 import { Counters } from '../common/counters';
 import { Slices } from '../common/turns/slices';
@@ -36,6 +37,7 @@ export class BusinessesService {
     private readonly counters: Counters,
     private readonly slices: Slices,
     private readonly clock: Clock,
+    private readonly businessLocks: BusinessLocks,
   ) {}
 
   async create(
@@ -71,7 +73,7 @@ export class BusinessesService {
     { nextInvoiceNumber, ...request }: UpdateBusinessRequest,
   ): Promise<BusinessDetails> {
     const { id } = actor.business;
-    const from = await this.businesses.lock(id);
+    const { currency: from } = await this.businessLocks.alone(id);
     await requireAsShown(
       () => this.get(id),
       () => 'Someone else has changed these details.',
@@ -109,11 +111,6 @@ export class BusinessesService {
 
   async ofUser(user: User): Promise<Me['memberships']> {
     return (await this.businesses.ofUser(user.id)).map((row) => toOwnMembership(row, user));
-  }
-
-  /** Puts changes to the team in turn, so that two owners cannot both step down. Gives the currency. */
-  lock(id: string): Promise<string> {
-    return this.businesses.lock(id);
   }
 
   /** Names another owner, if the one that it names has stepped down. */

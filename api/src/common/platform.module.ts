@@ -6,6 +6,7 @@ import { AccessGuard } from './access/access.guard';
 import { AccessRepository } from './access/access.repository';
 import { RequestLimit } from './access/request-limit';
 import { TokenStrategy } from './access/token.strategy';
+import { BusinessLocks } from './business-locks';
 import { Checks } from './checks';
 import { Clock } from './clock';
 import { Counters } from './counters';
@@ -49,6 +50,7 @@ export class PlatformModule {
       { provide: Clock, useValue: clock },
       { provide: Printer, useValue: printer },
       { provide: Installation, useFactory: () => Installation.load(db, settings) },
+      BusinessLocks,
       Checks,
       Counters,
       Events,

@@ -25,13 +25,6 @@ export class CustomersRepository {
     return locked ?? ((await this.find(businessId, idOrKey)) && this.lock(businessId, idOrKey));
   }
 
-  /** Whoever locks several customers takes this first, so that two cannot wait for each other. */
-  lockBusiness(id: string): Promise<void> {
-    return this.db.run(
-      qb.selectFrom('businesses').select('id').where('id', '=', id).forNoKeyUpdate(),
-    );
-  }
-
   /** Puts in turn those who might each make a customer of this name. */
   async lockName(businessId: string, name: string): Promise<void> {
     await this.db.unchecked(

@@ -9,6 +9,7 @@ import {
 } from '@rigyard/core';
 import type { BusinessContext } from '../common/access/actor';
 import { ApiError, invalid, refusalAt } from '../common/api-error';
+import { BusinessLocks } from '../common/business-locks';
 import { Clock } from '../common/clock';
 import { Events } from '../common/events';
 import { Slices } from '../common/turns/slices';
@@ -42,6 +43,7 @@ export class CustomersService {
     private readonly events: Events,
     private readonly slices: Slices,
     private readonly clock: Clock,
+    private readonly businessLocks: BusinessLocks,
   ) {}
 
   async create(business: BusinessContext, request: CreateCustomerRequest): Promise<Customer> {
@@ -74,7 +76,7 @@ export class CustomersService {
     id: string,
     { intoId }: MergeCustomerRequest,
   ): Promise<Customer> {
-    await this.repository.lockBusiness(business.id);
+    await this.businessLocks.alone(business.id);
     const merged = await this.begin(business, id);
     const survivor = await this.records.lockIfAny(business.id, intoId);
     if (!survivor) throw invalid({ intoId: 'Choose a customer of this business.' });

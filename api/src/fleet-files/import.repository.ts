@@ -12,13 +12,6 @@ const PAGE_ROWS = 1000;
 export class ImportRepository {
   constructor(private readonly db: Database) {}
 
-  /** Two imports of one file take turns, so that the second sees the first one's machines. */
-  lockBusiness(businessId: string): Promise<{ currency: string }> {
-    return this.db.one(
-      qb.selectFrom('businesses').select('currency').where('id', '=', businessId).forNoKeyUpdate(),
-    );
-  }
-
   /** A page at a time, so that other requests get in between. */
   async identities(businessId: string): Promise<Identity[]> {
     const fleet: (Identity & { seq: number })[] = [];

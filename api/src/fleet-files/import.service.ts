@@ -8,6 +8,7 @@ import {
 } from '@rigyard/core';
 import type { BusinessActor, BusinessContext } from '../common/access/actor';
 import { wrongState } from '../common/api-error';
+import { BusinessLocks } from '../common/business-locks';
 import { Clock } from '../common/clock';
 import { Slices } from '../common/turns/slices';
 import { requireAsShown } from '../common/writes/shown';
@@ -79,6 +80,7 @@ export class ImportService {
     private readonly slices: Slices,
     private readonly machines: MachinesService,
     private readonly clock: Clock,
+    private readonly businessLocks: BusinessLocks,
   ) {}
 
   async import(
@@ -98,7 +100,8 @@ export class ImportService {
     }
 
     const result = await commit(async () => {
-      const { currency } = await this.imports.lockBusiness(business.id);
+      // Two imports of one file take turns, so that the second sees the first one's machines.
+      const { currency } = await this.businessLocks.alone(business.id);
       if (currency !== business.currency)
         throw wrongState('The currency has just changed. Import the file again.');
       const plan = await this.plan(business, sheet, query);

@@ -11,9 +11,9 @@ import {
   type Membership,
 } from '@rigyard/core';
 import { AttemptsService } from '../attempts/attempts.service';
-import { BusinessesService } from '../businesses/businesses.service';
 import type { Actor, BusinessActor } from '../common/access/actor';
 import { refusalAt } from '../common/api-error';
+import { BusinessLocks } from '../common/business-locks';
 import { Clock } from '../common/clock';
 import { Mailer } from '../messages/mailer';
 import { hashInviteCode, newInviteCode } from './invite-code';
@@ -27,7 +27,7 @@ export class InvitationsService {
   constructor(
     private readonly memberships: MembershipsRepository,
     private readonly team: MembershipsService,
-    private readonly businesses: BusinessesService,
+    private readonly businessLocks: BusinessLocks,
     private readonly attempts: AttemptsService,
     private readonly mailer: Mailer,
     private readonly clock: Clock,
@@ -64,7 +64,7 @@ export class InvitationsService {
     const found = await this.memberships.byInviteHash(hashInviteCode(code));
     if (!found)
       throw refusalAt('not_found', 'code', 'No invitation has this code. Check it again.');
-    await this.businesses.lock(found.businessId);
+    await this.businessLocks.alone(found.businessId);
 
     const { id, status, inviteExpiresAt, businessName } = await this.memberships.byId(found.id);
     if (status !== 'invited') {

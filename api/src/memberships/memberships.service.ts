@@ -14,6 +14,7 @@ import {
 import { BusinessesService } from '../businesses/businesses.service';
 import type { BusinessActor } from '../common/access/actor';
 import { notPermitted, wrongState } from '../common/api-error';
+import { BusinessLocks } from '../common/business-locks';
 import { Events } from '../common/events';
 import { pageOf, windowOf } from '../common/paging';
 import { requireAsShown } from '../common/writes/shown';
@@ -45,6 +46,7 @@ export class MembershipsService {
     private readonly businesses: BusinessesService,
     private readonly mailer: Mailer,
     private readonly events: Events,
+    private readonly businessLocks: BusinessLocks,
   ) {}
 
   async list({ business }: BusinessActor, query: MembershipQuery): Promise<Page<Membership>> {
@@ -66,7 +68,8 @@ export class MembershipsService {
 
   /** The caller's role is read again, since it may have changed while the request waited. */
   async lockTeam(businessId: string, userId: string): Promise<Team> {
-    await this.businesses.lock(businessId);
+    // In turn, so that two owners cannot both step down.
+    await this.businessLocks.alone(businessId);
     const members = await this.memberships.membersOf(businessId);
     const caller = members.find((member) => member.userId === userId);
     if (!caller) throw notPermitted();

@@ -13,6 +13,7 @@ import { OpeningBalancesService } from '../billing/opening/opening-balances.serv
 import { BusinessesService } from '../businesses/businesses.service';
 import type { BusinessActor, BusinessContext } from '../common/access/actor';
 import { wrongState } from '../common/api-error';
+import { BusinessLocks } from '../common/business-locks';
 import { Clock } from '../common/clock';
 import { Slices } from '../common/turns/slices';
 import { requireAsShown } from '../common/writes/shown';
@@ -34,6 +35,7 @@ export class CustomerImportService {
     private readonly balances: OpeningBalancesService,
     private readonly held: HeldRecordsService,
     private readonly clock: Clock,
+    private readonly businessLocks: BusinessLocks,
   ) {}
 
   async import(
@@ -49,7 +51,7 @@ export class CustomerImportService {
       return (await this.plan(business, sheet, query)).result;
 
     const outcome = await commit(async () => {
-      if ((await this.businesses.lock(business.id)) !== business.currency) {
+      if ((await this.businessLocks.alone(business.id)).currency !== business.currency) {
         throw wrongState('The currency has just changed. Import the file again.');
       }
       const { arrivals, result } = await this.plan(business, sheet, query);

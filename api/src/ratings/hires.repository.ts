@@ -1,6 +1,7 @@
 import { Injectable } from '@nestjs/common';
 import { Database } from '../database/database';
 import { isTrue, lit, qb } from '../database/sql';
+import { LOCK_CONTRACT } from '../rentals/contracts/contract.sql';
 import { RENTAL_THAT_IS_RATED } from './rating.sql';
 
 /** A contract, as someone who would rate it finds it. */
@@ -67,8 +68,6 @@ export class HiresToRateRepository {
 
   /** A rating marks all of a contract's rentals, whose locks come after this one. */
   lockContract(id: string): Promise<void> {
-    return this.db.run(
-      qb.selectFrom('contracts').select('id').where('id', '=', id).forNoKeyUpdate(),
-    );
+    return this.db.run(LOCK_CONTRACT({ id }));
   }
 }

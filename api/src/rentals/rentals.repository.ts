@@ -12,6 +12,7 @@ import { compileOnce, type Params } from '../database/compile-once';
 import { Database } from '../database/database';
 import type { Prisma } from '../database/generated/client';
 import { aliased, allOf, isTrue, lit, qb, sql, type Row } from '../database/sql';
+import { lockContracts } from './contracts/contract.sql';
 import { RENTAL_DETAILS, RENTALS, RUNNING, type RentalRow } from './rental.sql';
 
 export type HireTerms = RentalTerms &
@@ -67,15 +68,7 @@ export class RentalsRepository {
         ? eb('r.machine_id', '=', of.machineId)
         : eb('r.renter_user_id', '=', of.renterUserId),
     );
-    const theirs = RENTALS.select('r.contract_id').where(running);
-    await this.db.run(
-      qb
-        .selectFrom('contracts')
-        .select('id')
-        .where('id', 'in', theirs)
-        .orderBy('seq')
-        .forNoKeyUpdate(),
-    );
+    await this.db.run(lockContracts(RENTALS.select('r.contract_id').where(running)));
     return this.db.rows(RENTAL_DETAILS.where(running).orderBy('r.seq'));
   }
 

@@ -8,9 +8,9 @@ import {
   type SavedCharge,
   type UpdateSavedChargeRequest,
 } from '@rigyard/core';
-import { BusinessesService } from '../businesses/businesses.service';
 import type { BusinessActor, BusinessContext } from '../common/access/actor';
 import { notFound, wrongState } from '../common/api-error';
+import { BusinessLocks } from '../common/business-locks';
 import { requireAsShown, requireCurrencyAsShown } from '../common/writes/shown';
 import { SavedChargesRepository } from './saved-charges.repository';
 
@@ -18,7 +18,7 @@ import { SavedChargesRepository } from './saved-charges.repository';
 export class SavedChargesService {
   constructor(
     private readonly charges: SavedChargesRepository,
-    private readonly businesses: BusinessesService,
+    private readonly businessLocks: BusinessLocks,
   ) {}
 
   /** A mechanic gets only the prices that a work order already shows: labour and parts. */
@@ -29,7 +29,7 @@ export class SavedChargesService {
   }
 
   async create({ id }: BusinessContext, request: CreateSavedChargeRequest): Promise<SavedCharge> {
-    await requireCurrencyAsShown(await this.businesses.lock(id));
+    await requireCurrencyAsShown((await this.businessLocks.alone(id)).currency);
     if ((await this.charges.all(id)).length >= MOST_SAVED_CHARGES) {
       throw wrongState(`The limit is ${MOST_SAVED_CHARGES} saved charges. Delete one first.`);
     }
@@ -41,7 +41,7 @@ export class SavedChargesService {
     id: string,
     request: UpdateSavedChargeRequest,
   ): Promise<SavedCharge> {
-    const currency = await this.businesses.lock(business.id);
+    const { currency } = await this.businessLocks.alone(business.id);
     const charge = (await this.charges.all(business.id)).find((each) => each.id === id);
     if (!charge) throw notFound('saved charge');
     await requireAsShown(

@@ -16,6 +16,7 @@ import {
 } from '@rigyard/core';
 import type { BusinessActor } from '../common/access/actor';
 import { ApiError, invalid, notPermitted, wrongState } from '../common/api-error';
+import { BusinessLocks } from '../common/business-locks';
 import { Clock } from '../common/clock';
 import { Counters } from '../common/counters';
 import { Events } from '../common/events';
@@ -41,6 +42,7 @@ export class WorkOrderEditsService {
     private readonly counters: Counters,
     private readonly events: Events,
     private readonly clock: Clock,
+    private readonly businessLocks: BusinessLocks,
   ) {}
 
   async create(
@@ -68,7 +70,7 @@ export class WorkOrderEditsService {
 
   /** The order for something that is planned: the one that is under way, or else a new one. */
   async forPlanned(actor: BusinessActor, machineId: string, topic: string): Promise<WorkOrder> {
-    await this.repository.lockBilling(actor.business.id);
+    await this.businessLocks.shared(actor.business.id);
     const machine = await this.machines.lock(machineId);
     const unfinished = await this.repository.unfinishedFor(machineId, topic);
     if (unfinished) return this.orders.get(actor, unfinished.id);
@@ -112,7 +114,7 @@ export class WorkOrderEditsService {
     }
     if (lines && totalsOf(lines, 0).subtotal > LIMITS.amount)
       throw invalid({ lines: OVER_AMOUNT_LIMIT });
-    await requireCurrencyAsShown((await this.repository.lockBilling(businessId)).currency);
+    await requireCurrencyAsShown((await this.businessLocks.shared(businessId)).currency);
     if (assigneeUserId && !(await this.repository.holdMember(businessId, assigneeUserId))) {
       throw invalid({ assigneeUserId: 'Choose a member of the team.' });
     }

@@ -11,6 +11,7 @@ import {
 import { InvoiceDraftsService } from '../billing/invoices/invoice-drafts.service';
 import type { BusinessActor } from '../common/access/actor';
 import { wrongState } from '../common/api-error';
+import { BusinessLocks } from '../common/business-locks';
 import { Events } from '../common/events';
 import { MachineStateService, refuseArchived } from '../machines/machine-state.service';
 import { MaintenanceService } from '../maintenance/maintenance.service';
@@ -29,6 +30,7 @@ export class WorkOrderStepsService {
     private readonly maintenance: MaintenanceService,
     private readonly invoices: InvoiceDraftsService,
     private readonly events: Events,
+    private readonly businessLocks: BusinessLocks,
   ) {}
 
   async takeOutOfService(
@@ -70,7 +72,7 @@ export class WorkOrderStepsService {
   }
 
   async generateInvoice({ business }: BusinessActor, id: string): Promise<Invoice> {
-    const billing = await this.repository.lockBilling(business.id);
+    const billing = await this.businessLocks.shared(business.id);
     const { order } = await this.orders.begin(id, 'generateInvoice');
     return this.invoices.generate({
       ...billing,

@@ -137,17 +137,6 @@ export class WorkOrdersRepository {
     );
   }
 
-  /** Holds the business's row, so that its currency cannot change under an order's prices. */
-  lockBilling(businessId: string): Promise<{ currency: string; taxRatePct: number }> {
-    return this.db.one(
-      qb
-        .selectFrom('businesses')
-        .select(['currency', 'tax_rate_pct as taxRatePct'])
-        .where('id', '=', businessId)
-        .forShare(),
-    );
-  }
-
   /** Holds the membership, so that a removal at the same moment finds the order to unassign. */
   holdMember(businessId: string, userId: string): Promise<boolean> {
     return this.db.any(

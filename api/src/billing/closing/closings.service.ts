@@ -12,6 +12,7 @@ import {
 import { BusinessesService } from '../../businesses/businesses.service';
 import type { BusinessActor } from '../../common/access/actor';
 import { notPermitted } from '../../common/api-error';
+import { BusinessLocks } from '../../common/business-locks';
 import { Clock } from '../../common/clock';
 import { pageOf, windowOf } from '../../common/paging';
 import { requireAsShown } from '../../common/writes/shown';
@@ -25,6 +26,7 @@ export class ClosingsService {
     private readonly closings: ClosingsRepository,
     private readonly businesses: BusinessesService,
     private readonly clock: Clock,
+    private readonly businessLocks: BusinessLocks,
   ) {}
 
   async closeThrough(
@@ -32,7 +34,7 @@ export class ClosingsService {
     { through }: CloseBooksRequest,
   ): Promise<BusinessDetails> {
     const { id } = actor.business;
-    await this.businesses.lock(id);
+    await this.businessLocks.alone(id);
     const business = await this.businesses.get(id);
     const previous = business.closedThrough;
     await requireAsShown(

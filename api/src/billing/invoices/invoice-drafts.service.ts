@@ -12,6 +12,7 @@ import {
   type UpdateInvoiceRequest,
 } from '@rigyard/core';
 import { invalid } from '../../common/api-error';
+import { BusinessLocks } from '../../common/business-locks';
 import { Clock } from '../../common/clock';
 import { Counters } from '../../common/counters';
 import { Events } from '../../common/events';
@@ -55,10 +56,11 @@ export class InvoiceDraftsService {
     private readonly counters: Counters,
     private readonly events: Events,
     private readonly clock: Clock,
+    private readonly businessLocks: BusinessLocks,
   ) {}
 
   async create(businessId: string, request: CreateInvoiceRequest): Promise<Invoice> {
-    const { currency, taxRatePct } = await this.repository.holdTerms(businessId);
+    const { currency, taxRatePct } = await this.businessLocks.shared(businessId);
     await requireCurrencyAsShown(currency);
     const choice = await this.customers.lockChoice(businessId, request, NOBODY);
     const business = { id: businessId, taxRatePct };
@@ -118,7 +120,7 @@ export class InvoiceDraftsService {
 
   async update(id: string, changes: UpdateInvoiceRequest): Promise<Invoice> {
     const seen = await this.repository.detail(id);
-    const business = { id: seen.businessId, ...(await this.repository.holdTerms(seen.businessId)) };
+    const business = { id: seen.businessId, ...(await this.businessLocks.shared(seen.businessId)) };
     const choice = await this.customers.lockChoice(business.id, changes, seen);
     await this.repository.lock(id);
     const before = await this.repository.detail(id);

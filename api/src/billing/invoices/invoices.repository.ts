@@ -124,17 +124,6 @@ export class InvoicesRepository {
     return this.db.one(LOCK({ id }));
   }
 
-  /** Holds the business's currency still until the invoice that will fix it is committed. */
-  holdTerms(businessId: string): Promise<Pick<Invoice, 'currency' | 'taxRatePct'>> {
-    return this.db.one(
-      qb
-        .selectFrom('businesses')
-        .select(['currency', 'tax_rate_pct as taxRatePct'])
-        .where('id', '=', businessId)
-        .forShare(),
-    );
-  }
-
   /** The newest invoice of a rental or work order. Others who ask wait for this transaction. */
   async lockSource(sourceId: string): Promise<Pick<Invoice, 'id' | 'state'> | undefined> {
     await this.db.unchecked(sql`SELECT pg_advisory_xact_lock(hashtextextended(${sourceId}, 0))`);

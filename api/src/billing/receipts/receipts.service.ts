@@ -17,6 +17,7 @@ import {
 } from '@rigyard/core';
 import type { BusinessActor } from '../../common/access/actor';
 import { wrongState } from '../../common/api-error';
+import { BusinessLocks } from '../../common/business-locks';
 import { Counters } from '../../common/counters';
 import { Events } from '../../common/events';
 import { pageOf, windowOf } from '../../common/paging';
@@ -26,7 +27,6 @@ import { HeldRecordsService, type LockedHeld } from '../held/held-records.servic
 import { requireHeldAsShown } from '../held/held.service';
 import { noticeToHolder } from '../held/notices';
 import { InvoiceHistoryService } from '../history/invoice-history.service';
-import { InvoicesRepository } from '../invoices/invoices.repository';
 import { refuseIf } from '../refuse';
 import { ReceiptsRepository } from './receipts.repository';
 import { paymentsOf, SharesService, type Share } from './shares.service';
@@ -35,7 +35,7 @@ import { paymentsOf, SharesService, type Share } from './shares.service';
 export class ReceiptsService {
   constructor(
     private readonly receipts: ReceiptsRepository,
-    private readonly invoices: InvoicesRepository,
+    private readonly businessLocks: BusinessLocks,
     private readonly customers: CustomerRecords,
     private readonly shares: SharesService,
     private readonly held: HeldRecordsService,
@@ -73,7 +73,7 @@ export class ReceiptsService {
     customerId: string,
     request: ReceiptRequest,
   ): Promise<Receipt> {
-    const { currency } = await this.invoices.holdTerms(actor.business.id);
+    const { currency } = await this.businessLocks.shared(actor.business.id);
     await requireCurrencyAsShown(currency);
     refuseIf(whyNotReceive(request, currency));
     const held = await this.held.lock(actor.business.id, customerId);

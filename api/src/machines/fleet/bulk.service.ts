@@ -8,13 +8,13 @@ import {
 } from '@rigyard/core';
 import type { BusinessActor } from '../../common/access/actor';
 import { invalid } from '../../common/api-error';
+import { BusinessLocks } from '../../common/business-locks';
 import { Clock } from '../../common/clock';
 import { readInBatches } from '../../common/turns/batches';
 import { Slices } from '../../common/turns/slices';
 import type { Touched } from '../../common/turns/undo.repository';
 import { requireCurrencyAsShown } from '../../common/writes/shown';
 import { MachineHistoryService } from '../history/machine-history.service';
-import { LateEditsRepository } from '../late-edits/late-edits.repository';
 import { toMachine } from '../machine.mapper';
 import { MachinesRepository } from '../machines.repository';
 
@@ -36,7 +36,7 @@ export class BulkService {
   constructor(
     private readonly machines: MachinesRepository,
     private readonly history: MachineHistoryService,
-    private readonly business: LateEditsRepository,
+    private readonly businessLocks: BusinessLocks,
     private readonly slices: Slices,
     private readonly clock: Clock,
   ) {}
@@ -45,7 +45,7 @@ export class BulkService {
     { business, userId }: BusinessActor,
     request: BulkChangeRequest,
   ): Promise<BulkChangeResult> {
-    const currency = await this.business.holdCurrency(business.id);
+    const { currency } = await this.businessLocks.shared(business.id);
     await requireCurrencyAsShown(currency);
     const today = this.clock.today(business.timeZone);
     const edits = await readInBatches(request.machineIds, async (ids) => {

@@ -7,12 +7,6 @@ import { countAll, qb, total } from '../../database/sql';
 export class LateEditsRepository {
   constructor(private readonly db: Database) {}
 
-  /** The currency cannot change until the transaction ends. */
-  async holdCurrency(businessId: string): Promise<string> {
-    const business = qb.selectFrom('businesses').select('currency').where('id', '=', businessId);
-    return (await this.db.one(business.forShare())).currency;
-  }
-
   workSince(
     machineId: string,
     since: Instant,

@@ -10,13 +10,17 @@ import {
   type Machine,
 } from '@rigyard/core';
 import { invalid } from '../../common/api-error';
+import { BusinessLocks } from '../../common/business-locks';
 import { LateEditsRepository } from './late-edits.repository';
 import { refuseIfChangedSince } from './merge-edit';
 
 /** For edits that waited on a device, while the business went on. */
 @Injectable()
 export class LateEditsService {
-  constructor(private readonly repository: LateEditsRepository) {}
+  constructor(
+    private readonly repository: LateEditsRepository,
+    private readonly businessLocks: BusinessLocks,
+  ) {}
 
   /** The request with its amounts in the business's currency. Call it before locking a machine. */
   async inOwnCurrency<Request extends { currency?: string; base?: object }>(
@@ -24,7 +28,7 @@ export class LateEditsService {
     { currency: from, ...request }: Request,
   ): Promise<Omit<Request, 'currency'>> {
     if (!from) return request;
-    const to = await this.repository.holdCurrency(businessId);
+    const { currency: to } = await this.businessLocks.shared(businessId);
     const restated = restateAmounts(request, from, to);
     for (const [field, value] of Object.entries(restated)) {
       if (isAmount(field) && Number(value) > LIMITS.amount) {

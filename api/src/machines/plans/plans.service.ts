@@ -14,12 +14,12 @@ import {
 } from '@rigyard/core';
 import type { BusinessContext } from '../../common/access/actor';
 import { invalid, notFound, wrongState } from '../../common/api-error';
+import { BusinessLocks } from '../../common/business-locks';
 import { Clock } from '../../common/clock';
 import { pageOf, windowOf } from '../../common/paging';
 import { Slices } from '../../common/turns/slices';
 import { requireAsShown } from '../../common/writes/shown';
 import { requireAllFound } from '../fleet/bulk.service';
-import { LateEditsRepository } from '../late-edits/late-edits.repository';
 import { MachineStateService } from '../machine-state.service';
 import { MachinesRepository } from '../machines.repository';
 import { WRITTEN_BY_A_REFRESH } from '../schedule/schedule.repository';
@@ -36,7 +36,7 @@ export class PlansService {
     private readonly plans: PlansRepository,
     private readonly machines: MachinesRepository,
     private readonly state: MachineStateService,
-    private readonly business: LateEditsRepository,
+    private readonly businessLocks: BusinessLocks,
     private readonly slices: Slices,
     private readonly clock: Clock,
   ) {}
@@ -59,7 +59,7 @@ export class PlansService {
   }
 
   async create(business: BusinessContext, request: CreateServicePlanRequest): Promise<ServicePlan> {
-    await this.business.holdCurrency(business.id);
+    await this.businessLocks.shared(business.id);
     if ((await this.plans.count(business.id)) >= MAX_PLANS) {
       throw wrongState(`A business can have ${MAX_PLANS} service plans. Delete one first.`);
     }
@@ -100,7 +100,7 @@ export class PlansService {
 
   private async lock(business: BusinessContext, id: string): Promise<ServicePlan> {
     // A change of currency locks the whole fleet, so it must not run meanwhile.
-    await this.business.holdCurrency(business.id);
+    await this.businessLocks.shared(business.id);
     const plan = await this.plans.lock(id);
     if (!plan) throw notFound('service plan');
     await requireAsShown(

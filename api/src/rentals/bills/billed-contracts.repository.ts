@@ -15,7 +15,12 @@ import {
   type Changes,
   type RowOf,
 } from '../../database/sql';
-import { CLAIM_COLUMNS, CONTRACT_COLUMNS, LOCK_CONTRACT } from '../contracts/contract.sql';
+import {
+  CLAIM_COLUMNS,
+  CONTRACT_COLUMNS,
+  LOCK_CONTRACT,
+  lockContracts,
+} from '../contracts/contract.sql';
 import { BILLING_COLUMNS } from '../rental.sql';
 
 const eb = aliased<{ c: 'contracts' }>();
@@ -95,14 +100,7 @@ export class BilledContractsRepository {
       .selectFrom('contract_bills')
       .select('contract_id')
       .where('invoice_id', '=', anyOf(invoiceIds));
-    const locked = await this.db.rows(
-      qb
-        .selectFrom('contracts')
-        .select('id')
-        .where('id', 'in', billed)
-        .orderBy('id')
-        .forNoKeyUpdate(),
-    );
+    const locked = await this.db.rows(lockContracts(billed));
     const [first, second] = locked;
     // For one contract, the usual case, the statement keeps its plan.
     return this.db.rows(

@@ -12,6 +12,7 @@ import {
 } from '@rigyard/core';
 import type { BusinessActor } from '../../common/access/actor';
 import { invalid, refusalAt, wrongState } from '../../common/api-error';
+import { BusinessLocks } from '../../common/business-locks';
 import { CustomerRecords } from '../../customers/customer-records.service';
 import { json } from '../../database/sql';
 import { namingMachine } from '../../machines/naming-machine';
@@ -36,6 +37,7 @@ export class ContractEditsService {
     private readonly calendar: BookingsService,
     private readonly hireFigures: HireFiguresService,
     private readonly customers: CustomerRecords,
+    private readonly businessLocks: BusinessLocks,
   ) {}
 
   async update(
@@ -45,10 +47,9 @@ export class ContractEditsService {
   ): Promise<Contract> {
     const { customerId, charges, machines, startDate, endDate } = request;
     const businessId = actor.business.id;
-    const business = await this.repository.lockBusiness(
-      businessId,
-      customerId ? 'alone' : 'shared',
-    );
+    const business = await (customerId
+      ? this.businessLocks.alone(businessId)
+      : this.businessLocks.shared(businessId));
     const present = await this.locks.lockCustomerOf(id);
     const chosen =
       customerId && customerId !== present.id

@@ -1,5 +1,6 @@
 import { depositHeld, depositTaken } from '../../billing/held/held.sql';
 import { compileOnce, type Params } from '../../database/compile-once';
+import type { Query } from '../../database/database';
 import {
   aliased,
   allOf,
@@ -70,3 +71,12 @@ export const depositsToReturn = (businessId: Value<string>): Condition =>
 export const LOCK_CONTRACT = compileOnce((p: Params<{ id: string }>) =>
   qb.selectFrom('contracts').select('id').where('id', '=', p.id).forNoKeyUpdate(),
 );
+
+/** The same for several, in the order of their ids, so that two callers cannot deadlock. */
+export const lockContracts = (ids: Subquery<{ contract_id: string }>): Query<{ id: string }> =>
+  qb
+    .selectFrom('contracts')
+    .select('id')
+    .where('id', 'in', sql<string>`${ids}`)
+    .orderBy('id')
+    .forNoKeyUpdate();

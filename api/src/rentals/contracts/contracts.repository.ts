@@ -1,5 +1,6 @@
 import { Injectable } from '@nestjs/common';
 import type { Charge, Contract } from '@rigyard/core';
+import { BusinessLocks } from '../../common/business-locks';
 import { Database } from '../../database/database';
 import { anyOf, json, lit, qb, type Changes } from '../../database/sql';
 import { LOCK_CONTRACT } from './contract.sql';
@@ -14,7 +15,10 @@ export interface NewContract
 
 @Injectable()
 export class ContractsRepository {
-  constructor(private readonly db: Database) {}
+  constructor(
+    private readonly db: Database,
+    private readonly businessLocks: BusinessLocks,
+  ) {}
 
   filingOf(id: string): Promise<Pick<Contract, 'businessId' | 'customerId'> | undefined> {
     return this.db.row(
@@ -29,27 +33,12 @@ export class ContractsRepository {
     return this.db.run(LOCK_CONTRACT({ id }));
   }
 
-  /**
-   * Holds the business's currency still. Whoever will lock several customers takes it `alone`, so
-   * that two cannot wait for each other.
-   */
-  lockBusiness(
-    id: string,
-    how: 'shared' | 'alone',
-  ): Promise<Pick<Contract, 'currency' | 'taxRatePct'>> {
-    const terms = qb
-      .selectFrom('businesses')
-      .select(['currency', 'tax_rate_pct as taxRatePct'])
-      .where('id', '=', id);
-    return this.db.one(how === 'shared' ? terms.forShare() : terms.forNoKeyUpdate());
-  }
-
   /** Of these contracts, or of those that have booked the machine. It gives the contracts' ids. */
   async lockCustomersOf(
     businessId: string,
     which: { ids: string[] } | { machineId: string },
   ): Promise<string[]> {
-    await this.lockBusiness(businessId, 'alone');
+    await this.businessLocks.alone(businessId);
     const contracts = await this.db.rows(
       'ids' in which
         ? qb

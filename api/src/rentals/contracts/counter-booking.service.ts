@@ -14,6 +14,7 @@ import {
 } from '@rigyard/core';
 import type { BusinessActor } from '../../common/access/actor';
 import { invalid } from '../../common/api-error';
+import { BusinessLocks } from '../../common/business-locks';
 import { Clock } from '../../common/clock';
 import { Counters } from '../../common/counters';
 import { Events } from '../../common/events';
@@ -41,6 +42,7 @@ export class CounterBookingService {
     private readonly counters: Counters,
     private readonly events: Events,
     private readonly clock: Clock,
+    private readonly businessLocks: BusinessLocks,
   ) {}
 
   async book(actor: BusinessActor, request: CreateContractRequest): Promise<Contract> {
@@ -50,7 +52,7 @@ export class CounterBookingService {
     const charges = chargesAfter(request.charges ?? []);
     const businessId = actor.business.id;
 
-    const { currency, ...business } = await this.repository.lockBusiness(businessId, 'shared');
+    const { currency, ...business } = await this.businessLocks.shared(businessId);
     const customer = await this.customers.lockChosen(businessId, request.customerId);
     const locked = await this.locks.lockMachines(
       businessId,

@@ -1,12 +1,16 @@
 import { Injectable } from '@nestjs/common';
 import { DEFAULT_ACCOUNT_NAMES, JOURNAL_ACCOUNTS, type AccountNames } from '@rigyard/core';
+import { BusinessLocks } from '../../common/business-locks';
 import { insertMany } from '../../database/bulk';
 import { Database } from '../../database/database';
 import { qb } from '../../database/sql';
 
 @Injectable()
 export class AccountNamesRepository {
-  constructor(private readonly db: Database) {}
+  constructor(
+    private readonly db: Database,
+    private readonly businessLocks: BusinessLocks,
+  ) {}
 
   async of(businessId: string): Promise<AccountNames> {
     const renamed = await this.db.rows(
@@ -21,9 +25,7 @@ export class AccountNamesRepository {
   }
 
   async lock(businessId: string): Promise<AccountNames> {
-    await this.db.run(
-      qb.selectFrom('businesses').select('id').where('id', '=', businessId).forNoKeyUpdate(),
-    );
+    await this.businessLocks.alone(businessId);
     return this.of(businessId);
   }
 
