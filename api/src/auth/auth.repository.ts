@@ -1,4 +1,5 @@
 import { Injectable } from '@nestjs/common';
+import { OPEN_INVOICE_STATES } from '@rigyard/core';
 import { Database } from '../database/database';
 import { lit, oneOf, qb } from '../database/sql';
 import type { Prisma, User } from '../database/generated/client';
@@ -40,7 +41,7 @@ export class AuthRepository {
         .where('account_user_id', '=', userId)
         .where((eb) =>
           eb.or([
-            eb('state', 'in', oneOf(['sent', 'partially_paid'])),
+            eb('state', 'in', oneOf(OPEN_INVOICE_STATES)),
             eb.and({ state: 'draft', source_type: 'rental' }),
           ]),
         )

@@ -1,4 +1,5 @@
 import { Injectable } from '@nestjs/common';
+import { OPEN_INVOICE_STATES } from '@rigyard/core';
 import { compileOnce, type Params } from '../database/compile-once';
 import { Database } from '../database/database';
 import { anyOf, countAll, isTrue, lit, oneOf, qb, type RowOf } from '../database/sql';
@@ -138,7 +139,7 @@ export class BusinessesRepository {
       .where('business_id', '=', id)
       .where((eb) =>
         eb.or([
-          eb('state', 'in', oneOf(['draft', 'sent', 'partially_paid'])),
+          eb('state', 'in', oneOf(['draft', ...OPEN_INVOICE_STATES])),
           eb('deposit_to_settle', '>', lit(0)),
         ]),
       );

@@ -19,6 +19,7 @@ import { Clock } from '../common/clock';
 import { Counters } from '../common/counters';
 import { Slices } from '../common/turns/slices';
 import { requireAsShown } from '../common/writes/shown';
+import { dayToDate } from '../database/sql';
 import { toBusiness, toOwnMembership } from './business.mapper';
 import { BusinessesRepository } from './businesses.repository';
 import { PricesRepository } from './prices.repository';
@@ -119,7 +120,7 @@ export class BusinessesService {
   }
 
   async setClosedThrough(id: string, day: Day | null): Promise<void> {
-    await this.businesses.update(id, { closedThrough: day ? new Date(day) : null });
+    await this.businesses.update(id, { closedThrough: day && dayToDate(day) });
   }
 
   /** A business closes only when nobody outside it is left waiting for it. */

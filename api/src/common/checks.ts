@@ -1,7 +1,7 @@
 import { Injectable } from '@nestjs/common';
 import { insertSelect, type SelectFor } from '../database/bulk';
 import { Database, type Query } from '../database/database';
-import { anyOf, qb, sql, type RawBuilder, type Subquery, type Tables } from '../database/sql';
+import { anyOf, lit, qb, sql, type RawBuilder, type Subquery, type Tables } from '../database/sql';
 
 export interface Finding {
   businessId: string | null;
@@ -29,6 +29,10 @@ export const foundBy =
         .orderBy('problem')
         .limit(limit),
     );
+
+/** A `find` that says one thing of each business that has any such row. */
+export const saying = (problem: string, wrong: Subquery<{ business_id: string }>): Check['find'] =>
+  foundBy(qb.selectFrom(wrong.as('wrong')).select(['business_id', lit(problem).as('problem')]));
 
 /** The rows that only one of the two gives. They must list their columns in the same order. */
 export const mismatches = <Shape>(

@@ -4,8 +4,10 @@ import { qb } from '../database/sql';
 
 type Prefix = 'INV' | 'CN' | 'WO' | 'RC' | 'REC';
 
+export const PADDED_DIGITS = 5;
+
 export const numberOf = (prefix: Prefix, value: number): string =>
-  `${prefix}-${String(value).padStart(5, '0')}`;
+  `${prefix}-${String(value).padStart(PADDED_DIGITS, '0')}`;
 
 /** Each business's numbers for its documents: no gaps and no twins. */
 @Injectable()

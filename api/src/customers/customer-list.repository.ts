@@ -15,6 +15,7 @@ import { Database } from '../database/database';
 import {
   aliased,
   allOf,
+  anyOf,
   calc,
   lit,
   qb,
@@ -90,7 +91,7 @@ const PAGE = compileOnce(
         eb.ref('c.listed'),
         p.archived && eb('c.archived', '=', p.archived),
         isFound(eb.ref('c.search_text'), eb.ref('c.name'), p),
-        p.clues && eb('c.search_text', 'like', sql<string>`ANY(${p.clues})`),
+        p.clues && eb('c.search_text', 'like', anyOf(p.clues)),
         owing && eb('s.balance', '>', lit(0)),
         linked && eb('c.user_id', 'is not', null),
       ),

@@ -1,5 +1,5 @@
 import { Injectable } from '@nestjs/common';
-import type { Dashboard } from '@rigyard/core';
+import { UNFINISHED_WORK_STATES, type Dashboard } from '@rigyard/core';
 import { compileOnce, type Params } from '../database/compile-once';
 import { Database } from '../database/database';
 import { countAll, lit, oneOf, qb } from '../database/sql';
@@ -9,7 +9,7 @@ const WAITING_WORK = compileOnce((p: Params<{ businessId: string }>) => {
     .selectFrom('work_orders')
     .select(countAll().as('openWorkOrders'))
     .where('business_id', '=', p.businessId)
-    .where('state', 'in', oneOf(['open', 'in_progress']));
+    .where('state', 'in', oneOf(UNFINISHED_WORK_STATES));
   const requests = qb
     .selectFrom('rentals')
     .select(countAll().as('rentalRequests'))

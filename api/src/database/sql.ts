@@ -58,7 +58,8 @@ export const oneOf = <const Type>(constants: readonly Type[]): RawBuilder<Type> 
   sql`(${sql.join(constants.map(lit))})`;
 
 /** For `=`. One statement serves lists of any length, which `in` would not. */
-export const anyOf = <Type>(values: readonly Type[]): RawBuilder<Type> => sql`ANY(${values})`;
+export const anyOf = <Type>(values: Value<readonly Type[]>): RawBuilder<Type> =>
+  sql`ANY(${values})`;
 
 /** For a JSON column. The driver would take a bare list for a PostgreSQL array. */
 export const json = <Shape>(value: Shape): JsonText<Shape> =>

@@ -2,21 +2,19 @@ import { Injectable, type StreamableFile } from '@nestjs/common';
 import {
   fieldsHiddenFrom,
   IMPORT_FIELD_LABELS,
-  moneyToText,
   type ImportField,
   type Machine,
   type Money,
 } from '@rigyard/core';
-import type { BusinessActor, BusinessContext } from '../common/access/actor';
-import { csvFile, Figure, type CsvRow } from '../common/csv';
+import type { BusinessActor } from '../common/access/actor';
+import { csvFile, type CsvRow } from '../common/csv';
+import { figure, listAsCsv, type Columns } from '../common/list-as-csv';
 import { MachineListService } from '../machines/fleet/machine-list.service';
-
-const ROWS_A_BATCH = 500;
 
 const yesOrNo = (flag: boolean): string => (flag ? 'yes' : 'no');
 
-const amount = (value: Money | null | undefined, currency: string): Figure | null =>
-  value == null ? null : new Figure(moneyToText(value, currency));
+const amount = (value: Money | null | undefined, currency: string): CsvRow[number] =>
+  value == null ? null : figure(value, currency);
 
 // Programs may read columns by their place, so new ones go at the end.
 const CELLS: Record<ImportField, (machine: Machine) => CsvRow[number]> = {
@@ -51,38 +49,23 @@ const NOT_ON_THE_FORM: ImportField[] = ['readOn', 'latitude', 'longitude', 'arch
 const fieldsBut = (leftOut: ImportField[]): ImportField[] =>
   FIELDS.filter((field) => !leftOut.includes(field));
 
-const headingsOf = (fields: ImportField[]): string[] =>
-  fields.map((field) => IMPORT_FIELD_LABELS[field]);
-
 @Injectable()
 export class ExportService {
   constructor(private readonly list: MachineListService) {}
 
-  fleet({ business, role }: BusinessActor): StreamableFile {
-    const fields = fieldsBut(fieldsHiddenFrom(role));
-    return csvFile('machines.csv', headingsOf(fields), this.batches(business, fields));
+  fleet({ business, role }: BusinessActor): Promise<StreamableFile> {
+    const columns: Columns<Machine> = Object.fromEntries(
+      fieldsBut(fieldsHiddenFrom(role)).map((field) => [IMPORT_FIELD_LABELS[field], CELLS[field]]),
+    );
+    // Oldest first, so that importing the file gives the same order.
+    return listAsCsv('machines.csv', columns, (paging) =>
+      this.list.page(business, { status: 'all', direction: 'asc', ...paging }),
+    );
   }
 
   /** The form's own fields, and no example row that could be imported by mistake. */
   template(): StreamableFile {
-    return csvFile('machines-template.csv', headingsOf(fieldsBut(NOT_ON_THE_FORM)), []);
-  }
-
-  // Oldest first, so that importing the file gives the same order.
-  private async *batches(
-    business: BusinessContext,
-    fields: ImportField[],
-  ): AsyncGenerator<CsvRow[]> {
-    let cursor: string | undefined;
-    do {
-      const page = await this.list.page(business, {
-        status: 'all',
-        direction: 'asc',
-        limit: ROWS_A_BATCH,
-        cursor,
-      });
-      yield page.items.map((machine) => fields.map((field) => CELLS[field](machine)));
-      cursor = page.nextCursor ?? undefined;
-    } while (cursor);
+    const headings = fieldsBut(NOT_ON_THE_FORM).map((field) => IMPORT_FIELD_LABELS[field]);
+    return csvFile('machines-template.csv', headings, []);
   }
 }

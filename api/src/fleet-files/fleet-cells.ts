@@ -7,15 +7,13 @@ import {
   type ImportField,
 } from '@rigyard/core';
 import { dayCell, FLAG, fromReading, MONEY, TEXT, type CellKind } from '../sheets/cells';
-import { saysNothing } from '../sheets/words';
+import { isShortened, saysNothing } from '../sheets/words';
 
 const SERIAL: CellKind = {
   holds: 'text',
   read: (value) => ({
     value,
-    warning: /^\d[.,]\d+E\+\d+$/i.test(value)
-      ? 'The spreadsheet seems to have shortened this.'
-      : undefined,
+    warning: isShortened(value) ? 'The spreadsheet seems to have shortened this.' : undefined,
   }),
 };
 

@@ -37,7 +37,7 @@ export class FleetFilesController {
 
   @Get('machines.csv')
   @InBusiness('machines.view')
-  export(@Caller() actor: BusinessActor): StreamableFile {
+  export(@Caller() actor: BusinessActor): Promise<StreamableFile> {
     return this.exports.fleet(actor);
   }
 

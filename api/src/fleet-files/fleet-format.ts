@@ -9,7 +9,7 @@ import { byHeadings } from '../sheets/headings';
 import type { Format, ShownRow } from '../sheets/read-rows';
 import type { Columns, Sheet } from '../sheets/read-sheet';
 import { isFilled, quoted, textOf, type Cell, type Line } from '../sheets/table';
-import { isTotal, spellingKey, spellings } from '../sheets/words';
+import { hasWords, isTotal, spellingKey, spellings } from '../sheets/words';
 import { FLEET_CELLS } from './fleet-cells';
 import { CATEGORY_WORDS, HEADINGS } from './vocabulary';
 
@@ -101,7 +101,7 @@ function whyLeftOut(row: ShownRow<ImportField>, next: Line | undefined): string 
   if (!isDescribed && isTotal(words))
     return `${quoted(words)} is a row of totals, so it is left out.`;
   // A note in an ignored column, or a ruled line.
-  if (![...texts.values()].some((text) => /[\p{L}\p{N}]/u.test(text))) {
+  if (!hasWords(texts.values())) {
     return 'This row holds no machine, so it is left out.';
   }
   return filled.length === 1 && isSection(words, row, next)

@@ -15,6 +15,7 @@ import { requireAsShown } from '../common/writes/shown';
 import type { Commit } from '../common/writes/staged';
 import { toMachine } from '../machines/machine.mapper';
 import { MachinesService } from '../machines/machines.service';
+import { byRow } from '../sheets/read-rows';
 import { compareRow, type Compared } from './compare-row';
 import { ImportRepository } from './import.repository';
 import { matchFleet } from './match-fleet';
@@ -36,8 +37,6 @@ const WRITTEN_BY_AN_EDIT = {
   machine_changes: 'machine_id',
   maintenance_plans: 'machine_id',
 } as const;
-
-const byRow = (a: { row: number }, b: { row: number }): number => a.row - b.row;
 
 function resultOf(
   sheet: FleetSheet,

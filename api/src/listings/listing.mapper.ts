@@ -9,6 +9,7 @@ import {
   type ListingDetail,
   type Pin,
 } from '@rigyard/core';
+import { pinOf } from '../machines/machine.mapper';
 import { kilometresBetween } from './globe';
 import type { ListingDetailRow, ListingRow } from './listings.repository';
 
@@ -17,9 +18,6 @@ export interface Viewer {
   ownTaxRates: Map<string, number | null>;
   near?: Pin;
 }
-
-const pinOf = ({ latitude, longitude }: ListingRow): Pin | null =>
-  latitude === null || longitude === null ? null : { latitude, longitude };
 
 function distanceOf(row: ListingRow, near: Pin | undefined): number | null {
   const pin = pinOf(row);

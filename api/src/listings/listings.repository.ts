@@ -1,9 +1,10 @@
 import { Injectable } from '@nestjs/common';
 import { compileOnce, type Params } from '../database/compile-once';
 import { Database } from '../database/database';
-import { aliased, isTrue, lit, qb, type RowOf } from '../database/sql';
+import { aliased, anyOf, isTrue, lit, qb, type RowOf } from '../database/sql';
 import { UNFINISHED_IDS } from '../common/turns/unfinished.sql';
 import { ON_MARKET } from '../machines/machine.sql';
+import { activeMembership } from '../memberships/membership.sql';
 import { TALLY_COLUMNS } from '../ratings/tally.sql';
 import { WORKSHOP_DUE } from '../rentals/free.sql';
 
@@ -44,16 +45,11 @@ const LISTINGS = qb
   .where('m.id', 'not in', UNFINISHED_IDS);
 
 const BY_IDS = compileOnce((p: Params<{ ids: string[] }>) =>
-  LISTINGS.where('m.id', '=', eb.fn.any(p.ids)),
+  LISTINGS.where('m.id', '=', anyOf(p.ids)),
 );
 
 const DETAIL = compileOnce((p: Params<{ machineId: string; viewerId: string }>) => {
-  const membership = eb
-    .selectFrom('memberships as own')
-    .select('own.id')
-    .where('own.user_id', '=', p.viewerId)
-    .whereRef('own.business_id', '=', 'b.id')
-    .where('own.status', '=', lit('active'));
+  const membership = activeMembership(eb.ref('b.id'), p.viewerId);
   return LISTINGS.select(['m.description', isTrue(eb.exists(membership)).as('isOwn')]).where(
     'm.id',
     '=',

@@ -1,5 +1,5 @@
-import { foundBy, mismatches, rewrite, type Check } from '../common/checks';
-import { lit, qb, sql, type Row } from '../database/sql';
+import { mismatches, rewrite, saying, type Check } from '../common/checks';
+import { qb, sql, type Row } from '../database/sql';
 
 const EXPECTED = qb
   .selectFrom('machines as m')
@@ -8,13 +8,9 @@ const EXPECTED = qb
 
 /** It reads the rating tallies. Their rebuild moves its scores, so either may go first. */
 export const MARKET_CHECK: Check = {
-  find: foundBy(
-    qb
-      .selectFrom(mismatches(qb.selectFrom('market_entries').selectAll(), EXPECTED).as('wrong'))
-      .select([
-        'business_id',
-        lit('The marketplace search does not match the machines.').as('problem'),
-      ]),
+  find: saying(
+    'The marketplace search does not match the machines.',
+    mismatches(qb.selectFrom('market_entries').selectAll(), EXPECTED),
   ),
   rebuild: rewrite(
     'market_entries',

@@ -6,6 +6,7 @@ import {
   serialKey,
   unitKey,
   type Machine,
+  type Pin,
   type Scheduled,
 } from '@rigyard/core';
 import type { Row, RowOf } from '../database/sql';
@@ -43,6 +44,9 @@ export const toScheduled = (
   expiries: row.expiries,
 });
 
+export const pinOf = ({ latitude, longitude }: Pick<MachineRow, keyof Pin>): Pin | null =>
+  latitude === null || longitude === null ? null : { latitude, longitude };
+
 export const toMachine = (row: MachineRow, currency: string): Machine => ({
   id: row.id,
   businessId: row.businessId,
@@ -60,10 +64,7 @@ export const toMachine = (row: MachineRow, currency: string): Machine => ({
   serial: row.serial,
   photos: row.photos,
   locationText: row.locationText,
-  pin:
-    row.latitude === null || row.longitude === null
-      ? null
-      : { latitude: row.latitude, longitude: row.longitude },
+  pin: pinOf(row),
   currency,
   dailyRate: row.dailyRate,
   weeklyRate: row.weeklyRate,

@@ -13,10 +13,8 @@ import {
   anyOf,
   arrayOf,
   cast,
-  json,
   lit,
   qb,
-  sql,
   unionAll,
   val,
   type Changes,
@@ -36,9 +34,7 @@ export type LockedRow = RowOf<typeof LOCKED>;
 const LOCK = compileOnce((p: Params<{ id: string }>) => LOCKED.where('m.id', '=', p.id));
 
 const LOCK_ALL = compileOnce((p: Params<{ businessId: string; ids: string[] }>) =>
-  LOCKED.where('m.business_id', '=', p.businessId)
-    .where('m.id', '=', sql<string>`ANY(${p.ids})`)
-    .orderBy('m.id'),
+  LOCKED.where('m.business_id', '=', p.businessId).where('m.id', '=', anyOf(p.ids)).orderBy('m.id'),
 );
 
 const HOLDERS = compileOnce((p: Params<{ ids: string[] }>) =>
@@ -46,7 +42,7 @@ const HOLDERS = compileOnce((p: Params<{ ids: string[] }>) =>
     .selectFrom('machines as m')
     .select('m.id')
     .select(STATUS_FACTS)
-    .where('m.id', '=', sql<string>`ANY(${p.ids})`),
+    .where('m.id', '=', anyOf(p.ids)),
 );
 
 @Injectable()

@@ -9,7 +9,14 @@ import { byHeadings } from '../sheets/headings';
 import type { Format, ShownRow } from '../sheets/read-rows';
 import type { Columns } from '../sheets/read-sheet';
 import { isFilled, quoted, textOf, type Cell } from '../sheets/table';
-import { isTotal, saysNothing, spellingKey, spellings } from '../sheets/words';
+import {
+  hasWords,
+  isShortened,
+  isTotal,
+  saysNothing,
+  spellingKey,
+  spellings,
+} from '../sheets/words';
 
 const ofAddress = (list: string): string[] =>
   ['billing', 'billingaddress', 'po', ''].flatMap((kind) =>
@@ -131,7 +138,7 @@ const TAX_RATE: CellKind = {
 const DETAIL: CellKind = {
   holds: 'text',
   read(value) {
-    if (/^\d[.,]\d+E\+\d+$/i.test(value))
+    if (isShortened(value))
       return { warning: 'The spreadsheet has shortened this, so it is left out.' };
     return saysNothing(value) ? {} : { value: value.replace(/\r\n?/g, '\n') };
   },
@@ -142,8 +149,7 @@ function whyLeftOut({ texts, cells }: ShownRow<CustomerColumn>): string | undefi
   const canBeReached = (['email', 'phone', 'address'] as const).some((field) => texts.has(field));
   if (isTotal(words) && !canBeReached)
     return `${quoted(words)} is a row of totals, so it is left out.`;
-  const hasWords = [...texts.values()].some((text) => /[\p{L}\p{N}]/u.test(text));
-  return hasWords ? undefined : 'This row holds no customer, so it is left out.';
+  return hasWords(texts.values()) ? undefined : 'This row holds no customer, so it is left out.';
 }
 
 export const CUSTOMER_FORMAT: Format<CustomerColumn> = {

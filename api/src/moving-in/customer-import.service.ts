@@ -1,13 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { setImmediate } from 'node:timers/promises';
 import { Injectable } from '@nestjs/common';
-import {
-  countOf,
-  sumOf,
-  type CustomerImportQuery,
-  type CustomerImportResult,
-  type RowNote,
-} from '@rigyard/core';
+import { countOf, sumOf, type CustomerImportQuery, type CustomerImportResult } from '@rigyard/core';
 import { HeldRecordsService } from '../billing/held/held-records.service';
 import { OpeningBalancesService } from '../billing/opening/opening-balances.service';
 import { BusinessesService } from '../businesses/businesses.service';
@@ -18,13 +12,12 @@ import { Clock } from '../common/clock';
 import { Slices } from '../common/turns/slices';
 import { requireAsShown } from '../common/writes/shown';
 import type { Commit } from '../common/writes/staged';
+import { byRow } from '../sheets/read-rows';
 import { CustomerImportRepository } from './customer-import.repository';
 import { CustomerMatcher, type Arrival } from './match-customers';
 import { readCustomers, type CustomerSheet } from './read-customers';
 
 const BULK_ROWS = 100;
-
-const inRowOrder = (...notes: RowNote[][]): RowNote[] => notes.flat().sort((a, b) => a.row - b.row);
 
 @Injectable()
 export class CustomerImportService {
@@ -86,8 +79,8 @@ export class CustomerImportService {
       matcher.match(entry);
     }
     const { arrivals, skipped } = matcher;
-    const problems = inRowOrder(sheet.problems, matcher.problems);
-    const warnings = inRowOrder(sheet.warnings, matcher.warnings);
+    const problems = [...sheet.problems, ...matcher.problems].sort(byRow);
+    const warnings = [...sheet.warnings, ...matcher.warnings].sort(byRow);
     const balance = sumOf(arrivals.map((each) => each.balance));
     const result = {
       saved: false,

@@ -31,7 +31,7 @@ export interface KnownCustomer extends Marks {
 /** `key` finds the customer when the same row comes again, even after a rename or a merge. */
 export type Arrival = ImportedCustomer & { key: string };
 
-interface Books {
+interface BusinessToday {
   currency: string;
   today: Day;
   closedThrough: Day | null;
@@ -66,7 +66,7 @@ export class CustomerMatcher {
   private readonly byKey = new Map<string, Candidate>();
   private readonly byName = new Map<string, Candidate[]>();
 
-  constructor(private readonly books: Books) {}
+  constructor(private readonly business: BusinessToday) {}
 
   know(customer: KnownCustomer): Candidate {
     const candidate = { ...customer, ...foldedMarks(customer) };
@@ -133,7 +133,7 @@ export class CustomerMatcher {
       return void this.problems.push({ row, message });
     }
     if (opening !== 0 && known.opening !== null && opening !== known.opening) {
-      const amount = formatMoney(known.opening, this.books.currency);
+      const amount = formatMoney(known.opening, this.business.currency);
       this.warnings.push({
         row,
         message: `${name} has an opening balance of ${amount}, which stays.`,
@@ -146,8 +146,8 @@ export class CustomerMatcher {
   }
 
   private arrive(customer: Candidate, entry: SheetCustomer, key: string, isNew: boolean): void {
-    const { row, details, opening, on: balanceOn = this.books.today } = entry;
-    const { closedThrough } = this.books;
+    const { row, details, opening, on: balanceOn = this.business.today } = entry;
+    const { closedThrough } = this.business;
     if (opening !== 0 && closedThrough && balanceOn <= closedThrough) {
       this.problems.push({
         row,

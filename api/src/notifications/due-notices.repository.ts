@@ -3,7 +3,7 @@ import type { Day } from '@rigyard/core';
 import { insertSelect, recordsOf } from '../database/bulk';
 import { compileOnce, type Params } from '../database/compile-once';
 import { Database } from '../database/database';
-import { aliased, calc, json, qb, sql, type RowOf } from '../database/sql';
+import { aliased, anyOf, calc, json, qb, sql, type RowOf } from '../database/sql';
 import { SCHEDULE_COLUMNS } from '../machines/machine.sql';
 import { dueLimits, isDue, type DueLimits } from '../machines/schedule/due.repository';
 
@@ -45,7 +45,7 @@ const UNANNOUNCED = compileOnce((p: Params<DueLimits & { machineIds: string[] }>
       'p.next_due_date as nextDueDate',
       NEXT_DUE_TENTHS.as('nextDueTenths'),
     ])
-    .where('p.machine_id', '=', sql<string>`ANY(${p.machineIds})`)
+    .where('p.machine_id', '=', anyOf(p.machineIds))
     .where(isDue(p))
     .where(eb.not(eb.exists(ANNOUNCEMENT))),
 );

@@ -1,6 +1,7 @@
 import { Injectable } from '@nestjs/common';
 import { Database } from '../database/database';
 import { isTrue, lit, qb } from '../database/sql';
+import { activeMembership } from '../memberships/membership.sql';
 import { LOCK_CONTRACT } from '../rentals/contracts/contract.sql';
 import { RENTAL_THAT_IS_RATED } from './rating.sql';
 
@@ -38,16 +39,7 @@ export class HiresToRateRepository {
           'b.name as businessName',
           'b.time_zone as timeZone',
           'c.user_id as accountId',
-          isTrue(
-            eb.exists(
-              eb
-                .selectFrom('memberships as own')
-                .select('own.id')
-                .whereRef('own.business_id', '=', 'b.id')
-                .where('own.user_id', '=', userId)
-                .where('own.status', '=', lit('active')),
-            ),
-          ).as('isMember'),
+          isTrue(eb.exists(activeMembership(eb.ref('b.id'), userId))).as('isMember'),
         ])
         .where('r.id', '=', rentalId),
     );

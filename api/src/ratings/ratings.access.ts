@@ -1,15 +1,12 @@
 import type { AccessTarget, Located } from '../common/access/access';
-import { lit, onlyIf, qb } from '../database/sql';
+import { onlyIf, qb } from '../database/sql';
+import { activeMembership } from '../memberships/membership.sql';
+import { RENTAL } from '../rentals/rentals.access';
 
 /** Someone who has since joined the business no longer counts as the renter or the rater. */
 const unlessMember = (record: Located): Located =>
   qb.selectFrom(record.as('x')).select((eb) => {
-    const membership = eb
-      .selectFrom('memberships as m')
-      .select('m.id')
-      .whereRef('m.business_id', '=', 'x.business_id')
-      .whereRef('m.user_id', '=', 'x.party_user_id')
-      .where('m.status', '=', lit('active'));
+    const membership = activeMembership(eb.ref('x.business_id'), eb.ref('x.party_user_id'));
     return [
       'x.business_id',
       onlyIf(eb.not(eb.exists(membership)), eb.ref('x.party_user_id')).as('party_user_id'),
@@ -17,14 +14,8 @@ const unlessMember = (record: Located): Located =>
   });
 
 export const RENTAL_TO_RATE: AccessTarget = {
-  noun: 'rental',
-  locate: (id) =>
-    unlessMember(
-      qb
-        .selectFrom('rentals')
-        .select(['owner_business_id as business_id', 'renter_user_id as party_user_id'])
-        .where('id', '=', id),
-    ),
+  ...RENTAL,
+  locate: (id) => unlessMember(RENTAL.locate(id)),
 };
 
 export const RATING: AccessTarget = {

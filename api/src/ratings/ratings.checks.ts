@@ -1,6 +1,6 @@
 import { STARS } from '@rigyard/core';
-import { foundBy, mismatches, refill, type Check } from '../common/checks';
-import { aliased, countAll, lit, qb, sql, total } from '../database/sql';
+import { foundBy, mismatches, refill, saying, type Check } from '../common/checks';
+import { aliased, countAll, qb, sql, total } from '../database/sql';
 import { fromCounter, STANDS } from './rating.sql';
 
 const eb = aliased<{ g: 'ratings' }>();
@@ -52,11 +52,7 @@ function months(): Check {
     .where(fromCounter(false))
     .groupBy(month);
   return {
-    find: foundBy(
-      qb
-        .selectFrom(mismatches(stored, expected).as('wrong'))
-        .select(['business_id', lit('The rating trend does not match the ratings.').as('problem')]),
-    ),
+    find: saying('The rating trend does not match the ratings.', mismatches(stored, expected)),
     rebuild: refill('rating_months', expected),
   };
 }

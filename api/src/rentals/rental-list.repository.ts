@@ -15,6 +15,7 @@ import { Database } from '../database/database';
 import {
   aliased,
   allOf,
+  anyOf,
   arrayOf,
   qb,
   sql,
@@ -48,7 +49,7 @@ function inView(view: keyof typeof VIEWS, ofParty: Condition, today: Value<Day>)
   const isShown = VIEWS[view](today);
   if (!VIEWS_OF_A_DAY.includes(view)) return isShown;
   const ids = RENTALS.select('r.id').where(ofParty).where(isShown);
-  return eb('r.id', '=', sql<string>`ANY(${arrayOf(ids)})`);
+  return eb('r.id', '=', anyOf(arrayOf(ids)));
 }
 
 function wanted(p: Given, side: RentalSide, view?: RentalView): Condition {
@@ -111,11 +112,11 @@ const PAGE = compileOnce(
 
 const FIRST_OF = compileOnce(
   (p: Params<KeysetValues & { ids: string[] }>, order: Order<RentalSort>) =>
-    detailedPage(eb('r.id', '=', sql<string>`ANY(${p.ids})`), order, p),
+    detailedPage(eb('r.id', '=', anyOf(p.ids)), order, p),
 );
 
 const OF_CONTRACTS = compileOnce((p: Params<{ ids: string[] }>) =>
-  RENTAL_DETAILS.where('r.contract_id', '=', sql<string>`ANY(${p.ids})`).orderBy('r.seq'),
+  RENTAL_DETAILS.where('r.contract_id', '=', anyOf(p.ids)).orderBy('r.seq'),
 );
 
 @Injectable()

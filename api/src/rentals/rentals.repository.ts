@@ -12,6 +12,7 @@ import { compileOnce, type Params } from '../database/compile-once';
 import { Database } from '../database/database';
 import type { Prisma } from '../database/generated/client';
 import { aliased, allOf, isTrue, lit, qb, sql, type Row } from '../database/sql';
+import { activeMembership } from '../memberships/membership.sql';
 import { lockContracts } from './contracts/contract.sql';
 import { RENTAL_DETAILS, RENTALS, RUNNING, type RentalRow } from './rental.sql';
 
@@ -119,14 +120,7 @@ export class RentalsRepository {
   }
 
   isMember(userId: string, businessId: string): Promise<boolean> {
-    return this.db.any(
-      qb
-        .selectFrom('memberships')
-        .select('id')
-        .where((row) =>
-          row.and({ user_id: userId, business_id: businessId, status: lit('active') }),
-        ),
-    );
+    return this.db.any(activeMembership(businessId, userId));
   }
 
   add(rentals: NewRental[]): Promise<void> {

@@ -1,5 +1,6 @@
 import { Injectable, type StreamableFile } from '@nestjs/common';
 import {
+  countsAsInvoiced,
   invoiceLabel,
   joined,
   MOVEMENT_LABELS,
@@ -13,11 +14,13 @@ import {
 } from '@rigyard/core';
 import { InvoiceListService } from '../billing/invoices/invoice-list.service';
 import type { BusinessActor } from '../common/access/actor';
+import type { Figure } from '../common/csv';
+import { figure, listAsCsv, type Columns } from '../common/list-as-csv';
 import { LedgerService } from './ledger.service';
-import { figure, listAsCsv, type Columns } from './list-as-csv';
 
-// Drafts and voids count for nothing, so that the columns add up to the list's totals.
-const isBilled = ({ state }: InvoiceSummary): boolean => state !== 'draft' && state !== 'void';
+/** So that the columns add up to the list's totals. */
+const ifInvoiced = (invoice: InvoiceSummary, amount: Money): Figure =>
+  figure(countsAsInvoiced(invoice) ? amount : 0, invoice.currency);
 
 const taxLeftOn = ({ tax, credited, writtenOff, creditedSubtotal }: InvoiceSummary): Money =>
   tax - (credited - writtenOff - creditedSubtotal);
@@ -33,7 +36,7 @@ const LEDGER_COLUMNS: Columns<LedgerEntry> = {
   Reference: (entry) => entry.reference,
   Reason: (entry) => entry.reason,
   'Recorded by': (entry) => entry.actorName,
-  Note: (entry) => joined(entry.testCard && TEST_CARD_NOTE, entry.mistake && 'Keyed by mistake'),
+  Note: (entry) => joined(entry.testCard && TEST_CARD_NOTE, entry.mistake && 'Entered by mistake'),
   Receipt: (entry) => entry.receiptNumber,
 };
 
@@ -50,11 +53,10 @@ const INVOICE_COLUMNS: Columns<InvoiceSummary> = {
   Total: (invoice) => figure(invoice.total, invoice.currency),
   Credited: (invoice) => figure(invoice.credited, invoice.currency),
   Paid: (invoice) => figure(invoice.paid, invoice.currency),
-  Balance: (invoice) => figure(isBilled(invoice) ? invoice.balance : 0, invoice.currency),
+  Balance: (invoice) => ifInvoiced(invoice, invoice.balance),
   'Deposit to settle': (invoice) => figure(invoice.depositToSettle, invoice.currency),
-  Invoiced: (invoice) => figure(isBilled(invoice) ? invoice.total : 0, invoice.currency),
-  'Tax less credits': (invoice) =>
-    figure(isBilled(invoice) ? taxLeftOn(invoice) : 0, invoice.currency),
+  Invoiced: (invoice) => ifInvoiced(invoice, invoice.total),
+  'Tax less credits': (invoice) => ifInvoiced(invoice, taxLeftOn(invoice)),
   'Written off': (invoice) => figure(invoice.writtenOff, invoice.currency),
 };
 

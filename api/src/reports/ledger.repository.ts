@@ -10,8 +10,9 @@ import {
 } from '@rigyard/core';
 import { entryAdds } from '../billing/history/entry.sql';
 import { SELLER_NAME } from '../billing/invoices/invoice.sql';
-import { inScope, inPeriod, ofCustomer, type LedgerScope } from '../billing/ledger-scope';
+import { inScope, ofCustomer, type LedgerScope } from '../billing/ledger-scope';
 import { Keyset, type KeyPart, type KeysetValues, type Order, type Slice } from '../common/keyset';
+import { inPeriod } from '../common/period';
 import { customerOf } from '../customers/customer.sql';
 import { compileOnce, type Params } from '../database/compile-once';
 import { Database } from '../database/database';

@@ -1,6 +1,7 @@
 import { Injectable } from '@nestjs/common';
 import type { ByCurrency, LedgerEntry, LedgerQuery, LedgerTotals, Page } from '@rigyard/core';
-import { checkPeriod, type LedgerScope } from '../billing/ledger-scope';
+import type { LedgerScope } from '../billing/ledger-scope';
+import { checkPeriod } from '../common/period';
 import { LEDGER_KEYS, LedgerRepository } from './ledger.repository';
 
 @Injectable()

@@ -12,7 +12,8 @@ import {
   type MoneySummary,
   type TaxSummary,
 } from '@rigyard/core';
-import type { Period } from '../billing/ledger-scope';
+import { signByKind } from '../billing/history/entry.sql';
+import type { Period } from '../common/period';
 import { compileOnce, type Params } from '../database/compile-once';
 import { Database } from '../database/database';
 import {
@@ -39,8 +40,7 @@ interface Signs {
 
 function signsOf<Kind extends BookKind>(kinds: Kind[], signOf: (kind: Kind) => number): Signs {
   const signed = kinds.filter((kind) => signOf(kind) !== 0);
-  const cases = signed.map((kind) => sql`WHEN ${lit(kind)} THEN ${lit(signOf(kind))}`);
-  const sign = sql<number>`CASE ${eb.ref('s.kind')} ${sql.join(cases, sql` `)} ELSE 0 END`;
+  const sign = signByKind(eb.ref('s.kind'), kinds, signOf);
   return {
     applies: eb('s.kind', 'in', oneOf<BookKind>(signed)),
     times: (amount) => calc`${sign} * ${amount}`,

@@ -1,6 +1,6 @@
 import type { BookKind, Day, PaymentMethod } from '@rigyard/core';
 import { entryAdds } from '../billing/history/entry.sql';
-import { foundBy, mismatches, refill, type Check } from '../common/checks';
+import { mismatches, refill, saying, type Check } from '../common/checks';
 import { calc, isTrue, lit, qb, sql, total, unionAll } from '../database/sql';
 
 function movementSums(): Check {
@@ -50,10 +50,10 @@ function movementSums(): Check {
     .select(group)
     .select(({ ref }) => amounts.map((amount) => total(ref(amount)).as(amount)))
     .groupBy(group);
-  const problem = lit('The totals by method and tax rate do not match the ledger.').as('problem');
   return {
-    find: foundBy(
-      qb.selectFrom(mismatches(stored, expected).as('wrong')).select(['business_id', problem]),
+    find: saying(
+      'The totals by method and tax rate do not match the ledger.',
+      mismatches(stored, expected),
     ),
     rebuild: refill('movement_sums', expected),
   };
@@ -87,10 +87,10 @@ function owedSpans(): Check {
     .groupBy([...invoice, 'i.due_date', 'e.date']);
   const stored = qb.selectFrom('owed_spans').select(columns);
   const expected = qb.selectFrom(days.as('days')).select(columns).where('balance', '<>', 0);
-  const problem = lit('The balances of past days do not match the ledger.').as('problem');
   return {
-    find: foundBy(
-      qb.selectFrom(mismatches(stored, expected).as('wrong')).select(['business_id', problem]),
+    find: saying(
+      'The balances of past days do not match the ledger.',
+      mismatches(stored, expected),
     ),
     rebuild: refill('owed_spans', expected),
   };

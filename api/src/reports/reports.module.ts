@@ -9,6 +9,7 @@ import { AccountNamesRepository } from './journal/account-names.repository';
 import { CashBookService } from './journal/cash-book.service';
 import { JournalService } from './journal/journal.service';
 import { MovementsRepository } from './journal/movements.repository';
+import { SalesRepository } from './journal/sales.repository';
 import { LedgerController } from './ledger.controller';
 import { LedgerRepository } from './ledger.repository';
 import { LedgerService } from './ledger.service';
@@ -37,6 +38,7 @@ import { SummaryService } from './summary.service';
     MoneyOverviewService,
     MovementsRepository,
     MovementSumsRepository,
+    SalesRepository,
     StatementsRepository,
     StatementsService,
     StillOpenRepository,

@@ -7,6 +7,7 @@ import {
   type StatementHeldRow,
   type StatementRow,
 } from '@rigyard/core';
+import { HELD_NUMBERS } from '../billing/held/held.sql';
 import { SELLER_TODAY } from '../billing/invoices/invoice.sql';
 import { giveWay } from '../common/turns/batches';
 import { customerOf } from '../customers/customer.sql';
@@ -116,24 +117,13 @@ const ENTRIES = compileOnce((p: Params<Batch>) =>
 const HELD = compileOnce((p: Params<Batch>) =>
   qb
     .selectFrom('held_records as h')
-    .select(({ selectFrom }) => [
+    .select([
       'h.seq',
       'h.kind',
       'h.date',
       'h.amount',
       'h.contract_id as contractId',
-      selectFrom('contracts as k')
-        .select('k.number')
-        .whereRef('k.id', '=', 'h.contract_id')
-        .as('contractNumber'),
-      selectFrom('receipts as r')
-        .select('r.number')
-        .whereRef('r.id', '=', 'h.receipt_id')
-        .as('receiptNumber'),
-      selectFrom('invoices as i')
-        .select('i.number')
-        .whereRef('i.id', '=', 'h.invoice_id')
-        .as('invoiceNumber'),
+      ...HELD_NUMBERS,
       'h.method',
       'h.reference',
       'h.seal',

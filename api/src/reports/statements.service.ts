@@ -1,16 +1,17 @@
 import { Injectable } from '@nestjs/common';
 import {
   countOf,
+  earlierOf,
   owedBy,
   STATEMENT_ROW_LIMIT,
   type Money,
   type Statement,
   type StatementQuery,
 } from '@rigyard/core';
-import { checkPeriod } from '../billing/ledger-scope';
 import type { BusinessContext } from '../common/access/actor';
 import { ApiError, notFound } from '../common/api-error';
 import { Clock } from '../common/clock';
+import { checkPeriod } from '../common/period';
 import { StatementsRepository } from './statements.repository';
 
 function withBalances<Row extends { amount: Money }>(
@@ -59,7 +60,7 @@ export class StatementsService {
       currency,
       from: from ?? null,
       to,
-      asOf: to < today ? to : today,
+      asOf: earlierOf(to, today),
       closing: rows.at(-1)?.balance ?? head.opening,
       rows,
       heldRows: withBalances(heldOpening, held),

@@ -1,6 +1,6 @@
 import { Injectable } from '@nestjs/common';
 import type { Day, MoneyMonth } from '@rigyard/core';
-import type { Period } from '../billing/ledger-scope';
+import type { Period } from '../common/period';
 import { compileOnce, type Params } from '../database/compile-once';
 import { Database } from '../database/database';
 import { calc, qb, sql, total, type RowOf } from '../database/sql';

@@ -8,9 +8,9 @@ import {
   type StillOpen,
   type TaxSummary,
 } from '@rigyard/core';
-import { checkPeriod, type Period } from '../billing/ledger-scope';
 import type { BusinessContext } from '../common/access/actor';
 import { Clock } from '../common/clock';
+import { checkPeriod, type Period } from '../common/period';
 import { MovementSumsRepository } from './movement-sums.repository';
 import { StillOpenRepository } from './still-open.repository';
 import { SummaryRepository } from './summary.repository';

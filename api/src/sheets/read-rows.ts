@@ -41,6 +41,8 @@ const ROWS_BETWEEN_PAUSES = 10;
 /** A problem in every cell would make an answer several times the size of the file. */
 const MOST_PROBLEMS = LIMITS.importRows;
 
+export const byRow = (a: { row: number }, b: { row: number }): number => a.row - b.row;
+
 function contextOf<Field extends string>(
   { columns, lines, decimalMark }: Sheet<Field>,
   { kinds }: Format<Field>,
@@ -141,6 +143,6 @@ export async function readRows<Field extends string, Entry>(
     const entry = message ? undefined : read(row);
     if (entry) entries.push(entry);
   }
-  problems.sort((a, b) => a.row - b.row);
+  problems.sort(byRow);
   return { entries, problems, warnings, columns: describeColumns(sheet) };
 }

@@ -28,3 +28,10 @@ export function isTotal(text: string): boolean {
   const isCount = /:[^\p{L}]*$/u.test(text) && words.some((word) => TOTALS.includes(word));
   return isCount || TOTALS.includes(words.join(''));
 }
+
+/** A ruled line of dashes has none. */
+export const hasWords = (texts: Iterable<string>): boolean =>
+  [...texts].some((text) => /[\p{L}\p{N}]/u.test(text));
+
+/** A spreadsheet saves a long serial or phone number as 1.23E+11, and its digits are lost. */
+export const isShortened = (text: string): boolean => /^\d[.,]\d+E\+\d+$/i.test(text);

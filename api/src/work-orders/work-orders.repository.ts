@@ -1,5 +1,10 @@
 import { Injectable } from '@nestjs/common';
-import { WORK_ORDER_SORTS, type WorkOrderQuery, type WorkOrderSort } from '@rigyard/core';
+import {
+  UNFINISHED_WORK_STATES,
+  WORK_ORDER_SORTS,
+  type WorkOrderQuery,
+  type WorkOrderSort,
+} from '@rigyard/core';
 import {
   alphabetical,
   Keyset,
@@ -24,12 +29,13 @@ import {
 } from '../database/sql';
 import type { Prisma } from '../database/generated/client';
 import { SCHEDULE_COLUMNS } from '../machines/machine.sql';
+import { activeMembership } from '../memberships/membership.sql';
 
 const eb = aliased<{ w: 'work_orders' }>();
 
 const ORDERS = qb.selectFrom('work_orders as w').selectAll();
 
-const UNFINISHED = eb('w.state', 'in', oneOf(['open', 'in_progress']));
+const UNFINISHED = eb('w.state', 'in', oneOf(UNFINISHED_WORK_STATES));
 
 const ITS_INVOICES = eb
   .selectFrom('invoices as i')
@@ -139,15 +145,7 @@ export class WorkOrdersRepository {
 
   /** Holds the membership, so that a removal at the same moment finds the order to unassign. */
   holdMember(businessId: string, userId: string): Promise<boolean> {
-    return this.db.any(
-      qb
-        .selectFrom('memberships')
-        .select('id')
-        .where((row) =>
-          row.and({ business_id: businessId, user_id: userId, status: lit('active') }),
-        )
-        .forShare(),
-    );
+    return this.db.any(activeMembership(businessId, userId).forShare());
   }
 
   hasMachine(businessId: string, machineId: string): Promise<boolean> {

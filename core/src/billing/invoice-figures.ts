@@ -18,8 +18,13 @@ export const balanceOf = ({
 }: Pick<InvoiceFigures, 'state' | 'total' | 'credited' | 'paid'>): Money =>
   state === 'void' ? 0 : total - credited - paid;
 
-export const isOpenInvoice = (state: InvoiceState): boolean =>
-  state === 'sent' || state === 'partially_paid';
+export const OPEN_INVOICE_STATES: readonly InvoiceState[] = ['sent', 'partially_paid'];
+
+export const isOpenInvoice = (state: InvoiceState): boolean => OPEN_INVOICE_STATES.includes(state);
+
+/** A draft or a void invoice counts in no total. */
+export const countsAsInvoiced = ({ state }: Pick<Invoice, 'state'>): boolean =>
+  state !== 'draft' && state !== 'void';
 
 export const isInvoiceOverdue = (
   invoice: Pick<Invoice, 'state' | 'dueDate'>,

@@ -12,6 +12,7 @@ import {
   type Contract,
   type Rental,
 } from '../rentals';
+import { isRentalCalledOff } from '../rentals/states';
 import { html, type Markup } from './html';
 import { describeLine, joined, totalRows } from './money-words';
 import { block, moneyDocument, sums, termsBlock, type MoneyDocument } from './parts';
@@ -64,9 +65,7 @@ export function hireAgreementDocument(
 ): MoneyDocument {
   const { currency, origin, deposit, customerName } = contract;
   const money = (amount: number): string => formatMoney(amount, currency);
-  const rentals = contract.rentals.filter(
-    ({ state }) => state !== 'cancelled' && state !== 'declined',
-  );
+  const rentals = contract.rentals.filter(({ state }) => !isRentalCalledOff(state));
   const details = customer
     ? [printedDetailsOf(customer), joined(customer.contactName, customer.phone)]
     : [];

@@ -1,4 +1,4 @@
-import { addDays, daysBetween, formatDay, type Day } from '../common/days';
+import { addDays, daysBetween, formatDay, laterOf, type Day } from '../common/days';
 import { countOf } from '../common/text';
 import { IsDay, IsText } from '../models';
 import type { Machine } from './machine';
@@ -110,8 +110,7 @@ function likelyDateOf(
   if (!hoursPerDay || !meterReadOn) return undefined;
   const days = Math.ceil(hoursLeft / hoursPerDay);
   if (days > FURTHEST_ESTIMATE_DAYS) return undefined;
-  const day = addDays(meterReadOn, days);
-  return day < today ? today : day;
+  return laterOf(addDays(meterReadOn, days), today);
 }
 
 export function dueItemOf(planned: Planned, machine: Scheduled, today: Day): DueItem {

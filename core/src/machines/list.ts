@@ -3,8 +3,8 @@ import { plainLetters } from '../common/fold';
 import type { PageQuery } from '../common/paging';
 import { searchAmong, searchText } from '../common/search';
 import { listOrderOf, NEWEST_FIRST, SortedQuery, sortNames, type Sorts } from '../common/sorting';
-import { IsDay, IsId, IsOneOf, IsText } from '../models';
-import { dueOf, topicOf, type DueItem } from './due';
+import { IsDay, IsOneOf, IsText } from '../models';
+import { dueOf } from './due';
 import { MACHINE_CATEGORIES, type Machine, type MachineCategory } from './machine';
 import { MACHINE_STATUSES, type MachineStatus } from './status';
 import { unitKey } from './units';
@@ -139,48 +139,4 @@ export function filterMachines<Row extends Machine>(
   // Ties fall as they do in the server's indexes.
   const isOldestFirst = direction === (sort === 'name' ? 'desc' : 'asc');
   return arrangeMachines(isOldestFirst ? [...fleet].reverse() : fleet, filter, today);
-}
-
-/** A row of the due list. */
-export interface MaintenanceDue extends DueItem {
-  machineId: string;
-  machineName: string;
-  unitNumber: string;
-  category: MachineCategory;
-  photo: string | null;
-}
-
-/** The due list's rows, from a cached fleet. */
-export const dueRowsOf = (fleet: readonly Machine[], today: Day): MaintenanceDue[] =>
-  fleet.flatMap((machine) =>
-    dueOf(machine, today).map((item) => ({
-      ...item,
-      machineId: machine.id,
-      machineName: machine.name,
-      unitNumber: machine.unitNumber,
-      category: machine.category,
-      photo: machine.photos[0] ?? null,
-    })),
-  );
-
-/** The due list's order. */
-export const byUrgency = (a: MaintenanceDue, b: MaintenanceDue): number =>
-  a.slack - b.slack || (a.machineId + topicOf(a) < b.machineId + topicOf(b) ? -1 : 1);
-
-export class MachineHintsQuery {
-  @IsText({ max: 120, optional: true })
-  serial?: string;
-
-  /** The machine being edited, which is no twin of itself. */
-  @IsId({ optional: true })
-  exceptId?: string;
-}
-
-/** What the Machine Form suggests and warns of. */
-export interface MachineHints {
-  /** Most used first. */
-  makes: string[];
-  typeNames: string[];
-  locations: Pick<Machine, 'locationText' | 'pin'>[];
-  sameSerial: Pick<Machine, 'id' | 'name'>[];
 }

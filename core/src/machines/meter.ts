@@ -1,5 +1,4 @@
-import { addDays, daysBetween, formatDay, type Day } from '../common/days';
-import type { ErrorBody } from '../common/errors';
+import { addDays, daysBetween, type Day } from '../common/days';
 import { IsDecimal, type FieldOptions } from '../models';
 import { fromScaled, groupThousands, METER_DECIMALS, toScaled } from '../numbers/decimals';
 
@@ -19,12 +18,6 @@ export interface DatedHours {
   readOn: Day;
   hourMeter: number;
   /** The first reading of a new meter. */
-  meterReplaced?: boolean;
-}
-
-/** What a person says of a reading that was doubted. */
-export interface MeterAnswer {
-  confirmMeter?: boolean;
   meterReplaced?: boolean;
 }
 
@@ -56,7 +49,8 @@ export const dailyReadings = <Entry extends DatedHours>(
 ): Entry[] =>
   inSequence([...new Map(inOrderEntered.map((reading) => [reading.readOn, reading])).values()]);
 
-function stepBetween(earlier: DatedHours, later: DatedHours): 'falls' | 'leaps' | undefined {
+/** Undefined where one meter could have shown both. */
+export function stepBetween(earlier: DatedHours, later: DatedHours): 'falls' | 'leaps' | undefined {
   const rise = toTenths(later.hourMeter) - toTenths(earlier.hourMeter);
   if (rise < 0) return 'falls';
   const mostPossible = toTenths(24 * (daysBetween(earlier.readOn, later.readOn) + 1));
@@ -143,65 +137,3 @@ export function hoursPerDayOf({ days }: Meter): number | null {
 /** The one reading that a machine's row carries, as a list. */
 export const knownReadings = ({ hourMeter, meterReadOn }: LatestReading): DatedHours[] =>
   meterReadOn ? [{ readOn: meterReadOn, hourMeter }] : [];
-
-export interface Neighbours {
-  before?: DatedHours;
-  after?: DatedHours;
-}
-
-/** What a reading must fit between. A corrected one keeps its `place` in the order entered. */
-export function neighboursOf(
-  reading: DatedHours,
-  others: readonly DatedHours[],
-  place = others.length,
-): Neighbours {
-  const all = inSequence([...others.slice(0, place), reading, ...others.slice(place)]);
-  const at = all.indexOf(reading);
-  const later = all.slice(at + 1);
-  const change = later.findIndex(({ meterReplaced }) => meterReplaced);
-  const [after] = dailyReadings(change < 0 ? later : later.slice(0, change));
-  return { before: all[at - 1], after };
-}
-
-/** Unless the person says otherwise, a meter that is confirmed to be back at zero is a new one. */
-export const isNewMeter = (
-  { hourMeter, confirmMeter = false, meterReplaced }: MeterAnswer & { hourMeter: number },
-  { before }: Neighbours,
-): boolean =>
-  hourMeter < (before?.hourMeter ?? 0) && (meterReplaced ?? (confirmMeter && hourMeter === 0));
-
-const quote = ({ hourMeter, readOn }: DatedHours): string =>
-  `${formatHours(hourMeter)} read on ${formatDay(readOn)}`;
-
-const doubt = (message: string, mayBeReplaced = false): ErrorBody => ({
-  code: 'meter_doubtful',
-  message,
-  fields: { hourMeter: message },
-  details: { mayBeReplaced },
-});
-
-/** Why a reading needs confirming, as the refusal that says so. */
-export function meterDoubt(
-  reading: DatedHours,
-  { before, after }: Neighbours,
-): ErrorBody | undefined {
-  const hours = formatHours(reading.hourMeter);
-  const tooFar = 'than a machine can run in that time.';
-
-  const fromBefore = before && stepBetween(before, reading);
-  if (before && fromBefore === 'leaps') {
-    return doubt(`${hours} is further above the ${quote(before)} ${tooFar}`);
-  }
-  if (before && fromBefore && !reading.meterReplaced) {
-    return doubt(`${hours} is lower than the ${quote(before)}.`, true);
-  }
-  const toAfter = after && stepBetween(reading, after);
-  if (!after || !toAfter) return undefined;
-  return toAfter === 'falls'
-    ? doubt(`${hours} is higher than the later ${quote(after)}.`)
-    : doubt(`${hours} is further below the ${quote(after)} ${tooFar}`);
-}
-
-/** For the day of a reading or a maintenance record. */
-export const futureDayProblem = (day: Day, today: Day): string | undefined =>
-  day > today ? 'Choose today or an earlier day.' : undefined;

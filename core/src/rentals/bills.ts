@@ -28,10 +28,9 @@ import {
   type Hire,
   type HiredMachine,
 } from './hires';
-import { cheapestMix, daysOutside, describeMix, hirePrice, type Rates } from './pricing';
+import { cheapestMix, describeMix, hirePrice, type Rates } from './pricing';
 import type { RentalOrigin } from './rentals';
 import { isRentalBooked } from './states';
-import type { ReturnRequest } from './steps';
 
 /** Delivery, fuel or damage. */
 export interface Charge extends PricedLine {
@@ -94,8 +93,11 @@ export function billedFor(contract: Billable, { first }: Hire): Omit<BilledHire,
   };
 }
 
+export const billedChargeIds = (contract: Pick<Billable, 'bills'>): Set<string> =>
+  new Set(liveBills(contract).flatMap(({ chargeIds }) => chargeIds));
+
 export function unbilledCharges(contract: Billable): Charge[] {
-  const billed = new Set(liveBills(contract).flatMap(({ chargeIds }) => chargeIds));
+  const billed = billedChargeIds(contract);
   return contract.charges.filter(({ id }) => !billed.has(id));
 }
 
@@ -243,37 +245,3 @@ export function hireOf(contract: Billable, rentalId: string): Hire {
   if (!hire) throw new RangeError('That rental is not on this contract');
   return hire;
 }
-
-type Returned = Pick<HiredMachine, 'state' | 'extraDaysCharged' | 'billThrough'> & {
-  returnedOn: Day;
-};
-
-/** What a return sets on its rental. */
-export function returnChanges(
-  { origin, first }: Hire,
-  request: ReturnRequest,
-  today: Day,
-): Returned {
-  const { on = today, billThrough = null, chargeExtraDays = false } = request;
-  const extraDays = daysOutside(first, first.checkedOutOn ?? on, on);
-  const extraDaysCharged = chargeExtraDays && origin === 'marketplace' && extraDays > 0;
-  return { state: 'returned', returnedOn: on, billThrough, extraDaysCharged };
-}
-
-/** The days that a return may name as the last to charge. */
-export const billThroughDays = (hire: Hire, changes: Returned): DayRange => ({
-  startDate: firstChargedDay({ ...hire, last: { ...hire.last, ...changes } }),
-  endDate: laterOf(hire.last.endDate, changes.returnedOn),
-});
-
-/** The draft that a return would make. */
-export const billAtReturn = (
-  contract: Billable,
-  rentalId: string,
-  request: ReturnRequest,
-  today: Day,
-): WorkedOutBill | undefined =>
-  closingBill(
-    withRental(contract, rentalId, returnChanges(hireOf(contract, rentalId), request, today)),
-    today,
-  );

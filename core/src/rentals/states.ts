@@ -62,6 +62,9 @@ const ruleOf = (action: RentalAction): RentalRule => RULES[action];
 export const isRentalInvoiced = (state: RentalState): boolean =>
   INVOICED.some((invoiced) => invoiced === state);
 
+export const isRentalCalledOff = (state: RentalState): boolean =>
+  CALLED_OFF.some((calledOff) => calledOff === state);
+
 /** It holds its machine's days. */
 export const isRentalBooked = (state: RentalState): boolean =>
   state === 'approved' || state === 'active';

@@ -96,7 +96,6 @@ export class CardsRepository {
   }
 
   async insertRefunds(invoiceId: string, positions: number[]): Promise<void> {
-    if (positions.length === 0) return;
     const refunds = positions.map((position): NewRow<'card_refunds'> => ({
       invoice_id: invoiceId,
       position,

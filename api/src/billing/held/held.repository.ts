@@ -14,7 +14,7 @@ import { compileOnce, type Params } from '../../database/compile-once';
 import { Database } from '../../database/database';
 import { allOf, anyOf, jsonArrayFrom, lit, qb, sql, total } from '../../database/sql';
 import type { LedgerScope } from '../ledger-scope';
-import { creditHeld } from './held.sql';
+import { creditHeld, HELD_NUMBERS } from './held.sql';
 
 const HELD = qb
   .selectFrom('customers as c')
@@ -49,7 +49,7 @@ const WITH_HISTORY = HELD.where('c.id', 'in', qb.selectFrom('held_chains').selec
 
 const RECORDS = qb
   .selectFrom('held_records as h')
-  .select(({ selectFrom }) => [
+  .select([
     'h.seq',
     'h.chain_id as chainId',
     'h.position',
@@ -67,12 +67,7 @@ const RECORDS = qb
     'h.actor_name as actorName',
     'h.created_at as createdAt',
     'h.seal',
-    selectFrom('contracts')
-      .select('number')
-      .whereRef('id', '=', 'h.contract_id')
-      .as('contractNumber'),
-    selectFrom('receipts').select('number').whereRef('id', '=', 'h.receipt_id').as('receiptNumber'),
-    selectFrom('invoices').select('number').whereRef('id', '=', 'h.invoice_id').as('invoiceNumber'),
+    ...HELD_NUMBERS,
   ])
   .orderBy('h.seq');
 

@@ -1,5 +1,5 @@
 import type { Money } from '@rigyard/core';
-import { qb, sql, total, type RawBuilder, type Value } from '../../database/sql';
+import { aliased, qb, sql, total, type RawBuilder, type Value } from '../../database/sql';
 
 const BALANCES = qb.selectFrom('held_balances as hb');
 
@@ -21,3 +21,24 @@ export const depositsHeld = (customerId: Value<string>): RawBuilder<Money> =>
   sql`${BALANCES.select(({ ref }) => total(ref('hb.amount')).as('held'))
     .where('hb.customer_id', '=', customerId)
     .where('hb.contract_id', 'is not', null)}`;
+
+const eb = aliased<{ h: 'held_records' }>();
+
+/** Of the contract, receipt and invoice that `held_records as h` names. */
+export const HELD_NUMBERS = [
+  eb
+    .selectFrom('contracts')
+    .select('number')
+    .whereRef('id', '=', 'h.contract_id')
+    .as('contractNumber'),
+  eb
+    .selectFrom('receipts')
+    .select('number')
+    .whereRef('id', '=', 'h.receipt_id')
+    .as('receiptNumber'),
+  eb
+    .selectFrom('invoices')
+    .select('number')
+    .whereRef('id', '=', 'h.invoice_id')
+    .as('invoiceNumber'),
+] as const;

@@ -4,7 +4,7 @@ import type { PageWindow } from '../../common/paging';
 import { insertSelect, recordsOf } from '../../database/bulk';
 import { compileOnce, type Params } from '../../database/compile-once';
 import { Database } from '../../database/database';
-import { anyOf, cast, json, qb, sql, type JsonText, type Row } from '../../database/sql';
+import { anyOf, cast, json, qb, type JsonText, type Row } from '../../database/sql';
 import type { LockedInvoice } from '../invoices/invoices.repository';
 import { NEW_PAYMENT_COLUMNS, type NewPayment } from '../payments/payments.repository';
 
@@ -128,7 +128,7 @@ const APPEND = compileOnce((p: Params<AppendValues>) => {
       entry_count: ref('f.entry_count'),
     }))
     .whereRef('i.id', '=', 'f.id')
-    .where('i.id', '=', p.onlyId ?? sql<string>`ANY(${p.ids})`)
+    .where('i.id', '=', p.onlyId ?? anyOf(p.ids))
     .returning(['i.id', 'i.business_id', 'i.account_user_id as customer_user_id', 'i.customer_id'])
     .$narrowType<{ customer_id: string }>();
   return insertSelect(

@@ -16,6 +16,7 @@ import {
   type Order,
   type Slice,
 } from '../../common/keyset';
+import { inPeriod } from '../../common/period';
 import { isFound, type Match } from '../../common/search';
 import { compileOnce, type Params } from '../../database/compile-once';
 import { Database } from '../../database/database';
@@ -36,7 +37,7 @@ import {
   type RowOf,
   type Subquery,
 } from '../../database/sql';
-import { inScope, inPeriod, ofCustomer, type LedgerScope } from '../ledger-scope';
+import { inScope, ofCustomer, type LedgerScope } from '../ledger-scope';
 import { BUSINESS_NAME, INVOICES, IS_OPEN, OWED } from './invoice.sql';
 import {
   invoiceSearchValues,

@@ -9,7 +9,7 @@ import type {
 } from '@rigyard/core';
 import type { Actor, BusinessActor } from '../../common/access/actor';
 import { Clock } from '../../common/clock';
-import { checkPeriod } from '../ledger-scope';
+import { checkPeriod } from '../../common/period';
 import {
   invoiceKeysOf,
   InvoiceListRepository,

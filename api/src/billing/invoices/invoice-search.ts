@@ -1,8 +1,7 @@
 import { fold } from '@rigyard/core';
-import { numberOf } from '../../common/counters';
+import { numberOf, PADDED_DIGITS } from '../../common/counters';
 import { phraseValues, type Match, type SearchValues } from '../../common/search';
 
-const PADDED_DIGITS = 5;
 const MOST_DIGITS = 10;
 /** Where `sort_text` cuts a name. */
 const SORT_TEXT_LENGTH = 100;

@@ -1,4 +1,4 @@
-import type { Instant, Seller } from '@rigyard/core';
+import { OPEN_INVOICE_STATES, type Instant, type Seller } from '@rigyard/core';
 import {
   aliased,
   calc,
@@ -14,7 +14,7 @@ import {
 const eb = aliased<{ i: 'invoices'; b: 'businesses'; p: 'payments' }>();
 const summed = aliased<{ i: 'invoices' | 'invoice_sums' }>();
 
-export const IS_OPEN = summed('i.state', 'in', oneOf(['sent', 'partially_paid']));
+export const IS_OPEN = summed('i.state', 'in', oneOf(OPEN_INVOICE_STATES));
 
 /** Of an invoice that is open. */
 export const OWED = calc`${summed.ref('i.total')} - ${summed.ref('i.credited')} - ${summed.ref('i.paid')}`;

@@ -1,13 +1,10 @@
-import { foundBy, mismatches, refill, type Check } from '../../common/checks';
+import { mismatches, refill, saying, type Check } from '../../common/checks';
 import { customerOf } from '../../customers/customer.sql';
-import { calc, lit, oneOf, qb, total, unionAll, type Subquery } from '../../database/sql';
+import { calc, lit, oneOf, qb, total, unionAll } from '../../database/sql';
 import { entryAdds } from '../history/entry.sql';
 
 const RECORDS = qb.selectFrom('held_records');
 const FILING = ['business_id', 'customer_id', 'date'] as const;
-
-const saying = (problem: string, wrong: Subquery<{ business_id: string }>): Check['find'] =>
-  foundBy(qb.selectFrom(wrong.as('wrong')).select(['business_id', lit(problem).as('problem')]));
 
 function againstReceipts(): Check {
   const stored = RECORDS.select([...FILING, 'receipt_id', 'contract_id', 'amount']).where(

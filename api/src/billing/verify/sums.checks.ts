@@ -1,5 +1,5 @@
 import { COLLECTED_KINDS, MOVEMENT_SUMS, type MovementSum } from '@rigyard/core';
-import { foundBy, mismatches, refill, rewrite, type Check } from '../../common/checks';
+import { foundBy, mismatches, refill, rewrite, saying, type Check } from '../../common/checks';
 import { aliased, countAll, lit, qb, sql, total } from '../../database/sql';
 import { dayColumnOf, entryAdds } from '../history/entry.sql';
 import { IS_OPEN, OWED } from '../invoices/invoice.sql';
@@ -48,14 +48,7 @@ function invoiceSums(): Check {
     .select(({ ref }) => amounts.map((amount) => total(ref(amount)).as(amount)))
     .groupBy(group);
   return {
-    find: foundBy(
-      qb
-        .selectFrom(mismatches(stored, expected).as('wrong'))
-        .select([
-          'business_id',
-          lit('The invoice totals do not match the invoices.').as('problem'),
-        ]),
-    ),
+    find: saying('The invoice totals do not match the invoices.', mismatches(stored, expected)),
     rebuild: refill(
       'invoice_sums',
       expected.select(({ fn }) => [fn.min('seq').as('first_seq'), fn.max('seq').as('last_seq')]),
@@ -70,14 +63,9 @@ function customers(): Check {
     .whereRef('i.customer_id', '=', 'c.id')
     .where('i.issued_at', 'is not', null);
   return {
-    find: foundBy(
-      qb
-        .selectFrom('customers as c')
-        .select([
-          'business_id',
-          lit('The list of customers does not match the invoices.').as('problem'),
-        ])
-        .where('c.invoice_count', '<>', sent),
+    find: saying(
+      'The list of customers does not match the invoices.',
+      qb.selectFrom('customers as c').select('business_id').where('c.invoice_count', '<>', sent),
     ),
     rebuild: rewrite('customers', qb.updateTable('customers as c').set({ invoice_count: sent })),
   };
@@ -105,11 +93,8 @@ function customerSums(): Check {
       COLLECTED_KINDS.map((kind) => total(ref('e.amount'), eb('e.kind', '=', lit(kind))).as(kind)),
     )
     .groupBy('c.id');
-  const problem = lit('The customers’ balances do not match the ledger.').as('problem');
   return {
-    find: foundBy(
-      qb.selectFrom(mismatches(stored, expected).as('wrong')).select(['business_id', problem]),
-    ),
+    find: saying('The customers’ balances do not match the ledger.', mismatches(stored, expected)),
     rebuild: refill('customer_sums', expected),
   };
 }

@@ -19,7 +19,7 @@ export class FleetReportController {
 
   @Get('fleet-report.csv')
   @InBusiness('money.view')
-  export(@Caller() actor: BusinessActor, @Query() query: PeriodQuery): StreamableFile {
+  export(@Caller() actor: BusinessActor, @Query() query: PeriodQuery): Promise<StreamableFile> {
     return this.report.csv(actor.business, query);
   }
 }

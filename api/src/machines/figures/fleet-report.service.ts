@@ -5,19 +5,17 @@ import {
   FLEET_REPORT_ROWS,
   fleetFiguresOf,
   MACHINE_CATEGORY_LABELS,
-  moneyToText,
   wasInFleet,
   type FleetReportQuery,
   type FleetReportRow,
-  type Money,
   type Page,
   type PeriodQuery,
 } from '@rigyard/core';
-import { checkPeriod } from '../../billing/ledger-scope';
 import type { BusinessContext } from '../../common/access/actor';
 import { Clock } from '../../common/clock';
-import { csvFile, Figure, type CsvRow } from '../../common/csv';
+import { figure, listAsCsv, type Columns } from '../../common/list-as-csv';
 import { pageOf, windowOf } from '../../common/paging';
+import { checkPeriod } from '../../common/period';
 import { EARLIEST_DAY, FiguresRepository, type FleetRow } from './figures.repository';
 
 const toReportRow = (row: FleetRow): FleetReportRow => ({
@@ -28,9 +26,7 @@ const toReportRow = (row: FleetRow): FleetReportRow => ({
   ...fleetFiguresOf([row]),
 });
 
-type Cell = (row: FleetReportRow, money: (amount: Money) => Figure) => CsvRow[number];
-
-const CELLS: Record<string, Cell> = {
+const columnsIn = (currency: string): Columns<FleetReportRow> => ({
   'Unit number': (row) => row.unitNumber,
   Name: (row) => row.name,
   Type: (row) => row.kind,
@@ -38,12 +34,12 @@ const CELLS: Record<string, Cell> = {
   [LABELS.daysRented]: (row) => row.daysRented,
   [`${LABELS.utilisationPct} %`]: (row) => row.utilisationPct,
   [LABELS.workshopDays]: (row) => row.workshopDays,
-  [LABELS.hireBilled]: (row, money) => money(row.hireBilled),
-  [LABELS.maintenanceCost]: (row, money) => money(row.maintenanceCost),
-  'Hire billed to date': (row, money) => money(row.hireToDate),
-  'Purchase price': (row, money) => row.purchasePrice && money(row.purchasePrice),
+  [LABELS.hireBilled]: (row) => figure(row.hireBilled, currency),
+  [LABELS.maintenanceCost]: (row) => figure(row.maintenanceCost, currency),
+  'Hire billed to date': (row) => figure(row.hireToDate, currency),
+  'Purchase price': (row) => row.purchasePrice && figure(row.purchasePrice, currency),
   [`${LABELS.earnedBackPct} %`]: (row) => row.earnedBackPct,
-};
+});
 
 /** Which machines pay. */
 @Injectable()
@@ -70,18 +66,9 @@ export class FleetReportService {
     return { items: shown.map(toReportRow), nextCursor };
   }
 
-  csv(business: BusinessContext, period: PeriodQuery): StreamableFile {
-    checkPeriod(period);
-    return csvFile('fleet-report.csv', Object.keys(CELLS), this.batches(business, period));
-  }
-
-  private async *batches(business: BusinessContext, period: PeriodQuery): AsyncGenerator<CsvRow[]> {
-    const money = (amount: Money): Figure => new Figure(moneyToText(amount, business.currency));
-    let cursor: string | undefined;
-    do {
-      const { items, nextCursor } = await this.page(business, { ...period, cursor });
-      yield items.map((row) => Object.values(CELLS).map((cell) => cell(row, money)));
-      cursor = nextCursor ?? undefined;
-    } while (cursor);
+  csv(business: BusinessContext, period: PeriodQuery): Promise<StreamableFile> {
+    return listAsCsv('fleet-report.csv', columnsIn(business.currency), (paging) =>
+      this.page(business, { ...period, ...paging }),
+    );
   }
 }

@@ -8,8 +8,8 @@ import {
   type Page,
 } from '@rigyard/core';
 import type { BusinessContext } from '../../common/access/actor';
-import { invalid } from '../../common/api-error';
 import { Clock } from '../../common/clock';
+import { checkPeriod } from '../../common/period';
 import { toMachine } from '../machine.mapper';
 import { MACHINE_KEYS, MachineListRepository } from './machine-list.repository';
 
@@ -21,9 +21,7 @@ export class MachineListService {
   ) {}
 
   page(business: BusinessContext, query: MachineListQuery): Promise<Page<Machine>> {
-    const { freeFrom, freeTo } = query;
-    if (freeFrom && freeTo && freeTo < freeFrom)
-      throw invalid({ freeTo: 'The last day must not be before the first.' });
+    checkPeriod({ from: query.freeFrom, to: query.freeTo }, 'freeTo');
     const today = (): string => this.clock.today(business.timeZone);
     return MACHINE_KEYS.searchedPage(
       query,

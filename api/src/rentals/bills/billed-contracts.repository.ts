@@ -11,7 +11,6 @@ import {
   jsonArrayFrom,
   oneOf,
   qb,
-  sql,
   type Changes,
   type RowOf,
 } from '../../database/sql';
@@ -75,7 +74,7 @@ const BILLED_CONTRACTS = qb
 const BY_ID = compileOnce((p: Params<{ id: string }>) => BILLED_CONTRACTS.where('c.id', '=', p.id));
 
 const BY_IDS = compileOnce((p: Params<{ ids: string[] }>) =>
-  BILLED_CONTRACTS.where('c.id', '=', sql<string>`ANY(${p.ids})`),
+  BILLED_CONTRACTS.where('c.id', '=', anyOf(p.ids)),
 );
 
 /** A contract with all that its billing follows from, and what was last derived from that. */

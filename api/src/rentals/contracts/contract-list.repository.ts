@@ -7,10 +7,10 @@ import { Database } from '../../database/database';
 import {
   aliased,
   allOf,
+  anyOf,
   isTrue,
   lookUp,
   qb,
-  sql,
   unionAll,
   type Condition,
   type RowOf,
@@ -62,7 +62,7 @@ const BILLS = compileOnce((p: Params<{ ids: string[] }>) =>
     )
     .selectAll('invoice')
     .select([...CLAIM_COLUMNS, 'cb.contract_id as contractId'])
-    .where('cb.contract_id', '=', sql<string>`ANY(${p.ids})`)
+    .where('cb.contract_id', '=', anyOf(p.ids))
     .orderBy('cb.position'),
 );
 

@@ -1,7 +1,9 @@
 import {
+  billedChargeIds,
+  countsAsInvoiced,
   earlierOf,
+  isRentalCalledOff,
   laterOf,
-  liveBills,
   sumOf,
   totalsOf,
   type Bill,
@@ -36,9 +38,9 @@ export function toContract(
   const shown = parts.bills.filter(({ issuedOn }) => issuedOn || !isCustomer);
   const bills = shown.map(toBill);
   const invoices = shown.map((bill) => toInvoiceSummary(bill, today));
-  const sent = invoices.filter(({ state }) => state !== 'draft' && state !== 'void');
-  const billed = new Set(liveBills({ bills }).flatMap(({ chargeIds }) => chargeIds));
-  const agreed = rentals.filter(({ state }) => state !== 'cancelled' && state !== 'declined');
+  const sent = invoices.filter(countsAsInvoiced);
+  const billed = billedChargeIds({ bills });
+  const agreed = rentals.filter(({ state }) => !isRentalCalledOff(state));
   const hire = agreed.map(({ subtotal }) => ({ qty: 1, unitPrice: subtotal }));
   return {
     ...row,

@@ -13,6 +13,7 @@ import {
 import type { BusinessActor, BusinessContext } from '../../common/access/actor';
 import { invalid } from '../../common/api-error';
 import { Clock } from '../../common/clock';
+import { checkPeriod } from '../../common/period';
 import { MachineListService } from '../../machines/fleet/machine-list.service';
 import { TodayRepository } from './today.repository';
 
@@ -38,7 +39,7 @@ export class TodayService {
   ): Promise<Page<MachineAvailability>> {
     const today = this.clock.today(business.timeZone);
     const { from = today, to = addDays(from, 27), ...filter } = query;
-    if (to < from) throw invalid({ to: 'The last day must not be before the first.' });
+    checkPeriod({ from, to });
     if (daysBetween(from, to) >= LONGEST_CHART_DAYS)
       throw invalid({ to: `Ask for at most ${LONGEST_CHART_DAYS} days.` });
     const { items, nextCursor } = await this.machines.page(business, { ...filter, sort: 'name' });

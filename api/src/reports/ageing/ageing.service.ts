@@ -11,8 +11,8 @@ import {
 } from '@rigyard/core';
 import type { BusinessContext } from '../../common/access/actor';
 import { Clock } from '../../common/clock';
+import { figure, listAsCsv, type Columns } from '../../common/list-as-csv';
 import { pageOf, windowOf } from '../../common/paging';
-import { figure, listAsCsv, type Columns } from '../list-as-csv';
 import { AgeingRepository, type OwedByAge } from './ageing.repository';
 
 const balanceOf = (rows: { balance: Money }[]): Money => sumOf(rows.map(({ balance }) => balance));

@@ -1,7 +1,7 @@
 import type { Day, Page, PageQuery } from '@rigyard/core';
-import { checkPeriod, type Period } from '../../billing/ledger-scope';
 import { pageOf, windowOf } from '../../common/paging';
-import type { BookWindow } from './movements.repository';
+import { checkPeriod, type Period } from '../../common/period';
+import type { BookWindow } from './book-window.sql';
 
 /** A page of movements, each of which gives any number of items. */
 export async function bookPage<Row extends { date: Day; seq: number }, Item>(

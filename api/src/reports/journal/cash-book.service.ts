@@ -10,9 +10,9 @@ import {
   type CashBookTotals,
   type Page,
 } from '@rigyard/core';
-import { checkPeriod } from '../../billing/ledger-scope';
 import type { BusinessContext } from '../../common/access/actor';
-import { figure, listAsCsv, type Columns } from '../list-as-csv';
+import { figure, listAsCsv, type Columns } from '../../common/list-as-csv';
+import { checkPeriod } from '../../common/period';
 import { MovementSumsRepository } from '../movement-sums.repository';
 import { bookPage } from './book-page';
 import { MovementsRepository } from './movements.repository';

@@ -17,11 +17,13 @@ import {
   type XeroQuery,
 } from '@rigyard/core';
 import type { BusinessContext } from '../../common/access/actor';
+import { figure, listAsCsv, type Columns } from '../../common/list-as-csv';
 import { requireAsShown } from '../../common/writes/shown';
-import { figure, listAsCsv, type Columns } from '../list-as-csv';
 import { AccountNamesRepository } from './account-names.repository';
 import { bookPage } from './book-page';
-import { MovementsRepository, type MovementRow, type SaleRow } from './movements.repository';
+import { MovementsRepository } from './movements.repository';
+import type { MovementRow } from './movements.sql';
+import { SalesRepository, type SaleRow } from './sales.repository';
 
 const journalColumns = (
   names: AccountNames,
@@ -65,6 +67,7 @@ export class JournalService {
   constructor(
     private readonly movements: MovementsRepository,
     private readonly names: AccountNamesRepository,
+    private readonly sales: SalesRepository,
   ) {}
 
   accountNames(businessId: string): Promise<AccountNames> {
@@ -98,7 +101,7 @@ export class JournalService {
     return listAsCsv('xero-invoices.csv', xeroColumns(query), (paging) =>
       bookPage(
         { ...query, ...paging },
-        (window) => this.movements.sales(businessId, query, window),
+        (window) => this.sales.page(businessId, query, window),
         (sale) => xeroLines(sale, query).map((line) => ({ sale, line })),
       ),
     );

@@ -1,6 +1,6 @@
 import type { StreamableFile } from '@nestjs/common';
 import { moneyToText, type Money, type Page, type PageQuery } from '@rigyard/core';
-import { csvFile, Figure, type CsvRow } from '../common/csv';
+import { csvFile, Figure, type CsvRow } from './csv';
 
 // Small enough that other people's requests get their turn between batches.
 const BATCH_ROWS = 500;
