@@ -15,6 +15,7 @@ import {
   type Row,
   type Tables,
 } from '../database/sql';
+import { ON_MARKET } from '../machines/machine.sql';
 import { anyMachineLike } from './rating.sql';
 import type { RatingRow, Subject } from './ratings.repository';
 import { RATING_SCORE } from './tally.sql';
@@ -107,12 +108,11 @@ export class TalliesRepository {
     return this.db.any(
       qb
         .selectFrom('machines as m')
+        .innerJoin('businesses as b', 'b.id', 'm.business_id')
         .leftJoin('rating_tallies as t', 't.subject_id', 'm.id')
         .select('m.id')
         .where('m.id', '=', machineId)
-        .where((eb) =>
-          eb('t.count', '>', 0).or(eb('m.listed', '=', true).and('m.status', '<>', 'archived')),
-        ),
+        .where((eb) => eb('t.count', '>', 0).or(ON_MARKET)),
     );
   }
 

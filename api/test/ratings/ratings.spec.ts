@@ -67,6 +67,17 @@ test('a stranger learns nothing of a machine that is neither listed nor rated', 
   expect((await ok(owner.get(ratings))).name).toBe(machine.name);
 });
 
+test.each(['take-down-listing', 'suspend-business'])(
+  'nor of an unrated one after %s',
+  async (act) => {
+    const { owner, renter, machine } = await yard();
+    const ratings = `/machines/${machine.id}/ratings`;
+    await run(act, act === 'suspend-business' ? owner.business.id : machine.id);
+    await renter.get(ratings).expect(404);
+    expect((await ok(owner.get(ratings))).name).toBe(machine.name);
+  },
+);
+
 test('an unpaid rental and bad input are refused, and a comment is counted in code points', async () => {
   const { owner, renter, machine, complete, rate } = await yard();
   const unpaid = await rentalIn('returned', owner, renter, await addListing(owner));
