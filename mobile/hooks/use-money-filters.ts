@@ -8,9 +8,9 @@ type Params = Partial<Record<(typeof NAMES)[number], string>>;
 
 export const NO_FILTERS: Params = Object.fromEntries(NAMES.map((name) => [name, undefined]));
 
-export interface MoneyFilters extends Pick<
-  Params,
-  'q' | 'state' | 'kind' | 'customer' | 'customerName'
+export interface MoneyFilters extends Record<
+  'q' | 'state' | 'kind' | 'customer' | 'customerName',
+  string | undefined
 > {
   method: PaymentMethod | undefined;
   period: PeriodQuery;
@@ -25,6 +25,7 @@ export function useMoneyFilters(): MoneyFilters {
   return {
     q: textOf('q'),
     state: textOf('state'),
+    kind: textOf('kind'),
     customer: textOf('customer'),
     customerName: textOf('customerName'),
     method: PAYMENT_METHODS.find((method) => method === params.method),

@@ -190,3 +190,12 @@ test('the ledger never shows the totals of other filters, and says when they fai
   await settle();
   expect(screen.getByText('The totals could not be loaded')).toBeTruthy();
 });
+
+test("the ledger's Kind narrows its rows and their totals", async () => {
+  await openApp('/payments', { api: { [`GET ${YARD}/ledger`]: pageOf() } });
+  await press('Kind');
+  await press('Refund');
+  for (const list of ['ledger', 'ledger-totals'])
+    expect(sentTo(`GET ${YARD}/${list}`).at(-1).params.kind).toBe('refund');
+  expect(screen.getByRole('button', { name: 'Kind: Refund' })).toBeTruthy();
+});
