@@ -79,6 +79,22 @@ test('lasting storage is asked for once signed in, and its failure stops nothing
   expect(await timesAsked()).toBe(1);
 });
 
+test('an accent stands over its own letter', async ({ openApp }) => {
+  const page = await openApp(undefined, '/sign-in');
+  await expect(heading(page)).toHaveText('Sign in');
+  const overhanging = await page.evaluate(async (letters) => {
+    const brush = document.createElement('canvas').getContext('2d');
+    brush.font = '100px Inter_400Regular';
+    await document.fonts.load(brush.font, letters);
+    return [...letters].filter((letter) => {
+      // Within a word, the font of its plain letters is tried first.
+      const { actualBoundingBoxRight, width } = brush.measureText(`M${letter}`);
+      return actualBoundingBoxRight > width;
+    });
+  }, 'ëéāŌūśğễЙέ');
+  expect(overhanging).toEqual([]);
+});
+
 test('a photo is turned upright and shrunk, and what is transparent becomes white', async ({
   server,
   openApp,

@@ -29,7 +29,10 @@ writeFileSync(join(output, 'Ionicons.json'), JSON.stringify(icons));
 write('Ionicons.woff2', `${ICONS}/Fonts/Ionicons.ttf`, Object.values(icons), []);
 
 // Every letter stays. Fractions and the other alternate shapes that no style asks for go.
-const everyLetter = Array.from({ length: 0x10000 }, (_, code) => code);
+// So do loose accents, or a browser would build ā from them without the table that places them.
+const everyLetter = Array.from({ length: 0x10000 }, (_, code) => code).filter(
+  (code) => !/\p{M}/u.test(String.fromCodePoint(code)),
+);
 for (const weight of [400, 600, 800]) {
   const name = `inter-latin-${weight}-normal.woff2`;
   write(name, `@fontsource/inter/files/${name}`, everyLetter, ['calt', 'kern', 'tnum']);
