@@ -29,7 +29,7 @@ export function useRecord<Data>(
   const query = useQuery<Data>({
     ...options,
     queryFn: () => fetch(),
-    refetchInterval: pollMs && (({ state }) => pollMs(state.data)),
+    refetchInterval: pollMs && (({ state }) => options.meta.isShown && pollMs(state.data)),
     placeholderData: (previous, before) =>
       keepPrevious && differInFilters(options.queryKey, before?.queryKey) ? previous : undefined,
   });

@@ -38,15 +38,19 @@ export function useScreenQuery(key: QueryKey, isWanted = true): ScreenQuery {
       meta.isShown = navigation.isFocused();
       const cache = queryClient.getQueryCache();
       const query = cache.get(hash);
+      const own = query?.observers.find(({ options }) => options.meta === meta);
+      // Its polling starts or stops, and the offline banner looks again at what is on screen.
+      own?.setOptions(own.options);
       if (query) cache.notify({ type: 'observerResultsUpdated', query });
       if (!meta.isShown) return;
       refreshMeNowAndThen();
       // A screen is not told when its entry is removed.
-      if (!query?.observers.some(({ options }) => options.meta === meta)) rejoinCache();
-      else if (isEnabled) {
-        const own = { predicate: (each: unknown) => each === query };
-        void queryClient.refetchQueries(own, { cancelRefetch: false });
-      }
+      if (!own) rejoinCache();
+      else if (isEnabled)
+        void queryClient.refetchQueries(
+          { predicate: (each) => each === query },
+          { cancelRefetch: false },
+        );
     };
     const follow = (): void => afterPaint(catchUp);
     const stops = [navigation.addListener('focus', follow), navigation.addListener('blur', follow)];

@@ -1,6 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import * as Print from 'expo-print';
+import { router } from '@/lib/navigation';
 import {
+  act,
   cannedApi,
   openApp,
   pageOf,
@@ -103,6 +105,18 @@ test('a pending payment is not counted, and its failure is shown when it comes',
   await settle(2000);
   expect(screen.getByText('Card payment failed')).toBeTruthy();
   expect(screen.getByRole('button', { name: 'Pay by card' })).toBeTruthy();
+});
+
+test('an open invoice is watched only while it is in front', async () => {
+  await openInvoice(bill(), 'renter');
+  act(() => router.push('/waiting'));
+  await settle();
+  await settle(30_000);
+  expect(sentTo(`GET ${PATH}`)).toHaveLength(1);
+  await press('Back');
+  cannedApi.sent = [];
+  await settle(10_000);
+  expect(sentTo(`GET ${PATH}`)).toHaveLength(1);
 });
 
 test('with no gateway there is no Pay by card, and the bill says how to pay', async () => {
