@@ -93,7 +93,7 @@ describe('fleet files', () => {
     const answer = ({ params }) => ({
       ...{ saved: !params.preview, machines: [DIGGER], problems, skipped: [], warnings: [] },
       differences: [],
-      columns: [{ heading: 'Price', field: null, example: '84,000' }],
+      columns: [{ place: 0, heading: 'Price', field: null, example: '84,000' }],
       counts: { machines: 1, problems: problems.length, skipped: 0, differences: 0, warnings: 0 },
     });
     await openApp('/machines/import', { api: { [route]: answer } });

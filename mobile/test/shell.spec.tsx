@@ -1,5 +1,7 @@
 import { fireEvent } from '@testing-library/react-native';
 import { DeviceEventEmitter, Platform } from 'react-native';
+import { SCREENS } from '@/app/routes';
+import { isWithin, sectionsFor } from '@/components/navigation/sections';
 import { router } from '@/lib/navigation';
 import { queryClient, refetchVisible } from '@/store/query-client';
 import {
@@ -34,6 +36,14 @@ describe('the shell', () => {
       .getAllByRole('link')
       .map((link) => link.findAllByType('Text').at(-1).props.children);
     expect(titles.join(', ')).toBe(`Dashboard, ${sections}, Notifications, Settings`);
+  });
+
+  test('the drawer marks a section for every screen that it stands beside', () => {
+    const unmarked = Object.entries(SCREENS)
+      .filter(([, entry]) => !['signedOut', 'root'].includes(entry.in))
+      .map(([path]) => path)
+      .filter((path) => !sectionsFor('owner').some((section) => isWithin(section, path)));
+    expect(unmarked).toEqual(['/waiting', '/join', '/setup']);
   });
 
   test('a screen makes room for the keyboard, and takes all of it back', async () => {
