@@ -66,7 +66,7 @@ it("looks up only a few of one account's crowd of requests at a time", async () 
   const find = jest.fn(() => opened);
   const crowd = Array.from({ length: 100 }, () => turns.admit(owner.id, find));
   await addMachine(neighbour);
-  expect(find).toHaveBeenCalledTimes(16);
+  expect(find).toHaveBeenCalledTimes(12);
   open();
   await Promise.all(crowd);
   expect(find).toHaveBeenCalledTimes(100);

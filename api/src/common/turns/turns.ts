@@ -35,7 +35,7 @@ export class Turns {
     atOnce: { each: 1, all: 16 },
     places: { each: 32, all: 512 },
   });
-  private readonly admissions = eachBusiness('requests', ADMITTED_AT_ONCE, 2000);
+  private readonly admissions = eachBusiness('requests', 4, 2000);
   private readonly beingAdmitted = new Map<string, number>();
   private readonly writing = new WeakSet<ApiRequest>();
 
