@@ -1,21 +1,21 @@
-import {
-  LIMITS,
-  type ByCurrency,
-  type CreateInvoiceRequest,
-  type CreditRequest,
-  type HistoryEntry,
-  type Invoice,
-  type InvoiceListQuery,
-  type InvoiceSummary,
-  type InvoiceTotals,
-  type Page,
-  type SendInvoiceRequest,
-  type SettleDepositRequest,
-  type UpdateInvoiceRequest,
-  type VoidInvoiceRequest,
-  type WriteOffRequest,
+import type {
+  ByCurrency,
+  CreateInvoiceRequest,
+  CreditRequest,
+  HistoryEntry,
+  Invoice,
+  InvoiceListQuery,
+  InvoiceSummary,
+  InvoiceTotals,
+  Page,
+  SendInvoiceRequest,
+  SettleDepositRequest,
+  UpdateInvoiceRequest,
+  VoidInvoiceRequest,
+  WriteOffRequest,
 } from '@rigyard/core';
 import { api, write, type WriteRequest } from './client';
+import { getWholeList } from './pages';
 
 /** Whose records: a business's or, for null, the person's own as a customer. */
 export const ledgerPathOf = (businessId: string | null): string =>
@@ -36,18 +36,6 @@ export const getInvoiceTotals = (
   api.get(`${ledgerPathOf(businessId)}/invoice-totals`, query);
 
 export const getInvoice = (id: string): Promise<Invoice> => api.get(invoicePath(id));
-
-/** Every page of a list that must be checked whole. */
-export async function getWholeList<Item>(path: string): Promise<Item[]> {
-  const items: Item[] = [];
-  let cursor: string | undefined;
-  do {
-    const page = await api.get<Page<Item>>(path, { limit: LIMITS.pageRows, cursor });
-    items.push(...page.items);
-    cursor = page.nextCursor ?? undefined;
-  } while (cursor);
-  return items;
-}
 
 export const getWholeHistory = (id: string): Promise<HistoryEntry[]> =>
   getWholeList(`${invoicePath(id)}/history`);

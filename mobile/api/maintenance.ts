@@ -1,7 +1,7 @@
 import type { MaintenanceRecord, Page } from '@rigyard/core';
 import { api } from './client';
 
-// Changes go through the queue: see queued.ts.
+// Changes go through the queue: see store/queue/handlers.
 
 export const listMaintenance = (
   machineId: string,

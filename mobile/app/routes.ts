@@ -1,3 +1,4 @@
+import { MONEY_FILTERS } from '@/hooks/use-money-filters';
 import type { NavigatorEntry, ScreenEntry } from '@/lib/navigation/table';
 import Customers from './(app)/(sections)/customers';
 import Dashboard from './(app)/(sections)/index';
@@ -86,16 +87,6 @@ export const NAVIGATORS = {
 } as const satisfies Record<string, NavigatorEntry>;
 
 const ORDER = ['sort', 'direction'] as const;
-const MONEY_FILTERS = [
-  'q',
-  'state',
-  'kind',
-  'method',
-  'customer',
-  'customerName',
-  'from',
-  'to',
-] as const;
 
 /** Every address of the app. Navigators, links and the types of both come from this table. */
 export const SCREENS = {

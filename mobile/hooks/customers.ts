@@ -9,7 +9,7 @@ import {
 } from '@rigyard/core';
 import { useEffect, useState } from 'react';
 import * as customers from '@/api/customers';
-import { useConnectionStore } from '@/store/connection';
+import { useIsOffline } from '@/store/connection';
 import { customerCopy, refreshCustomerCopy } from '@/store/customer-copy';
 import { VIEWS_OF, type Touched } from '@/store/query-keys';
 import { usePagedList, type PagedList } from './use-paged-list';
@@ -27,7 +27,7 @@ export function useCustomers(
   const list = usePagedList(['customers', businessId, query], (cursor) =>
     customers.listCustomers(businessId, { ...query, cursor }),
   );
-  const isOffline = useConnectionStore((connection) => connection.isOffline);
+  const isOffline = useIsOffline();
   const copy = isOffline && (!list.first || list.isOutdated) && customerCopy(businessId);
   if (!copy) return list;
   const items = filterCustomers(copy, query);

@@ -3,51 +3,20 @@ import {
   LIMITS,
   machineLabelsDocument,
   serviceHistoryDocument,
-  type Business,
   type FleetImportQuery,
   type ImportResult,
-  type Page,
 } from '@rigyard/core';
-import { useMutation } from '@tanstack/react-query';
 import { listLabels } from '@/api/fleet-files';
 import { getMachine } from '@/api/machines';
 import { listMaintenance } from '@/api/maintenance';
+import { everyRow } from '@/api/pages';
 import { ApiFailure } from '@/lib/server/failure';
 import { printDocument, savePdf } from '@/lib/files/print';
-import { saveServerFile } from '@/lib/files/save-file';
 import { VIEWS_OF } from '@/store/query-keys';
+import { useFileTask, type FileTask } from './use-file-task';
 import { useImport, type SheetImport } from './use-import';
 import { useBusiness, useToday } from './use-session';
 import { pick, useWrite } from './use-write';
-
-/** Something fetched and then saved or printed. */
-export interface FileTask {
-  start: () => void;
-  isBusy: boolean;
-  error: Error | null;
-}
-
-export function useFileTask(work: (business: Business) => Promise<void>): FileTask {
-  const { business } = useBusiness();
-  const { mutate, isPending, error } = useMutation({ networkMode: 'always', mutationFn: work });
-  return { start: () => business && mutate(business), isBusy: isPending, error };
-}
-
-export async function everyRow<Row>(
-  fetchPage: (cursor?: string) => Promise<Page<Row>>,
-): Promise<Row[]> {
-  const rows: Row[] = [];
-  let cursor: string | undefined;
-  do {
-    const page = await fetchPage(cursor);
-    rows.push(...page.items);
-    cursor = page.nextCursor ?? undefined;
-  } while (cursor);
-  return rows;
-}
-
-export const useBusinessCsv = (name: `${string}.csv`): FileTask =>
-  useFileTask(({ id }) => saveServerFile(`/businesses/${id}/${name}`, name));
 
 const NOTHING_TO_LABEL = new ApiFailure({
   code: 'wrong_state',

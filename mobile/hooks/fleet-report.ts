@@ -1,7 +1,8 @@
 import type { FleetReportRow, PeriodQuery } from '@rigyard/core';
 import { listFleetReport } from '@/api/machine-details';
+import { everyRow } from '@/api/pages';
 import { saveServerFile } from '@/lib/files/save-file';
-import { everyRow, useFileTask, type FileTask } from './fleet-files';
+import { useFileTask, type FileTask } from './use-file-task';
 import { useRecord, type Loaded } from './use-record';
 
 export const useFleetReport = (businessId: string, period: PeriodQuery): Loaded<FleetReportRow[]> =>

@@ -9,15 +9,8 @@ import {
   type Payment,
   type SettleHeldRequest,
 } from '@rigyard/core';
-import {
-  applyHeld,
-  getCheckedHeld,
-  getHeld,
-  getHeldTotals,
-  listHeld,
-  settleHeld,
-  type CheckedHeld,
-} from '@/api/held';
+import { getCheckedHeld, type CheckedHeld } from '@/api/checked-held';
+import { applyHeld, getHeld, getHeldTotals, listHeld, settleHeld } from '@/api/held';
 import { figuresOf, touchedByMoney } from './invoices';
 import { usePagedList, type PagedList } from './use-paged-list';
 import { useRecord, type Loaded } from './use-record';

@@ -9,7 +9,7 @@ import {
 } from '@/api/machine-documents';
 import { handOverFile } from '@/lib/files/hand-over';
 import { VIEWS_OF } from '@/store/query-keys';
-import { useFileTask, type FileTask } from './fleet-files';
+import { useFileTask, type FileTask } from './use-file-task';
 import { usePagedList, type PagedList } from './use-paged-list';
 import { pick, useWrite, type Write } from './use-write';
 

@@ -11,7 +11,7 @@ import { useMemo } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 import { listDue } from '@/api/machine-details';
 import { hidesRecord } from '@/lib/server/failure';
-import { useConnectionStore } from '@/store/connection';
+import { useIsOffline } from '@/store/connection';
 import { fetchMachine, fetchMachinePage, findInFleets, fleetKey } from '@/store/fleet-copy';
 import type { FleetCopy } from '@/store/fleet-copy';
 import { machinesWith, type ShownMachine } from '@/store/queue/overlay';
@@ -39,7 +39,7 @@ const useFleetCopy = (businessId?: string): FleetCopy | undefined =>
 export function useMachines(filter: MachineFilter): PagedList<ShownMachine> {
   const businessId = useBusiness().business?.id;
   const today = useToday();
-  const isOffline = useConnectionStore((connection) => connection.isOffline);
+  const isOffline = useIsOffline();
   const filterKey = hashKey([filter]);
   const list = usePagedList(
     [...KEYS.machineLists(businessId), filterKey],
@@ -93,7 +93,7 @@ export function useKnownFleet(): { machines: ShownMachine[]; isWhole: boolean } 
 export function useDueList(): PagedList<MaintenanceDue> {
   const businessId = useBusiness().business?.id ?? '';
   const today = useToday();
-  const isOffline = useConnectionStore((connection) => connection.isOffline);
+  const isOffline = useIsOffline();
   const list = usePagedList(KEYS.due(businessId), (cursor) => listDue(businessId, cursor));
   const { machines, isWhole } = useKnownFleet();
 

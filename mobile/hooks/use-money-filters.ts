@@ -2,11 +2,22 @@ import { PAYMENT_METHODS, type PaymentMethod, type PeriodQuery } from '@rigyard/
 import { router, useParams } from '@/lib/navigation';
 import { periodIn } from '@/lib/periods';
 
-const NAMES = ['q', 'state', 'kind', 'method', 'customer', 'customerName', 'from', 'to'] as const;
+export const MONEY_FILTERS = [
+  'q',
+  'state',
+  'kind',
+  'method',
+  'customer',
+  'customerName',
+  'from',
+  'to',
+] as const;
 
-type Params = Partial<Record<(typeof NAMES)[number], string>>;
+type Params = Partial<Record<(typeof MONEY_FILTERS)[number], string>>;
 
-export const NO_FILTERS: Params = Object.fromEntries(NAMES.map((name) => [name, undefined]));
+export const NO_FILTERS: Params = Object.fromEntries(
+  MONEY_FILTERS.map((name) => [name, undefined]),
+);
 
 export interface MoneyFilters extends Record<
   'q' | 'state' | 'kind' | 'customer' | 'customerName',

@@ -2,7 +2,7 @@ import { notifyManager } from '@tanstack/react-query';
 import dayjs from 'dayjs';
 import relativeTime from 'dayjs/plugin/relativeTime';
 import { useSyncExternalStore } from 'react';
-import { useConnectionStore } from '@/store/connection';
+import { useConnectionStore, useIsOffline } from '@/store/connection';
 import { queryClient } from '@/store/query-client';
 import { useEachMinute } from './use-each-minute';
 
@@ -30,7 +30,7 @@ export interface Offline {
 }
 
 export function useOffline(): Offline {
-  const isOffline = useConnectionStore((connection) => connection.isOffline);
+  const isOffline = useIsOffline();
   const fetchedAt = useSyncExternalStore(onCacheChange, oldestOnScreen);
   const age = useEachMinute((now) => (fetchedAt === null ? null : dayjs(fetchedAt).from(now)));
   return { isOffline, age };

@@ -1,11 +1,11 @@
 import { useState } from 'react';
-import { useConnectionStore } from '@/store/connection';
+import { useIsOffline } from '@/store/connection';
 
 /** The first address that has not failed. All are tried again when the connection comes back. */
 export function usePhotoSource(
   ...uris: (string | null | undefined)[]
 ): [uri: string | undefined, onError: () => void] {
-  const isOffline = useConnectionStore((connection) => connection.isOffline);
+  const isOffline = useIsOffline();
   const [failed, setFailed] = useState<unknown[]>([]);
   const [wasOffline, setWasOffline] = useState(isOffline);
   if (wasOffline !== isOffline) {

@@ -75,10 +75,14 @@ const ADDED_FIELDS: Addition[] = [
     phone: '',
     terms: '',
     logoUrl: null,
+    phoneIsPublic: false,
+    addressIsPublic: false,
+    closedThrough: null,
   })),
   added<InvoiceSummary>(['invoice.invoice', 'invoices.pages.items'], (old) => ({
     customerId: null,
     accountUserId: old.customerUserId,
+    writtenOff: 0,
   })),
   added<Invoice>(['invoice.invoice'], () => ({ daysToPay: null })),
   added<Customer>(['customers.pages.items'], ({ key }) => ({
@@ -93,6 +97,8 @@ const ADDED_FIELDS: Addition[] = [
     daysToPay: null,
     taxRatePct: null,
     notes: '',
+    credit: 0,
+    deposits: 0,
     listed: true,
     archived: false,
     createdAt: new Date(0).toISOString(),
@@ -102,6 +108,11 @@ const ADDED_FIELDS: Addition[] = [
     monthlyRate: null,
     inWorkshop: false,
     workshopUntil: null,
+    typeName: '',
+    businessRatingAvg: 0,
+    businessRatingCount: 0,
+    distanceKm: null,
+    available: 1,
   })),
   added<Rental>(['rental', 'rentals.pages.items'], (old) => ({
     ...NOTHING_OUTSTANDING,
@@ -126,17 +137,6 @@ const ADDED_FIELDS: Addition[] = [
   added<BusinessDetails>(['business-details'], () => ({
     nextInvoiceNumber: 1,
     numberingLocked: true,
-  })),
-  added<Business>(['me.memberships.business', 'business-details'], () => ({
-    phoneIsPublic: false,
-    addressIsPublic: false,
-  })),
-  added<Listing>(['listing', 'listings.pages.items'], () => ({
-    typeName: '',
-    businessRatingAvg: 0,
-    businessRatingCount: 0,
-    distanceKm: null,
-    available: 1,
   })),
   added<ListingDetail>(['listing'], () => ({ description: '' })),
   added<Rating>(['rating', 'ratings.pages.items'], (old) => ({
@@ -165,11 +165,8 @@ const ADDED_FIELDS: Addition[] = [
   added<OwnMembership>(['me.memberships'], () => ({ isOnlyOwner: false })),
   added<Membership>(['me.memberships', 'team.pages.items'], () => ({ inviteMail: null })),
   added<AppNotification>(['notifications.pages.items'], () => ({ businessName: null })),
-  added<Business>(['me.memberships.business', 'business-details'], () => ({ closedThrough: null })),
-  added<InvoiceSummary>(['invoice.invoice', 'invoices.pages.items'], () => ({ writtenOff: 0 })),
   added<Payment>(['invoice.invoice.payments'], () => ({ receiptId: null })),
   added<HistoryEntry>(['invoice.entries'], () => ({ receiptId: null, mistake: false })),
-  added<Customer>(['customers.pages.items'], () => ({ credit: 0, deposits: 0 })),
 ];
 
 function filled(value: unknown, path: string[], defaults: Addition['defaults']): unknown {

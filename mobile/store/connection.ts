@@ -9,6 +9,8 @@ interface ConnectionState {
 
 export const useConnectionStore = create<ConnectionState>(() => ({ isOffline: false }));
 
+export const useIsOffline = (): boolean => useConnectionStore(({ isOffline }) => isOffline);
+
 export function setReachable(reachable: boolean): void {
   if (useConnectionStore.getState().isOffline === reachable) {
     useConnectionStore.setState({ isOffline: !reachable });

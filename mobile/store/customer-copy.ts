@@ -2,13 +2,13 @@ import { LIMITS, type Customer, type Page } from '@rigyard/core';
 import type { InfiniteData, QueryKey } from '@tanstack/react-query';
 import { listCustomers } from '@/api/customers';
 import { accountKey, queryClient } from './query-client';
-import { userIdOf, useSessionStore } from './session';
+import { currentUserId } from './session';
 
 const MOST_CUSTOMERS = 1000;
 const FRESH_MS = 5 * 60_000;
 
 const keyOf = (businessId: string): QueryKey =>
-  accountKey(userIdOf(useSessionStore.getState()), ['customers', businessId, { isCopy: true }]);
+  accountKey(currentUserId(), ['customers', businessId, { isCopy: true }]);
 
 /** Reads the customers in the background, so that they can be looked up with no signal. */
 export const refreshCustomerCopy = (businessId: string): Promise<void> =>

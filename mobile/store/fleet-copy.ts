@@ -3,7 +3,7 @@ import type { QueryKey } from '@tanstack/react-query';
 import { getMachine, listMachines } from '@/api/machines';
 import { hidesRecord, toFailure } from '@/lib/server/failure';
 import { accountKey, queryClient } from './query-client';
-import { userIdOf, useSessionStore } from './session';
+import { currentUserId, useSessionStore } from './session';
 
 /** The latest known state of every machine of a business, newest first, for use with no signal. */
 export interface FleetCopy {
@@ -20,8 +20,6 @@ const FRESH_MS_A_PAGE = 30_000;
 type Change = (machines: Machine[]) => Machine[];
 
 export const fleetKey = (businessId?: string): QueryKey => ['fleet', businessId];
-
-const currentUserId = (): string | null => userIdOf(useSessionStore.getState());
 
 const ownKey = (businessId: string): QueryKey => accountKey(currentUserId(), fleetKey(businessId));
 

@@ -13,7 +13,7 @@ import {
 } from '@/lib/server/failure';
 import { keysUnder, readStored, removeUnder, writeDurably } from '@/lib/storage/stored';
 import { refetchVisible } from './query-client';
-import { userIdOf, useSessionStore } from './session';
+import { currentUserId, userIdOf, useSessionStore } from './session';
 
 /** One write that a person asked for. Its key stays on the device until its outcome is known. */
 export interface Intent {
@@ -132,7 +132,7 @@ export async function sendOnce<Answer>(
 ): Promise<Answer> {
   setState({ reports: [] });
   await requireNoEarlierTry(what);
-  const intent = { userId: userIdOf(useSessionStore.getState()) ?? '', key: newId(), what };
+  const intent = { userId: currentUserId() ?? '', key: newId(), what };
   await writeDurably(slotOf(intent), what);
   try {
     return await sendAndFindOut(intent, request, formClosed);

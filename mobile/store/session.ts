@@ -39,6 +39,8 @@ export const useSessionStore = create<SessionState>(() => ({
 
 export const userIdOf = ({ me }: Pick<Account, 'me'>): string | null => me?.user.id ?? null;
 
+export const currentUserId = (): string | null => userIdOf(useSessionStore.getState());
+
 export const membershipIn = (
   { me }: Pick<Account, 'me'>,
   businessId: string | null | undefined,

@@ -8,21 +8,20 @@ import {
 import { useState, type ReactElement } from 'react';
 import { WriteButton } from '@/components/actions/WriteButton';
 import {
-  useField,
   useRequestForm,
   YardForm,
   YardMoneyField,
+  YardSegmentsField,
   YardSubmit,
   YardTextField,
 } from '@/components/form';
-import { optionsOf } from '@/components/machines/options';
 import { withPermission } from '@/components/navigation/withPermission';
 import {
+  optionsOf,
   YardIconButton,
   YardList,
   YardRow,
   YardScreen,
-  YardSegments,
   YardSheet,
   YardText,
 } from '@/components/ui';
@@ -30,11 +29,6 @@ import { useDeleteSavedCharge, useSaveCharge, useSavedCharges } from '@/hooks/sa
 import { useBusiness } from '@/hooks/use-session';
 
 const KINDS = optionsOf(SAVED_CHARGE_KIND_LABELS);
-
-function KindField(): ReactElement {
-  const { value, onChange } = useField('kind');
-  return <YardSegments label="Kind of charge" options={KINDS} value={value} onChange={onChange} />;
-}
 
 interface FormProps {
   business: Business;
@@ -52,7 +46,7 @@ function ChargeForm({ business, charge, onDone }: FormProps): ReactElement {
   });
   return (
     <YardForm form={form}>
-      <KindField />
+      <YardSegmentsField name="kind" label="Kind of charge" options={KINDS} />
       <YardTextField name="description" label="Description" placeholder="Delivery, each way" />
       <YardMoneyField name="unitPrice" label="Unit price" currency={business.currency} />
       <YardSubmit label="Save" />

@@ -1,13 +1,13 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useSubmission } from '@/components/form';
-import { YardConfirmSheet } from '@/components/ui';
+import { YardConfirmSheet, YardText } from '@/components/ui';
 import type { Write } from '@/hooks/use-write';
 
 interface Props {
   title: string;
   write: Pick<Write, 'failure' | 'reset'>;
-  /** The record as it now is. */
-  children: ReactNode;
+  /** The record as it now is. Without it, the values that clash are shown. */
+  children?: ReactNode;
 }
 
 /** Goes in a form that edits a record, whose own fields hide what someone else has saved meanwhile. */
@@ -24,7 +24,9 @@ export function ConflictSheet({ title, write, children }: Props): ReactElement {
       onConfirm={() => void submit()}
       onClose={write.reset}
     >
-      {children}
+      {children ?? (
+        <YardText>{Object.values(write.failure?.details?.theirs ?? {}).join('\n')}</YardText>
+      )}
     </YardConfirmSheet>
   );
 }

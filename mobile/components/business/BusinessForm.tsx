@@ -1,4 +1,4 @@
-import { CreateBusinessRequest, type Business } from '@rigyard/core';
+import { CreateBusinessRequest, diffEdit, type Business } from '@rigyard/core';
 import { useState, type ReactElement } from 'react';
 import { ConflictSheet } from '@/components/actions/ConflictSheet';
 import {
@@ -25,10 +25,7 @@ export function BusinessForm({ business }: { business: Business }): ReactElement
     values: opened,
     async onSubmit(request) {
       // Only what changed, so that a colleague's edit to another field stands.
-      const changes = Object.entries(request).filter(
-        ([name, value]) => value !== Reflect.get(opened, name),
-      );
-      await update.run(Object.fromEntries(changes));
+      await update.run(diffEdit(opened, request).changes);
       toast(request.currency === opened.currency ? 'Saved' : 'Saved. No price was converted.');
       goBack('/settings');
     },
@@ -98,9 +95,7 @@ export function BusinessForm({ business }: { business: Business }): ReactElement
           <YardToggleField name="addressIsPublic" label="Show the address too" />
         </YardSection>
       </YardScreen>
-      <ConflictSheet title="The details have changed" write={update}>
-        <YardText>{Object.values(update.failure?.details?.theirs ?? {}).join('\n')}</YardText>
-      </ConflictSheet>
+      <ConflictSheet title="The details have changed" write={update} />
     </YardForm>
   );
 }

@@ -9,7 +9,8 @@ import {
 import type { ReactElement } from 'react';
 import { useFieldValue, useRequestForm, YardDateField, YardForm } from '@/components/form';
 import { placesOfChosen, sendHandovers } from '@/components/handovers/send-handovers';
-import { HandoverFields, HandoverSubmit } from '@/components/rentals/HandoverFields';
+import { MeterSubmit } from '@/components/machines/MeterQuestion';
+import { HandoverFields } from '@/components/rentals/HandoverFields';
 import { YardNotice } from '@/components/ui';
 import { useContractStep } from '@/hooks/contracts';
 import { useMeterQuestion } from '@/hooks/use-meter-question';
@@ -73,7 +74,7 @@ export function CheckOutForm({ contract, rentals, onDone }: StepProps): ReactEle
         )}
       </ChosenRentalsField>
       <YardDateField name="on" label="Went out" placeholder="Today" max={today} clearable />
-      <HandoverSubmit label="Confirm check-out" meter={meter} />
+      <MeterSubmit label="Confirm check-out" meter={meter} />
     </YardForm>
   );
 }

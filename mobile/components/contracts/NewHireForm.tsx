@@ -12,7 +12,13 @@ import {
 } from '@rigyard/core';
 import type { ReactElement } from 'react';
 import { CustomerField } from '@/components/customers/CustomerField';
-import { useFieldValue, useRequestForm, YardForm, YardSubmit } from '@/components/form';
+import {
+  isPricedLine,
+  useFieldValue,
+  useRequestForm,
+  YardForm,
+  YardSubmit,
+} from '@/components/form';
 import { sendHandovers } from '@/components/handovers/send-handovers';
 import { Sums } from '@/components/ledger/Sums';
 import { MeterQuestion } from '@/components/machines/MeterQuestion';
@@ -90,9 +96,7 @@ export function NewHireForm({ business, customerId, machineId, from }: Props): R
   const rates = (useFieldValue(form, 'machines') ?? []).flatMap((line) =>
     fleet.filter(({ id }) => id === line.machineId).map((machine) => typedRates(machine, line)),
   );
-  const charges = (useFieldValue(form, 'charges') ?? []).filter(
-    ({ qty, unitPrice }) => typeof qty === 'number' && typeof unitPrice === 'number',
-  );
+  const charges = (useFieldValue(form, 'charges') ?? []).filter(isPricedLine);
   const taxRatePct = customer?.taxRatePct ?? business.taxRatePct;
   const quote = counterQuote(dates, rates, charges, taxRatePct);
   const deposit = sumOf(rates.map((each) => each.deposit));

@@ -14,7 +14,8 @@ import {
 } from '@rigyard/core';
 import type { ReactElement } from 'react';
 import {
-  isPriced,
+  isPricedLine,
+  MoreFields,
   useFieldValue,
   useRequestForm,
   YardDateField,
@@ -23,8 +24,8 @@ import {
   YardToggleField,
 } from '@/components/form';
 import { placesOfChosen, sendHandovers } from '@/components/handovers/send-handovers';
-import { MoreFields } from '@/components/machines/MoreFields';
-import { HandoverFields, HandoverSubmit } from '@/components/rentals/HandoverFields';
+import { MeterSubmit } from '@/components/machines/MeterQuestion';
+import { HandoverFields } from '@/components/rentals/HandoverFields';
 import { YardGrid, YardMoneyRow, YardText } from '@/components/ui';
 import { useContractStep } from '@/hooks/contracts';
 import { useMeterQuestion } from '@/hooks/use-meter-question';
@@ -50,7 +51,7 @@ export function ReturnForm({ contract, rentals, onDone }: StepProps): ReactEleme
     chargeExtraDays: useFieldValue(form, 'chargeExtraDays'),
   };
   const added = (useFieldValue(form, 'charges') ?? [])
-    .filter(isPriced)
+    .filter(isPricedLine)
     .map((charge, index) => ({ ...charge, id: `new ${index}` }));
   const after = (useFieldValue(form, 'rentals') ?? []).reduce<Billable>(
     (before, { rentalId }) =>
@@ -121,7 +122,7 @@ export function ReturnForm({ contract, rentals, onDone }: StepProps): ReactEleme
             : 'No invoice is drafted until the last machine is back.'}
         </YardText>
       )}
-      <HandoverSubmit label="Confirm return" meter={meter} />
+      <MeterSubmit label="Confirm return" meter={meter} />
     </YardForm>
   );
 }

@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
 import { HeldTile } from '@/components/held/HeldSummaries';
-import { YardColumns, YardQuery, YardRow, YardTile } from '@/components/ui';
+import { YardColumns, YardQuery, YardRow } from '@/components/ui';
 import { useDashboard } from '@/hooks/dashboard';
 import { openSection, router } from '@/lib/navigation';
 import { Revenue, Transactions } from './OfficeDashboard';
 import { Bills, RentalsToRate } from './RenterLists';
+import { OverdueInvoicesTile } from './Tiles';
 
 export function BookkeeperDashboard({ businessId }: { businessId: string }): ReactElement {
   return (
@@ -15,12 +16,7 @@ export function BookkeeperDashboard({ businessId }: { businessId: string }): Rea
             <>
               <Revenue {...figures} />
               <HeldTile businessId={businessId} />
-              <YardTile
-                label="Overdue invoices"
-                value={figures.overdueInvoices}
-                tone={figures.overdueInvoices > 0 ? 'red' : undefined}
-                onPress={() => openSection('/invoices?state=overdue')}
-              />
+              <OverdueInvoicesTile count={figures.overdueInvoices} />
               <YardRow
                 icon="book-outline"
                 title="Month end"

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { YardEmpty } from '@/components/ui';
-import { WorkOrderCard } from '@/components/work-orders/WorkOrderCard';
+import { WorkOrderCard } from '@/components/work-orders/work-order-table';
 import { useBusiness } from '@/hooks/use-session';
 import { useWorkOrders } from '@/hooks/work-orders';
 import { openSection } from '@/lib/navigation';

@@ -33,6 +33,17 @@ export function MachineTiles({ machines }: Dashboard): ReactElement {
   );
 }
 
+export function OverdueInvoicesTile({ count }: { count: number }): ReactElement {
+  return (
+    <YardTile
+      label="Overdue invoices"
+      value={count}
+      tone={count > 0 ? 'red' : undefined}
+      onPress={() => openSection('/invoices?state=overdue')}
+    />
+  );
+}
+
 export function WorkTiles({
   rentalRequests,
   openWorkOrders,
@@ -55,12 +66,7 @@ export function WorkTiles({
         value={openWorkOrders}
         onPress={() => openSection('/work-orders?state=unfinished')}
       />
-      <YardTile
-        label="Overdue invoices"
-        value={overdueInvoices}
-        tone={overdueInvoices > 0 ? 'red' : undefined}
-        onPress={() => openSection('/invoices?state=overdue')}
-      />
+      <OverdueInvoicesTile count={overdueInvoices} />
       <YardTile
         label="Service due"
         value={overdue + dueSoon}

@@ -1,6 +1,5 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
-import { optionsOf } from '@/components/machines/options';
 import {
   YardChoiceSheet,
   YardIcon,
@@ -82,19 +81,4 @@ export function ChoiceFilter<Value extends string>({
       )}
     </Filter>
   );
-}
-
-interface SortProps<Value extends string> {
-  labels: Record<Value, string> & { newest: string };
-  value: Value | undefined;
-  onChange: (value: Value | undefined) => void;
-}
-
-/** Lists start newest first, so that order counts as off. */
-export function SortFilter<Value extends string>({
-  labels,
-  ...choice
-}: SortProps<Value>): ReactElement {
-  const others = optionsOf<Value>(labels).filter(({ value }) => value !== 'newest');
-  return <ChoiceFilter title="Sort" allLabel={labels.newest} options={others} {...choice} />;
 }

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { YardButton, YardError, type ButtonProps } from '@/components/ui';
-import { useLabels, useServiceHistory, type FileTask } from '@/hooks/fleet-files';
+import { useLabels, useServiceHistory } from '@/hooks/fleet-files';
+import type { FileTask } from '@/hooks/use-file-task';
 
 export function FileButton({
   task,

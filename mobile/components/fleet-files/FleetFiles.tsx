@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { YardButton, YardIconButton, YardSheet } from '@/components/ui';
-import { useBusinessCsv, useLabels } from '@/hooks/fleet-files';
+import { useLabels } from '@/hooks/fleet-files';
+import { useBusinessCsv } from '@/hooks/use-file-task';
 import { router } from '@/lib/navigation';
 import { FileButton } from './FileButtons';
 

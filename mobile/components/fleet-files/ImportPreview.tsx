@@ -4,6 +4,7 @@ import {
   formatHours,
   formatMoney,
   IMPORT_FIELD_LABELS,
+  joined,
   MACHINE_CATEGORY_LABELS,
   machineTitle,
   type ImportResult,
@@ -18,17 +19,15 @@ import type { FleetImport } from '@/hooks/fleet-files';
 const MACHINES_SHOWN = 5;
 
 const factsOf = (machine: Machine): string =>
-  [
+  joined(
     machine.typeName || MACHINE_CATEGORY_LABELS[machine.category],
     describeModel(machine),
     machine.meterReadOn && formatHours(machine.hourMeter),
     machine.dailyRate > 0 && `${formatMoney(machine.dailyRate, machine.currency)} a day`,
-    machine.weeklyRate && `${formatMoney(machine.weeklyRate, machine.currency)} a week`,
-    machine.monthlyRate && `${formatMoney(machine.monthlyRate, machine.currency)} for 4 weeks`,
+    !!machine.weeklyRate && `${formatMoney(machine.weeklyRate, machine.currency)} a week`,
+    !!machine.monthlyRate && `${formatMoney(machine.monthlyRate, machine.currency)} for 4 weeks`,
     machine.listed && 'Listed',
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  );
 
 function Verdict({ counts }: Pick<ImportResult, 'counts'>): ReactElement | null {
   if (counts.problems > 0) return null;

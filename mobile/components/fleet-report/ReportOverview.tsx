@@ -6,8 +6,8 @@ import {
 } from '@rigyard/core';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { optionsOf } from '@/components/machines/options';
 import {
+  optionsOf,
   YardBarChart,
   YardCard,
   YardColumns,

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import {
   FieldNote,
   YardDateInput,
+  YardSegments,
   YardSelect,
   YardSwitch,
   type DateLimits,
@@ -30,6 +31,14 @@ export function YardSelectField({ name, options, clearLabel, ...text }: SelectPr
       onChange={onChange}
     />
   );
+}
+
+export function YardSegmentsField({
+  name,
+  ...choices
+}: Pick<SelectProps, 'name' | 'label' | 'options'>): ReactElement {
+  const { value, onChange } = useField(name);
+  return <YardSegments {...choices} value={value} onChange={onChange} />;
 }
 
 export function YardDateField({

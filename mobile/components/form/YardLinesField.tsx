@@ -52,21 +52,21 @@ interface Props {
   taxRatePct?: number;
 }
 
-export const isPriced = (line: Partial<PricedLine> | undefined): line is PricedLine =>
+export const isPricedLine = (line: Partial<PricedLine> | undefined): line is PricedLine =>
   typeof line?.qty === 'number' && typeof line.unitPrice === 'number';
 
 function LineAmount({ path, currency }: { path: string; currency: string }): ReactElement {
   const line: Partial<PricedLine> | undefined = useWatch({ name: path });
   return (
     <YardText variant="strong" tabular className="flex-1 text-right">
-      {isPriced(line) && formatMoney(lineAmount(line), currency)}
+      {isPricedLine(line) && formatMoney(lineAmount(line), currency)}
     </YardText>
   );
 }
 
 function LineTotals({ name, currency, taxRatePct }: Props): ReactElement {
   const lines: Partial<PricedLine>[] = useWatch({ name }) ?? [];
-  const { subtotal, tax, total } = totalsOf(lines.filter(isPriced), taxRatePct ?? 0);
+  const { subtotal, tax, total } = totalsOf(lines.filter(isPricedLine), taxRatePct ?? 0);
   return (
     <YardCard>
       <YardMoneyRow
@@ -117,7 +117,7 @@ const Line = memo(function Line(props: LineProps): ReactElement {
   const description = line?.description;
 
   if (count > MOST_UNFOLDED && openedAtCount !== count) {
-    if (description && isPriced(line) && !hasError) {
+    if (description && isPricedLine(line) && !hasError) {
       const amount = formatMoney(lineAmount(line), currency);
       return (
         <YardPressable

@@ -1,4 +1,5 @@
 export * from './ChoiceFields';
+export * from './MoreFields';
 export * from './NumberFields';
 export * from './TextFields';
 export * from './use-request-form';

@@ -12,8 +12,7 @@ import {
 } from '@rigyard/core';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { NotLoaded } from '@/components/machines/NotLoaded';
-import { YardCard, YardLink, YardSheet, YardText, YardValueRow } from '@/components/ui';
+import { NotLoaded, YardCard, YardLink, YardSheet, YardText, YardValueRow } from '@/components/ui';
 import { useHandovers } from '@/hooks/handovers';
 import { AddToHandover } from './AddToHandover';
 import { HandoverPhotos } from './HandoverPhotos';

@@ -1,4 +1,4 @@
-import type { Contract, Receipt } from '@rigyard/core';
+import { isRentalBooked, type Contract, type Receipt } from '@rigyard/core';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { ReceiptRows } from '@/components/receipts/ReceiptRows';
@@ -16,9 +16,7 @@ export function DepositCard({ contract }: { contract: Contract }): ReactElement 
   const receipts = useReceipts(customerId, id);
   const manages = useBusiness().can('money.manage');
   const [task, setTask] = useState<'take' | 'settle' | Receipt>();
-  const isRunning = contract.rentals.some(
-    ({ state }) => state === 'approved' || state === 'active',
-  );
+  const isRunning = contract.rentals.some(({ state }) => isRentalBooked(state));
   const draft = contract.invoices.find(({ state }) => state === 'draft');
   const hasHistory = held > 0 || receipts.items.length > 0;
   const canTake = manages && isRunning;

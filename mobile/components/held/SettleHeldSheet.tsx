@@ -1,15 +1,11 @@
 import {
-  allocationsIn,
   heldIn,
   SettleHeldForm,
-  shareOut,
   sumAllocated,
   whyNotDraw,
-  type Allocation,
   type HeldMoney,
   type OpenInvoice,
   type RecordedMethod,
-  type ShareForm,
 } from '@rigyard/core';
 import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import {
@@ -22,7 +18,7 @@ import {
 import { Preview } from '@/components/payments/EffectPreview';
 import { useSteady } from '@/components/payments/MoneySheet';
 import { MethodField, ReferenceField } from '@/components/payments/PaymentFields';
-import { shareProblems, SharesField } from '@/components/receipts/SharesField';
+import { allocate, shareProblems, SharesField } from '@/components/receipts/SharesField';
 import { toast, YardMoneyRow, YardQuery, YardSheet } from '@/components/ui';
 import { useHeld, useSettleHeld } from '@/hooks/held';
 import { useOpenInvoices } from '@/hooks/receipts';
@@ -53,25 +49,32 @@ function SettleForm({
   // A deposit goes by itself only to its own contract's bills.
   const own = steady.filter((invoice) => !contractId || invoice.contractId === contractId);
   const invoices = [...new Set([...own, ...steady])];
-  const allocate = (shares?: ShareForm[]): Allocation[] =>
-    shares ? allocationsIn(shares) : shareOut(available, own);
   const form = useRequestForm({
     model: SettleHeldForm,
     values: { method: cameBy },
     check({ shares, returned = 0 }) {
-      const tooMuch = whyNotDraw(held, sumAllocated(allocate(shares)) + returned, contractId);
+      const tooMuch = whyNotDraw(
+        held,
+        sumAllocated(allocate(available, shares, own)) + returned,
+        contractId,
+      );
       return {
         ...shareProblems(shares, invoices, currency),
         ...(tooMuch && { returned: tooMuch.message }),
       };
     },
     async onSubmit({ shares, returned = 0, method = cameBy, reference }) {
-      await settle.run({ allocations: allocate(shares), returned, method, reference });
+      await settle.run({
+        allocations: allocate(available, shares, own),
+        returned,
+        method,
+        reference,
+      });
       toast(contractId ? 'Deposit settled' : 'Credit settled');
       onClose();
     },
   });
-  const allocations = allocate(useFieldValue(form, 'shares'));
+  const allocations = allocate(available, useFieldValue(form, 'shares'), own);
   const applied = sumAllocated(allocations);
   const returned = useFieldValue(form, 'returned') ?? 0;
   const left = available - applied - returned;

@@ -10,7 +10,6 @@ import {
   paymentStatusLabel,
   remarksOn,
   shortSeal,
-  TEST_CARD_NOTE,
   whyNotReverse,
   type EntryKind,
   type HistoryEntry,
@@ -19,6 +18,7 @@ import {
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { NameAndAmount } from '@/components/ledger/NameAndAmount';
+import { TestCardNote } from '@/components/payments/TestCardNote';
 import { YardButton, YardCard, YardChip, YardDot, YardSection, YardText } from '@/components/ui';
 import type { Tone } from '@/constants/theme';
 import { useInvoiceRoles } from '@/hooks/invoices';
@@ -64,11 +64,7 @@ function Entry({ invoice, entry, onStart }: Props & { entry: HistoryEntry }): Re
         </YardText>
         {!!remarks && <YardText variant="caption">{remarks}</YardText>}
         {!!entry.reason && <YardText>{entry.reason}</YardText>}
-        {entry.testCard && (
-          <YardText variant="caption" color="amber">
-            {TEST_CARD_NOTE}
-          </YardText>
-        )}
+        {entry.testCard && <TestCardNote />}
         {cardRefund && (!entry.testCard || cardRefund === 'failed') && (
           <YardText variant="caption" color={cardRefund === 'failed' ? 'red' : 'muted'}>
             {CARD_REFUND_LABELS[cardRefund]}

@@ -6,13 +6,23 @@ import {
   type PeriodQuery,
 } from '@rigyard/core';
 import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
 import { ChoiceFilter, Filter } from '@/components/filters/Filter';
-import { YardButton, YardDateInput, YardGrid, YardSheet } from '@/components/ui';
+import {
+  YardButton,
+  YardDateInput,
+  YardError,
+  YardGrid,
+  YardMoreButton,
+  YardRow,
+  YardSearch,
+  YardSheet,
+  YardText,
+} from '@/components/ui';
 import { useCustomers } from '@/hooks/customers';
 import type { MoneyFilters } from '@/hooks/use-money-filters';
 import { useToday } from '@/hooks/use-session';
 import { presetsOn, type Preset } from '@/lib/periods';
-import { NameChoices } from './NameChoices';
 
 interface PeriodProps {
   value: PeriodQuery;
@@ -87,16 +97,31 @@ interface CustomersProps {
 
 function Customers({ businessId, onChoose }: CustomersProps): ReactElement {
   const [q, setQ] = useState('');
+  const list = useCustomers(businessId, q);
   return (
-    <NameChoices
-      list={useCustomers(businessId, q)}
-      search={q}
-      onSearch={setQ}
-      keyOf={({ key }) => key}
-      nobody="All customers"
-      whenEmpty="A customer appears here once you have sent them an invoice."
-      onChoose={onChoose}
-    />
+    <>
+      <YardSearch label="Search by name" value={q} onChange={setQ} />
+      <View className="gap-1">
+        <YardRow plain title="All customers" onPress={() => onChoose(null)} />
+        {list.items.map((customer) => (
+          <YardRow
+            plain
+            key={customer.key}
+            title={customer.name}
+            onPress={() => onChoose(customer)}
+          />
+        ))}
+      </View>
+      <YardError error={list.failure} />
+      {list.first?.items.length === 0 && (
+        <YardText color="muted">
+          {q
+            ? 'Nobody has that name.'
+            : 'A customer appears here once you have sent them an invoice.'}
+        </YardText>
+      )}
+      <YardMoreButton list={list} />
+    </>
   );
 }
 

@@ -6,12 +6,12 @@ import {
   heldRowDetails,
   joined,
   statementHeldSums,
-  TEST_CARD_NOTE,
   type Statement,
   type StatementRow,
 } from '@rigyard/core';
 import { Fragment, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
+import { TestCardNote } from '@/components/payments/TestCardNote';
 import { YardCard, YardLink, YardPressable, YardSection, YardText } from '@/components/ui';
 import { router } from '@/lib/navigation';
 import { NameAndAmount } from './NameAndAmount';
@@ -78,11 +78,7 @@ export function StatementRows({ statement }: { statement: Statement }): ReactEle
               details={row.invoiceNumber}
               currency={currency}
             />
-            {row.testCard && (
-              <YardText variant="caption" color="amber">
-                {TEST_CARD_NOTE}
-              </YardText>
-            )}
+            {row.testCard && <TestCardNote />}
           </YardPressable>
         )}
       </Latest>

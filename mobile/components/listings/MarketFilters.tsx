@@ -11,8 +11,8 @@ import {
 } from '@rigyard/core';
 import { useState, type ReactElement } from 'react';
 import { ChoiceFilter, Filter, FilterRow } from '@/components/filters/Filter';
-import { optionsOf } from '@/components/machines/options';
 import {
+  optionsOf,
   YardButton,
   YardCalendar,
   YardFilterChips,

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { SheetButton } from '@/components/actions/SheetButton';
-import { NotLoaded } from '@/components/machines/NotLoaded';
-import { YardCard, YardSection, YardText } from '@/components/ui';
+import { NotLoaded, YardCard, YardSection, YardText } from '@/components/ui';
 import { useDocuments } from '@/hooks/machine-documents';
 import { AddDocumentForm } from './AddDocumentForm';
 import { DocumentRow } from './DocumentRow';

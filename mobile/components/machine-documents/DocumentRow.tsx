@@ -9,8 +9,8 @@ import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { WriteSheet } from '@/components/actions/WriteSheet';
 import { useRequestForm, YardForm, YardSubmit } from '@/components/form';
-import { optionsOf } from '@/components/machines/options';
 import {
+  optionsOf,
   YardChip,
   YardChoiceSheet,
   YardError,

@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { WriteSheet } from '@/components/actions/WriteSheet';
 import { JoinPlan } from '@/components/service-plans/JoinPlan';
 import {
+  optionsOf,
   toast,
   YardButton,
   YardChoiceSheet,
@@ -13,7 +14,6 @@ import {
 import { useLabels } from '@/hooks/fleet-files';
 import { useChangeMachines } from '@/hooks/machine-details';
 import { BulkRatesForm } from './BulkRatesForm';
-import { optionsOf } from './options';
 
 const TASKS = {
   rates: 'Change rates',

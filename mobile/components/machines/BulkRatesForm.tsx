@@ -18,10 +18,9 @@ import {
   YardMoneyField,
   YardSubmit,
 } from '@/components/form';
-import { toast, YardGrid, YardSegments, YardText } from '@/components/ui';
+import { optionsOf, toast, YardGrid, YardSegments, YardText } from '@/components/ui';
 import { useChangeMachines } from '@/hooks/machine-details';
 import { useBusiness } from '@/hooks/use-session';
-import { optionsOf } from './options';
 
 const WAYS = { set: 'Set', raise: 'Raise', lower: 'Lower' };
 const AMOUNTS = ['dailyRate', 'weeklyRate', 'monthlyRate', 'deposit'] as const;

@@ -1,6 +1,7 @@
 import { formatDayRange, formatMoney } from '@rigyard/core';
 import type { ReactElement } from 'react';
 import {
+  NotLoaded,
   YardCard,
   YardDivider,
   YardFigure,
@@ -11,7 +12,6 @@ import {
 } from '@/components/ui';
 import { useMachineFigures } from '@/hooks/machine-details';
 import type { ShownMachine } from '@/hooks/machines';
-import { NotLoaded } from './NotLoaded';
 
 export function EarningsCard({ machine }: { machine: ShownMachine }): ReactElement {
   const figures = useMachineFigures(machine);

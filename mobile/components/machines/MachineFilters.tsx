@@ -10,9 +10,8 @@ import { FreeDatesFilter } from '@/components/availability/FreeDatesFilter';
 import { ChoiceFilter } from '@/components/filters/Filter';
 import { FilterBar } from '@/components/filters/FilterBar';
 import { OrderFilter } from '@/components/filters/OrderFilter';
-import { YardSearch } from '@/components/ui';
+import { optionsOf, YardSearch } from '@/components/ui';
 import type { Sorting } from '@/hooks/use-sorting';
-import { optionsOf } from './options';
 
 interface Props {
   filter: MachineFilter;

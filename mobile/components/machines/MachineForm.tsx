@@ -8,27 +8,25 @@ import {
 } from '@rigyard/core';
 import { useState, type ReactElement } from 'react';
 import {
+  MoreFields,
   useFieldValue,
   useRequestForm,
   YardDateField,
   YardForm,
   YardMoneyField,
   YardSelectField,
-  YardSubmit,
   YardTextField,
   YardToggleField,
   YardWholeField,
 } from '@/components/form';
 import { PhotosField } from '@/components/photos/PhotosField';
 import { LocationField } from '@/components/places/LocationField';
-import { YardGrid, YardScreen, YardSection } from '@/components/ui';
+import { optionsOf, YardGrid, YardScreen, YardSection } from '@/components/ui';
 import { useMachineHints } from '@/hooks/machine-details';
 import { useMeterQuestion } from '@/hooks/use-meter-question';
 import type { Href } from '@/lib/navigation';
 import { MeterField } from './MeterField';
-import { MeterQuestion } from './MeterQuestion';
-import { MoreFields } from './MoreFields';
-import { optionsOf } from './options';
+import { MeterSubmit } from './MeterQuestion';
 import { SerialField } from './SerialField';
 
 /** The photos are no part of the request. The form holds them so that it guards them too. */
@@ -63,15 +61,13 @@ export function MachineForm({ currency, values, machine, onSave, ...screen }: Pr
   });
   const category = useFieldValue(form, 'category') ?? 'other';
 
-  const footer = meter.question ? (
-    <MeterQuestion question={meter.question} />
-  ) : (
-    <YardSubmit label="Save" disabled={isAddingPhotos} />
-  );
-
   return (
     <YardForm form={form} guard>
-      <YardScreen {...screen} narrow footer={footer}>
+      <YardScreen
+        {...screen}
+        narrow
+        footer={<MeterSubmit meter={meter} label="Save" disabled={isAddingPhotos} />}
+      >
         <YardTextField name="name" label={LABELS.name} placeholder="What your yard calls it" />
         <YardSelectField
           name="category"

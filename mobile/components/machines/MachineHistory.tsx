@@ -1,10 +1,9 @@
 import { describeMachineChange, formatInstant } from '@rigyard/core';
 import { useState, type ReactElement } from 'react';
-import { YardCard, YardLink, YardSection, YardTimeline } from '@/components/ui';
+import { NotLoaded, YardCard, YardLink, YardSection, YardTimeline } from '@/components/ui';
 import { useMachineHistory } from '@/hooks/machine-details';
 import type { ShownMachine } from '@/hooks/machines';
 import { useBusiness } from '@/hooks/use-session';
-import { NotLoaded } from './NotLoaded';
 
 const FIRST_SHOWN = 4;
 

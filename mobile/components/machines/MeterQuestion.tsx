@@ -3,8 +3,9 @@ import type { MeterAnswer } from '@rigyard/core';
 import { useEffect, type ReactElement } from 'react';
 import { useFormContext } from 'react-hook-form';
 import { View } from 'react-native';
-import { YardButton, YardNotice } from '@/components/ui';
-import type { OpenQuestion } from '@/hooks/use-meter-question';
+import { YardSubmit } from '@/components/form';
+import { YardButton, YardNotice, type ButtonProps } from '@/components/ui';
+import type { MeterCheck, OpenQuestion } from '@/hooks/use-meter-question';
 import type { FailureBody } from '@/lib/server/failure';
 
 interface AnswersProps {
@@ -33,16 +34,11 @@ export function MeterAnswers({ doubt, onAnswer }: AnswersProps): ReactElement {
 }
 
 /** Goes inside the form whose reading is doubted. It is no sheet, since that form may be in one. */
-export function MeterQuestion({
-  question,
-}: {
-  question: OpenQuestion | null;
-}): ReactElement | null {
+export function MeterQuestion({ question }: { question: OpenQuestion }): ReactElement {
   const { subscribe } = useFormContext();
   // The form counts as being sent while it waits here, so its own guard is off.
-  usePreventRemove(question !== null, () => question?.answer());
+  usePreventRemove(true, () => question.answer());
   useEffect(() => {
-    if (!question) return;
     // Confirming sends the form as it was when asked, so typing more withdraws the question.
     return subscribe({
       formState: { values: true },
@@ -50,7 +46,6 @@ export function MeterQuestion({
     });
   }, [question, subscribe]);
 
-  if (!question) return null;
   return (
     <View className="gap-3">
       <YardNotice
@@ -70,4 +65,12 @@ export function MeterQuestion({
       </View>
     </View>
   );
+}
+
+/** A form's button, which gives its place to the question while there is one. */
+export function MeterSubmit({
+  meter: { question },
+  ...button
+}: { meter: MeterCheck } & Pick<ButtonProps, 'label' | 'disabled'>): ReactElement {
+  return question ? <MeterQuestion question={question} /> : <YardSubmit {...button} />;
 }

@@ -1,12 +1,12 @@
 import { MachineChanges, type Machine } from '@rigyard/core';
 import type { ReactElement } from 'react';
-import { useRequestForm, YardForm, YardSubmit } from '@/components/form';
+import { useRequestForm, YardForm } from '@/components/form';
 import { toast } from '@/components/ui';
 import { readMeter } from '@/hooks/machines';
 import { useMeterQuestion } from '@/hooks/use-meter-question';
 import { describeOutcome } from '@/lib/server/outcome';
 import { MeterField } from './MeterField';
-import { MeterQuestion } from './MeterQuestion';
+import { MeterSubmit } from './MeterQuestion';
 
 interface Props {
   machine: Machine;
@@ -29,7 +29,7 @@ export function ReadingForm({ machine, onDone }: Props): ReactElement {
   return (
     <YardForm form={form}>
       <MeterField isRequired machine={machine} />
-      {meter.question ? <MeterQuestion question={meter.question} /> : <YardSubmit label="Save" />}
+      <MeterSubmit meter={meter} label="Save" />
     </YardForm>
   );
 }

@@ -2,7 +2,7 @@ import { formatDay, formatHours, READING_SOURCE_LABELS, type MeterReading } from
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { WriteButton } from '@/components/actions/WriteButton';
-import { YardButton, YardIconButton, YardRow, YardText } from '@/components/ui';
+import { YardIconButton, YardMoreButton, YardRow, YardText } from '@/components/ui';
 import { useDeleteReading } from '@/hooks/machine-details';
 import type { PagedList } from '@/hooks/use-paged-list';
 import { useBusiness } from '@/hooks/use-session';
@@ -62,15 +62,7 @@ export function Readings({ list }: { list: PagedList<MeterReading> }): ReactElem
           canDelete={canManage && reading.source !== 'maintenance'}
         />
       ))}
-      {list.hasMore && (
-        <YardButton
-          small
-          variant="outline"
-          label="Show earlier readings"
-          busy={list.isLoadingMore}
-          onPress={list.loadMore}
-        />
-      )}
+      <YardMoreButton small label="Show earlier readings" list={list} />
     </>
   );
 }

@@ -24,14 +24,13 @@ import {
   YardForm,
   YardMoneyField,
   YardSelectField,
-  YardSubmit,
   YardTextField,
 } from '@/components/form';
 import { MeterField } from '@/components/machines/MeterField';
-import { MeterQuestion } from '@/components/machines/MeterQuestion';
-import { optionsOf } from '@/components/machines/options';
+import { MeterSubmit } from '@/components/machines/MeterQuestion';
 import { PhotosField } from '@/components/photos/PhotosField';
 import {
+  optionsOf,
   toast,
   YardButton,
   YardConfirmSheet,
@@ -131,13 +130,7 @@ export function MaintenanceForm({ machine, record, topic, type = 'service' }: Pr
         title={seen ? 'Edit record' : 'New record'}
         eyebrow={machineTitle(machine)}
         back={back}
-        footer={
-          meter.question ? (
-            <MeterQuestion question={meter.question} />
-          ) : (
-            <YardSubmit label="Save" disabled={isAddingPhotos} />
-          )
-        }
+        footer={<MeterSubmit meter={meter} label="Save" disabled={isAddingPhotos} />}
       >
         {!!seen?.workOrderId && (
           <YardRow

@@ -3,6 +3,7 @@ import {
   formatDay,
   formatHours,
   formatMoney,
+  joined,
   MAINTENANCE_TYPE_LABELS,
   type Machine,
 } from '@rigyard/core';
@@ -22,7 +23,11 @@ interface Props {
 
 export function RecordCard({ record, machine, canEdit }: Props): ReactElement {
   const { id, type, date, hourMeter, cost, workOrderNumber, unsent } = record;
-  const facts = [formatDay(date), hourMeter !== null && formatHours(hourMeter), workOrderNumber];
+  const facts = joined(
+    formatDay(date),
+    hourMeter !== null && formatHours(hourMeter),
+    workOrderNumber,
+  );
   const next = describeNextDue(record);
   const opens = canEdit && unsent !== 'deleting';
   const settled = machine.plans.filter((plan) => record.planIds.includes(plan.id));
@@ -37,7 +42,7 @@ export function RecordCard({ record, machine, canEdit }: Props): ReactElement {
             </YardText>
           )}
         </View>
-        <YardText variant="caption">{facts.filter(Boolean).join(' · ')}</YardText>
+        <YardText variant="caption">{facts}</YardText>
       </View>
       <YardText numberOfLines={opens ? 4 : undefined}>{record.description}</YardText>
       {settled.length > 0 && (

@@ -1,4 +1,3 @@
-import { countOf } from '@rigyard/core';
 import { memo, useCallback } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -6,6 +5,7 @@ import { YardIcon, YardPressable, YardText } from '@/components/ui';
 import { useBusiness, useHealth } from '@/hooks/use-session';
 import { useUnsentCount } from '@/hooks/use-unsent-count';
 import { openSection, router, usePathname, type Href } from '@/lib/navigation';
+import { changesWaiting } from '@/lib/server/outcome';
 import { BusinessSwitcher } from './BusinessSwitcher';
 import { isWithin, sectionsFor, type Section } from './sections';
 
@@ -71,7 +71,7 @@ export const Menu = memo(function Menu({ onLeave }: { onLeave: () => void }) {
         ))}
         {unsent > 0 && (
           <MenuItem
-            title={`${countOf(unsent, 'change')} waiting`}
+            title={changesWaiting(unsent)}
             icon="cloud-upload-outline"
             href="/waiting"
             isCurrent={pathname === '/waiting'}

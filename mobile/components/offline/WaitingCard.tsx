@@ -1,10 +1,10 @@
 import { formatInstant } from '@rigyard/core';
-import { setStringAsync } from 'expo-clipboard';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { toast, YardCard, YardLink, YardMachinePhoto, YardText } from '@/components/ui';
 import type { Waiting } from '@/hooks/waiting';
 import { deviceTimeZone } from '@/lib/device/locale';
+import { copyText } from '@/lib/device/share';
 import { handlerOf, isDeletion } from '@/store/queue/handlers';
 import { theirsOf } from '@/store/queue/rules';
 import { editLines } from './describe';
@@ -20,7 +20,7 @@ export function WaitingCard({ waiting }: { waiting: Waiting }): ReactElement {
   const words = editLines(item, []);
 
   async function copy(): Promise<void> {
-    const isCopied = await setStringAsync([item.machineName, title, ...words].join('\n'));
+    const isCopied = await copyText([item.machineName, title, ...words].join('\n'));
     toast(isCopied ? 'Copied' : 'Select the text to copy it');
   }
 

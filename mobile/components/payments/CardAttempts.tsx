@@ -12,6 +12,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { NameAndAmount } from '@/components/ledger/NameAndAmount';
 import { YardCard, YardNotice, YardSection, YardText } from '@/components/ui';
+import { TestCardNote } from './TestCardNote';
 
 export const describeFailure = ({ failureReason }: Payment): string =>
   `${failureReason ?? 'The payment failed.'} Nothing was charged.`;
@@ -50,11 +51,7 @@ export function CardAttempts({ invoice }: { invoice: Invoice }): ReactElement | 
             <YardText variant="caption">
               {joined(formatInstant(attempt.createdAt, invoice.timeZone), attempt.failureReason)}
             </YardText>
-            {attempt.testCard && (
-              <YardText variant="caption" color="amber">
-                {TEST_CARD_NOTE}
-              </YardText>
-            )}
+            {attempt.testCard && <TestCardNote />}
           </View>
         ))}
       </YardCard>

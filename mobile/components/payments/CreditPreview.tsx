@@ -3,13 +3,13 @@ import {
   PAYMENT_METHOD_LABELS,
   sumAllocated,
   taxLabel,
-  TEST_CARD_NOTE,
   type CreditEffect,
   type Invoice,
 } from '@rigyard/core';
 import type { ReactElement } from 'react';
 import { YardDivider, YardMoneyRow, YardText } from '@/components/ui';
 import { EffectPreview } from './EffectPreview';
+import { TestCardNote } from './TestCardNote';
 
 interface Props {
   invoice: Invoice;
@@ -41,11 +41,7 @@ export function CreditPreview({ invoice, effect, toCredit }: Props): ReactElemen
       {refunds.some(({ payment }) => payment.method !== 'card') && (
         <YardText variant="caption">You pay a cash or bank refund back yourself.</YardText>
       )}
-      {refunds.some(({ payment }) => payment.testCard) && (
-        <YardText variant="caption" color="amber">
-          {TEST_CARD_NOTE}
-        </YardText>
-      )}
+      {refunds.some(({ payment }) => payment.testCard) && <TestCardNote />}
       <YardDivider />
     </EffectPreview>
   );

@@ -3,6 +3,7 @@ import {
   countOf,
   formatDay,
   hiddenWords,
+  joined,
   RATING_TEXT_LIMIT,
   ReplyRequest,
   type Rating,
@@ -80,13 +81,11 @@ export function RatingCard({ rating, namesMachine, linksRental }: Props): ReactE
       <View className="gap-1">
         <Rater rating={rating} />
         <YardText variant="caption">
-          {[
+          {joined(
             namesMachine && rating.machineName,
             formatDay(rating.month, 'MMMM YYYY'),
             rating.edited && 'Edited',
-          ]
-            .filter(Boolean)
-            .join(' · ')}
+          )}
         </YardText>
       </View>
       {!!rating.comment && <YardText>{rating.comment}</YardText>}

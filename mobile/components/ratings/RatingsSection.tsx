@@ -1,9 +1,9 @@
 import type { Listing, RatingQuery } from '@rigyard/core';
 import { useState, type ReactElement } from 'react';
 import {
-  YardButton,
   YardCard,
   YardFilterChips,
+  YardMoreButton,
   YardQuery,
   YardSection,
   YardText,
@@ -57,14 +57,7 @@ export function RatingsSection({ listing }: { listing: Listing }): ReactElement 
                 </YardText>
               </YardCard>
             )}
-            {list.hasMore && (
-              <YardButton
-                variant="outline"
-                label="More ratings"
-                busy={list.isLoadingMore}
-                onPress={list.loadMore}
-              />
-            )}
+            <YardMoreButton label="More ratings" list={list} />
           </>
         )}
       </YardQuery>

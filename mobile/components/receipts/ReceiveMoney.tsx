@@ -1,18 +1,12 @@
 import {
-  allocationsIn,
   doubtPaymentDay,
   formatMoney,
   ReceiptForm,
-  shareOut,
   sumAllocated,
   sumPayable,
   whyNotReceive,
-  type Allocation,
   type Business,
-  type Money,
-  type OpenInvoice,
   type RecordPaymentRequest,
-  type ShareForm,
 } from '@rigyard/core';
 import { useEffect, useState, type ReactElement } from 'react';
 import { CustomerField } from '@/components/customers/CustomerField';
@@ -23,13 +17,7 @@ import { MethodField, ReceivedOnField, ReferenceField } from '@/components/payme
 import { YardCard, YardMoneyRow, YardQuery, YardScreen } from '@/components/ui';
 import { useOpenInvoices, useReceiveMoney } from '@/hooks/receipts';
 import { router } from '@/lib/navigation';
-import { shareProblems, SharesField } from './SharesField';
-
-const allocate = (
-  amount: Money,
-  shares: ShareForm[] | undefined,
-  invoices: OpenInvoice[],
-): Allocation[] => (shares ? allocationsIn(shares) : shareOut(amount, invoices));
+import { allocate, shareProblems, SharesField } from './SharesField';
 
 interface Props {
   business: Business;

@@ -1,10 +1,13 @@
 import {
+  allocationsIn,
   formatDay,
   formatMoney,
   joined,
   MOST_ALLOCATIONS,
+  shareOut,
   type Allocation,
   type FieldProblems,
+  type Money,
   type OpenInvoice,
   type ShareForm,
 } from '@rigyard/core';
@@ -16,6 +19,13 @@ import { NameAndAmount } from '@/components/ledger/NameAndAmount';
 import { YardCard, YardLink, YardSection, YardText } from '@/components/ui';
 
 const ROWS_AT_A_TIME = 12;
+
+/** The shares as they were adjusted, or else the sum shared out in the invoices' order. */
+export const allocate = (
+  amount: Money,
+  shares: ShareForm[] | undefined,
+  invoices: OpenInvoice[],
+): Allocation[] => (shares ? allocationsIn(shares) : shareOut(amount, invoices));
 
 /** For the form's `check`. An invoice that was paid meanwhile can take nothing. */
 export function shareProblems(

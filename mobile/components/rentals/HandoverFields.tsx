@@ -1,12 +1,9 @@
 import type { ReactElement } from 'react';
-import { YardSubmit } from '@/components/form';
+import { MoreFields } from '@/components/form';
 import { ConditionFields, type ConditionProps } from '@/components/handovers/ConditionFields';
 import { MeterField } from '@/components/machines/MeterField';
-import { MeterQuestion } from '@/components/machines/MeterQuestion';
-import { MoreFields } from '@/components/machines/MoreFields';
 import { OverrideField } from '@/components/maintenance/OverrideField';
 import { useMachine } from '@/hooks/machines';
-import type { MeterCheck } from '@/hooks/use-meter-question';
 
 const FOLDED = ['fuelPct', 'photos', 'condition', 'signedBy', 'signature'];
 
@@ -28,19 +25,5 @@ export function HandoverFields({ machineId, ...handover }: Props): ReactElement 
         <ConditionFields {...handover} />
       </MoreFields>
     </>
-  );
-}
-
-export function HandoverSubmit({
-  label,
-  meter,
-}: {
-  label: string;
-  meter: MeterCheck;
-}): ReactElement {
-  return meter.question ? (
-    <MeterQuestion question={meter.question} />
-  ) : (
-    <YardSubmit label={label} />
   );
 }

@@ -18,12 +18,13 @@ import {
   YardForm,
 } from '@/components/form';
 import { sendHandovers } from '@/components/handovers/send-handovers';
+import { MeterSubmit } from '@/components/machines/MeterQuestion';
 import { DueWarning } from '@/components/maintenance/DueWarning';
 import { FieldNote, toast, YardPickerBox, YardRow, YardSection, YardText } from '@/components/ui';
 import { useMachine } from '@/hooks/machines';
 import { useRentalStep } from '@/hooks/rentals';
 import { useMeterQuestion } from '@/hooks/use-meter-question';
-import { HandoverFields, HandoverSubmit } from './HandoverFields';
+import { HandoverFields } from './HandoverFields';
 import { rentalTitle } from './rental-words';
 
 function NewMachineField({ rental, dates }: { rental: Rental; dates: DayRange }): ReactElement {
@@ -106,7 +107,7 @@ function SwapForm({ rental, today, onDone }: FormProps & { rental: Rental }): Re
           machineId={rental.machineId}
         />
       </YardSection>
-      <HandoverSubmit label="Confirm swap" meter={meter} />
+      <MeterSubmit label="Confirm swap" meter={meter} />
     </YardForm>
   );
 }

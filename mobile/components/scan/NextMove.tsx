@@ -1,10 +1,9 @@
 import type { Rental } from '@rigyard/core';
 import type { ReactElement } from 'react';
 import { NextSteps } from '@/components/machines/NextSteps';
-import { NotLoaded } from '@/components/machines/NotLoaded';
 import { nextStepOf } from '@/components/rentals/NextStep';
 import { RentalRow } from '@/components/rentals/rental-table';
-import { YardButton } from '@/components/ui';
+import { NotLoaded, YardButton } from '@/components/ui';
 import { useContract } from '@/hooks/contracts';
 import type { ShownMachine } from '@/hooks/machines';
 import { useRentals } from '@/hooks/rentals';

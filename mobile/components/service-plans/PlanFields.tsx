@@ -11,8 +11,7 @@ import {
   YardToggleField,
   YardWholeField,
 } from '@/components/form';
-import { optionsOf } from '@/components/machines/options';
-import { YardGrid, YardText } from '@/components/ui';
+import { optionsOf, YardGrid, YardText } from '@/components/ui';
 
 export const BLANK_PLAN: CreateServicePlanRequest = {
   name: '',

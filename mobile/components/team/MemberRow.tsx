@@ -1,4 +1,4 @@
-import { dayIn, formatDay, ROLE_LABELS, type Membership } from '@rigyard/core';
+import { dayIn, formatDay, joined, ROLE_LABELS, type Membership } from '@rigyard/core';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { MailChip } from '@/components/notifications/MailStatus';
@@ -36,7 +36,7 @@ export function MemberRow({ member, isMe, onPress }: Props): ReactElement {
           {isMe ? `${nameOf(member)} (you)` : nameOf(member)}
         </YardText>
         <YardText variant="caption" numberOfLines={1}>
-          {[ROLE_LABELS[role], email ?? phone].filter(Boolean).join(' · ')}
+          {joined(ROLE_LABELS[role], email ?? phone)}
         </YardText>
         {!!inviteExpiresAt && <InvitationChip expiresAt={inviteExpiresAt} />}
         {inviteMail && <MailChip mail={inviteMail} />}

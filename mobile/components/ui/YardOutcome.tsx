@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { useIsAwaitingOutcome } from '@/hooks/use-outcomes';
 import { NOT_SAVED, OFFLINE, toFailure } from '@/lib/server/failure';
-import { useConnectionStore } from '@/store/connection';
+import { useIsOffline } from '@/store/connection';
 import { YardNotice } from './YardNotice';
 
 /** One that waited for a connection says when it can be tried again. */
 function Refusal({ message }: { message: string }): ReactElement {
-  const isOffline = useConnectionStore((connection) => connection.isOffline);
+  const isOffline = useIsOffline();
   if (message !== OFFLINE.message && message !== NOT_SAVED.message) {
     return <YardNotice tone="red" message={message} />;
   }
@@ -26,7 +26,7 @@ export function YardError({ error }: { error: unknown }): ReactElement | null {
 }
 
 function Waiting(): ReactElement | null {
-  const isOffline = useConnectionStore((connection) => connection.isOffline);
+  const isOffline = useIsOffline();
   if (!useIsAwaitingOutcome()) return null;
   return (
     <YardNotice

@@ -1,8 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import { ActivityIndicator, View } from 'react-native';
+import { COLORS } from '@/constants/theme';
 import type { Loaded } from '@/hooks/use-record';
+import type { LoadState } from '@/hooks/use-screen-query';
 import type { ApiFailure } from '@/lib/server/failure';
-import { YardButton, type Action, type ButtonProps } from './YardButton';
+import { YardButton, YardLink, type Action, type ButtonProps } from './YardButton';
 import { YardIcon, type IconName } from './YardIcon';
 import { YardText } from './YardText';
 
@@ -118,4 +120,19 @@ export function YardQuery<Data>({
 }: QueryProps<Data>): ReactNode {
   if (data !== undefined) return children(data);
   return failure ? <YardFailure failure={failure} onRetry={refresh} /> : <YardLoading />;
+}
+
+/** Stands in for one card's content, where a whole screen's loading or failed view would be too much. */
+export function NotLoaded({ state }: { state: LoadState }): ReactElement {
+  const { failure, isLoading, refresh } = state;
+  if (isLoading) return <ActivityIndicator aria-label="Loading" color={COLORS.muted} />;
+  if (!failure || failure.code === 'offline') {
+    return <YardText color="muted">This shows once you are connected.</YardText>;
+  }
+  return (
+    <>
+      <YardText color="muted">{failure.message}</YardText>
+      <YardLink label="Try again" onPress={refresh} />
+    </>
+  );
 }

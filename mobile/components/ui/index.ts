@@ -1,3 +1,4 @@
+export { YardMoreButton } from './ListEnd';
 export type { Column, Table } from './table';
 export * from './YardButton';
 export * from './YardCalendar';

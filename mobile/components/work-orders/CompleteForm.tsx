@@ -16,13 +16,11 @@ import {
   YardDecimalField,
   YardForm,
   YardSelectField,
-  YardSubmit,
 } from '@/components/form';
 import { MeterField } from '@/components/machines/MeterField';
-import { MeterQuestion } from '@/components/machines/MeterQuestion';
-import { optionsOf } from '@/components/machines/options';
+import { MeterSubmit } from '@/components/machines/MeterQuestion';
 import { SettlesField, ticksFor, unaskedProblems } from '@/components/maintenance/SettlesField';
-import { YardText } from '@/components/ui';
+import { optionsOf, YardText } from '@/components/ui';
 import { useMeterQuestion } from '@/hooks/use-meter-question';
 import { useToday } from '@/hooks/use-session';
 import { useCompleteWorkOrder } from '@/hooks/work-orders';
@@ -68,8 +66,7 @@ export function CompleteForm({
         decimals={METER_DECIMALS}
         hint="Optional. A ticked service plan sets its own next date and hours."
       />
-      <MeterQuestion question={meter.question} />
-      {!meter.question && <YardSubmit label="Complete work order" />}
+      <MeterSubmit meter={meter} label="Complete work order" />
     </YardForm>
   );
 }

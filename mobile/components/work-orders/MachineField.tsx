@@ -1,10 +1,10 @@
-import { describeModel, machineTitle } from '@rigyard/core';
+import { describeModel, joined, machineTitle } from '@rigyard/core';
 import { useState, type ReactElement } from 'react';
 import { useField } from '@/components/form';
 import {
-  YardButton,
   YardError,
   YardLoading,
+  YardMoreButton,
   YardPickerBox,
   YardRow,
   YardSearch,
@@ -32,19 +32,11 @@ function MachineChoices({ onChoose }: { onChoose: (id: string) => void }): React
           plain
           key={machine.id}
           title={machineTitle(machine)}
-          subtitle={[describeModel(machine), machine.serial].filter(Boolean).join(' · ')}
+          subtitle={joined(describeModel(machine), machine.serial)}
           onPress={() => onChoose(machine.id)}
         />
       ))}
-      {list.hasMore && (
-        <YardButton
-          small
-          variant="outline"
-          label="Show more"
-          busy={list.isLoadingMore}
-          onPress={list.loadMore}
-        />
-      )}
+      <YardMoreButton small list={list} />
     </>
   );
 }

@@ -1,8 +1,7 @@
 import { formatDay, formatHours, joined, MAINTENANCE_TYPE_LABELS } from '@rigyard/core';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { NotLoaded } from '@/components/machines/NotLoaded';
-import { YardCard, YardSection, YardText } from '@/components/ui';
+import { NotLoaded, YardCard, YardSection, YardText } from '@/components/ui';
 import { useRecentWork } from '@/hooks/work-orders';
 
 export function RecentWorkCard({ orderId }: { orderId: string }): ReactElement | null {

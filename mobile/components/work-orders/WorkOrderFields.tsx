@@ -1,14 +1,13 @@
 import { WORK_LINE_KIND_LABELS } from '@rigyard/core';
 import type { ReactElement } from 'react';
 import {
-  useField,
   YardDateField,
   YardLinesField,
+  YardSegmentsField,
   YardSelectField,
   YardTextField,
 } from '@/components/form';
-import { optionsOf } from '@/components/machines/options';
-import { YardSegments } from '@/components/ui';
+import { optionsOf } from '@/components/ui';
 import { useAssignees } from './use-assignees';
 
 export const NEW_WORK_LINE = { kind: 'labour', description: '', qty: 1, unitPrice: null };
@@ -31,11 +30,6 @@ export function JobFields(): ReactElement {
   );
 }
 
-function KindField({ name }: { name: string }): ReactElement {
-  const { value, onChange } = useField(name);
-  return <YardSegments label="Kind of line" options={KINDS} value={value} onChange={onChange} />;
-}
-
 export function WorkLinesField({ currency }: { currency: string }): ReactElement {
   return (
     <YardLinesField
@@ -44,7 +38,9 @@ export function WorkLinesField({ currency }: { currency: string }): ReactElement
       currency={currency}
       chargeKind="part"
       newLine={NEW_WORK_LINE}
-      extra={(path) => <KindField name={`${path}.kind`} />}
+      extra={(path) => (
+        <YardSegmentsField name={`${path}.kind`} label="Kind of line" options={KINDS} />
+      )}
     />
   );
 }

@@ -2,6 +2,7 @@ import {
   can,
   formatDay,
   formatHours,
+  joined,
   machineTitle,
   UNFINISHED_WORK_STATES,
   workOrderAllows,
@@ -23,7 +24,7 @@ import {
 import { router } from '@/lib/navigation';
 import { RecentWorkCard } from './RecentWorkCard';
 import { WorkLinesCard } from './WorkLinesCard';
-import { WorkOrderChips } from './WorkOrderCard';
+import { WorkOrderChips } from './work-order-table';
 import { WorkOrderOptions } from './WorkOrderOptions';
 
 export function WorkOrderOverview({
@@ -45,12 +46,10 @@ export function WorkOrderOverview({
                 plain
                 icon="construct-outline"
                 title={machineTitle(machine)}
-                subtitle={[
+                subtitle={joined(
                   machine.serial && `Serial ${machine.serial}`,
                   machine.hourMeter > 0 && formatHours(machine.hourMeter),
-                ]
-                  .filter(Boolean)
-                  .join(' · ')}
+                )}
                 onPress={
                   can(role, 'machines.view')
                     ? () => router.push(`/machines/${machineId}`)

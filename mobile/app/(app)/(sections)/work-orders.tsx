@@ -11,7 +11,7 @@ import { OrderFilter } from '@/components/filters/OrderFilter';
 import { withPermission } from '@/components/navigation/withPermission';
 import { YardIconButton, YardScreen, YardTable, type EmptyProps } from '@/components/ui';
 import { AssigneeFilter } from '@/components/work-orders/AssigneeFilter';
-import { WORK_ORDER_TABLE } from '@/components/work-orders/WorkOrderCard';
+import { WORK_ORDER_TABLE } from '@/components/work-orders/work-order-table';
 import { useBusiness } from '@/hooks/use-session';
 import { useSorting } from '@/hooks/use-sorting';
 import { useWorkOrders } from '@/hooks/work-orders';

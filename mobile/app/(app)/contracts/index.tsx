@@ -3,9 +3,9 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { CONTRACT_TABLES } from '@/components/contracts/contract-table';
 import { DraftManyButton } from '@/components/contracts/DraftManyButton';
-import { optionsOf } from '@/components/machines/options';
 import { withPermission } from '@/components/navigation/withPermission';
 import {
+  optionsOf,
   YardFilterChips,
   YardIconButton,
   YardScreen,

@@ -7,7 +7,7 @@ import { withPermission } from '@/components/navigation/withPermission';
 import { YardButton, YardInput, YardScreen } from '@/components/ui';
 import { useBusinessDetails } from '@/hooks/businesses';
 import { useCustomerImport } from '@/hooks/customer-import';
-import { useBusinessCsv } from '@/hooks/fleet-files';
+import { useBusinessCsv } from '@/hooks/use-file-task';
 import { useBusiness } from '@/hooks/use-session';
 import { openSection } from '@/lib/navigation';
 

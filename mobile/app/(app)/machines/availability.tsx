@@ -10,9 +10,9 @@ import { useWindowDimensions, View } from 'react-native';
 import { ChartHead, ChartKey, ChartRow, daysThatFit } from '@/components/availability/ChartRow';
 import { ChoiceFilter, Filter } from '@/components/filters/Filter';
 import { FilterBar } from '@/components/filters/FilterBar';
-import { optionsOf } from '@/components/machines/options';
 import { withPermission } from '@/components/navigation/withPermission';
 import {
+  optionsOf,
   YardCalendar,
   YardIconButton,
   YardInset,

@@ -5,7 +5,8 @@ import { ImportPreview } from '@/components/fleet-files/ImportPreview';
 import { ImportScreen } from '@/components/imports/ImportScreen';
 import { withPermission } from '@/components/navigation/withPermission';
 import { YardButton, YardCard, YardFigure, YardScreen } from '@/components/ui';
-import { useBusinessCsv, useFleetImport } from '@/hooks/fleet-files';
+import { useFleetImport } from '@/hooks/fleet-files';
+import { useBusinessCsv } from '@/hooks/use-file-task';
 import { openSection } from '@/lib/navigation';
 
 const SCREEN = { eyebrow: 'Machines', back: '/machines' } as const;

@@ -13,9 +13,9 @@ import {
 } from '@/components/fleet-report/report-lines';
 import { ReportOverview } from '@/components/fleet-report/ReportOverview';
 import { PeriodFilter } from '@/components/ledger/Filters';
-import { optionsOf } from '@/components/machines/options';
 import { withPermission } from '@/components/navigation/withPermission';
 import {
+  optionsOf,
   YardEmpty,
   YardQuery,
   YardScreen,

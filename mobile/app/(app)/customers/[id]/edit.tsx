@@ -4,7 +4,6 @@ import { ConflictSheet } from '@/components/actions/ConflictSheet';
 import { CustomerForm } from '@/components/customers/CustomerForm';
 import { PendingScreen } from '@/components/navigation/PendingScreen';
 import { withPermission } from '@/components/navigation/withPermission';
-import { YardText } from '@/components/ui';
 import { useCustomer, useUpdateCustomer } from '@/hooks/customers';
 import { useKeptRecord } from '@/hooks/use-kept-record';
 import { goBack, useParams } from '@/lib/navigation';
@@ -16,9 +15,7 @@ function Editor({ customer }: { customer: Customer }): ReactElement {
       customer={customer}
       onSave={async (edited) => goBack(`/customers/${(await update.run(edited)).id}`)}
     >
-      <ConflictSheet title="The customer has changed" write={update}>
-        <YardText>{Object.values(update.failure?.details?.theirs ?? {}).join('\n')}</YardText>
-      </ConflictSheet>
+      <ConflictSheet title="The customer has changed" write={update} />
     </CustomerForm>
   );
 }

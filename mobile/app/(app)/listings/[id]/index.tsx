@@ -1,4 +1,4 @@
-import { describeModel, formatDay, MACHINE_CATEGORY_LABELS } from '@rigyard/core';
+import { describeModel, formatDay, joined, MACHINE_CATEGORY_LABELS } from '@rigyard/core';
 import type { ReactElement } from 'react';
 import { ListingOverview } from '@/components/listings/ListingOverview';
 import { requestableDates } from '@/components/listings/searched-days';
@@ -16,7 +16,7 @@ export default function ListingScreen(): ReactElement {
     <YardScreen
       title={listing.name}
       eyebrow={listing.typeName || MACHINE_CATEGORY_LABELS[listing.category]}
-      subtitle={[describeModel(listing), listing.locationText].filter(Boolean).join(' · ')}
+      subtitle={joined(describeModel(listing), listing.locationText)}
       back="/marketplace"
       onRefresh={query.refresh}
       footer={

@@ -1,8 +1,7 @@
-import { machineTitle } from '@rigyard/core';
 import type { ReactElement } from 'react';
 import { nextStepOf } from '@/components/rentals/NextStep';
 import { PendingScreen } from '@/components/navigation/PendingScreen';
-import { isYardSide } from '@/components/rentals/rental-words';
+import { isYardSide, rentalTitle } from '@/components/rentals/rental-words';
 import { RentalOverview } from '@/components/rentals/RentalOverview';
 import { YardScreen } from '@/components/ui';
 import { useContract } from '@/hooks/contracts';
@@ -18,7 +17,7 @@ export default function RentalScreen(): ReactElement {
   const isIncoming = isYardSide(rental);
   return (
     <YardScreen
-      title={machineTitle({ ...rental, name: rental.machineName })}
+      title={rentalTitle(rental)}
       eyebrow={isIncoming ? 'Incoming rental' : 'Your rental'}
       back={isIncoming ? '/rentals/incoming' : '/rentals/outgoing'}
       onRefresh={query.refresh}
