@@ -3,6 +3,9 @@ import { YardTable } from '@/components/ui';
 import { useSelection } from '@/hooks/use-selection';
 import { SHOWN } from '@/hooks/use-screen-query';
 
+// A list goes on drawing rows for some frames, which no test here waits for.
+jest.useFakeTimers();
+
 const nothing = () => {};
 const LOADED = {
   ...SHOWN,
