@@ -275,6 +275,15 @@ describe('a swap', () => {
     },
   );
 
+  it.each([
+    ['Lift', /^Lift, \d/],
+    ['Boom', /^Lift, then Boom, \d/],
+  ])('of a Lift for a %s gives each name once on the bill', async (name, described) => {
+    const contract = await ok(at.ask([await at.machine({ name: 'Lift' })], 9, { checkOut: true }));
+    await ok(at.act(contract.rentals[0], 'swap', { machineId: (await at.machine({ name })).id }));
+    expect((await ok(at.bill(contract, 1))).lines[0].description).toMatch(described);
+  });
+
   it('for a machine that is taken changes nothing', async () => {
     const [first] = (await at.out(9)).rentals;
     const [{ machineId }] = (await ok(at.ask([await at.machine()], 9))).rentals;

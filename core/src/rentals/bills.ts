@@ -148,8 +148,7 @@ function hireLines(
   currency: string,
 ): InvoiceLine[] {
   const { first, last } = hire;
-  const name =
-    first === last ? first.machineName : `${first.machineName}, then ${last.machineName}`;
+  const name = [...new Set([first.machineName, last.machineName])].join(', then ');
   const endDate = periods.at(-1)?.endDate ?? last.endDate;
   const what = `${name}, ${formatDayRange({ startDate: firstChargedDay(hire), endDate })}`;
   const days = daysIn(periods);
