@@ -58,3 +58,6 @@ ALTER TABLE work_orders ADD topic text;
 ALTER TABLE machine_changes ADD day date;
 CREATE INDEX workshop_changes ON machine_changes (machine_id, seq) INCLUDE (new_value, day, created_at)
   WHERE field = 'status' AND '"maintenance"' IN (old_value, new_value);
+
+-- The fleet report adds up costs without reading the records.
+CREATE INDEX maintenance_costs ON maintenance_records (machine_id, date) INCLUDE (cost);

@@ -20,9 +20,10 @@ export const EARLIEST_DAY: Day = '1900-01-01';
 const EARNINGS = compileOnce((p: Params<Period & { machineId: string }>) =>
   qb
     .selectFrom('machines as m')
+    .crossJoinLateral(hireBilled(p).as('hire'))
     .select([
       daysRented(p).as('daysOnHire'),
-      hireBilled(p).as('hireBilled'),
+      'hire.hireBilled',
       maintenanceCost(p).as('maintenanceCost'),
     ])
     .where('m.id', '=', p.machineId),
@@ -32,6 +33,7 @@ const FLEET = compileOnce(
   (p: Params<Period & { businessId: string; first: number; last: number }>) =>
     qb
       .selectFrom('machines as m')
+      .crossJoinLateral(hireBilled(p).as('hire'))
       .select((eb) => [
         'm.id as machineId',
         'm.seq',
@@ -46,8 +48,8 @@ const FLEET = compileOnce(
         - greatest(${p.from}::date, least(${ADDED_ON}, ${FIRST_OUT_ON})))`.as('daysInFleet'),
         daysRented(p).as('daysRented'),
         workshopDays(p).as('workshopDays'),
-        hireBilled(p).as('hireBilled'),
-        hireBilled({ from: lit(EARLIEST_DAY), to: p.to }).as('hireToDate'),
+        'hire.hireBilled',
+        'hire.hireToDate',
         maintenanceCost(p).as('maintenanceCost'),
       ])
       .where('m.business_id', '=', p.businessId)

@@ -74,12 +74,19 @@ export const ADDED_ON = eb
   .orderBy('c.seq')
   .limit(lit(1));
 
-export const hireBilled = ({ from, to }: Params<Period>): RawBuilder<Money> =>
-  sql`${eb
+/** For a lateral join: in the period, and up to its end. */
+export const hireBilled = ({
+  from,
+  to,
+}: Params<Period>): Subquery<{ hireBilled: Money; hireToDate: Money }> =>
+  eb
     .selectFrom('hire_earnings as h')
-    .select(({ ref }) => total(ref('h.amount')).as('amount'))
+    .select((h) => [
+      total(h.ref('h.amount'), h('h.date', '>=', from)).as('hireBilled'),
+      total(h.ref('h.amount')).as('hireToDate'),
+    ])
     .whereRef('h.machine_id', '=', 'm.id')
-    .where(({ between }) => between('h.date', from, to))}`;
+    .where('h.date', '<=', to);
 
 export const maintenanceCost = ({ from, to }: Params<Period>): RawBuilder<Money> =>
   sql`${eb
