@@ -144,19 +144,26 @@ const isPlain = ({
 }: InvoiceSearch): boolean =>
   limit === DEFAULT_PAGE_ROWS && Object.values(choices).every((choice) => choice === undefined);
 
-/** Bounds on `seq`, both or neither. */
-type Span = { first?: number; last?: number };
+/** Bounds on `seq`, both or neither, and how many invoices match between them. */
+type Span = { first?: number; last?: number; count?: number };
 type PageValues = Filters & Partial<KeysetValues> & Span;
 
-const PAGE = compileOnce((p: Params<PageValues>, order: Order<InvoiceSort>, ...flags: Flags) => {
-  const keys = invoiceKeysOf(p);
-  const wanted = allOf(
-    matching(p, flags),
-    p.first && p.last && eb.between('i.seq', p.first, p.last),
-  );
-  const { after, take = lit(DEFAULT_PAGE_ROWS + 1) } = p;
-  return keys.cut(INVOICES.where(wanted), order, { after, take }).select(keys.key(order));
-});
+/** With more invoices than this in a period, reading in the list's order beats fetching and sorting them. */
+const BUSY_PERIOD = 500;
+
+const PAGE = compileOnce(
+  (p: Params<PageValues>, order: Order<InvoiceSort>, readsInOrder: boolean, ...flags: Flags) => {
+    const keys = invoiceKeysOf(p);
+    const filter = matching(p, flags);
+    const wanted = allOf(
+      // Inside a function, a filter can use no index of its own.
+      readsInOrder ? allOf(inScope('i', p), sql`coalesce(${filter}, false)`) : filter,
+      p.first && p.last && eb.between('i.seq', p.first, p.last),
+    );
+    const { after, take = lit(DEFAULT_PAGE_ROWS + 1) } = p;
+    return keys.cut(INVOICES.where(wanted), order, { after, take }).select(keys.key(order));
+  },
+);
 
 const TOTALS = compileOnce((p: Params<Filters>, summed: boolean, ...flags: Flags) => {
   const source: Subquery<Omit<Row<'invoice_sums'>, 'slot' | 'first_seq' | 'last_seq'>> = summed
@@ -185,12 +192,14 @@ const SPAN = compileOnce((p: Params<Filters>, ...flags: Flags) => {
   const groups = qb
     .selectFrom('invoice_sums as i')
     .select(({ fn }) => [fn.min('i.first_seq').as('first'), fn.max('i.last_seq').as('last')])
+    .select(({ ref }) => total(ref('i.count')).as('count'))
     .where(matching(p, flags))
     .groupBy(['i.state', 'i.due_date', 'i.issued_on'])
     .having(({ ref }) => total(ref('i.count')), '>', lit(0));
   return qb
     .selectFrom(groups.as('groups'))
-    .select(({ fn }) => [
+    .select(({ fn, ref }) => [
+      total(ref('count')).as('count'),
       fn.coalesce(fn.min('first'), lit(0)).as('first'),
       fn.coalesce(fn.max('last'), lit(0)).as('last'),
     ]);
@@ -204,8 +213,8 @@ export class InvoiceListRepository {
     search: InvoiceSearch,
     { order, match, after, take }: Slice<InvoiceSort>,
   ): Promise<RowOf<typeof PAGE>[]> {
-    const isInRuns = order.startsWith('newest') && match !== 'exact';
-    const runs = isInRuns ? await this.spansOfNumbers(search) : [];
+    const isNewest = order.startsWith('newest');
+    const runs = isNewest && match !== 'exact' ? await this.spansOfNumbers(search) : [];
     if (order === 'newest desc') runs.reverse();
     const filters = filtersOf(search, match);
     // All of a run match. Given the pattern too, the planner would fetch and sort the whole run.
@@ -214,7 +223,9 @@ export class InvoiceListRepository {
     for (const span of runs.length > 0 ? runs : [await this.spanOfDates(search)]) {
       const left = isPlain(search) ? undefined : take - rows.length;
       const values = { after, take: left, ...span, ...filters };
-      const query = PAGE(values, order, ...flagsOf(search));
+      const { unpaid, overdue } = search.query;
+      const readsInOrder = isNewest && !unpaid && !overdue && (span?.count ?? 0) > BUSY_PERIOD;
+      const query = PAGE(values, order, readsInOrder, ...flagsOf(search));
       rows.push(...(await this.db.rows(query, { isSearch: !!search.query.q })));
       if (rows.length === take) break;
     }
