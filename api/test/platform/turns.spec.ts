@@ -1,6 +1,7 @@
 import { setTimeout } from 'node:timers/promises';
 import { wrongState } from '../../src/common/api-error';
 import { FairQueue } from '../../src/common/turns/fair-queue';
+import { paced } from '../../src/common/turns/paced';
 import { Slices } from '../../src/common/turns/slices';
 import { Turns } from '../../src/common/turns/turns';
 import { UndoRepository } from '../../src/common/turns/undo.repository';
@@ -50,6 +51,16 @@ it('takes businesses in turn, and bounds each line', async () => {
   expect(order.join('')).toBe('ababa');
   expect(results.flatMap(({ status }, at) => (status === 'rejected' ? at : []))).toEqual([3, 6]);
   expect(queue.size).toBe(0);
+});
+
+it("starts another caller's request ahead of a crowd, and then all the crowd in order", async () => {
+  const started = [];
+  const take = paced(({ url }) => started.push(url));
+  const crowd = Array.from({ length: 40 }, (_, index) => `/${index}`);
+  for (const url of crowd) take({ url, headers: { authorization: 'one' } }, {});
+  take({ url: '/other', headers: { authorization: 'another' } }, {});
+  while (started.length <= crowd.length) await new Promise(setImmediate);
+  expect(started).toEqual(crowd.toSpliced(8, 0, '/other'));
 });
 
 it('gives one account no more turns for having many businesses', async () => {
