@@ -1,4 +1,5 @@
 import { Injectable } from '@nestjs/common';
+import { giveWay } from '../common/turns/batches';
 import { Database } from '../database/database';
 import { anyOf, jsonArrayFrom, qb } from '../database/sql';
 import { analyzeAfterCommit } from '../imports/analyze';
@@ -37,6 +38,7 @@ export class ImportRepository {
       );
       fleet.push(...page);
       if (page.length < PAGE_ROWS) return fleet;
+      await giveWay();
     }
   }
 

@@ -1,4 +1,3 @@
-import { setImmediate } from 'node:timers/promises';
 import { Injectable } from '@nestjs/common';
 import {
   machineTitle,
@@ -12,6 +11,7 @@ import type { BusinessActor } from '../common/access/actor';
 import { notFound } from '../common/api-error';
 import { originOf } from '../common/http/called-at';
 import { Settings } from '../common/settings';
+import { giveWay } from '../common/turns/batches';
 import { MachineListService } from '../machines/fleet/machine-list.service';
 import { MachinesService } from '../machines/machines.service';
 
@@ -41,7 +41,7 @@ export class LabelsService {
       // Level Q still scans with a quarter of the label under mud.
       const qr = await drawCode(url, { type: 'svg', errorCorrectionLevel: 'Q', margin: 0 });
       labels.push({ id, name, unitNumber, make, model, year, serial, url, qr });
-      await setImmediate();
+      await giveWay();
     }
     return { items: labels, nextCursor };
   }

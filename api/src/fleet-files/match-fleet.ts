@@ -1,5 +1,5 @@
-import { setImmediate } from 'node:timers/promises';
 import { plainLetters, serialKey, unitKey, type Machine, type RowNote } from '@rigyard/core';
+import { giveWay } from '../common/turns/batches';
 import { quoted } from '../sheets/table';
 import type { SheetMachine } from './read-fleet';
 
@@ -59,7 +59,7 @@ async function eachPausing<Item>(
   let count = 0;
   for (const item of items) {
     visit(item);
-    if (++count % BETWEEN_PAUSES === 0) await setImmediate();
+    if (++count % BETWEEN_PAUSES === 0) await giveWay();
   }
 }
 

@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import { setImmediate } from 'node:timers/promises';
 import { Injectable } from '@nestjs/common';
 import { countOf, sumOf, type CustomerImportQuery, type CustomerImportResult } from '@rigyard/core';
 import { HeldRecordsService } from '../billing/held/held-records.service';
@@ -9,6 +8,7 @@ import type { BusinessActor, BusinessContext } from '../common/access/actor';
 import { wrongState } from '../common/api-error';
 import { BusinessLocks } from '../common/business-locks';
 import { Clock } from '../common/clock';
+import { giveWay } from '../common/turns/batches';
 import { Slices } from '../common/turns/slices';
 import { requireAsShown } from '../common/writes/shown';
 import type { Commit } from '../common/writes/staged';
@@ -75,7 +75,7 @@ export class CustomerImportService {
     const matcher = new CustomerMatcher({ ...business, today: this.clock.today(timeZone) });
     for await (const customer of this.imports.known(id)) matcher.know(customer);
     for (const [index, entry] of sheet.entries.entries()) {
-      if (index % BULK_ROWS === 0) await setImmediate();
+      if (index % BULK_ROWS === 0) await giveWay();
       matcher.match(entry);
     }
     const { arrivals, skipped } = matcher;

@@ -1,5 +1,5 @@
-import { setImmediate } from 'node:timers/promises';
 import { columnsFromText, LIMITS, type ImportColumn, type RowNote } from '@rigyard/core';
+import { giveWay } from '../common/turns/batches';
 import { decimalMarkShownBy, isNumeric, readCell, type CellContext, type CellKind } from './cells';
 import { describeColumns, withChoices } from './columns';
 import { currencyProblem, signsOf } from './currency-signs';
@@ -130,7 +130,7 @@ export async function readRows<Field extends string, Entry>(
 
   const entries: Entry[] = [];
   for (const [index, line] of lines.entries()) {
-    if (index % ROWS_BETWEEN_PAUSES === 0) await setImmediate();
+    if (index % ROWS_BETWEEN_PAUSES === 0) await giveWay();
     if (problems.length >= MOST_PROBLEMS) {
       const message = 'With so many problems above, the rows from here on were not checked.';
       problems.push({ row: line.row, message });
