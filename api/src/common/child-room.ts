@@ -1,10 +1,12 @@
+import { setTimeout } from 'node:timers/promises';
 import { getHeapStatistics, setFlagsFromString } from 'node:v8';
 import { runInNewContext } from 'node:vm';
-import { giveWay } from './turns/batches';
 
 const WORTH_COLLECTING = 16 * 1024 * 1024;
 /** The first frees the garbage, and the second packs what is left into fewer pages. */
 const COLLECTIONS = 2;
+/** Long enough for a request's trips to PostgreSQL, so that none waits for both. */
+const PAUSE_MS = 100;
 
 const heapSize = (): number => getHeapStatistics().total_physical_size;
 
@@ -18,7 +20,7 @@ export async function makeRoomForChild(): Promise<void> {
   setFlagsFromString('--expose-gc');
   collect ??= runInNewContext('gc') as () => void;
   for (let count = 0; count < COLLECTIONS; count++) {
-    await giveWay();
+    await setTimeout(PAUSE_MS);
     collect();
   }
   settledSize = heapSize();
